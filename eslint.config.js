@@ -1,0 +1,100 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const SRC = 'apps/mobile/src';
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+/** The folders that each layer may import. Data flows one way, from the top of this list down. */
+const LAYERS = {
+  screens: ['hooks', 'store', 'components', 'theme', 'i18n', 'config', 'data', 'domain'],
+  hooks: ['store', 'services', 'data', 'theme', 'i18n', 'config', 'domain'],
+  store: ['sync', 'data', 'services', 'i18n', 'config', 'domain'],
+  sync: ['data', 'services', 'config', 'domain'],
+  data: ['config', 'domain'],
+  services: ['theme', 'i18n', 'config', 'domain'],
+  components: ['theme', 'i18n', 'domain'],
+  i18n: ['domain'],
+  theme: [],
+  config: [],
+  domain: [],
+};
+
+/** Each native library is imported in one folder. */
+const NATIVE_HOMES = {
+  'data/storage': ['@react-native-async-storage/*', 'idb-keyval'],
+  'services/crash': ['@react-native-firebase/*'],
+  'services/device': ['expo-crypto', 'expo-localization'],
+  'services/files': ['expo-document-picker', 'expo-file-system', 'expo-sharing'],
+  'services/health': ['react-native-health', 'react-native-health-connect'],
+  'services/network': ['@react-native-community/netinfo'],
+  'services/push': ['expo-notifications'],
+  'services/tokens': ['expo-secure-store'],
+  'services/watch': ['react-native-watch-connectivity', 'react-native-wear-connectivity'],
+  'services/widgets': ['expo-widgets', 'react-native-android-widget', '@expo/ui'],
+  'services/workout': ['expo-audio', 'expo-haptics', 'expo-keep-awake'],
+  'components/ui': ['@react-native-community/datetimepicker', 'react-native-element-dropdown'],
+};
+
+function importRules(folder, allowed) {
+  const layer = folder.split('/')[0];
+  const closed = Object.keys(LAYERS).filter((name) => name !== layer && !allowed.includes(name));
+  const patterns = [
+    {
+      regex: `^(@/|(\\.\\./)+)(${closed.join('|')})(/|$)`,
+      message: `${layer} may import only ${allowed.join(', ') || 'itself'}.`,
+    },
+    ...Object.entries(NATIVE_HOMES)
+      .filter(([home]) => home !== folder)
+      .map(([home, group]) => ({ group, message: `Import it in ${home} only.` })),
+  ];
+  if (layer === 'domain') {
+    patterns.push({ group: ['react*', 'expo*', 'zustand', 'node:*'], message: 'Rules are pure.' });
+  }
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+const layerConfigs = [...Object.keys(LAYERS), ...Object.keys(NATIVE_HOMES)].map((folder) => ({
+  files: [`${SRC}/${folder}/**`],
+  ignores: TESTS,
+  rules: importRules(folder, LAYERS[folder.split('/')[0]]),
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'apps/*/ios/', 'apps/*/android/']),
+  expo,
+  {
+    // The compiler checks imports; these rules would parse every library again.
+    rules: Object.fromEntries(
+      ['namespace', 'named', 'default', 'export', 'no-unresolved', 'no-duplicates']
+        .concat('no-named-as-default', 'no-named-as-default-member')
+        .map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  { files: ['apps/mobile/app/**'], rules: importRules('app', ['screens']) },
+  ...layerConfigs,
+  {
+    files: [`${SRC}/domain/**`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          "NewExpression[callee.name='Date'][arguments.length=0]",
+          "MemberExpression[object.name='Date'][property.name='now']",
+          "MemberExpression[object.name='Math'][property.name='random']",
+        ].map((selector) => ({ selector, message: 'Pass the time, or the id, as an argument.' })),
+      ],
+    },
+  },
+]);

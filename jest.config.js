@@ -1,0 +1,29 @@
+const mobileAlias = { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' };
+
+/** `*.test.tsx` runs under both phone presets; `*.ios.test.ts` and `*.android.test.ts` under one. */
+function phoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: 'apps/mobile',
+    testMatch: ['<rootDir>/src/**/*.test.tsx', `<rootDir>/src/**/*.${platform}.test.ts`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['apps', 'packages', 'tools'].map((folder) => `<rootDir>/${folder}`),
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.(ios|android)\\.test\\.ts$'],
+      moduleNameMapper: mobileAlias,
+      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};
