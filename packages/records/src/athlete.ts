@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { instant, openObject, shortText, within } from './fields';
+import { LIMITS } from './limits';
+
+export const SEXES = ['female', 'male', 'unspecified'] as const;
+export type Sex = (typeof SEXES)[number];
+
+export const userSchema = openObject({
+  email: z.string().max(254),
+  sex: z.enum(SEXES),
+  birthYear: within(LIMITS.birthYear).int(),
+  heightCm: within(LIMITS.heightCm),
+  weightKg: within(LIMITS.weightKg),
+  /** Sets distances, and weights too unless `weightUnit` says otherwise. */
+  units: z.enum(['metric', 'imperial']),
+  weightUnit: z.enum(['kg', 'lb']).optional(),
+  restSec: openObject({
+    main: within(LIMITS.restSec).int(),
+    accessory: within(LIMITS.restSec).int(),
+  }).optional(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const entitlementSchema = openObject({
+  status: z.enum(['trial', 'active', 'expired']),
+  productId: shortText,
+  expiresAt: instant,
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { civilDate, openObject, within } from './fields';
+import { LIMITS } from './limits';
+
+export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
+export type HrvMethod = (typeof HRV_METHODS)[number];
+
+/** In order of precedence. Each source has its own record for a day, so none blanks another. */
+export const READING_SOURCES = ['typed', 'file', 'ios', 'android'] as const;
+export type ReadingSource = (typeof READING_SOURCES)[number];
+
+export const healthDailySchema = openObject({
+  date: civilDate,
+  hrvMs: within(LIMITS.hrvMs).nullish(),
+  restingHr: within(LIMITS.restingHr).int().nullish(),
+  sleepMin: within(LIMITS.sleepMin).int().nullish(),
+  hrvMethod: z.enum(HRV_METHODS).optional(),
+  source: z.enum(READING_SOURCES).default('typed'),
+});
+export type HealthDaily = z.infer<typeof healthDailySchema>;
+
+export const BANDS = ['red', 'yellow', 'green'] as const;
+export type Band = (typeof BANDS)[number];
+
+export const recoveryScoreSchema = openObject({
+  date: civilDate,
+  score: z.int().min(0).max(100),
+  band: z.enum(BANDS),
+  inputsUsed: z.int().min(1).max(3),
+});
+export type RecoveryScore = z.infer<typeof recoveryScoreSchema>;

@@ -1,0 +1,23 @@
+export interface Limit {
+  min: number;
+  max: number;
+}
+
+/** Each input's range, shared by the forms and by the schemas that the server enforces. */
+export const LIMITS = {
+  weightKg: { min: 30, max: 250 },
+  heightCm: { min: 120, max: 230 },
+  birthYear: { min: 1900, max: 2100 },
+  raceWeeks: { min: 3, max: 52 },
+  reps: { min: 0, max: 50 },
+  loadKg: { min: 0, max: 500 },
+  rpe: { min: 1, max: 10 },
+  effort: { min: 1, max: 10 },
+  restSec: { min: 30, max: 600 },
+  runKm: { min: 0, max: 500 },
+  durationSec: { min: 0, max: 360_000 },
+  avgHr: { min: 30, max: 250 },
+  hrvMs: { min: 1, max: 500 },
+  restingHr: { min: 20, max: 150 },
+  sleepMin: { min: 1, max: 1440 },
+} as const satisfies Record<string, Limit>;

@@ -1,0 +1,49 @@
+import { v5 } from 'uuid';
+import type { z } from 'zod';
+
+import { entitlementSchema, userSchema } from './athlete';
+import { absenceSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
+import { healthDailySchema, recoveryScoreSchema } from './health';
+import { trainingMaxSchema } from './lifting';
+import { raceResultSchema, raceSchema } from './running';
+import { enrollmentSchema, plannedSessionSchema } from './schedule';
+import { sessionLogSchema } from './sessionLog';
+
+/** Records that grow by the day. Each has a `date`, and is stored and loaded by its month. */
+const DAILY_SCHEMAS = {
+  PlannedSession: plannedSessionSchema,
+  SessionLog: sessionLogSchema,
+  HealthDaily: healthDailySchema,
+  RecoveryScore: recoveryScoreSchema,
+  NutritionTarget: nutritionTargetSchema,
+  SessionChoice: sessionChoiceSchema,
+};
+
+export const RECORD_SCHEMAS = {
+  User: userSchema,
+  Entitlement: entitlementSchema,
+  Race: raceSchema,
+  RaceResult: raceResultSchema,
+  Enrollment: enrollmentSchema,
+  TrainingMax: trainingMaxSchema,
+  Absence: absenceSchema,
+  ...DAILY_SCHEMAS,
+};
+
+export type RecordType = keyof typeof RECORD_SCHEMAS;
+export type DailyRecordType = keyof typeof DAILY_SCHEMAS;
+export type RecordData<Type extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[Type]>;
+
+export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
+
+export const isRecordType = (type: string): type is RecordType =>
+  Object.hasOwn(RECORD_SCHEMAS, type);
+
+export const isDailyType = (type: RecordType): type is DailyRecordType => type in DAILY_SCHEMAS;
+
+const ID_NAMESPACE = '6f1d3c0a-52b7-4e8e-9a41-7c2e5b90d3f6';
+
+/** The id of a record that is named by what it is, so that two phones make the same one. */
+export function derivedId(type: RecordType, ...parts: (string | number)[]): string {
+  return v5([type, ...parts].join('|'), ID_NAMESPACE);
+}

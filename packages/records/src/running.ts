@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { civilDate, openObject, shortText, uuid, weekday, within } from './fields';
+import { LIMITS } from './limits';
+
+export const RACE_DISTANCES = ['5K', '10K', 'HM', 'M'] as const;
+export type RaceDistance = (typeof RACE_DISTANCES)[number];
+
+export const RUN_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export type RunLevel = (typeof RUN_LEVELS)[number];
+
+export const RUN_TYPES = ['easy', 'long', 'tempo', 'interval', 'recovery', 'rest', 'race'] as const;
+export type RunType = (typeof RUN_TYPES)[number];
+
+export const PHASES = ['leadIn', 'base', 'build', 'peak', 'taper', 'recovery'] as const;
+export type Phase = (typeof PHASES)[number];
+
+const zone = z.literal([1, 2, 3, 4, 5]);
+/** 1 recovery, 2 easy, 3 marathon, 4 threshold, 5 interval. */
+export type Zone = z.infer<typeof zone>;
+
+const km = within(LIMITS.runKm);
+const seconds = within(LIMITS.durationSec).int();
+
+export const raceSchema = openObject({
+  distance: z.enum(RACE_DISTANCES),
+  date: civilDate,
+  targetTimeSec: seconds.positive().nullish(),
+});
+export type Race = z.infer<typeof raceSchema>;
+
+/** A race or time trial that was really run; the newest one sets the paces. */
+export const raceResultSchema = openObject({
+  date: civilDate,
+  km: km.positive(),
+  timeSec: seconds.positive(),
+  raceId: uuid.optional(),
+});
+export type RaceResult = z.infer<typeof raceResultSchema>;
+
+const runStepSchema = z.discriminatedUnion('kind', [
+  openObject({ kind: z.literal('steady'), km, zone }),
+  openObject({ kind: z.literal('repeats'), count: z.int().positive(), km, zone, jogSec: seconds }),
+  openObject({ kind: z.literal('runWalk'), km, runSec: seconds, walkSec: seconds }),
+]);
+export type RunStep = z.infer<typeof runStepSchema>;
+
+export const runDetailSchema = openObject({
+  type: z.enum(RUN_TYPES),
+  /** Warm-up and cool-down included. */
+  km,
+  zone: zone.default(2),
+  steps: z.array(runStepSchema).max(30).optional(),
+});
+export type RunDetail = z.infer<typeof runDetailSchema>;
+
+export const runPlanTemplateSchema = z.object({
+  id: shortText,
+  name: shortText,
+  distance: z.enum(RACE_DISTANCES),
+  level: z.enum(RUN_LEVELS),
+  method: shortText,
+  weeks: z.int().positive(),
+  /** One entry a week. */
+  phases: z.array(z.enum(PHASES)),
+  sessions: z.array(runDetailSchema.extend({ week: z.int().positive(), dayIndex: weekday })),
+});
+export type RunPlanTemplate = z.infer<typeof runPlanTemplateSchema>;
+
+export const loggedRunSchema = openObject({
+  km,
+  durationSec: seconds,
+  avgHr: within(LIMITS.avgHr).int().nullish(),
+  effort: within(LIMITS.effort).int(),
+});
+export type LoggedRun = z.infer<typeof loggedRunSchema>;

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { civilDate, instant, openObject, shortText, uuid, weekday } from './fields';
+import { LIFT_PROGRAM_IDS, liftDetailSchema } from './lifting';
+import { PHASES, runDetailSchema } from './running';
+
+export const ADJUSTMENTS = ['none', 'eased', 'pushed'] as const;
+export type Adjustment = (typeof ADJUSTMENTS)[number];
+
+const weekPreferencesSchema = openObject({
+  longRunDay: weekday.optional(),
+  daysOff: z.array(weekday).max(7).optional(),
+  liftsPerWeek: z.int().min(2).max(4).optional(),
+  /** What the athlete ran before the plan; the lead-in starts from it. */
+  weeklyKm: z.number().min(0).max(500).optional(),
+  longestKm: z.number().min(0).max(500).optional(),
+});
+export type WeekPreferences = z.infer<typeof weekPreferencesSchema>;
+
+/**
+ * One build of the calendar. Every rebuild is a new enrollment, which governs the days from its
+ * `startDate` on. Of two that cover a day, the one built later wins.
+ */
+export const enrollmentSchema = openObject({
+  raceId: uuid,
+  runPlanId: shortText,
+  liftProgramId: z.enum(LIFT_PROGRAM_IDS),
+  startDate: civilDate,
+  status: z.enum(['active', 'ended']),
+  builtAt: instant.optional(),
+  preferences: weekPreferencesSchema.default({}),
+  /** The Monday of the plan's week 1. */
+  weekOne: civilDate.optional(),
+  /** The phase of each numbered week. */
+  phases: z.array(z.enum(PHASES)).max(60).default([]),
+});
+export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+const placement = {
+  enrollmentId: uuid,
+  date: civilDate,
+  /** Tempo and interval runs. */
+  isHard: z.boolean(),
+  lowerBody: z.boolean(),
+  adjustment: z.enum(ADJUSTMENTS),
+  status: z.enum(['planned', 'done', 'skipped', 'moved']),
+  /** The day that the builder chose, once the athlete has moved the session. */
+  movedFrom: civilDate.optional(),
+};
+
+export const plannedSessionSchema = z.discriminatedUnion('kind', [
+  openObject({ ...placement, kind: z.literal('run'), detail: runDetailSchema }),
+  openObject({ ...placement, kind: z.literal('lift'), detail: liftDetailSchema }),
+]);
+export type PlannedSession = z.infer<typeof plannedSessionSchema>;
+export type PlannedRun = Extract<PlannedSession, { kind: 'run' }>;
+export type PlannedLift = Extract<PlannedSession, { kind: 'lift' }>;

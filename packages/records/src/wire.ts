@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import { instant, uuid } from './fields';
+import { isRecordType, RECORD_SCHEMAS, type RecordType } from './registry';
+
+export const PUSH_LIMITS = { changes: 2000, bytes: 8 * 1024 * 1024 } as const;
+export const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+
+const email = z.string().trim().toLowerCase().max(254);
+
+export const signUpBody = z.object({
+  email: email.pipe(z.email()),
+  password: z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max),
+});
+export const signInBody = z.object({ email, password: z.string().max(PASSWORD_LENGTH.max) });
+export type Credentials = z.infer<typeof signInBody>;
+
+export const refreshBody = z.object({ refreshToken: z.string().max(2000) });
+
+export const tokenReply = z.object({
+  userId: uuid,
+  accessToken: z.string(),
+  refreshToken: z.string(),
+});
+export type TokenReply = z.infer<typeof tokenReply>;
+
+export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+export const changeSchema = z.object({
+  type: z.string(),
+  id: uuid,
+  updatedAt: instant,
+  deviceId: uuid,
+  deleted: z.boolean().default(false),
+  /** Null or absent in a tombstone. */
+  data: z.unknown().optional(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+/** Each change is checked alone, so that one bad record never blocks the rest. */
+export const pushBody = z.object({ changes: z.array(z.unknown()) });
+
+const pushResultSchema = z.object({
+  type: z.string(),
+  id: z.string(),
+  status: z.enum(['applied', 'stale', 'rejected']),
+  reason: z.string().optional(),
+  current: changeSchema.optional(),
+});
+export type PushResult = z.infer<typeof pushResultSchema>;
+
+/** Starts the `reason` of a change stamped too far ahead; the phone restamps it. */
+export const CLOCK_AHEAD = 'clock ahead';
+
+export const pushReply = z.object({ results: z.array(pushResultSchema), serverTime: instant });
+export type PushReply = z.infer<typeof pushReply>;
+
+export const pullReply = z.object({
+  changes: z.array(changeSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+  serverTime: instant.optional(),
+});
+export type PullReply = z.infer<typeof pullReply>;
+
+export type CheckedChange =
+  { ok: true; change: Change & { type: RecordType } } | { ok: false; reason: string };
+
+function refusal({ issues: [issue] }: z.ZodError, ...prefix: string[]): CheckedChange {
+  const path = [...prefix, ...(issue?.path ?? [])].map(String).join('.');
+  return { ok: false, reason: `${path || 'change'}: ${issue?.message}` };
+}
+
+/** Checks the envelope and the record in it. The data is passed on as it came, with no defaults. */
+export function checkChange(raw: unknown): CheckedChange {
+  const envelope = changeSchema.safeParse(raw);
+  if (!envelope.success) return refusal(envelope.error);
+  const { type, deleted, data } = envelope.data;
+  if (!isRecordType(type)) return { ok: false, reason: 'type: not a known record type' };
+  const error = deleted ? undefined : RECORD_SCHEMAS[type].safeParse(data).error;
+  return error ? refusal(error, 'data') : { ok: true, change: { ...envelope.data, type } };
+}
