@@ -1,0 +1,31 @@
+import type { CivilDate, Phase, Race } from '@rlt/records';
+
+import type { Journal, Saved } from '../journal/journal';
+import { daysBetween } from '../time/civil';
+import { enrollmentOn, raceOf } from './timeline';
+
+export interface PlanPosition {
+  race: Saved<Race>;
+  /** Null once the race is past. */
+  daysToRace: number | null;
+  /** Counts from 1; null in the lead-in and in the weeks after the race. */
+  week: number | null;
+  weeks: number;
+  phase: Phase;
+}
+
+/** Where a day lies in the plan that governs it; null before the first plan. */
+export function positionOn(journal: Journal, date: CivilDate): PlanPosition | null {
+  const enrollment = enrollmentOn(journal.Enrollment, date);
+  const race = raceOf(journal, enrollment);
+  if (!enrollment || !race) return null;
+
+  const { phases, weekOne = enrollment.startDate } = enrollment;
+  const plan = { race, weeks: phases.length };
+  if (date > race.date) return { ...plan, daysToRace: null, week: null, phase: 'recovery' };
+
+  const index = Math.floor(daysBetween(weekOne, date) / 7);
+  const phase = phases[index];
+  const daysToRace = daysBetween(date, race.date);
+  return { ...plan, daysToRace, week: phase ? index + 1 : null, phase: phase ?? 'leadIn' };
+}

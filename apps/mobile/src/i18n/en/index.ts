@@ -1,0 +1,29 @@
+import { account } from './account';
+import { calendar } from './calendar';
+import { common } from './common';
+import { companions } from './companions';
+import { lifting } from './lifting';
+import { onboarding } from './onboarding';
+import { paywall } from './paywall';
+import { plans } from './plans';
+import { recovery } from './recovery';
+import { runLog } from './runLog';
+import { running } from './running';
+import { settings } from './settings';
+import { today } from './today';
+
+export const en = {
+  account,
+  calendar,
+  common,
+  companions,
+  lifting,
+  onboarding,
+  paywall,
+  plans,
+  recovery,
+  runLog,
+  running,
+  settings,
+  today,
+};

@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  showSupportNotice: false,
+  // Text is drawn as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+/** For phrases built outside components; components call `useTranslation`. */
+export const { t } = i18n;
