@@ -1,0 +1,3 @@
+export { AthleteStack as default } from '@/screens/shell/AthleteStack';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { ToToday as default } from '@/screens/shell/ToToday';

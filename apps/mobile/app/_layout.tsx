@@ -1,0 +1,2 @@
+export { Root as default } from '@/screens/shell/Root';
+export { CrashScreen as ErrorBoundary } from '@/screens/shell/CrashScreen';

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { lettering, usePalette } from '@/theme';
+
+import { IconButton } from './Button';
+import { Labelled, useInputStyles, type LabelProps } from './Labelled';
+import { Txt } from './Txt';
+
+export interface FieldProps extends LabelProps, TextInputProps {
+  /** A unit, or a button, inside the box's right edge. */
+  end?: ReactNode;
+  /** A button inside the box's left edge. */
+  start?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps): ReactElement {
+  const { label, hint, error, grow, start, end, style, ...input } = props;
+  const box = useInputStyles();
+  const palette = usePalette();
+  return (
+    <Labelled label={label} hint={hint} error={error} grow={grow}>
+      <View style={[box.box, !!error && box.invalid]}>
+        {start}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.muted}
+          style={[box.text, box.typed, box.padded, style]}
+          {...input}
+        />
+        {typeof end === 'string' ? (
+          <Txt ink="muted" style={box.padded}>
+            {end}
+          </Txt>
+        ) : (
+          end
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+interface StepperProps extends Omit<FieldProps, 'start' | 'end'> {
+  onStep: (direction: 1 | -1) => void;
+}
+
+/** A number that can be typed, or nudged with a thumb. */
+export function Stepper({ onStep, ...field }: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { label } = field;
+  return (
+    <Field
+      inputMode="decimal"
+      selectTextOnFocus
+      style={styles.figure}
+      start={
+        <IconButton glyph="remove" label={t('common.less', { label })} onPress={() => onStep(-1)} />
+      }
+      end={<IconButton glyph="add" label={t('common.more', { label })} onPress={() => onStep(1)} />}
+      {...field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    fontFamily: lettering.heading.fontFamily,
+    fontSize: lettering.heading.fontSize,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+  },
+});

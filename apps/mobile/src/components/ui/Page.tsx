@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space, themedStyles } from '@/theme';
+
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Txt } from './Txt';
+
+interface Props {
+  title?: string;
+  subtitle?: string;
+  /** Makes it a pushed page: a back button and a smaller title that stay in view. */
+  onBack?: () => void;
+  aside?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  dock?: ReactNode;
+  /** For content that scrolls itself, such as a FlashList. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+export function Page(props: Props): ReactElement {
+  const { title, subtitle, onBack, aside, dock, fixed, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  const header = title ? (
+    <Row style={onBack && styles.pinned}>
+      {onBack && <IconButton glyph="arrow-back" label={t('common.back')} onPress={onBack} />}
+      <Column grow gap="none">
+        <Txt as={onBack ? 'heading' : 'banner'} role="heading" aria-level={1}>
+          {title}
+        </Txt>
+        {subtitle ? <Txt ink="muted">{subtitle}</Txt> : null}
+      </Column>
+      {aside}
+    </Row>
+  ) : null;
+  const content = (
+    <>
+      {!onBack && header}
+      {children}
+    </>
+  );
+  const padding = [
+    styles.content,
+    onBack && { paddingTop: space.hair, paddingBottom: space.wide + (dock ? 0 : insets.bottom) },
+  ];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+      {onBack && header}
+      {fixed ? (
+        <View style={[padding, styles.fixed]}>{content}</View>
+      ) : (
+        <ScrollView contentContainerStyle={padding} keyboardShouldPersistTaps="handled">
+          {content}
+        </ScrollView>
+      )}
+      {dock && (
+        <Column gap="tight" style={[styles.dock, { paddingBottom: space.snug + insets.bottom }]}>
+          {dock}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  pinned: { paddingVertical: space.tight, paddingLeft: space.hair, paddingRight: space.page },
+  content: { flexGrow: 1, gap: space.snug, padding: space.page, paddingBottom: space.wide },
+  fixed: { flex: 1, paddingBottom: 0 },
+  dock: {
+    paddingHorizontal: space.page,
+    paddingTop: space.snug,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  useColorScheme,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, PaletteContext, paletteFor, size, space, themedStyles } from '@/theme';
+
+import { Button, IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay in view below the scrolling content. */
+  actions?: ReactNode;
+}
+
+function Panel({ title, onClose, children, actions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top }]}>
+      <View style={[styles.panel, { paddingBottom: space.page + bottom }]}>
+        <Row style={styles.header}>
+          <Txt as="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Txt>
+          <IconButton glyph="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {actions && (
+          <Column gap="tight" style={styles.actions}>
+            {actions}
+          </Column>
+        )}
+      </View>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The one surface for every choice and notice. It is open for as long as it is rendered. */
+export function Sheet(props: Props): ReactElement {
+  // A sheet that is opened from a hero must not take the hero's dark palette.
+  const palette = paletteFor(useColorScheme());
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <PaletteContext value={palette}>
+        <Panel {...props} />
+      </PaletteContext>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Pick<Props, 'title' | 'onClose'> {
+  /** The consequence, in a sentence. */
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  destructive?: boolean;
+  busy?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet(props: ConfirmProps): ReactElement {
+  const { title, message, confirmLabel, onConfirm, onClose, destructive, busy, children } = props;
+  const { t } = useTranslation();
+  const kind = destructive ? 'destructive' : 'main';
+  const actions = (
+    <>
+      <Button label={confirmLabel} kind={kind} busy={busy} onPress={onConfirm} />
+      <Button label={t('common.cancel')} kind="outline" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} actions={actions}>
+      <Txt>{message}</Txt>
+      {children}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { flex: 1, flexDirection: 'column-reverse', backgroundColor: palette.scrim },
+  backdrop: { flexGrow: 1, minHeight: size.touch },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: corner.hero,
+    borderTopRightRadius: corner.hero,
+    backgroundColor: palette.page,
+  },
+  header: { padding: space.tight, paddingLeft: space.page },
+  title: { flex: 1 },
+  content: { gap: space.snug, paddingHorizontal: space.page, paddingBottom: space.hair },
+  actions: { paddingHorizontal: space.page, paddingTop: space.snug },
+}));

@@ -1,0 +1,56 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Tappable, Txt } from '@/components/ui';
+import { space, themedStyles } from '@/theme';
+
+const TABS = [
+  { route: 'index', name: 'today', glyph: 'sunny' },
+  { route: 'calendar', name: 'calendar', glyph: 'calendar' },
+  { route: 'recovery', name: 'recovery', glyph: 'pulse' },
+  { route: 'plans', name: 'plans', glyph: 'clipboard' },
+  { route: 'settings', name: 'settings', glyph: 'person' },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, name, glyph }) => {
+        const active = state.routes[state.index]?.name === route;
+        const ink = active ? 'coral' : 'muted';
+        return (
+          <Tappable
+            key={route}
+            role="tab"
+            aria-selected={active}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tab}
+          >
+            <Icon glyph={active ? glyph : `${glyph}-outline`} size={23} ink={ink} />
+            <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {t(`common.tabs.${name}`)}
+            </Txt>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function MainTabs(): ReactElement {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.tight },
+}));

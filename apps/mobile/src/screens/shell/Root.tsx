@@ -1,0 +1,53 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { i18n } from '@/i18n';
+import { followClock } from '@/store/clock';
+import { PaletteContext, paletteFor, size } from '@/theme';
+import { FONT_FILES } from '@/theme/fonts';
+
+import { RootStack } from './RootStack';
+import { ToastBar } from './ToastBar';
+
+/** Text, theme and gestures, in a phone-width column. */
+export function Frame({ children }: { children: ReactNode }): ReactElement | null {
+  const palette = paletteFor(useColorScheme());
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.page);
+  }, [palette]);
+
+  // A browser swaps the face in when it arrives; a phone would keep the fallback.
+  if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <PaletteContext value={palette}>
+        <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.line }]}>
+          <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
+          <StatusBar style="auto" />
+        </GestureHandlerRootView>
+      </PaletteContext>
+    </I18nextProvider>
+  );
+}
+
+export function Root(): ReactElement {
+  useEffect(() => followClock(), []);
+  return (
+    <Frame>
+      <RootStack />
+      <ToastBar />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+});

@@ -1,0 +1,62 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, Icon, IconButton, Row, Txt } from '@/components/ui';
+import { hideToast, useToast } from '@/store/toast';
+import { corner, DARK, PaletteContext, space } from '@/theme';
+
+const SHOWN_MS = 10_000;
+const CLEAR_OF_DOCKS = 84;
+
+export function ToastBar(): ReactElement | null {
+  const { t } = useTranslation();
+  const toast = useToast((state) => state.toast);
+  const bottom = useSafeAreaInsets().bottom + CLEAR_OF_DOCKS;
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.failure) return;
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action, failure } = toast;
+  return (
+    <PaletteContext value={DARK}>
+      <Row role={failure ? 'alert' : 'status'} style={[styles.bar, { bottom }]}>
+        {failure && <Icon glyph="alert-circle" ink="red" />}
+        <Txt style={styles.message}>{message}</Txt>
+        {action && (
+          <Button
+            kind="link"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.run();
+            }}
+          />
+        )}
+        <IconButton glyph="close" label={t('common.dismiss')} onPress={hideToast} />
+      </Row>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: space.page,
+    right: space.page,
+    paddingLeft: space.page,
+    paddingVertical: space.hair,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: DARK.edge,
+    backgroundColor: DARK.card,
+  },
+  message: { flex: 1, paddingVertical: space.hair },
+});

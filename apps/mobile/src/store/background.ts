@@ -1,0 +1,17 @@
+import { followCompanions } from './companions';
+import { followHealthStore } from './health';
+import { followLiftCheckpoint } from './liftCheckpoint';
+import { mirrorDerivedRecords } from './mirror';
+import { followRestTimer } from './restTimer';
+
+/** The work that goes on behind every screen while an athlete with a plan is signed in. */
+export function startBackgroundWork(): () => void {
+  const stops = [
+    followLiftCheckpoint,
+    followHealthStore,
+    followRestTimer,
+    mirrorDerivedRecords,
+    followCompanions,
+  ].map((start) => start());
+  return () => stops.forEach((stop) => stop());
+}

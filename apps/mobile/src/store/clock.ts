@@ -1,0 +1,24 @@
+import type { CivilDate } from '@rlt/records';
+import { create } from 'zustand';
+
+import { civilDateOf, localTime, plusDays } from '@/domain/time/civil';
+import { onForeground } from '@/services/lifecycle';
+
+export const useClock = create<{ today: CivilDate }>(() => ({ today: civilDateOf(new Date()) }));
+
+/** Turns the day over at midnight, and on return to the foreground, where timers had stopped. */
+export function followClock(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function tick(): void {
+    const today = civilDateOf(new Date());
+    if (today !== useClock.getState().today) useClock.setState({ today });
+    clearTimeout(timer);
+    timer = setTimeout(tick, localTime(plusDays(today, 1), 0).getTime() - Date.now());
+  }
+  tick();
+  const stopListening = onForeground(tick);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}

@@ -1,0 +1,3 @@
+export function mirrorDerivedRecords(): () => void {
+  return () => {};
+}
