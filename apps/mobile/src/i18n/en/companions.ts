@@ -1,1 +1,4 @@
-export const companions = {};
+export const companions = {
+  channel: { rest: 'Rest timer', plan: 'Morning reminder' },
+  restOver: { title: 'Rest is over', body: 'Time for your next set.' },
+};

@@ -1,0 +1,32 @@
+import { reporter } from './reporter';
+
+const EMAIL_OR_TOKEN = /[^\s"'<>@]+@[^\s"'<>@/]+\.[a-z]{2,}|eyJ[\w.-]+/gi;
+
+const anonymous = (text: string): string => text.replace(EMAIL_OR_TOKEN, '[removed]');
+
+/** A copy with no cause or other fields, and with no address or token in its message. */
+function reportOf(thrown: unknown): Error {
+  if (!(thrown instanceof Error)) {
+    return new Error(typeof thrown === 'string' ? anonymous(thrown) : `A thrown ${typeof thrown}`);
+  }
+  const message = anonymous(thrown.message);
+  const stack = thrown.stack?.replace(thrown.message, () => message);
+  return Object.assign(new Error(message), { name: thrown.name, stack });
+}
+
+async function quietly(report: () => unknown): Promise<void> {
+  try {
+    await report();
+  } catch {
+    // There is nowhere left to report this, and it must not become a crash of its own.
+  }
+}
+
+export function recordError(error: unknown): void {
+  void quietly(() => reporter.record(reportOf(error)));
+}
+
+/** The account id is all that a report knows of the person. */
+export function setCrashUser(accountId: string | null): void {
+  void quietly(() => reporter.identify(accountId ?? ''));
+}
