@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { civilDate, openObject, uuid } from './fields';
+import { civilDate, openObject, shortText, uuid, within } from './fields';
+import { LIMITS } from './limits';
 
 const amount = z.int().min(0).max(100_000);
 
@@ -17,7 +18,12 @@ export type NutritionTarget = z.infer<typeof nutritionTargetSchema>;
 export const sessionChoiceSchema = openObject({
   date: civilDate,
   plannedSessionId: uuid,
+  /** The recovery adjustment was taken back. */
   undone: z.boolean().optional(),
+  /** `cut`: a red day's long run at 70%. `sore`: lighter leg work. `rest`: left out on purpose. */
+  relief: z.enum(['cut', 'sore', 'rest']).optional(),
+  /** The most that a long run may be, after missed training. */
+  capKm: within(LIMITS.runKm).optional(),
 });
 export type SessionChoice = z.infer<typeof sessionChoiceSchema>;
 
@@ -26,5 +32,15 @@ export const absenceSchema = openObject({
   from: civilDate,
   to: civilDate,
   mode: z.enum(['clear', 'lighten']),
+  /** Sessions that were already logged when this was saved, which stay as they were. */
+  spared: z.array(uuid).max(200).optional(),
 });
 export type Absence = z.infer<typeof absenceSchema>;
+
+/** The day's check-in, and the offers that were turned down on it. */
+export const dayNoteSchema = openObject({
+  date: civilDate,
+  soreLegs: z.boolean().optional(),
+  declined: z.array(shortText).max(100).optional(),
+});
+export type DayNote = z.infer<typeof dayNoteSchema>;

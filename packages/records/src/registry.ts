@@ -2,7 +2,7 @@ import { v5 } from 'uuid';
 import type { z } from 'zod';
 
 import { entitlementSchema, userSchema } from './athlete';
-import { absenceSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
+import { absenceSchema, dayNoteSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
 import { healthDailySchema, recoveryScoreSchema } from './health';
 import { trainingMaxSchema } from './lifting';
 import { raceResultSchema, raceSchema } from './running';
@@ -17,6 +17,7 @@ const DAILY_SCHEMAS = {
   RecoveryScore: recoveryScoreSchema,
   NutritionTarget: nutritionTargetSchema,
   SessionChoice: sessionChoiceSchema,
+  DayNote: dayNoteSchema,
 };
 
 export const RECORD_SCHEMAS = {

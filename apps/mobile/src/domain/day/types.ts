@@ -1,4 +1,5 @@
 import type {
+  Absence,
   Adjustment,
   CivilDate,
   LiftLog,
@@ -25,14 +26,28 @@ export interface DayContext {
   liftCheckpoint?: LiftCheckpoint;
 }
 
+/** Why a session is lighter than planned, apart from the recovery score. */
+export type Relief = Absence['reason'] | 'ramp' | 'capped' | 'cut' | 'sore';
+
+/** An absence as it bears on one day: under way, or over and being ramped back from. */
+export interface Disruption {
+  absence: Saved<Absence>;
+  /** Null during the absence itself. `day` counts from 1. */
+  ramp: { day: number; days: number } | null;
+}
+
 interface DayEntry {
   id: string;
   date: CivilDate;
+  /** A cleared session is `skipped`, also when its day is still to come. */
   status: 'planned' | 'started' | 'done' | 'skipped';
   /** What is applied now: `none` after an undo. */
   adjustment: Adjustment;
   /** What the day's recovery asks for, undone or not. */
   suggested: Adjustment;
+  reliefs: Relief[];
+  /** Why the session was taken out of the day on purpose. */
+  cleared?: Absence['reason'] | 'rest';
 }
 
 export interface DayRun extends DayEntry {
@@ -52,6 +67,8 @@ export interface DayLift extends DayEntry {
   sets: PrescribedSet[];
   /** Whether progression should ignore this session. */
   neutral: boolean;
+  /** Why the green day's top set is better left out. */
+  skipAdvised?: 'deload' | 'taper' | 'illness' | 'sore';
   log?: Saved<LiftLog>;
 }
 
@@ -62,6 +79,7 @@ export interface TrainingDay {
   position: PlanPosition | null;
   /** Null for a day that is still to come. */
   recovery: Recovery | null;
+  disruption: Disruption | null;
   /** In the order in which to do them. */
   sessions: DaySession[];
   /** Logs that belong to no planned session. */
