@@ -6,7 +6,6 @@ export const newId = (): string => randomUUID();
 export interface DeviceLocale {
   languageTag: string;
   regionCode: string | null;
-  currencyCode: string | null;
 }
 
 export const deviceLocale = (): DeviceLocale => getLocales()[0];
