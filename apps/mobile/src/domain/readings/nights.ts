@@ -1,0 +1,58 @@
+import type { CivilDate } from '@rlt/records';
+
+import { civilDateOf, localTime, plusDays } from '../time/civil';
+
+/** In ms since the epoch. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export const HOUR_MS = 3_600_000;
+
+/** Awake for longer than this, and what follows is another sleep. */
+const LONGEST_WAKING_MS = HOUR_MS;
+const SHORTEST_LATE_SLEEP_MS = 3 * HOUR_MS;
+const NIGHT_HOURS = { from: 21, to: 7 };
+
+interface Bout extends Interval {
+  asleepMs: number;
+}
+
+/** Joins intervals into sleeps, counting time that several sources report only once. */
+function boutsOf(asleep: readonly Interval[]): Bout[] {
+  const bouts: Bout[] = [];
+  const inOrder = asleep.filter(({ start, end }) => end > start).sort((a, b) => a.start - b.start);
+  for (const { start, end } of inOrder) {
+    const bout = bouts[bouts.length - 1];
+    if (!bout || start - bout.end > LONGEST_WAKING_MS) {
+      bouts.push({ start, end, asleepMs: end - start });
+    } else if (end > bout.end) {
+      bout.asleepMs += end - Math.max(start, bout.end);
+      bout.end = end;
+    }
+  }
+  return bouts;
+}
+
+/** The day whose night a sleep belongs to, or null for a nap. */
+function morningAfter({ start, end, asleepMs }: Bout): CivilDate | null {
+  const middle = new Date((start + end) / 2);
+  const date = plusDays(civilDateOf(middle), middle.getHours() >= 16 ? 1 : 0);
+  const touchesNight =
+    end > +localTime(plusDays(date, -1), NIGHT_HOURS.from) &&
+    start < +localTime(date, NIGHT_HOURS.to);
+  // Someone who comes off a night shift sleeps through the morning instead.
+  const isLateSleep = asleepMs >= SHORTEST_LATE_SLEEP_MS && new Date(start).getHours() < 12;
+  return touchesNight || isLateSleep ? date : null;
+}
+
+/** Minutes asleep in each night, by the day that the night ends on. */
+export function sleepByNight(asleep: readonly Interval[]): Map<CivilDate, number> {
+  const minutes = new Map<CivilDate, number>();
+  for (const bout of boutsOf(asleep)) {
+    const date = morningAfter(bout);
+    if (date) minutes.set(date, (minutes.get(date) ?? 0) + bout.asleepMs / 60_000);
+  }
+  return minutes;
+}

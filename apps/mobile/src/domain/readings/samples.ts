@@ -1,0 +1,62 @@
+import type { CivilDate, HrvMethod } from '@rlt/records';
+
+import { geometricMean } from '../recovery/baseline';
+import { datesIn, localTime, plusDays, type DateSpan } from '../time/civil';
+import { HOUR_MS, sleepByNight, type Interval } from './nights';
+import {
+  hasReadings,
+  isPossible,
+  storedPrecision,
+  type DatedReadings,
+  type ReadingField,
+} from './types';
+
+export interface Sample {
+  /** When it ended, in ms since the epoch. */
+  at: number;
+  value: number;
+}
+
+/** What a health store holds, in ms and bpm, from every app that writes to it. */
+export interface StoreSamples {
+  hrvMethod: HrvMethod;
+  hrv: Sample[];
+  restingHr: Sample[];
+  asleep: Interval[];
+}
+
+export const DAYS_READ_BEFORE = 2;
+
+/** Starts early, as a store matches a sample by its start, and a resting HR can span a whole day. */
+export const sampleWindow = ({ from, to }: DateSpan): Interval => ({
+  start: +localTime(plusDays(from, -DAYS_READ_BEFORE), 0),
+  end: +localTime(plusDays(to, 1), 0),
+});
+
+const possible = (field: ReadingField, samples: Sample[]): Sample[] =>
+  samples.filter(({ value }) => isPossible(field, value)).sort((a, b) => a.at - b.at);
+
+/** One entry for each day of the span that has a reading. */
+export function readingsFromSamples(samples: StoreSamples, span: DateSpan): DatedReadings[] {
+  const hrv = possible('hrvMs', samples.hrv);
+  const restingHr = possible('restingHr', samples.restingHr);
+  const sleep = sleepByNight(samples.asleep);
+
+  function dayOfSamples(date: CivilDate): DatedReadings {
+    const evening = +localTime(plusDays(date, -1), 21);
+    const noon = +localTime(date);
+    const overnight = hrv.filter(({ at }) => at >= evening && at < noon).map(({ value }) => value);
+    const found = [
+      ['hrvMs', overnight.length ? geometricMean(overnight) : undefined],
+      ['restingHr', restingHr.filter(({ at }) => at > noon - 24 * HOUR_MS && at <= noon).pop()?.value],
+      ['sleepMin', sleep.get(date)],
+    ] as const;
+    const day: DatedReadings = { date, hrvMethod: samples.hrvMethod };
+    for (const [field, value] of found) {
+      if (isPossible(field, value)) day[field] = storedPrecision(field, value);
+    }
+    return day;
+  }
+
+  return datesIn(span).map(dayOfSamples).filter(hasReadings);
+}

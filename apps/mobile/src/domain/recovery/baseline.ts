@@ -1,0 +1,75 @@
+import type { CivilDate } from '@rlt/records';
+
+import { readingsIn, seriesOn, type ReadingDays } from '../readings/merge';
+import type { HrvSeries, ReadingField } from '../readings/types';
+import { plusDays } from '../time/civil';
+import type { NormalRange } from './types';
+
+export const BASELINE_DAYS = 14;
+export const BASELINE_MINIMUM = 5;
+
+/** The floors keep steady readings from dividing by zero. */
+const LN_HRV_SD_FLOOR = 0.01;
+const RESTING_HR_SD_FLOOR = 0.5;
+
+/** What a reading is measured against. */
+export interface Yardstick {
+  range: NormalRange;
+  zOf: (value: number) => number;
+}
+
+export const meanOf = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export const geometricMean = (values: readonly number[]): number =>
+  Math.exp(meanOf(values.map(Math.log)));
+
+function spreadOf(values: readonly number[], floor: number): { mean: number; sd: number } {
+  const mean = meanOf(values);
+  const squares = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
+  return { mean, sd: Math.max(floor, Math.sqrt(squares / (values.length - 1))) };
+}
+
+/** HRV is skewed, so it is compared on a log scale. The range is `width` deviations each way. */
+export function hrvYardstick(values: readonly number[], width = 1): Yardstick {
+  const { mean, sd } = spreadOf(values.map(Math.log), LN_HRV_SD_FLOOR);
+  const at = (z: number): number => Math.exp(mean + z * sd);
+  return {
+    range: { low: at(-width), middle: at(0), high: at(width) },
+    zOf: (value) => (Math.log(value) - mean) / sd,
+  };
+}
+
+function restingHrYardstick(values: readonly number[]): Yardstick {
+  const { mean, sd } = spreadOf(values, RESTING_HR_SD_FLOOR);
+  return {
+    range: { low: mean - sd, middle: mean, high: mean + sd },
+    zOf: (value) => (mean - value) / sd,
+  };
+}
+
+const SLEEP_YARDSTICK: Yardstick = {
+  range: { low: 420, middle: 480, high: 540 },
+  zOf: (minutes) => (minutes - 480) / 60,
+};
+
+export const hrvValues = (days: ReadingDays, series: HrvSeries | undefined): number[] =>
+  days.flatMap((day) => (series && day.hrvBySeries[series]) ?? []);
+
+export const baselineDays = (days: ReadingDays, date: CivilDate): ReadingDays =>
+  readingsIn(days, { from: plusDays(date, -BASELINE_DAYS), to: plusDays(date, -1) });
+
+/** A day's yardsticks. An input with too few baseline days of its own has none. */
+export function yardsticksOn(
+  days: ReadingDays,
+  date: CivilDate,
+): Record<ReadingField, Yardstick | undefined> {
+  const baseline = baselineDays(days, date);
+  const hrv = hrvValues(baseline, seriesOn(days, date));
+  const restingHr = baseline.flatMap((day) => day.restingHr ?? []);
+  return {
+    hrvMs: hrv.length >= BASELINE_MINIMUM ? hrvYardstick(hrv) : undefined,
+    restingHr: restingHr.length >= BASELINE_MINIMUM ? restingHrYardstick(restingHr) : undefined,
+    sleepMin: SLEEP_YARDSTICK,
+  };
+}
