@@ -1,0 +1,55 @@
+import type { PlanOutline } from '@/domain/running/outline';
+
+export const FIVE_K: readonly PlanOutline[] = [
+  {
+    distance: '5K',
+    level: 'beginner',
+    method: 'Higdon',
+    lengths: [8, 7, 4, 3],
+    runDays: 3,
+    weekKm: [6.5, 7.5, 8.5, 7, 9, 10, 12, 7],
+    longKm: [2.5, 3, 3.5, 3, 4, 4.5, 5],
+    taperWeeks: 1,
+    workouts: {},
+    runWalk: [
+      [60, 90],
+      [90, 90],
+      [180, 90],
+      [180, 60],
+      [300, 60],
+      [480, 60],
+    ],
+  },
+  {
+    distance: '5K',
+    level: 'intermediate',
+    method: 'Daniels',
+    lengths: [10, 6, 3],
+    runDays: 4,
+    weekKm: [22, 24, 25, 20, 27, 28, 23, 31, 33, 14],
+    longKm: [9, 10, 10, 8, 11, 11, 9, 12, 13],
+    taperWeeks: 1,
+    workouts: {
+      base: [['tempo'], ['interval']],
+      build: [['interval'], ['interval'], ['tempo']],
+      peak: [['interval']],
+      taper: [['interval']],
+    },
+  },
+  {
+    distance: '5K',
+    level: 'advanced',
+    method: 'Daniels',
+    lengths: [12, 8, 5],
+    runDays: 5,
+    weekKm: [40, 43, 46, 37, 48, 51, 41, 54, 57, 47, 41, 23],
+    longKm: [12, 13, 14, 11, 14, 15, 12, 16, 17, 14, 12],
+    taperWeeks: 2,
+    workouts: {
+      base: [['tempo'], ['interval']],
+      build: [['interval', 'tempo']],
+      peak: [['interval', 'tempo']],
+      taper: [['interval']],
+    },
+  },
+];

@@ -1,0 +1,34 @@
+import { LIMITS, civilDate, type CivilDate, type RunPlanTemplate } from '@rlt/records';
+
+import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
+
+/** The Monday of week 1, for a plan whose last week holds the race. */
+export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
+  plusDays(mondayOf(raceDate), -7 * (weeks - 1));
+
+export const planFits = (
+  plan: Pick<RunPlanTemplate, 'weeks'>,
+  raceDate: CivilDate,
+  today: CivilDate,
+): boolean => weekOneOf(raceDate, plan.weeks) >= today;
+
+/** The length of the longest plan that would fit. */
+export const weeksLeftFor = (raceDate: CivilDate, today: CivilDate): number =>
+  Math.max(0, Math.floor(daysBetween(today, mondayOf(raceDate)) / 7) + 1);
+
+/** The first race day that a plan of this length fits. */
+export const earliestRaceFor = (weeks: number, today: CivilDate): CivilDate =>
+  plusDays(mondayOf(plusDays(today, 6)), 7 * (weeks - 1));
+
+export const raceDateSpan = (today: CivilDate): DateSpan => ({
+  from: plusDays(today, 7 * LIMITS.raceWeeks.min),
+  to: plusDays(today, 7 * LIMITS.raceWeeks.max),
+});
+
+export type RaceDateProblem = 'notADate' | 'tooSoon' | 'tooFar';
+
+export function raceDateProblem(today: CivilDate, date: CivilDate): RaceDateProblem | null {
+  if (!civilDate.safeParse(date).success) return 'notADate';
+  const { from, to } = raceDateSpan(today);
+  return date < from ? 'tooSoon' : date > to ? 'tooFar' : null;
+}

@@ -1,0 +1,46 @@
+import type { Limit, Race, RaceDistance, RaceResult } from '@rlt/records';
+
+import { RACE_KM } from './runs';
+import { predictedSec, vdotOf } from './vdot';
+
+const [MINUTE, HOUR] = [60, 3600];
+
+/** Finish times that can be meant: from about the world record to a steady walk. */
+export const FINISH_SEC: Record<RaceDistance, Limit> = {
+  '5K': { min: 12.5 * MINUTE, max: 75 * MINUTE },
+  '10K': { min: 26 * MINUTE, max: 2.5 * HOUR },
+  HM: { min: 56 * MINUTE, max: 5 * HOUR },
+  M: { min: 2 * HOUR - MINUTE, max: 10 * HOUR },
+};
+
+/** How much faster than predicted a target can be. One block of training brings a few per cent. */
+const WITHIN_REACH = 0.03;
+const A_STRETCH = 0.07;
+
+export interface Outlook {
+  /** The finish that the latest result predicts. */
+  predictedSec?: number;
+  /** Only with both a result and a target. */
+  verdict?: 'withinReach' | 'stretch' | 'farBeyond';
+  /** The time to pace the race for: the target, unless that is far beyond the prediction. */
+  goalSec: number;
+}
+
+export function outlookFor(
+  race: Pick<Race, 'distance' | 'targetTimeSec'>,
+  result: Pick<RaceResult, 'km' | 'timeSec'> | undefined,
+): Outlook | null {
+  const target = race.targetTimeSec;
+  if (!result) return target ? { goalSec: target } : null;
+
+  const predicted = predictedSec(vdotOf(result.km, result.timeSec), RACE_KM[race.distance]);
+  if (!target) return { predictedSec: predicted, goalSec: predicted };
+
+  const gain = 1 - target / predicted;
+  const verdict = gain <= WITHIN_REACH ? 'withinReach' : gain <= A_STRETCH ? 'stretch' : 'farBeyond';
+  return {
+    predictedSec: predicted,
+    verdict,
+    goalSec: verdict === 'farBeyond' ? predicted : target,
+  };
+}

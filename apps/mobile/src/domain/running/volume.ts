@@ -1,0 +1,39 @@
+import type { RunPlanTemplate } from '@rlt/records';
+
+import { totalKm, type WeekRun } from './runs';
+
+export const runsInWeek = (plan: RunPlanTemplate, week: number): WeekRun[] =>
+  plan.sessions.filter((run) => run.week === week);
+
+export const longestKmOf = (runs: readonly { km: number }[]): number =>
+  Math.max(0, ...runs.map((run) => run.km));
+
+/** Each week's distance, the race left out. */
+export const weeklyKmOf = (plan: RunPlanTemplate): number[] =>
+  plan.phases.map((_, index) => totalKm(runsInWeek(plan, index + 1)));
+
+export interface PlanFigures {
+  runDays: number;
+  firstWeekKm: number;
+  firstLongKm: number;
+  peakKm: number;
+  longestKm: number;
+}
+
+export function figuresOf(plan: RunPlanTemplate): PlanFigures {
+  const first = runsInWeek(plan, 1);
+  return {
+    runDays: first.length,
+    firstWeekKm: totalKm(first),
+    firstLongKm: longestKmOf(first),
+    peakKm: Math.max(...weeklyKmOf(plan)),
+    longestKm: longestKmOf(plan.sessions),
+  };
+}
+
+/** The least that a runner should be used to before a week of `km`: it may add 15%, or 3 km. */
+export const baseNeededFor = (km: number): number =>
+  Math.max(km - 10, Math.min(km / 1.15, km - 3));
+
+/** How much a long run may add to the longest so far. */
+export const longRunStepKm = (plan: RunPlanTemplate): number => (plan.distance === 'M' ? 3 : 2);

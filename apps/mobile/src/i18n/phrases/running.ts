@@ -1,0 +1,125 @@
+import type { RunDetail, RunStep, Zone } from '@rlt/records';
+
+import type { Paces } from '@/domain/running/paces';
+import { stepKm, stepsOf, stepZone } from '@/domain/running/runs';
+import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { distanceText, paceFigure, paceText } from './measures';
+
+const isRunWalk = (run: RunDetail): boolean => run.steps?.[0]?.kind === 'runWalk';
+
+const isMarathonPace = (run: RunDetail): boolean => run.type === 'tempo' && run.zone === 3;
+
+/** "Tempo run". */
+export function runName(run: RunDetail): string {
+  if (isMarathonPace(run)) return t('running.marathonPace');
+  if (isRunWalk(run) && run.type !== 'long') return t('running.runWalk');
+  return t(`common.runType.${run.type}`);
+}
+
+/** "Tempo run · 10 km". */
+export const runTitle = (run: RunDetail, units: Units): string =>
+  t('running.title', { type: runName(run), distance: distanceText(run.km, units.distance) });
+
+/** "5:56–6:38 /km". */
+export function zonePaceText(zone: Zone, paces: Paces, { distance: unit }: Units): string {
+  const { fast, slow } = paces.zones[zone];
+  if (zone === 1) return t('running.slowerThan', { pace: paceText(fast, unit) });
+  if (fast === slow) return paceText(fast, unit);
+  return t('running.paceRange', { fast: paceFigure(fast, unit), slow: paceText(slow, unit) });
+}
+
+/** The pace; or the effort when there is none; or both when the pace is only rough. */
+export function paceOrEffortText(zone: Zone, paces: Paces | null, units: Units): string {
+  const effort = t(`running.effort.${zone}`);
+  if (!paces) return effort;
+  const pace = zonePaceText(zone, paces, units);
+  return paces.rough ? t('running.paceWithEffort', { pace, effort }) : pace;
+}
+
+/** "Zone 4 · 5:06 /km". */
+export const zoneText = (zone: Zone, paces: Paces | null, units: Units): string =>
+  t('running.zoneLine', { zone, pace: paceOrEffortText(zone, paces, units) });
+
+export const racePaceText = (paces: Paces | null, units: Units): string =>
+  paces?.race ? paceText(paces.race, units.distance) : t('running.raceEffort');
+
+const spellText = (seconds: number): string =>
+  seconds % 60 ? t('running.seconds', { seconds }) : t('common.minutes', { minutes: seconds / 60 });
+
+/** Repeats are track distances in either unit; four laps count as a mile. */
+function repeatText(km: number, { distance: unit }: Units): string {
+  const whole = unit === 'mi' ? km === 1.6 : km >= 1;
+  return whole ? distanceText(km, unit) : t('running.metres', { metres: Math.round(km * 1000) });
+}
+
+function stepText(step: RunStep, paces: Paces | null, units: Units): string {
+  const distance =
+    step.kind === 'repeats' ? repeatText(step.km, units) : distanceText(step.km, units.distance);
+  if (step.kind === 'runWalk') {
+    const spells = { run: spellText(step.runSec), walk: spellText(step.walkSec) };
+    return t('running.step.runWalk', { distance, ...spells });
+  }
+  if (step.zone === 2) return t('running.step.easy', { distance });
+
+  const effort = t(`running.effort.${step.zone}`);
+  const pace = paces && zonePaceText(step.zone, paces, units);
+  const piece = pace
+    ? t(`running.step.${paces.rough ? 'atPaceAndEffort' : 'atPace'}`, { distance, pace, effort })
+    : t('running.step.byEffort', { distance, effort });
+  if (step.kind === 'steady') return piece;
+  return t('running.step.repeats', { count: step.count, piece, jog: spellText(step.jogSec) });
+}
+
+/** The last easy step takes up the rounding, so that the steps add up to the run in miles too. */
+function stepsAsShown(run: RunDetail, { distance: unit }: Units): RunStep[] {
+  const steps = stepsOf(run);
+  const shown = (km: number): number => roundTo(fromKm(km, unit), 0.1);
+  const last = steps.findLastIndex((step) => step.kind === 'steady' && step.zone === 2);
+  const others = steps.reduce((sum, step, i) => sum + (i === last ? 0 : shown(stepKm(step))), 0);
+  return steps.map((step, i) =>
+    i === last ? { ...step, km: toKm(shown(run.km) - others, unit) } : step,
+  );
+}
+
+export interface StepLine {
+  label: string;
+  text: string;
+  zone: Zone;
+  /** Its share of the run's distance. */
+  share: number;
+}
+
+const STEP_LABELS = [
+  ['repeat'],
+  ['start', 'finish'],
+  ['warmUp', 'work', 'coolDown'],
+] as const satisfies string[][];
+
+export function runStepLines(run: RunDetail, paces: Paces | null, units: Units): StepLine[] {
+  return stepsAsShown(run, units).map((step, index, { length }) => ({
+    label: t(`running.step.${STEP_LABELS[length - 1]?.[index] ?? 'work'}`),
+    text: stepText(step, paces, units),
+    zone: stepZone(step),
+    share: stepKm(step) / run.km,
+  }));
+}
+
+/** "2 km easy, 5 × 1 km at 4:42 /km with 2 min jog, 2 km easy". */
+export function runStepsText(run: RunDetail, paces: Paces | null, units: Units): string {
+  if (run.type === 'race') {
+    const distance = distanceText(run.km, units.distance);
+    return t('running.step.atPace', { distance, pace: racePaceText(paces, units) });
+  }
+  return runStepLines(run, paces, units)
+    .map((line) => line.text)
+    .join(', ');
+}
+
+export function runPurposeText(run: RunDetail): string {
+  if (isRunWalk(run)) return t('running.purpose.runWalk');
+  if (isMarathonPace(run)) return t('running.purpose.marathonPace');
+  if (run.type === 'long' && run.steps?.length) return t('running.purpose.fastFinish');
+  return t(`running.purpose.${run.type}`);
+}
