@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
-import { civilDate, openObject, shortText, within } from './fields';
+import { civilDate, instant, openObject, shortText, uuid, within } from './fields';
 import { LIMITS } from './limits';
 
 export const MAIN_LIFTS = ['squat', 'bench', 'deadlift', 'press'] as const;
 export type MainLift = (typeof MAIN_LIFTS)[number];
+
+/** The lifts whose load progresses: the main four, and the row of 5×5. */
+export const TRACKED_LIFTS = [...MAIN_LIFTS, 'row'] as const;
+export type TrackedLift = (typeof TRACKED_LIFTS)[number];
 
 export const LIFT_PROGRAM_IDS = ['5/3/1', '5x5', 'RSS'] as const;
 export type LiftProgramId = (typeof LIFT_PROGRAM_IDS)[number];
@@ -19,11 +23,27 @@ export type LiftTaper = (typeof LIFT_TAPERS)[number];
 const reps = within(LIMITS.reps).int();
 const kg = within(LIMITS.loadKg);
 
+export const MAX_SETS = 200;
+export const setIndex = z.int().min(0).max(MAX_SETS);
+
+/**
+ * A load that the athlete set: at the start, or by an edit or a hold. Each is a record of its own,
+ * and the logs after it move the load on.
+ */
 export const trainingMaxSchema = openObject({
-  exercise: z.enum(MAIN_LIFTS),
+  exercise: z.enum(TRACKED_LIFTS),
+  /** The training max of 5/3/1, or the working load of the other programs. */
   kg,
-  /** Progress is counted from the logs of this day on. */
   since: civilDate.optional(),
+  /** Its place among the lift's records of that day. */
+  order: z.int().min(0).max(10_000).optional(),
+  /** The log of that day that it came after. */
+  afterLogId: uuid.optional(),
+  program: z.enum(LIFT_PROGRAM_IDS).optional(),
+  /** The 1RM that a starting load was worked out from. An estimate can pass the limit on loads. */
+  oneRepMaxKg: z.number().min(0).max(2000).optional(),
+  /** Stops the rise at the end of this 5/3/1 cycle, or every rise until the next edit. */
+  hold: z.enum(['cycle', 'always']).optional(),
 });
 export type TrainingMax = z.infer<typeof trainingMaxSchema>;
 
@@ -32,6 +52,8 @@ export const prescribedSetSchema = openObject({
   reps,
   kg,
   role: z.enum(['warmup', 'work', 'accessory']).default('work'),
+  /** The load before rounding, so that an eased load is still rounded only once. */
+  exactKg: z.number().min(0).optional(),
   allOut: z.boolean().optional(),
   /** The green day's extra top set. */
   optional: z.boolean().optional(),
@@ -51,6 +73,11 @@ export const loggedSetSchema = openObject({
   reps,
   kg,
   rpe: within(LIMITS.rpe).nullish(),
+  /** Lets a set that the watch sends twice be logged once. */
+  id: shortText.optional(),
+  /** Which of the log's prescribed sets it was. A set that the athlete added has none. */
+  index: setIndex.optional(),
+  at: instant.optional(),
 });
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { civilDate, instant, openObject, uuid } from './fields';
-import { loggedSetSchema, prescribedSetSchema } from './lifting';
+import {
+  LIFT_PROGRAM_IDS,
+  LIFT_TAPERS,
+  loggedSetSchema,
+  MAX_SETS,
+  prescribedSetSchema,
+  setIndex,
+} from './lifting';
 import { loggedRunSchema } from './running';
 import { ADJUSTMENTS } from './schedule';
 
@@ -15,16 +22,28 @@ const logged = {
 };
 
 export const sessionLogSchema = z.discriminatedUnion('kind', [
-  openObject({ ...logged, kind: z.literal('run'), run: loggedRunSchema }),
+  openObject({
+    ...logged,
+    kind: z.literal('run'),
+    run: loggedRunSchema,
+    /** The health store's workout that it came from. */
+    workout: openObject({ id: z.string().max(200), start: instant, end: instant }).optional(),
+  }),
   openObject({
     ...logged,
     kind: z.literal('lift'),
-    sets: z.array(loggedSetSchema).max(200),
+    sets: z.array(loggedSetSchema).max(MAX_SETS),
     /** The sets that were asked for when the lift started. */
-    prescribed: z.array(prescribedSetSchema).max(200).optional(),
+    prescribed: z.array(prescribedSetSchema).max(MAX_SETS).optional(),
+    /** Indexes of prescribed sets that the athlete passed over. */
+    skipped: z.array(setIndex).max(MAX_SETS).optional(),
     inProgress: z.boolean().optional(),
     /** Counts neither as a rise nor as a failure: an eased or lightened session. */
     neutral: z.boolean().optional(),
+    /** As they stood at the start, so that a later change of plan or unit leaves progress as it was. */
+    program: z.enum(LIFT_PROGRAM_IDS).optional(),
+    taper: z.enum(LIFT_TAPERS).optional(),
+    unit: z.enum(['kg', 'lb']).optional(),
   }),
 ]);
 export type SessionLog = z.infer<typeof sessionLogSchema>;

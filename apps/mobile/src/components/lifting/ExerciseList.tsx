@@ -1,0 +1,88 @@
+import type { PrescribedSet } from '@rlt/records';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isBelowBar } from '@/domain/lifting/exercises';
+import type { LoadOrigin } from '@/domain/lifting/origins';
+import { byExercise } from '@/domain/lifting/sets';
+import type { Units, WeightUnit } from '@/domain/units/units';
+import { exerciseName, originText, setLines, setText, taperText } from '@/i18n/phrases/lifting';
+
+import { Column, Disc, Divider, Notice, Pill, Row, Txt } from '../ui';
+
+interface RowProps {
+  exercise: string;
+  letter: string;
+  sets: PrescribedSet[];
+  origin?: LoadOrigin;
+  unit: WeightUnit;
+}
+
+function PrescribedExercise({ exercise, letter, sets, origin, unit }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const name = exerciseName(exercise);
+  const listed = (some: PrescribedSet[]): string =>
+    some.map((set) => setText(set, unit)).join(', ');
+  const warmUps = sets.filter((set) => set.role === 'warmup');
+  const optional = sets.filter((set) => set.optional);
+  const main = sets.filter((set) => set.role !== 'warmup' && !set.optional);
+  return (
+    <Row gap="snug" align="flex-start" role="group" aria-label={name}>
+      <Disc label={letter} hue={sets[0]?.role === 'accessory' ? 'grey' : 'coral'} />
+      <Column grow gap="none">
+        <Row spread wrap>
+          <Txt as="lead">{name}</Txt>
+          {origin?.provisional && <Pill label={t('lifting.sets.provisional')} />}
+        </Row>
+        {warmUps.length > 0 && (
+          <Txt as="note">{t('lifting.sets.warmUp', { sets: listed(warmUps) })}</Txt>
+        )}
+        {setLines(main, unit).map((line, index) => (
+          <Txt key={index} as="strong" ink="body">
+            {line}
+          </Txt>
+        ))}
+        {optional.length > 0 && (
+          <Txt as="strong" ink="green">
+            {t('lifting.sets.optional', { sets: setLines(optional, unit).join(', ') })}
+          </Txt>
+        )}
+        {origin && <Txt as="note">{originText(origin, unit)}</Txt>}
+      </Column>
+    </Row>
+  );
+}
+
+interface Props {
+  sets: readonly PrescribedSet[];
+  /** With them, each load says where it came from, and a taper says that it is one. */
+  origins?: readonly LoadOrigin[];
+  units: Units;
+}
+
+export function ExerciseList({ sets, origins, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  const taper = origins?.[0]?.taper;
+  const footnotes = [
+    sets.some((set) => set.allOut) && t('lifting.sets.allOut'),
+    sets.some((set) => isBelowBar(set, units.weight)) && t('lifting.sets.belowBar'),
+  ].filter(Boolean);
+  return (
+    <Column>
+      {taper && <Notice glyph="trending-down-outline" message={taperText(taper)} />}
+      {byExercise(sets).map(([exercise, own], index) => (
+        <Fragment key={exercise}>
+          {index > 0 && <Divider />}
+          <PrescribedExercise
+            exercise={exercise}
+            letter={String.fromCharCode(65 + index)}
+            sets={own}
+            origin={origins?.find((origin) => origin.exercise === exercise)}
+            unit={units.weight}
+          />
+        </Fragment>
+      ))}
+      {footnotes.length > 0 && <Txt as="note">{footnotes.join(' ')}</Txt>}
+    </Column>
+  );
+}

@@ -1,0 +1,68 @@
+import type { CivilDate, LiftLog, LiftProgramId, TrainingMax } from '@rlt/records';
+
+import type { Journal, Saved } from '../journal/journal';
+import { enrollmentOn } from '../schedule/timeline';
+import { byDate } from '../time/civil';
+import type { WeightUnit } from '../units/units';
+import { afterMax, type LiftProgress } from './progress';
+import { afterLog } from './progression';
+
+/** Something that moved a load. */
+export type LiftEvent = { date: CivilDate } & ({ log: Saved<LiftLog> } | { max: TrainingMax });
+
+const startOrder = (log: Saved<LiftLog>): string => `${log.date}|${log.startedAt ?? ''}|${log.id}`;
+
+/** Lift logs, oldest first. A session that two phones both logged counts once, by its fuller log. */
+export function liftLogsOf(logs: Journal['SessionLog']): Saved<LiftLog>[] {
+  const bySession = new Map<string, Saved<LiftLog>>();
+  for (const log of logs) {
+    if (log.kind !== 'lift' || log.sets.length === 0) continue;
+    const key = log.plannedSessionId ?? log.id;
+    const other = bySession.get(key);
+    const lead = other ? log.sets.length - other.sets.length || (log.id < other.id ? 1 : -1) : 1;
+    if (lead > 0) bySession.set(key, log);
+  }
+  return [...bySession.values()].sort((a, b) => (startOrder(a) < startOrder(b) ? -1 : 1));
+}
+
+/** Logs and edits in the order in which they happened. */
+export function eventsOf(logs: Saved<LiftLog>[], maxes: Journal['TrainingMax']): LiftEvent[] {
+  const places = new Map(logs.map((log, index) => [log.id, index]));
+  const edits = maxes
+    .map((max) => ({ date: max.since ?? '', max, place: places.get(max.afterLogId ?? '') ?? -1 }))
+    .sort((a, b) => byDate(a, b) || (a.max.order ?? 0) - (b.max.order ?? 0));
+  // An edit stays behind the day's earlier edits, even when the log that it followed is deleted.
+  edits.forEach((edit, index) => {
+    const previous = edits[index - 1];
+    if (previous?.date === edit.date) edit.place = Math.max(edit.place, previous.place);
+  });
+  return [...logs.map((log, place) => ({ date: log.date, log, place })), ...edits].sort(
+    (a, b) => byDate(a, b) || a.place - b.place,
+  );
+}
+
+/** For records that do not name their own program or unit. */
+export interface FoldDefaults {
+  enrollments: Journal['Enrollment'];
+  unit: WeightUnit;
+}
+
+export function afterEvent(
+  progress: LiftProgress,
+  event: LiftEvent,
+  { enrollments, unit }: FoldDefaults,
+): LiftProgress {
+  const program: LiftProgramId =
+    ('log' in event ? event.log : event.max).program ??
+    enrollmentOn(enrollments, event.date)?.liftProgramId ??
+    progress.program ??
+    enrollments[0]?.liftProgramId ??
+    '5/3/1';
+  return 'log' in event
+    ? afterLog(progress, program, event.log, event.log.unit ?? unit)
+    : afterMax(progress, program, event.max);
+}
+
+/** A lift that was left unfinished on an earlier day is over, and counts as it stands. */
+export const isUnderWay = (log: LiftLog, today: CivilDate): boolean =>
+  !!log.inProgress && log.date >= today;

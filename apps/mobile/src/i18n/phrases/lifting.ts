@@ -1,0 +1,97 @@
+import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
+
+import { isAccessory, isTracked } from '@/domain/lifting/exercises';
+import type { LoadOrigin } from '@/domain/lifting/origins';
+import {
+  FAILURES_BEFORE_CUT,
+  RACE_WEEK_PERCENT,
+  ROW_OF_BENCH,
+  START_SHARE,
+} from '@/domain/lifting/programs';
+import type { WeightUnit } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { weightText } from './measures';
+
+type SetFigures = Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'allOut'>;
+
+/** An exercise that this version does not know keeps the name that it was logged under. */
+export const exerciseName = (exercise: string): string =>
+  isTracked(exercise) || isAccessory(exercise) ? t(`lifting.exercise.${exercise}`) : exercise;
+
+export const programName = (program: LiftProgramId): string => t(`lifting.program.${program}`);
+
+export const programAbout = (program: LiftProgramId): string => t(`lifting.about.${program}`);
+
+export const taperText = (taper: LiftTaper): string => t(`lifting.taper.${taper}`);
+
+/** "Squat, bench and row". */
+export function liftTitle(sets: readonly { exercise: string }[]): string {
+  const lifts = [...new Set(sets.map((set) => set.exercise))].filter(isTracked);
+  const names = lifts.map((lift) => t(`lifting.short.${lift}`));
+  const last = names.pop();
+  if (!last) return t('lifting.lift');
+  const title = names.length > 0 ? t('lifting.and', { list: names.join(', '), last }) : last;
+  return title.charAt(0).toUpperCase() + title.slice(1);
+}
+
+const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;
+const isBodyweight = (set: SetFigures): boolean => set.kg === 0 && !isTracked(set.exercise);
+
+/** "5+ × 107.5 kg", or "8 reps" at bodyweight. */
+export const setText = (set: SetFigures, unit: WeightUnit): string =>
+  isBodyweight(set)
+    ? t('lifting.sets.reps', { count: set.reps, reps: repsFigure(set) })
+    : t('lifting.sets.one', { reps: repsFigure(set), load: weightText(set.kg, unit) });
+
+/** One line for each run of like sets: "5 × 5 × 100 kg". */
+export function setLines(sets: readonly SetFigures[], unit: WeightUnit): string[] {
+  const runs: { set: SetFigures; count: number }[] = [];
+  for (const set of sets) {
+    const last = runs.at(-1);
+    if (last && last.set.kg === set.kg && repsFigure(last.set) === repsFigure(set)) last.count += 1;
+    else runs.push({ set, count: 1 });
+  }
+  return runs.map(({ set, count }) =>
+    t(isBodyweight(set) ? 'lifting.sets.unloaded' : 'lifting.sets.line', {
+      count,
+      reps: repsFigure(set),
+      load: weightText(set.kg, unit),
+    }),
+  );
+}
+
+function causeText(origin: LoadOrigin, unit: WeightUnit): string {
+  const { program, exercise, cause, cycle, week, failures } = origin;
+  const load = weightText(origin.kg, unit);
+  if (origin.taper === 'raceWeek') {
+    return t('lifting.origin.light', { percent: RACE_WEEK_PERCENT, load });
+  }
+  if (program === '5/3/1') {
+    return t(origin.deload ? 'lifting.origin.deload' : 'lifting.origin.cycle', {
+      cycle,
+      week,
+      load,
+    });
+  }
+  if (origin.provisional) return t('lifting.origin.provisional');
+  const limit = FAILURES_BEFORE_CUT[program];
+  if (failures > 0) return t('lifting.origin.repeat', { failures, limit });
+  if (cause === 'start' && exercise === 'row') {
+    return t('lifting.origin.rowStart', { percent: Math.round(ROW_OF_BENCH * 100) });
+  }
+  const percent = Math.round(START_SHARE[program] * 100);
+  return t(`lifting.origin.${cause}`, { percent, limit, from: weightText(origin.fromKg, unit) });
+}
+
+/** Where a load came from, in a sentence or two. */
+export function originText(origin: LoadOrigin, unit: WeightUnit): string {
+  const assumed = origin.provisional && origin.program === '5/3/1';
+  return [
+    causeText(origin, unit),
+    origin.hold && t(origin.hold === 'always' ? 'lifting.origin.held' : 'lifting.origin.heldCycle'),
+    assumed && t('lifting.origin.assumed'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
