@@ -61,6 +61,11 @@ export const pullReply = z.object({
   cursor: z.string(),
   more: z.boolean(),
   serverTime: instant.optional(),
+  /**
+   * The server was restored from a backup, and this page starts again from the beginning. It may
+   * have lost changes that it once acknowledged, so the phone should push everything that it holds.
+   */
+  restarted: z.boolean().optional(),
 });
 export type PullReply = z.infer<typeof pullReply>;
 

@@ -1,0 +1,74 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type BetterSqlite3 from 'better-sqlite3';
+import { knex, type Knex } from 'knex';
+
+import type { Settings } from '../config/settings';
+import { bringUpToDate } from './migrations';
+
+export const SQLITE_FILE = 'training.sqlite';
+export const POOL_SIZE = 10;
+
+const COMMON: Knex.Config = {
+  // Knex would otherwise put the bound values, health readings among them, in error messages.
+  compileSqlOnError: false,
+  acquireConnectionTimeout: 10_000,
+  // Every failure also reaches the caller, who logs it safely.
+  log: { warn: () => {}, error: () => {} },
+};
+
+function prepareSqlite(connection: BetterSqlite3.Database, done: (error?: unknown) => void): void {
+  try {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    connection.pragma('secure_delete = ON');
+    done();
+  } catch (error) {
+    connection.close();
+    done(error);
+  }
+}
+
+function sqlite(filename: string): Knex.Config {
+  return {
+    client: 'better-sqlite3',
+    connection: { filename },
+    useNullAsDefault: true,
+    pool: { min: 1, max: 1, afterCreate: prepareSqlite },
+  };
+}
+
+function postgres(connectionString: string): Knex.Config {
+  return {
+    client: 'pg',
+    connection: { connectionString, connectionTimeoutMillis: 5000, keepAlive: true },
+    pool: { min: 0, max: POOL_SIZE },
+  };
+}
+
+async function connect(config: Knex.Config): Promise<Knex> {
+  const db = knex({ ...COMMON, ...config });
+  try {
+    await bringUpToDate(db);
+    return db;
+  } catch (cause) {
+    await db.destroy();
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`The database cannot be opened: ${message || code}`, { cause });
+  }
+}
+
+export async function openStorage(
+  settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
+): Promise<Knex> {
+  if (settings.DATABASE_URL) return connect(postgres(settings.DATABASE_URL));
+  const file = join(settings.DATA_DIR, SQLITE_FILE);
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  // SQLite would create the file readable by everyone.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  return connect(sqlite(file));
+}
+
+export const openMemoryStorage = (): Promise<Knex> => connect(sqlite(':memory:'));

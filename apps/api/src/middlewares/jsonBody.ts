@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+
+import { badRequest } from './refusals';
+
+export const MAX_DEPTH = 32;
+
+const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+
+/** Looks at the bytes, because parsing megabytes of brackets would itself hold up the server. */
+function nestsTooDeep(json: Buffer): boolean {
+  const { length } = json;
+  for (let at = 0, depth = 0; at < length; at++) {
+    const byte = json[at];
+    if (byte === QUOTE) {
+      while (++at < length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
+    } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+      if (++depth > MAX_DEPTH) return true;
+    } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
+  }
+  return false;
+}
+
+async function parseBody(_request: unknown, json: Buffer): Promise<unknown> {
+  if (!json.length) return undefined;
+  if (nestsTooDeep(json)) throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
+  try {
+    return JSON.parse(json.toString());
+  } catch {
+    throw badRequest('The body is not valid JSON.');
+  }
+}
+
+/**
+ * Fastify's own parser fails a whole push over one `__proto__` key. Here that is a field like any
+ * other: `JSON.parse` makes it an own property, and no body is ever merged into another object.
+ */
+export function acceptJsonOnly(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, parseBody);
+}

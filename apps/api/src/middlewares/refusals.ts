@@ -1,0 +1,61 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { PUSH_LIMITS } from '@rlt/records';
+
+/** A request that is turned down, with words that are safe to send back. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+export const badRequest = (message: string): Refusal => new Refusal(400, 'bad_request', message);
+
+export const notSignedIn = (): Refusal =>
+  new Refusal(401, 'unauthorized', 'The token is missing, expired or no longer good.', {
+    'www-authenticate': 'Bearer',
+  });
+
+export const notFound = (): Refusal => new Refusal(404, 'not_found', 'There is no such route.');
+
+export const tooLarge = (): Refusal =>
+  new Refusal(
+    413,
+    'too_large',
+    `The body is too large. A push holds up to ${PUSH_LIMITS.changes} changes and ` +
+      `${PUSH_LIMITS.bytes / 2 ** 20} MB.`,
+  );
+
+export function tooManyRequests(waitMs: number): Refusal {
+  const seconds = String(Math.max(1, Math.ceil(waitMs / 1000)));
+  return new Refusal(429, 'rate_limited', `Too many tries. Wait ${seconds} seconds.`, {
+    'retry-after': seconds,
+  });
+}
+
+function refusalFor(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) return undefined;
+  if (statusCode === 413) return tooLarge();
+  if (statusCode === 415) return badRequest('Send the body as application/json.');
+  return badRequest(error.validation ? error.message : 'The request cannot be read.');
+}
+
+/** Gives every failure the one error shape. What went wrong inside is logged and never sent. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = refusalFor(error);
+  if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
+  const { status, code, message, headers } =
+    refusal ?? new Refusal(500, 'internal', 'The server could not do that. Try again later.');
+  void reply.code(status).headers(headers).send({ error: { code, message } });
+}

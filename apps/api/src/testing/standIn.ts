@@ -1,0 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { FastifyInstance } from 'fastify';
+
+import { assembleServer } from '../app';
+import { readSettings } from '../config/settings';
+import { openMemoryStorage } from '../db/database';
+import { Refusal } from '../middlewares/refusals';
+import { API_PATH } from '../modules/web/routes';
+import type { RunningServer } from '../server';
+
+/** Change these at any time. They touch the API's routes only, so the browser build still loads. */
+export interface Faults {
+  latencyMs: number;
+  /** While set, every API request gets this status and does nothing. */
+  failWith?: number | null;
+}
+
+export interface StandIn extends RunningServer {
+  app: FastifyInstance;
+  faults: Faults;
+}
+
+/**
+ * The real server on an in-memory database, with no rate limits. With `listen: false` it opens no
+ * port and has an empty `url`: call `app.inject`.
+ */
+export async function startStandIn({
+  webRoot,
+  listen = true,
+}: { webRoot?: string; listen?: boolean } = {}): Promise<StandIn> {
+  const faults: Faults = { latencyMs: 0 };
+  const settings = readSettings({ RATE_LIMIT: '0', LOG_LEVEL: 'error' });
+  const app = await assembleServer({ db: await openMemoryStorage(), settings, webRoot });
+  app.addHook('onRequest', async ({ url }) => {
+    if (!API_PATH.test(url)) return;
+    if (faults.latencyMs) await sleep(faults.latencyMs);
+    if (faults.failWith) throw new Refusal(faults.failWith, 'fault', 'The test asked for this.');
+  });
+  await app.ready();
+  return {
+    url: listen ? await app.listen({ host: '127.0.0.1', port: 0 }) : '',
+    app,
+    faults,
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+    },
+  };
+}
