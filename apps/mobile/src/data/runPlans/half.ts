@@ -41,8 +41,8 @@ export const HALF: readonly PlanOutline[] = [
       base: [['interval'], ['tempo']],
       build: [['interval', 'tempo']],
       peak: [
-        ['tempo', 'pace'],
         ['interval', 'tempo'],
+        ['tempo', 'pace'],
       ],
       taper: [['tempo']],
     },

@@ -1,7 +1,7 @@
 import type { RunPlanTemplate } from '@rlt/records';
 
 import type { PlanOutline, Workout } from './outline';
-import { longRun, withWalkBreaks, type WeekRun } from './runs';
+import { longRun, RACE_KM, withWalkBreaks, type WeekRun } from './runs';
 import { layOutWeek } from './week';
 import { fastFinish, workOf, type WorkoutSetting } from './workouts';
 
@@ -30,7 +30,10 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
 
   function workoutsOf(index: number, phase: PlanPhase): readonly Workout[] {
     // A cutback keeps one short workout, or none for a beginner, and does not use up a turn.
-    if (isCutback[index]) return level === 'beginner' ? [] : ['tempo'];
+    if (isCutback[index]) {
+      if (level === 'beginner') return [];
+      return phase === 'peak' && RACE_KM[distance] <= 10 ? ['interval'] : ['tempo'];
+    }
     const cycle = outline.workouts[phase] ?? [[]];
     const turn = phases.filter((p, i) => i < index && p === phase && !isCutback[i]).length;
     return cycle[turn % cycle.length] ?? [];
@@ -38,9 +41,10 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
 
   function weekAt(index: number, phase: PlanPhase): WeekRun[] {
     const [km = 0, long] = [weekKm[index], longKm[index]];
-    const light = isCutback[index] ? 'light' : 'full';
+    const light = isCutback[index] || phase === 'taper' ? 'light' : 'full';
     const setting: WorkoutSetting = {
       distance,
+      level,
       weekKm: km,
       progress: Math.min(1, (index + 0.5) / (weeks - taperWeeks - 0.5)),
       load: long ? light : 'raceWeek',

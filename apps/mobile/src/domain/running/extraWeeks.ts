@@ -4,13 +4,15 @@ import { roundTo } from '../units/units';
 import type { RunDays, RunWalk } from './outline';
 import { easyRun, longRun, recoveryRun, withWalkBreaks, type WeekRun } from './runs';
 import { baseNeededFor, figuresOf, longRunStepKm, runsInWeek } from './volume';
-import { kmStepFor, layOutWeek } from './week';
+import { layOutWeek } from './week';
 
 const SMALLEST_WEEK_KM = 5;
 const KM_PER_RUN = 4;
 const CUTBACK_SHARE = 0.8;
 /** Where a lead-in starts when the athlete has not said what they run. */
 const ASSUMED_SHARE = 0.8;
+
+const kmStepFor = (km: number): number => (km < 15 ? 0.5 : 1);
 
 /**
  * `count` values that climb evenly from `from` towards `to`. They are worked out backwards, so when

@@ -35,9 +35,6 @@ const LAYOUTS: Record<RunDays, readonly Slot[]> = {
 
 const HARD_DAYS = [TUE, THU];
 
-/** Small weeks are planned in half kilometres, and the rest in whole ones. */
-export const kmStepFor = (weekKm: number): number => (weekKm < 20 ? 0.5 : 1);
-
 export interface WeekShape {
   runDays: RunDays;
   km: number;
@@ -49,7 +46,6 @@ export interface WeekShape {
 
 /** Shares a week's distance out over its days; the runs add up to it exactly. */
 export function layOutWeek({ runDays, km, long, work = [] }: WeekShape): WeekRun[] {
-  const step = km % 1 ? 0.5 : kmStepFor(km);
   const slots = LAYOUTS[runDays].map(({ dayIndex, weight, raceWeight }) => ({
     dayIndex,
     weight: long ? weight : raceWeight,
@@ -57,12 +53,13 @@ export function layOutWeek({ runDays, km, long, work = [] }: WeekShape): WeekRun
   }));
   let kmLeft = km - (long?.km ?? 0);
   let weightLeft = 100;
+  const step = kmLeft % 1 || kmLeft < 8 ? 0.5 : 1;
 
   // Hard runs take what they need first; the easy days share what is left.
   const inTurn = [...slots.filter(({ fast }) => fast), ...slots.filter(({ fast }) => !fast)];
   const runs = inTurn.map(({ dayIndex, weight, fast }): WeekRun => {
     const share = weight === weightLeft ? kmLeft : roundTo((kmLeft * weight) / weightLeft, step);
-    const runKm = fast ? Math.max(share, roundTo(leastKmFor(fast), step)) : share;
+    const runKm = fast ? Math.max(share, Math.ceil(leastKmFor(fast) / step) * step) : share;
     kmLeft -= runKm;
     weightLeft -= weight;
     if (fast) return { ...hardRun(fast, runKm), dayIndex };

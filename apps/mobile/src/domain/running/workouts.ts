@@ -1,10 +1,11 @@
-import type { RaceDistance, RunDetail, RunStep } from '@rlt/records';
+import type { RaceDistance, RunDetail, RunLevel, RunStep } from '@rlt/records';
 
 import type { Workout } from './outline';
 import { aroundWork, longRun, steady, stepKm, stepZone } from './runs';
 
 export interface WorkoutSetting {
   distance: RaceDistance;
+  level: RunLevel;
   weekKm: number;
   /** How far through the plan's climb the week lies, from 0 to 1. */
   progress: number;
@@ -26,8 +27,9 @@ const CRUISE_KM = [1, 1.6, 2, Infinity];
 const WORK_SHARE = { full: 0.1, light: 0.08, raceWeek: 0.1 };
 const MARATHON_PACE_SHARE = { first: 0.14, last: 0.2 };
 const RACE_WEEK_WORK_KM: Record<Workout, number> = { interval: 2, tempo: 2.5, pace: 4 };
-const MOST_WORK_KM: Record<Workout, number> = { interval: 6, tempo: 8, pace: 14 };
-const WARM_AND_COOL_KM = 3;
+const MOST_WORK_KM = { interval: 6, tempo: 8 };
+const MOST_PACE_KM: Record<RunLevel, number> = { beginner: 6, intermediate: 11, advanced: 14 };
+const WARM_AND_COOL_KM = 2.8;
 
 /** Floating point must not lose a repeat: 2.4 / 0.8 is 3. */
 const timesIn = (total: number, part: number): number => Math.floor(total / part + 1e-9);
@@ -56,10 +58,12 @@ function threshold(budgetKm: number, { progress }: WorkoutSetting): RunStep {
   return { kind: 'repeats', count: timesIn(budgetKm, km), km, zone: 4, jogSec: km > 1 ? 90 : 60 };
 }
 
-function budgetFor(workout: Workout, { weekKm, progress, load }: WorkoutSetting): number {
+function budgetFor(workout: Workout, setting: WorkoutSetting): number {
+  const { level, weekKm, progress, load } = setting;
   const { first, last } = MARATHON_PACE_SHARE;
   const paceShare = load === 'light' ? first : first + (last - first) * progress;
-  const most = (load === 'raceWeek' ? RACE_WEEK_WORK_KM : MOST_WORK_KM)[workout];
+  const usualMost = workout === 'pace' ? MOST_PACE_KM[level] : MOST_WORK_KM[workout];
+  const most = load === 'raceWeek' ? RACE_WEEK_WORK_KM[workout] : usualMost;
   return Math.min(most, weekKm * (workout === 'pace' ? paceShare : WORK_SHARE[load]));
 }
 
