@@ -1,0 +1,114 @@
+import {
+  derivedId,
+  type CivilDate,
+  type Enrollment,
+  type LiftProgramId,
+  type Race,
+  type RunPlanTemplate,
+  type WeekPreferences,
+} from '@rlt/records';
+
+import type { Journal, Saved } from '../journal/journal';
+import { liftsPerWeekOptions } from '../lifting/rotation';
+import { planFits, raceDateProblem, weekOneOf, weeksLeftFor } from '../running/fit';
+import { conflictsIn } from '../schedule/conflicts';
+import { taperFor } from '../schedule/liftTaper';
+import type { Placed } from '../schedule/placed';
+import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
+import { byDate, weekdayOf } from '../time/civil';
+import { inheritanceOf, isNewDayOff } from './inheritance';
+import type { BuildOutcome, BuildProblem, BuildWarning } from './outcome';
+import { placeBlocks } from './place';
+import { buildEdits, buildStamp, raceToSave, sessionRecord } from './records';
+import { replayMoves } from './replayMoves';
+import { findRoutine } from './routine';
+import { seasonOf } from './season';
+
+export type { BuildOutcome, BuildProblem, BuildWarning, Built } from './outcome';
+
+export interface BuildRequest {
+  today: CivilDate;
+  /** An ISO instant. */
+  builtAt: string;
+  race: Saved<Race>;
+  plan: RunPlanTemplate;
+  liftProgram: LiftProgramId;
+  preferences?: WeekPreferences;
+}
+
+function requestProblem(journal: Journal, request: BuildRequest): BuildProblem | null {
+  const { today, race, plan, liftProgram, preferences: { liftsPerWeek } = {} } = request;
+  const current = raceOf(journal, currentEnrollment(journal));
+  const isNewDate = current?.date !== race.date;
+  const problem = isNewDate ? raceDateProblem(today, race.date) : null;
+  if (problem) return { code: 'raceDate', problem };
+  if (plan.distance !== race.distance) return { code: 'wrongDistance', distance: race.distance };
+
+  // An athlete who is already in training for the distance joins a plan part-way.
+  const isInTraining = current?.distance === race.distance && (current.date >= today || !isNewDate);
+  if (!isInTraining && !planFits(plan, race.date, today)) {
+    return { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
+  }
+  const options = liftsPerWeekOptions(liftProgram);
+  const isOffered = liftsPerWeek === undefined || options.includes(liftsPerWeek);
+  return isOffered ? null : { code: 'liftsPerWeek', options };
+}
+
+/** One warning for each weekday on which the builder had to leave a conflict. */
+function warningsFor(sessions: readonly Placed[], today: CivilDate): BuildWarning[] {
+  const byWeekday = new Map<number, BuildWarning>();
+  for (const { run, lift } of conflictsIn(sessions)) {
+    if (lift.date < today || run.movedFrom || lift.movedFrom) continue;
+    const weekday = weekdayOf(lift.date);
+    const warning = byWeekday.get(weekday) ?? { code: 'conflict', date: lift.date, weeks: 0 };
+    byWeekday.set(weekday, { ...warning, weeks: warning.weeks + 1 });
+  }
+  return [...byWeekday.values()];
+}
+
+/** Builds the calendar from today on: the first time, and after every change of plan. */
+export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
+  const { today, plan, liftProgram: liftProgramId, preferences = {} } = request;
+  const routine = requestProblem(journal, request) ?? findRoutine(plan, liftProgramId, preferences);
+  if ('code' in routine) return { ok: false, problem: routine };
+
+  const old = currentEnrollment(journal);
+  const race = raceToSave(journal, request.race);
+  const weekOne = weekOneOf(race.date, plan.weeks);
+  const choices = { runPlanId: plan.id, liftProgramId, preferences, weekOne };
+  const inherited = inheritanceOf(journal, today, { ...choices, raceDate: race.date });
+
+  // A lead-in that is under way carries on, where a new one would start from the bottom again.
+  const since = journal.Enrollment.filter((one) => one.runPlanId === plan.id)
+    .filter((one) => one.weekOne === weekOne)
+    .reduce((first, { startDate }) => (startDate < first ? startDate : first), inherited.from);
+  const { phases, blocks } = seasonOf({ race, plan, preferences, routine, since });
+
+  const built = replayMoves(placeBlocks(blocks, { ...inherited, isFirstDay: !old }), {
+    ...inherited,
+    before: calendarOf(journal),
+    raceDate: race.date,
+    isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
+  });
+  const all = [...inherited.standing, ...built].sort(byDate);
+  const sessions = [...inherited.carried, ...built.map(taperFor(all, race.date))];
+
+  const builtAt = buildStamp(request.builtAt, old);
+  const enrollment: Saved<Enrollment> = {
+    id: derivedId('Enrollment', race.id, JSON.stringify(choices), today, builtAt),
+    ...choices,
+    raceId: race.id,
+    startDate: today,
+    status: 'active',
+    builtAt,
+    phases,
+  };
+  const records = sessions.map((session) => sessionRecord(session, enrollment.id));
+  const kept = sessions.filter((session) => session.movedFrom).length;
+  return {
+    ok: true,
+    edits: buildEdits(journal, race, enrollment, records),
+    warnings: warningsFor(all, today),
+    moves: { kept, dropped: inherited.moveCount - kept },
+  };
+}

@@ -1,0 +1,89 @@
+import { MAIN_LIFTS, type CivilDate, type Enrollment, type SessionLog } from '@rlt/records';
+
+import type { Journal } from '../journal/journal';
+import { isLowerBody } from '../lifting/exercises';
+import { easyRun } from '../running/runs';
+import { runWork, type Placed } from '../schedule/placed';
+import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
+import { plusDays, weekdayOf } from '../time/civil';
+import { WEEK } from './daySets';
+import type { Surroundings } from './remainder';
+
+/** What a rebuild takes over from the calendar that it replaces. */
+export interface Inheritance extends Surroundings {
+  /** The first day to plan: today, or later while the athlete recovers from the last race. */
+  from: CivilDate;
+  /** Sessions to copy into the new build as they are. */
+  carried: Placed[];
+  /** Moves to make again, where they still make sense. */
+  moved: Placed[];
+  /** How many sessions from today on the athlete had moved. */
+  moveCount: number;
+}
+
+type NewBuild = Pick<Enrollment, 'runPlanId' | 'liftProgramId' | 'preferences'> & {
+  raceDate: CivilDate;
+  weekOne: CivilDate;
+};
+
+function unplannedSession(log: SessionLog): Placed {
+  if (log.kind === 'run') return { ...runWork(easyRun(log.run.km)), date: log.date };
+  const lifts = MAIN_LIFTS.filter((lift) => log.sets.some((set) => set.exercise === lift));
+  return { kind: 'lift', detail: { lifts }, lowerBody: lifts.some(isLowerBody), date: log.date };
+}
+
+/** A day off that the athlete has just asked for. One that they trained on knowingly is not. */
+export function isNewDayOff(
+  date: CivilDate,
+  old: Enrollment,
+  next: Pick<NewBuild, 'preferences'>,
+): boolean {
+  const isOff = ({ preferences }: typeof next): boolean =>
+    preferences.daysOff?.includes(weekdayOf(date)) ?? false;
+  return isOff(next) && !isOff(old);
+}
+
+export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild): Inheritance {
+  const since = plusDays(today, -WEEK - 1);
+  const calendar = calendarOf(journal).filter((session) => session.date >= since);
+  const logs = journal.SessionLog.filter((log) => log.date >= since);
+  const logged = new Set(logs.map((log) => log.plannedSessionId));
+  const planned = new Set<unknown>(calendar.map((session) => session.id));
+
+  const done = [
+    ...calendar.filter((session) => logged.has(session.id)),
+    ...logs.filter((log) => !planned.has(log.plannedSessionId)).map(unplannedSession),
+  ];
+  const unlogged = calendar.filter((session) => !logged.has(session.id));
+  const ahead = unlogged.filter((session) => session.date >= today);
+  const moved = ahead.filter((session) => session.movedFrom);
+
+  const old = currentEnrollment(journal);
+  const oldRaceDate = raceOf(journal, old)?.date ?? today;
+  const isRecovering = oldRaceDate < today && next.raceDate > today;
+  const stillFits = (session: Placed): boolean =>
+    old !== undefined &&
+    !isNewDayOff(session.date, old, next) &&
+    (session.kind === 'run'
+      ? isRecovering || (old.runPlanId === next.runPlanId && oldRaceDate === next.raceDate)
+      : old.liftProgramId === next.liftProgramId &&
+        old.preferences.liftsPerWeek === next.preferences.liftsPerWeek &&
+        (isRecovering || oldRaceDate === next.raceDate));
+
+  // The next race's lead-in waits for the recovery from the last one.
+  const recovery = isRecovering ? ahead.filter((session) => session.date < next.weekOne) : [];
+  const recoveryEnd = recovery.at(-1)?.date;
+  const from = recoveryEnd ? plusDays(recoveryEnd, 1) : today;
+  // A session that was moved here from a day now past has no twin in the new build.
+  const madeUp = moved.filter(({ movedFrom = today }) => movedFrom < today);
+  const carried = (isRecovering ? recovery : madeUp).filter(stillFits);
+
+  return {
+    from,
+    carried,
+    moved: isRecovering ? [] : moved.filter((session) => !madeUp.includes(session)),
+    moveCount: moved.length,
+    counted: [...done, ...carried],
+    standing: [...unlogged.filter((session) => session.date < today), ...done, ...carried],
+  };
+}

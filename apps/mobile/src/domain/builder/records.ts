@@ -1,0 +1,58 @@
+import { derivedId, type Enrollment, type PlannedSession, type Race } from '@rlt/records';
+
+import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { isHardRun, type Placed } from '../schedule/placed';
+import { plannedDate } from './remainder';
+
+/** A race that changes its day or distance is a new record: the old plan still counts down to its own. */
+export function raceToSave(journal: Journal, race: Saved<Race>): Saved<Race> {
+  const stored = journal.Race.find(({ id }) => id === race.id);
+  const isChanged = stored && (stored.date !== race.date || stored.distance !== race.distance);
+  return isChanged ? { ...race, id: derivedId('Race', race.id, race.distance, race.date) } : race;
+}
+
+/** The newest build governs, so this one must be newest even on a phone whose clock is behind. */
+export function buildStamp(builtAt: string, previous?: Enrollment): string {
+  const earliest = previous?.builtAt ? Date.parse(previous.builtAt) + 1 : 0;
+  return new Date(Math.max(Date.parse(builtAt), earliest)).toISOString();
+}
+
+export function sessionRecord(placed: Placed, enrollmentId: string): Saved<PlannedSession> {
+  const { date, movedFrom, lowerBody } = placed;
+  const placement = {
+    id: derivedId('PlannedSession', enrollmentId, placed.kind, plannedDate(placed)),
+    enrollmentId,
+    date,
+    lowerBody,
+    adjustment: 'none' as const,
+    ...(movedFrom ? { status: 'moved' as const, movedFrom } : { status: 'planned' as const }),
+  };
+  return placed.kind === 'run'
+    ? { ...placement, kind: 'run', detail: placed.detail, isHard: isHardRun(placed.detail) }
+    : { ...placement, kind: 'lift', detail: placed.detail, isHard: false };
+}
+
+/**
+ * The edits of a build, in an order that can stop anywhere. New sessions show only once their
+ * enrollment is there, and the old ones go only after that.
+ */
+export function buildEdits(
+  journal: Journal,
+  race: Saved<Race>,
+  enrollment: Saved<Enrollment>,
+  sessions: readonly Saved<PlannedSession>[],
+): Edit[] {
+  const logged = new Set(journal.SessionLog.map((log) => log.plannedSessionId));
+  const replaced = journal.PlannedSession.filter(
+    ({ id, date }) => date >= enrollment.startDate && !logged.has(id),
+  );
+  const active = journal.Enrollment.filter(({ status }) => status === 'active');
+  const fresh = new Set(sessions.map(({ id }) => id));
+  return [
+    put('Race', race),
+    ...sessions.map((session) => put('PlannedSession', session)),
+    put('Enrollment', enrollment),
+    ...active.map((old) => put('Enrollment', { ...old, status: 'ended' })),
+    ...replaced.filter(({ id }) => !fresh.has(id)).map(({ id }) => drop('PlannedSession', id)),
+  ];
+}

@@ -1,0 +1,35 @@
+import type { CivilDate } from '@rlt/records';
+
+import { plusDays } from '../time/civil';
+import { isKeySession } from './conflicts';
+import type { Placed } from './placed';
+
+/** What a coach would say about a move that the conflict rule allows. */
+export type MoveAdvice =
+  'dayOff' | 'twoRuns' | 'twoLifts' | 'keyRunsInARow' | 'legsInARow' | 'legsBeforeKeyRun';
+
+/** `on` gives a day's sessions as they stand after the move. */
+export function adviceOn(
+  moved: readonly Placed[],
+  on: (date: CivilDate) => readonly Placed[],
+  isOff: (date: CivilDate) => boolean,
+): MoveAdvice[] {
+  const advice = new Set<MoveAdvice>();
+  for (const session of moved) {
+    const { date, kind, lowerBody } = session;
+    const [before, after] = [on(plusDays(date, -1)), on(plusDays(date, 1))];
+    const isKey = isKeySession(session);
+    const hasLegs = (day: readonly Placed[]): boolean => day.some((one) => one.lowerBody);
+
+    if (isOff(date)) advice.add('dayOff');
+    if (on(date).filter((one) => one.kind === kind).length > 1) {
+      advice.add(kind === 'run' ? 'twoRuns' : 'twoLifts');
+    }
+    if (isKey && [...before, ...after].some(isKeySession)) advice.add('keyRunsInARow');
+    if (lowerBody && hasLegs([...before, ...after])) advice.add('legsInARow');
+    if ((lowerBody && after.some(isKeySession)) || (isKey && hasLegs(before))) {
+      advice.add('legsBeforeKeyRun');
+    }
+  }
+  return [...advice];
+}

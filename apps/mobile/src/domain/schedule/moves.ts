@@ -1,0 +1,157 @@
+import type { CivilDate, PlannedSession } from '@rlt/records';
+
+import { put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { byDate, datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
+import { adviceOn, type MoveAdvice } from './advice';
+import { boardOf, refusalOf, type Board, type MoveRefusal, type Session } from './board';
+import { conflictsIn, isKeySession, type Conflict } from './conflicts';
+import { taperFor } from './liftTaper';
+
+/** A lift that the conflict rule sent to another day. */
+export interface Relocation {
+  /** The two sessions as they would have stood. */
+  conflict: Conflict<Session>;
+  to: CivilDate;
+  /** The day after the one asked for, when other sessions kept the lift from going there. */
+  occupied: CivilDate | null;
+}
+
+export interface AllowedMove {
+  /** `relocated`: a lift went to a free day. `conflict`: none was free, so ask before saving. */
+  verdict: 'clear' | 'relocated' | 'conflict';
+  session: Session;
+  to: CivilDate;
+  relocations: Relocation[];
+  /** The conflicts that `edits` would leave. */
+  warnings: Conflict<Session>[];
+  advice: MoveAdvice[];
+  edits: Edit[];
+  /** The move exactly as it was asked for, with no lift relocated. */
+  askedEdits: Edit[];
+}
+
+export type MoveOutcome = AllowedMove | { verdict: 'refused'; reason: MoveRefusal };
+
+export type MoveVerdict = MoveOutcome['verdict'];
+
+function onDay(board: Board, session: Session, date: CivilDate): Session {
+  const { movedFrom: home = session.date, ...rest } = session;
+  // The old day's recovery adjustment stays behind.
+  const moved = { ...rest, date, enrollmentId: board.enrollmentId, adjustment: 'none' as const };
+  return date === home
+    ? { ...moved, status: 'planned' }
+    : { ...moved, status: 'moved', movedFrom: home };
+}
+
+/** What each day would hold with some sessions changed. */
+const daysWith =
+  (board: Board, changed: readonly Session[]) =>
+  (date: CivilDate): Session[] => [
+    ...board.on(date).filter(({ id }) => !changed.some((one) => one.id === id)),
+    ...changed.filter((session) => session.date === date),
+  ];
+
+function relocate(
+  board: Board,
+  changed: Session[],
+  conflict: Conflict<Session>,
+): Relocation | null {
+  const asked = conflict.lift.date;
+  const lift = board.byId(conflict.lift.id);
+  if (!lift) return null;
+  const on = daysWith(board, changed);
+  const isOccupied = (date: CivilDate): boolean => on(date).length > 0 || board.hasLog(date);
+  const isFree = (date: CivilDate): boolean =>
+    !refusalOf(board, lift, date) &&
+    !isOccupied(date) &&
+    !board.isOff(date) &&
+    !on(plusDays(date, -1)).some(isKeySession);
+
+  const away = (date: CivilDate): number => Math.abs(daysBetween(asked, date));
+  // The sort is stable, so of two days as near the later stays first.
+  const [to] = datesIn(weekOf(asked))
+    .reverse()
+    .filter(isFree)
+    .sort((a, b) => away(a) - away(b));
+  const next = plusDays(asked, 1);
+  return to ? { conflict, to, occupied: isOccupied(next) ? next : null } : null;
+}
+
+/** The edits for the changed sessions, and for any lift whose taper they change. */
+function editsFor(board: Board, changed: readonly Session[]): Edit[] {
+  const isChanged = ({ id }: Session): boolean => changed.some((one) => one.id === id);
+  const others = board.season.filter((session) => !isChanged(session));
+  const tapered = taperFor([...others, ...changed], board.raceDate);
+  const movesLongRun = changed.some(({ kind, detail }) => kind === 'run' && detail.type === 'long');
+  const retapered = (movesLongRun ? others : [])
+    .filter((session) => session.date >= board.today && !board.isLogged(session.id))
+    .flatMap((session) => (tapered(session) === session ? [] : tapered(session)));
+  return [...changed.map(tapered), ...retapered]
+    .sort(byDate)
+    .map((session: Saved<PlannedSession>) => put('PlannedSession', session));
+}
+
+function settle(board: Board, session: Session, to: CivilDate) {
+  const asked = onDay(board, session, to);
+  const around = [-1, 0, 1].map((days) => plusDays(to, days)).flatMap(daysWith(board, [asked]));
+  const others = around.filter((one) => one.kind !== asked.kind);
+
+  let changed = [asked];
+  const relocations: Relocation[] = [];
+  const warnings: Conflict<Session>[] = [];
+  for (const conflict of conflictsIn([asked, ...others])) {
+    const relocation = relocate(board, changed, conflict);
+    const lift = board.byId(conflict.lift.id);
+    if (!relocation || !lift) {
+      warnings.push(conflict);
+      continue;
+    }
+    relocations.push(relocation);
+    changed = [...changed.filter(({ id }) => id !== lift.id), onDay(board, lift, relocation.to)];
+  }
+  const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';
+  return { verdict, asked, changed, relocations, warnings } as const;
+}
+
+/** What moving a session would do. Nothing changes until the outcome's edits are saved. */
+export function proposeMove(
+  journal: Journal,
+  today: CivilDate,
+  sessionId: string,
+  to: CivilDate,
+): MoveOutcome {
+  const board = boardOf(journal, today);
+  const session = board?.byId(sessionId);
+  if (!board || !session) return { verdict: 'refused', reason: 'gone' };
+  const reason = refusalOf(board, session, to);
+  if (reason) return { verdict: 'refused', reason };
+
+  const { asked, changed, ...settled } = settle(board, session, to);
+  const edits = editsFor(board, changed);
+  return {
+    ...settled,
+    session,
+    to,
+    advice: adviceOn(changed, daysWith(board, changed), board.isOff),
+    edits,
+    askedEdits: settled.relocations.length ? editsFor(board, [asked]) : edits,
+  };
+}
+
+/** How a day would take a session: `caution` is allowed, but comes with advice. */
+export type DayRating = 'good' | 'caution' | 'conflict' | 'closed';
+
+/** The verdict on a move without its edits, cheap enough for every day of a month. */
+export function rateDay(
+  journal: Journal,
+  today: CivilDate,
+  sessionId: string,
+  to: CivilDate,
+): DayRating {
+  const board = boardOf(journal, today);
+  const session = board?.byId(sessionId);
+  if (!board || !session || refusalOf(board, session, to)) return 'closed';
+  const { verdict, changed } = settle(board, session, to);
+  if (verdict !== 'clear') return 'conflict';
+  return adviceOn(changed, daysWith(board, changed), board.isOff).length ? 'caution' : 'good';
+}
