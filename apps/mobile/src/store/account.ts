@@ -1,10 +1,32 @@
-import { create } from 'zustand';
+import type { Credentials } from '@rlt/records';
+import { create, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { deviceStorage } from '@/data/storage/deviceStorage';
+import { NewerFormatError } from '@/data/storage/head';
+import { EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { t } from '@/i18n';
+import { failureOf, type ServerFailure } from '@/services/api/request';
+import type { EntryKind } from '@/services/api/signIns';
+import { recordError, setCrashUser } from '@/services/crash';
+import { onForeground } from '@/services/lifecycle';
+import { onConnection } from '@/services/network';
+import type { DeviceState } from '@/sync/device';
+
+import { thisDevice } from './device';
+import { useJournalStore } from './journal';
+import { NOTHING_TO_SYNC, syncNow, useConnection, useSyncState } from './sync';
+import { hideToast, showToast } from './toast';
+
+export type { EntryKind };
+export type EntryProblem = ServerFailure | 'storageFailed' | 'newerFormat';
 
 export interface AccountState {
   /** `open` once the account's records are in the journal. */
   stage: 'starting' | 'signedOut' | 'restoring' | 'open';
   userId: string | null;
   email: string | null;
+  departure?: DeviceState['departure'];
 }
 
 export const useAccount = create<AccountState>(() => ({
@@ -12,3 +34,99 @@ export const useAccount = create<AccountState>(() => ({
   userId: null,
   email: null,
 }));
+
+const closeListeners = new Set<() => void>();
+
+/** Calls back on sign-out, forced or not, and on deletion: the time to clear what was shown. */
+export function onAccountClosed(listener: () => void): () => void {
+  closeListeners.add(listener);
+  return () => closeListeners.delete(listener);
+}
+
+function setIfChanged<State>(store: StoreApi<State>, state: State): void {
+  if (!shallow(store.getState(), state)) store.setState(state, true);
+}
+
+function showDeviceState(): void {
+  const { started, account, departure } = thisDevice.state;
+  if (!started) return;
+  const before = useAccount.getState().userId;
+  const { userId = null, email = null } = account?.identity ?? {};
+  const restored = account?.replica.store.head.restored;
+  const stage = !account ? 'signedOut' : restored ? 'open' : 'restoring';
+
+  // The journal is full before the screens that read it open, and until they have closed.
+  if (stage !== 'open') setIfChanged(useAccount, { stage, userId, email, departure });
+  setIfChanged(useJournalStore, { journal: account?.replica.journal ?? EMPTY_JOURNAL });
+  setIfChanged(useSyncState, account?.progress ?? NOTHING_TO_SYNC);
+  if (stage === 'open') setIfChanged(useAccount, { stage, userId, email, departure });
+
+  if (before === userId) return;
+  setCrashUser(userId);
+  if (!before) return;
+  hideToast();
+  closeListeners.forEach((listener) => listener());
+}
+
+thisDevice.subscribe(showDeviceState);
+
+/** Opens the account that is signed in on this device, without waiting for the network. */
+export const resumeAccount = (): Promise<void> => thisDevice.resume();
+
+/** Another tab writes several times for one save; a single look covers all that are waiting. */
+function followOtherTabs(): (() => void) | undefined {
+  let looks = 0;
+  return deviceStorage.onOutsideWrite?.(() => {
+    if (looks >= 2) return;
+    looks++;
+    void resumeAccount().finally(() => looks--);
+  });
+}
+
+export function startAccount(): () => void {
+  void resumeAccount();
+  const stops = [
+    followOtherTabs(),
+    onForeground(() => void syncNow()),
+    onConnection((online) => {
+      useConnection.setState({ online });
+      void syncNow();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop?.());
+}
+
+/** Signs in or up. Gives what went wrong, if anything did. */
+export async function enterAccount(
+  kind: EntryKind,
+  credentials: Credentials,
+): Promise<EntryProblem | undefined> {
+  try {
+    await thisDevice.enter(kind, credentials);
+    return undefined;
+  } catch (error) {
+    if (error instanceof NewerFormatError) return 'newerFormat';
+    const failure = failureOf(error);
+    if (!failure || failure === 'server') recordError(error);
+    return failure ?? 'storageFailed';
+  }
+}
+
+/** Works offline. Unsent changes stay on the device, for that account's next sign-in. */
+export const signOut = (): Promise<void> => thisDevice.signOut().catch(recordError);
+
+/** Needs a connection. On a failure it says why and gives false. */
+export async function deleteAccount(): Promise<boolean> {
+  try {
+    await thisDevice.deleteAccount();
+    return true;
+  } catch (error) {
+    recordError(error);
+    const failure = failureOf(error);
+    // The server has deleted it; the wipe that failed here is finished at the next start.
+    if (!failure && !thisDevice.state.account) return true;
+    const reason = failure === 'refused' ? 'signIn' : 'connect';
+    showToast({ message: t(`account.notDeleted.${reason}`), failure: true });
+    return false;
+  }
+}

@@ -1,5 +1,89 @@
+import { RECORD_TYPES, type CivilDate, type RecordType } from '@rlt/records';
 import { create } from 'zustand';
 
-import { EMPTY_JOURNAL, type Journal } from '@/domain/journal/journal';
+import { markBefore } from '@/data/storage/head';
+import { EMPTY_JOURNAL, type Edit, type Journal } from '@/domain/journal/journal';
+import type { DateSpan } from '@/domain/time/civil';
+import { t } from '@/i18n';
+import { recordError } from '@/services/crash';
+import { journalStartOn } from '@/sync/openAccount';
+import { InvalidEditError } from '@/sync/readable';
+
+import { useClock } from './clock';
+import { thisDevice } from './device';
+import { showToast } from './toast';
 
 export const useJournalStore = create<{ journal: Journal }>(() => ({ journal: EMPTY_JOURNAL }));
+
+/** The journal holds every daily record from this day on, and all records of the other types. */
+export const journalStart = (): CivilDate => journalStartOn(useClock.getState().today);
+
+async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | undefined> {
+  try {
+    return await thisDevice.state.account?.save(edits, derived);
+  } catch (error) {
+    recordError(error);
+    const invalid = error instanceof InvalidEditError;
+    showToast({ message: t(invalid ? 'account.invalidEdit' : 'common.saveFailed'), failure: true });
+    return undefined;
+  }
+}
+
+/**
+ * The one place where a change is saved and queued. It shows in the journal at once, and is stored
+ * whole or not at all. `derived` is for mirrors of computed values, which any real edit beats.
+ */
+export async function saveEdits(
+  edits: readonly Edit[],
+  options?: { derived?: boolean },
+): Promise<boolean> {
+  return edits.length === 0 || (await save(edits, options?.derived)) !== undefined;
+}
+
+export async function saveWithUndo(edits: readonly Edit[], message: string): Promise<boolean> {
+  const { account } = thisDevice.state;
+  const undo = await save(edits);
+  if (!undo) return false;
+  const run = (): void => {
+    // The toast can outlast the sign-in.
+    if (thisDevice.state.account === account) void saveEdits(undo);
+  };
+  showToast({ message, action: { label: t('common.undo'), run } });
+  return true;
+}
+
+/** Brings older months into the journal, where they stay until the app restarts. */
+export async function loadSpan(span: DateSpan): Promise<void> {
+  await thisDevice.state.account?.replica.openSpan(span).catch(recordError);
+}
+
+/** Reads from storage without growing the journal. */
+export async function readHistory<Type extends RecordType>(
+  type: Type,
+  span?: DateSpan,
+): Promise<Journal[Type]> {
+  return thisDevice.state.account?.replica.history(type, span) ?? EMPTY_JOURNAL[type];
+}
+
+/** A fingerprint that changes when any record of the type does, in a month before that of `before`. */
+export function historyMark(type: RecordType, before: CivilDate): string {
+  const head = thisDevice.state.account?.replica.store.head;
+  return head ? markBefore(head, type, before.slice(0, 7)) : '';
+}
+
+/** Calls back when a `historyMark` may have changed, which the journal alone would not show. */
+export function onHistoryChange(listener: () => void): () => void {
+  const marks = () => thisDevice.state.account?.replica.store.head.marks;
+  let seen = marks();
+  return thisDevice.subscribe(() => {
+    if (seen === marks()) return;
+    seen = marks();
+    listener();
+  });
+}
+
+/** Every record of the account, by type. */
+export async function exportRecords(): Promise<Journal> {
+  const tables = RECORD_TYPES.map(async (type) => [type, await readHistory(type)]);
+  return Object.fromEntries(await Promise.all(tables));
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { PASSWORD_LENGTH, type Credentials } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { Button, Card, IconButton, Segments } from '@/components/ui';
+import { enterAccount, type EntryKind } from '@/store/account';
+import { useConnection } from '@/store/sync';
+
+import { EntryProblemNotice, type FormProblem } from './EntryProblemNotice';
+import { entryRules } from './entryRules';
+
+const KINDS = ['signin', 'signup'] as const;
+
+export function EntryForm(): ReactElement {
+  const { t } = useTranslation();
+  const online = useConnection((connection) => connection.online);
+  const [kind, setKind] = useState<EntryKind>('signin');
+  const [problem, setProblem] = useState<FormProblem>();
+  const [busy, setBusy] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const { control, handleSubmit, clearErrors, setError, setFocus } = useForm<Credentials>({
+    defaultValues: { email: '', password: '' },
+    resolver: zodResolver(entryRules(kind)),
+  });
+
+  function choose(chosen: EntryKind): void {
+    setKind(chosen);
+    setProblem(undefined);
+    clearErrors();
+  }
+
+  /** A notice's button sends the same details the other way: to start fresh, or to sign in. */
+  async function enter(sentAs: EntryKind, credentials: Credentials): Promise<void> {
+    if (busy) return;
+    if (sentAs !== kind) choose(sentAs);
+    const [issue] = entryRules(sentAs).safeParse(credentials).error?.issues ?? [];
+    if (issue) return setError('password', { message: issue.message }, { shouldFocus: true });
+
+    setBusy(true);
+    const outcome = await enterAccount(sentAs, credentials);
+    setBusy(false);
+    const bothFailed = sentAs !== kind && (outcome === 'taken' || outcome === 'refused');
+    if (bothFailed) setKind('signin');
+    setProblem(bothFailed ? 'wrongPassword' : outcome);
+  }
+
+  const submitAs = (sentAs: EntryKind) => handleSubmit((values) => enter(sentAs, values))();
+
+  return (
+    <Card>
+      <Segments
+        label={t('account.choice')}
+        options={KINDS.map((value) => ({ value, label: t(`account.${value}`) }))}
+        value={kind}
+        onChange={choose}
+      />
+      <FormField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={t('account.password')}
+        hint={kind === 'signup' ? t('account.passwordHint', PASSWORD_LENGTH) : undefined}
+        secureTextEntry={!revealed}
+        autoCapitalize="none"
+        autoComplete={kind === 'signup' ? 'new-password' : 'current-password'}
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitAs(kind)}
+        end={
+          <IconButton
+            glyph={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(revealed ? 'account.hidePassword' : 'account.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        }
+      />
+      <EntryProblemNotice problem={problem} online={online} onSubmitAs={submitAs} />
+      <Button label={t(`account.${kind}`)} busy={busy} onPress={() => submitAs(kind)} />
+    </Card>
+  );
+}

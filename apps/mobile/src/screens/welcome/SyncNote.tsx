@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Notice, Row, Txt } from '@/components/ui';
+import { useSyncState } from '@/store/sync';
+
+/** Says nothing while sync is going well. */
+export function SyncNote(): ReactElement {
+  const { t } = useTranslation();
+  const waiting = useSyncState((sync) => sync.state === 'waiting');
+  const rejected = useSyncState((sync) => sync.rejected);
+  return (
+    <>
+      {waiting && (
+        <Row role="status">
+          <Icon glyph="cloud-offline-outline" size={16} ink="muted" />
+          <Txt as="note">{t('account.sync.later')}</Txt>
+        </Row>
+      )}
+      {rejected > 0 && (
+        <Notice tone="warning" message={t('account.sync.rejected', { count: rejected })} />
+      )}
+    </>
+  );
+}

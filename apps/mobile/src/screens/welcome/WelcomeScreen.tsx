@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import { Column, Page, Txt } from '@/components/ui';
+import { useAccount } from '@/store/account';
+import { corner, space } from '@/theme';
+
+import { DepartureNotice } from './DepartureNotice';
+import { EntryForm } from './EntryForm';
+import { RestoreProgress } from './RestoreProgress';
+
+const MARK_SIZE = 84;
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const signedOut = useAccount((account) => account.stage === 'signedOut');
+  return (
+    <Page>
+      <Column gap="hair" style={styles.masthead}>
+        <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.mark} />
+        <Txt as="heading" role="heading" aria-level={1} center>
+          {t('common.appName')}
+        </Txt>
+        <Txt ink="muted" center>
+          {t('account.tagline')}
+        </Txt>
+      </Column>
+      {signedOut && <DepartureNotice />}
+      {signedOut ? <EntryForm /> : <RestoreProgress />}
+      <Txt as="note" center style={styles.promise}>
+        {t('account.promise')}
+      </Txt>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  masthead: { alignItems: 'center', paddingTop: space.wide * 2, paddingBottom: space.page },
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    marginBottom: space.snug,
+    borderRadius: corner.hero,
+  },
+  promise: { paddingHorizontal: space.wide },
+});

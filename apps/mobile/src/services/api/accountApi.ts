@@ -1,0 +1,92 @@
+import {
+  pullReply,
+  pushReply,
+  type Change,
+  type PullReply,
+  type PushReply,
+  type TokenReply,
+} from '@rlt/records';
+import { z } from 'zod';
+
+import type { TokenVault } from '../tokens/vault';
+import { callServer, failureOf, ServerError, TIMEOUT_MS, type Call, type HttpPorts } from './request';
+import { renewTokens, storedTokens } from './signIns';
+
+const LONGEST_TIMEOUT_MS = 120_000;
+
+export interface AccountApi {
+  push(changes: Change[]): Promise<PushReply>;
+  pull(since: string): Promise<PullReply>;
+  deleteAccount(): Promise<void>;
+}
+
+interface Ports extends HttpPorts {
+  vault: TokenVault;
+}
+
+/** The vault is changed only under this lock. */
+export type VaultLock = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+interface Locks {
+  vault: VaultLock;
+  /** Held across a refresh, because an outdated refresh token would end the sign-in. */
+  refresh: VaultLock;
+}
+
+/** The calls of one account. A 401 gets one refresh; a second is thrown as `refused`. */
+export function accountApi(ports: Ports, userId: string, locks: Locks): AccountApi {
+  let timeoutMs = TIMEOUT_MS;
+
+  async function currentTokens(): Promise<TokenReply> {
+    const tokens = await storedTokens(ports.vault, userId);
+    if (!tokens) throw new ServerError('refused', 'No tokens');
+    return tokens;
+  }
+
+  async function refreshed(expired: TokenReply): Promise<TokenReply> {
+    const tokens = await currentTokens();
+    if (tokens.refreshToken !== expired.refreshToken) return tokens;
+    const renewed = await renewTokens(ports, tokens);
+    return locks.vault(async () => {
+      // The athlete may have signed out, and in again, while the reply was on its way.
+      const latest = await currentTokens();
+      if (latest.refreshToken !== tokens.refreshToken) return latest;
+      await ports.vault.write(JSON.stringify(renewed));
+      return renewed;
+    });
+  }
+
+  async function attempt<Reply>(call: Call<Reply>, { accessToken }: TokenReply): Promise<Reply> {
+    try {
+      const reply = await callServer(ports, { ...call, accessToken, timeoutMs });
+      timeoutMs = Math.max(TIMEOUT_MS, timeoutMs * 0.9);
+      return reply;
+    } catch (error) {
+      // On a slow link a large page would otherwise time out for ever.
+      if (failureOf(error) === 'timeout') timeoutMs = Math.min(LONGEST_TIMEOUT_MS, timeoutMs * 2);
+      throw error;
+    }
+  }
+
+  async function authorised<Reply>(call: Call<Reply>): Promise<Reply> {
+    const tokens = await currentTokens();
+    try {
+      return await attempt(call, tokens);
+    } catch (error) {
+      if (failureOf(error) !== 'refused') throw error;
+      return attempt(call, await locks.refresh(() => refreshed(tokens)));
+    }
+  }
+
+  return {
+    push: (changes) =>
+      authorised({ method: 'POST', path: '/sync/push', body: { changes }, reply: pushReply }),
+    pull: (since) =>
+      authorised({
+        method: 'GET',
+        path: `/sync/pull?since=${encodeURIComponent(since)}`,
+        reply: pullReply,
+      }),
+    deleteAccount: () => authorised({ method: 'DELETE', path: '/account', reply: z.void() }),
+  };
+}

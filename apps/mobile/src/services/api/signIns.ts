@@ -1,0 +1,44 @@
+import { tokenReply, type Credentials, type TokenReply } from '@rlt/records';
+import { z } from 'zod';
+
+import type { TokenVault } from '../tokens/vault';
+import { callServer, type HttpPorts } from './request';
+
+export type EntryKind = 'signin' | 'signup';
+
+export const requestTokens = (
+  ports: HttpPorts,
+  kind: EntryKind,
+  body: Credentials,
+): Promise<TokenReply> =>
+  callServer(ports, { method: 'POST', path: `/auth/${kind}`, body, reply: tokenReply });
+
+export const renewTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Promise<TokenReply> =>
+  callServer(ports, {
+    method: 'POST',
+    path: '/auth/refresh',
+    body: { refreshToken },
+    reply: tokenReply,
+  });
+
+export const revokeTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Promise<void> =>
+  callServer(ports, {
+    method: 'POST',
+    path: '/auth/signout',
+    body: { refreshToken },
+    reply: z.void(),
+  });
+
+/** Never another account's, which a second browser tab may have put there. */
+export async function storedTokens(
+  vault: TokenVault,
+  userId: string,
+): Promise<TokenReply | undefined> {
+  const text = await vault.read();
+  try {
+    const tokens = tokenReply.parse(JSON.parse(text ?? ''));
+    return tokens.userId === userId ? tokens : undefined;
+  } catch {
+    return undefined;
+  }
+}

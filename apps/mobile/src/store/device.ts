@@ -1,0 +1,24 @@
+import { SERVER_URL } from '@/config/server';
+import { deviceStorage } from '@/data/storage/deviceStorage';
+import { recordError } from '@/services/crash';
+import { newId } from '@/services/device';
+import { isForeground } from '@/services/lifecycle';
+import { tokenVault } from '@/services/tokens';
+import { Device } from '@/sync/device';
+
+/** The storage and sync engine, on this phone's own parts. The stores beside it are its face. */
+export const thisDevice = new Device({
+  storage: deviceStorage,
+  vault: tokenVault,
+  serverUrl: SERVER_URL,
+  fetch: (url, init) => fetch(url, init),
+  now: () => Date.now(),
+  random: Math.random,
+  later(work, ms) {
+    const timer = setTimeout(work, ms);
+    return () => clearTimeout(timer);
+  },
+  newId,
+  isForeground,
+  report: recordError,
+});

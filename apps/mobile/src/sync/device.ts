@@ -1,0 +1,164 @@
+import type { Credentials } from '@rlt/records';
+
+import { NewerFormatError } from '@/data/storage/head';
+import { finishWiping, readRoster, writeRoster, type Identity } from '@/data/storage/roster';
+import { accountApi, type VaultLock } from '@/services/api/accountApi';
+import { requestTokens, revokeTokens, storedTokens, type EntryKind } from '@/services/api/signIns';
+
+import { endingOf, OpenAccount, type Ending } from './openAccount';
+import type { DevicePorts } from './ports';
+
+/** Why Welcome is showing, when the athlete did not simply sign out. */
+export type Departure = Ending | 'deleted' | 'storageFailed' | 'newerFormat';
+
+export interface DeviceState {
+  started: boolean;
+  account: OpenAccount | undefined;
+  departure?: { reason: Departure; unsent: number };
+}
+
+/** Who is signed in on this device. Each change of that is done alone, even across browser tabs. */
+export class Device {
+  state: DeviceState = { started: false, account: undefined };
+  private readonly listeners = new Set<() => void>();
+  private readonly alone: VaultLock = (work) => this.ports.storage.exclusive('roster', work);
+
+  constructor(private readonly ports: DevicePorts) {}
+
+  /** Calls back after any change to the account, its journal or its sync. */
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Opens whoever the storage says is signed in: at launch, and after another tab has written. */
+  async resume(): Promise<void> {
+    const { storage, vault, report } = this.ports;
+    try {
+      await this.alone(async () => {
+        const roster = await readRoster(storage);
+        const { account, started, departure } = this.state;
+        if (account && account.identity.userId === roster.signedIn?.userId) {
+          return account.replica.catchUp().catch(report);
+        }
+        if (account) this.show({ account: undefined });
+        await finishWiping(storage, roster).catch(report);
+        if (roster.signedIn) return this.open(roster.signedIn, false);
+        // The keychain outlives an uninstall on iOS.
+        if (!started) await vault.clear().catch(report);
+        this.show({ account: undefined, departure: account ? undefined : departure });
+      });
+    } catch (error) {
+      report(error);
+      const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageFailed';
+      if (!this.state.account) this.show({ account: undefined, departure: { reason, unsent: 0 } });
+    }
+  }
+
+  async enter(kind: EntryKind, credentials: Credentials): Promise<void> {
+    const { storage, vault } = this.ports;
+    const tokens = await requestTokens(this.ports, kind, credentials);
+    const identity = { userId: tokens.userId, email: credentials.email.trim().toLowerCase() };
+    await this.alone(async () => {
+      const { kept, signedIn } = await finishWiping(storage, await readRoster(storage));
+      const others = [...kept, signedIn ?? identity].filter((it) => it.userId !== identity.userId);
+      // The same email under another id: that account has been deleted since.
+      const deleted = others.filter(({ email }) => email === identity.email);
+      const roster = {
+        signedIn: identity,
+        kept: others.filter((other) => !deleted.includes(other)),
+        wiping: deleted.map(({ userId }) => userId),
+      };
+      await vault.write(JSON.stringify(tokens));
+      await writeRoster(storage, roster);
+      await finishWiping(storage, roster);
+      await this.open(identity, kind === 'signup');
+    });
+  }
+
+  /** Needs no connection. */
+  async signOut(): Promise<void> {
+    if (this.state.account) await this.leave(this.state.account);
+  }
+
+  /** The device is wiped only once the server has confirmed. */
+  async deleteAccount(): Promise<void> {
+    const { account } = this.state;
+    if (!account) return;
+    try {
+      await account.api.deleteAccount();
+    } catch (error) {
+      const ending = endingOf(error);
+      if (ending === 'refused') await this.leave(account, ending);
+      // Already gone means that the reply to an earlier try was lost.
+      if (ending !== 'accountGone') throw error;
+    }
+    await this.leave(account, 'deleted');
+  }
+
+  private async open(identity: Identity, brandNew: boolean): Promise<void> {
+    const { ports } = this;
+    const api = accountApi(ports, identity.userId, {
+      vault: this.alone,
+      refresh: (work) => ports.storage.exclusive('refresh', work),
+    });
+    const account: OpenAccount = new OpenAccount(identity, api, ports, {
+      onChange: () => this.tell(),
+      onEnded: (ending) => void this.leave(account, ending).catch(ports.report),
+    });
+    await account.load(brandNew);
+    this.show({ account });
+    void account.loop.now();
+  }
+
+  /** The account's records stay on the device only while some of them exist nowhere else. */
+  private leave(account: OpenAccount, reason?: Departure): Promise<void> {
+    const { storage, vault, report } = this.ports;
+    const { identity } = account;
+    return this.alone(async () => {
+      if (this.state.account !== account) return;
+      const roster = await readRoster(storage);
+      // Another tab has already signed this account out.
+      if (roster.signedIn?.userId !== identity.userId) return this.show({ account: undefined });
+
+      // Closed first, so that no save can slip in between the count and the wipe.
+      this.show({ account: undefined, departure: reason && { reason, unsent: 0 } });
+      const counted = await account.replica.catchUp().then(
+        () => true,
+        () => false,
+      );
+      const gone = reason === 'deleted' || reason === 'accountGone';
+      const unsent = gone ? 0 : account.progress.unsent + account.progress.rejected;
+      const keep = !gone && (unsent > 0 || !counted);
+      const tokens = await storedTokens(vault, identity.userId).catch(report);
+      await vault.clear().catch(report);
+      if (tokens && !reason) revokeTokens(this.ports, tokens).catch(() => {});
+
+      const next = {
+        signedIn: null,
+        kept: keep ? [...roster.kept, identity] : roster.kept,
+        wiping: keep ? roster.wiping : [...roster.wiping, identity.userId],
+      };
+      await writeRoster(storage, next);
+      await finishWiping(storage, next);
+      if (reason) this.show({ account: undefined, departure: { reason, unsent } });
+    });
+  }
+
+  private show(state: Omit<DeviceState, 'started'>): void {
+    if (this.state.account !== state.account) this.state.account?.loop.stop();
+    this.state = { started: true, ...state };
+    this.tell();
+  }
+
+  private tell(): void {
+    for (const listener of this.listeners) {
+      try {
+        listener();
+      } catch (error) {
+        // A listener's fault must not pass for a failed save.
+        this.ports.report(error);
+      }
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import type { DevicePorts } from './ports';
+
+export const POLL_MS = 5000;
+/** Lets the saves of one action go in one push. */
+const AFTER_SAVE_MS = 200;
+const RETRY_MS = { first: 1000, longest: 30_000 };
+
+type Ports = Pick<DevicePorts, 'later' | 'random' | 'isForeground'>;
+
+/** Decides when to sync: soon after a save, every few seconds while open, less often after failures. */
+export class SyncLoop {
+  private failures = 0;
+  private stopped = false;
+  private cancelTimer: (() => void) | undefined;
+  private running: Promise<boolean> | undefined;
+  private queued: Promise<boolean> | undefined;
+
+  /** `round` never throws; it gives false for a failure. */
+  constructor(
+    private readonly ports: Ports,
+    private readonly round: () => Promise<boolean>,
+  ) {}
+
+  /** Gives the outcome of a round that starts after this call. Rounds never overlap. */
+  now(): Promise<boolean> {
+    if (this.stopped) return Promise.resolve(false);
+    if (this.running) {
+      return (this.queued ??= this.running.then(() => {
+        this.queued = undefined;
+        return this.now();
+      }));
+    }
+    this.cancelTimer?.();
+    return (this.running = this.round().then((succeeded) => {
+      this.running = undefined;
+      this.failures = succeeded ? 0 : this.failures + 1;
+      if (this.ports.isForeground()) this.wait(succeeded ? POLL_MS : this.backoffMs());
+      return succeeded;
+    }));
+  }
+
+  afterSave(): void {
+    // Timers stop in the background, where the watch still delivers sets.
+    if (!this.ports.isForeground()) void this.now();
+    else if (this.running && this.failures === 0) void this.now();
+    else if (this.failures === 0) this.wait(AFTER_SAVE_MS);
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelTimer?.();
+  }
+
+  /** Jitter keeps every phone from returning at once after an outage. */
+  private backoffMs(): number {
+    const ceiling = Math.min(RETRY_MS.longest, RETRY_MS.first * 2 ** (this.failures - 1));
+    return ceiling * (0.5 + this.ports.random() / 2);
+  }
+
+  private wait(ms: number): void {
+    this.cancelTimer?.();
+    if (!this.stopped) this.cancelTimer = this.ports.later(() => void this.now(), ms);
+  }
+}

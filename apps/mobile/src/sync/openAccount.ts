@@ -1,0 +1,112 @@
+import type { CivilDate } from '@rlt/records';
+
+import { queueTotals } from '@/data/storage/head';
+import { accountFolder } from '@/data/storage/keyValue';
+import { LocalValues } from '@/data/storage/localValues';
+import type { Identity } from '@/data/storage/roster';
+import { ShardStore } from '@/data/storage/shardStore';
+import type { Edit } from '@/domain/journal/journal';
+import { civilDateOf, firstOfMonth, plusMonths } from '@/domain/time/civil';
+import type { AccountApi } from '@/services/api/accountApi';
+import { failureOf } from '@/services/api/request';
+
+import { SyncLoop } from './loop';
+import type { DevicePorts } from './ports';
+import { pullChanges } from './pull';
+import { pushQueue, requeueRejected } from './push';
+import { Replica } from './replica';
+
+export interface SyncProgress {
+  /** `waiting` after a failure, until a later try succeeds. */
+  state: 'synced' | 'syncing' | 'waiting';
+  unsent: number;
+  /** Refused by the server, and kept on this device. */
+  rejected: number;
+  /** Null until the first sync since the app started. */
+  lastSyncedAt: string | null;
+  /** Records pulled since the app started. */
+  pulled: number;
+}
+
+export type Ending = 'refused' | 'accountGone';
+
+interface Listeners {
+  onChange(): void;
+  onEnded(ending: Ending): void;
+}
+
+export function endingOf(error: unknown): Ending | undefined {
+  const failure = failureOf(error);
+  return failure === 'refused' || failure === 'accountGone' ? failure : undefined;
+}
+
+export const journalStartOn = (today: CivilDate): CivilDate => plusMonths(firstOfMonth(today), -3);
+
+/** One signed-in account on this device, kept in step with the server. */
+export class OpenAccount {
+  readonly replica: Replica;
+  readonly local: LocalValues;
+  readonly loop: SyncLoop;
+  private lastFailure: string | undefined;
+  private lastSyncedAt: string | null = null;
+  private pulled = 0;
+
+  constructor(
+    readonly identity: Identity,
+    readonly api: AccountApi,
+    private readonly ports: DevicePorts,
+    private readonly listeners: Listeners,
+  ) {
+    const folder = accountFolder(ports.storage, identity.userId);
+    const store = new ShardStore(folder, ports);
+    const journalFrom = journalStartOn(civilDateOf(new Date(ports.now())));
+    this.replica = new Replica(store, ports, journalFrom, listeners.onChange);
+    this.local = new LocalValues(folder, store);
+    this.loop = new SyncLoop(ports, () => this.round());
+  }
+
+  get progress(): SyncProgress {
+    const { lastFailure, lastSyncedAt, pulled } = this;
+    const queue = queueTotals(this.replica.store.head);
+    const busy = queue.unsent > 0 || !lastSyncedAt;
+    const state = lastFailure ? 'waiting' : busy ? 'syncing' : 'synced';
+    return { state, ...queue, lastSyncedAt, pulled };
+  }
+
+  /** A brand-new account has nothing to restore. */
+  async load(brandNew: boolean): Promise<void> {
+    await this.replica.transact(async () => {
+      await this.local.load();
+      if (brandNew) await this.replica.store.commit([], () => ({ restored: true }));
+    });
+  }
+
+  async save(edits: readonly Edit[], derived?: boolean): Promise<Edit[]> {
+    const undo = await this.replica.save(edits, derived);
+    this.loop.afterSave();
+    return undo;
+  }
+
+  private async round(): Promise<boolean> {
+    const { replica, api, ports } = this;
+    try {
+      if (!this.lastSyncedAt && this.progress.rejected > 0) await requeueRejected(replica);
+      await pushQueue(replica, api, ports.now);
+      await pullChanges(replica, api, ports.now, (records) => {
+        this.pulled += records;
+        this.listeners.onChange();
+      });
+      this.lastFailure = undefined;
+      this.lastSyncedAt = new Date(ports.now()).toISOString();
+    } catch (error) {
+      // An hour in a basement is one report, not a hundred.
+      const failure = failureOf(error) ?? String(error);
+      if (failure !== this.lastFailure) ports.report(error);
+      this.lastFailure = failure;
+      const ending = endingOf(error);
+      if (ending) this.listeners.onEnded(ending);
+    }
+    this.listeners.onChange();
+    return !this.lastFailure;
+  }
+}

@@ -1,0 +1,13 @@
+import type { KeyValue } from '@/data/storage/keyValue';
+import type { StorePorts } from '@/data/storage/shardStore';
+import type { HttpPorts } from '@/services/api/request';
+import type { TokenVault } from '@/services/tokens/vault';
+
+/** Everything that the engine needs from a device, so that tests can run it on simulated ones. */
+export interface DevicePorts extends HttpPorts, StorePorts {
+  storage: KeyValue;
+  vault: TokenVault;
+  now(): number;
+  random(): number;
+  isForeground(): boolean;
+}

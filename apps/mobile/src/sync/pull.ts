@@ -1,0 +1,75 @@
+import { isRecordType, type Change, type PullReply, type RecordType } from '@rlt/records';
+
+import { locate, writesFor } from '@/data/storage/records';
+import type { AccountApi } from '@/services/api/accountApi';
+
+import { clockCorrection, entryOf } from './incoming';
+import type { Replica } from './replica';
+import { merged } from './versions';
+
+interface Page extends PullReply {
+  since: string;
+  arrivedAt: number;
+}
+
+/** A plan is held back until the last page, so that it never shows before its sessions. */
+const waitsForLastPage = (change: Change): boolean => change.type === 'Enrollment';
+
+/** Stores a page together with its cursor. False if the cursor is no longer the one it follows. */
+async function absorb(replica: Replica, page: Page): Promise<boolean> {
+  const { store } = replica;
+  const clockOffsetMs = clockCorrection(store.head, page.serverTime, page.arrivedAt);
+  const { cursor, restored, held: heldBefore } = store.head;
+  if (cursor !== page.since) return false;
+  const nothingNew = page.cursor === cursor && restored && heldBefore.length === 0;
+  if (nothingNew && clockOffsetMs === store.head.clockOffsetMs) return true;
+
+  // A type from a newer app stays on the server, and is pulled once the app knows it.
+  const known = [...heldBefore, ...page.changes].filter((change) => isRecordType(change.type));
+  const changes = [...new Map(known.map((it) => [`${it.type}/${it.id}`, it])).values()];
+  const held = page.more ? changes.filter(waitsForLastPage) : [];
+  const incoming = changes
+    .filter((change) => !(page.more && waitsForLastPage(change)))
+    .map((change) => {
+      const entry = entryOf(change);
+      return { type: change.type as RecordType, id: entry.id, data: entry.data, entry };
+    });
+
+  const found = await locate(store, incoming);
+  const stamper = { ...replica.stamper, now: page.arrivedAt + clockOffsetMs };
+  const writes = incoming.flatMap(({ type, entry }, index) => {
+    const next = merged(found[index]?.entry, entry, stamper);
+    return next ? writesFor(type, next, found[index]) : [];
+  });
+  // Meeting a damaged shard on the way sends the cursor back to the start.
+  await store.commit(writes, (head) =>
+    head.cursor === page.since
+      ? { cursor: page.cursor, held, clockOffsetMs, restored: head.restored || !page.more }
+      : {},
+  );
+  if (!page.more && page.changes.length > 100) store.directory.forget();
+  return store.head.cursor === page.cursor;
+}
+
+/** Pulls until the server has no more. The next page is fetched while this one is stored. */
+export async function pullChanges(
+  replica: Replica,
+  api: AccountApi,
+  now: () => number,
+  onPage: (records: number) => void,
+): Promise<void> {
+  function fetchPage(since: string): Promise<Page> {
+    const page = api.pull(since).then((reply) => ({ ...reply, since, arrivedAt: now() }));
+    // A page fetched ahead may never be waited for.
+    page.catch(() => {});
+    return page;
+  }
+
+  let next: Promise<Page> | undefined = fetchPage(replica.store.head.cursor);
+  while (next) {
+    const page: Page = await next;
+    next = page.more ? fetchPage(page.cursor) : undefined;
+    if (await replica.transact(() => absorb(replica, page))) onPage(page.changes.length);
+    else next = fetchPage(replica.store.head.cursor);
+  }
+}

@@ -1,0 +1,108 @@
+import { CLOCK_AHEAD, type Change, type PushReply, type RecordType } from '@rlt/records';
+
+import { writesFor } from '@/data/storage/records';
+import { isSameVersion, typeOfShard, type Entry, type ShardName } from '@/data/storage/shard';
+import type { ShardStore } from '@/data/storage/shardStore';
+import type { AccountApi } from '@/services/api/accountApi';
+
+import { clockCorrection, entryOf } from './incoming';
+import type { Replica } from './replica';
+import { acknowledged, merged, restamped, type Stamper } from './versions';
+
+/** Well under the server's limits, and under the 1 MB that proxies allow by default. */
+const BATCH = { changes: 1000, length: 500_000 };
+/** A version is sent again after a restamp, but a server that keeps refusing must not spin us. */
+const MAX_FRUITLESS_PUSHES = 4;
+
+interface Outgoing {
+  type: RecordType;
+  shard: ShardName;
+  entry: Entry;
+}
+
+const changeOf = ({ type, entry: { id, updatedAt, deviceId, data } }: Outgoing): Change => ({
+  type,
+  id,
+  updatedAt,
+  deviceId,
+  deleted: !data,
+  data,
+});
+
+/** Enrollments go last, so that the server never has a plan without its sessions. */
+async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
+  const shards = Object.keys(store.head.queue)
+    .filter((name) => store.head.queue[name]!.unsent > 0)
+    .sort((a, b) => Number(a === 'Enrollment') - Number(b === 'Enrollment'));
+  const batch: Outgoing[] = [];
+  let length = 0;
+  for (const shard of shards) {
+    for (const entry of (await store.load([shard]))[0]!.values()) {
+      if (!entry.unsent || entry.unsent.rejected) continue;
+      batch.push({ type: typeOfShard(shard), shard, entry });
+      length += JSON.stringify(entry).length;
+      if (batch.length >= BATCH.changes || length >= BATCH.length) return batch;
+    }
+  }
+  return batch;
+}
+
+function settled(entry: Entry, result: PushReply['results'][number], stamper: Stamper) {
+  if (result.status === 'applied') return acknowledged(entry);
+  if (result.status === 'stale') {
+    return (result.current && merged(entry, entryOf(result.current), stamper)) ?? acknowledged(entry);
+  }
+  if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
+  return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
+}
+
+/** Stores the server's answers. Gives how many changes it has finished with. */
+async function settle(replica: Replica, batch: Outgoing[], reply: PushReply, correction: number) {
+  const { store } = replica;
+  const stamper = { ...replica.stamper, now: Date.parse(reply.serverTime) };
+  const results = new Map(reply.results.map((result) => [`${result.type}/${result.id}`, result]));
+  const shards = await store.load(batch.map(({ shard }) => shard));
+  let finished = 0;
+  const writes = batch.flatMap(({ type, shard, entry: sent }, index) => {
+    const entry = shards[index]!.get(sent.id);
+    const result = results.get(`${type}/${sent.id}`);
+    if (!result) return [];
+    // An edit made while the push was out is a new version, and stays in the queue.
+    const next = entry?.unsent && isSameVersion(entry, sent) && settled(entry, result, stamper);
+    if (!next || !next.unsent || next.unsent.rejected) finished++;
+    return next ? writesFor(type, next, { shard, entry }) : [];
+  });
+  await store.commit(writes, () => ({ clockOffsetMs: correction }));
+  return finished;
+}
+
+/** Sends the queue until it is empty. */
+export async function pushQueue(replica: Replica, api: AccountApi, now: () => number): Promise<void> {
+  for (let fruitless = 0; fruitless < MAX_FRUITLESS_PUSHES; ) {
+    const batch = await replica.transact(() => nextBatch(replica.store));
+    if (batch.length === 0) return;
+    const reply = await api.push(batch.map(changeOf));
+    const correction = clockCorrection(replica.store.head, reply.serverTime, now());
+    const finished = await replica.transact(() => settle(replica, batch, reply, correction));
+    fruitless = finished > 0 ? 0 : fruitless + 1;
+  }
+  throw new Error('The server neither takes nor rejects the queued changes');
+}
+
+/** Puts rejected records back in the queue, in case the server has since been updated. */
+export function requeueRejected(replica: Replica): Promise<void> {
+  return replica.transact(async () => {
+    const { store } = replica;
+    const names = Object.keys(store.head.queue).filter((name) => store.head.queue[name]!.rejected);
+    const writes = (await store.load(names)).flatMap((shard, index) =>
+      [...shard.values()]
+        .filter((entry) => entry.unsent?.rejected)
+        .map((entry) => ({
+          shard: names[index]!,
+          id: entry.id,
+          entry: { ...entry, unsent: { floor: entry.unsent!.floor } },
+        })),
+    );
+    if (writes.length > 0) await store.commit(writes);
+  });
+}

@@ -1,0 +1,61 @@
+import { RECORD_SCHEMAS, type RecordType } from '@rlt/records';
+
+import type { Entry } from '@/data/storage/shard';
+
+export interface Shown {
+  id: string;
+}
+
+/** By stored data, so that a record is parsed once and keeps its identity in the journal. */
+const shownByData = new WeakMap<object, Shown | undefined>();
+
+/**
+ * A record as the app sees it, with its defaults. Undefined for a tombstone, and for a record from
+ * a newer app that this one cannot read, which stays in storage untouched.
+ */
+export function shownRecord(
+  type: RecordType,
+  { id, data }: Pick<Entry, 'id' | 'data'>,
+): Shown | undefined {
+  if (!data) return undefined;
+  if (!shownByData.has(data)) {
+    const parsed = RECORD_SCHEMAS[type].safeParse(data).data;
+    shownByData.set(data, parsed && Object.assign(parsed, { id }));
+  }
+  return shownByData.get(data);
+}
+
+export function showAs(data: object, shown: Shown | undefined): void {
+  shownByData.set(data, shown);
+}
+
+/** The data to store for an edit: checked, with its defaults, and no longer the caller's object. */
+export function checkedData(type: RecordType, id: string, raw: object): object {
+  const { data: parsed, error } = RECORD_SCHEMAS[type].safeParse(raw);
+  if (!parsed) {
+    const [issue] = error.issues;
+    throw new InvalidEditError(`${type}.${issue?.path.join('.')}: ${issue?.message}`);
+  }
+  const { id: _, ...data } = parsed as Partial<Shown>;
+  showAs(data, { ...data, id });
+  return data;
+}
+
+export class InvalidEditError extends Error {}
+
+function isKnownField(type: RecordType, field: string): boolean {
+  const schema = RECORD_SCHEMAS[type];
+  const variants = 'options' in schema ? schema.options : [schema];
+  return variants.some((variant) => field in variant.shape);
+}
+
+/** Carries over the fields that a newer app added, when an edit was built without them. */
+export function withNewerFields(type: RecordType, id: string, data: object, old: object): object {
+  const newer = Object.entries(old).filter(
+    ([field]) => !(field in data) && !isKnownField(type, field),
+  );
+  if (newer.length === 0) return data;
+  const whole = { ...data, ...Object.fromEntries(newer) };
+  showAs(whole, shownRecord(type, { id, data }));
+  return whole;
+}
