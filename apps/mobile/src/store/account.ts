@@ -11,7 +11,7 @@ import type { EntryKind } from '@/services/api/signIns';
 import { recordError, setCrashUser } from '@/services/crash';
 import { onForeground } from '@/services/lifecycle';
 import { onConnection } from '@/services/network';
-import type { DeviceState } from '@/sync/device';
+import { isDeletion, type DeviceState } from '@/sync/device';
 
 import { thisDevice } from './device';
 import { useJournalStore } from './journal';
@@ -35,10 +35,16 @@ export const useAccount = create<AccountState>(() => ({
   email: null,
 }));
 
-const closeListeners = new Set<() => void>();
+export interface Closing {
+  userId: string;
+  /** `deleted` also when that was done on another phone. */
+  reason: 'signedOut' | 'deleted';
+}
+
+const closeListeners = new Set<(closing: Closing) => void>();
 
 /** Calls back on sign-out, forced or not, and on deletion: the time to clear what was shown. */
-export function onAccountClosed(listener: () => void): () => void {
+export function onAccountClosed(listener: (closing: Closing) => void): () => void {
   closeListeners.add(listener);
   return () => closeListeners.delete(listener);
 }
@@ -65,7 +71,8 @@ function showDeviceState(): void {
   setCrashUser(userId);
   if (!before) return;
   hideToast();
-  closeListeners.forEach((listener) => listener());
+  const reason = isDeletion(departure?.reason) ? 'deleted' : 'signedOut';
+  closeListeners.forEach((listener) => listener({ userId: before, reason }));
 }
 
 thisDevice.subscribe(showDeviceState);

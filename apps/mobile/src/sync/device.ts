@@ -11,6 +11,9 @@ import type { DevicePorts } from './ports';
 /** Why Welcome is showing, when the athlete did not simply sign out. */
 export type Departure = Ending | 'deleted' | 'storageFailed' | 'newerFormat';
 
+export const isDeletion = (reason: Departure | undefined): boolean =>
+  reason === 'deleted' || reason === 'accountGone';
+
 export interface DeviceState {
   started: boolean;
   account: OpenAccount | undefined;
@@ -127,7 +130,7 @@ export class Device {
         () => true,
         () => false,
       );
-      const gone = reason === 'deleted' || reason === 'accountGone';
+      const gone = isDeletion(reason);
       const unsent = gone ? 0 : account.progress.unsent + account.progress.rejected;
       const keep = !gone && (unsent > 0 || !counted);
       const tokens = await storedTokens(vault, identity.userId).catch(report);

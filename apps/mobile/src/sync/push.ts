@@ -50,7 +50,9 @@ async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
 function settled(entry: Entry, result: PushReply['results'][number], stamper: Stamper) {
   if (result.status === 'applied') return acknowledged(entry);
   if (result.status === 'stale') {
-    return (result.current && merged(entry, entryOf(result.current), stamper)) ?? acknowledged(entry);
+    return (
+      (result.current && merged(entry, entryOf(result.current), stamper)) ?? acknowledged(entry)
+    );
   }
   if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
   return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
@@ -77,8 +79,12 @@ async function settle(replica: Replica, batch: Outgoing[], reply: PushReply, cor
 }
 
 /** Sends the queue until it is empty. */
-export async function pushQueue(replica: Replica, api: AccountApi, now: () => number): Promise<void> {
-  for (let fruitless = 0; fruitless < MAX_FRUITLESS_PUSHES; ) {
+export async function pushQueue(
+  replica: Replica,
+  api: AccountApi,
+  now: () => number,
+): Promise<void> {
+  for (let fruitless = 0; fruitless < MAX_FRUITLESS_PUSHES;) {
     const batch = await replica.transact(() => nextBatch(replica.store));
     if (batch.length === 0) return;
     const reply = await api.push(batch.map(changeOf));

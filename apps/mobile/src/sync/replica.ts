@@ -8,7 +8,13 @@ import { isWithin, type DateSpan } from '@/domain/time/civil';
 
 import { JournalView } from './journalView';
 import type { DevicePorts } from './ports';
-import { checkedData, InvalidEditError, shownRecord, withNewerFields, type Shown } from './readable';
+import {
+  checkedData,
+  InvalidEditError,
+  shownRecord,
+  withNewerFields,
+  type Shown,
+} from './readable';
 import { nextVersion, type Stamper } from './versions';
 
 const END_OF_TIME = '9999-12-31';

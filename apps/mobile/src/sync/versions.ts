@@ -44,7 +44,11 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry => entry;
 
 /** What to store now that the server has shown its version; undefined to leave things be. */
-export function merged(local: Entry | undefined, remote: Entry, stamper: Stamper): Entry | undefined {
+export function merged(
+  local: Entry | undefined,
+  remote: Entry,
+  stamper: Stamper,
+): Entry | undefined {
   if (!local) return remote;
   if (isSameVersion(local, remote)) return local.unsent && acknowledged(local);
   if (!isNewer(remote, local)) return undefined;

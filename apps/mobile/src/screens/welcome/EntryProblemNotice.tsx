@@ -35,7 +35,11 @@ export function EntryProblemNotice({ problem, online, onSubmitAs }: Props): Reac
   if (problem === 'taken') {
     return (
       <Notice tone="error" message={t('account.problem.taken')}>
-        <Button kind="link" label={t('account.signInInstead')} onPress={() => onSubmitAs('signin')} />
+        <Button
+          kind="link"
+          label={t('account.signInInstead')}
+          onPress={() => onSubmitAs('signin')}
+        />
       </Notice>
     );
   }

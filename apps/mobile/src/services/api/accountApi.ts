@@ -9,7 +9,14 @@ import {
 import { z } from 'zod';
 
 import type { TokenVault } from '../tokens/vault';
-import { callServer, failureOf, ServerError, TIMEOUT_MS, type Call, type HttpPorts } from './request';
+import {
+  callServer,
+  failureOf,
+  ServerError,
+  TIMEOUT_MS,
+  type Call,
+  type HttpPorts,
+} from './request';
 import { renewTokens, storedTokens } from './signIns';
 
 const LONGEST_TIMEOUT_MS = 120_000;
