@@ -1,0 +1,113 @@
+import { createInterface } from 'node:readline';
+
+import {
+  civilDate,
+  derivedId,
+  LIFT_PROGRAM_IDS,
+  LIMITS,
+  MAIN_LIFTS,
+  RACE_DISTANCES,
+  weekday,
+  within,
+  type PlannedSession,
+  type PrescribedSet,
+} from '@rlt/records';
+import { z } from 'zod';
+
+import { runPlanById } from '@/data/runPlans';
+import { enroll } from '@/domain/builder/enroll';
+import { applyEdits, EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { startingMaxes } from '@/domain/lifting/maxes';
+import { prescribeLifts } from '@/domain/lifting/prescribe';
+import { calendarOf } from '@/domain/schedule/timeline';
+import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
+
+import { InputProblem, printLine } from './output';
+
+const requestSchema = z.object({
+  today: civilDate.regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999'),
+  race: z.object({ distance: z.enum(RACE_DISTANCES), date: civilDate }),
+  runPlanId: z.string(),
+  liftProgram: z.enum(LIFT_PROGRAM_IDS),
+  oneRepMaxKg: z.record(z.enum(MAIN_LIFTS), within(LIMITS.loadKg)),
+  longRunDay: weekday.nullish(),
+  daysOff: z.array(weekday).nullish(),
+  liftsPerWeek: z.int().nullish(),
+});
+
+type SetLine = Required<Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'role' | 'allOut'>>;
+
+export type Answer =
+  | { error: string }
+  | {
+      sessions: (PlannedSession & { detail: { sets?: SetLine[] } })[];
+      warnings: { date: string; message: string }[];
+    };
+
+function readRequest(line: string): z.infer<typeof requestSchema> | { error: string } {
+  let json: unknown;
+  try {
+    json = JSON.parse(line);
+  } catch {
+    return { error: 'This line is not JSON. Give one request on each line.' };
+  }
+  const { data, error } = requestSchema.safeParse(json);
+  if (data) return data;
+  const faults = error.issues.map(
+    ({ path, message }) => `${path.join('.') || 'request'}: ${message}`,
+  );
+  return { error: faults.join('; ') };
+}
+
+const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): SetLine => ({
+  exercise,
+  reps,
+  kg,
+  role,
+  allOut,
+});
+
+/** Signs up a new athlete as the app does, and gives their calendar. */
+export function answerTo(line: string): Answer {
+  const request = readRequest(line);
+  if ('error' in request) return request;
+  const { today, race, liftProgram, longRunDay, daysOff, liftsPerWeek } = request;
+  const plan = runPlanById(request.runPlanId);
+  if (!plan) return { error: 'No plan has this runPlanId. "inspect plans" lists them.' };
+
+  const outcome = enroll(EMPTY_JOURNAL, {
+    today,
+    builtAt: `${today}T12:00:00.000Z`,
+    race: { ...race, id: derivedId('Race', race.distance, race.date) },
+    plan,
+    liftProgram,
+    preferences: {
+      longRunDay: longRunDay ?? undefined,
+      daysOff: [...new Set(daysOff)].sort(),
+      liftsPerWeek: liftsPerWeek ?? undefined,
+    },
+  });
+  if (!outcome.ok) return { error: buildProblemText(outcome.problem) };
+
+  const maxes = startingMaxes(liftProgram, request.oneRepMaxKg, today, 'kg');
+  const journal = applyEdits(EMPTY_JOURNAL, [...maxes, ...outcome.edits]);
+  const lifts = prescribeLifts(journal, today);
+  return {
+    sessions: calendarOf(journal).map((session) =>
+      session.kind === 'lift'
+        ? {
+            ...session,
+            detail: { ...session.detail, sets: lifts.get(session.id)?.sets.map(setLine) },
+          }
+        : session,
+    ),
+    warnings: outcome.warnings.map((one) => ({ date: one.date, message: buildWarningText(one) })),
+  };
+}
+
+export async function inspect(args: string[]): Promise<void> {
+  if (args.length > 0) throw new InputProblem('Usage: inspect build < requests.jsonl');
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    if (line.trim()) printLine(answerTo(line));
+  }
+}
