@@ -1,4 +1,5 @@
 import { followCompanions } from './companions';
+import { followEntitlement } from './entitlement';
 import { followHealthStore } from './health';
 import { followLiftCheckpoint } from './liftCheckpoint';
 import { mirrorDerivedRecords } from './mirror';
@@ -8,6 +9,7 @@ import { followRestTimer } from './restTimer';
 export function startBackgroundWork(): () => void {
   const stops = [
     followLiftCheckpoint,
+    followEntitlement,
     followHealthStore,
     followRestTimer,
     mirrorDerivedRecords,

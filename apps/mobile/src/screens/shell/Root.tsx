@@ -7,6 +7,7 @@ import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { i18n } from '@/i18n';
+import { startAccount } from '@/store/account';
 import { followClock } from '@/store/clock';
 import { PaletteContext, paletteFor, size } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
@@ -39,6 +40,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
 
 export function Root(): ReactElement {
   useEffect(() => followClock(), []);
+  useEffect(() => startAccount(), []);
   return (
     <Frame>
       <RootStack />
