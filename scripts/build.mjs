@@ -1,13 +1,34 @@
-// Builds the browser app into dist/web when its sources have changed.
+// Builds the server and the browser app into dist/, each only when its sources have changed.
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
 import { rebuildIfStale, ROOT } from './stale.mjs';
 
-const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const SHARED = ['packages', 'package-lock.json', 'scripts/build.mjs'];
+const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 
-await rebuildIfStale('dist/web', ['apps/mobile', 'packages', 'package-lock.json'], () =>
-  execFileSync(
-    process.execPath,
-    [`${ROOT}/node_modules/expo/bin/cli`, 'export', '-p', 'web', '--output-dir', '../../dist/web'],
-    { cwd: `${ROOT}/apps/mobile`, env: EXPO_ENV, stdio: ['ignore', 'ignore', 'inherit'] },
-  ),
+function node(folder, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const stdio = ['ignore', 'ignore', 'inherit'];
+  execFileSync(process.execPath, args, { cwd: join(ROOT, folder), env, stdio });
+}
+
+await rebuildIfStale('dist/server', ['apps/api', ...SHARED], () =>
+  build({
+    absWorkingDir: ROOT,
+    entryPoints: ['apps/api/src/server.ts'],
+    outfile: 'dist/server/index.js',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  }),
 );
+
+await rebuildIfStale('dist/web', ['apps/mobile', 'apps/wear', ...SHARED], () => {
+  const expo = join(ROOT, 'node_modules/expo/bin/cli');
+  node('apps/mobile', expo, 'export', '--platform', 'web', '--output-dir', join(ROOT, 'dist/web'));
+});

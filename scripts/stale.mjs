@@ -23,12 +23,17 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
-/** Runs `make` unless the folder `output` was last made from these same sources. */
+const stampOf = (output) => join(ROOT, output, '.made-from');
+
+/** Whether the folder `output` was last made from anything but these sources as they are now. */
+export const isStale = (output, sources) =>
+  !existsSync(stampOf(output)) || readFileSync(stampOf(output), 'utf8') !== fingerprint(sources);
+
+export const markFresh = (output, sources) => writeFileSync(stampOf(output), fingerprint(sources));
+
 export async function rebuildIfStale(output, sources, make) {
-  const stamp = join(ROOT, output, '.made-from');
-  const current = fingerprint(sources);
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
-  console.error(`Making ${output}…`);
+  if (!isStale(output, sources)) return;
+  console.error(`Building ${output}…`);
   await make();
-  writeFileSync(stamp, current);
+  markFresh(output, sources);
 }
