@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { PUSH_LIMITS, pushReply, RECORD_TYPES, tokenReply, type Credentials } from '@rlt/records';
+
+import { put, type Journal } from '@/domain/journal/journal';
+
+async function post(url: string, body: unknown, token?: string): Promise<unknown> {
+  const authorization = token && { authorization: `Bearer ${token}` };
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...authorization },
+    body: JSON.stringify(body),
+  });
+  if (!response.ok) throw new Error(`${url}: ${response.status} ${await response.text()}`);
+  return response.json();
+}
+
+export interface UploadedAccount extends Credentials {
+  userId: string;
+  accessToken: string;
+  journal: Journal;
+}
+
+/** Signs up through the API and pushes the records, as another phone would have. */
+export async function uploadAccount(
+  server: string,
+  credentials: Credentials,
+  recordsFor: (userId: string) => Journal,
+): Promise<UploadedAccount> {
+  const { userId, accessToken } = tokenReply.parse(
+    await post(`${server}/auth/signup`, credentials),
+  );
+  const journal = recordsFor(userId);
+  const stamp = { updatedAt: new Date(Date.now() - 60_000).toISOString(), deviceId: randomUUID() };
+  const changes = RECORD_TYPES.flatMap((type) =>
+    journal[type].map((record) => ({ ...put(type, record), ...stamp })),
+  );
+  while (changes.length > 0) {
+    const body = { changes: changes.splice(0, PUSH_LIMITS.changes) };
+    const { results } = pushReply.parse(await post(`${server}/sync/push`, body, accessToken));
+    const refused = results.find((result) => result.status !== 'applied');
+    if (refused) throw new Error(`The server refused a record: ${JSON.stringify(refused)}`);
+  }
+  return { ...credentials, userId, accessToken, journal };
+}
