@@ -1,3 +1,5 @@
+import { followNotificationPermission } from './reminders';
+
 export function followCompanions(): () => void {
-  return () => {};
+  return followNotificationPermission();
 }
