@@ -41,7 +41,7 @@ function walkBreaksFor(km: number, plan: RunPlanTemplate): RunWalk | null {
 export function leadInWeeks(
   plan: RunPlanTemplate,
   count: number,
-  preferences: WeekPreferences = {},
+  preferences: Pick<WeekPreferences, 'weeklyKm' | 'longestKm'> = {},
 ): WeekRun[][] {
   const { runDays, firstWeekKm, firstLongKm } = figuresOf(plan);
   const longShare = firstLongKm / firstWeekKm;
@@ -61,7 +61,7 @@ export function leadInWeeks(
     if (!cutback) full++;
     const [fullKm = firstWeekKm, mostLong = firstLongKm] = [weeks[full], longs[full]];
     const step = kmStepFor(fullKm);
-    const km = cutback ? roundTo(fullKm * CUTBACK_SHARE, step) : fullKm;
+    const km = cutback ? Math.max(SMALLEST_WEEK_KM, roundTo(fullKm * CUTBACK_SHARE, step)) : fullKm;
     const days = Math.min(runDays, Math.max(3, Math.floor(fullKm / KM_PER_RUN))) as RunDays;
     // The long run stays the longest of its week, however short the athlete's longest is now.
     const longKm = Math.max((km / days) * 1.2, Math.min(mostLong, km * longShare));

@@ -1,5 +1,13 @@
-import { LIMITS, civilDate, type CivilDate, type RunPlanTemplate } from '@rlt/records';
+import {
+  LIMITS,
+  civilDate,
+  type CivilDate,
+  type RaceDistance,
+  type RunPlanTemplate,
+} from '@rlt/records';
 
+import type { Journal } from '../journal/journal';
+import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
 
 /** The Monday of week 1, for a plan whose last week holds the race. */
@@ -11,6 +19,15 @@ export const planFits = (
   raceDate: CivilDate,
   today: CivilDate,
 ): boolean => weekOneOf(raceDate, plan.weeks) >= today;
+
+/** Part-way through a plan for this distance, the athlete can join another at the current week. */
+export function isUnderWayFor(journal: Journal, today: CivilDate, distance: RaceDistance): boolean {
+  const enrollment = currentEnrollment(journal);
+  const race = raceOf(journal, enrollment);
+  return (
+    race?.distance === distance && race.date >= today && (enrollment?.weekOne ?? today) < today
+  );
+}
 
 /** The length of the longest plan that would fit. */
 export const weeksLeftFor = (raceDate: CivilDate, today: CivilDate): number =>

@@ -1,5 +1,6 @@
 import type { Limit, Race, RaceDistance, RaceResult } from '@rlt/records';
 
+import { readDuration } from '../units/typed';
 import { RACE_KM } from './runs';
 import { predictedSec, vdotOf } from './vdot';
 
@@ -12,6 +13,13 @@ export const FINISH_SEC: Record<RaceDistance, Limit> = {
   HM: { min: 56 * MINUTE, max: 5 * HOUR },
   M: { min: 2 * HOUR - MINUTE, max: 10 * HOUR },
 };
+
+/** Seconds, or null for a time that nobody could mean. For a marathon, "3:45" is hours and minutes. */
+export function readFinishTime(text: string, distance: RaceDistance): number | null {
+  const { min, max } = FINISH_SEC[distance];
+  const readings = [text, ...(text.includes(':') ? [`${text.trim()}:00`] : [])].map(readDuration);
+  return readings.find((seconds) => seconds !== null && seconds >= min && seconds <= max) ?? null;
+}
 
 /** How much faster than predicted a target can be. One block of training brings a few per cent. */
 const WITHIN_REACH = 0.03;
@@ -37,7 +45,8 @@ export function outlookFor(
   if (!target) return { predictedSec: predicted, goalSec: predicted };
 
   const gain = 1 - target / predicted;
-  const verdict = gain <= WITHIN_REACH ? 'withinReach' : gain <= A_STRETCH ? 'stretch' : 'farBeyond';
+  const verdict =
+    gain <= WITHIN_REACH ? 'withinReach' : gain <= A_STRETCH ? 'stretch' : 'farBeyond';
   return {
     predictedSec: predicted,
     verdict,

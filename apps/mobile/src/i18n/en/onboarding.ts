@@ -1,1 +1,47 @@
-export const onboarding = {};
+export const onboarding = {
+  progress: 'Step {{step}} of {{steps}}',
+  count: '{{step}}/{{steps}}',
+  finish: 'Build my plan',
+  signOut: 'Sign out',
+  fixFields: 'Check the marked fields.',
+  profile: {
+    title: 'About you',
+    why: 'These set your daily calories and protein.',
+    distanceUnit: 'Distances',
+    weightUnit: 'Weights',
+    sex: 'Sex',
+    sexes: { female: 'Female', male: 'Male', unspecified: 'Not given' },
+    birthYear: 'Birth year',
+    height: 'Height',
+    feet: 'Height, feet',
+    inches: 'Height, inches',
+    badHeight: 'Enter a height from {{min}} to {{max}}.',
+    feetAndInches: '{{feet}} ft {{inches}} in',
+    weight: 'Weight',
+    unit: { cm: 'cm', ft: 'ft', in: 'in' },
+  },
+  race: {
+    title: 'Your goal race',
+    why: 'Everything is planned back from this day. Nothing booked yet? Keep the date and change it later.',
+  },
+  running: {
+    title: 'Your running plan',
+    why: 'Start from what you run now, not what you hope to.',
+  },
+  lifting: {
+    title: 'Your lifting',
+    why: 'It is fitted around your runs, so that leg day never follows a hard one.',
+    maxes: 'Your best lifts',
+    maxesHint:
+      'Enter a 1RM, or a recent best set with its reps. New to lifting? Keep these light starting loads.',
+    reps: '{{lift}} reps',
+    estimate: 'Estimated 1RM: {{weight}}',
+  },
+  health: {
+    title: 'Your recovery',
+    why: 'HRV, sleep and resting heart rate tell the plan when to ease off and when to push.',
+    ready: 'Ready to build',
+    raceOn: 'Race day is {{date}}.',
+    lifts: '{{count}} lifts a week',
+  },
+};

@@ -1,0 +1,121 @@
+import type { CivilDate, RunPlanTemplate } from '@rlt/records';
+
+import type { Journal } from '../journal/journal';
+import { daysBetween, plusDays } from '../time/civil';
+import { leadInWeeks } from './extraWeeks';
+import { weekOneOf, weeksLeftFor } from './fit';
+import { totalKm } from './runs';
+import { baseNeededFor, figuresOf, longestKmOf, longRunStepKm, runsInWeek } from './volume';
+
+export interface RunningNow {
+  weeklyKm: number;
+  longestKm: number;
+}
+
+export interface Situation extends RunningNow {
+  today: CivilDate;
+  raceDate: CivilDate;
+  daysOff: readonly number[];
+  /** The plan that the athlete is part-way through, which lets them join any other. */
+  underWayId?: string;
+}
+
+export interface PlanOffer {
+  plan: RunPlanTemplate;
+  leadIn: number;
+  /** The week that the athlete would start on, and what it asks. */
+  start: RunningNow & { week: number };
+  enoughDays: boolean;
+  /**
+   * How that week compares with their running now. `bridged` is far above it, but with a lead-in
+   * that is long enough to get there safely.
+   */
+  step: 'comfortable' | 'noticeable' | 'bridged' | 'steep';
+}
+
+/** Even someone who does not run walks about this much. */
+const NON_RUNNER: RunningNow = { weeklyKm: 4, longestKm: 2 };
+
+function demandOf(runs: readonly { km: number }[]): RunningNow {
+  return { weeklyKm: totalKm(runs), longestKm: longestKmOf(runs) };
+}
+
+/** Whether a week lies within so many ordinary steps up from what the athlete runs. */
+function isWithinSteps(
+  steps: number,
+  week: RunningNow,
+  now: RunningNow,
+  longStep: number,
+): boolean {
+  if (steps === 0) {
+    return (
+      week.weeklyKm <= Math.max(now.weeklyKm, NON_RUNNER.weeklyKm) &&
+      week.longestKm <= Math.max(now.longestKm, NON_RUNNER.longestKm)
+    );
+  }
+  const before = { weeklyKm: baseNeededFor(week.weeklyKm), longestKm: week.longestKm - longStep };
+  return isWithinSteps(steps - 1, before, now, longStep);
+}
+
+function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number): PlanOffer {
+  const leadIn = Math.max(0, weeksLeft - plan.weeks);
+  const daysIn = daysBetween(weekOneOf(situation.raceDate, plan.weeks), situation.today);
+  const week = Math.max(1, Math.floor(daysIn / 7) + 1);
+  const start = demandOf(runsInWeek(plan, week));
+  const within = (steps: number, demand = start): boolean =>
+    isWithinSteps(steps, demand, situation, longRunStepKm(plan));
+
+  function step(): PlanOffer['step'] {
+    if (plan.id === situation.underWayId || within(1)) return 'comfortable';
+    if (within(2)) return 'noticeable';
+    const [first] = leadInWeeks(plan, leadIn, situation);
+    return first && within(1, demandOf(first)) ? 'bridged' : 'steep';
+  }
+
+  const enoughDays = figuresOf(plan).runDays <= 7 - situation.daysOff.length;
+  return { plan, leadIn, start: { ...start, week }, enoughDays, step: step() };
+}
+
+/** The plans that the weeks left allow, in the catalogue's order. */
+export function offersFor(plans: readonly RunPlanTemplate[], situation: Situation): PlanOffer[] {
+  const weeksLeft = weeksLeftFor(situation.raceDate, situation.today);
+  return plans
+    .filter((plan) => situation.underWayId || plan.weeks <= weeksLeft)
+    .map((plan) => offerOf(plan, situation, weeksLeft));
+}
+
+/** The longest offer of each level, gentlest level first. */
+export const longestOfEachLevel = (offers: readonly PlanOffer[]): PlanOffer[] =>
+  offers.filter((offer, index) => offer.plan.level !== offers[index - 1]?.plan.level);
+
+export interface Advice {
+  offer: PlanOffer;
+  reason: 'current' | 'matches' | 'roomToLift' | 'gentlest' | 'fitsDays';
+}
+
+/** The most that the athlete is ready for today, over as many weeks as there are. */
+export function adviceFor(offers: readonly PlanOffer[], situation: Situation): Advice | null {
+  const current = offers.find((offer) => offer.plan.id === situation.underWayId);
+  if (current?.enoughDays) return { offer: current, reason: 'current' };
+
+  const levels = longestOfEachLevel(offers);
+  const ready = levels.filter((offer) => offer.step === 'comfortable');
+  const offer = ready.findLast(({ enoughDays }) => enoughDays);
+  if (!offer) return levels[0] ? { offer: levels[0], reason: 'gentlest' } : null;
+  if (offer !== ready.at(-1)) return { offer, reason: 'fitsDays' };
+  const lighter = offer.start.weeklyKm < baseNeededFor(situation.weeklyKm);
+  return { offer, reason: lighter ? 'roomToLift' : 'matches' };
+}
+
+const RECENT_WEEKS = 3;
+
+/** What the logs of the last three weeks show; null until the athlete has logged for that long. */
+export function runningFromLogs(logs: Journal['SessionLog'], today: CivilDate): RunningNow | null {
+  const from = plusDays(today, -7 * RECENT_WEEKS);
+  const runs = logs.filter((log) => log.kind === 'run');
+  if (!runs.some((log) => log.date <= from)) return null;
+  const recent = demandOf(
+    runs.filter((log) => log.date >= from && log.date < today).map((log) => log.run),
+  );
+  return { ...recent, weeklyKm: recent.weeklyKm / RECENT_WEEKS };
+}

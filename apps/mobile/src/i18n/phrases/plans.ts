@@ -1,0 +1,98 @@
+import {
+  RACE_DISTANCES,
+  type CivilDate,
+  type RaceDistance,
+  type RunPlanTemplate,
+} from '@rlt/records';
+
+import type { Advice, PlanOffer, RunningNow, Situation } from '@/domain/running/choose';
+import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/fit';
+import { METHODS } from '@/domain/running/outline';
+import { figuresOf } from '@/domain/running/volume';
+import type { DistanceUnit } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { dateText } from './dates';
+import { distanceFigure, distanceText } from './measures';
+
+export const weeksText = (count: number): string => t('plans.weeks', { count });
+
+/** A week's distance, which needs no decimals. */
+export const volumeText = (km: number, unit: DistanceUnit): string => distanceText(km, unit, 1);
+
+/** As it reads inside a sentence: "half marathon". */
+export const raceWords = (distance: RaceDistance): string => t(`plans.raceInName.${distance}`);
+
+export const raceDistanceOptions = (): { value: RaceDistance; label: string }[] =>
+  RACE_DISTANCES.map((value) => ({ value, label: t(`common.race.${value}`) }));
+
+/** "18 weeks and 4 days from today." */
+export function timeToRaceText(days: number): string {
+  const parts = {
+    weeks: weeksText(Math.floor(days / 7)),
+    days: t('common.days', { count: days % 7 }),
+  };
+  return t(days % 7 ? 'plans.race.weeksAndDaysAway' : 'plans.race.weeksAway', parts);
+}
+
+/** "Intermediate marathon". */
+export const planTitle = ({ level, distance }: RunPlanTemplate): string =>
+  t('plans.name', { level: t(`plans.level.${level}`), race: raceWords(distance) });
+
+/** "18 weeks · 4 runs a week · 32 to 62 km". */
+export function planSummaryText(plan: RunPlanTemplate, unit: DistanceUnit): string {
+  const { runDays, firstWeekKm, peakKm } = figuresOf(plan);
+  return t('plans.choose.summary', {
+    weeks: weeksText(plan.weeks),
+    runs: t('plans.runsAWeek', { count: runDays }),
+    from: distanceFigure(firstWeekKm, unit, 1),
+    to: volumeText(peakKm, unit),
+  });
+}
+
+export function methodText(plan: RunPlanTemplate): string {
+  const method = METHODS.find((name) => name === plan.method);
+  return method ? t(`plans.method.${method}`) : '';
+}
+
+export function planLengthText({ plan, leadIn, start }: PlanOffer): string {
+  const weeks = weeksText(plan.weeks);
+  if (leadIn > 0) return t('plans.choose.lengthWithLeadIn', { weeks, count: leadIn });
+  return start.week > 1 ? t('plans.choose.lengthJoined', { weeks, week: start.week }) : weeks;
+}
+
+export function planStartText({ plan, start }: PlanOffer, { raceDate, today }: Situation): string {
+  const weekOne = weekOneOf(raceDate, plan.weeks);
+  if (weekOne > today) return t('plans.choose.startsOn', { date: dateText(weekOne, 'long') });
+  if (weekOne === today) return t('plans.choose.startsToday');
+  return t('plans.choose.joins', { week: start.week, weeks: plan.weeks });
+}
+
+export const adviceText = (
+  { offer, reason }: Advice,
+  now: RunningNow,
+  unit: DistanceUnit,
+): string =>
+  t(`plans.choose.reason.${reason}`, {
+    start: volumeText(offer.start.weeklyKm, unit),
+    now: volumeText(now.weeklyKm, unit),
+  });
+
+/** Null unless the plan starts far above what the athlete runs now. */
+export function stepUpText(offer: PlanOffer, now: RunningNow, unit: DistanceUnit): string | null {
+  const { start, step } = offer;
+  if (step !== 'steep' && step !== 'bridged') return null;
+  const gap = t('plans.choose.step', {
+    week: start.week,
+    start: volumeText(start.weeklyKm, unit),
+    long: distanceText(start.longestKm, unit),
+    now: volumeText(now.weeklyKm, unit),
+    longest: distanceText(now.longestKm, unit),
+  });
+  return `${gap} ${t(`plans.choose.${step}`)}`;
+}
+
+export function raceDateProblemText(problem: RaceDateProblem, today: CivilDate): string {
+  const { from, to } = raceDateSpan(today);
+  return t(`plans.race.${problem}`, { date: dateText(problem === 'tooFar' ? to : from, 'full') });
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EveryWeek } from '@/components/running/EveryWeek';
+import { VolumeChart } from '@/components/running/VolumeChart';
+import { ChoiceCard, Column, Heading, Hero, Notice, Picker, Pill, Row, Txt } from '@/components/ui';
+import { longestOfEachLevel } from '@/domain/running/choose';
+import { pacesFrom } from '@/domain/running/paces';
+import {
+  adviceText,
+  methodText,
+  planLengthText,
+  planStartText,
+  planSummaryText,
+  planTitle,
+  stepUpText,
+} from '@/i18n/phrases/plans';
+
+import { planMenuFor, resultOf, useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
+import { raceFrom } from './goalRules';
+
+/** The chosen plan with its chart, over the others that fit. Nothing while no plan does. */
+export function PlanChooser(backdrop: Backdrop): ReactElement | null {
+  const { t } = useTranslation();
+  const { control } = useFormContext<GoalAnswers>();
+  const { field } = useController({ control, name: 'planId' });
+  const answers = useGoalAnswers();
+  const { situation, offers, advice, chosen } = planMenuFor(answers, backdrop);
+  if (!chosen || !advice) return null;
+
+  const { plan } = chosen;
+  const unit = answers.units.distance;
+  const isAdvised = chosen === advice.offer;
+  const stepUp = stepUpText(chosen, situation, unit);
+  const lengths = offers.filter((offer) => offer.plan.level === plan.level);
+  const paces = pacesFrom(resultOf(answers, backdrop.journal), raceFrom(answers));
+  const recommended = <Pill hue="green" label={t('plans.choose.recommended')} />;
+  return (
+    <>
+      <Hero label={t('plans.choose.chosen')}>
+        <Row wrap>
+          {isAdvised ? recommended : <Pill label={t('plans.choose.yourChoice')} />}
+          <Pill label={t('plans.after', { method: plan.method })} />
+        </Row>
+        <Column gap="hair">
+          <Txt as="figure">{planTitle(plan)}</Txt>
+          <Txt>{isAdvised ? adviceText(advice, situation, unit) : methodText(plan)}</Txt>
+        </Column>
+        <VolumeChart plan={plan} unit={unit} />
+        <Txt ink="muted">{planStartText(chosen, situation)}</Txt>
+        <EveryWeek plan={plan} paces={paces} units={answers.units} />
+      </Hero>
+      {stepUp && (
+        <Notice
+          tone={chosen.step === 'steep' ? 'warning' : 'info'}
+          title={t('plans.choose.steepTitle')}
+          message={stepUp}
+        />
+      )}
+      <Heading title={t('plans.choose.fitting')} />
+      <Column gap="tight" role="radiogroup" aria-label={t('plans.choose.fitting')}>
+        {longestOfEachLevel(offers).map(({ plan: longest }) => {
+          const shown = [plan, advice.offer.plan].find((p) => p.level === longest.level) ?? longest;
+          return (
+            <ChoiceCard
+              key={shown.level}
+              label={t(`plans.level.${shown.level}`)}
+              note={planSummaryText(shown, unit)}
+              chosen={shown === plan}
+              onPress={() => field.onChange(shown.id)}
+            >
+              {shown === advice.offer.plan && <Row>{recommended}</Row>}
+            </ChoiceCard>
+          );
+        })}
+      </Column>
+      {lengths.length > 1 && (
+        <Picker
+          label={t('plans.choose.length')}
+          options={lengths.map((offer) => ({ value: offer.plan.id, label: planLengthText(offer) }))}
+          value={plan.id}
+          onChange={field.onChange}
+        />
+      )}
+    </>
+  );
+}

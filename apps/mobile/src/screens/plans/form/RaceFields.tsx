@@ -1,0 +1,69 @@
+import { civilDate, type RaceDistance } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { OutlookNotice } from '@/components/running/OutlookNotice';
+import { Card, DateField, Picker } from '@/components/ui';
+import { raceDateSpan } from '@/domain/running/fit';
+import { daysBetween } from '@/domain/time/civil';
+import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
+
+import { resultOf, suggestedRaceDate, targetSecOf, useGoalAnswers, type Backdrop } from './answers';
+import type { GoalAnswers } from './answers';
+import { finishTimeInput } from './finishTime';
+import { raceDateFault } from './goalRules';
+
+export function RaceFields(backdrop: Backdrop): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<GoalAnswers>();
+  const { field, fieldState } = useController({ control, name: 'raceDate' });
+  const answers = useGoalAnswers();
+  const { distance, raceDate } = answers;
+  const { today } = backdrop;
+  const span = raceDateSpan(today);
+
+  function pickDistance(picked: RaceDistance): void {
+    // A date that the athlete has not set follows the distance.
+    if (raceDate === suggestedRaceDate(distance, today)) {
+      field.onChange(suggestedRaceDate(picked, today));
+    }
+    setValue('distance', picked, { shouldDirty: true });
+  }
+
+  // A whole date is judged at once; one that is half typed waits for the button.
+  const isWhole = civilDate.safeParse(raceDate).success;
+  const fault = isWhole || fieldState.error ? raceDateFault(answers, backdrop) : null;
+  return (
+    <Card>
+      <Picker
+        label={t('plans.race.distance')}
+        options={raceDistanceOptions()}
+        value={distance}
+        onChange={pickDistance}
+      />
+      <DateField
+        label={t('plans.race.date')}
+        value={raceDate}
+        min={span.from}
+        max={span.to}
+        onChange={field.onChange}
+        error={fault ?? undefined}
+        hint={isWhole ? timeToRaceText(daysBetween(today, raceDate)) : undefined}
+      />
+      <FormField
+        control={control}
+        name="targetTime"
+        label={t('plans.race.target')}
+        {...finishTimeInput(distance)}
+      />
+    </Card>
+  );
+}
+
+export function LiveOutlook({ journal }: Pick<Backdrop, 'journal'>): ReactElement {
+  const answers = useGoalAnswers();
+  const race = { distance: answers.distance, targetTimeSec: targetSecOf(answers) };
+  return <OutlookNotice race={race} result={resultOf(answers, journal)} />;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { Picker } from '@/components/ui';
+import { raceDistanceOptions } from '@/i18n/phrases/plans';
+
+import type { GoalAnswers } from './answers';
+import { finishTimeInput } from './finishTime';
+
+export type ResultAnswers = Pick<GoalAnswers, 'resultDistance' | 'resultTime'>;
+
+export function ResultFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ResultAnswers>();
+  const { field } = useController({ control, name: 'resultDistance' });
+  return (
+    <>
+      <Picker
+        label={t('plans.result.distance')}
+        options={raceDistanceOptions()}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <FormField
+        control={control}
+        name="resultTime"
+        label={t('plans.result.time')}
+        {...finishTimeInput(field.value)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { CivilDate, LiftProgramId, RaceDistance, RaceResult } from '@rlt/records';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { runPlansFor } from '@/data/runPlans';
+import type { Journal } from '@/domain/journal/journal';
+import {
+  adviceFor,
+  offersFor,
+  type Advice,
+  type PlanOffer,
+  type Situation,
+} from '@/domain/running/choose';
+import { earliestRaceFor, isUnderWayFor, raceDateProblem } from '@/domain/running/fit';
+import { latestResult } from '@/domain/running/paces';
+import { RACE_KM } from '@/domain/running/runs';
+import { readFinishTime } from '@/domain/running/target';
+import { currentEnrollment, raceOf } from '@/domain/schedule/timeline';
+import { plusDays } from '@/domain/time/civil';
+import { readNumber } from '@/domain/units/typed';
+import { toKm, type Units } from '@/domain/units/units';
+
+/** What onboarding and Plans both ask, as it was typed. */
+export interface GoalAnswers {
+  units: Units;
+  distance: RaceDistance;
+  raceDate: CivilDate;
+  targetTime: string;
+  resultDistance: RaceDistance;
+  resultTime: string;
+  weeklyDistance: string;
+  longestRun: string;
+  /** Blank follows the recommendation. */
+  planId: string;
+  longRunDay: number;
+  daysOff: number[];
+  program: LiftProgramId;
+  liftsPerWeek: number;
+}
+
+/** What the answers are judged against. */
+export interface Backdrop {
+  journal: Journal;
+  today: CivilDate;
+}
+
+export function useGoalAnswers(): GoalAnswers {
+  const { control } = useFormContext<GoalAnswers>();
+  // Every answer has a default, so none is ever missing.
+  return useWatch({ control }) as GoalAnswers;
+}
+
+/** The first Sunday that leaves room for the distance's usual plan. */
+export function suggestedRaceDate(distance: RaceDistance, today: CivilDate): CivilDate {
+  const [usual] = runPlansFor(distance);
+  return plusDays(earliestRaceFor(usual?.weeks ?? 0, today), 6);
+}
+
+/** Whether the answers still name the race that the athlete is enrolled for. */
+export function isSameRace(answers: GoalAnswers, journal: Journal): boolean {
+  const race = raceOf(journal, currentEnrollment(journal));
+  return race?.date === answers.raceDate && race.distance === answers.distance;
+}
+
+export const hasUsableDate = (answers: GoalAnswers, { journal, today }: Backdrop): boolean =>
+  isSameRace(answers, journal) || !raceDateProblem(today, answers.raceDate);
+
+export const targetSecOf = (answers: GoalAnswers): number | null =>
+  readFinishTime(answers.targetTime, answers.distance);
+
+/** The result that was typed, or else the latest one saved. */
+export function resultOf(
+  { resultTime, resultDistance }: GoalAnswers,
+  journal: Journal,
+): Pick<RaceResult, 'km' | 'timeSec'> | undefined {
+  const timeSec = readFinishTime(resultTime, resultDistance);
+  return timeSec ? { km: RACE_KM[resultDistance], timeSec } : latestResult(journal.RaceResult);
+}
+
+export interface PlanMenu {
+  situation: Situation;
+  offers: PlanOffer[];
+  advice: Advice | null;
+  /** Missing when no plan fits. */
+  chosen?: PlanOffer;
+}
+
+export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu {
+  const { journal, today } = backdrop;
+  const km = (text: string): number =>
+    toKm(Math.max(0, readNumber(text) ?? 0), answers.units.distance);
+  const underWay = isUnderWayFor(journal, today, answers.distance);
+  const situation: Situation = {
+    today,
+    raceDate: answers.raceDate,
+    weeklyKm: km(answers.weeklyDistance),
+    longestKm: km(answers.longestRun),
+    daysOff: answers.daysOff,
+    underWayId: underWay ? currentEnrollment(journal)?.runPlanId : undefined,
+  };
+  const plans = hasUsableDate(answers, backdrop) ? runPlansFor(answers.distance) : [];
+  const offers = offersFor(plans, situation);
+  const advice = adviceFor(offers, situation);
+  const chosen = offers.find((offer) => offer.plan.id === answers.planId) ?? advice?.offer;
+  return { situation, offers, advice, chosen };
+}

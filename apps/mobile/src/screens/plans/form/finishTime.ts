@@ -1,0 +1,36 @@
+import type { RaceDistance } from '@rlt/records';
+import { z } from 'zod';
+
+import type { FieldRule } from '@/components/forms/fieldRules';
+import { FINISH_SEC, readFinishTime } from '@/domain/running/target';
+import { t } from '@/i18n';
+import { clockText } from '@/i18n/phrases/measures';
+import { raceWords } from '@/i18n/phrases/plans';
+
+const EXAMPLES: Record<RaceDistance, string> = {
+  '5K': '27:30',
+  '10K': '56:00',
+  HM: '2:05:00',
+  M: '4:15:00',
+};
+
+/** The props of a field for a finish time; its keypad needs a colon. */
+export const finishTimeInput = (
+  distance: RaceDistance,
+): { hint: string; keyboardType: 'numbers-and-punctuation'; autoCorrect: false } => ({
+  hint: t('plans.race.timeHint', { example: EXAMPLES[distance] }),
+  keyboardType: 'numbers-and-punctuation',
+  autoCorrect: false,
+});
+
+/** Gives seconds. */
+export const finishTimeRule = (distance: RaceDistance): FieldRule =>
+  z.string().transform((text, context) => {
+    const seconds = readFinishTime(text, distance);
+    if (seconds !== null) return seconds;
+    const { min, max } = FINISH_SEC[distance];
+    const range = { min: clockText(min), max: clockText(max), example: EXAMPLES[distance] };
+    const message = t('plans.race.badTime', { race: raceWords(distance), ...range });
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
