@@ -1,3 +1,147 @@
+import type { CivilDate } from '@rlt/records';
+import { create } from 'zustand';
+
+import { addReadings } from '@/domain/readings/edits';
+import { readingsFromSamples, sampleWindow, spanToRead } from '@/domain/readings/samples';
+import { distinctRuns, type StoreWorkout } from '@/domain/readings/workouts';
+import type { HealthAccess } from '@/domain/recovery/types';
+import { localTime, plusDays, type DateSpan } from '@/domain/time/civil';
+import { t } from '@/i18n';
+import { recordError } from '@/services/crash';
+import { healthReader } from '@/services/health';
+import type { HealthPlatform, HealthReader } from '@/services/health/types';
+import { onForeground } from '@/services/lifecycle';
+
+import { useAccount } from './account';
+import { useClock } from './clock';
+import { saveEdits, useJournalStore } from './journal';
+import { readLocal, writeLocal } from './local';
+import { showToast } from './toast';
+
+export interface HealthState {
+  /** This device's, for this account. */
+  access: HealthAccess;
+  platform: HealthPlatform | null;
+  /** What the newest read found; null before the first. */
+  found: 'hrv' | 'noHrv' | 'nothing' | 'failed' | null;
+}
+
+/** Kept from the first prompt on. Until then an account reads nothing, whatever the system allows. */
+interface Remembered {
+  access: HealthAccess;
+  /** The last day on which a read found HRV. Without it, the next read goes all the way back. */
+  caughtUpOn?: CivilDate;
+}
+
+const MEMORY_KEY = 'health';
+
+const remembered = (): Remembered | undefined => readLocal<Remembered>(MEMORY_KEY);
+
+async function remember(memory: Remembered): Promise<void> {
+  useHealth.setState({ access: memory.access });
+  const before = remembered();
+  const same = before?.access === memory.access && before.caughtUpOn === memory.caughtUpOn;
+  if (!same) await writeLocal(MEMORY_KEY, memory);
+}
+
+const openAccount = ({ stage, userId } = useAccount.getState()): string | null =>
+  stage === 'open' ? userId : null;
+
+function startingState(): HealthState {
+  const known = openAccount() ? remembered()?.access : undefined;
+  return {
+    access: healthReader ? (known ?? 'notAsked') : 'unavailable',
+    platform: healthReader?.platform ?? null,
+    found: null,
+  };
+}
+
+export const useHealth = create<HealthState>(startingState);
+
+// Set as the account opens, so that a refusal holds from the first frame of Today.
+useAccount.subscribe((account, before) => {
+  if (openAccount(account) !== openAccount(before)) useHealth.setState(startingState());
+});
+
+async function accessNow(reader: HealthReader): Promise<HealthAccess> {
+  if (!(await reader.isAvailable())) return 'unavailable';
+  if (!remembered()) return 'notAsked';
+  return (await reader.isAllowed()) ? 'granted' : 'denied';
+}
+
+async function readStore(reader: HealthReader, stillOpen: () => boolean): Promise<void> {
+  const access = await accessNow(reader);
+  if (!stillOpen()) return;
+  const memory = remembered();
+  if (!memory) return useHealth.setState({ access });
+  if (access !== 'granted') return remember({ access });
+  await remember({ ...memory, access });
+
+  const { today } = useClock.getState();
+  const span = spanToRead(today, reader.reachDays, memory.caughtUpOn);
+  const days = readingsFromSamples(await reader.readSamples(sampleWindow(span)), span);
+  if (!stillOpen()) return;
+  const edits = addReadings(useJournalStore.getState().journal.HealthDaily, days, reader.platform);
+  const saved = edits.length === 0 || (await saveEdits(edits));
+  if (!stillOpen()) return;
+  const hasHrv = days.some((day) => day.hrvMs);
+  useHealth.setState({ found: hasHrv ? 'hrv' : days.length ? 'noHrv' : 'nothing' });
+  if (saved && hasHrv) await remember({ access, caughtUpOn: today });
+}
+
+let reads = Promise.resolve();
+
+/** Checks the permission and reads what is new. A failure is shown and changes no reading. */
+export function refreshHealth(): Promise<void> {
+  const reader = healthReader;
+  const account = openAccount();
+  if (!reader || !account) return reads;
+  const stillOpen = (): boolean => openAccount() === account;
+  reads = reads
+    .then(() => readStore(reader, stillOpen))
+    .catch((error: unknown) => {
+      recordError(error);
+      if (stillOpen()) useHealth.setState({ found: 'failed' });
+    });
+  return reads;
+}
+
+function showFailure(error: unknown): void {
+  recordError(error);
+  showToast({ message: t('recovery.access.couldNotOpen'), failure: true });
+}
+
+/** Shows the system's prompt, then reads back as far as the store allows. */
+export async function requestHealthAccess(): Promise<void> {
+  try {
+    if (await healthReader?.isAvailable()) {
+      await healthReader?.prompt();
+      await remember({ access: (await healthReader?.isAllowed()) ? 'granted' : 'denied' });
+    }
+    await refreshHealth();
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
+export async function openHealthSettings(): Promise<void> {
+  // The athlete may allow more there, and its past days should then arrive too.
+  const memory = remembered();
+  if (memory) await remember({ access: memory.access });
+  await healthReader?.openSettings().catch(showFailure);
+}
+
+/** Runs that started within the days, one copy of each. Empty without access; rejects on failure. */
+export async function readWorkouts({ from, to }: DateSpan): Promise<StoreWorkout[]> {
+  if (!healthReader || (await accessNow(healthReader)) !== 'granted') return [];
+  const window = { start: +localTime(from, 0), end: +localTime(plusDays(to, 1), 0) };
+  const runs = distinctRuns(await healthReader.readRuns(window));
+  return runs.filter(({ start }) => Date.parse(start) >= window.start);
+}
+
 export function followHealthStore(): () => void {
-  return () => {};
+  const refresh = (): void => void refreshHealth();
+  refresh();
+  const stops = [onForeground(refresh), useClock.subscribe(refresh)];
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,7 +1,8 @@
 import type { CivilDate, HrvMethod } from '@rlt/records';
 
 import { geometricMean } from '../recovery/baseline';
-import { datesIn, localTime, plusDays, type DateSpan } from '../time/civil';
+import { TREND_DAYS } from '../recovery/trend';
+import { datesIn, daysBetween, localTime, plusDays, type DateSpan } from '../time/civil';
 import { HOUR_MS, sleepByNight, type Interval } from './nights';
 import {
   hasReadings,
@@ -25,7 +26,16 @@ export interface StoreSamples {
   asleep: Interval[];
 }
 
-export const DAYS_READ_BEFORE = 2;
+const DAYS_READ_BEFORE = 2;
+/** Wearables hand their data over late, and revise it. */
+const DAYS_READ_AGAIN = 3;
+
+/** The days since the last good read, or at first as many as the trend needs and the store allows. */
+export function spanToRead(today: CivilDate, reachDays: number, caughtUpOn?: CivilDate): DateSpan {
+  const furthest = Math.min(TREND_DAYS, reachDays - DAYS_READ_BEFORE);
+  const missed = caughtUpOn ? Math.max(0, daysBetween(caughtUpOn, today)) : Infinity;
+  return { from: plusDays(today, -Math.min(furthest, missed + DAYS_READ_AGAIN)), to: today };
+}
 
 /** Starts early, as a store matches a sample by its start, and a resting HR can span a whole day. */
 export const sampleWindow = ({ from, to }: DateSpan): Interval => ({

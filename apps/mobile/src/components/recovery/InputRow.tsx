@@ -1,0 +1,70 @@
+import type { ReadingSource } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReadingField } from '@/domain/readings/types';
+import { standingOf } from '@/domain/recovery/trend';
+import type { ScoreInput } from '@/domain/recovery/types';
+import { t as phrase } from '@/i18n';
+import { normalRangeText, readingText, signedText } from '@/i18n/phrases/recovery';
+import type { HueName } from '@/theme';
+
+import { Column, Disc, Row, Txt } from '../ui';
+import { FIELD_GLYPH } from './looks';
+import { RangeGauge } from './RangeGauge';
+
+interface Props {
+  field: ReadingField;
+  value?: number;
+  /** The reading as it was scored; missing when it did not count. */
+  input?: ScoreInput;
+  /** Whether the day has a score, so that a reading which did not count needs a reason. */
+  scored: boolean;
+  source?: ReadingSource;
+}
+
+function noteOf({ field, value, input, scored }: Props): string | null {
+  if (input) {
+    const yardstick = field === 'sleepMin' ? 'sleepGoal' : 'normal';
+    return phrase(`recovery.details.${yardstick}.${standingOf(input.value, input.range)}`, {
+      range: normalRangeText(field, input.range),
+    });
+  }
+  return scored ? phrase(`recovery.details.${value ? 'tooFewDays' : 'sharedOut'}`) : null;
+}
+
+const hueOf = (points: number): HueName => (points > 0 ? 'green' : points < 0 ? 'red' : 'grey');
+
+export function InputRow(props: Props): ReactElement {
+  const { field, value, input, source } = props;
+  const { t } = useTranslation();
+  const name = t(`recovery.field.${field}`);
+  const note = [noteOf(props), source && t(`recovery.source.${source}`)].filter(Boolean);
+  return (
+    <Row gap="snug" align="flex-start" role="group" aria-label={name}>
+      <Disc glyph={FIELD_GLYPH[field]} hue="grey" />
+      <Column grow gap="hair">
+        <Row spread align="flex-start">
+          <Row grow wrap align="baseline">
+            <Txt as="strong" ink="muted">
+              {name}
+            </Txt>
+            <Txt as="lead">{value ? readingText(field, value) : t('recovery.details.none')}</Txt>
+          </Row>
+          {input && (
+            <Txt as="lead" ink={hueOf(input.points)}>
+              {signedText(input.points)}
+            </Txt>
+          )}
+        </Row>
+        {input && (
+          <RangeGauge
+            offset={field === 'restingHr' ? -input.z : input.z}
+            hue={hueOf(input.points)}
+          />
+        )}
+        {note.length > 0 && <Txt as="note">{note.join(' · ')}</Txt>}
+      </Column>
+    </Row>
+  );
+}

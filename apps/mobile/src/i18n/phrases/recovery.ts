@@ -1,0 +1,101 @@
+import type { ReadingField } from '@/domain/readings/types';
+import { BASELINE_MINIMUM } from '@/domain/recovery/baseline';
+import { driverOf, type Remark } from '@/domain/recovery/remarks';
+import type { BuildingCause, NormalRange, Recovery, ScoreInput } from '@/domain/recovery/types';
+import { t } from '@/i18n';
+
+import { minutesText } from './measures';
+
+export const readingText = (field: ReadingField, value: number): string =>
+  field === 'sleepMin'
+    ? minutesText(value)
+    : t('common.amount', { value: Math.round(value), unit: t(`recovery.unit.${field}`) });
+
+export function normalRangeText(field: ReadingField, { low, high }: NormalRange): string {
+  const shown = (value: number): number => Math.round(field === 'sleepMin' ? value / 60 : value);
+  return t('recovery.span', {
+    low: shown(low),
+    high: shown(high),
+    unit: t(`recovery.unit.${field}`),
+  });
+}
+
+export const signedText = (points: number): string =>
+  points > 0 ? `+${points}` : points < 0 ? `−${-points}` : '0';
+
+/** "HRV is 24% below your average". */
+function causeText({ field, value, range }: ScoreInput): string {
+  const gap = Math.abs(value - range.middle);
+  const amounts: Record<ReadingField, string> = {
+    hrvMs: `${Math.max(1, Math.round((100 * gap) / range.middle))}%`,
+    restingHr: readingText(field, Math.max(1, gap)),
+    sleepMin: minutesText(value),
+  };
+  const direction = value > range.middle ? 'up' : 'down';
+  return t(`recovery.cause.${field}.${direction}`, { amount: amounts[field] });
+}
+
+function buildingText(cause: BuildingCause, isPast: boolean): string {
+  if (isPast) {
+    return t(`recovery.building.${'daysToFirstScore' in cause ? 'tooFewThen' : 'noHrvThen'}`);
+  }
+  if (cause.kind === 'noHrvToday') return t('recovery.building.noHrvToday');
+  if (cause.kind === 'noHrv') {
+    return t(`recovery.building.${cause.hasOtherReadings ? 'onlyOthers' : 'noHrv'}`);
+  }
+  const wait = t('recovery.building.firstScore', { count: cause.daysToFirstScore });
+  return cause.kind === 'newMethod' ? `${t('recovery.building.newMethod')} ${wait}` : wait;
+}
+
+export function recoveryHeadline(recovery: Recovery): string {
+  if (recovery.state === 'scored') return t(`recovery.verdict.${recovery.band}`);
+  return recovery.state === 'denied'
+    ? t('recovery.denied.title')
+    : t('recovery.building.title', { days: recovery.days, needed: BASELINE_MINIMUM });
+}
+
+/** The one sentence that says why the score is what it is, or why there is none. */
+export function recoverySentence(recovery: Recovery, isPast = false): string {
+  if (recovery.state === 'denied') return t('recovery.denied.cause');
+  if (recovery.state === 'building') return buildingText(recovery.cause, isPast);
+  const driver = driverOf(recovery);
+  return driver
+    ? t(`recovery.sentence.${recovery.band}`, { cause: causeText(driver) })
+    : t('recovery.sentence.usual');
+}
+
+export function remarkWords(remark: Remark): { title: string; message: string } {
+  switch (remark.kind) {
+    case 'redStreak':
+      return {
+        title: t('recovery.remark.restTitle'),
+        message: t('recovery.remark.redStreak', { days: remark.days }),
+      };
+    case 'veryLow':
+      return {
+        title: t('recovery.remark.restTitle'),
+        message: t('recovery.remark.veryLow', { score: remark.score }),
+      };
+    case 'shortSleep':
+      return {
+        title: t('recovery.remark.shortSleepTitle'),
+        message: t('recovery.remark.shortSleep', { sleep: minutesText(remark.sleepMin) }),
+      };
+    case 'disagreement':
+      return {
+        title: t('recovery.remark.disagreementTitle'),
+        message: t('recovery.remark.disagreement', {
+          better: causeText(remark.better),
+          worse: causeText(remark.worse),
+        }),
+      };
+    case 'slump':
+      return {
+        title: t('recovery.remark.slumpTitle'),
+        message: t('recovery.remark.slump', {
+          mean: readingText('hrvMs', remark.weekMean),
+          range: normalRangeText('hrvMs', remark.range),
+        }),
+      };
+  }
+}
