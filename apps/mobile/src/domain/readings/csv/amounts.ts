@@ -1,0 +1,63 @@
+import { readNumber } from '../../units/typed';
+import { isPossible } from '../types';
+import { SLEEP_UNITS, type Cell, type FileQuestion, type SleepUnit } from './types';
+
+const MINUTES_PER: Record<SleepUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
+const USUAL_NIGHT_MIN = { min: 120, max: 960 };
+
+/** The ways in which people and spreadsheets write "no reading". */
+export const isBlank = (text: string): boolean => /^([-–—]*|#?n\/?a|nan|null|none)$/i.test(text);
+
+/** Takes a decimal point or comma, an exponent, and marks between thousands before the decimals. */
+function readFigure(text: string): number | null {
+  const plain = text.replace(/(\d)[ '’](?=\d{3})/g, '$1').replace(/[.,](?=\d{3}[.,]\d+$)/, '');
+  const [, digits = plain, exponent = 0] = /^(.+)e([+-]?\d+)$/i.exec(plain) ?? [];
+  const value = readNumber(digits);
+  return value === null ? null : value * 10 ** Number(exponent);
+}
+
+/** HRV or resting HR, with or without its unit. */
+export const readVital = (text: string): number | null =>
+  readFigure(text.replace(/\s*(ms|bpm)$/i, ''));
+
+/** "7:27", "7:27:00", "7h 27m", "7.5 h" or "447 min", whatever the column's unit. */
+function readSpelledSleep(text: string): number | null {
+  const parts =
+    /^(\d\d?):([0-5]\d)(?::([0-5]\d))?$/.exec(text) ??
+    /^(?:([\d.,]+) ?h(?:ours?|rs?)? ?)?(?:([\d.,]+) ?(?:m(?:inutes?|ins?)?|$) ?)?(?:(\d+) ?s(?:econds?|ecs?)?)?$/i.exec(
+      text,
+    );
+  if (!parts || !/[:a-z]/i.test(text)) return null;
+  const [hours, minutes, seconds] = [1, 2, 3].map((i) => readNumber(parts[i] ?? '0') ?? NaN);
+  const total = hours! * 60 + minutes! + seconds! / 60;
+  return Number.isNaN(total) ? null : total;
+}
+
+/** In minutes. */
+export function readSleep(text: string, unit: SleepUnit): number | null {
+  // 26,820 or 26.820 is thousands if that many can be a night's sleep.
+  const grouped = /^[1-9]\d?[.,]\d{3}$/.test(text) && +text.replace(/\D/, '') * MINUTES_PER[unit];
+  if (grouped && isPossible('sleepMin', grouped)) return grouped;
+  const figure = readFigure(text);
+  return figure === null ? readSpelledSleep(text) : figure * MINUTES_PER[unit];
+}
+
+/** The unit in which most of the column reads as nights. If the heading says otherwise, we ask. */
+export function sleepUnitOf(
+  cells: readonly Cell[],
+  heading: string,
+  stated: SleepUnit | undefined,
+): SleepUnit | FileQuestion {
+  const figures = cells.filter(({ text }) => readFigure(text));
+  const nightsIn = (unit: SleepUnit): Cell[] =>
+    figures.filter(({ text }) => {
+      const minutes = readSleep(text, unit) ?? 0;
+      return minutes >= USUAL_NIGHT_MIN.min && minutes <= USUAL_NIGHT_MIN.max;
+    });
+  const fits = (unit: SleepUnit): boolean => nightsIn(unit).length > figures.length / 2;
+  if (stated && fits(stated)) return stated;
+  const likely = SLEEP_UNITS.find(fits);
+  const example = likely && nightsIn(likely)[0];
+  if (!stated || !example) return likely ?? stated ?? 'minutes';
+  return { kind: 'sleepUnit', ...example, heading, options: [likely, stated] };
+}
