@@ -1,0 +1,47 @@
+import type { ShownLift, ShownSet, Tap } from '@rlt/watch';
+
+import { tapsToSend, type WatchMemory } from './memory';
+
+export type NoticeName = 'openPhone' | 'signIn' | 'subscription' | 'noLift' | 'done' | 'update';
+
+/** What the watch shows. `Face.swift` follows the same steps on the Apple Watch. */
+export type Face =
+  | { kind: 'notice'; notice: NoticeName }
+  | { kind: 'set'; set: ShownSet }
+  | { kind: 'rest'; endsAt: number; next: ShownSet }
+  | { kind: 'finish'; title: string };
+
+/** A lift that has started may run this far past midnight. */
+const OVERTIME_MS = 4 * 60 * 60 * 1000;
+
+const notice = (name: NoticeName): Face => ({ kind: 'notice', notice: name });
+
+/** The watch's own last word on the rest wins over the phone's, which has not heard it yet. */
+function restEnd(lift: ShownLift, taps: Tap[], phoneRestEnd = 0): number {
+  const last = taps.filter((tap) => tap.kind !== 'skipSet').pop();
+  if (!last) return phoneRestEnd;
+  if (last.kind !== 'set') return 0;
+  const restSec = lift.sets.find((set) => set.index === last.set.index)?.restSec;
+  return restSec === undefined ? phoneRestEnd : last.at + restSec * 1000;
+}
+
+export function faceOf(memory: WatchMemory, now: number): Face {
+  const { briefing } = memory;
+  if (!briefing) return notice('openPhone');
+  if (!briefing.account) return notice('signIn');
+
+  const { lift } = briefing;
+  const taps = tapsToSend(memory).filter((tap) => tap.session === lift?.session);
+  const finished = lift?.finished || taps.some((tap) => tap.kind === 'finish');
+  const underWay = !finished && (lift?.started || taps.length > 0);
+  if (now >= briefing.entitledUntil && !underWay) return notice('subscription');
+  if (now >= briefing.validUntil + (underWay ? OVERTIME_MS : 0)) return notice('openPhone');
+  if (!lift) return notice('noLift');
+  if (finished) return notice('done');
+
+  const passed = taps.flatMap((tap) => ('set' in tap ? tap.set.index : []));
+  const next = lift.sets.find((set) => !passed.includes(set.index));
+  if (!next) return { kind: 'finish', title: lift.title };
+  const endsAt = restEnd(lift, taps, briefing.restEndsAt);
+  return now < endsAt ? { kind: 'rest', endsAt, next } : { kind: 'set', set: next };
+}

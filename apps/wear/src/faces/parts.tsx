@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, type TextProps } from 'react-native';
+
+import { size } from '../../../mobile/src/theme/metrics';
+import { DARK } from '../../../mobile/src/theme/palette';
+
+interface LineProps extends TextProps {
+  look: keyof typeof looks;
+}
+
+export function Line({ look, ...text }: LineProps): ReactElement {
+  return <Text maxFontSizeMultiplier={1.3} style={[styles.line, looks[look]]} {...text} />;
+}
+
+interface KeyProps {
+  label: string;
+  /** Drawn in place of the label, on a round key. */
+  sign?: string;
+  main?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function Key({ label, sign, main, disabled, onPress }: KeyProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.key,
+        !sign && styles.wide,
+        main && styles.main,
+        (pressed || disabled) && styles.faded,
+      ]}
+    >
+      <Line look={sign ? 'figure' : 'title'}>{sign ?? label}</Line>
+    </Pressable>
+  );
+}
+
+const looks = StyleSheet.create({
+  clock: { color: DARK.ink, fontSize: 44, lineHeight: 48, fontWeight: '800' },
+  figure: { color: DARK.ink, fontSize: 24, lineHeight: 26, fontWeight: '800' },
+  title: { color: DARK.ink, fontSize: 15, lineHeight: 19, fontWeight: '700' },
+  accent: { color: DARK.coral.text, fontSize: 12, lineHeight: 15, fontWeight: '700' },
+  note: { color: DARK.muted, fontSize: 12, lineHeight: 15 },
+});
+
+const styles = StyleSheet.create({
+  line: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  key: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderRadius: size.touch / 2,
+    backgroundColor: DARK.inset,
+  },
+  wide: { minWidth: 120, paddingHorizontal: 12 },
+  main: { backgroundColor: DARK.action },
+  faded: { opacity: 0.55 },
+});

@@ -1,0 +1,39 @@
+import { briefingSchema, readableTaps, type Briefing, type Tap } from '@rlt/watch';
+import { z } from 'zod';
+
+/** All that the watch keeps: what the phone last said, and what the phone has yet to store. */
+export interface WatchMemory {
+  briefing?: Briefing;
+  taps: Tap[];
+}
+
+const CLOCK_SLACK_MS = 60_000;
+
+export function afterBriefing(memory: WatchMemory, briefing: Briefing, now: number): WatchMemory {
+  const lastSentAt = memory.briefing?.sentAt ?? 0;
+  // One from the future means that the phone's clock was put back, so its order says nothing.
+  if (briefing.sentAt < lastSentAt && lastSentAt < now + CLOCK_SLACK_MS) return memory;
+  return {
+    briefing,
+    taps: memory.taps.filter(
+      (tap) => !briefing.stored.includes(tap.id) && tap.account !== briefing.erase,
+    ),
+  };
+}
+
+/** Another account's taps wait until it signs in again. */
+export const tapsToSend = ({ briefing, taps }: WatchMemory): Tap[] =>
+  taps.filter((tap) => tap.account === briefing?.account);
+
+const savedMemory = z.object({
+  briefing: briefingSchema.optional().catch(undefined),
+  taps: readableTaps,
+});
+
+export function restoreMemory(saved: string | null): WatchMemory {
+  try {
+    return savedMemory.parse(JSON.parse(saved ?? ''));
+  } catch {
+    return { taps: [] };
+  }
+}

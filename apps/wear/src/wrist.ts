@@ -1,0 +1,129 @@
+import { readBriefing, WATCH_FORMAT, type ShownSet, type Tap, type TapReport } from '@rlt/watch';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { WatchDevice } from './device/types';
+import { faceOf, type Face } from './face';
+import { afterBriefing, restoreMemory, tapsToSend, type WatchMemory } from './memory';
+
+export interface WristView {
+  face: Face;
+  now: number;
+  /** Completed sets that the phone has not stored yet. */
+  unsentSets: number;
+}
+
+export interface Wrist {
+  view: StoreApi<WristView>;
+  /** Returns the way to stop. */
+  start(): () => void;
+  complete(set: ShownSet, reps: number): void;
+  skipSet(set: ShownSet): void;
+  skipRest(): void;
+  finish(): void;
+}
+
+const TICK_MS = 250;
+const RESEND_MS = 5_000;
+/** The phone's messages can be lost too, so the watch asks now and then. */
+const ASK_MS = 30_000;
+/** Keeps a message well under either platform's size limit. */
+const TAPS_PER_MESSAGE = 150;
+/** A rest that ended longer ago than this was announced by its notification. */
+const BUZZ_WITHIN_MS = 5_000;
+
+/** The watch app without its screen: it remembers, resends, and buzzes when a rest ends. */
+export function createWrist(device: WatchDevice): Wrist {
+  let memory: WatchMemory = { taps: [] };
+  let phoneIsNewer = false;
+  let reportedAt = 0;
+  let restEndsAt: number | null = null;
+  const view = createStore<WristView>(() => ({ face: faceOf(memory, 0), now: 0, unsentSets: 0 }));
+
+  function show(): void {
+    const now = Date.now();
+    const face: Face = phoneIsNewer ? { kind: 'notice', notice: 'update' } : faceOf(memory, now);
+    const endsAt = face.kind === 'rest' ? face.endsAt : null;
+    if (endsAt !== restEndsAt) {
+      const overFor = now - (restEndsAt ?? Infinity);
+      if (overFor >= 0 && overFor < BUZZ_WITHIN_MS) device.buzz();
+      restEndsAt = endsAt;
+      device.guardRest(endsAt);
+    }
+    const unsentSets = tapsToSend(memory).filter((tap) => tap.kind === 'set').length;
+    // The time moves only during a rest, so that a still screen is not drawn again.
+    const next = { face, now: endsAt ? now : 0, unsentSets };
+    if (JSON.stringify(next) !== JSON.stringify(view.getState())) view.setState(next);
+  }
+
+  function report(): void {
+    reportedAt = Date.now();
+    const taps = tapsToSend(memory).slice(0, TAPS_PER_MESSAGE);
+    device.link.send(JSON.stringify({ v: WATCH_FORMAT, type: 'taps', taps } satisfies TapReport));
+  }
+
+  function remember(next: WatchMemory): void {
+    memory = next;
+    // If this fails the taps are still in memory, and are still sent.
+    device.save(JSON.stringify(memory)).catch(console.warn);
+    show();
+  }
+
+  function hear(text: unknown): void {
+    const reading = readBriefing(text);
+    if (!reading.ok && reading.problem === 'malformed') return;
+    phoneIsNewer = !reading.ok;
+    remember(reading.ok ? afterBriefing(memory, reading.content, Date.now()) : memory);
+  }
+
+  function tick(): void {
+    show();
+    const waiting = tapsToSend(memory).length > 0 || !memory.briefing;
+    if (Math.abs(Date.now() - reportedAt) >= (waiting ? RESEND_MS : ASK_MS)) report();
+  }
+
+  function tap(kind: Tap['kind'], set?: ShownSet): void {
+    const account = memory.briefing?.account;
+    const session = memory.briefing?.lift?.session;
+    if (!account || !session) return;
+    const { face } = view.getState();
+    // A second press can land before the screen has moved on from the set.
+    if (set && !(face.kind === 'set' && face.set.index === set.index)) return;
+    const lifted = set && { index: set.index, exercise: set.exercise, reps: set.reps, kg: set.kg };
+    const made = { id: device.newId(), kind, account, session, at: Date.now(), set: lifted } as Tap;
+    remember({ ...memory, taps: [...memory.taps, made] });
+    report();
+  }
+
+  function start(): () => void {
+    let stopped = false;
+    let stop = (): void => {};
+    void device
+      .load()
+      .catch(() => null)
+      .then((saved) => {
+        if (stopped) return;
+        memory = restoreMemory(saved);
+        const stopListening = device.link.listen(hear);
+        const timer = setInterval(tick, TICK_MS);
+        stop = () => {
+          clearInterval(timer);
+          stopListening();
+        };
+        show();
+        report();
+      });
+    return () => {
+      stopped = true;
+      stop();
+    };
+  }
+
+  return {
+    view,
+    start,
+    complete: (set, reps) => tap('set', { ...set, reps }),
+    skipSet: (set) => tap('skipSet', set),
+    skipRest: () => tap('skipRest'),
+    finish: () => tap('finish'),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './link';
+export * from './messages';
+export * from './read';

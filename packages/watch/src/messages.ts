@@ -1,0 +1,75 @@
+// The two messages between phone and watch. Each travels as one JSON string, and either may be
+// lost, late or repeated. `apps/mobile/targets/watch/Messages.swift` declares them again in Swift.
+import { LIMITS, shortText, uuid, within } from '@rlt/records';
+import { z } from 'zod';
+
+/** Raised only for a change that an older reader would get wrong. A new optional field needs none. */
+export const WATCH_FORMAT = 1;
+
+const YEAR_2100 = Date.UTC(2100, 0);
+
+/** In ms since the epoch. */
+const moment = z.number().min(0).max(YEAR_2100);
+
+const liftedSetSchema = z.object({
+  /** The set's place in the session. */
+  index: z.int().min(0),
+  exercise: shortText,
+  reps: within(LIMITS.reps).int(),
+  kg: within(LIMITS.loadKg),
+});
+
+const shownSetSchema = liftedSetSchema.extend({
+  /** These three are ready to show, in the athlete's language and units. */
+  name: z.string(),
+  caption: z.string(),
+  load: z.string(),
+  restSec: z.int().min(0),
+});
+export type ShownSet = z.infer<typeof shownSetSchema>;
+
+const shownLiftSchema = z.object({
+  session: uuid,
+  title: z.string(),
+  started: z.boolean(),
+  finished: z.boolean(),
+  /** The sets still to do, in order. */
+  sets: z.array(shownSetSchema),
+});
+export type ShownLift = z.infer<typeof shownLiftSchema>;
+
+/** Phone to watch: all that the watch shows. Each one replaces the last. */
+export const briefingSchema = z.object({
+  v: z.literal(WATCH_FORMAT),
+  type: z.literal('briefing'),
+  sentAt: moment,
+  /** Left out when nobody is signed in. */
+  account: uuid.optional(),
+  /** A lift cannot be started from this moment on. */
+  entitledUntil: moment,
+  /** The end of the day that it describes. */
+  validUntil: moment,
+  lift: shownLiftSchema.optional(),
+  restEndsAt: moment.optional(),
+  /** The taps that the phone has stored, which the watch may now forget. */
+  stored: z.array(uuid),
+  /** A deleted account, whose taps the watch must forget. */
+  erase: uuid.optional(),
+});
+export type Briefing = z.infer<typeof briefingSchema>;
+
+const tapped = { id: uuid, account: uuid, session: uuid, at: moment };
+
+/** One thing that the athlete did on the watch. */
+export const tapSchema = z.discriminatedUnion('kind', [
+  z.object({ ...tapped, kind: z.enum(['set', 'skipSet']), set: liftedSetSchema }),
+  z.object({ ...tapped, kind: z.enum(['skipRest', 'finish']) }),
+]);
+export type Tap = z.infer<typeof tapSchema>;
+
+/** Watch to phone: every tap not yet stored, oldest first. With none, it asks for a briefing. */
+export interface TapReport {
+  v: typeof WATCH_FORMAT;
+  type: 'taps';
+  taps: Tap[];
+}

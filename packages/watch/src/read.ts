@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { briefingSchema, tapSchema, WATCH_FORMAT, type Briefing, type Tap } from './messages';
+
+export type Unreadable = 'malformed' | 'newer';
+export type Reading<Content> = { ok: true; content: Content } | { ok: false; problem: Unreadable };
+
+const versioned = z.object({ v: z.number() });
+
+function read<Content>(text: unknown, schema: z.ZodType<Content>): Reading<Content> {
+  let message: unknown;
+  try {
+    message = JSON.parse(String(text));
+  } catch {
+    return { ok: false, problem: 'malformed' };
+  }
+  const { success, data } = schema.safeParse(message);
+  if (success) return { ok: true, content: data };
+  const version = versioned.safeParse(message).data?.v ?? 0;
+  return { ok: false, problem: version > WATCH_FORMAT ? 'newer' : 'malformed' };
+}
+
+export const readBriefing = (text: unknown): Reading<Briefing> => read(text, briefingSchema);
+
+/** Leaves out what it cannot read, so that one bad tap does not hold up the others. */
+export const readableTaps = z
+  .array(z.unknown())
+  .transform((taps) => taps.flatMap((tap) => tapSchema.safeParse(tap).data ?? []));
+
+const reportedTaps = z
+  .object({ v: z.literal(WATCH_FORMAT), type: z.literal('taps'), taps: readableTaps })
+  .transform((report) => report.taps);
+
+export const readTaps = (text: unknown): Reading<Tap[]> => read(text, reportedTaps);
