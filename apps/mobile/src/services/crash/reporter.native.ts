@@ -1,12 +1,11 @@
 import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 
 import type { CrashReporter } from './types';
 
-/** Null in a build without this platform's Google services file, which leaves Firebase out. */
+/** Null in a build without the Google services files, which leaves Firebase out. */
 function library(): typeof Crashlytics | null {
-  if (!Constants.expoConfig?.extra?.crashReports?.[Platform.OS]) return null;
+  if (!Constants.expoConfig?.extra?.crashReports) return null;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws when not linked
   return require('@react-native-firebase/crashlytics');
 }
