@@ -1,0 +1,135 @@
+import {
+  MAX_SETS,
+  type CivilDate,
+  type LiftLog,
+  type LoggedSet,
+  type PrescribedSet,
+} from '@rlt/records';
+
+import type { DayLift } from '../day/types';
+import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { liftLogsOf } from '../lifting/history';
+import { unitsOf } from '../units/units';
+
+export interface LogStart extends Pick<LiftLog, 'startedAt'> {
+  id: string;
+  date: CivilDate;
+  source?: LiftLog['source'];
+}
+
+/** A lift outside the plan. It has no prescription, so progression leaves it out. */
+export const freeLift = ({ source = 'manual', ...start }: LogStart): Saved<LiftLog> => ({
+  ...start,
+  kind: 'lift',
+  source,
+  sets: [],
+  prescribed: [],
+  neutral: true,
+});
+
+/** Freezes what the day asks for, so that nothing later changes a lift that has begun. */
+export function startLift(journal: Journal, lift: DayLift, start: LogStart): Saved<LiftLog> {
+  const { enrollmentId, detail } = lift.planned;
+  return {
+    ...freeLift(start),
+    plannedSessionId: lift.id,
+    prescribed: lift.sets.map(({ exactKg: _unrounded, ...set }) => set),
+    adjustment: lift.adjustment,
+    neutral: lift.neutral,
+    program: journal.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
+    taper: detail.taper,
+    unit: unitsOf(journal.User[0]).weight,
+    inProgress: true,
+  };
+}
+
+/** A set that is already there, by its id or by its place in the plan, is not logged again. */
+export function withSet<Log extends LiftLog>(log: Log, set: LoggedSet): Log {
+  const isRepeat = log.sets.some(
+    ({ id, index }) =>
+      (id !== undefined && id === set.id) || (index !== undefined && index === set.index),
+  );
+  if (isRepeat) return log;
+  const skipped = log.skipped?.filter((index) => index !== set.index);
+  return { ...log, sets: [...log.sets, set], skipped };
+}
+
+export const withSetChanged = <Log extends LiftLog>(
+  log: Log,
+  place: number,
+  set: LoggedSet,
+): Log => ({
+  ...log,
+  sets: log.sets.map((old, i) => (i === place ? set : old)),
+});
+
+export const withoutSet = <Log extends LiftLog>(log: Log, place: number): Log => ({
+  ...log,
+  sets: log.sets.filter((_, i) => i !== place),
+});
+
+export const withSkipped = <Log extends LiftLog>(log: Log, index: number): Log =>
+  openIndexes(log).includes(index) ? { ...log, skipped: [...(log.skipped ?? []), index] } : log;
+
+/** Fills in every set that is still open, apart from an optional one. */
+export function withRestAsPlanned<Log extends LiftLog>(log: Log): Log {
+  const sets = openIndexes(log).flatMap((index) => {
+    const set = log.prescribed?.[index];
+    return set && !set.optional
+      ? { exercise: set.exercise, reps: set.reps, kg: set.kg, index }
+      : [];
+  });
+  return { ...log, sets: [...log.sets, ...sets] };
+}
+
+export const finishLift = <Log extends LiftLog>(log: Log): Log => ({ ...log, inProgress: false });
+
+/** A log with nothing in it is removed, which leaves its session open again. */
+export function liftEdit(log: Saved<LiftLog>): Edit {
+  const isEmpty = log.sets.length === 0 && !(log.inProgress && log.skipped?.length);
+  return isEmpty ? drop('SessionLog', log.id) : put('SessionLog', log);
+}
+
+export type LiftSheet = Pick<LiftLog, 'prescribed' | 'sets' | 'skipped'>;
+
+/** The prescribed sets that are neither done nor skipped. */
+export function openIndexes({ prescribed = [], sets, skipped = [] }: LiftSheet): number[] {
+  const closed = new Set([...sets.map((set) => set.index), ...skipped]);
+  return prescribed.map((_, index) => index).filter((index) => !closed.has(index));
+}
+
+/** The set to do now. After a jump to another exercise it goes on from there, then comes back. */
+export function nextIndex(sheet: LiftSheet): number | undefined {
+  const open = openIndexes(sheet);
+  const last = sheet.sets.findLast((set) => set.index !== undefined)?.index ?? -1;
+  return open.find((index) => index > last) ?? open[0];
+}
+
+/** A planned set, but at the load that the athlete chose for the same set just before. */
+export function suggestedSet(sheet: LiftSheet, index: number): PrescribedSet | undefined {
+  const planned = sheet.prescribed?.[index];
+  if (!planned) return undefined;
+  const previous = sheet.sets.findLast((set) => set.exercise === planned.exercise);
+  const samePlan = sheet.prescribed?.[previous?.index ?? -1]?.kg === planned.kg;
+  return previous && samePlan ? { ...planned, kg: previous.kg } : planned;
+}
+
+export const hasRoomForSet = (sheet: LiftSheet): boolean =>
+  sheet.sets.length + openIndexes(sheet).length < MAX_SETS;
+
+export const volumeKg = (sets: readonly LoggedSet[]): number =>
+  sets.reduce((total, { reps, kg }) => total + reps * kg, 0);
+
+/** The work sets of the last session before a day that held this exercise. */
+export function lastTime(
+  logs: Journal['SessionLog'],
+  exercise: string,
+  before: CivilDate,
+): LoggedSet[] {
+  const workOf = (log: LiftLog): LoggedSet[] =>
+    log.sets.filter(
+      (set) => set.exercise === exercise && log.prescribed?.[set.index ?? -1]?.role !== 'warmup',
+    );
+  const last = liftLogsOf(logs).findLast((log) => log.date < before && workOf(log).length > 0);
+  return last ? workOf(last) : [];
+}

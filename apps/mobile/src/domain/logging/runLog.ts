@@ -1,0 +1,69 @@
+import { derivedId, type CivilDate, type LoggedRun, type RunLog } from '@rlt/records';
+
+import type { DayRun } from '../day/types';
+import type { Journal, Saved } from '../journal/journal';
+import { distinctRuns, type StoreWorkout } from '../readings/workouts';
+import { civilDateOf } from '../time/civil';
+
+/** Seconds a km: quicker than a 5K world record, and slower than a stroll. */
+const PLAUSIBLE_PACE = { min: 150, max: 900 };
+
+export function paceDoubt(km: number, durationSec: number): 'fast' | 'slow' | null {
+  const pace = durationSec / km;
+  return pace < PLAUSIBLE_PACE.min ? 'fast' : pace > PLAUSIBLE_PACE.max ? 'slow' : null;
+}
+
+const dateOf = (workout: StoreWorkout): CivilDate => civilDateOf(new Date(workout.start));
+const isClose = (a: number, b: number): boolean => Math.abs(a - b) <= 0.03 * Math.max(a, b);
+
+/** Also true for another app's copy of an imported run, and for a run that was typed in. */
+function holds(log: RunLog, workout: StoreWorkout): boolean {
+  if (log.workout) {
+    const imported = { ...log.run, ...log.workout, avgHr: undefined };
+    return imported.id === workout.id || distinctRuns([imported, workout]).length === 1;
+  }
+  return (
+    log.date === dateOf(workout) &&
+    isClose(log.run.km, workout.km) &&
+    isClose(log.run.durationSec, workout.durationSec)
+  );
+}
+
+export const isLogged = (logs: Journal['SessionLog'], workout: StoreWorkout): boolean =>
+  logs.some((log) => log.kind === 'run' && holds(log, workout));
+
+/** The day's runs that no log holds yet, with the one nearest to the planned distance first. */
+export function workoutsToOffer(
+  workouts: readonly StoreWorkout[],
+  logs: Journal['SessionLog'],
+  date: CivilDate,
+  plannedKm?: number,
+): StoreWorkout[] {
+  const gap = ({ km }: StoreWorkout): number => Math.abs(km - (plannedKm ?? km));
+  return distinctRuns(workouts)
+    .filter((workout) => dateOf(workout) === date && !isLogged(logs, workout))
+    .sort((a, b) => gap(a) - gap(b));
+}
+
+export interface RunEntry {
+  date: CivilDate;
+  run: LoggedRun;
+  session?: DayRun;
+  workout?: StoreWorkout;
+}
+
+/** An imported run is named by its workout, so that two phones that both import it make one log. */
+export function newRunLog(randomId: string, entry: RunEntry): Saved<RunLog> {
+  const { date, run, session, workout } = entry;
+  const planned = session && { plannedSessionId: session.id, adjustment: session.adjustment };
+  const log = { ...planned, kind: 'run', date, run } as const;
+  if (!workout) return { ...log, id: randomId, source: 'manual' };
+  const { id, start, end } = workout;
+  return {
+    ...log,
+    id: derivedId('SessionLog', id),
+    source: 'health',
+    startedAt: start,
+    workout: { id, start, end },
+  };
+}
