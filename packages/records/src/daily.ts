@@ -32,6 +32,8 @@ export const absenceSchema = openObject({
   from: civilDate,
   to: civilDate,
   mode: z.enum(['clear', 'lighten']),
+  /** The last day of a ramp that the athlete cut short. */
+  rampEnd: civilDate.optional(),
   /** Sessions that were already logged when this was saved, which stay as they were. */
   spared: z.array(uuid).max(200).optional(),
 });

@@ -18,7 +18,10 @@ export function rampDays({ reason, from, to }: Pick<Absence, 'reason' | 'from' |
 }
 
 /** The last day that an absence changes. */
-export const lastRampDay = (absence: Absence): CivilDate => plusDays(absence.to, rampDays(absence));
+export function lastRampDay(absence: Absence): CivilDate {
+  const full = plusDays(absence.to, rampDays(absence));
+  return absence.rampEnd && absence.rampEnd < full ? absence.rampEnd : full;
+}
 
 const severity = ({ mode, reason }: Absence): number =>
   (mode === 'clear' ? 2 : 0) + (reason === 'ill' ? 1 : 0);

@@ -14,6 +14,7 @@ import type {
 
 import type { Journal, Saved } from '../journal/journal';
 import type { LiftCheckpoint } from '../lifting/checkpoint';
+import type { LoadOrigin } from '../lifting/origins';
 import type { HealthAccess, Recovery } from '../recovery/types';
 import type { PlanPosition } from '../schedule/position';
 
@@ -63,6 +64,8 @@ export interface DayLift extends DayEntry {
   planned: Saved<PlannedLift>;
   /** The sets before any adjustment. */
   prescribed: PrescribedSet[];
+  /** Where each prescribed load came from. */
+  origins: LoadOrigin[];
   /** The sets to do. */
   sets: PrescribedSet[];
   /** Whether progression should ignore this session. */

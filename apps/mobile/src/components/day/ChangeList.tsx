@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ChangeLine } from '@/i18n/phrases/day';
+
+import { Column, Icon, Row, Txt } from '../ui';
+
+/** Before and after, a line for each change. */
+export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="hair">
+      {lines.map((line, index) => (
+        <Row
+          key={index}
+          accessible
+          role="img"
+          aria-label={t('today.session.change', { ...line })}
+          spread
+          wrap
+          style={styles.line}
+        >
+          <Txt>{line.label}</Txt>
+          <Row gap="hair" wrap style={styles.figures}>
+            <Txt ink="grey" style={styles.before}>
+              {line.before}
+            </Txt>
+            <Icon glyph="arrow-forward" size={14} ink="grey" />
+            <Txt as="strong">{line.after}</Txt>
+          </Row>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  figures: { flexShrink: 1, rowGap: 0 },
+  before: { textDecorationLine: 'line-through' },
+});

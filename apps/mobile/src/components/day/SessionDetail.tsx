@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DaySession } from '@/domain/day/types';
+import type { Paces } from '@/domain/running/paces';
+import type { Units } from '@/domain/units/units';
+import { dateText } from '@/i18n/phrases/dates';
+import { changeLines, reasonsText, sessionSummary } from '@/i18n/phrases/day';
+import { liftTitle } from '@/i18n/phrases/lifting';
+import { runName } from '@/i18n/phrases/running';
+import { corner, space, themedStyles } from '@/theme';
+
+import { ExerciseList } from '../lifting/ExerciseList';
+import { RunBreakdown } from '../running/RunBreakdown';
+import { Card, Column, Notice, Row, Txt } from '../ui';
+import { ChangeList } from './ChangeList';
+import { SessionDisc, SessionTag } from './SessionMarks';
+
+interface Props {
+  session: DaySession;
+  paces: Paces | null;
+  units: Units;
+  /** Buttons, at the foot of the card. */
+  children?: ReactNode;
+}
+
+function Differences({ session, units }: Pick<Props, 'session' | 'units'>): ReactElement | null {
+  const styles = useStyles();
+  const reasons = reasonsText(session);
+  if (!reasons) return null;
+  const lines = changeLines(session, units);
+  return (
+    <Column gap="tight" style={styles.differences}>
+      {lines.length > 0 && <ChangeList lines={lines} />}
+      <Txt as="note" ink="grey">
+        {reasons}
+      </Txt>
+    </Column>
+  );
+}
+
+function Prescription({ session, paces, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (session.kind === 'run') return <RunBreakdown run={session.run} paces={paces} units={units} />;
+  const { sets, origins, skipAdvised } = session;
+  return (
+    <>
+      {skipAdvised && <Notice tone="warning" message={t(`today.skipAdvised.${skipAdvised}`)} />}
+      <ExerciseList sets={sets} origins={origins} units={units} />
+    </>
+  );
+}
+
+/** One session in full, as a card: what to do, what changed and why, or what was done. */
+export function SessionDetail({ session, paces, units, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { movedFrom } = session.planned;
+  const name = session.kind === 'run' ? runName(session.run) : liftTitle(session.sets);
+  const isOver = session.status === 'done' || !!session.cleared;
+  return (
+    <Card role="group" aria-label={t(`today.session.${session.kind}`)}>
+      <Row gap="snug">
+        <SessionDisc session={session} />
+        <Column grow gap="none">
+          <Txt as="lead" role="heading" aria-level={2}>
+            {name}
+          </Txt>
+          {(session.log || session.cleared) && <Txt>{sessionSummary(session, units)}</Txt>}
+          {movedFrom && movedFrom !== session.date && (
+            <Txt as="note">{t('today.session.movedFrom', { day: dateText(movedFrom) })}</Txt>
+          )}
+        </Column>
+        <SessionTag session={session} />
+      </Row>
+      <Differences session={session} units={units} />
+      {!isOver && <Prescription session={session} paces={paces} units={units} />}
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  differences: {
+    padding: space.snug,
+    borderRadius: corner.control,
+    backgroundColor: palette.inset,
+  },
+}));

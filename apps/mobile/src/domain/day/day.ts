@@ -1,0 +1,87 @@
+import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
+
+import type { Saved } from '../journal/journal';
+import type { LiftPrescription } from '../lifting/prescribe';
+import { nutritionFor, type Workload } from '../nutrition/targets';
+import { recoveryOn } from '../recovery/score';
+import { positionOn } from '../schedule/position';
+import { unitsOf } from '../units/units';
+import type { Circumstances } from './circumstances';
+import { disruptionOn } from './disruption';
+import { liftDay } from './liftDay';
+import { lookupsFor } from './lookups';
+import { runDay } from './runDay';
+import type { DayContext, DayLift, DaySession, TrainingDay } from './types';
+
+const NO_SETS: LiftPrescription = { sets: [], origins: [] };
+
+/** Every listed set counts, and an optional one once it is done. */
+function countedSets({ sets, log }: DayLift): number {
+  const done = new Set(log?.sets.map((set) => set.index));
+  return sets.filter((set, index) => !set.optional || done.has(index)).length;
+}
+
+export function workloadOf(sessions: readonly DaySession[]): Workload {
+  const work = { runKm: 0, liftSets: 0 };
+  for (const session of sessions.filter(({ cleared }) => !cleared)) {
+    if (session.kind === 'run') work.runKm += session.run.km;
+    else work.liftSets += countedSets(session);
+  }
+  return work;
+}
+
+function workOutDay(context: DayContext, date: CivilDate): TrainingDay {
+  const { journal, today, healthAccess } = context;
+  const lookups = lookupsFor(context);
+  const [user] = journal.User;
+  const position = positionOn(journal, date);
+  const recovery = date > today ? null : recoveryOn(journal.HealthDaily, date, healthAccess);
+  const disruption = disruptionOn(journal.Absence, date);
+  const logs = lookups.logsOn(date);
+
+  function sessionFor(planned: Saved<PlannedSession>): DaySession {
+    const isOwn = (log: SessionLog): boolean => log.plannedSessionId === planned.id;
+    const around: Circumstances = {
+      isPast: date < today,
+      band: recovery?.state === 'scored' ? recovery.band : null,
+      disruption: disruption?.absence.spared?.includes(planned.id) ? null : disruption,
+      choice: lookups.choiceFor(planned),
+    };
+    if (planned.kind === 'run') {
+      return runDay(planned, logs.filter((log) => log.kind === 'run').find(isOwn), around);
+    }
+    const log = logs.filter((each) => each.kind === 'lift').find(isOwn);
+    return liftDay(planned, log, around, lookups.lifts().get(planned.id) ?? NO_SETS, {
+      unit: unitsOf(user).weight,
+      inTaper: position?.phase === 'taper',
+    });
+  }
+
+  const sessions = lookups.sessionsOn(date).map(sessionFor);
+  return {
+    date,
+    position,
+    recovery,
+    disruption,
+    sessions,
+    extraLogs: logs.filter((log) => !sessions.some((session) => session.log === log)),
+    nutrition: user ? nutritionFor(user, date, workloadOf(sessions)) : null,
+  };
+}
+
+/**
+ * One day of the plan, as the athlete should live it. Everything that shows a day reads it from
+ * here. The same context gives the same object back.
+ */
+export function dayOf(context: DayContext, date: CivilDate): TrainingDay {
+  const { days } = lookupsFor(context);
+  const day = days.get(date) ?? workOutDay(context, date);
+  days.set(date, day);
+  return day;
+}
+
+/** A session of the calendar, on whichever day it now lies. */
+export function daySessionOf(context: DayContext, id: string): DaySession | undefined {
+  const date = lookupsFor(context).dateOf(id);
+  return date ? dayOf(context, date).sessions.find((session) => session.id === id) : undefined;
+}

@@ -1,0 +1,31 @@
+import type { PrescribedSet } from '@rlt/records';
+
+import { isLowerBody, plateLoad } from '../lifting/exercises';
+import type { WeightUnit } from '../units/units';
+import type { Easing } from './easing';
+
+export const worksLegs = (exercise: string): boolean =>
+  isLowerBody(exercise) || exercise === 'calfRaise';
+
+/** An eased set is never all-out, since that would undo the easing. */
+export function easeSet(
+  set: PrescribedSet,
+  easing: Easing | null,
+  unit: WeightUnit,
+): PrescribedSet | null {
+  if (!easing) return set;
+  if (set.role === 'accessory') return easing.keepsAccessories ? set : null;
+  const { allOut: _allOut, ...rest } = set;
+  const exactKg = (set.exactKg ?? set.kg) * easing.load;
+  return { ...rest, exactKg, kg: plateLoad(exactKg, unit) };
+}
+
+/** Adds one optional set to the first main lift, at its last load and reps. */
+export function withTopSet(sets: PrescribedSet[]): PrescribedSet[] {
+  const first = sets.find((set) => set.role === 'work');
+  const last = sets.findLast((set) => set.role === 'work' && set.exercise === first?.exercise);
+  if (!last) return sets;
+  const { allOut: _allOut, ...top } = last;
+  const place = sets.lastIndexOf(last) + 1;
+  return [...sets.slice(0, place), { ...top, optional: true }, ...sets.slice(place)];
+}

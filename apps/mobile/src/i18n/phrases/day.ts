@@ -1,0 +1,117 @@
+import type { SessionLog } from '@rlt/records';
+
+import { changesOf } from '@/domain/day/changes';
+import type { DayLift, DaySession } from '@/domain/day/types';
+import { MINUTES_PER_SET } from '@/domain/nutrition/targets';
+import { runMinutes, type Paces } from '@/domain/running/paces';
+import { roundTo, type Units } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { exerciseName, liftTitle, setText } from './lifting';
+import { clockText, distanceText, minutesText, paceText, weightText } from './measures';
+import { racePaceText, runName, runTitle, zoneText } from './running';
+
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** "Easy run · 7 km", or "Squat and bench". */
+export const sessionTitle = (session: DaySession, units: Units): string =>
+  session.kind === 'run' ? runTitle(session.run, units) : liftTitle(session.sets);
+
+/** The session as it was planned, without its figures: "Tempo run". */
+export const sessionName = (session: DaySession): string =>
+  session.kind === 'run' ? runName(session.planned.detail) : liftTitle(session.prescribed);
+
+/** "8 km in 40:00 · 5:00 /km", or "12 sets". */
+export function logSummary(log: SessionLog, units: Units): string {
+  if (log.kind === 'lift') return t('today.session.sets', { count: log.sets.length });
+  const { km, durationSec } = log.run;
+  return dotted(
+    t('today.session.ranIn', {
+      distance: distanceText(km, units.distance),
+      time: clockText(durationSec),
+    }),
+    km > 0 && paceText(durationSec / km, units.distance),
+  );
+}
+
+function liftSummary({ sets }: DayLift, units: Units): string {
+  const listed = sets.filter((set) => !set.optional);
+  const work = listed.filter((set) => set.role === 'work');
+  const top = work.findLast((set) => set.exercise === work[0]?.exercise);
+  return dotted(
+    top && t('today.session.topSet', { set: setText(top, units.weight) }),
+    t('today.session.sets', { count: listed.length }),
+    minutesText(Math.max(5, roundTo(listed.length * MINUTES_PER_SET, 5))),
+  );
+}
+
+/** One line under the title: what is asked, or what was done. With `paces`, a run has its pace. */
+export function sessionSummary(
+  session: DaySession,
+  units: Units,
+  paces: Paces | null = null,
+): string {
+  if (session.cleared) return t(`today.cleared.${session.cleared}`);
+  if (session.kind === 'lift' && session.log?.inProgress) {
+    const done = session.log.sets.length;
+    return t('today.session.progress', { done, count: Math.max(done, session.sets.length) });
+  }
+  if (session.log) return logSummary(session.log, units);
+  if (session.kind === 'lift') return liftSummary(session, units);
+  const { run } = session;
+  if (run.type === 'race') return dotted(t('running.racePace'), racePaceText(paces, units));
+  return dotted(zoneText(run.zone, paces, units), minutesText(runMinutes(run, paces)));
+}
+
+export interface ChangeLine {
+  label: string;
+  before: string;
+  after: string;
+}
+
+/** Before and after, for each way in which a session differs from its prescription. */
+export function changeLines(session: DaySession, units: Units): ChangeLine[] {
+  const none = t('today.session.none');
+  return changesOf(session).map((change) => {
+    switch (change.kind) {
+      case 'run':
+        return {
+          label: t('today.session.run'),
+          before: runTitle(change.before, units),
+          after: runTitle(change.after, units),
+        };
+      case 'load':
+        return {
+          label: exerciseName(change.exercise),
+          before: weightText(change.beforeKg, units.weight),
+          after: weightText(change.afterKg, units.weight),
+        };
+      case 'accessories':
+        return {
+          label: t('today.session.accessories'),
+          before: t('today.session.sets', { count: change.before }),
+          after: change.after ? t('today.session.sets', { count: change.after }) : none,
+        };
+      case 'topSet':
+        return {
+          label: t('today.session.extraSet'),
+          before: none,
+          after: setText(change.set, units.weight),
+        };
+    }
+  });
+}
+
+/** Why a session differs from its prescription, or why it does not. */
+export function reasonsText(session: DaySession): string {
+  const { kind, adjustment, suggested, reliefs } = session;
+  return [
+    adjustment === 'eased' && t(kind === 'run' ? 'today.why.easedRun' : 'today.why.easedLift'),
+    adjustment === 'pushed' && t('today.why.pushed'),
+    adjustment !== suggested && t('today.why.undone'),
+    ...reliefs.map((relief) => t(`today.why.${relief}`)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
