@@ -31,4 +31,5 @@ await rebuildIfStale('dist/server', ['apps/api', ...SHARED], () =>
 await rebuildIfStale('dist/web', ['apps/mobile', 'apps/wear', ...SHARED], () => {
   const expo = join(ROOT, 'node_modules/expo/bin/cli');
   node('apps/mobile', expo, 'export', '--platform', 'web', '--output-dir', join(ROOT, 'dist/web'));
+  node('.', 'apps/wear/buildWeb.mjs', 'dist/web/watch');
 });
