@@ -56,15 +56,18 @@ describe('the catalogue', () => {
     RUN_LEVELS.map((level) => [distance, level] as const),
   );
 
-  it.each(families)('has %s %s in a usual length, and shorter from a higher base', (distance, level) => {
-    const [longest, ...shorter] = runPlansFor(distance).filter((plan) => plan.level === level);
-    expectWithin(longest!.weeks, NORMS[`${distance} ${level}`]![0]);
-    expect(shorter.length).toBeGreaterThan(0);
-    for (const plan of shorter) {
-      expect(figuresOf(plan).firstWeekKm).toBeGreaterThan(figuresOf(longest!).firstWeekKm);
-      expect(weeklyKmOf(plan)).toEqual(weeklyKmOf(longest!).slice(-plan.weeks));
-    }
-  });
+  it.each(families)(
+    'has %s %s in a usual length, and shorter from a higher base',
+    (distance, level) => {
+      const [longest, ...shorter] = runPlansFor(distance).filter((plan) => plan.level === level);
+      expectWithin(longest!.weeks, NORMS[`${distance} ${level}`]![0]);
+      expect(shorter.length).toBeGreaterThan(0);
+      for (const plan of shorter) {
+        expect(figuresOf(plan).firstWeekKm).toBeGreaterThan(figuresOf(longest!).firstWeekKm);
+        expect(weeklyKmOf(plan)).toEqual(weeklyKmOf(longest!).slice(-plan.weeks));
+      }
+    },
+  );
 
   it('has an 18-week marathon at every level, and a 3-week 5K', () => {
     for (const level of RUN_LEVELS) expect(runPlanById(`m-${level}-18`)?.weeks).toBe(18);
@@ -113,7 +116,9 @@ describe.each(allRunPlans().map((plan) => [plan.id, plan] as const))('%s', (_, p
       expectWithin(runs.length + race, runDays);
       expectWithin(runs.filter(isHard).length, hardRuns);
     });
-    km.slice(-lastWeeks.length).forEach((last, i) => expectWithin((100 * last) / peak, lastWeeks[i]!));
+    km.slice(-lastWeeks.length).forEach((last, i) =>
+      expectWithin((100 * last) / peak, lastWeeks[i]!),
+    );
   });
 
   it('adds no more than 15% or 3 km to its highest week, and little to its longest run', () => {

@@ -58,7 +58,10 @@ export function readingsFromSamples(samples: StoreSamples, span: DateSpan): Date
     const overnight = hrv.filter(({ at }) => at >= evening && at < noon).map(({ value }) => value);
     const found = [
       ['hrvMs', overnight.length ? geometricMean(overnight) : undefined],
-      ['restingHr', restingHr.filter(({ at }) => at > noon - 24 * HOUR_MS && at <= noon).pop()?.value],
+      [
+        'restingHr',
+        restingHr.filter(({ at }) => at > noon - 24 * HOUR_MS && at <= noon).pop()?.value,
+      ],
       ['sleepMin', sleep.get(date)],
     ] as const;
     const day: DatedReadings = { date, hrvMethod: samples.hrvMethod };

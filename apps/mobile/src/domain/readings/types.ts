@@ -26,7 +26,10 @@ export interface DayReadings extends ReadingValues {
   hrvBySeries: Partial<Record<HrvSeries, number>>;
 }
 
-export const isPossible = (field: ReadingField, value: number | null | undefined): value is number =>
+export const isPossible = (
+  field: ReadingField,
+  value: number | null | undefined,
+): value is number =>
   typeof value === 'number' && value >= LIMITS[field].min && value <= LIMITS[field].max;
 
 export const hasReadings = (day: ReadingValues): boolean =>

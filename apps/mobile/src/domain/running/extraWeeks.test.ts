@@ -27,7 +27,12 @@ describe('the lead-in', () => {
 
   it('is all easy, and never climbs too fast, the step into week 1 included', () => {
     const km = fc.option(fc.double({ min: 0, max: 120, noNaN: true }), { nil: undefined });
-    const inputs = [fc.constantFrom(...allRunPlans()), fc.integer({ min: 1, max: 50 }), km, km] as const;
+    const inputs = [
+      fc.constantFrom(...allRunPlans()),
+      fc.integer({ min: 1, max: 50 }),
+      km,
+      km,
+    ] as const;
     fc.assert(
       fc.property(...inputs, (plan, count, weeklyKm, longestKm) => {
         const { firstWeekKm, firstLongKm, runDays } = figuresOf(plan);

@@ -82,7 +82,8 @@ const typicalZones = memoizeLast(() => zonesAt(TYPICAL_VDOT));
 function stepSeconds(step: RunStep, zones: Paces['zones']): number {
   const pace = (zone: Zone): number => (zones[zone].fast + zones[zone].slow) / 2;
   if (step.kind === 'steady') return step.km * pace(step.zone);
-  if (step.kind === 'repeats') return stepKm(step) * pace(step.zone) + (step.count - 1) * step.jogSec;
+  if (step.kind === 'repeats')
+    return stepKm(step) * pace(step.zone) + (step.count - 1) * step.jogSec;
   const kmPerRound = step.runSec / zones[2].slow + step.walkSec / WALK_SEC_PER_KM;
   return (step.km / kmPerRound) * (step.runSec + step.walkSec);
 }

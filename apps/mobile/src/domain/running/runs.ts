@@ -22,7 +22,10 @@ export const raceRun = (distance: RaceDistance): RunDetail => ({
   zone: RACE_ZONE[distance],
 });
 
-export const withWalkBreaks = <Run extends RunDetail>(run: Run, [runSec, walkSec]: RunWalk): Run => ({
+export const withWalkBreaks = <Run extends RunDetail>(
+  run: Run,
+  [runSec, walkSec]: RunWalk,
+): Run => ({
   ...run,
   steps: [{ kind: 'runWalk', km: run.km, runSec, walkSec }],
 });

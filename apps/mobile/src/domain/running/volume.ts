@@ -32,8 +32,7 @@ export function figuresOf(plan: RunPlanTemplate): PlanFigures {
 }
 
 /** The least that a runner should be used to before a week of `km`: it may add 15%, or 3 km. */
-export const baseNeededFor = (km: number): number =>
-  Math.max(km - 10, Math.min(km / 1.15, km - 3));
+export const baseNeededFor = (km: number): number => Math.max(km - 10, Math.min(km / 1.15, km - 3));
 
 /** How much a long run may add to the longest so far. */
 export const longRunStepKm = (plan: RunPlanTemplate): number => (plan.distance === 'M' ? 3 : 2);

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ConfirmSheet, ListRow } from '@/components/ui';
+import { deleteAccount, signOut } from '@/store/account';
+import { billing } from '@/store/entitlement';
+import { useSyncState } from '@/store/sync';
+import { showToast } from '@/store/toast';
+
+import { BillingSwitch } from '../paywall/BillingSwitch';
+
+export function AccountCard(): ReactElement {
+  const { t } = useTranslation();
+  const unsent = useSyncState((sync) => sync.unsent + sync.rejected);
+  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const [deleting, setDeleting] = useState(false);
+
+  async function manage(): Promise<void> {
+    if (!(await billing.openManage())) showToast({ message: t('settings.subscription.noPage') });
+  }
+
+  async function deleteForGood(): Promise<void> {
+    setDeleting(true);
+    await deleteAccount();
+    setDeleting(false);
+    setAsking(null);
+  }
+
+  return (
+    <Card title={t('settings.account')}>
+      <ListRow
+        glyph="card-outline"
+        hue="grey"
+        title={t('settings.subscription.manage')}
+        note={t('settings.subscription.note')}
+        onPress={manage}
+      />
+      <BillingSwitch />
+      <ListRow
+        glyph="log-out-outline"
+        hue="grey"
+        title={t('settings.signOut.title')}
+        onPress={() => setAsking('signOut')}
+      />
+      <ListRow
+        destructive
+        glyph="trash-outline"
+        title={t('settings.delete.title')}
+        onPress={() => setAsking('delete')}
+      />
+      {asking === 'signOut' && (
+        <ConfirmSheet
+          title={t('settings.signOut.title')}
+          message={
+            unsent ? t('settings.signOut.unsent', { count: unsent }) : t('settings.signOut.safe')
+          }
+          confirmLabel={t('settings.signOut.title')}
+          onConfirm={signOut}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking === 'delete' && (
+        <ConfirmSheet
+          destructive
+          title={t('settings.delete.title')}
+          message={t('settings.delete.consequence')}
+          confirmLabel={t('settings.delete.title')}
+          busy={deleting}
+          onConfirm={deleteForGood}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </Card>
+  );
+}

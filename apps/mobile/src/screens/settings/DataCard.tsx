@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '@/components/ui';
+import { exportMyData } from '@/store/dataExport';
+import { syncNow, useSyncState } from '@/store/sync';
+
+import { SyncNote } from '../welcome/SyncNote';
+
+export function DataCard(): ReactElement {
+  const { t } = useTranslation();
+  const state = useSyncState((sync) => sync.state);
+  const unsent = useSyncState((sync) => sync.unsent);
+  return (
+    <Card title={t('settings.data')}>
+      <ListRow
+        glyph={state === 'waiting' ? 'cloud-offline-outline' : 'cloud-done-outline'}
+        hue="blue"
+        title={t('settings.sync.now')}
+        note={
+          unsent > 0 ? t('settings.sync.unsent', { count: unsent }) : t(`settings.sync.${state}`)
+        }
+        onPress={syncNow}
+      />
+      <SyncNote />
+      <ListRow
+        glyph="download-outline"
+        hue="blue"
+        title={t('settings.export')}
+        note={t('settings.exportNote')}
+        onPress={exportMyData}
+      />
+      <ListRow
+        glyph="shield-checkmark-outline"
+        hue="blue"
+        title={t('settings.privacy.title')}
+        onPress={() => router.push('/privacy')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Disc, Hero, Pill, Row, Txt } from '@/components/ui';
+import { civilDateOf } from '@/domain/time/civil';
+import { dateText } from '@/i18n/phrases/dates';
+import { useAccount } from '@/store/account';
+import { useEntitled } from '@/store/entitlement';
+import { useJournalStore } from '@/store/journal';
+
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation();
+  const email = useAccount((state) => state.email);
+  const entitlement = useJournalStore((state) => state.journal.Entitlement[0]);
+  const entitled = useEntitled();
+  const subscription =
+    entitlement && entitled
+      ? t(`settings.subscription.${entitlement.status === 'trial' ? 'trial' : 'active'}`, {
+          date: dateText(civilDateOf(new Date(entitlement.expiresAt)), 'full'),
+        })
+      : t('settings.subscription.none');
+  return (
+    <Hero label={t('settings.account')}>
+      <Row gap="snug">
+        <Disc glyph="person-outline" />
+        <Column grow>
+          <Txt as="lead">{email}</Txt>
+        </Column>
+      </Row>
+      <Row>
+        <Pill label={subscription} hue={entitled ? 'green' : 'amber'} />
+      </Row>
+    </Hero>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '@/components/ui';
+
+import { HealthAccessCard } from '../readings/HealthAccessCard';
+import { AccountCard } from './AccountCard';
+import { DataCard } from './DataCard';
+import { IdentityCard } from './IdentityCard';
+import { NotificationsCard } from './NotificationsCard';
+import { YouCard } from './YouCard';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('settings.title')}>
+      <IdentityCard />
+      <YouCard />
+      <NotificationsCard />
+      <HealthAccessCard />
+      <DataCard />
+      <AccountCard />
+    </Page>
+  );
+}
