@@ -3,7 +3,6 @@ export const onboarding = {
   count: '{{step}}/{{steps}}',
   finish: 'Build my plan',
   signOut: 'Sign out',
-  fixFields: 'Check the marked fields.',
   profile: {
     title: 'About you',
     why: 'These set your daily calories and protein.',
@@ -34,14 +33,13 @@ export const onboarding = {
     maxes: 'Your best lifts',
     maxesHint:
       'Enter a 1RM, or a recent best set with its reps. New to lifting? Keep these light starting loads.',
-    reps: '{{lift}} reps',
-    estimate: 'Estimated 1RM: {{weight}}',
+    reps: 'Reps',
+    repsOf: '{{lift}} reps',
+    estimate: '1RM: about {{weight}}',
   },
   health: {
     title: 'Your recovery',
     why: 'HRV, sleep and resting heart rate tell the plan when to ease off and when to push.',
     ready: 'Ready to build',
-    raceOn: 'Race day is {{date}}.',
-    lifts: '{{count}} lifts a week',
   },
 };

@@ -2,6 +2,7 @@ export const plans = {
   weeks_one: '{{count}} week',
   weeks_other: '{{count}} weeks',
   runsAWeek: '{{count}} runs a week',
+  liftsAWeek: '{{count}} lifts a week',
   level: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   name: '{{level}} {{race}}',
   raceInName: { '5K': '5K', '10K': '10K', HM: 'half marathon', M: 'marathon' },
@@ -57,10 +58,6 @@ export const plans = {
     longRun: 'Long-run day',
     off: 'Days off',
     offHint: 'No running or lifting on these days.',
-    longRunOff: 'Your long run falls on a day off. Change one of them.',
-    tooFew_one: 'This plan runs on {{runs}} days a week. Give up {{count}} day off.',
-    tooFew_other: 'This plan runs on {{runs}} days a week. Give up {{count}} days off.',
-    orLevel: 'Or pick the {{level}} plan, which runs on {{runs}}.',
     lifts: 'Lifts a week',
   },
   choose: {
@@ -101,5 +98,7 @@ export const plans = {
   week: 'Week {{week}}',
   weekOf: 'Week {{week}} of {{weeks}}',
   cutback: 'Cutback',
+  checkFields: 'Check the fields marked in red.',
+  checkDays: 'Check your days: they leave no room for this plan.',
   program: 'Lifting program',
 };

@@ -3,10 +3,10 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WeekdayChips } from '@/components/running/WeekdayChips';
-import { Column } from '@/components/ui';
+import { Heading } from '@/components/ui';
 
-import { planMenuFor, useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
-import { daysOffFault } from './goalRules';
+import { useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
+import { weekFaults } from './goalRules';
 
 export function DayFields(backdrop: Backdrop): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,8 @@ export function DayFields(backdrop: Backdrop): ReactElement {
       ? off.value.filter((other) => other !== day)
       : [...off.value, day].sort();
   return (
-    <Column>
+    <>
+      <Heading title={t('plans.days.title')} />
       <WeekdayChips
         single
         label={t('plans.days.longRun')}
@@ -29,10 +30,10 @@ export function DayFields(backdrop: Backdrop): ReactElement {
       <WeekdayChips
         label={t('plans.days.off')}
         hint={t('plans.days.offHint')}
-        error={daysOffFault(answers, planMenuFor(answers, backdrop)) ?? undefined}
+        error={weekFaults(answers, backdrop).daysOff}
         chosen={off.value}
         onPress={(day) => off.onChange(toggled(day))}
       />
-    </Column>
+    </>
   );
 }

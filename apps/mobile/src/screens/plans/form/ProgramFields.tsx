@@ -1,13 +1,14 @@
 import { LIFT_PROGRAM_IDS, type LiftProgramId } from '@rlt/records';
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard, Column, Labelled, Segments } from '@/components/ui';
 import { liftsPerWeekOptions, weeklyLifts } from '@/domain/lifting/rotation';
 import { programAbout, programName } from '@/i18n/phrases/lifting';
 
-import type { GoalAnswers } from './answers';
+import { useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
+import { weekFaults } from './goalRules';
 
 export function ProgramFields(): ReactElement {
   const { t } = useTranslation();
@@ -34,14 +35,15 @@ export function ProgramFields(): ReactElement {
   );
 }
 
-export function LiftsPerWeekField(): ReactElement {
+export function LiftsPerWeekField(backdrop: Backdrop): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field } = useController({ control, name: 'liftsPerWeek' });
-  const counts = [...liftsPerWeekOptions(useWatch({ control, name: 'program' }))].sort();
+  const answers = useGoalAnswers();
+  const counts = [...liftsPerWeekOptions(answers.program)].sort();
   const label = t('plans.days.lifts');
   return (
-    <Labelled label={label}>
+    <Labelled label={label} error={weekFaults(answers, backdrop).liftsPerWeek}>
       <Segments
         label={label}
         options={counts.map((value) => ({ value, label: String(value) }))}

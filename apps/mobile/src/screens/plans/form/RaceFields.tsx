@@ -10,8 +10,14 @@ import { raceDateSpan } from '@/domain/running/fit';
 import { daysBetween } from '@/domain/time/civil';
 import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
 
-import { resultOf, suggestedRaceDate, targetSecOf, useGoalAnswers, type Backdrop } from './answers';
-import type { GoalAnswers } from './answers';
+import {
+  resultOf,
+  suggestedRaceDate,
+  targetSecOf,
+  useGoalAnswers,
+  type Backdrop,
+  type GoalAnswers,
+} from './answers';
 import { finishTimeInput } from './finishTime';
 import { raceDateFault } from './goalRules';
 
@@ -34,7 +40,7 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
 
   // A whole date is judged at once; one that is half typed waits for the button.
   const isWhole = civilDate.safeParse(raceDate).success;
-  const fault = isWhole || fieldState.error ? raceDateFault(answers, backdrop) : null;
+  const fault = isWhole || fieldState.error ? raceDateFault(answers, backdrop) : undefined;
   return (
     <Card>
       <Picker
@@ -49,7 +55,7 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
         min={span.from}
         max={span.to}
         onChange={field.onChange}
-        error={fault ?? undefined}
+        error={fault}
         hint={isWhole ? timeToRaceText(daysBetween(today, raceDate)) : undefined}
       />
       <FormField

@@ -6,10 +6,8 @@ import { FormField } from '@/components/forms/FormField';
 import { Picker } from '@/components/ui';
 import { raceDistanceOptions } from '@/i18n/phrases/plans';
 
-import type { GoalAnswers } from './answers';
+import type { ResultAnswers } from './answers';
 import { finishTimeInput } from './finishTime';
-
-export type ResultAnswers = Pick<GoalAnswers, 'resultDistance' | 'resultTime'>;
 
 export function ResultFields(): ReactElement {
   const { t } = useTranslation();

@@ -67,14 +67,17 @@ export const hasUsableDate = (answers: GoalAnswers, { journal, today }: Backdrop
 export const targetSecOf = (answers: GoalAnswers): number | null =>
   readFinishTime(answers.targetTime, answers.distance);
 
-/** The result that was typed, or else the latest one saved. */
-export function resultOf(
-  { resultTime, resultDistance }: GoalAnswers,
-  journal: Journal,
-): Pick<RaceResult, 'km' | 'timeSec'> | undefined {
+type Effort = Pick<RaceResult, 'km' | 'timeSec'>;
+
+export type ResultAnswers = Pick<GoalAnswers, 'resultDistance' | 'resultTime'>;
+
+export function typedResultOf({ resultTime, resultDistance }: ResultAnswers): Effort | undefined {
   const timeSec = readFinishTime(resultTime, resultDistance);
-  return timeSec ? { km: RACE_KM[resultDistance], timeSec } : latestResult(journal.RaceResult);
+  return timeSec ? { km: RACE_KM[resultDistance], timeSec } : undefined;
 }
+
+export const resultOf = (answers: GoalAnswers, journal: Journal): Effort | undefined =>
+  typedResultOf(answers) ?? latestResult(journal.RaceResult);
 
 export interface PlanMenu {
   situation: Situation;

@@ -1,22 +1,17 @@
-import { RACE_DISTANCES, type CivilDate, type Race, type WeekPreferences } from '@rlt/records';
+import { RACE_DISTANCES, type CivilDate, type Race } from '@rlt/records';
 import { z } from 'zod';
 
 import { distanceRule, optionalRule } from '@/components/forms/fieldRules';
 import { runPlansFor } from '@/data/runPlans';
+import type { BuildRequest } from '@/domain/builder/enroll';
+import { findRoutine } from '@/domain/builder/routine';
 import { earliestRaceFor, planFits, raceDateProblem } from '@/domain/running/fit';
-import { figuresOf } from '@/domain/running/volume';
 import { t } from '@/i18n';
+import { buildProblemText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { raceDateProblemText, raceWords, weeksText } from '@/i18n/phrases/plans';
 
-import {
-  isSameRace,
-  planMenuFor,
-  targetSecOf,
-  type Backdrop,
-  type GoalAnswers,
-  type PlanMenu,
-} from './answers';
+import { isSameRace, planMenuFor, targetSecOf, type Backdrop, type GoalAnswers } from './answers';
 import { finishTimeRule } from './finishTime';
 
 const WEEKLY_KM = { min: 0, max: 300 };
@@ -35,29 +30,30 @@ function noPlanText({ distance, raceDate }: GoalAnswers, today: CivilDate): stri
   });
 }
 
-/** What to change about the race date, or null when a plan can be built for it. */
-export function raceDateFault(answers: GoalAnswers, backdrop: Backdrop): string | null {
+/** What to change about the race date, or nothing when a plan can be built for it. */
+export function raceDateFault(answers: GoalAnswers, backdrop: Backdrop): string | undefined {
   const { journal, today } = backdrop;
   const problem = isSameRace(answers, journal) ? null : raceDateProblem(today, answers.raceDate);
   if (problem) return raceDateProblemText(problem, today);
-  return planMenuFor(answers, backdrop).chosen ? null : noPlanText(answers, today);
+  return planMenuFor(answers, backdrop).chosen ? undefined : noPlanText(answers, today);
 }
 
-export function daysOffFault(answers: GoalAnswers, { chosen, offers }: PlanMenu): string | null {
-  if (answers.daysOff.includes(answers.longRunDay)) return t('plans.days.longRunOff');
-  if (!chosen || chosen.enoughDays) return null;
+const LIFT_PROBLEMS = ['tooFewLiftDays', 'legDaysTooClose'];
 
-  const runs = figuresOf(chosen.plan).runDays;
-  const tooFew = t('plans.days.tooFew', { runs, count: runs + answers.daysOff.length - 7 });
-  const other = offers.findLast((offer) => offer.enoughDays)?.plan;
-  if (!other) return tooFew;
-  const level = t(`plans.level.${other.level}`);
-  return `${tooFew} ${t('plans.days.orLevel', { level, runs: figuresOf(other).runDays })}`;
+/** Why the week cannot be laid out, under the field that can mend it. */
+export function weekFaults(
+  answers: GoalAnswers,
+  backdrop: Backdrop,
+): Partial<Record<'daysOff' | 'liftsPerWeek', string>> {
+  const plan = planMenuFor(answers, backdrop).chosen?.plan;
+  const routine = plan && findRoutine(plan, answers.program, answers);
+  if (!routine || !('code' in routine)) return {};
+  const field = LIFT_PROBLEMS.includes(routine.code) ? 'liftsPerWeek' : 'daysOff';
+  return { [field]: buildProblemText(routine) };
 }
 
 /** Fails with `message` whatever the field holds, since the fault lies between several answers. */
-const unless = (message: string | null): z.ZodType =>
-  z.unknown().refine(() => message === null, message ?? undefined);
+const unless = (message?: string): z.ZodType => z.unknown().refine(() => !message, message);
 
 export const raceRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape => ({
   raceDate: unless(raceDateFault(answers, backdrop)),
@@ -68,7 +64,11 @@ export const raceRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawSha
 export const runningRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape => ({
   weeklyDistance: distanceRule(WEEKLY_KM, answers.units.distance),
   longestRun: distanceRule(LONGEST_KM, answers.units.distance),
-  daysOff: unless(daysOffFault(answers, planMenuFor(answers, backdrop))),
+  daysOff: unless(weekFaults(answers, backdrop).daysOff),
+});
+
+export const liftDayRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape => ({
+  liftsPerWeek: unless(weekFaults(answers, backdrop).liftsPerWeek),
 });
 
 export const raceFrom = (answers: GoalAnswers): Race => ({
@@ -77,8 +77,18 @@ export const raceFrom = (answers: GoalAnswers): Race => ({
   targetTimeSec: targetSecOf(answers),
 });
 
-export function preferencesFrom(answers: GoalAnswers, { situation }: PlanMenu): WeekPreferences {
+export type Choices = Omit<BuildRequest, 'today' | 'builtAt'>;
+
+/** What the builder needs, from answers that have passed the rules above. */
+export function choicesFrom(answers: GoalAnswers, backdrop: Backdrop, raceId: string): Choices {
+  const { chosen, situation } = planMenuFor(answers, backdrop);
+  if (!chosen) throw new Error('No plan fits: check the race date first.');
   const { longRunDay, daysOff, liftsPerWeek } = answers;
   const { weeklyKm, longestKm } = situation;
-  return { longRunDay, daysOff, liftsPerWeek, weeklyKm, longestKm };
+  return {
+    race: { ...raceFrom(answers), id: raceId },
+    plan: chosen.plan,
+    liftProgram: answers.program,
+    preferences: { longRunDay, daysOff, liftsPerWeek, weeklyKm, longestKm },
+  };
 }

@@ -1,0 +1,53 @@
+import { derivedId, type CivilDate, type Race, type RaceResult } from '@rlt/records';
+
+import { put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { calendarOf } from '../schedule/timeline';
+import { RACE_KM } from './runs';
+
+/** One result a day, so that entering it again corrects it. */
+export const typedResultEdit = (result: RaceResult): Edit =>
+  put('RaceResult', { ...result, id: derivedId('RaceResult', result.date) });
+
+/** Whatever was run on that day over the race's distance, however it was entered. */
+export const resultOfRace = (journal: Journal, race: Race): Saved<RaceResult> | undefined =>
+  journal.RaceResult.find(({ date, km }) => date === race.date && km === RACE_KM[race.distance]);
+
+const raceSessionOn = (journal: Journal, date: CivilDate): { id: string } | undefined =>
+  calendarOf(journal).find(
+    (session) => session.kind === 'run' && session.detail.type === 'race' && session.date === date,
+  );
+
+/** The time in the race's run log, if it has one. */
+export function loggedRaceSec(journal: Journal, race: Race): number | undefined {
+  const id = raceSessionOn(journal, race.date)?.id;
+  const log = id && journal.SessionLog.find((one) => one.plannedSessionId === id);
+  return log && log.kind === 'run' ? log.run.durationSec : undefined;
+}
+
+const RACE_EFFORT = 9;
+
+/** Saves the goal race's result, and logs the run unless the athlete already has. */
+export function finishRace(journal: Journal, race: Saved<Race>, timeSec: number): Edit[] {
+  const { date, id: raceId } = race;
+  const km = RACE_KM[race.distance];
+  const result = typedResultEdit({ date, km, timeSec, raceId });
+
+  const session = raceSessionOn(journal, date);
+  const id = derivedId('SessionLog', 'result', raceId);
+  const loggedByHand = journal.SessionLog.some(
+    (log) => log.plannedSessionId === session?.id && log.id !== id,
+  );
+  if (!session || loggedByHand) return [result];
+  const run = { km, durationSec: timeSec, effort: RACE_EFFORT };
+  return [
+    result,
+    put('SessionLog', {
+      id,
+      plannedSessionId: session.id,
+      date,
+      kind: 'run',
+      source: 'manual',
+      run,
+    }),
+  ];
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, Notice } from '@/components/ui';
+import { enroll } from '@/domain/builder/enroll';
+import { buildWarningText } from '@/i18n/phrases/calendar';
+import { dateText } from '@/i18n/phrases/dates';
+import { programName } from '@/i18n/phrases/lifting';
+import { planSummaryText, planTitle } from '@/i18n/phrases/plans';
+
+import type { Backdrop } from '../plans/form/answers';
+import { choicesFrom } from '../plans/form/goalRules';
+import type { SignUpAnswers } from './signUpAnswers';
+
+/** What is about to be built, and any conflict that the athlete's days force on it. */
+export function BuildSummary(backdrop: Backdrop): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<SignUpAnswers>();
+  const answers = useWatch({ control }) as SignUpAnswers;
+  const { journal, today } = backdrop;
+  const choices = choicesFrom(answers, backdrop, '');
+  const trial = enroll(journal, { ...choices, today, builtAt: today });
+  return (
+    <>
+      <Card title={t('onboarding.health.ready')}>
+        <ListRow
+          glyph="flag-outline"
+          hue="grey"
+          title={t(`common.race.${answers.distance}`)}
+          note={dateText(answers.raceDate, 'full')}
+        />
+        <ListRow
+          glyph="walk-outline"
+          hue="blue"
+          title={planTitle(choices.plan)}
+          note={planSummaryText(choices.plan, answers.units.distance)}
+        />
+        <ListRow
+          glyph="barbell-outline"
+          title={programName(answers.program)}
+          note={t('plans.liftsAWeek', { count: answers.liftsPerWeek })}
+        />
+      </Card>
+      {trial.ok &&
+        trial.warnings.map((warning) => (
+          <Notice key={warning.date} tone="warning" message={buildWarningText(warning)} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useEffect, type ReactElement } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import { Button, Column, Page, Progress, Row, Txt } from '@/components/ui';
+import { signOut } from '@/store/account';
+
+import { FormFault } from '../plans/form/FormFault';
+import { resolverFor } from '../plans/form/resolver';
+import type { SignUpAnswers } from './signUpAnswers';
+import { rulesOf, STEPS } from './signUpRules';
+import { StepFields } from './StepFields';
+import { keepPlace, saveAthlete, useSignUp, type SignUp } from './useSignUp';
+
+/** Each step is a form over all the answers, and checks only its own. */
+function StepForm({ step, answers, backdrop, goTo }: SignUp): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm<SignUpAnswers>({
+    defaultValues: answers,
+    resolver: resolverFor((typed) => rulesOf(step, typed, backdrop)),
+  });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const index = STEPS.indexOf(step);
+  const [previous, following] = [STEPS[index - 1], STEPS[index + 1]];
+  const back = previous && (() => goTo({ step: previous, answers: form.getValues() }));
+  const next = form.handleSubmit((typed) =>
+    following ? goTo({ step: following, answers: typed }) : saveAthlete(typed, backdrop),
+  );
+
+  useEffect(() => {
+    const keep = (): void => keepPlace({ step, answers: form.getValues() });
+    keep();
+    return form.subscribe({ formState: { values: true }, callback: keep });
+  }, [form, step]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !back) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => listener.remove();
+  }, [back]);
+
+  const position = { step: index + 1, steps: STEPS.length };
+  const dock = (
+    <>
+      <FormFault {...backdrop} />
+      <Row>
+        <Button
+          kind="outline"
+          label={t(back ? 'common.back' : 'onboarding.signOut')}
+          onPress={back ?? (() => void signOut())}
+        />
+        <Button
+          grow
+          label={t(following ? 'common.next' : 'onboarding.finish')}
+          busy={!following && isSubmitting}
+          onPress={() => void next()}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Page dock={dock}>
+        <Row gap="snug">
+          <Column grow>
+            <Progress
+              label={t('onboarding.progress', position)}
+              share={position.step / position.steps}
+            />
+          </Column>
+          <Txt as="label">{t('onboarding.count', position)}</Txt>
+        </Row>
+        <Column gap="hair">
+          <Txt as="banner" role="heading" aria-level={1}>
+            {t(`onboarding.${step}.title`)}
+          </Txt>
+          <Txt ink="muted">{t(`onboarding.${step}.why`)}</Txt>
+        </Column>
+        <StepFields step={step} {...backdrop} />
+      </Page>
+    </FormProvider>
+  );
+}
+
+export function OnboardingScreen(): ReactElement {
+  const signUp = useSignUp();
+  return <StepForm key={signUp.step} {...signUp} />;
+}

@@ -1,0 +1,81 @@
+import { SEXES } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { Card, Field, Labelled, Row, Segments } from '@/components/ui';
+
+import type { ProfileAnswers } from './profile';
+
+function FeetAndInches(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ProfileAnswers>();
+  // One rule reads both fields, and its error sits under the feet.
+  const { field } = useController({ control, name: 'inches', rules: { deps: 'feet' } });
+  return (
+    <Row gap="snug" align="flex-start">
+      <FormField
+        grow
+        control={control}
+        name="feet"
+        label={t('onboarding.profile.feet')}
+        inputMode="numeric"
+        end={t('onboarding.profile.unit.ft')}
+      />
+      <Field
+        grow
+        label={t('onboarding.profile.inches')}
+        inputMode="decimal"
+        end={t('onboarding.profile.unit.in')}
+        value={field.value}
+        onChangeText={field.onChange}
+      />
+    </Row>
+  );
+}
+
+/** Goes inside a `FormProvider` whose values hold `ProfileAnswers`. */
+export function ProfileFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ProfileAnswers>();
+  const { field: sex } = useController({ control, name: 'sex' });
+  const units = useWatch({ control, name: 'units' });
+  return (
+    <Card>
+      <Labelled label={t('onboarding.profile.sex')}>
+        <Segments
+          label={t('onboarding.profile.sex')}
+          options={SEXES.map((value) => ({ value, label: t(`onboarding.profile.sexes.${value}`) }))}
+          value={sex.value}
+          onChange={sex.onChange}
+        />
+      </Labelled>
+      <FormField
+        control={control}
+        name="birthYear"
+        label={t('onboarding.profile.birthYear')}
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+      />
+      {units.distance === 'mi' ? (
+        <FeetAndInches />
+      ) : (
+        <FormField
+          control={control}
+          name="heightCm"
+          label={t('onboarding.profile.height')}
+          inputMode="decimal"
+          end={t('onboarding.profile.unit.cm')}
+        />
+      )}
+      <FormField
+        control={control}
+        name="weight"
+        label={t('onboarding.profile.weight')}
+        inputMode="decimal"
+        end={t(`common.unit.${units.weight}`)}
+      />
+    </Card>
+  );
+}

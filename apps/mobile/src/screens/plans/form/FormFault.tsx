@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Txt } from '@/components/ui';
+
+import { useGoalAnswers, type Backdrop } from './answers';
+import { raceDateFault, weekFaults } from './goalRules';
+
+/** Says beside the button why it did nothing, since the field at fault may be out of view. */
+export function FormFault(backdrop: Backdrop): ReactElement | null {
+  const { t } = useTranslation();
+  const { errors } = useFormState();
+  const answers = useGoalAnswers();
+  // These can be mended from another field, which the form would not notice until the next press.
+  const live = {
+    raceDate: raceDateFault(answers, backdrop),
+    daysOff: undefined,
+    liftsPerWeek: undefined,
+    ...weekFaults(answers, backdrop),
+  };
+  const faults = Object.keys(errors).filter(
+    (name) => !(name in live) || live[name as keyof typeof live],
+  );
+  if (faults.length === 0) return null;
+  return (
+    <Txt as="label" ink="red" center>
+      {t(faults.includes('daysOff') ? 'plans.checkDays' : 'plans.checkFields')}
+    </Txt>
+  );
+}
