@@ -59,7 +59,7 @@ export function RunBreakdown({ run, paces, units }: Props): ReactElement {
   const styles = useStyles();
   const minutes = runMinutes(run, paces);
   const isRace = run.type === 'race';
-  const zone = `${t('running.zoneNumber', { zone: run.zone })} · ${t(`running.zone.${run.zone}`)}`;
+  const zone = `${t('running.zoneNumber', { zone: run.zone })} · ${t(`running.zone.z${run.zone}`)}`;
   return (
     <Column>
       <Row align="flex-start">

@@ -5,12 +5,12 @@ import { longRun, RACE_KM, withWalkBreaks, type WeekRun } from './runs';
 import { layOutWeek } from './week';
 import { fastFinish, workOf, type WorkoutSetting } from './workouts';
 
-type PlanPhase = keyof PlanOutline['workouts'];
+type NumberedPhase = keyof PlanOutline['workouts'];
 
 export const planIdOf = ({ distance, level }: PlanOutline, weeks: number): string =>
   `${distance.toLowerCase()}-${level}-${weeks}`;
 
-function phasesOf(weeks: number, taperWeeks: number): PlanPhase[] {
+function phasesOf(weeks: number, taperWeeks: number): NumberedPhase[] {
   const climb = weeks - taperWeeks;
   const base = Math.floor(climb * 0.4);
   const peak = Math.max(1, Math.round(climb * 0.25));
@@ -28,7 +28,7 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
   const phases = phasesOf(weeks, taperWeeks);
   const isCutback = weekKm.map((km, i) => phases[i] !== 'taper' && km < (weekKm[i - 1] ?? 0));
 
-  function workoutsOf(index: number, phase: PlanPhase): readonly Workout[] {
+  function workoutsOf(index: number, phase: NumberedPhase): readonly Workout[] {
     // A cutback keeps one short workout, or none for a beginner, and does not use up a turn.
     if (isCutback[index]) {
       if (level === 'beginner') return [];
@@ -39,7 +39,7 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
     return cycle[turn % cycle.length] ?? [];
   }
 
-  function weekAt(index: number, phase: PlanPhase): WeekRun[] {
+  function weekAt(index: number, phase: NumberedPhase): WeekRun[] {
     const [km = 0, long] = [weekKm[index], longKm[index]];
     const light = isCutback[index] || phase === 'taper' ? 'light' : 'full';
     const setting: WorkoutSetting = {

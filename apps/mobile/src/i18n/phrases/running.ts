@@ -32,7 +32,7 @@ export function zonePaceText(zone: Zone, paces: Paces, { distance: unit }: Units
 
 /** The pace; or the effort when there is none; or both when the pace is only rough. */
 export function paceOrEffortText(zone: Zone, paces: Paces | null, units: Units): string {
-  const effort = t(`running.effort.${zone}`);
+  const effort = t(`running.effort.z${zone}`);
   if (!paces) return effort;
   const pace = zonePaceText(zone, paces, units);
   return paces.rough ? t('running.paceWithEffort', { pace, effort }) : pace;
@@ -63,7 +63,7 @@ function stepText(step: RunStep, paces: Paces | null, units: Units): string {
   }
   if (step.zone === 2) return t('running.step.easy', { distance });
 
-  const effort = t(`running.effort.${step.zone}`);
+  const effort = t(`running.effort.z${step.zone}`);
   const pace = paces && zonePaceText(step.zone, paces, units);
   const piece = pace
     ? t(`running.step.${paces.rough ? 'atPaceAndEffort' : 'atPace'}`, { distance, pace, effort })

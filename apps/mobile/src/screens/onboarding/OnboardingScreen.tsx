@@ -35,13 +35,13 @@ function StepForm({ step, answers, backdrop, goTo }: SignUp): ReactElement {
   }, [form, step]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !back) return;
+    if (Platform.OS !== 'android' || !previous) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      back();
+      goTo({ step: previous, answers: form.getValues() });
       return true;
     });
     return () => listener.remove();
-  }, [back]);
+  }, [form, goTo, previous]);
 
   const position = { step: index + 1, steps: STEPS.length };
   const dock = (
