@@ -1,9 +1,85 @@
 import { create } from 'zustand';
 
-import type { LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { checkpointOf, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { plusDays } from '@/domain/time/civil';
+import { recordError } from '@/services/crash';
 
-export const useLiftCheckpoint = create<{ checkpoint?: LiftCheckpoint }>(() => ({}));
+import {
+  historyMark,
+  journalStart,
+  onHistoryChange,
+  readHistory,
+  useJournalStore,
+} from './journal';
+import { readLocal, writeLocal } from './local';
 
+interface CheckpointState {
+  checkpoint?: LiftCheckpoint;
+  /** Until it is true, loads would be worked out from part of the logs, so none may be shown. */
+  ready: boolean;
+}
+
+interface Cached {
+  mark: string;
+  checkpoint: LiftCheckpoint;
+}
+
+const KEY = 'liftCheckpoint';
+/** Raise it when the fold's rules or its shape change. */
+const VERSION = 1;
+
+export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
+
+/** Changes when anything that the checkpoint was folded from does. */
+function markOf(before: string): string {
+  const maxes = useJournalStore
+    .getState()
+    .journal.TrainingMax.filter(({ since = '' }) => since < before)
+    .map(({ id, kg, hold = '' }) => `${id.slice(0, 8)}${kg}${hold}`);
+  return [VERSION, before, historyMark('SessionLog', before), ...maxes.sort()].join('|');
+}
+
+/** Keeps the fold of the logs that are older than the journal. It reads them only when they change. */
 export function followLiftCheckpoint(): () => void {
-  return () => {};
+  let wanted: string | undefined;
+
+  async function refresh(): Promise<void> {
+    const before = journalStart();
+    const mark = markOf(before);
+    if (mark === wanted) return;
+    wanted = mark;
+    const cached = readLocal<Cached>(KEY);
+    if (cached?.mark === mark) {
+      return useLiftCheckpoint.setState({ checkpoint: cached.checkpoint, ready: true });
+    }
+    try {
+      const logs = await readHistory('SessionLog', {
+        from: '0001-01-01',
+        to: plusDays(before, -1),
+      });
+      if (mark !== wanted) return;
+      const checkpoint = checkpointOf(useJournalStore.getState().journal, logs, before);
+      useLiftCheckpoint.setState({ checkpoint, ready: true });
+      await writeLocal(KEY, { mark, checkpoint } satisfies Cached);
+    } catch (error) {
+      recordError(error);
+      if (mark !== wanted) return;
+      // A stale fold is nearer the truth than none, and the next change tries again.
+      wanted = undefined;
+      useLiftCheckpoint.setState({ checkpoint: cached?.checkpoint, ready: true });
+    }
+  }
+
+  void refresh();
+  const stops = [
+    onHistoryChange(() => void refresh()),
+    useJournalStore.subscribe(({ journal }, previous) => {
+      if (journal.TrainingMax !== previous.journal.TrainingMax) void refresh();
+    }),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    wanted = undefined;
+    useLiftCheckpoint.setState({ checkpoint: undefined, ready: false });
+  };
 }

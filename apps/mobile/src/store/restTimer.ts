@@ -1,7 +1,84 @@
 import { create } from 'zustand';
 
-export const useRestTimer = create<{ endsAt: number | null }>(() => ({ endsAt: null }));
+import { allowedRestSec } from '@/domain/logging/rest';
+import { recordError } from '@/services/crash';
+import { isForeground, onForeground } from '@/services/lifecycle';
+import { soundRestOver } from '@/services/workout';
 
+import { readLocal, writeLocal } from './local';
+import { scheduleRestAlert } from './reminders';
+
+export interface RestState {
+  /** In ms. The clock decides when a rest ends, since timers stop in the background. */
+  endsAt: number | null;
+  totalSec: number;
+  /** The last rest ran to its end, and no set has been done since. */
+  over: boolean;
+}
+
+const KEY = 'rest';
+const IDLE: RestState = { endsAt: null, totalSec: 0, over: false };
+/** A timer that fires later than this was asleep, and the notification has done its job. */
+const ON_TIME_MS = 2000;
+
+export const useRestTimer = create<RestState>(() => IDLE);
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function runOut(): void {
+  useRestTimer.setState({ ...IDLE, over: true });
+  void writeLocal(KEY, undefined);
+  // Android may deliver it minutes late, in the middle of the next set.
+  if (isForeground()) scheduleRestAlert(null).catch(recordError);
+}
+
+function watchClock(): void {
+  clearTimeout(timer);
+  const { endsAt } = useRestTimer.getState();
+  if (endsAt === null) return;
+  if (endsAt <= Date.now()) return runOut();
+  timer = setTimeout(() => {
+    if (isForeground() || Date.now() - endsAt < ON_TIME_MS) soundRestOver().catch(recordError);
+    runOut();
+  }, endsAt - Date.now());
+}
+
+function setRest(rest: RestState): void {
+  useRestTimer.setState(rest);
+  void writeLocal(KEY, rest.endsAt === null ? undefined : rest);
+  scheduleRestAlert(rest.endsAt).catch(recordError);
+  watchClock();
+}
+
+export function skipRest(): void {
+  if (useRestTimer.getState().endsAt === null) useRestTimer.setState(IDLE);
+  else setRest(IDLE);
+}
+
+/** A rest that would be over already, after a set that reached the phone late, starts nothing. */
+export function startRest(totalSec: number, from: number): void {
+  const endsAt = Math.min(from, Date.now()) + totalSec * 1000;
+  if (endsAt > Date.now()) setRest({ endsAt, totalSec, over: false });
+}
+
+/** Gives the rest that is under way another length. */
+export function resizeRest(seconds: number): void {
+  const { endsAt, totalSec } = useRestTimer.getState();
+  if (endsAt === null) return;
+  const length = allowedRestSec(seconds);
+  const moved = endsAt + (length - totalSec) * 1000;
+  setRest(moved > Date.now() ? { endsAt: moved, totalSec: length, over: false } : IDLE);
+}
+
+/** Picks up a rest that a restart or the background interrupted. */
 export function followRestTimer(): () => void {
-  return () => {};
+  const saved = readLocal<RestState>(KEY);
+  useRestTimer.setState(saved?.endsAt && saved.endsAt > Date.now() ? saved : IDLE);
+  watchClock();
+  const stopListening = onForeground(watchClock);
+  return () => {
+    stopListening();
+    clearTimeout(timer);
+    useRestTimer.setState(IDLE);
+  };
 }

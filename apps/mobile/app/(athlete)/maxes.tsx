@@ -1,0 +1,1 @@
+export { MaxesScreen as default } from '@/screens/maxes/MaxesScreen';

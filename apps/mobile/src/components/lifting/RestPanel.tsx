@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circle-timer';
+
+import { clockText } from '@/i18n/phrases/measures';
+import { usePalette } from '@/theme';
+
+import { Button, Column, Row, Txt } from '../ui';
+
+const NUDGE_SEC = 15;
+
+interface Props {
+  leftSec: number;
+  totalSec: number;
+  onResize: (totalSec: number) => void;
+  onSkip: () => void;
+}
+
+export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const time = clockText(leftSec);
+  return (
+    <Row gap="page" role="group" aria-label={t('lifting.rest.title')}>
+      <View accessible role="timer" aria-label={t('lifting.rest.left', { time })}>
+        {/* The ring's own clock stops in the background, so it is set from ours each second. */}
+        <CountdownCircleTimer
+          key={leftSec}
+          duration={totalSec}
+          initialRemainingTime={leftSec}
+          size={104}
+          strokeWidth={8}
+          colors={palette.coral.mark as ColorHex}
+          trailColor={palette.line as ColorHex}
+        >
+          {() => (
+            <Txt as="figure" maxFontSizeMultiplier={1.2}>
+              {time}
+            </Txt>
+          )}
+        </CountdownCircleTimer>
+      </View>
+      <Column grow gap="tight">
+        <Row>
+          <Button
+            grow
+            kind="outline"
+            label={t('lifting.rest.shorter')}
+            spokenLabel={t('lifting.rest.shorterSpoken')}
+            onPress={() => onResize(totalSec - NUDGE_SEC)}
+          />
+          <Button
+            grow
+            kind="outline"
+            label={t('lifting.rest.longer')}
+            spokenLabel={t('lifting.rest.longerSpoken')}
+            onPress={() => onResize(totalSec + NUDGE_SEC)}
+          />
+        </Row>
+        <Button big label={t('lifting.rest.skip')} onPress={onSkip} />
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import { LIMITS } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { WeightUnit } from '@/domain/units/units';
+
+import { Field, Row, Stepper } from '../ui';
+import { nudged, nudgedLoad, type SetDraft, type SetErrors } from './setDraft';
+
+interface Props {
+  draft: SetDraft;
+  errors?: SetErrors;
+  unit: WeightUnit;
+  showRpe: boolean;
+  onChange: (draft: SetDraft) => void;
+}
+
+export function SetFields({ draft, errors, unit, showRpe, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const change = (part: Partial<SetDraft>): void => onChange({ ...draft, ...part });
+  return (
+    <>
+      <Row align="flex-start" wrap>
+        <Row align="flex-start" style={styles.load}>
+          <Stepper
+            grow
+            label={t('lifting.logger.load', { unit: t(`common.unit.${unit}`) })}
+            value={draft.kg}
+            error={errors?.kg}
+            onChangeText={(kg) => change({ kg })}
+            onStep={(direction) => change({ kg: nudgedLoad(draft.kg, direction, unit) })}
+          />
+        </Row>
+        <Row align="flex-start" style={styles.reps}>
+          <Stepper
+            grow
+            label={t('lifting.logger.reps')}
+            inputMode="numeric"
+            value={draft.reps}
+            error={errors?.reps}
+            onChangeText={(reps) => change({ reps })}
+            onStep={(direction) => change({ reps: nudged(draft.reps, direction, LIMITS.reps.max) })}
+          />
+        </Row>
+      </Row>
+      {showRpe && (
+        <Field
+          label={t('lifting.logger.rpe')}
+          hint={t('lifting.logger.rpeHint')}
+          inputMode="decimal"
+          value={draft.rpe}
+          error={errors?.rpe}
+          onChangeText={(rpe) => change({ rpe })}
+        />
+      )}
+    </>
+  );
+}
+
+// Side by side where "107.5" fits between its buttons, and one above the other where it does not.
+const styles = StyleSheet.create({
+  load: { flexGrow: 1, flexBasis: 156 },
+  reps: { flexGrow: 1, flexBasis: 122 },
+});

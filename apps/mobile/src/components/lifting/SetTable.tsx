@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { byExercise } from '@/domain/lifting/sets';
+import type { SetLine } from '@/domain/logging/lines';
+import type { WeightUnit } from '@/domain/units/units';
+import { t as phrase } from '@/i18n';
+import { exerciseName, setText } from '@/i18n/phrases/lifting';
+import { corner, size, space, themedStyles } from '@/theme';
+
+import { Card, Icon, Tappable, Txt } from '../ui';
+
+const MARKS = {
+  done: { glyph: 'checkmark-circle', ink: 'green' },
+  current: { glyph: 'radio-button-on', ink: 'coral' },
+  open: { glyph: 'ellipse-outline', ink: 'muted' },
+  skipped: { glyph: 'remove-circle-outline', ink: 'muted' },
+} as const;
+
+/** Plain values only, so that a line is drawn again only when it changes. */
+interface LineProps {
+  name: string;
+  figures: string;
+  note: string;
+  state: keyof typeof MARKS;
+  index?: number;
+  place?: number;
+  onPick?: (line: Pick<SetLine, 'index' | 'place'>) => void;
+}
+
+function Line({ name, figures, note, state, index, place, onPick }: LineProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const style = [styles.line, state === 'current' && styles.current];
+  const content = (
+    <>
+      <Icon {...MARKS[state]} />
+      <Txt ink="grey" style={styles.name}>
+        {name}
+      </Txt>
+      <View style={styles.figures}>
+        <Txt as="strong" ink={state === 'done' || state === 'current' ? 'ink' : 'muted'}>
+          {figures}
+        </Txt>
+        {note ? <Txt as="note">{note}</Txt> : null}
+      </View>
+    </>
+  );
+  if (!onPick) return <View style={style}>{content}</View>;
+  const label = [name, figures, note, t(`lifting.logger.state.${state}`)]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Tappable aria-label={label} onPress={() => onPick({ index, place })} style={style}>
+      {content}
+    </Tappable>
+  );
+}
+
+function wordsOf(line: SetLine, unit: WeightUnit): Pick<LineProps, 'name' | 'figures' | 'note'> {
+  const { planned, done, role, n } = line;
+  const shown = done ?? planned;
+  const differs = done && planned && (done.reps !== planned.reps || done.kg !== planned.kg);
+  const notes = [
+    differs && phrase('lifting.logger.plannedShort', { set: setText(planned, unit) }),
+    done?.rpe && phrase('lifting.logger.rpeValue', { rpe: done.rpe }),
+    line.skipped && phrase('lifting.logger.skipped'),
+  ];
+  return {
+    name: phrase(planned?.optional ? 'lifting.logger.topSet' : `lifting.logger.setName.${role}`, {
+      n,
+    }),
+    figures: shown ? setText(shown, unit) : '',
+    note: notes.filter(Boolean).join(' · '),
+  };
+}
+
+interface Props extends Pick<LineProps, 'onPick'> {
+  lines: SetLine[];
+  currentIndex?: number;
+  unit: WeightUnit;
+}
+
+export function SetTable({ lines, currentIndex, unit, onPick }: Props): ReactElement {
+  const stateOf = ({ done, index, skipped }: SetLine): LineProps['state'] =>
+    done ? 'done' : index === currentIndex ? 'current' : skipped ? 'skipped' : 'open';
+  return (
+    <>
+      {byExercise(lines).map(([exercise, own]) => (
+        <Card key={exercise} title={exerciseName(exercise)}>
+          <View>
+            {own.map((line) => (
+              <Line
+                key={`${line.role}${line.n}`}
+                {...wordsOf(line, unit)}
+                state={stateOf(line)}
+                index={line.index}
+                place={line.place}
+                onPick={onPick}
+              />
+            ))}
+          </View>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    marginHorizontal: -space.tight,
+    paddingHorizontal: space.tight,
+    borderRadius: corner.tag,
+  },
+  current: { backgroundColor: palette.coral.tint },
+  name: { flex: 1 },
+  figures: { flexShrink: 1, alignItems: 'flex-end' },
+}));

@@ -1,0 +1,47 @@
+import { LIMITS, type LoggedSet } from '@rlt/records';
+
+import { readNumber } from '@/domain/units/typed';
+import { fromKg, LOAD_STEP, roundTo, type WeightUnit } from '@/domain/units/units';
+import { weightFigure } from '@/i18n/phrases/measures';
+
+import { numberRule, optionalRule, weightRule, wholeRule } from '../forms/fieldRules';
+
+export type SetValues = Pick<LoggedSet, 'kg' | 'reps' | 'rpe'>;
+
+/** A set as it is being typed. */
+export type SetDraft = Record<keyof SetValues, string>;
+export type SetErrors = Partial<SetDraft>;
+
+export const draftOf = ({ kg, reps, rpe }: SetValues, unit: WeightUnit): SetDraft => ({
+  kg: weightFigure(kg, unit),
+  reps: String(reps),
+  rpe: rpe ? String(rpe) : '',
+});
+
+/** `filled` is what the draft began as. A load that was left alone keeps its exact value. */
+export function readDraft(
+  draft: SetDraft,
+  filled: SetValues,
+  unit: WeightUnit,
+): { values: SetValues } | { errors: SetErrors } {
+  const kg = weightRule(LIMITS.loadKg, unit, filled.kg).safeParse(draft.kg);
+  const reps = wholeRule(LIMITS.reps).safeParse(draft.reps);
+  const rpe = optionalRule(numberRule(LIMITS.rpe)).safeParse(draft.rpe);
+  if (kg.success && reps.success && rpe.success) {
+    return { values: { kg: kg.data, reps: reps.data, rpe: rpe.data } };
+  }
+  const [kgError, repsError, rpeError] = [kg, reps, rpe].map(
+    (read) => read.error?.issues[0]?.message,
+  );
+  return { errors: { kg: kgError, reps: repsError, rpe: rpeError } };
+}
+
+/** One step up or down, kept from 0 to `max`. Text that is no number is left for its error. */
+export function nudged(text: string, by: number, max: number): string {
+  const value = text.trim() === '' ? 0 : readNumber(text);
+  if (value === null) return text;
+  return String(roundTo(Math.min(Math.floor(max), Math.max(0, value + by)), 0.01));
+}
+
+export const nudgedLoad = (text: string, direction: number, unit: WeightUnit): string =>
+  nudged(text, direction * LOAD_STEP[unit], fromKg(LIMITS.loadKg.max, unit));

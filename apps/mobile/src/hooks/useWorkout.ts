@@ -1,0 +1,32 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { recordError } from '@/services/crash';
+import { newId } from '@/services/device';
+import { keepScreenAwake, prepareChime } from '@/services/workout';
+
+const TICK_MS = 250;
+
+function onTick(listener: () => void): () => void {
+  const timer = setInterval(listener, TICK_MS);
+  return () => clearInterval(timer);
+}
+
+/** Whole seconds until an instant, rounded up; negative once it is past. */
+export const useSecondsUntil = (instant: number): number =>
+  useSyncExternalStore(onTick, () => Math.ceil((instant - Date.now()) / 1000));
+
+/** Keeps the screen on, and has the chime loaded before the first rest ends. */
+export function useWorkoutDevice(active: boolean): void {
+  useEffect(() => {
+    if (!active) return;
+    try {
+      prepareChime();
+    } catch (error) {
+      recordError(error);
+    }
+    return keepScreenAwake();
+  }, [active]);
+}
+
+/** One random id for as long as the screen is open, so that saving twice makes one record. */
+export const useNewId = (): string => useState(newId)[0];

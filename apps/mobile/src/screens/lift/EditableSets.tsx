@@ -1,0 +1,76 @@
+import type { LoggedSet } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SetTable } from '@/components/lifting/SetTable';
+import { Button } from '@/components/ui';
+import {
+  hasRoomForSet,
+  withoutSet,
+  withSet,
+  withSetChanged,
+  type LiftSheet,
+} from '@/domain/logging/liftLog';
+import { linesOf, type SetLine } from '@/domain/logging/lines';
+import type { LogTarget } from '@/domain/logging/target';
+import { useUnits } from '@/hooks/useAthlete';
+import { changeLift } from '@/store/liftSession';
+
+import { SetSheet } from './SetSheet';
+
+interface Props {
+  target: LogTarget;
+  sheet: LiftSheet;
+  currentIndex?: number;
+  /** Takes a set that is still to do. Without it, that set is filled in on the spot. */
+  onChoose?: (index: number) => void;
+}
+
+const BLANK_SET: LoggedSet = { exercise: 'squat', reps: 5, kg: 0 };
+
+export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const unit = useUnits().weight;
+  const [picked, setPicked] = useState<Pick<SetLine, 'index' | 'place'>>();
+
+  function pick(line: Pick<SetLine, 'index' | 'place'>): void {
+    if (onChoose && line.place === undefined && line.index !== undefined) onChoose(line.index);
+    else setPicked(line);
+  }
+
+  function sheetFor({ index, place }: Pick<SetLine, 'index' | 'place'>): ReactElement {
+    const logged = sheet.sets[place ?? -1];
+    const { exercise, reps, kg } =
+      sheet.prescribed?.[index ?? -1] ?? sheet.sets.at(-1) ?? BLANK_SET;
+    const save = (set: LoggedSet): Promise<boolean> =>
+      changeLift(target, (log) =>
+        place === undefined ? withSet(log, set) : withSetChanged(log, place, set),
+      );
+    const remove = (at: number): Promise<boolean> =>
+      changeLift(target, (log) => withoutSet(log, at), t('lifting.logger.setDeleted'));
+    return (
+      <SetSheet
+        set={logged ?? { exercise, reps, kg, index }}
+        unit={unit}
+        onSave={save}
+        onDelete={place === undefined ? undefined : () => remove(place)}
+        onClose={() => setPicked(undefined)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SetTable lines={linesOf(sheet)} currentIndex={currentIndex} unit={unit} onPick={pick} />
+      {hasRoomForSet(sheet) && (
+        <Button
+          kind="outline"
+          glyph="add"
+          label={t('lifting.logger.addSet')}
+          onPress={() => setPicked({})}
+        />
+      )}
+      {picked && sheetFor(picked)}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { RestPanel } from '@/components/lifting/RestPanel';
+import { Button, Column, Icon, Progress, Row, Txt } from '@/components/ui';
+import type { SetLine } from '@/domain/logging/lines';
+import { useSecondsUntil } from '@/hooks/useWorkout';
+import { resizeRest, skipRest, useRestTimer } from '@/store/restTimer';
+
+import type { SetEntry } from './useSetEntry';
+
+/** The second half of a double tap lands within this time, on whatever took the button's place. */
+const DOUBLE_TAP_MS = 400;
+
+function Resting({ endsAt, onSkip }: { endsAt: number; onSkip: () => void }): ReactElement {
+  const totalSec = useRestTimer((state) => state.totalSec);
+  const leftSec = Math.min(totalSec, Math.max(0, useSecondsUntil(endsAt)));
+  return <RestPanel leftSec={leftSec} totalSec={totalSec} onResize={resizeRest} onSkip={onSkip} />;
+}
+
+interface Props {
+  entry: SetEntry;
+  lines: SetLine[];
+  onFinish: () => void;
+}
+
+export function LiftDock({ entry, lines, onFinish }: Props): ReactElement {
+  const { t } = useTranslation();
+  const endsAt = useRestTimer((state) => state.endsAt);
+  const over = useRestTimer((state) => state.over);
+  const [settling, setSettling] = useState(false);
+  useEffect(() => {
+    if (!settling) return;
+    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [settling]);
+
+  const once = (act: () => unknown) => (): void => {
+    Keyboard.dismiss();
+    if (act() !== false) setSettling(true);
+  };
+  const done = lines.filter((line) => line.done).length;
+  const of = lines.filter((line) => !line.skipped).length;
+  const isSaved = done > 0 && entry.storage !== 'saving' && entry.storage !== 'failed';
+
+  return (
+    <>
+      <Row gap="snug">
+        <Txt as="label">{t('lifting.logger.count', { done, of })}</Txt>
+        <Column grow>
+          <Progress label={t('lifting.logger.progress')} share={of ? done / of : 0} />
+        </Column>
+        <Row gap="hair" role="status">
+          {(over || isSaved) && (
+            <>
+              <Icon
+                glyph={over ? 'notifications' : 'checkmark-circle'}
+                size={14}
+                ink={over ? 'coral' : 'green'}
+              />
+              <Txt as="label" ink={over ? 'coral' : 'green'}>
+                {t(over ? 'lifting.rest.over' : 'lifting.logger.saved')}
+              </Txt>
+            </>
+          )}
+        </Row>
+      </Row>
+      <View style={settling && styles.settling}>
+        {entry.index === undefined ? (
+          <Button
+            big
+            glyph="flag"
+            label={t('lifting.logger.finishLift')}
+            onPress={once(onFinish)}
+          />
+        ) : endsAt !== null ? (
+          <Resting endsAt={endsAt} onSkip={once(skipRest)} />
+        ) : (
+          <Row>
+            <Button
+              big
+              kind="outline"
+              label={t('lifting.logger.skip')}
+              spokenLabel={t('lifting.logger.skipSet')}
+              onPress={once(entry.skip)}
+            />
+            <Button
+              big
+              grow
+              glyph="checkmark-circle-outline"
+              label={t('lifting.logger.complete')}
+              onPress={once(entry.complete)}
+            />
+          </Row>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ settling: { pointerEvents: 'none' } });

@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExerciseList } from '@/components/lifting/ExerciseList';
+import { Card } from '@/components/ui';
+import { findLift, isLoggable, type LogTarget } from '@/domain/logging/target';
+import { useUnits } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
+import { useNewId } from '@/hooks/useWorkout';
+import { dateText } from '@/i18n/phrases/dates';
+
+import { Gate } from '../paywall/Gate';
+import { NotLoggable, type LogParams } from '../run/NotLoggable';
+import { LiftRecord } from './LiftRecord';
+import { LiveLift } from './LiveLift';
+
+function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
+  const { t } = useTranslation();
+  const context = useDayContext();
+  const units = useUnits();
+  const freeId = useNewId();
+  // The log's session and day are kept, so that the screen outlives the removal of its last set.
+  const [target] = useState((): LogTarget => {
+    if (sessionId) return { sessionId };
+    if (!logId) return { logId: freeId, date: date ?? context.today };
+    const named = findLift(context, { logId }).log;
+    return { logId, sessionId: named?.plannedSessionId ?? undefined, date: named?.date };
+  });
+  const { session, log } = findLift(context, target);
+  const day = log?.date ?? session?.date ?? target.date;
+
+  function page(): ReactElement {
+    if (day && (log ? log.inProgress : session && day <= context.today)) {
+      return <LiveLift target={target} session={session} log={log} date={day} />;
+    }
+    if (day && (log || isLoggable(day, context.today))) {
+      return <LiftRecord target={target} log={log} date={day} />;
+    }
+    const message = session
+      ? t('lifting.logger.later', { date: dateText(session.date, 'long') })
+      : t('lifting.logger.missing');
+    return (
+      <NotLoggable title={t('lifting.lift')} message={message} plannedOn={session?.date}>
+        {session && (
+          <Card>
+            <ExerciseList sets={session.sets} units={units} />
+          </Card>
+        )}
+      </NotLoggable>
+    );
+  }
+  return <Gate open={!!log}>{page()}</Gate>;
+}
+
+export function LiftScreen(): ReactElement {
+  const params = useLocalSearchParams<LogParams>();
+  return <Logger key={params.session ?? params.log ?? params.date} {...params} />;
+}

@@ -1,0 +1,127 @@
+import type { CivilDate, LiftLog } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SetHero } from '@/components/lifting/SetHero';
+import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
+import type { DayLift } from '@/domain/day/types';
+import type { Saved } from '@/domain/journal/journal';
+import { lastTime, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
+import { linesOf } from '@/domain/logging/lines';
+import type { LogTarget } from '@/domain/logging/target';
+import { useJournal, useToday, useUnits } from '@/hooks/useAthlete';
+import { useWorkoutDevice } from '@/hooks/useWorkout';
+import { dateText } from '@/i18n/phrases/dates';
+import { liftTitle } from '@/i18n/phrases/lifting';
+import { changeLift, endLift } from '@/store/liftSession';
+import { showToast } from '@/store/toast';
+
+import { leaveLogger } from '../run/NotLoggable';
+import { goBack } from '../shell/goBack';
+import { EditableSets } from './EditableSets';
+import { LiftDock } from './LiftDock';
+import { LiftFigures } from './LiftFigures';
+import { SetEntryCard } from './SetEntryCard';
+import { useSetEntry } from './useSetEntry';
+
+interface Props {
+  target: LogTarget;
+  session?: DayLift;
+  log?: Saved<LiftLog>;
+  date: CivilDate;
+}
+
+/** A lift that is under way, or about to be. */
+export function LiveLift({ target, session, log, date }: Props): ReactElement {
+  const { t } = useTranslation();
+  const unit = useUnits().weight;
+  const logs = useJournal().SessionLog;
+  const today = useToday();
+  const isLive = log ? !!log.startedAt : date === today;
+  useWorkoutDevice(isLive);
+
+  const sheet: LiftSheet = log ?? { prescribed: session?.sets, sets: [] };
+  const lines = linesOf(sheet);
+  const entry = useSetEntry(target, sheet, unit);
+  const current = lines[entry.index ?? -1];
+  const left = lines.filter(
+    (line) => !line.done && !line.skipped && !line.planned?.optional,
+  ).length;
+  const [asking, setAsking] = useState(false);
+
+  async function finish(): Promise<void> {
+    setAsking(false);
+    if (!(await endLift(target))) return;
+    if (sheet.sets.length > 0) showToast({ message: t('lifting.logger.finished') });
+    leaveLogger(isLive);
+  }
+
+  const finishLink = log && (
+    <Button
+      kind="link"
+      label={t('lifting.logger.finish')}
+      onPress={() => (left > 0 && log.sets.length > 0 ? setAsking(true) : void finish())}
+    />
+  );
+  return (
+    <Page
+      title={liftTitle(lines)}
+      subtitle={date === today ? undefined : dateText(date, 'long')}
+      onBack={goBack}
+      aside={current && finishLink}
+      dock={<LiftDock entry={entry} lines={lines} onFinish={() => void finish()} />}
+    >
+      <LiftFigures
+        sets={sheet.sets}
+        startedAt={log?.startedAt}
+        running={date === today}
+        unit={unit}
+      />
+      {current ? (
+        <>
+          <SetHero
+            line={current}
+            lastTime={lastTime(logs, current.exercise, date)}
+            eased={(log ?? session)?.adjustment === 'eased'}
+            skipAdvised={!!session?.skipAdvised}
+            unit={unit}
+          />
+          <SetEntryCard target={target} entry={entry} exercise={current.exercise} log={log} />
+        </>
+      ) : (
+        <Card>
+          <Blank
+            glyph="checkmark-done"
+            title={t('lifting.logger.allDone')}
+            message={t('lifting.logger.allDoneNote')}
+          />
+        </Card>
+      )}
+      {!isLive && left > 0 && (
+        <Button
+          kind="outline"
+          label={t('lifting.logger.asPlanned')}
+          onPress={() => void changeLift(target, withRestAsPlanned)}
+        />
+      )}
+      <EditableSets
+        target={target}
+        sheet={sheet}
+        currentIndex={entry.index}
+        onChoose={entry.choose}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t('lifting.logger.finishTitle')}
+          message={t(
+            log?.neutral ? 'lifting.logger.finishLeftNeutral' : 'lifting.logger.finishLeft',
+            { count: left },
+          )}
+          confirmLabel={t('lifting.logger.finishLift')}
+          onConfirm={() => void finish()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Page>
+  );
+}

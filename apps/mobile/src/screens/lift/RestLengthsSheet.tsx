@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { wholeRule } from '@/components/forms/fieldRules';
+import { FormField } from '@/components/forms/FormField';
+import { Button, Sheet } from '@/components/ui';
+import { put } from '@/domain/journal/journal';
+import { restLengthsOf, restSecAfter, type RestLengths } from '@/domain/logging/rest';
+import { useProfile } from '@/hooks/useAthlete';
+import { saveEdits } from '@/store/journal';
+import { resizeRest } from '@/store/restTimer';
+
+interface Props {
+  /** What the rest that is under way follows; that rest takes the new length too. */
+  exercise?: string;
+  onClose: () => void;
+}
+
+export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { main, accessory } = restLengthsOf(profile);
+  const seconds = wholeRule(LIMITS.restSec);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { main: String(main), accessory: String(accessory) },
+    resolver: zodResolver(z.object({ main: seconds, accessory: seconds })),
+  });
+
+  async function save(restSec: RestLengths): Promise<void> {
+    if (!profile || !(await saveEdits([put('User', { ...profile, restSec })]))) return;
+    if (exercise) resizeRest(restSecAfter(exercise, restSec));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('lifting.rest.lengths')}
+      onClose={onClose}
+      actions={<Button label={t('common.save')} onPress={() => void handleSubmit(save)()} />}
+    >
+      <FormField control={control} name="main" label={t('lifting.rest.main')} inputMode="numeric" />
+      <FormField
+        control={control}
+        name="accessory"
+        label={t('lifting.rest.accessory')}
+        inputMode="numeric"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { draftOf, readDraft, type SetDraft, type SetErrors } from '@/components/lifting/setDraft';
+import { nextIndex, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
+import type { LogTarget } from '@/domain/logging/target';
+import type { WeightUnit } from '@/domain/units/units';
+import { logTypedSet, skipSet } from '@/store/liftSession';
+
+export interface SetEntry {
+  /** The prescribed set that is being entered; none once all are done or skipped. */
+  index?: number;
+  draft?: SetDraft;
+  errors?: SetErrors;
+  storage: 'idle' | 'saving' | 'saved' | 'failed';
+  type: (draft: SetDraft) => void;
+  choose: (index: number) => void;
+  /** Gives false if the set was refused. */
+  complete: () => boolean;
+  skip: () => void;
+}
+
+/** What was typed is kept by set, so it is still there after a failed save or an undo. */
+export function useSetEntry(target: LogTarget, sheet: LiftSheet, unit: WeightUnit): SetEntry {
+  const [chosen, setChosen] = useState<number>();
+  const [typed, setTyped] = useState<Record<number, SetDraft>>({});
+  const [refused, setRefused] = useState<{ index: number; errors: SetErrors }>();
+  const [storage, setStorage] = useState<SetEntry['storage']>('idle');
+
+  const stillOpen = chosen !== undefined && !sheet.sets.some((set) => set.index === chosen);
+  const index = stillOpen ? chosen : nextIndex(sheet);
+  const suggested = suggestedSet(sheet, index ?? -1);
+  const draft = typed[index ?? -1] ?? (suggested && draftOf(suggested, unit));
+
+  function complete(): boolean {
+    if (index === undefined || !suggested || !draft) return false;
+    const read = draft === typed[index] ? readDraft(draft, suggested, unit) : { values: suggested };
+    if ('errors' in read) {
+      setRefused({ index, errors: read.errors });
+      return false;
+    }
+    setStorage('saving');
+    void logTypedSet(target, index, read.values).then((ok) => setStorage(ok ? 'saved' : 'failed'));
+    return true;
+  }
+
+  return {
+    index,
+    draft,
+    errors: refused?.index === index ? refused?.errors : undefined,
+    storage,
+    complete,
+    choose: setChosen,
+    type(next) {
+      if (index !== undefined) setTyped({ ...typed, [index]: next });
+      setRefused(undefined);
+    },
+    skip() {
+      setChosen(undefined);
+      if (index !== undefined) void skipSet(target, index);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, Divider, ListRow, Page, Pill, Txt } from '@/components/ui';
+import type { LoadOrigin } from '@/domain/lifting/origins';
+import { useUnits } from '@/hooks/useAthlete';
+import { useStandings } from '@/hooks/useStandings';
+import { exerciseName, originText, programName } from '@/i18n/phrases/lifting';
+import { weightText } from '@/i18n/phrases/measures';
+
+import { goBack } from '../shell/goBack';
+import { kindOf, MaxSheet } from './MaxSheet';
+import { ProgressOffers } from './ProgressOffers';
+
+export function MaxesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const unit = useUnits().weight;
+  const standings = useStandings();
+  const [editing, setEditing] = useState<LoadOrigin>();
+  const program = standings[0]?.program ?? '5/3/1';
+  return (
+    <Page
+      title={t(`lifting.maxes.title.${kindOf(program)}`)}
+      subtitle={programName(program)}
+      onBack={goBack}
+    >
+      <Txt ink="muted">{t(`lifting.maxes.about.${kindOf(program)}`)}</Txt>
+      <ProgressOffers />
+      <Card>
+        {standings.map((lift, index) => (
+          <Fragment key={lift.exercise}>
+            {index > 0 && <Divider />}
+            <ListRow
+              glyph="barbell-outline"
+              title={exerciseName(lift.exercise)}
+              note={originText(lift, unit)}
+              end={
+                <Column gap="hair">
+                  <Txt as="heading">{weightText(lift.kg, unit)}</Txt>
+                  {lift.hold && <Pill hue="amber" glyph="pause" label={t('lifting.maxes.held')} />}
+                </Column>
+              }
+              onPress={() => setEditing(lift)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {editing && <MaxSheet lift={editing} onClose={() => setEditing(undefined)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { CivilDate, RunLog } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet, Page } from '@/components/ui';
+import type { DayRun } from '@/domain/day/types';
+import { put, type Saved } from '@/domain/journal/journal';
+import { newRunLog, paceDoubt } from '@/domain/logging/runLog';
+import { isLoggable } from '@/domain/logging/target';
+import type { StoreWorkout } from '@/domain/readings/workouts';
+import { useToday, useUnits } from '@/hooks/useAthlete';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNewId } from '@/hooks/useWorkout';
+import { dateText } from '@/i18n/phrases/dates';
+import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
+import { runTitle } from '@/i18n/phrases/running';
+import { useHealth } from '@/store/health';
+import { saveWithUndo } from '@/store/journal';
+
+import { goBack } from '../shell/goBack';
+import { DeleteLog } from './DeleteLog';
+import { leaveLogger } from './NotLoggable';
+import { fieldsOf, runRules, type RunValues } from './runForm';
+import { RunInputs } from './RunInputs';
+import { WorkoutOffers } from './WorkoutOffers';
+
+interface Props {
+  date: CivilDate;
+  session?: DayRun;
+  log?: Saved<RunLog>;
+}
+
+export function RunEditor({ date, session, log }: Props): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const today = useToday();
+  const id = useNewId();
+  const hasStore = useHealth((state) => state.access === 'granted');
+  const [workout, setWorkout] = useState<StoreWorkout>();
+  const [doubted, setDoubted] = useState<RunValues>();
+
+  const unit = units.distance;
+  const filled = log?.run ?? { km: session?.run.km };
+  const { control, handleSubmit, formState, getValues, reset } = useForm({
+    defaultValues: fieldsOf(date, filled, unit),
+    resolver: zodResolver(runRules(today, unit, (workout ?? filled).km)),
+  });
+  const typedDate = useWatch({ control, name: 'date' });
+  const guard = useLeaveGuard(formState.isDirty);
+
+  function choose(next?: StoreWorkout): void {
+    if (next?.id === workout?.id) return;
+    setWorkout(next);
+    const fields = { ...fieldsOf(typedDate, next ?? filled, unit), effort: getValues('effort') };
+    reset(fields, { keepDefaultValues: true });
+  }
+
+  async function save({ date: day, ...run }: RunValues): Promise<void> {
+    setDoubted(undefined);
+    const saved = log
+      ? { ...log, date: day, run: { ...log.run, ...run } }
+      : newRunLog(id, { date: day, run, session, workout });
+    if (!(await saveWithUndo([put('SessionLog', saved)], t('runLog.saved')))) return;
+    guard.leave(() => leaveLogger(!log && date === today));
+  }
+
+  const submit = handleSubmit((values) =>
+    paceDoubt(values.km, values.durationSec) ? setDoubted(values) : save(values),
+  );
+  const doubt = doubted && paceDoubt(doubted.km, doubted.durationSec);
+
+  return (
+    <Page
+      title={t(log ? 'runLog.editTitle' : 'runLog.title')}
+      subtitle={
+        session
+          ? t('runLog.planned', { run: runTitle(session.run, units) })
+          : dateText(date, 'long')
+      }
+      onBack={goBack}
+      dock={
+        <Button
+          label={t('runLog.save')}
+          busy={formState.isSubmitting}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      {!log && hasStore && isLoggable(typedDate, today) && (
+        <WorkoutOffers
+          date={typedDate}
+          plannedKm={session?.run.km}
+          chosen={workout}
+          onChoose={choose}
+        />
+      )}
+      <RunInputs control={control} />
+      {log && <DeleteLog log={log} onDeleted={() => guard.leave(goBack)} />}
+      {doubt && (
+        <ConfirmSheet
+          title={t('runLog.doubt.title')}
+          message={t(`runLog.doubt.${doubt}`, {
+            distance: distanceText(doubted.km, unit, 0.01),
+            time: clockText(doubted.durationSec),
+            pace: paceText(doubted.durationSec / doubted.km, unit),
+          })}
+          confirmLabel={t('runLog.doubt.confirm')}
+          onConfirm={() => void save(doubted)}
+          onClose={() => setDoubted(undefined)}
+        />
+      )}
+      {guard.asking && (
+        <ConfirmSheet
+          destructive
+          title={t('runLog.discard.title')}
+          message={t('runLog.discard.body')}
+          confirmLabel={t('runLog.discard.confirm')}
+          onConfirm={guard.discard}
+          onClose={guard.stay}
+        />
+      )}
+    </Page>
+  );
+}

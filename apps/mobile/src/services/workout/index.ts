@@ -1,0 +1,35 @@
+import type { AudioPlayer } from 'expo-audio';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+const AWAKE_TAG = 'lift';
+const ignore = (): void => {};
+
+let player: AudioPlayer | undefined;
+
+/** Loads the chime ahead of its use. The audio library stays out of start-up until a lift begins. */
+export function prepareChime(): AudioPlayer {
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  const audio = require('expo-audio') as typeof import('expo-audio');
+  player ??= audio.createAudioPlayer(require('../../../assets/rest-over.wav'));
+  /* eslint-enable @typescript-eslint/no-require-imports */
+  // Lifters listen to music: the chime sounds over it, with the ringer off too, and does not stop it.
+  audio
+    .setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
+    .catch(ignore);
+  return player;
+}
+
+export async function soundRestOver(): Promise<void> {
+  notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+  const chime = player ?? prepareChime();
+  await chime.seekTo(0);
+  chime.play();
+}
+
+/** Gives the way to let the screen sleep again. A browser may refuse, which does no harm. */
+export function keepScreenAwake(): () => void {
+  const asked = activateKeepAwakeAsync(AWAKE_TAG);
+  asked.catch(ignore);
+  return () => void asked.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(ignore);
+}
