@@ -4,10 +4,10 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Knex } from 'knex';
 
 import type { Settings } from './config/settings';
-import { generatedSecret } from './db/secret';
 import { requireBearer } from './middlewares/bearer';
 import { describeRoutes, withSchemas } from './middlewares/describe';
-import { addSecurityHeaders, limitFloods } from './middlewares/guards';
+import { limitFloods } from './middlewares/floods';
+import { addApiHeaders, allowOrigins } from './middlewares/headers';
 import { acceptJsonOnly } from './middlewares/jsonBody';
 import { loggingOptions, type LogSink } from './middlewares/logging';
 import { answerError } from './middlewares/refusals';
@@ -30,17 +30,15 @@ export interface AppParts {
 }
 
 async function addApi(api: FastifyInstance, { db, settings }: AppParts): Promise<void> {
-  const signer = createSigner(settings.TOKEN_SECRET ?? (await generatedSecret(db)));
+  const signer = await createSigner(db, settings.TOKEN_SECRET);
   const attempts = settings.RATE_LIMIT ? sharedAttempts(db, signer) : UNLIMITED_ATTEMPTS;
-  api.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
-    done();
-  });
+  addApiHeaders(api);
   await limitFloods(api, settings);
+  await describeRoutes(api);
   addStatusRoute(withSchemas(api), db);
   addSignInRoutes(withSchemas(api), db, signer, attempts);
   await api.register(async (signedIn) => {
-    requireBearer(signedIn, signer);
+    requireBearer(signedIn, db, signer);
     addErasureRoute(withSchemas(signedIn), db, signer);
     addSyncRoutes(withSchemas(signedIn), db);
   });
@@ -65,10 +63,9 @@ export async function assembleServer(parts: AppParts): Promise<FastifyInstance> 
   app.setErrorHandler(answerError);
   acceptJsonOnly(app);
   keepSweeping(app, db);
-  await addSecurityHeaders(app, settings);
+  await allowOrigins(app, settings);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await describeRoutes(app);
   await app.register((api) => addApi(api, parts));
-  await addWebRoutes(app, webRoot);
+  await app.register((web) => addWebRoutes(web, webRoot));
   return app;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instant, uuid } from './fields';
-import { isRecordType, RECORD_SCHEMAS, type RecordType } from './registry';
+import { RECORD_SCHEMAS, RECORD_TYPES, type RecordType } from './registry';
 
 export const PUSH_LIMITS = { changes: 2000, bytes: 8 * 1024 * 1024 } as const;
 export const MAX_CLOCK_LEAD_MS = 5 * 60_000;
@@ -26,6 +26,9 @@ export const tokenReply = z.object({
 export type TokenReply = z.infer<typeof tokenReply>;
 
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+/** The `code` of a 401 for an account that has been deleted; the phone then wipes its copy. */
+export const ACCOUNT_GONE = 'account_gone';
 
 export const changeSchema = z.object({
   type: z.string(),
@@ -69,20 +72,33 @@ export const pullReply = z.object({
 });
 export type PullReply = z.infer<typeof pullReply>;
 
-export type CheckedChange =
-  { ok: true; change: Change & { type: RecordType } } | { ok: false; reason: string };
+type KnownChange = Change & { type: RecordType };
+export type CheckedChange = { ok: true; change: KnownChange } | { ok: false; reason: string };
 
 function refusal({ issues: [issue] }: z.ZodError, ...prefix: string[]): CheckedChange {
   const path = [...prefix, ...(issue?.path ?? [])].map(String).join('.');
   return { ok: false, reason: `${path || 'change'}: ${issue?.message}` };
 }
 
-/** Checks the envelope and the record in it. The data is passed on as it came, with no defaults. */
-export function checkChange(raw: unknown): CheckedChange {
-  const envelope = changeSchema.safeParse(raw);
-  if (!envelope.success) return refusal(envelope.error);
-  const { type, deleted, data } = envelope.data;
-  if (!isRecordType(type)) return { ok: false, reason: 'type: not a known record type' };
-  const error = deleted ? undefined : RECORD_SCHEMAS[type].safeParse(data).error;
-  return error ? refusal(error, 'data') : { ok: true, change: { ...envelope.data, type } };
+/**
+ * Makes a check of the envelope and the record in it. The data is passed on as it came, with no
+ * defaults. The server gives `z.compile` as `prepare`, which a phone's engine cannot run.
+ */
+export function changeChecker(
+  prepare: <Schema extends z.ZodType>(schema: Schema) => Schema,
+): (raw: unknown) => CheckedChange {
+  const envelopeSchema = prepare(changeSchema);
+  const dataSchemas = new Map<string, z.ZodType>(
+    RECORD_TYPES.map((type) => [type, prepare(RECORD_SCHEMAS[type])]),
+  );
+  return (raw) => {
+    const { data: change, error } = envelopeSchema.safeParse(raw);
+    if (error) return refusal(error);
+    const dataSchema = dataSchemas.get(change.type);
+    if (!dataSchema) return { ok: false, reason: 'type: not a known record type' };
+    const flaw = change.deleted ? undefined : dataSchema.safeParse(change.data).error;
+    return flaw ? refusal(flaw, 'data') : { ok: true, change: change as KnownChange };
+  };
 }
+
+export const checkChange = changeChecker((schema) => schema);

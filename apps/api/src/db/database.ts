@@ -10,6 +10,15 @@ import { bringUpToDate } from './migrations';
 export const SQLITE_FILE = 'training.sqlite';
 export const POOL_SIZE = 10;
 
+export const SQLITE_PRAGMAS = [
+  'journal_mode = WAL',
+  // A change that has been acknowledged must survive a power cut.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Deleted rows are overwritten, not just unlinked.
+  'secure_delete = ON',
+];
+
 const COMMON: Knex.Config = {
   // Knex would otherwise put the bound values, health readings among them, in error messages.
   compileSqlOnError: false,
@@ -20,10 +29,7 @@ const COMMON: Knex.Config = {
 
 function prepareSqlite(connection: BetterSqlite3.Database, done: (error?: unknown) => void): void {
   try {
-    connection.pragma('journal_mode = WAL');
-    connection.pragma('synchronous = FULL');
-    connection.pragma('foreign_keys = ON');
-    connection.pragma('secure_delete = ON');
+    for (const pragma of SQLITE_PRAGMAS) connection.pragma(pragma);
     done();
   } catch (error) {
     connection.close();

@@ -1,18 +1,101 @@
-import type { Knex } from 'knex';
+// The statements on the sync path are written once, in SQL that both databases understand. Knex
+// cannot keep a statement prepared, so they go to the driver on a connection from its pool.
+import { createHash } from 'node:crypto';
 
-export type SqlValue = string | number;
+import type Sqlite from 'better-sqlite3';
+import type { Knex } from 'knex';
+import type { Client } from 'pg';
+
+import { remembering } from '../support/remembering';
+
+export type SqlValue = string | number | null;
+
+export interface Outcome<Row> {
+  rows: Row[];
+  /** The number of rows read or written. */
+  count: number;
+}
 
 export const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
 
-/** Runs SQL that both databases understand, and evens out how the two drivers answer. */
-export async function runSql<Row>(
-  db: Knex,
+const postgresForm = remembering((sql: string) => {
+  let number = 0;
+  const text = sql.replaceAll('?', () => `$${++number}`);
+  // Named by its text, so that copies behind one connection pooler agree on what a name means.
+  return { name: createHash('sha256').update(text).digest('base64url'), text };
+});
+
+async function onPostgres<Row>(
+  client: Client,
   sql: string,
   values: SqlValue[],
-): Promise<{ rows: Row[]; count: number }> {
-  const answer = await db.raw(sql, values);
-  if (isPostgres(db)) return { rows: answer.rows, count: answer.rowCount };
-  return Array.isArray(answer)
-    ? { rows: answer, count: answer.length }
-    : { rows: [], count: answer.changes };
+): Promise<Outcome<Row>> {
+  const { name, text } = postgresForm(sql);
+  const { rows, rowCount } = await client.query({ name, text, values });
+  return { rows, count: rowCount ?? 0 };
+}
+
+const sqliteForms = new WeakMap<Sqlite.Database, (sql: string) => Sqlite.Statement>();
+
+function onSqlite<Row>(connection: Sqlite.Database, sql: string, values: SqlValue[]): Outcome<Row> {
+  const prepare =
+    sqliteForms.get(connection) ?? remembering((text: string) => connection.prepare(text));
+  sqliteForms.set(connection, prepare);
+  const statement = prepare(sql);
+  if (!statement.reader) return { rows: [], count: statement.run(values).changes };
+  const rows = statement.all(values) as Row[];
+  return { rows, count: rows.length };
+}
+
+async function withConnection<Result>(
+  { client }: Knex,
+  work: (connection: Client & Sqlite.Database) => Result | Promise<Result>,
+): Promise<Result> {
+  const connection = await client.acquireConnection();
+  try {
+    return await work(connection);
+  } finally {
+    await client.releaseConnection(connection);
+  }
+}
+
+/**
+ * `sql` stays prepared on each connection, so it must be one of a small, fixed set of texts.
+ * PostgreSQL gives a bigint as text and SQLite as a number: read such columns with `Number`.
+ */
+export function runSql<Row>(db: Knex, sql: string, values: SqlValue[]): Promise<Outcome<Row>> {
+  const run = isPostgres(db) ? onPostgres<Row> : onSqlite<Row>;
+  return withConnection(db, (connection) => run(connection, sql, values));
+}
+
+/** Gives the number of rows that the second statement wrote. */
+export type Chain = (
+  db: Knex,
+  firstValues: SqlValue[],
+  secondValues: SqlValue[],
+) => Promise<number>;
+
+/**
+ * Two writes as one transaction. The second reads the row that the first returns, if there is
+ * one, from the table `previous`.
+ */
+export function chain(first: string, second: string): Chain {
+  const secondAfter = (previous: string): string => `with previous as (${previous}) ${second}`;
+  const together = secondAfter(first);
+
+  return async (db, firstValues, secondValues) => {
+    // One round trip, so a copy that dies or stalls can never be left holding a lock.
+    if (isPostgres(db)) return (await runSql(db, together, firstValues.concat(secondValues))).count;
+
+    // SQLite allows no write inside `with`.
+    return withConnection(db, (connection) =>
+      connection.transaction(() => {
+        const [row] = onSqlite<Record<string, SqlValue>>(connection, first, firstValues).rows;
+        if (!row) return 0;
+        const columns = Object.keys(row).map((column) => `? as ${column}`);
+        const values = Object.values(row).concat(secondValues);
+        return onSqlite(connection, secondAfter(`select ${columns.join()}`), values).count;
+      })(),
+    );
+  };
 }

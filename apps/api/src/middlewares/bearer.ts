@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
+import type { Knex } from 'knex';
 
 import type { Caller, Signer } from '../modules/accounts/signer';
+import { lapsedToken } from '../modules/accounts/signIns';
 import { notSignedIn } from './refusals';
 
 declare module 'fastify' {
@@ -16,13 +18,13 @@ export const BEARER_SECURITY = [{ bearer: [] }];
  * Checks the token before any body is read. Whether its sign-in still stands is checked by each
  * route's own statement, so a deletion takes effect at once, on every copy, at no extra query.
  */
-export function requireBearer(app: FastifyInstance, signer: Signer): void {
+export function requireBearer(app: FastifyInstance, db: Knex, signer: Signer): void {
   app.decorateRequest('caller');
-  app.addHook('onRequest', (request, _reply, done) => {
+  app.addHook('onRequest', async (request) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && signer.readAccess(token);
-    if (!caller) return done(notSignedIn());
-    request.caller = caller;
-    done();
+    const access = token && signer.readAccess(token);
+    if (!access) throw notSignedIn();
+    if (access.expiresAt <= Date.now()) throw await lapsedToken(db, access);
+    request.caller = access;
   });
 }

@@ -16,10 +16,10 @@ export class Refusal extends Error {
 
 export const badRequest = (message: string): Refusal => new Refusal(400, 'bad_request', message);
 
-export const notSignedIn = (): Refusal =>
-  new Refusal(401, 'unauthorized', 'The token is missing, expired or no longer good.', {
-    'www-authenticate': 'Bearer',
-  });
+export const notSignedIn = (
+  code = 'unauthorized',
+  message = 'The token is missing, expired or no longer good.',
+): Refusal => new Refusal(401, code, message, { 'www-authenticate': 'Bearer' });
 
 export const notFound = (): Refusal => new Refusal(404, 'not_found', 'There is no such route.');
 

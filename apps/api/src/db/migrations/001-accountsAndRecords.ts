@@ -37,7 +37,7 @@ export async function accountsAndRecords(db: Knex): Promise<void> {
       expires_at bigint not null,
       primary key (subject, address)
     )`,
-    `create table secrets (name ${text} not null primary key, secret text not null)`,
+    `create table generated_values (name ${text} not null primary key, content text not null)`,
   ];
   for (const statement of statements) await db.raw(statement);
 }

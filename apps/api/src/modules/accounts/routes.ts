@@ -8,7 +8,7 @@ import { notSignedIn, Refusal } from '../../middlewares/refusals';
 import { accountMatching, addAccount, eraseAccount } from './accounts';
 import type { Attempts } from './attempts';
 import type { Signer } from './signer';
-import { beginSignIn, endSignIn, rotateSignIn } from './signIns';
+import { beginSignIn, endSignIn, lapsedToken, rotateSignIn } from './signIns';
 
 export function addSignInRoutes(app: Routes, db: Knex, signer: Signer, attempts: Attempts): void {
   const signUpContract = {
@@ -45,9 +45,8 @@ export function addSignInRoutes(app: Routes, db: Knex, signer: Signer, attempts:
   };
   app.post('/auth/refresh', { schema: refreshContract }, async ({ body }) => {
     const grant = signer.readRefresh(body.refreshToken);
-    const successor = grant && (await rotateSignIn(db, grant));
-    if (!successor) throw notSignedIn();
-    return signer.issue(successor);
+    if (!grant) throw notSignedIn();
+    return signer.issue(await rotateSignIn(db, grant));
   });
 
   const signOutContract = {
@@ -69,7 +68,7 @@ export function addErasureRoute(app: Routes, db: Knex, signer: Signer): void {
     response: { 204: NO_CONTENT, ...refusedWith(401) },
   };
   app.delete('/account', { schema }, async ({ caller }, reply) => {
-    if (!(await eraseAccount(db, signer, caller))) throw notSignedIn();
+    if (!(await eraseAccount(db, signer, caller))) throw await lapsedToken(db, caller);
     return reply.code(204).send();
   });
 }

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Knex } from 'knex';
 
+import { ACCOUNT_GONE } from '@rlt/records';
+
 import { runSql } from '../../db/sql';
+import { notSignedIn, type Refusal } from '../../middlewares/refusals';
 import type { Caller, Grant } from './signer';
 
 /** A phone that has not been opened for this long must sign in again. */
@@ -13,6 +16,15 @@ export const CALLERS_ACCOUNT =
   'accounts.id = (select account_id from sign_ins where sign_ins.id = ? and account_id = ?)';
 
 export const callerValues = (caller: Caller): string[] => [caller.signInId, caller.accountId];
+
+const accountExists = async (db: Knex, id: string): Promise<boolean> =>
+  (await db('accounts').where({ id }).first('id')) !== undefined;
+
+/** The 401 for a token that we signed, and that is no longer good. */
+export async function lapsedToken(db: Knex, { accountId }: Caller): Promise<Refusal> {
+  if (await accountExists(db, accountId)) return notSignedIn();
+  return notSignedIn(ACCOUNT_GONE, 'The account has been deleted.');
+}
 
 /** Gives nothing if the account has just been deleted. */
 export async function beginSignIn(db: Knex, accountId: string): Promise<Grant | undefined> {
@@ -25,7 +37,7 @@ export async function beginSignIn(db: Knex, accountId: string): Promise<Grant | 
       expires_at: Date.now() + IDLE_LIFE_MS,
     });
   } catch (error) {
-    if (await db('accounts').where({ id: accountId }).first('id')) throw error;
+    if (await accountExists(db, accountId)) throw error;
     return undefined;
   }
   return { accountId, signInId, generation: 0 };
@@ -39,7 +51,7 @@ export async function endSignIn(db: Knex, { signInId }: Caller): Promise<void> {
  * The row holds the newest generation that has been used. That one stays good, so a lost reply
  * signs no one out. An older one means that two parties hold the chain, and ends the sign-in.
  */
-export async function rotateSignIn(db: Knex, grant: Grant): Promise<Grant | undefined> {
+export async function rotateSignIn(db: Knex, grant: Grant): Promise<Grant> {
   const now = Date.now();
   const { count } = await runSql(
     db,
@@ -49,5 +61,5 @@ export async function rotateSignIn(db: Knex, grant: Grant): Promise<Grant | unde
   );
   if (count) return { ...grant, generation: grant.generation + 1 };
   await endSignIn(db, grant);
-  return undefined;
+  throw await lapsedToken(db, grant);
 }

@@ -1,9 +1,13 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
+import type { Knex } from 'knex';
 import { z } from 'zod';
 
 import { type TokenReply, uuid } from '@rlt/records';
+
+import { lastingRandom } from '../../db/generated';
+import { remembering } from '../../support/remembering';
 
 export const ACCESS_LIFE_SEC = 15 * 60;
 
@@ -17,26 +21,40 @@ export interface Grant extends Caller {
   generation: number;
 }
 
+export interface Access extends Caller {
+  expiresAt: number;
+}
+
 export interface Signer {
   issue(grant: Grant): TokenReply;
-  readAccess(token: string): Caller | undefined;
+  /** Checks the signature, and leaves the expiry to the caller. */
+  readAccess(token: string): Access | undefined;
   readRefresh(token: string): Grant | undefined;
   /** A keyed hash, for counting tries by email or address without storing either. */
   disguise(text: string): string;
 }
 
-const claimsSchema = z.object({ sub: uuid, sid: uuid, gen: z.int32().default(0) });
+const claimsSchema = z.object({
+  sub: uuid,
+  sid: uuid,
+  gen: z.int32().default(0),
+  exp: z.number().default(0),
+});
 
-export function createSigner(secret: string): Signer {
+export async function createSigner(db: Knex, givenSecret?: string): Promise<Signer> {
+  const secret = givenSecret ?? (await lastingRandom(db, 'signing secret', 32));
   // Given a string, jsonwebtoken would first try it as a public key, on every call.
   const key = createSecretKey(Buffer.from(secret));
+  // Tokens name their database. Otherwise a server pointed at an empty one by mistake would tell
+  // every phone that its account is gone.
+  const issuer = await lastingRandom(db, 'issuer', 9);
 
-  function read(token: string, audience: string): Grant | undefined {
+  function read(token: string, audience: string): (Grant & Access) | undefined {
     try {
-      const claims = claimsSchema.parse(
-        jwt.verify(token, key, { audience, algorithms: ['HS256'] }),
+      const { sub, sid, gen, exp } = claimsSchema.parse(
+        jwt.verify(token, key, { issuer, audience, algorithms: ['HS256'], ignoreExpiration: true }),
       );
-      return { accountId: claims.sub, signInId: claims.sid, generation: claims.gen };
+      return { accountId: sub, signInId: sid, generation: gen, expiresAt: exp * 1000 };
     } catch {
       return undefined;
     }
@@ -45,11 +63,19 @@ export function createSigner(secret: string): Signer {
   return {
     issue: ({ accountId: sub, signInId: sid, generation: gen }) => ({
       userId: sub,
-      accessToken: jwt.sign({ sub, sid }, key, { audience: 'access', expiresIn: ACCESS_LIFE_SEC }),
+      accessToken: jwt.sign({ sub, sid }, key, {
+        issuer,
+        audience: 'access',
+        expiresIn: ACCESS_LIFE_SEC,
+      }),
       // With no timestamp, a repeated refresh gives the very same successor.
-      refreshToken: jwt.sign({ sub, sid, gen }, key, { audience: 'refresh', noTimestamp: true }),
+      refreshToken: jwt.sign({ sub, sid, gen }, key, {
+        issuer,
+        audience: 'refresh',
+        noTimestamp: true,
+      }),
     }),
-    readAccess: (token) => read(token, 'access'),
+    readAccess: remembering((token: string) => read(token, 'access')),
     readRefresh: (token) => read(token, 'refresh'),
     disguise: (text) => createHmac('sha256', key).update(`attempt:${text}`).digest('hex'),
   };

@@ -1,6 +1,11 @@
-import { checkChange, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS } from '@rlt/records';
+import { z } from 'zod';
+
+import { changeChecker, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS } from '@rlt/records';
 
 export const MAX_RECORD_BYTES = 128 * 1024;
+
+/** With this, a range of positions limits a page's bytes as well as its number of records. */
+const BYTES_A_POSITION = 2048;
 
 /** A change as it is stored. */
 export interface StoredChange {
@@ -10,14 +15,21 @@ export interface StoredChange {
   version: string;
   /** The change as pulls send it. JSON escapes the NULs and lone surrogates that text cannot hold. */
   body: string;
+  /** How many positions it takes: one, unless it is large. */
+  span: number;
 }
+
+const checkChange = changeChecker(z.compile);
+
+/** Of all valid stamps, only those in UTC with milliseconds have the `Z` in this place. */
+const isCanonical = (stamp: string): boolean => stamp[23] === 'Z';
 
 /** Checks one change of a push. Gives the row to store, or the reason that it is rejected. */
 export function admit(raw: unknown, now: number): StoredChange | string {
   const checked = checkChange(raw);
   if (!checked.ok) return checked.reason;
-  const { type, deleted, data } = checked.change;
-  const stamp = Date.parse(checked.change.updatedAt);
+  const { type, deleted, data, updatedAt: sent } = checked.change;
+  const stamp = Date.parse(sent);
   if (stamp > now + MAX_CLOCK_LEAD_MS) {
     return `${CLOCK_AHEAD}: updatedAt is over ${MAX_CLOCK_LEAD_MS / 60_000} minutes in the future`;
   }
@@ -25,15 +37,17 @@ export function admit(raw: unknown, now: number): StoredChange | string {
 
   const id = checked.change.id.toLowerCase();
   const deviceId = checked.change.deviceId.toLowerCase();
-  const updatedAt = new Date(stamp).toISOString();
-  const body = JSON.stringify({
-    type,
-    id,
-    updatedAt,
-    deviceId,
-    deleted,
-    data: deleted ? null : data,
-  });
-  if (Buffer.byteLength(body) > MAX_RECORD_BYTES) return `data: over ${MAX_RECORD_BYTES / 1024} KB`;
-  return { name: `${id}/${type}`, version: updatedAt + deviceId, body };
+  const updatedAt = isCanonical(sent) ? sent : new Date(stamp).toISOString();
+  // The envelope's fields have been checked, and hold nothing that needs escaping.
+  const body =
+    `{"type":"${type}","id":"${id}","updatedAt":"${updatedAt}","deviceId":"${deviceId}",` +
+    `"deleted":${deleted},"data":${deleted ? null : JSON.stringify(data)}}`;
+  const bytes = Buffer.byteLength(body);
+  if (bytes > MAX_RECORD_BYTES) return `data: over ${MAX_RECORD_BYTES / 1024} KB`;
+  return {
+    name: `${id}/${type}`,
+    version: updatedAt + deviceId,
+    body,
+    span: Math.ceil(bytes / BYTES_A_POSITION),
+  };
 }

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { addPageHeaders } from '../../middlewares/headers';
 import { pathOf } from '../../middlewares/logging';
 import { notFound } from '../../middlewares/refusals';
 
@@ -24,6 +25,7 @@ function wantsPage(request: FastifyRequest): boolean {
 
 /** Serves the browser build, if there is one. The app routes its own pages from `index.html`. */
 export async function addWebRoutes(app: FastifyInstance, webRoot?: string): Promise<void> {
+  await addPageHeaders(app);
   if (webRoot) {
     await app.register(staticFiles, {
       root: resolve(webRoot),
