@@ -1,0 +1,78 @@
+import type { CivilDate, Race } from '@rlt/records';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Txt } from '@/components/ui';
+import type { Saved } from '@/domain/journal/journal';
+import { resultOfRace } from '@/domain/running/results';
+import { calendarOf } from '@/domain/schedule/timeline';
+import { useJournal, useUnits } from '@/hooks/useAthlete';
+import { dateText } from '@/i18n/phrases/dates';
+import { clockText, paceText } from '@/i18n/phrases/measures';
+import { raceWords } from '@/i18n/phrases/plans';
+import { readLocal, writeLocal } from '@/store/local';
+
+interface Props {
+  race: Saved<Race>;
+  today: CivilDate;
+  onFinish: () => void;
+}
+
+const DECLINED_KEY = 'raceWithoutResult';
+
+/** Asks for the result, then offers the next race. */
+export function AfterRace({ race, today, onFinish }: Props): ReactElement {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const unit = useUnits().distance;
+  const [declinedId, setDeclinedId] = useState(() => readLocal<string>(DECLINED_KEY));
+  const result = resultOfRace(journal, race);
+
+  function decline(): void {
+    setDeclinedId(race.id);
+    void writeLocal(DECLINED_KEY, race.id);
+  }
+
+  if (!result && declinedId !== race.id) {
+    return (
+      <Card title={t('plans.raceDay.ask', { race: raceWords(race.distance) })}>
+        <Txt>{t('plans.raceDay.askWhy')}</Txt>
+        <Button label={t('plans.raceDay.enter')} onPress={onFinish} />
+        <Button kind="link" label={t('plans.raceDay.noResult')} onPress={decline} />
+      </Card>
+    );
+  }
+
+  const lastDay = calendarOf(journal).at(-1)?.date ?? '';
+  const spareSec = result ? (race.targetTimeSec ?? 0) - result.timeSec : 0;
+  const title = result
+    ? t('plans.raceDay.finished', {
+        race: t(`common.race.${race.distance}`),
+        time: clockText(result.timeSec),
+      })
+    : t('plans.raceDay.nextTitle');
+  return (
+    <Card title={title}>
+      {result && (
+        <Txt>
+          {t(spareSec > 0 ? 'plans.raceDay.beatTarget' : 'plans.raceDay.averaged', {
+            gap: clockText(Math.abs(spareSec)),
+            pace: paceText(result.timeSec / result.km, unit),
+          })}
+        </Txt>
+      )}
+      <Txt ink="muted">
+        {lastDay >= today
+          ? t('plans.raceDay.recovering', { date: dateText(lastDay, 'long') })
+          : t('plans.raceDay.recovered')}
+      </Txt>
+      <Button label={t('plans.raceDay.next')} onPress={() => router.push('/plan/next')} />
+      <Button
+        kind="link"
+        label={t(result ? 'plans.raceDay.correct' : 'plans.raceDay.enter')}
+        onPress={onFinish}
+      />
+    </Card>
+  );
+}
