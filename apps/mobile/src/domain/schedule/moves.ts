@@ -1,6 +1,6 @@
-import type { CivilDate, PlannedSession } from '@rlt/records';
+import type { CivilDate } from '@rlt/records';
 
-import { put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { put, type Edit, type Journal } from '../journal/journal';
 import { byDate, datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
 import { adviceOn, type MoveAdvice } from './advice';
 import { boardOf, refusalOf, type Board, type MoveRefusal, type Session } from './board';
@@ -51,30 +51,25 @@ const daysWith =
     ...changed.filter((session) => session.date === date),
   ];
 
-function relocate(
+/**
+ * The day nearest to `around`, in its week, that is open, empty, no day off and not after a key run.
+ * A tie goes later, and the day that the lift is on never counts.
+ */
+export function nearestFreeDay(
   board: Board,
-  changed: Session[],
-  conflict: Conflict<Session>,
-): Relocation | null {
-  const asked = conflict.lift.date;
-  const lift = board.byId(conflict.lift.id);
-  if (!lift) return null;
-  const on = daysWith(board, changed);
-  const isOccupied = (date: CivilDate): boolean => on(date).length > 0 || board.hasLog(date);
+  lift: Session,
+  around = lift.date,
+  on = board.on,
+): CivilDate | null {
   const isFree = (date: CivilDate): boolean =>
     !refusalOf(board, lift, date) &&
-    !isOccupied(date) &&
+    on(date).length === 0 &&
+    !board.hasLog(date) &&
     !board.isOff(date) &&
     !on(plusDays(date, -1)).some(isKeySession);
-
-  const away = (date: CivilDate): number => Math.abs(daysBetween(asked, date));
-  // The sort is stable, so of two days as near the later stays first.
-  const [to] = datesIn(weekOf(asked))
-    .reverse()
-    .filter(isFree)
-    .sort((a, b) => away(a) - away(b));
-  const next = plusDays(asked, 1);
-  return to ? { conflict, to, occupied: isOccupied(next) ? next : null } : null;
+  const away = (date: CivilDate): number => Math.abs(daysBetween(around, date));
+  const latestFirst = datesIn(weekOf(around)).reverse();
+  return latestFirst.filter(isFree).sort((a, b) => away(a) - away(b))[0] ?? null;
 }
 
 /** The edits for the changed sessions, and for any lift whose taper they change. */
@@ -88,7 +83,7 @@ function editsFor(board: Board, changed: readonly Session[]): Edit[] {
     .flatMap((session) => (tapered(session) === session ? [] : tapered(session)));
   return [...changed.map(tapered), ...retapered]
     .sort(byDate)
-    .map((session: Saved<PlannedSession>) => put('PlannedSession', session));
+    .map((session) => put('PlannedSession', session));
 }
 
 function settle(board: Board, session: Session, to: CivilDate) {
@@ -100,14 +95,17 @@ function settle(board: Board, session: Session, to: CivilDate) {
   const relocations: Relocation[] = [];
   const warnings: Conflict<Session>[] = [];
   for (const conflict of conflictsIn([asked, ...others])) {
-    const relocation = relocate(board, changed, conflict);
+    const on = daysWith(board, changed);
     const lift = board.byId(conflict.lift.id);
-    if (!relocation || !lift) {
+    const free = lift && nearestFreeDay(board, lift, conflict.lift.date, on);
+    if (!free) {
       warnings.push(conflict);
       continue;
     }
-    relocations.push(relocation);
-    changed = [...changed.filter(({ id }) => id !== lift.id), onDay(board, lift, relocation.to)];
+    const next = plusDays(conflict.lift.date, 1);
+    const isTaken = on(next).length > 0 || board.hasLog(next);
+    relocations.push({ conflict, to: free, occupied: isTaken ? next : null });
+    changed = [...changed.filter(({ id }) => id !== lift.id), onDay(board, lift, free)];
   }
   const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';
   return { verdict, asked, changed, relocations, warnings } as const;
