@@ -1,12 +1,19 @@
-import { derivedId, type CivilDate, type HealthDaily, type ReadingSource } from '@rlt/records';
+import { derivedId, type CivilDate, type HealthDaily, type HrvMethod, type ReadingSource } from '@rlt/records';
 
 import { drop, put, type Edit, type Journal } from '../journal/journal';
-import { hasReadings, READING_FIELDS, type DatedReadings } from './types';
+import { byDate } from '../time/civil';
+import { mergeReadings } from './merge';
+import { hasReadings, READING_FIELDS, type DatedReadings, type DayReadings } from './types';
 
 type Stored = Journal['HealthDaily'];
 
 const idOf = (date: CivilDate, source: ReadingSource): string =>
   derivedId('HealthDaily', date, source);
+
+const byDateFrom = (stored: Stored, source: ReadingSource): Map<CivilDate, Stored[number]> =>
+  new Map(
+    stored.filter((record) => record.source === source).map((record) => [record.date, record]),
+  );
 
 const COMPARED = [...READING_FIELDS, 'hrvMethod'] as const;
 
@@ -19,9 +26,7 @@ export function addReadings(
   days: readonly DatedReadings[],
   source: ReadingSource,
 ): Edit[] {
-  const known = new Map(
-    stored.filter((record) => record.source === source).map((record) => [record.date, record]),
-  );
+  const known = byDateFrom(stored, source);
   return days.filter(hasReadings).flatMap((day) => {
     const before = known.get(day.date);
     const after: HealthDaily = { ...before, date: day.date, source };
@@ -34,8 +39,34 @@ export function addReadings(
   });
 }
 
+export interface ImportPlan {
+  edits: Edit[];
+  /** Days with readings, by what the import does to earlier imports of them. */
+  counts: { fresh: number; changed: number; same: number };
+  /** Days on which a typed reading will hide the file's. */
+  typedDays: number;
+}
+
+export function planImport(stored: Stored, days: readonly DatedReadings[]): ImportPlan {
+  const edits = addReadings(stored, days, 'file');
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const changed = edits.filter(({ id }) => storedIds.has(id)).length;
+  const typed = byDateFrom(stored, 'typed');
+  const isHidden = (day: DatedReadings): boolean =>
+    READING_FIELDS.some((field) => day[field] && typed.get(day.date)?.[field]);
+  return {
+    edits,
+    counts: {
+      fresh: edits.length - changed,
+      changed,
+      same: days.filter(hasReadings).length - edits.length,
+    },
+    typedDays: days.filter(isHidden).length,
+  };
+}
+
 export const typedOn = (stored: Stored, date: CivilDate): Stored[number] | undefined =>
-  stored.find((record) => record.date === date && record.source === 'typed');
+  byDateFrom(stored, 'typed').get(date);
 
 /** Sets a day's typed readings. Here a blank does clear the field, so another source shows again. */
 export function typeReadings(stored: Stored, day: DatedReadings): Edit[] {
@@ -53,3 +84,14 @@ export function typeReadings(stored: Stored, day: DatedReadings): Edit[] {
   if (before && isSame(before, after)) return [];
   return [put('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, 'typed') })];
 }
+
+/** What the day would hold without its typed readings. */
+export const untypedOn = (stored: Stored, date: CivilDate): DayReadings | undefined =>
+  mergeReadings(stored.filter((record) => record.date === date && record.source !== 'typed'))[0];
+
+/** Someone who types each morning copies from the same wearable, so the form starts with its method. */
+export const lastTypedMethod = (stored: Stored): HrvMethod | undefined =>
+  stored
+    .filter((record) => record.source === 'typed' && record.hrvMs)
+    .sort(byDate)
+    .pop()?.hrvMethod;

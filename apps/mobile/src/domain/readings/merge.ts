@@ -30,7 +30,7 @@ function mergeDay(date: CivilDate, records: HealthDaily[], before: HrvSeries): D
 }
 
 /** Merges each day's records field by field, in the sources' order of precedence. */
-export const readingDaysOf = memoizeLast((table: readonly HealthDaily[]): ReadingDays => {
+export function mergeReadings(table: readonly HealthDaily[]): ReadingDays {
   const grouped = new Map<CivilDate, HealthDaily[]>();
   for (const record of table) {
     const records = grouped.get(record.date);
@@ -43,7 +43,9 @@ export const readingDaysOf = memoizeLast((table: readonly HealthDaily[]): Readin
     series = day.series ?? series;
     return day;
   });
-});
+}
+
+export const readingDaysOf = memoizeLast(mergeReadings);
 
 /** How many days, counted from the oldest, pass a test that later days fail. */
 function countLeading(days: ReadingDays, passes: (date: CivilDate) => boolean): number {

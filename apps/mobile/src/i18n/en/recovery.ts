@@ -168,7 +168,6 @@ export const recovery = {
     saved: 'Readings saved',
     cleared: 'Typed readings removed',
     remove: 'Remove typed readings',
-    loadFailed: 'That day’s readings could not be loaded.',
   },
   file: {
     title: 'Import readings',

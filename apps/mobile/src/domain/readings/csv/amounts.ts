@@ -16,6 +16,8 @@ function readFigure(text: string): number | null {
   return value === null ? null : value * 10 ** Number(exponent);
 }
 
+export const isFigure = (text: string): boolean => !!readFigure(text);
+
 /** HRV or resting HR, with or without its unit. */
 export const readVital = (text: string): number | null =>
   readFigure(text.replace(/\s*(ms|bpm)$/i, ''));
@@ -42,13 +44,20 @@ export function readSleep(text: string, unit: SleepUnit): number | null {
   return figure === null ? readSpelledSleep(text) : figure * MINUTES_PER[unit];
 }
 
+/** In minutes. A bare number is hours when a night can be that long, and otherwise minutes. */
+export function readTypedSleep(typed: string): number | null {
+  const text = typed.trim();
+  const minutes = readSleep(text, (readFigure(text) ?? 0) <= 24 ? 'hours' : 'minutes');
+  return minutes === null ? null : Math.round(minutes);
+}
+
 /** The unit in which most of the column reads as nights. If the heading says otherwise, we ask. */
 export function sleepUnitOf(
   cells: readonly Cell[],
   heading: string,
   stated: SleepUnit | undefined,
 ): SleepUnit | FileQuestion {
-  const figures = cells.filter(({ text }) => readFigure(text));
+  const figures = cells.filter(({ text }) => isFigure(text));
   const nightsIn = (unit: SleepUnit): Cell[] =>
     figures.filter(({ text }) => {
       const minutes = readSleep(text, unit) ?? 0;

@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
-import { sleepUnitOf } from './amounts';
+import { isFigure, sleepUnitOf } from './amounts';
 import { dateOrderOf } from './dates';
 import { daysOfRows, type RowTexts } from './days';
 import { tableIn, tidyCell, type Table } from './table';
@@ -58,7 +58,7 @@ export function understandFile(
   const file = {
     format,
     headings,
-    sleepUnit,
+    sleepUnit: sleeps.some(({ text }) => isFigure(text)) ? sleepUnit : undefined,
     hrvMethod,
     days: days.map((day) => ({ ...day, hrvMethod })),
     notes,

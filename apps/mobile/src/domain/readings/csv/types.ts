@@ -27,7 +27,7 @@ export type FileQuestion =
   | ({ kind: 'sleepUnit'; heading: string; options: SleepUnit[] } & Cell);
 
 export type FileProblem =
-  | { kind: 'tooBig' | 'tooManyRows' | 'empty' | 'noHeadings' }
+  | { kind: 'unreadable' | 'tooBig' | 'tooManyRows' | 'empty' | 'noHeadings' }
   | { kind: 'noDays'; firstNote?: RowNote }
   | { kind: 'openQuote'; row: number }
   | FileQuestion;
@@ -43,7 +43,8 @@ export interface UnderstoodFile {
   format: 'whoop' | 'oura' | 'plain';
   /** The heading that each thing was read from. */
   headings: Partial<Record<ReadingField | 'date', string>>;
-  sleepUnit: SleepUnit;
+  /** Missing when every sleep carries its own unit, as 7:30 does. */
+  sleepUnit?: SleepUnit;
   hrvMethod?: HrvMethod;
   /** Every day that the file names, oldest first, even one with no readings. */
   days: DatedReadings[];

@@ -1,0 +1,28 @@
+const TICK_STEPS = [1, 2, 5, 10, 20, 25, 50, 100, 200];
+const MOST_INTERVALS = 4;
+
+/** Round, evenly spaced ticks that enclose the values, lowest first. */
+export function ticksAround(values: readonly number[]): number[] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const step =
+    TICK_STEPS.find((size) => Math.ceil(high / size) - Math.floor(low / size) <= MOST_INTERVALS) ??
+    high;
+  const [first, last] = [Math.floor(low / step), Math.ceil(high / step)];
+  // Steady readings get a tick on each side, to sit in the middle.
+  const from = first === last ? first - 1 : first;
+  const to = first === last ? last + 1 : last;
+  return Array.from({ length: to - from + 1 }, (_, index) => (from + index) * step);
+}
+
+/** Splits a series at its gaps, so that nothing is drawn across a missing day. */
+export function unbrokenRuns<Item>(items: readonly (Item | undefined)[]): Item[][] {
+  const runs: Item[][] = [[]];
+  for (const item of items) {
+    if (item === undefined) runs.push([]);
+    else runs[runs.length - 1]?.push(item);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+export const pathThrough = (points: readonly (readonly [number, number])[]): string =>
+  points.map(([x, y], index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');

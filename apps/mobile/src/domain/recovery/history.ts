@@ -1,0 +1,104 @@
+import type { Band, CivilDate, HealthDaily } from '@rlt/records';
+
+import { readingDaysOf, readingsOn } from '../readings/merge';
+import type { DayReadings, ReadingField } from '../readings/types';
+import { datesIn, plusDays, type DateSpan } from '../time/civil';
+import { meanOf, yardsticksOn } from './baseline';
+import { recoveryOn } from './score';
+import { hrvTrendOn, standingOf, type Standing } from './trend';
+import type { HealthAccess, NormalRange, Recovery } from './types';
+
+export const HISTORY_DAYS = 30;
+
+/** A day on a chart. With no value it is a gap. */
+export interface DayPoint {
+  date: CivilDate;
+  value?: number;
+  range?: NormalRange;
+}
+
+export interface HistoryDay {
+  date: CivilDate;
+  recovery: Recovery;
+  readings: DayReadings | undefined;
+}
+
+export interface RecoveryHistory {
+  /** Every day of the span, oldest first; each series below has the same days. */
+  days: HistoryDay[];
+  series: Record<ReadingField | 'score' | 'trend', DayPoint[]>;
+  bandCounts: Record<Band, number>;
+}
+
+/** Page 0 ends today, and each further page is the 30 days before. */
+export function historySpan(today: CivilDate, page: number): DateSpan {
+  const to = plusDays(today, -page * HISTORY_DAYS);
+  return { from: plusDays(to, 1 - HISTORY_DAYS), to };
+}
+
+export function recoveryHistory(
+  healthDays: readonly HealthDaily[],
+  span: DateSpan,
+  access: HealthAccess,
+): RecoveryHistory {
+  const merged = readingDaysOf(healthDays);
+  const days = datesIn(span).map((date) => ({
+    date,
+    recovery: recoveryOn(healthDays, date, access),
+    readings: readingsOn(merged, date),
+    yardsticks: yardsticksOn(merged, date),
+  }));
+  const seriesOf = (field: ReadingField): DayPoint[] =>
+    days.map(({ date, readings, yardsticks }) => ({
+      date,
+      value: readings?.[field],
+      range: yardsticks[field]?.range,
+    }));
+  const countOf = (band: Band): number =>
+    days.filter(({ recovery }) => recovery.state === 'scored' && recovery.band === band).length;
+  return {
+    days,
+    series: {
+      score: days.map(({ date, recovery }) => ({
+        date,
+        value: recovery.state === 'scored' ? recovery.score : undefined,
+      })),
+      hrvMs: seriesOf('hrvMs'),
+      restingHr: seriesOf('restingHr'),
+      sleepMin: seriesOf('sleepMin'),
+      trend: days.map(({ date }) => {
+        const { weekMean, range } = hrvTrendOn(merged, date);
+        return { date, value: weekMean, range };
+      }),
+    },
+    bandCounts: { red: countOf('red'), yellow: countOf('yellow'), green: countOf('green') },
+  };
+}
+
+/** The side of its range on which a reading costs points. */
+export const WORSE_SIDE: Record<ReadingField, Standing> = {
+  hrvMs: 'below',
+  restingHr: 'above',
+  sleepMin: 'below',
+};
+
+export const liesOn = (side: Standing, { value, range }: DayPoint): boolean =>
+  value !== undefined && range !== undefined && standingOf(value, range) === side;
+
+export interface SeriesFigures {
+  count: number;
+  mean: number;
+  low: number;
+  high: number;
+}
+
+export function figuresOf(points: readonly DayPoint[]): SeriesFigures | null {
+  const values = points.flatMap(({ value }) => value ?? []);
+  if (values.length === 0) return null;
+  return {
+    count: values.length,
+    mean: meanOf(values),
+    low: Math.min(...values),
+    high: Math.max(...values),
+  };
+}

@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { civilDate, type CivilDate } from '@rlt/records';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { MethodChoice } from '@/components/recovery/MethodChoice';
+import { Button, Card, DateField, Page, Txt } from '@/components/ui';
+import { readTypedSleep } from '@/domain/readings/csv/amounts';
+import { lastTypedMethod, typedOn, typeReadings, untypedOn } from '@/domain/readings/edits';
+import { hasReadings, isPossible, type DatedReadings, type ReadingField } from '@/domain/readings/types';
+import { useToday } from '@/hooks/useAthlete';
+import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
+import { readingText } from '@/i18n/phrases/recovery';
+import { loadSpan, saveWithUndo } from '@/store/journal';
+
+import { goBack } from '../shell/goBack';
+import { AccessNeededPage } from './AccessNeededPage';
+import { readingsRules, readingsTexts } from './readingsForm';
+
+export function ReadingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const healthDays = useHealthDays();
+  const access = useHealthAccess();
+  const asked = useLocalSearchParams<{ date?: string }>().date;
+  const [date, setDate] = useState<CivilDate>(civilDate.safeParse(asked).data ?? today);
+  const isValidDate = civilDate.safeParse(date).success && date <= today;
+  useEffect(() => {
+    if (isValidDate) void loadSpan({ from: date, to: date });
+  }, [date, isValidDate]);
+
+  const typed = typedOn(healthDays, date);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(readingsRules()),
+    values: readingsTexts(typed, lastTypedMethod(healthDays)),
+    // What was typed stays when the date is put right afterwards.
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { field: method } = useController({ control, name: 'hrvMethod' });
+  const sleepMin = readTypedSleep(useWatch({ control, name: 'sleepMin' }));
+  const title = t('recovery.form.title');
+  if (access === 'denied') return <AccessNeededPage title={title} />;
+
+  const others = untypedOn(healthDays, date);
+  function otherSourceText(field: ReadingField): string | undefined {
+    const [value, source] = [others?.[field], others?.sources[field]];
+    if (!value || !source) return undefined;
+    return t('recovery.form.otherSource', {
+      source: t(`recovery.source.${source}`),
+      value: readingText(field, value),
+    });
+  }
+
+  async function save(day: DatedReadings): Promise<void> {
+    const edits = typeReadings(healthDays, day);
+    const message = t(`recovery.form.${hasReadings(day) ? 'saved' : 'cleared'}`);
+    if (edits.length === 0 || (await saveWithUndo(edits, message))) goBack();
+  }
+
+  const submit = handleSubmit(async ({ hrvMethod, ...values }) => {
+    if (!isValidDate) return;
+    if (typed || hasReadings(values)) await save({ ...values, date, hrvMethod: hrvMethod ?? undefined });
+    else setError('hrvMs', { message: t('recovery.form.needOne') }, { shouldFocus: true });
+  });
+
+  const dock = (
+    <Button label={t('common.save')} busy={formState.isSubmitting} onPress={() => void submit()} />
+  );
+  return (
+    <Page title={title} onBack={goBack} dock={dock}>
+      <Txt ink="muted">{t('recovery.form.intro')}</Txt>
+      <Card>
+        <DateField
+          label={t('recovery.form.date')}
+          value={date}
+          max={today}
+          onChange={setDate}
+          error={isValidDate ? undefined : t('recovery.form.dateError')}
+        />
+        {(['hrvMs', 'restingHr'] as const).map((name) => (
+          <FormField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`recovery.field.${name}`)}
+            end={t(`recovery.unit.${name}`)}
+            hint={otherSourceText(name)}
+            inputMode={name === 'hrvMs' ? 'decimal' : 'numeric'}
+          />
+        ))}
+        <FormField
+          control={control}
+          name="sleepMin"
+          label={t('recovery.field.sleepMin')}
+          end={isPossible('sleepMin', sleepMin) ? readingText('sleepMin', sleepMin) : undefined}
+          hint={otherSourceText('sleepMin') ?? t('recovery.form.sleepHint')}
+          keyboardType="numbers-and-punctuation"
+          onSubmitEditing={() => void submit()}
+        />
+      </Card>
+      <Card>
+        <MethodChoice
+          method={method.value ?? undefined}
+          onChange={(chosen) => method.onChange(chosen ?? null)}
+        />
+      </Card>
+      {typed && (
+        <Button kind="link" label={t('recovery.form.remove')} onPress={() => void save({ date })} />
+      )}
+    </Page>
+  );
+}
