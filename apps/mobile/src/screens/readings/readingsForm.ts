@@ -1,20 +1,26 @@
 import { HRV_METHODS, LIMITS, type HealthDaily, type HrvMethod } from '@rlt/records';
 import { z } from 'zod';
 
-import { numberRule, optionalRule, rule, wholeRule } from '@/components/forms/fieldRules';
+import { numberRule, optionalRule, wholeRule, type FieldRule } from '@/components/forms/fieldRules';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
-import type { ReadingField } from '@/domain/readings/types';
+import { isPossible, type ReadingField } from '@/domain/readings/types';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/phrases/measures';
 
 export type ReadingsTexts = Record<ReadingField, string> & { hrvMethod: HrvMethod | null };
 export type TypedReadings = Partial<Record<ReadingField, number>> & { hrvMethod: HrvMethod | null };
 
+const sleepRule = (): FieldRule =>
+  z
+    .string()
+    .transform((text) => readTypedSleep(text) ?? 0)
+    .refine((minutes) => isPossible('sleepMin', minutes), t('recovery.form.sleepError'));
+
 export const readingsRules = (): z.ZodType<TypedReadings, ReadingsTexts> =>
   z.object({
     hrvMs: optionalRule(numberRule(LIMITS.hrvMs, t('recovery.unit.hrvMs'))),
     restingHr: optionalRule(wholeRule(LIMITS.restingHr, t('recovery.unit.restingHr'))),
-    sleepMin: optionalRule(rule(readTypedSleep, LIMITS.sleepMin, t('recovery.form.sleepError'))),
+    sleepMin: optionalRule(sleepRule()),
     hrvMethod: z.enum(HRV_METHODS).nullable(),
   });
 
