@@ -37,7 +37,10 @@ export async function previewImport(draft: Omit<ImportPreview, 'plan'>): Promise
   const days = draft.file.days.map((day) => ({ ...day, hrvMethod: day.hrvMethod ?? draft.method }));
   const [first, last] = [days[0], days[days.length - 1]];
   try {
-    const stored = await readHistory('HealthDaily', first && last && { from: first.date, to: last.date });
+    const stored = await readHistory(
+      'HealthDaily',
+      first && last && { from: first.date, to: last.date },
+    );
     return { preview: { ...draft, plan: planImport(stored, days) } };
   } catch (error) {
     return unreadable(error);

@@ -101,7 +101,14 @@ export function DayChartFrame({ summary, dates, ticks, draw, onPick }: Props): R
 
 const useStyles = themedStyles((palette) => ({
   frame: { height: HEIGHT },
-  columns: { position: 'absolute', top: 0, right: 0, bottom: 0, left: EDGE.left, flexDirection: 'row' },
+  columns: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: EDGE.left,
+    flexDirection: 'row',
+  },
   column: { flex: 1 },
   pressed: { opacity: 0.25, backgroundColor: palette.edge },
 }));

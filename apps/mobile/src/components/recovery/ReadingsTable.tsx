@@ -30,7 +30,8 @@ export function ReadingsTable({ label, days }: Props): ReactElement {
   );
   return (
     <Column role="table" aria-label={label} gap="tight">
-      {line('head',
+      {line(
+        'head',
         [t('recovery.file.date'), ...READING_FIELDS.map((field) => t(`recovery.field.${field}`))],
         true,
       )}

@@ -28,7 +28,10 @@ it('lets a typed reading win, and the store’s show again when it is removed', 
 });
 
 it('counts what an import adds, changes, repeats and cannot override', () => {
-  const [old, same, fresh] = ['01', '02', '03'].map((day) => ({ date: `2027-02-${day}`, hrvMs: 60 }));
+  const [old, same, fresh] = ['01', '02', '03'].map((day) => ({
+    date: `2027-02-${day}`,
+    hrvMs: 60,
+  }));
   const stored = after(addReadings([], [old!, same!], 'file'), typeReadings([], fresh!));
   const days = [{ ...old!, hrvMs: 61 }, same!, fresh!, { date }];
   const plan = planImport(stored, days);

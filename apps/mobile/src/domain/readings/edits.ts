@@ -1,4 +1,10 @@
-import { derivedId, type CivilDate, type HealthDaily, type HrvMethod, type ReadingSource } from '@rlt/records';
+import {
+  derivedId,
+  type CivilDate,
+  type HealthDaily,
+  type HrvMethod,
+  type ReadingSource,
+} from '@rlt/records';
 
 import { drop, put, type Edit, type Journal } from '../journal/journal';
 import { byDate } from '../time/civil';

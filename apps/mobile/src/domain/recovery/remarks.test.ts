@@ -6,7 +6,15 @@ import { readingTakeaway, scoreTakeaway, trendTakeaway } from '@/i18n/phrases/re
 import { historySpan, recoveryHistory } from './history';
 import { remarksOn } from './remarks';
 import { recoveryOn } from './score';
-import { dayAgo, hrvAt, morning, restingHrAt, scored, TODAY, usualDays } from './testing/healthDays';
+import {
+  dayAgo,
+  hrvAt,
+  morning,
+  restingHrAt,
+  scored,
+  TODAY,
+  usualDays,
+} from './testing/healthDays';
 
 const remarks = (table: HealthDaily[]) => remarksOn(table, TODAY, 'granted');
 const kinds = (table: HealthDaily[]) => remarks(table).map(({ kind }) => kind);
@@ -38,7 +46,9 @@ describe('remarks', () => {
   });
 
   it('points out a green day on under six hours of sleep', () => {
-    expect(remarks(morning({ hrvMs: hrvAt(3), sleepMin: 359 }))).toEqual([{ kind: 'shortSleep', sleepMin: 359 }]);
+    expect(remarks(morning({ hrvMs: hrvAt(3), sleepMin: 359 }))).toEqual([
+      { kind: 'shortSleep', sleepMin: 359 },
+    ]);
     expect(kinds(morning({ hrvMs: hrvAt(3), sleepMin: 360 }))).toEqual(['disagreement']);
   });
 
@@ -59,7 +69,10 @@ describe('remarks', () => {
 describe('the one sentence', () => {
   it.each([
     [morning({}), 'Your readings are all within your normal range.'],
-    [morning({ hrvMs: hrvAt(-2), sleepMin: 500 }), 'Your body is under strain: HRV is 15% below your average.'],
+    [
+      morning({ hrvMs: hrvAt(-2), sleepMin: 500 }),
+      'Your body is under strain: HRV is 15% below your average.',
+    ],
     [morning({ sleepMin: 380 }), 'About your usual overall, though you slept only 6 h 20 min.'],
     [morning({ restingHr: 43 }), 'Your body is ready: resting HR is 7 bpm below your average.'],
     [usualDays(5, {}, 0), 'Your first score comes tomorrow.'],

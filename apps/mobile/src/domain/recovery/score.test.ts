@@ -2,7 +2,15 @@ import type { HealthDaily } from '@rlt/records';
 import fc from 'fast-check';
 
 import { bandOf, recoveryOn } from './score';
-import { dayAgo, hrvAt, morning, restingHrAt, scored, TODAY, usualDays } from './testing/healthDays';
+import {
+  dayAgo,
+  hrvAt,
+  morning,
+  restingHrAt,
+  scored,
+  TODAY,
+  usualDays,
+} from './testing/healthDays';
 
 const today = (table: HealthDaily[]) => recoveryOn(table, TODAY, 'granted');
 const pointsOf = (table: HealthDaily[]) => scored(table).inputs.map(({ points }) => points);
@@ -13,7 +21,12 @@ describe('the score', () => {
     ['HRV two deviations low', { hrvMs: hrvAt(-2) }, 30, 'red'],
     ['the same after nine hours of sleep', { hrvMs: hrvAt(-2), sleepMin: 540 }, 34, 'yellow'],
     ['resting HR two deviations high', { restingHr: restingHrAt(-2) }, 38, 'yellow'],
-    ['everything a deviation better', { hrvMs: hrvAt(1), restingHr: restingHrAt(1), sleepMin: 540 }, 70, 'green'],
+    [
+      'everything a deviation better',
+      { hrvMs: hrvAt(1), restingHr: restingHrAt(1), sleepMin: 540 },
+      70,
+      'green',
+    ],
     ['a half, which rounds up into green', { hrvMs: hrvAt(1.65) }, 67, 'green'],
     ['a half, which rounds up out of red', { hrvMs: hrvAt(-1.65) }, 34, 'yellow'],
   ])('is right for %s', (_, fields, score, band) => {
@@ -40,19 +53,30 @@ describe('the score', () => {
   it('shares a missing input’s weight out in proportion', () => {
     const low = { hrvMs: hrvAt(-2) };
     expect(scored(morning({ ...low, sleepMin: null }))).toMatchObject({ score: 25, inputsUsed: 2 });
-    expect(scored(morning({ ...low, restingHr: null }))).toMatchObject({ score: 21, inputsUsed: 2 });
-    expect(scored(morning({ ...low, restingHr: 0, sleepMin: 1441 }))).toMatchObject({ score: 10, inputsUsed: 1 });
+    expect(scored(morning({ ...low, restingHr: null }))).toMatchObject({
+      score: 21,
+      inputsUsed: 2,
+    });
+    expect(scored(morning({ ...low, restingHr: 0, sleepMin: 1441 }))).toMatchObject({
+      score: 10,
+      inputsUsed: 1,
+    });
   });
 
   it('leaves resting HR out until it has five days of its own', () => {
     const withDays = (count: number) =>
-      morning({}).map((day, index) => (index >= count && day.date < TODAY ? { ...day, restingHr: null } : day));
+      morning({}).map((day, index) =>
+        index >= count && day.date < TODAY ? { ...day, restingHr: null } : day,
+      );
     expect([4, 5].map((count) => scored(withDays(count)).inputsUsed)).toEqual([2, 3]);
   });
 
   it('floors the deviations of steady readings', () => {
     const steady = usualDays(14, { hrvMs: 60, restingHr: 50 });
-    const table = [...steady, dayAgo(0, { hrvMs: 60 * Math.exp(0.01), restingHr: 51, sleepMin: 480 })];
+    const table = [
+      ...steady,
+      dayAgo(0, { hrvMs: 60 * Math.exp(0.01), restingHr: 51, sleepMin: 480 }),
+    ];
     expect(pointsOf(table)).toEqual([10, -12, 0]);
   });
 
@@ -101,7 +125,11 @@ describe('HRV methods and sources', () => {
 
   it('builds a new baseline, and is not red, on a first RMSSD day after SDNN', () => {
     const table = [...iphone, dayAgo(0, { source: 'android', hrvMs: 38, hrvMethod: 'rmssd' })];
-    expect(today(table)).toMatchObject({ state: 'building', days: 1, cause: { kind: 'newMethod' } });
+    expect(today(table)).toMatchObject({
+      state: 'building',
+      days: 1,
+      cause: { kind: 'newMethod' },
+    });
   });
 
   it('lets a typed HRV join the baseline that is there, and stay in it', () => {
@@ -125,7 +153,10 @@ describe('HRV methods and sources', () => {
   });
 
   it('takes each field from the first source that has it', () => {
-    const table = [...morning({ source: 'ios', sleepMin: 540 }), dayAgo(0, { source: 'typed', hrvMs: hrvAt(-2) })];
+    const table = [
+      ...morning({ source: 'ios', sleepMin: 540 }),
+      dayAgo(0, { source: 'typed', hrvMs: hrvAt(-2) }),
+    ];
     expect(pointsOf(table)).toEqual([-20, 0, 4]);
   });
 });

@@ -211,12 +211,14 @@ export const recovery = {
         'No row of headings was found. Use a CSV (UTF-8) file with a date column and at least one of hrvMs, restingHr and sleepMin, or a Whoop or Oura export.',
       noDays: 'That file has headings, but no days that can be used under them.',
       openQuote: 'Row {{row}} has a quotation mark that is not closed. Fix it and try again.',
-      dateOrder: 'The day and the month cannot be told apart. Which date is “{{text}}”, in row {{row}}?',
+      dateOrder:
+        'The day and the month cannot be told apart. Which date is “{{text}}”, in row {{row}}?',
       sleepUnit:
         'The values under “{{heading}}” do not look like a night in that unit. What is “{{text}}”, in row {{row}}?',
     },
     note: {
-      impossible: 'Row {{row}}: {{field}} “{{text}}” is outside {{range}}, so it counts as missing.',
+      impossible:
+        'Row {{row}}: {{field}} “{{text}}” is outside {{range}}, so it counts as missing.',
       notANumber: 'Row {{row}}: {{field}} “{{text}}” is not a number, so it counts as missing.',
       notADate: 'Row {{row}}: “{{text}}” is not a date, so the row is skipped.',
       future: 'Row {{row}}: “{{text}}” is still to come, so the row is skipped.',
@@ -240,7 +242,8 @@ export const recovery = {
     line: { reading: 'Reading', trend: '7-day mean' },
     band: { normal: 'Normal range, last 14 days', sleep: '7 to 9 hours', trend: '60-day range' },
     noScores: 'No scores in these 30 days.',
-    scores: 'Scored on {{scored}} of {{days}} days: {{red}} red, {{yellow}} yellow and {{green}} green.',
+    scores:
+      'Scored on {{scored}} of {{days}} days: {{red}} red, {{yellow}} yellow and {{green}} green.',
     noReadings: 'No readings in these 30 days.',
     readings: 'Averaged {{mean}} over {{days}}, from {{low}} to {{high}}.',
     outside: {
@@ -268,6 +271,6 @@ export const recovery = {
     dayAfter: 'Day after',
     training: 'Training',
     noSessions: 'No session was planned.',
-    adjustment: { eased: 'Eased', pushed: 'Pushed', undone: 'Undone', none: 'Not adjusted' },
+    notAdjusted: 'Not adjusted',
   },
 };

@@ -60,7 +60,9 @@ export function answerChoices(question: FileQuestion): { label: string; answer: 
     }));
   }
   return question.options.map(({ order, date }) => ({
-    label: [t(`recovery.file.order.${order}`), ...(date ? [dateText(date, 'full')] : [])].join(': '),
+    label: [t(`recovery.file.order.${order}`), ...(date ? [dateText(date, 'full')] : [])].join(
+      ': ',
+    ),
     answer: { dateOrder: order },
   }));
 }

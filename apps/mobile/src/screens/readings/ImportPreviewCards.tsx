@@ -17,7 +17,10 @@ import type { ImportPreview } from '@/store/healthImport';
 const DAYS_SHOWN = 5;
 const NOTES_AT_A_TIME = 20;
 
-function columnText({ headings, hrvMethod, sleepUnit }: UnderstoodFile, field: ReadingField): string {
+function columnText(
+  { headings, hrvMethod, sleepUnit }: UnderstoodFile,
+  field: ReadingField,
+): string {
   const heading = headings[field];
   if (!heading) return phrase('recovery.file.noColumn');
   const as =
@@ -44,7 +47,10 @@ export function ImportPreviewCards({ preview, onMethod }: Props): ReactElement {
   const period =
     first &&
     last &&
-    t('recovery.file.range', { from: dateText(first.date, 'full'), to: dateText(last.date, 'full') });
+    t('recovery.file.range', {
+      from: dateText(first.date, 'full'),
+      to: dateText(last.date, 'full'),
+    });
 
   return (
     <>

@@ -80,7 +80,9 @@ export function ImportScreen(): ReactElement {
               kind="outline"
               label={label}
               onPress={() =>
-                void advance(readChosenFile({ ...chosen, answers: { ...chosen.answers, ...answer } }))
+                void advance(
+                  readChosenFile({ ...chosen, answers: { ...chosen.answers, ...answer } }),
+                )
               }
             />
           ))}

@@ -10,7 +10,12 @@ import { MethodChoice } from '@/components/recovery/MethodChoice';
 import { Button, Card, DateField, Page, Txt } from '@/components/ui';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
 import { lastTypedMethod, typedOn, typeReadings, untypedOn } from '@/domain/readings/edits';
-import { hasReadings, isPossible, type DatedReadings, type ReadingField } from '@/domain/readings/types';
+import {
+  hasReadings,
+  isPossible,
+  type DatedReadings,
+  type ReadingField,
+} from '@/domain/readings/types';
 import { useToday } from '@/hooks/useAthlete';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
 import { readingText } from '@/i18n/phrases/recovery';
@@ -62,7 +67,8 @@ export function ReadingsScreen(): ReactElement {
 
   const submit = handleSubmit(async ({ hrvMethod, ...values }) => {
     if (!isValidDate) return;
-    if (typed || hasReadings(values)) await save({ ...values, date, hrvMethod: hrvMethod ?? undefined });
+    if (typed || hasReadings(values))
+      await save({ ...values, date, hrvMethod: hrvMethod ?? undefined });
     else setError('hrvMs', { message: t('recovery.form.needOne') }, { shouldFocus: true });
   });
 

@@ -24,7 +24,10 @@ export const readingsRules = (): z.ZodType<TypedReadings, ReadingsTexts> =>
     hrvMethod: z.enum(HRV_METHODS).nullable(),
   });
 
-export const readingsTexts = (typed: HealthDaily | undefined, method?: HrvMethod): ReadingsTexts => ({
+export const readingsTexts = (
+  typed: HealthDaily | undefined,
+  method?: HrvMethod,
+): ReadingsTexts => ({
   hrvMs: String(typed?.hrvMs ?? ''),
   restingHr: String(typed?.restingHr ?? ''),
   // Hours and minutes are written as minutes and seconds are.

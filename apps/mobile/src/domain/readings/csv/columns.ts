@@ -53,7 +53,8 @@ export function columnsIn(row: readonly string[]): Columns | null {
 
   const headingOf = (role: Role): string => headings[at[role] ?? -1] ?? '';
   const isWhoop = at.cycleStart !== undefined || headingOf('date') === 'wakeonset';
-  const isOura = headingOf('hrvMs') === 'averagehrv' && /^lowest|^average/.test(headingOf('restingHr'));
+  const isOura =
+    headingOf('hrvMs') === 'averagehrv' && /^lowest|^average/.test(headingOf('restingHr'));
   const format = isWhoop ? 'whoop' : isOura ? 'oura' : 'plain';
   const named = HRV_METHODS.find((method) => headingOf('hrvMs').includes(method));
   return {

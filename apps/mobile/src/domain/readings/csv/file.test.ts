@@ -43,15 +43,39 @@ describe('a file as people save it', () => {
     ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replace('.', ',')],
     ['tabs', CLEAN.replaceAll(',', '\t')],
     ['quotes and spaces', CLEAN.replace(/[^,\n]+/g, '"$&"').replaceAll(',', ', ')],
-    ['a title, units and blank rows', `sep=,\nMy data; March\n\n${CLEAN.replace('\n', '\n,ms,bpm,min\n \n')}\n,,,`],
+    [
+      'a title, units and blank rows',
+      `sep=,\nMy data; March\n\n${CLEAN.replace('\n', '\n,ms,bpm,min\n \n')}\n,,,`,
+    ],
     ['other headings', CLEAN.replace(HEAD, 'DAY ,Heart Rate Variability (ms),RHR,Sleep (min)')],
-    ['columns and rows reversed', lines('sleepMin,restingHr,hrvMs,date', '495,45,66,2026-03-14', ',,,2026-03-13', '450,47,58.5,2026-03-12')],
-    ['units, exponents and wide digits', CLEAN.replace('58.5', '5.85E+01').replace('66', '66 ms').replace('47', '４７')],
+    [
+      'columns and rows reversed',
+      lines(
+        'sleepMin,restingHr,hrvMs,date',
+        '495,45,66,2026-03-14',
+        ',,,2026-03-13',
+        '450,47,58.5,2026-03-12',
+      ),
+    ],
+    [
+      'units, exponents and wide digits',
+      CLEAN.replace('58.5', '5.85E+01').replace('66', '66 ms').replace('47', '４７'),
+    ],
     ['words for a gap', CLEAN.replace(',,,', ',n/a,-,NaN')],
-    ...['$1/03/2026', '3/$1/26', '$1.03.2026', '2026/3/$1', '202603$1', '$1-Mar-26', '"Thu, March $1, 2026"', '2026-03-$1T23:30:00-08:00'].map(
-      (spelling) => [`dates like ${spelling}`, withDates(spelling)],
-    ),
-    ['spreadsheet serials', CLEAN.replace(/2026-03-(\d\d)/g, (_, day) => `${46081 + Number(day)}.25`)],
+    ...[
+      '$1/03/2026',
+      '3/$1/26',
+      '$1.03.2026',
+      '2026/3/$1',
+      '202603$1',
+      '$1-Mar-26',
+      '"Thu, March $1, 2026"',
+      '2026-03-$1T23:30:00-08:00',
+    ].map((spelling) => [`dates like ${spelling}`, withDates(spelling)]),
+    [
+      'spreadsheet serials',
+      CLEAN.replace(/2026-03-(\d\d)/g, (_, day) => `${46081 + Number(day)}.25`),
+    ],
     ['sleep as h:mm', withSleep('sleepMin', '7:30', '08:15:00')],
     ['sleep in words', withSleep('Sleep', '7h 30m', '8.25 hours')],
     ['sleep in hours', withSleep('Sleep', '7.5', '8.25')],
@@ -80,7 +104,11 @@ describe('a file as people save it', () => {
   });
 
   it('keeps the longer of two Whoop sleeps on one day', () => {
-    const text = lines('Wake onset,HRV,Asleep duration (min)', '2026-03-12 06:00,60,440', '2026-03-12 22:00,40,130');
+    const text = lines(
+      'Wake onset,HRV,Asleep duration (min)',
+      '2026-03-12 06:00,60,440',
+      '2026-03-12 22:00,40,130',
+    );
     expect(fileOf(text).days).toMatchObject([{ hrvMs: 60, sleepMin: 440 }]);
   });
 });
@@ -108,8 +136,17 @@ describe('what is left open', () => {
 
 describe('bad input', () => {
   it('lists what it leaves out by row, and keeps the rest', () => {
-    const text = lines('Title', HEAD, '2026-03-01,0,50,480', '', '2026-03-02,60,high,470', '2026-02-30,60,50,480',
-      '2026-03-03,60,5,50,480', '2026-03-02,64,,', '2026-04-01,60,50,480');
+    const text = lines(
+      'Title',
+      HEAD,
+      '2026-03-01,0,50,480',
+      '',
+      '2026-03-02,60,high,470',
+      '2026-02-30,60,50,480',
+      '2026-03-03,60,5,50,480',
+      '2026-03-02,64,,',
+      '2026-04-01,60,50,480',
+    );
     const { days, notes } = fileOf(text, {}, '2026-03-31');
     expect(days).toEqual([
       { date: '2026-03-01', restingHr: 50, sleepMin: 480 },
@@ -119,7 +156,9 @@ describe('bad input', () => {
     expect(notes.map(({ row, kind }) => `${row} ${kind}`).join()).toBe(
       '3 impossible,5 notANumber,5 repeated,6 notADate,7 extraCells,9 future',
     );
-    expect(rowNoteText(notes[0]!)).toBe('Row 3: HRV “0” is outside 1–500 ms, so it counts as missing.');
+    expect(rowNoteText(notes[0]!)).toBe(
+      'Row 3: HRV “0” is outside 1–500 ms, so it counts as missing.',
+    );
   });
 
   it.each([

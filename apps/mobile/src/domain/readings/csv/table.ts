@@ -43,7 +43,9 @@ export function tableIn(raw: string): Table | FileProblem {
       if (data.length - above > FILE_LIMITS.rows) return { kind: 'tooManyRows' };
       // An open quote swallows the rows after it.
       if (errors[0]) return { kind: 'openQuote', row: (errors[0].row ?? 0) + 1 };
-      const rows = data.slice(above).map((row, offset) => ({ row: above + offset + 1, cells: row }));
+      const rows = data
+        .slice(above)
+        .map((row, offset) => ({ row: above + offset + 1, cells: row }));
       return { columns, headings, rows };
     }
   }

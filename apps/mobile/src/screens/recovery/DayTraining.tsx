@@ -1,0 +1,38 @@
+import type { CivilDate } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChangeList } from '@/components/day/ChangeList';
+import { SessionDisc, SessionTag } from '@/components/day/SessionMarks';
+import { Card, Column, Row, Txt } from '@/components/ui';
+import { useUnits } from '@/hooks/useAthlete';
+import { useDay } from '@/hooks/useDay';
+import { changeLines, reasonsText, sessionName } from '@/i18n/phrases/day';
+
+/** What a day's score did to its sessions. */
+export function DayTraining({ date }: { date: CivilDate }): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { sessions } = useDay(date);
+  return (
+    <Card title={t('recovery.history.training')}>
+      {sessions.length === 0 && <Txt ink="muted">{t('recovery.history.noSessions')}</Txt>}
+      {sessions.map((session) => {
+        const lines = changeLines(session, units);
+        return (
+          <Column key={session.id} gap="tight">
+            <Row gap="snug">
+              <SessionDisc session={session} />
+              <Column grow gap="none">
+                <Txt as="strong">{sessionName(session)}</Txt>
+                <Txt as="note">{reasonsText(session) || t('recovery.history.notAdjusted')}</Txt>
+              </Column>
+              <SessionTag session={session} />
+            </Row>
+            {lines.length > 0 && <ChangeList lines={lines} />}
+          </Column>
+        );
+      })}
+    </Card>
+  );
+}
