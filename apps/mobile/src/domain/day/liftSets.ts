@@ -20,10 +20,15 @@ export function easeSet(
   return { ...rest, exactKg, kg: plateLoad(exactKg, unit) };
 }
 
+/** The last work set of the first main lift. */
+export function topSetOf(sets: readonly PrescribedSet[]): PrescribedSet | undefined {
+  const work = sets.filter((set) => set.role === 'work' && !set.optional);
+  return work.findLast((set) => set.exercise === work[0]?.exercise);
+}
+
 /** Adds one optional set to the first main lift, at its last load and reps. */
 export function withTopSet(sets: PrescribedSet[]): PrescribedSet[] {
-  const first = sets.find((set) => set.role === 'work');
-  const last = sets.findLast((set) => set.role === 'work' && set.exercise === first?.exercise);
+  const last = topSetOf(sets);
   if (!last) return sets;
   const { allOut: _allOut, ...top } = last;
   const place = sets.lastIndexOf(last) + 1;

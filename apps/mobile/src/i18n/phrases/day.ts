@@ -1,6 +1,7 @@
 import type { SessionLog } from '@rlt/records';
 
 import { changesOf } from '@/domain/day/changes';
+import { topSetOf } from '@/domain/day/liftSets';
 import type { DayLift, DaySession } from '@/domain/day/types';
 import { MINUTES_PER_SET } from '@/domain/nutrition/targets';
 import { runMinutes, type Paces } from '@/domain/running/paces';
@@ -37,8 +38,7 @@ export function logSummary(log: SessionLog, units: Units): string {
 
 function liftSummary({ sets }: DayLift, units: Units): string {
   const listed = sets.filter((set) => !set.optional);
-  const work = listed.filter((set) => set.role === 'work');
-  const top = work.findLast((set) => set.exercise === work[0]?.exercise);
+  const top = topSetOf(sets);
   return dotted(
     top && t('today.session.topSet', { set: setText(top, units.weight) }),
     t('today.session.sets', { count: listed.length }),

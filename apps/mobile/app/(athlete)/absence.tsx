@@ -1,0 +1,1 @@
+export { AbsenceScreen as default } from '@/screens/absence/AbsenceScreen';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { workloadOf } from '@/domain/day/day';
+import type { TrainingDay } from '@/domain/day/types';
+import { carbLoading } from '@/domain/nutrition/carbLoading';
+import { trainingKcal } from '@/domain/nutrition/targets';
+import { groupedText } from '@/i18n/phrases/measures';
+
+import { Card, Notice, Row, Tile, Txt } from '../ui';
+
+interface Props {
+  day: TrainingDay;
+  weightKg: number;
+}
+
+export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!day.nutrition) return null;
+  const { kcal, proteinG, carbsG, fatG } = day.nutrition;
+  const grams = (amount: number): string => t('today.fuel.grams', { grams: amount });
+  const figures = [
+    [t('today.fuel.kcal'), groupedText(kcal)],
+    [t('today.fuel.protein'), grams(proteinG)],
+    [t('today.fuel.carbs'), grams(carbsG)],
+    [t('today.fuel.fat'), grams(fatG)],
+  ] as const;
+  const forTraining = trainingKcal(weightKg, workloadOf(day.sessions));
+  const loading = carbLoading(day.position, weightKg);
+  return (
+    <Card title={t('today.fuel.title')}>
+      <Row wrap align="flex-start">
+        {figures.map(([label, value]) => (
+          <View key={label} style={styles.figure}>
+            <Tile bare label={label} value={value} />
+          </View>
+        ))}
+      </Row>
+      <Txt as="note">
+        {t(forTraining ? 'today.fuel.training' : 'today.fuel.noTraining', {
+          kcal: groupedText(forTraining),
+        })}
+      </Txt>
+      {loading && (
+        <Notice
+          glyph="restaurant-outline"
+          title={t('today.fuel.loadingTitle')}
+          message={t('today.fuel.loading', { from: loading.fromG, to: loading.toG })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1 },
+});

@@ -1,0 +1,104 @@
+import { civilDate, type Absence, type CivilDate } from '@rlt/records';
+
+import { lastRampDay, rampDays } from '../day/disruption';
+import type { DayContext } from '../day/types';
+import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { isRace } from '../schedule/placed';
+import { daysBetween, isWithin, plusDays, type DateSpan } from '../time/civil';
+import { previewOf, sessionsIn, withEdits, type Shift } from './preview';
+
+export const ABSENCE_LIMITS = { longestDays: 60, daysBack: 28, daysAhead: 365 };
+
+export type AbsenceProblem =
+  | { field: 'from' | 'to'; code: 'notADate' }
+  | { field: 'from'; code: 'tooFarBack' | 'tooFarAhead' }
+  | { field: 'to'; code: 'endsFirst' | 'tooLong' };
+
+const USUAL_DAYS = 3;
+
+const isDate = (text: string): boolean => civilDate.safeParse(text).success;
+
+export function newAbsence(
+  id: string,
+  reason: Absence['reason'],
+  today: CivilDate,
+): Saved<Absence> {
+  return { id, reason, from: today, to: plusDays(today, USUAL_DAYS - 1), mode: 'clear' };
+}
+
+/** A first day that passes the last takes it along. */
+export const withFirstDay = (absence: Saved<Absence>, from: CivilDate): Saved<Absence> => ({
+  ...absence,
+  from,
+  to: isDate(from) && from > absence.to ? from : absence.to,
+});
+
+/** `savedFrom` is the first day of an absence that is being edited, which may be long past. */
+export function absenceProblem(
+  { from, to }: DateSpan,
+  today: CivilDate,
+  savedFrom?: CivilDate,
+): AbsenceProblem | null {
+  if (!isDate(from)) return { field: 'from', code: 'notADate' };
+  if (!isDate(to)) return { field: 'to', code: 'notADate' };
+  if (from < plusDays(today, -ABSENCE_LIMITS.daysBack) && from !== savedFrom) {
+    return { field: 'from', code: 'tooFarBack' };
+  }
+  if (from > plusDays(today, ABSENCE_LIMITS.daysAhead)) {
+    return { field: 'from', code: 'tooFarAhead' };
+  }
+  if (to < from) return { field: 'to', code: 'endsFirst' };
+  const tooLong = daysBetween(from, to) >= ABSENCE_LIMITS.longestDays;
+  return tooLong ? { field: 'to', code: 'tooLong' } : null;
+}
+
+/** Every day that an absence changes, with its whole ramp back. */
+const reachOf = (absence: Absence): DateSpan => ({
+  from: absence.from,
+  to: plusDays(absence.to, rampDays(absence)),
+});
+
+export function saveAbsence(journal: Journal, absence: Saved<Absence>): Edit[] {
+  const earlier = journal.Absence.find(({ id }) => id === absence.id);
+  const reach = reachOf(absence);
+  const logged = journal.SessionLog.filter((log) => isWithin(log.date, reach)).flatMap(
+    (log) => log.plannedSessionId ?? [],
+  );
+  const spared = earlier ? earlier.spared : logged;
+  return [put('Absence', { ...earlier, ...absence, spared, rampEnd: undefined })];
+}
+
+export const removeAbsence = ({ id }: Saved<Absence>): Edit[] => [drop('Absence', id)];
+
+export interface AbsenceOutlook {
+  during: Shift[];
+  ramp: Shift[];
+  /** The day of a race that falls within its reach, and stays. */
+  raceDate?: CivilDate;
+}
+
+/** What an absence does, against the plan without it. */
+export function previewAbsence(context: DayContext, absence: Saved<Absence>): AbsenceOutlook {
+  const without = withEdits(context, removeAbsence(absence));
+  const reach = reachOf(absence);
+  const shifts = previewOf(without, saveAbsence(context.journal, absence), reach);
+  return {
+    during: shifts.filter(({ after }) => after.date <= absence.to),
+    ramp: shifts.filter(({ after }) => after.date > absence.to),
+    raceDate: sessionsIn(without, reach).find(({ planned }) => isRace(planned))?.date,
+  };
+}
+
+/** Back early: the ramp starts today. If it was the ramp already, today is a normal day. */
+export function endAbsence(absence: Saved<Absence>, today: CivilDate): Edit[] {
+  const yesterday = plusDays(today, -1);
+  if (absence.from >= today) return removeAbsence(absence);
+  const ending = absence.to >= today ? { to: yesterday } : { rampEnd: yesterday };
+  return [put('Absence', { ...absence, ...ending })];
+}
+
+/** Those that are under way, being ramped back from, or still to come, soonest first. */
+export const currentAbsences = (journal: Journal, today: CivilDate): Saved<Absence>[] =>
+  journal.Absence.filter((absence) => lastRampDay(absence) >= today).sort((a, b) =>
+    a.from < b.from ? -1 : 1,
+  );

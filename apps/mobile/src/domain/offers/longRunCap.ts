@@ -1,0 +1,87 @@
+import type { CivilDate } from '@rlt/records';
+
+import { isOpen } from '../day/choices';
+import { dayOf } from '../day/day';
+import type { DayContext, DayRun } from '../day/types';
+import type { Journal } from '../journal/journal';
+import { calendarOf } from '../schedule/timeline';
+import { isWithin, plusDays, type DateSpan } from '../time/civil';
+import { fromKm, toKm, unitsOf } from '../units/units';
+
+const NOTICE_DAYS = 6;
+const MEMORY_DAYS = 28;
+/** A long run that covered this share of its plan was not missed. */
+const ENOUGH_OF_LONG_RUN = 0.85;
+/** A week with less than this share of its distance was missed. */
+const ENOUGH_OF_WEEK = 0.3;
+const STEP = { share: 0.1, leastKm: 1.5 };
+const AFTER_MISSED_WEEK = 0.9;
+const SHORTEST_CAP_KM = 4;
+
+export interface LongRunCap {
+  session: DayRun;
+  cause: 'missedLongRun' | 'shortLongRun' | 'missedWeek';
+  /** The long run that has no log, in case it was run after all. */
+  unloggedId?: string;
+  /** The longest run of the last four weeks; 0 when there was none. */
+  longestKm: number;
+  capKm: number;
+}
+
+const kmRun = (journal: Journal, span: DateSpan): number[] =>
+  journal.SessionLog.flatMap((log) =>
+    log.kind === 'run' && isWithin(log.date, span) ? log.run.km : [],
+  );
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+const daysBefore = (date: CivilDate, days: number): DateSpan => ({
+  from: plusDays(date, -days),
+  to: plusDays(date, -1),
+});
+
+function causeOf({ journal, today }: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
+  const [week, month] = [daysBefore(today, 7), daysBefore(today, MEMORY_DAYS)];
+  const runs = calendarOf(journal)
+    .filter((session) => session.kind === 'run')
+    .filter((run) => isWithin(run.date, month));
+  const lastLong = runs.findLast((run) => run.detail.type === 'long');
+  if (!lastLong) return null;
+
+  const weekKm = sum(runs.filter((run) => run.date >= week.from).map((run) => run.detail.km));
+  const begun = journal.SessionLog.some((log) => log.plannedSessionId === lastLong.id);
+  const unloggedId = begun ? undefined : lastLong.id;
+  if (sum(kmRun(journal, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
+    return { cause: 'missedWeek', unloggedId };
+  }
+  // It counts whichever day it was run on, and whether or not it was logged against the session.
+  const since = kmRun(journal, { from: plusDays(lastLong.date, -2), to: today });
+  if (Math.max(0, ...since) >= lastLong.detail.km * ENOUGH_OF_LONG_RUN) return null;
+  return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId };
+}
+
+/** After missed training, how far the coming long run can safely go; null if it is fine as it is. */
+export function longRunCap(context: DayContext): LongRunCap | null {
+  const { journal, today } = context;
+  const soon = { from: today, to: plusDays(today, NOTICE_DAYS) };
+  const next = calendarOf(journal).find(
+    (each) => each.kind === 'run' && each.detail.type === 'long' && isWithin(each.date, soon),
+  );
+  const session = next && dayOf(context, next.date).sessions.find(({ id }) => id === next.id);
+  if (session?.kind !== 'run' || !isOpen(session) || session.reliefs.includes('capped'))
+    return null;
+  const gap = causeOf(context);
+  if (!gap) return null;
+
+  const longestKm = Math.max(
+    0,
+    ...kmRun(journal, { ...daysBefore(today, MEMORY_DAYS), to: today }),
+  );
+  const safeKm =
+    gap.cause === 'missedWeek'
+      ? longestKm * AFTER_MISSED_WEEK
+      : longestKm + Math.max(STEP.leastKm, longestKm * STEP.share);
+  const unit = unitsOf(journal.User[0]).distance;
+  const capKm = toKm(Math.floor(fromKm(Math.max(safeKm, SHORTEST_CAP_KM), unit) * 2) / 2, unit);
+  return capKm <= session.run.km - 1 ? { session, ...gap, longestKm, capKm } : null;
+}

@@ -1,0 +1,77 @@
+import { amendNote, choose, noteOn } from '../day/choices';
+import { dayOf } from '../day/day';
+import type { DayContext } from '../day/types';
+import type { Edit } from '../journal/journal';
+import { isKeySession } from '../schedule/conflicts';
+import { isRace } from '../schedule/placed';
+import { mondayOf, plusDays } from '../time/civil';
+import { betterDay } from './betterDay';
+import { longRunCap } from './longRunCap';
+import { sessionsIn } from './preview';
+import { rescueOffers, restOffers } from './today';
+import type { Offer } from './types';
+
+/** No offer outlives this, so older refusals need not be read. */
+const OFFER_DAYS = 7;
+
+function unfinishedOffers({ journal, today }: DayContext): Offer[] {
+  const since = plusDays(today, -OFFER_DAYS);
+  return journal.SessionLog.filter((log) => log.kind === 'lift')
+    .filter((log) => log.inProgress && log.date < today && log.date > since)
+    .map((log) => ({ kind: 'unfinishedLift', key: `unfinished ${log.id}`, log, remedies: [] }));
+}
+
+/** This week's missed key runs, latest first, and then any lift that has a good day to go to. */
+function missedOffers(context: DayContext): Offer[] {
+  const { today } = context;
+  const yesterday = plusDays(today, -1);
+  const missed = sessionsIn(context, { from: mondayOf(today), to: yesterday })
+    .filter(({ status, cleared, reliefs }) => status === 'skipped' && !cleared && !reliefs.length)
+    .filter(({ date, kind }) => !dayOf(context, date).extraLogs.some((log) => log.kind === kind))
+    .reverse();
+  return [
+    ...missed.filter(({ planned }) => isKeySession(planned) && !isRace(planned)),
+    ...missed.filter(({ kind }) => kind === 'lift'),
+  ].flatMap((session): Offer[] => {
+    const remedies = betterDay(context, session);
+    // That no day is good is worth saying once, of a key run, on the morning after.
+    if (remedies.length === 0 && (session.kind === 'lift' || session.date < yesterday)) return [];
+    return [{ kind: 'missed', key: `missed ${session.id} ${session.date}`, session, remedies }];
+  });
+}
+
+function capOffers(context: DayContext): Offer[] {
+  const cap = longRunCap(context);
+  if (!cap) return [];
+  const edits = [choose(context.journal, cap.session, { capKm: cap.capKm })];
+  return [
+    { kind: 'cap', key: `cap ${cap.session.id}`, ...cap, remedies: [{ kind: 'cap', edits }] },
+  ];
+}
+
+const MOST_PRESSING_FIRST = [unfinishedOffers, restOffers, rescueOffers, capOffers, missedOffers];
+
+/** What the plan has to ask today, the most pressing first. It stops looking once it has `most`. */
+export function offersFor(context: DayContext, most = Infinity): Offer[] {
+  const since = plusDays(context.today, -OFFER_DAYS);
+  const declined = new Set(
+    context.journal.DayNote.flatMap((note) => (note.date >= since && note.declined) || []),
+  );
+  const offers: Offer[] = [];
+  for (const find of MOST_PRESSING_FIRST) {
+    if (offers.length < most) offers.push(...find(context).filter(({ key }) => !declined.has(key)));
+  }
+  return offers.slice(0, most);
+}
+
+export function declineOffer(context: DayContext, { key, kind }: Offer): Edit[] {
+  if (kind === 'soreLegs') return reportSoreLegs(context, false);
+  const { journal, today } = context;
+  const declined = [...(noteOn(journal, today)?.declined ?? []), key];
+  return [amendNote(journal, today, { declined })];
+}
+
+/** The check-in. Its offer stands for as long as the legs are reported sore. */
+export const reportSoreLegs = ({ journal, today }: DayContext, soreLegs: boolean): Edit[] => [
+  amendNote(journal, today, { soreLegs }),
+];

@@ -1,0 +1,31 @@
+import { dayOf } from '../day/day';
+import type { DayContext, DaySession } from '../day/types';
+import { applyEdits, type Edit } from '../journal/journal';
+import { datesIn, type DateSpan } from '../time/civil';
+
+/** One session, as it is and as it would be. */
+export interface Shift {
+  before: DaySession;
+  after: DaySession;
+}
+
+export const withEdits = (context: DayContext, edits: readonly Edit[]): DayContext => ({
+  ...context,
+  journal: applyEdits(context.journal, edits),
+});
+
+export const sessionsIn = (context: DayContext, span: DateSpan): DaySession[] =>
+  datesIn(span).flatMap((date) => dayOf(context, date).sessions);
+
+// Loads are left out: they drift when a neighbour stops counting, which is no change to the session.
+const outline = (session: DaySession): string =>
+  [session.date, session.cleared, session.reliefs, session.kind === 'run' && session.run.km].join();
+
+/** The sessions in a span that the edits would move, clear or lighten, in their new order. */
+export function previewOf(context: DayContext, edits: readonly Edit[], span: DateSpan): Shift[] {
+  const present = new Map(sessionsIn(context, span).map((session) => [session.id, session]));
+  return sessionsIn(withEdits(context, edits), span).flatMap((after) => {
+    const before = present.get(after.id);
+    return before && outline(before) !== outline(after) ? { before, after } : [];
+  });
+}

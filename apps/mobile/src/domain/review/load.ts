@@ -1,0 +1,69 @@
+import type { CivilDate, SessionLog } from '@rlt/records';
+
+import type { Journal } from '../journal/journal';
+import { MINUTES_PER_SET } from '../nutrition/targets';
+import { daysBetween, isWithin, plusDays } from '../time/civil';
+
+const EARLIER_WEEKS = 4;
+/** Stands in for the effort of a lift in which no set has an RPE. */
+const USUAL_LIFT_EFFORT = { normal: 7, eased: 5 };
+const STEADY = { from: 0.8, to: 1.3 };
+
+/** Effort from 1 to 10, times minutes: one scale for both sports. */
+export function loadOf(log: SessionLog): number {
+  if (log.kind === 'run') return (log.run.effort * log.run.durationSec) / 60;
+  const rated = log.sets.flatMap((set) => set.rpe ?? []);
+  const effort = rated.length
+    ? rated.reduce((sum, rpe) => sum + rpe) / rated.length
+    : USUAL_LIFT_EFFORT[log.neutral ? 'eased' : 'normal'];
+  return effort * log.sets.length * MINUTES_PER_SET;
+}
+
+export interface WeekLoad {
+  monday: CivilDate;
+  run: number;
+  lift: number;
+}
+
+export interface LoadReview {
+  /** Oldest first; the last is the week under review. */
+  weeks: WeekLoad[];
+  total: number;
+  /** Null until there is a whole earlier week with training to compare with. */
+  comparison: { usual: number; weeks: number; verdict: 'lighter' | 'steady' | 'spike' } | null;
+}
+
+function weekLoad(logs: Journal['SessionLog'], monday: CivilDate, lastDay = 6): WeekLoad {
+  const span = { from: monday, to: plusDays(monday, lastDay) };
+  const load = { monday, run: 0, lift: 0 };
+  for (const log of logs) if (isWithin(log.date, span)) load[log.kind] += loadOf(log);
+  return load;
+}
+
+const totalOf = ({ run, lift }: WeekLoad): number => run + lift;
+
+/** A week that is under way is compared with the same weekdays of the weeks before it. */
+export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate): LoadReview {
+  const logs = journal.SessionLog;
+  const earlier = Array.from({ length: EARLIER_WEEKS }, (_, index) =>
+    plusDays(monday, (index - EARLIER_WEEKS) * 7),
+  );
+  const week = weekLoad(logs, monday);
+  const total = totalOf(week);
+
+  // Today joins the comparison only once something is logged, or every morning would look light.
+  const lastCounted = logs.some((log) => log.date === today) ? today : plusDays(today, -1);
+  const lastDay = Math.min(6, daysBetween(monday, lastCounted));
+  const trained = earlier.filter((each) =>
+    journal.Enrollment.some((plan) => plan.startDate <= each),
+  );
+  const usual =
+    trained.reduce((sum, each) => sum + totalOf(weekLoad(logs, each, lastDay)), 0) / trained.length;
+  const verdict =
+    total < usual * STEADY.from ? 'lighter' : total > usual * STEADY.to ? 'spike' : 'steady';
+  return {
+    weeks: [...earlier.map((each) => weekLoad(logs, each)), week],
+    total,
+    comparison: usual > 0 ? { usual, weeks: trained.length, verdict } : null,
+  };
+}

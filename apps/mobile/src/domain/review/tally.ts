@@ -1,0 +1,44 @@
+import type { CivilDate, SessionLog } from '@rlt/records';
+
+import { dayOf, workloadOf } from '../day/day';
+import type { DayContext, TrainingDay } from '../day/types';
+import { datesIn, weekOf } from '../time/civil';
+
+export interface Amount {
+  planned: number;
+  done: number;
+}
+
+/** A week's plan, as adjusted and less what was cleared, against its logs, extra ones included. */
+export interface WeekTally {
+  days: TrainingDay[];
+  runs: Amount;
+  km: Amount;
+  lifts: Amount;
+  sets: Amount;
+}
+
+export const logsOf = (day: TrainingDay): SessionLog[] => [
+  ...day.sessions.flatMap((session): SessionLog[] => (session.log ? [session.log] : [])),
+  ...day.extraLogs,
+];
+
+export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
+  const days = datesIn(weekOf(date)).map((each) => dayOf(context, each));
+  const sessions = days.flatMap((day) => day.sessions).filter(({ cleared }) => !cleared);
+  const logs = days.flatMap(logsOf);
+  const runLogs = logs.filter((log) => log.kind === 'run');
+  const liftLogs = logs.filter((log) => log.kind === 'lift');
+  const plannedRuns = sessions.filter(({ kind }) => kind === 'run').length;
+  const { runKm, liftSets } = workloadOf(sessions);
+  return {
+    days,
+    runs: { planned: plannedRuns, done: runLogs.length },
+    km: { planned: runKm, done: runLogs.reduce((km, log) => km + log.run.km, 0) },
+    lifts: {
+      planned: sessions.length - plannedRuns,
+      done: liftLogs.filter((log) => !log.inProgress).length,
+    },
+    sets: { planned: liftSets, done: liftLogs.reduce((sets, log) => sets + log.sets.length, 0) },
+  };
+}

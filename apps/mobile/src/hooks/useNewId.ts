@@ -1,0 +1,6 @@
+import { useState } from 'react';
+
+import { newId } from '@/services/device';
+
+/** The id of the record that a form is making. It lasts, so a double tap saves one record. */
+export const useNewId = (): string => useState(newId)[0];

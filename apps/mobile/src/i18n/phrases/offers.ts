@@ -1,0 +1,111 @@
+import type { CivilDate } from '@rlt/records';
+
+import { topSetOf } from '@/domain/day/liftSets';
+import type { DaySession } from '@/domain/day/types';
+import type { Shift } from '@/domain/offers/preview';
+import type { Offer, Remedy } from '@/domain/offers/types';
+import type { Units } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { dateText } from './dates';
+import { changeLines, dotted, sessionName, sessionTitle, type ChangeLine } from './day';
+import { dayText } from './dayState';
+import { distanceText, weightText } from './measures';
+
+const weekdayOrToday = (date: CivilDate, today: CivilDate): string =>
+  date === today ? t('today.offer.today') : dateText(date, 'weekday');
+
+const remedyDay = (remedy: Remedy | undefined, today: CivilDate): string =>
+  remedy?.kind === 'move' ? weekdayOrToday(remedy.to, today) : '';
+
+export const remedyLabel = (remedy: Remedy, today: CivilDate): string =>
+  t(`today.offer.remedy.${remedy.kind}`, { day: remedyDay(remedy, today) });
+
+export const remedyDoneText = (remedy: Remedy, today: CivilDate): string =>
+  t(`today.offer.done.${remedy.kind}`, { day: remedyDay(remedy, today) });
+
+export function offerWords(
+  offer: Offer,
+  today: CivilDate,
+  units: Units,
+): { title: string; message: string } {
+  const move = offer.remedies.find((remedy) => remedy.kind === 'move');
+  const day = remedyDay(move, today);
+  const line = move ? 'message' : 'noDay';
+  switch (offer.kind) {
+    case 'unfinishedLift':
+      return {
+        title: t('today.offer.unfinishedLift.title', { day: dayText(offer.log.date, today) }),
+        message: t('today.offer.unfinishedLift.message'),
+      };
+    case 'rest':
+      return {
+        title: t('today.offer.rest.title'),
+        message: t(`today.offer.rest.${offer.advice.kind}`, { ...offer.advice }),
+      };
+    case 'lostWorkout':
+      return {
+        title: t(move ? 'today.offer.lostWorkout.title' : 'today.offer.lostWorkout.noDayTitle'),
+        message: t(`today.offer.lostWorkout.${line}`, { day }),
+      };
+    case 'redLongRun':
+      return {
+        title: t('today.offer.redLongRun.title'),
+        message: t(`today.offer.redLongRun.${line}`),
+      };
+    case 'soreLegs':
+      return { title: t('today.offer.soreLegs.title'), message: t('today.offer.soreLegs.message') };
+    case 'conflict':
+      return {
+        title: t('today.offer.conflict.title'),
+        message: t(`today.offer.conflict.${line}`, { runDay: dayText(offer.log.date, today) }),
+      };
+    case 'missed':
+      return {
+        title: t('today.offer.missed.title', {
+          day: dayText(offer.session.date, today),
+          name: sessionName(offer.session),
+        }),
+        message: t(`today.offer.missed.${line}`, { day }),
+      };
+    case 'cap': {
+      const distance = distanceText(offer.longestKm, units.distance);
+      const basis = t(offer.longestKm ? 'today.offer.cap.longest' : 'today.offer.cap.noRuns', {
+        distance,
+      });
+      return {
+        title: t('today.offer.cap.title', { day: weekdayOrToday(offer.session.date, today) }),
+        message: `${t(`today.offer.cap.${offer.cause}`)} ${basis}`,
+      };
+    }
+  }
+}
+
+/** The preview of one session: where it goes, that it is left out, or how it gets lighter. */
+export function shiftLines({ before, after }: Shift, today: CivilDate, units: Units): ChangeLine[] {
+  const day = dayText(after.date, today);
+  if (before.date !== after.date) {
+    return [{ label: sessionTitle(after, units), before: dayText(before.date, today), after: day }];
+  }
+  const [was, now] = [before, after].map((session) =>
+    session.cleared ? t('today.offer.cleared') : sessionTitle(session, units),
+  ) as [string, string];
+  const loads = after.kind === 'lift' ? changeLines(after, units) : [];
+  if (was !== now || loads.length === 0) return [{ label: day, before: was, after: now }];
+  return loads
+    .filter(({ label }) => label !== t('today.session.extraSet'))
+    .map((line) => (after.date === today ? line : { ...line, label: dotted(day, line.label) }));
+}
+
+/** The same in one short line, for a list that covers many days. */
+export function shiftOutline({ before, after }: Shift, units: Units): ChangeLine {
+  const label = dotted(dateText(after.date), sessionName(before));
+  const amount = (session: DaySession): string => {
+    if (session.cleared) return t('today.offer.cleared');
+    if (session.kind === 'lift') return weightText(topSetOf(session.sets)?.kg ?? 0, units.weight);
+    const distance = distanceText(session.run.km, units.distance);
+    const isEased = session.run.type !== session.planned.detail.type;
+    return isEased ? t('running.step.easy', { distance }) : distance;
+  };
+  return { label, before: amount(before), after: amount(after) };
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Pill, Row } from '@/components/ui';
+import { adjustable, setAdjustmentUndone } from '@/domain/day/choices';
+import type { DaySession } from '@/domain/day/types';
+import { dayContext } from '@/store/day';
+import { saveEdits } from '@/store/journal';
+
+export const saveUndone = (sessions: readonly DaySession[], undone: boolean): void =>
+  void saveEdits(setAdjustmentUndone(dayContext().journal, sessions, undone));
+
+function AppliedTag({ session }: { session: DaySession | undefined }): ReactElement {
+  const { t } = useTranslation();
+  if (!session) return <Pill label={t('today.adjustment.undone')} />;
+  if (session.adjustment === 'eased') {
+    return <Pill hue="red" glyph="arrow-down" label={t('today.adjustment.eased')} />;
+  }
+  const skip = session.kind === 'lift' && session.skipAdvised;
+  const label = t(skip ? 'today.adjustment.pushedSkip' : 'today.adjustment.pushed');
+  return <Pill hue={skip ? 'amber' : 'green'} glyph="arrow-up" label={label} />;
+}
+
+/** What the score did to the day, with the way to take it back or to have it again. */
+export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const open = adjustable(sessions);
+  if (open.length === 0) return null;
+  const applied = open.find(({ adjustment }) => adjustment !== 'none');
+  return (
+    <Row spread aria-live="polite" style={{ marginVertical: -8 }}>
+      <AppliedTag session={applied} />
+      <Button
+        kind="link"
+        glyph={applied ? 'arrow-undo-outline' : 'arrow-redo-outline'}
+        label={t(applied ? 'common.undo' : 'today.action.reapply')}
+        onPress={() => saveUndone(open, !!applied)}
+      />
+    </Row>
+  );
+}

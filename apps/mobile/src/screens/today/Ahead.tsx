@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPORT_LOOK } from '@/components/day/SessionMarks';
+import { Button, Card, Heading, ListRow, Row, Tile } from '@/components/ui';
+import { dayOf } from '@/domain/day/day';
+import { tallyWeek, type Amount } from '@/domain/review/tally';
+import { plusDays } from '@/domain/time/civil';
+import { sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { distanceText } from '@/i18n/phrases/measures';
+
+import type { DayProps } from './DayHero';
+import { openDay } from './routes';
+
+export function Tomorrow({ context, paces, units }: DayProps): ReactElement {
+  const { t } = useTranslation();
+  const date = plusDays(context.today, 1);
+  const sessions = dayOf(context, date).sessions.filter(({ cleared }) => !cleared);
+  return (
+    <Card title={t('common.tomorrow')}>
+      {sessions.map((session) => (
+        <ListRow
+          key={session.id}
+          {...SPORT_LOOK[session.kind]}
+          title={sessionTitle(session, units)}
+          note={sessionSummary(session, units, paces)}
+          onPress={() => openDay(date)}
+        />
+      ))}
+      {sessions.length === 0 && (
+        <ListRow
+          glyph="moon-outline"
+          hue="grey"
+          title={t('today.tomorrow.rest')}
+          onPress={() => openDay(date)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function WeekSoFar({ context, units }: DayProps): ReactElement {
+  const { t } = useTranslation();
+  const { runs, km, lifts, sets } = tallyWeek(context, context.today);
+  const tile = (label: string, amount: Amount, text: (value: number) => string = String) => (
+    <Tile
+      label={label}
+      value={text(amount.done)}
+      note={t('today.week.of', { planned: text(amount.planned) })}
+    />
+  );
+  const review = (
+    <Button kind="link" label={t('today.review.title')} onPress={() => router.push('/review')} />
+  );
+  return (
+    <>
+      <Heading title={t('today.week.title')} aside={review} />
+      <Row gap="snug" align="stretch">
+        {tile(t('today.week.runs'), runs)}
+        {tile(t('today.week.distance'), km, (value) => distanceText(value, units.distance))}
+      </Row>
+      <Row gap="snug" align="stretch">
+        {tile(t('today.week.lifts'), lifts)}
+        {tile(t('today.week.sets'), sets)}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, ToggleRow } from '@/components/ui';
+import { noteOn } from '@/domain/day/choices';
+import type { DayContext } from '@/domain/day/types';
+import { currentAbsences } from '@/domain/offers/absence';
+import { reportSoreLegs } from '@/domain/offers/offers';
+import { soreOffers } from '@/domain/offers/today';
+import type { Units } from '@/domain/units/units';
+import { absenceText } from '@/i18n/phrases/absence';
+import { saveEdits } from '@/store/journal';
+
+import { OfferNotice } from './OfferNotice';
+
+interface Props {
+  context: DayContext;
+  units: Units;
+}
+
+const ABSENCE_GLYPHS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
+
+export function CheckIn({ context, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { journal, today } = context;
+  const sore = !!noteOn(journal, today)?.soreLegs;
+  const [offer] = soreOffers(context);
+  const absences = currentAbsences(journal, today);
+  return (
+    <Card title={t('today.checkIn.title')}>
+      <ToggleRow
+        glyph="body-outline"
+        hue="grey"
+        title={t('today.checkIn.sore')}
+        note={t(sore && !offer ? 'today.checkIn.noted' : 'today.checkIn.soreNote')}
+        on={sore}
+        onChange={(on) => void saveEdits(reportSoreLegs(context, on))}
+      />
+      {offer && <OfferNotice context={context} offer={offer} units={units} />}
+      {(['ill', 'away'] as const).map((reason) => (
+        <ListRow
+          key={reason}
+          glyph={ABSENCE_GLYPHS[reason]}
+          hue="grey"
+          title={t(`today.checkIn.${reason}`)}
+          note={t(`today.checkIn.${reason}Note`)}
+          onPress={() => router.push({ pathname: '/absence', params: { reason } })}
+        />
+      ))}
+      {absences.map((absence) => (
+        <ListRow
+          key={absence.id}
+          glyph={ABSENCE_GLYPHS[absence.reason]}
+          hue="amber"
+          title={t(`today.absence.row.${absence.reason}`)}
+          note={absenceText(absence)}
+          onPress={() => router.push({ pathname: '/absence', params: { id: absence.id } })}
+        />
+      ))}
+    </Card>
+  );
+}

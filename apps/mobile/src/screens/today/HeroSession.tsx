@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionDisc } from '@/components/day/SessionMarks';
+import { Column, Row, Txt } from '@/components/ui';
+import type { DaySession } from '@/domain/day/types';
+import type { Paces } from '@/domain/running/paces';
+import type { Units } from '@/domain/units/units';
+import { changeLines, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+
+interface Props {
+  session: DaySession;
+  paces: Paces | null;
+  units: Units;
+}
+
+/** A session at a glance: what it is, how hard, and what it was before it was eased. */
+export function HeroSession({ session, paces, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isDone = session.status === 'done';
+  const isLighter = session.adjustment === 'eased' || session.reliefs.length > 0;
+  const [change] = isLighter && !isDone ? changeLines(session, units) : [];
+  return (
+    <Row gap="snug" align="flex-start">
+      <SessionDisc session={session} />
+      <Column grow gap="none">
+        <Txt as={isDone ? 'lead' : 'heading'}>{sessionTitle(session, units)}</Txt>
+        <Txt>{sessionSummary(session, units, paces)}</Txt>
+        {change && (
+          <Txt as="note">
+            {t(session.kind === 'run' ? 'today.adjustment.was' : 'today.adjustment.wasLoad', {
+              ...change,
+            })}
+          </Txt>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SessionDetail } from '@/components/day/SessionDetail';
+import { Button, Row } from '@/components/ui';
+import { choose, isOpen, restoreSession } from '@/domain/day/choices';
+import { nextSession } from '@/domain/day/state';
+import type { DaySession } from '@/domain/day/types';
+import { isRace } from '@/domain/schedule/placed';
+import { sessionName } from '@/i18n/phrases/day';
+import { saveWithUndo } from '@/store/journal';
+import { space } from '@/theme';
+
+import { saveUndone } from './AdjustmentBar';
+import type { DayProps } from './DayHero';
+import { sessionAction } from './heroAction';
+import { openLog } from './routes';
+
+interface Props extends DayProps {
+  session: DaySession;
+}
+
+/** The quiet ways to change a session that has not begun. */
+function SessionLinks({ context, session }: Pick<Props, 'context' | 'session'>): ReactElement {
+  const { t } = useTranslation();
+  const { journal } = context;
+  const { suggested, adjustment, reliefs, cleared } = session;
+  const name = sessionName(session);
+  const isOwnChoice =
+    cleared === 'rest' || reliefs.some((relief) => ['cut', 'sore', 'capped'].includes(relief));
+  const skip = (): void =>
+    void saveWithUndo(
+      [choose(journal, session, { relief: 'rest' })],
+      t('today.saved.skipped', { name }),
+    );
+  const restore = (): void =>
+    void saveWithUndo(restoreSession(journal, session), t('today.saved.restored', { name }));
+
+  return (
+    <Row wrap style={styles.links}>
+      {suggested !== 'none' && (
+        <Button
+          kind="link"
+          label={t(
+            adjustment === 'none' ? `today.action.reapplyOne.${suggested}` : 'today.action.undoOne',
+          )}
+          onPress={() => saveUndone([session], adjustment !== 'none')}
+        />
+      )}
+      {isOwnChoice && <Button kind="link" label={t('today.action.restore')} onPress={restore} />}
+      {isOpen(session) && <Button kind="link" label={t('today.action.skip')} onPress={skip} />}
+    </Row>
+  );
+}
+
+export function SessionCard({ context, day, session, paces, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { log, kind, status } = session;
+  // The hero's bar already starts the next session.
+  const startsHere = status !== 'done' && !session.cleared && session !== nextSession(day);
+  return (
+    <SessionDetail session={session} paces={paces} units={units}>
+      {startsHere && <Button kind="outline" {...sessionAction(session)} />}
+      {log && status === 'done' && (
+        <Row style={styles.links}>
+          <Button
+            kind="link"
+            label={t(kind === 'run' ? 'today.action.editRun' : 'today.action.editLift')}
+            onPress={() => openLog(log)}
+          />
+        </Row>
+      )}
+      {!log && !isRace(session.planned) && <SessionLinks context={context} session={session} />}
+    </SessionDetail>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { columnGap: space.roomy, rowGap: 0, marginVertical: -space.tight },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NutritionStrip } from '@/components/day/NutritionStrip';
+import { SPORT_LOOK } from '@/components/day/SessionMarks';
+import { Card, IconButton, ListRow, Page } from '@/components/ui';
+import { dayOf } from '@/domain/day/day';
+import { offersFor } from '@/domain/offers/offers';
+import { pacesFor } from '@/domain/running/paces';
+import { unitsOf } from '@/domain/units/units';
+import { useDayContext } from '@/hooks/useDay';
+import { useDayPart } from '@/hooks/useDayPart';
+import { dateText } from '@/i18n/phrases/dates';
+import { dotted, logSummary } from '@/i18n/phrases/day';
+
+import { Gate } from '../paywall/Gate';
+import { RecoveryDetails } from '../recovery/RecoveryDetails';
+import { SyncNote } from '../welcome/SyncNote';
+import { Tomorrow, WeekSoFar } from './Ahead';
+import { CheckIn } from './CheckIn';
+import { Countdown } from './Countdown';
+import { DayHero } from './DayHero';
+import { OfferNotice } from './OfferNotice';
+import { openLog } from './routes';
+import { SessionCard } from './SessionCard';
+
+/** More than this reads as a wall of notices. The rest come up as these are answered. */
+const MOST_OFFERS = 2;
+
+function DayPlan(): ReactElement {
+  const { t } = useTranslation();
+  const context = useDayContext();
+  const { journal, today } = context;
+  const [user] = journal.User;
+  const day = dayOf(context, today);
+  const units = unitsOf(user);
+  const shared = { context, day, units, paces: pacesFor(journal) };
+  const offers = offersFor(context, MOST_OFFERS);
+  const greeting = t(`today.greeting.${useDayPart()}`);
+  const extraRun = (
+    <IconButton
+      filled
+      glyph="add"
+      label={t('today.action.extraRun')}
+      onPress={() => router.push({ pathname: '/run', params: { date: today } })}
+    />
+  );
+
+  return (
+    <Page title={t('common.today')} subtitle={dotted(greeting, dateText(today))} aside={extraRun}>
+      <DayHero {...shared} />
+      <SyncNote />
+      {offers.map((offer) => (
+        <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
+      ))}
+      {day.position && <Countdown position={day.position} today={today} />}
+      {day.sessions.map((session) => (
+        <SessionCard key={session.id} session={session} {...shared} />
+      ))}
+      {day.extraLogs.map((log) => (
+        <Card key={log.id}>
+          <ListRow
+            {...SPORT_LOOK[log.kind]}
+            title={t(log.kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift')}
+            note={logSummary(log, units)}
+            onPress={() => openLog(log)}
+          />
+        </Card>
+      ))}
+      {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
+      <RecoveryDetails />
+      <CheckIn context={context} units={units} />
+      <Tomorrow {...shared} />
+      <WeekSoFar {...shared} />
+    </Page>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  return (
+    <Gate>
+      <DayPlan />
+    </Gate>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+
+import type { HeroAction } from '@/components/ui';
+import { nextSession, type DayState } from '@/domain/day/state';
+import type { DaySession, TrainingDay } from '@/domain/day/types';
+import { endAbsence } from '@/domain/offers/absence';
+import { isRace } from '@/domain/schedule/placed';
+import { plusDays } from '@/domain/time/civil';
+import { t } from '@/i18n';
+import { saveWithUndo } from '@/store/journal';
+
+import { openDay, openSession } from './routes';
+
+export function sessionAction(session: DaySession): HeroAction {
+  const onPress = (): void => openSession(session);
+  if (session.kind === 'run') {
+    const label = t(isRace(session.planned) ? 'today.action.logRace' : 'today.action.logRun');
+    return { label, glyph: 'create-outline', onPress };
+  }
+  const label = t(session.log ? 'today.action.resumeLift' : 'today.action.startLift');
+  return { label, glyph: 'play', onPress };
+}
+
+const leadTo = (label: string, onPress: () => void): HeroAction => ({
+  label,
+  glyph: 'arrow-forward',
+  onPress,
+});
+
+/** The coral bar. Every kind of day has a next step. */
+export function heroAction(day: TrainingDay, state: DayState): HeroAction {
+  const next = nextSession(day);
+  if (next) return sessionAction(next);
+
+  const absence = day.disruption?.absence;
+  if (absence && (state === 'ill' || state === 'away')) {
+    const message = t(state === 'ill' ? 'today.saved.better' : 'today.saved.back');
+    return {
+      label: t(state === 'ill' ? 'today.action.feelBetter' : 'today.action.back'),
+      onPress: () => void saveWithUndo(endAbsence(absence, day.date), message),
+    };
+  }
+  switch (state) {
+    case 'finished':
+    case 'raced':
+      return leadTo(t('today.action.review'), () => router.push('/review'));
+    case 'afterRace':
+    case 'planEnded':
+      return leadTo(t('today.action.nextRace'), () => router.navigate('/plans'));
+    case 'beforePlan':
+      return leadTo(t('today.action.calendar'), () => router.navigate('/calendar'));
+    default:
+      return leadTo(t('today.action.tomorrow'), () => openDay(plusDays(day.date, 1)));
+  }
+}
