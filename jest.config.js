@@ -7,7 +7,7 @@ function phoneProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: 'apps/mobile',
     testMatch: ['<rootDir>/src/**/*.test.tsx', `<rootDir>/src/**/*.${platform}.test.ts`],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^uuid$': require.resolve('uuid') },
     setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.ts'],
   };
 }

@@ -1,14 +1,12 @@
 import { followCompanions } from './companions';
 import { followEntitlement } from './entitlement';
 import { followHealthStore } from './health';
-import { followLiftCheckpoint } from './liftCheckpoint';
 import { mirrorDerivedRecords } from './mirror';
 import { followRestTimer } from './restTimer';
 
 /** The work that goes on behind every screen while an athlete with a plan is signed in. */
 export function startBackgroundWork(): () => void {
   const stops = [
-    followLiftCheckpoint,
     followEntitlement,
     followHealthStore,
     followRestTimer,
