@@ -14,6 +14,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   loading: 'Loading',
+  sample: 'Sample data: an invented athlete',
   less: 'Decrease {{label}}',
   more: 'Increase {{label}}',
   saveFailed: 'Not saved: this device could not store it. Free some space and try again.',
@@ -23,6 +24,11 @@ export const common = {
     recovery: 'Recovery',
     plans: 'Plans',
     settings: 'Settings',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    body: 'What you typed will be lost.',
+    confirm: 'Discard',
   },
   crash: {
     title: 'This screen hit a problem',

@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   account: 'Account',
-  sample: 'Sample data',
   subscription: {
     trial: 'Free trial until {{date}}',
     active: 'Subscribed until {{date}}',

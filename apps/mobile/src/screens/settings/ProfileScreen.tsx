@@ -1,0 +1,62 @@
+import type { User } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet, Page } from '@/components/ui';
+import { put, type Saved } from '@/domain/journal/journal';
+import { unitsOf } from '@/domain/units/units';
+import { useProfile, useToday } from '@/hooks/useAthlete';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { saveWithUndo } from '@/store/journal';
+
+import {
+  profileAnswersOf,
+  profileFrom,
+  profileRules,
+  type ProfileAnswers,
+} from '../onboarding/profile';
+import { ProfileFields } from '../onboarding/ProfileFields';
+import { resolverFor } from '../plans/form/resolver';
+import { goBack } from '../shell/goBack';
+
+function ProfileForm({ user }: { user: Saved<User> }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const form = useForm<ProfileAnswers>({
+    defaultValues: profileAnswersOf(unitsOf(user), user),
+    resolver: resolverFor((answers) => profileRules(answers, today, user)),
+  });
+  const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const save = form.handleSubmit(async (answers) => {
+    const edit = put('User', { ...user, ...profileFrom(answers, today, user) });
+    if (await saveWithUndo([edit], t('settings.profileSaved'))) guard.leave(goBack);
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={t('settings.profile')}
+        onBack={goBack}
+        dock={<Button label={t('common.save')} onPress={() => void save()} />}
+      >
+        <ProfileFields />
+      </Page>
+      {guard.asking && (
+        <ConfirmSheet
+          destructive
+          title={t('common.discard.title')}
+          message={t('common.discard.body')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={guard.discard}
+          onClose={guard.stay}
+        />
+      )}
+    </FormProvider>
+  );
+}
+
+export function ProfileScreen(): ReactElement | undefined {
+  const user = useProfile();
+  return user && <ProfileForm user={user} />;
+}
