@@ -13,6 +13,7 @@ import { PaletteContext, paletteFor, size } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { RootStack } from './RootStack';
+import { SampleStrip } from './SampleStrip';
 import { ToastBar } from './ToastBar';
 
 /** Text, theme and gestures, in a phone-width column. */
@@ -43,6 +44,7 @@ export function Root(): ReactElement {
   useEffect(() => startAccount(), []);
   return (
     <Frame>
+      <SampleStrip />
       <RootStack />
       <ToastBar />
     </Frame>
