@@ -1,19 +1,24 @@
 import {
   RACE_DISTANCES,
   type CivilDate,
-  type RaceDistance,
+  type Race, type RaceDistance, type WeekPreferences,
   type RunPlanTemplate,
 } from '@rlt/records';
 
+import { weeklyLifts } from '@/domain/lifting/rotation';
+import { longRunDayOf, type Choices, type WorkAhead } from '@/domain/running/change';
 import type { Advice, PlanOffer, RunningNow, Situation } from '@/domain/running/choose';
 import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/fit';
 import { METHODS } from '@/domain/running/outline';
+import { RACE_KM } from '@/domain/running/runs';
 import { figuresOf } from '@/domain/running/volume';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
-import { dateText } from './dates';
-import { distanceFigure, distanceText } from './measures';
+import { dateText, weekdayText } from './dates';
+import { dotted } from './day';
+import { programName } from './lifting';
+import { clockText, distanceFigure, distanceText } from './measures';
 
 export const weeksText = (count: number): string => t('plans.weeks', { count });
 
@@ -95,4 +100,42 @@ export function stepUpText(offer: PlanOffer, now: RunningNow, unit: DistanceUnit
 export function raceDateProblemText(problem: RaceDateProblem, today: CivilDate): string {
   const { from, to } = raceDateSpan(today);
   return t(`plans.race.${problem}`, { date: dateText(problem === 'tooFar' ? to : from, 'full') });
+}
+
+/** "Marathon on Sun 16 May 2027". */
+export const raceText = ({ distance, date }: Race): string =>
+  t('plans.overview.raceOn', { race: t(`common.race.${distance}`), date: dateText(date, 'full') });
+
+function daysText(preferences: WeekPreferences): string {
+  const { daysOff = [] } = preferences;
+  const off = daysOff.map((day) => weekdayText(day, 'weekdayShort')).join(', ');
+  return dotted(
+    t('plans.overview.longOn', { day: weekdayText(longRunDayOf(preferences)) }),
+    off ? t('plans.overview.offOn', { days: off }) : t('plans.overview.noDaysOff'),
+  );
+}
+
+/** Each choice in a line, by the page that changes it. */
+export function choiceTexts(choices: Choices): Record<'race' | 'running' | 'lifting' | 'days', string> {
+  const { race, plan, liftProgram, preferences = {} } = choices;
+  const { targetTimeSec } = race;
+  const count = weeklyLifts(liftProgram, preferences.liftsPerWeek).length;
+  return {
+    race: dotted(
+      raceText(race),
+      !!targetTimeSec && t('plans.overview.target', { time: clockText(targetTimeSec) }),
+    ),
+    running: dotted(planTitle(plan), weeksText(plan.weeks)),
+    lifting: dotted(programName(liftProgram), t('plans.liftsAWeek', { count })),
+    days: daysText(preferences),
+  };
+}
+
+export const workAheadText = ({ runs, km, lifts }: WorkAhead, unit: DistanceUnit): string =>
+  t('plans.change.aheadText', { runs, lifts, distance: volumeText(km, unit) });
+
+/** "10K", or the distance of a result that was no standard race. */
+export function resultDistanceText(km: number, unit: DistanceUnit): string {
+  const race = RACE_DISTANCES.find((distance) => RACE_KM[distance] === km);
+  return race ? raceWords(race) : distanceText(km, unit);
 }

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { distanceRule, optionalRule } from '@/components/forms/fieldRules';
 import { runPlansFor } from '@/data/runPlans';
-import type { BuildRequest } from '@/domain/builder/enroll';
 import { findRoutine } from '@/domain/builder/routine';
+import type { Choices } from '@/domain/running/change';
 import { earliestRaceFor, planFits, raceDateProblem } from '@/domain/running/fit';
 import { t } from '@/i18n';
 import { buildProblemText } from '@/i18n/phrases/calendar';
@@ -76,8 +76,6 @@ export const raceFrom = (answers: GoalAnswers): Race => ({
   date: answers.raceDate,
   targetTimeSec: targetSecOf(answers),
 });
-
-export type Choices = Omit<BuildRequest, 'today' | 'builtAt'>;
 
 /** What the builder needs, from answers that have passed the rules above. */
 export function choicesFrom(answers: GoalAnswers, backdrop: Backdrop, raceId: string): Choices {

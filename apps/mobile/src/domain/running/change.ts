@@ -1,0 +1,61 @@
+import type { CivilDate, RunPlanTemplate, WeekPreferences } from '@rlt/records';
+
+import { enroll, type BuildOutcome, type BuildRequest } from '../builder/enroll';
+import { buildStamp } from '../builder/records';
+import { drop, put, type Journal } from '../journal/journal';
+import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
+import { totalKm } from './runs';
+
+export type Choices = Omit<BuildRequest, 'today' | 'builtAt'>;
+
+/** Unless it was chosen, the long run is on the week's last day that is not a day off. */
+export const longRunDayOf = ({ longRunDay, daysOff = [] }: WeekPreferences): number =>
+  longRunDay ?? [6, 5, 4, 3, 2, 1].find((day) => !daysOff.includes(day)) ?? 0;
+
+/** The choices that the athlete is enrolled with; null if this build does not know their plan. */
+export function currentChoices(
+  journal: Journal,
+  planById: (id: string) => RunPlanTemplate | undefined,
+): Choices | null {
+  const enrollment = currentEnrollment(journal);
+  const race = raceOf(journal, enrollment);
+  const plan = enrollment && planById(enrollment.runPlanId);
+  if (!plan || !race) return null;
+  return { race, plan, liftProgram: enrollment.liftProgramId, preferences: enrollment.preferences };
+}
+
+/**
+ * Takes a change back by enrolling again with the old choices, so that it wins on every phone as
+ * any rebuild does. It builds on the calendar from before the change: the old race may by now be
+ * too near to choose afresh, and moves that the change dropped should return.
+ */
+export function enrollAsBefore(before: Journal, now: Journal, request: BuildRequest): BuildOutcome {
+  const { Enrollment, PlannedSession } = before;
+  const undone = currentEnrollment(now);
+  const builtAt = buildStamp(request.builtAt, undone);
+  const built = enroll({ ...now, Enrollment, PlannedSession }, { ...request, builtAt });
+  if (!built.ok || !undone) return built;
+
+  const logged = new Set(now.SessionLog.map((log) => log.plannedSessionId));
+  const unwanted = now.PlannedSession.filter(
+    ({ id, enrollmentId }) => enrollmentId === undone.id && !logged.has(id),
+  );
+  const edits = [
+    ...built.edits,
+    put('Enrollment', { ...undone, status: 'ended' }),
+    ...unwanted.map(({ id }) => drop('PlannedSession', id)),
+  ];
+  return { ...built, edits };
+}
+
+export interface WorkAhead {
+  runs: number;
+  km: number;
+  lifts: number;
+}
+
+export function workAhead(journal: Journal, today: CivilDate): WorkAhead {
+  const sessions = calendarOf(journal).filter((session) => session.date >= today);
+  const runs = sessions.flatMap((session) => (session.kind === 'run' ? session.detail : []));
+  return { runs: runs.length, km: totalKm(runs), lifts: sessions.length - runs.length };
+}

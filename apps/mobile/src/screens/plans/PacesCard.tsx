@@ -1,0 +1,59 @@
+import type { Race } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OutlookNotice } from '@/components/running/OutlookNotice';
+import { Button, Card, ListRow, Txt } from '@/components/ui';
+import { drop, type Journal } from '@/domain/journal/journal';
+import { latestResult, pacesFor } from '@/domain/running/paces';
+import { useToday, useUnits } from '@/hooks/useAthlete';
+import { dateText } from '@/i18n/phrases/dates';
+import { clockText } from '@/i18n/phrases/measures';
+import { resultDistanceText } from '@/i18n/phrases/plans';
+import { zonePaceText } from '@/i18n/phrases/running';
+import { saveWithUndo } from '@/store/journal';
+
+import { ResultSheet } from './ResultSheet';
+
+const ZONES = [1, 2, 3, 4, 5] as const;
+
+export function PacesCard({ journal, race }: { journal: Journal; race: Race }): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const today = useToday();
+  const [adding, setAdding] = useState(false);
+  const paces = pacesFor(journal);
+  const result = latestResult(journal.RaceResult);
+  const source = result
+    ? t('plans.paces.fromResult', {
+        distance: resultDistanceText(result.km, units.distance),
+        time: clockText(result.timeSec),
+        date: dateText(result.date, 'dayMonth'),
+      })
+    : t(paces ? 'plans.paces.fromTarget' : 'plans.paces.none');
+  return (
+    <Card title={t('plans.paces.title')}>
+      <Txt ink="muted">{source}</Txt>
+      {ZONES.map((zone) => (
+        <ListRow
+          key={zone}
+          letter={String(zone)}
+          hue="blue"
+          title={t(`running.zone.z${zone}`)}
+          note={t(`running.effort.z${zone}`)}
+          end={paces && <Txt as="strong">{zonePaceText(zone, paces, units)}</Txt>}
+        />
+      ))}
+      {race.date >= today && <OutlookNotice race={race} result={result} />}
+      <Button kind="outline" glyph="add" label={t('plans.result.add')} onPress={() => setAdding(true)} />
+      {result && (
+        <Button
+          kind="link"
+          label={t('plans.result.remove')}
+          onPress={() => void saveWithUndo([drop('RaceResult', result.id)], t('plans.result.removed'))}
+        />
+      )}
+      {adding && <ResultSheet onClose={() => setAdding(false)} />}
+    </Card>
+  );
+}

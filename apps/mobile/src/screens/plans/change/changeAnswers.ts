@@ -1,0 +1,77 @@
+import type { z } from 'zod';
+
+import { weeklyLifts } from '@/domain/lifting/rotation';
+import { longRunDayOf, type Choices } from '@/domain/running/change';
+import { runningFromLogs } from '@/domain/running/choose';
+import { figuresOf } from '@/domain/running/volume';
+import { unitsOf } from '@/domain/units/units';
+import { clockText, distanceFigure } from '@/i18n/phrases/measures';
+
+import { isSameRace, suggestedRaceDate, type Backdrop, type GoalAnswers } from '../form/answers';
+import { choicesFrom, liftDayRules, raceRules, runningRules } from '../form/goalRules';
+
+/** The pages that change a plan. `next` is all of them, for the race after this one. */
+export const PARTS = ['race', 'running', 'lifting', 'days', 'next'] as const;
+export type Part = (typeof PARTS)[number];
+
+/** The form, filled with what the athlete is on now. */
+export function answersFor(part: Part, current: Choices, { journal, today }: Backdrop): GoalAnswers {
+  const { race, plan, liftProgram, preferences = {} } = current;
+  const units = unitsOf(journal.User[0]);
+  const { firstWeekKm, firstLongKm } = figuresOf(plan);
+  const { weeklyKm = firstWeekKm, longestKm = firstLongKm } =
+    runningFromLogs(journal.SessionLog, today) ?? preferences;
+  const goal =
+    part === 'next'
+      ? { raceDate: suggestedRaceDate(race.distance, today), targetTime: '', planId: '' }
+      : {
+          raceDate: race.date,
+          targetTime: race.targetTimeSec ? clockText(race.targetTimeSec) : '',
+          planId: plan.id,
+        };
+  return {
+    ...goal,
+    units,
+    distance: race.distance,
+    resultDistance: race.distance,
+    resultTime: '',
+    weeklyDistance: distanceFigure(weeklyKm, units.distance, 1),
+    longestRun: distanceFigure(longestKm, units.distance),
+    longRunDay: longRunDayOf(preferences),
+    daysOff: preferences.daysOff ?? [],
+    program: liftProgram,
+    liftsPerWeek: weeklyLifts(liftProgram, preferences.liftsPerWeek).length,
+  };
+}
+
+/** A page checks only the fields that it shows; the builder speaks for the rest. */
+export function rulesFor(part: Part, answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape {
+  const { daysOff, ...now } = runningRules(answers, backdrop);
+  const race = raceRules(answers, backdrop);
+  const lifts = liftDayRules(answers, backdrop);
+  return {
+    race: { ...race, ...now },
+    running: { ...now, daysOff },
+    lifting: lifts,
+    days: { ...lifts, daysOff },
+    next: { ...race, ...now, daysOff, ...lifts },
+  }[part] as z.ZodRawShape;
+}
+
+/** While the race, the plan and the typed distances stand, a lead-in keeps its starting point. */
+export function changedChoices(
+  answers: GoalAnswers,
+  filled: GoalAnswers,
+  current: Choices,
+  backdrop: Backdrop,
+): Choices {
+  const choices = choicesFrom(answers, backdrop, current.race.id);
+  const isSameRunning =
+    isSameRace(answers, backdrop.journal) &&
+    choices.plan === current.plan &&
+    answers.weeklyDistance === filled.weeklyDistance &&
+    answers.longestRun === filled.longestRun;
+  if (!isSameRunning) return choices;
+  const { longRunDay, daysOff, liftsPerWeek } = answers;
+  return { ...choices, preferences: { ...current.preferences, longRunDay, daysOff, liftsPerWeek } };
+}
