@@ -30,7 +30,11 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
         {sessions.length === 0 && <Txt ink="muted">{t('plans.overview.rest')}</Txt>}
         {sessions.map((session) => (
           <Row key={session.id}>
-            <Icon glyph={SPORT_LOOK[session.kind].glyph} ink={SPORT_LOOK[session.kind].hue} size={16} />
+            <Icon
+              glyph={SPORT_LOOK[session.kind].glyph}
+              ink={SPORT_LOOK[session.kind].hue}
+              size={16}
+            />
             <Txt style={styles.title}>{sessionTitle(session, units)}</Txt>
             <SessionTag session={session} />
           </Row>
@@ -44,7 +48,11 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
       {days.map((day) => (
         <Column key={day.date} gap="none">
           <Divider />
-          {onOpen ? <Tappable onPress={() => onOpen(day.date)}>{lineOf(day)}</Tappable> : lineOf(day)}
+          {onOpen ? (
+            <Tappable onPress={() => onOpen(day.date)}>{lineOf(day)}</Tappable>
+          ) : (
+            lineOf(day)
+          )}
         </Column>
       ))}
     </Column>

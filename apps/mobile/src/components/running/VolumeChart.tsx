@@ -41,8 +41,7 @@ export function VolumeChart({ plan, unit }: Props): ReactElement {
         unit={t('plans.chart.unit', { unit: t(`common.unit.${unit}`) })}
         bars={bars}
       />
-<ChartKey blue={t('plans.chart.longRun')} grey={t('plans.chart.otherRuns')} />
+      <ChartKey blue={t('plans.chart.longRun')} grey={t('plans.chart.otherRuns')} />
     </Column>
   );
 }
-

@@ -1,7 +1,9 @@
 import {
   RACE_DISTANCES,
   type CivilDate,
-  type Race, type RaceDistance, type WeekPreferences,
+  type Race,
+  type RaceDistance,
+  type WeekPreferences,
   type RunPlanTemplate,
 } from '@rlt/records';
 
@@ -116,7 +118,9 @@ function daysText(preferences: WeekPreferences): string {
 }
 
 /** Each choice in a line, by the page that changes it. */
-export function choiceTexts(choices: Choices): Record<'race' | 'running' | 'lifting' | 'days', string> {
+export function choiceTexts(
+  choices: Choices,
+): Record<'race' | 'running' | 'lifting' | 'days', string> {
   const { race, plan, liftProgram, preferences = {} } = choices;
   const { targetTimeSec } = race;
   const count = weeklyLifts(liftProgram, preferences.liftsPerWeek).length;

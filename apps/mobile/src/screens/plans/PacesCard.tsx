@@ -45,12 +45,19 @@ export function PacesCard({ journal, race }: { journal: Journal; race: Race }): 
         />
       ))}
       {race.date >= today && <OutlookNotice race={race} result={result} />}
-      <Button kind="outline" glyph="add" label={t('plans.result.add')} onPress={() => setAdding(true)} />
+      <Button
+        kind="outline"
+        glyph="add"
+        label={t('plans.result.add')}
+        onPress={() => setAdding(true)}
+      />
       {result && (
         <Button
           kind="link"
           label={t('plans.result.remove')}
-          onPress={() => void saveWithUndo([drop('RaceResult', result.id)], t('plans.result.removed'))}
+          onPress={() =>
+            void saveWithUndo([drop('RaceResult', result.id)], t('plans.result.removed'))
+          }
         />
       )}
       {adding && <ResultSheet onClose={() => setAdding(false)} />}

@@ -24,12 +24,15 @@ export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement 
   const today = useToday();
   const newest = latestResult(useJournal().RaceResult)?.date ?? '';
   const span = { from: plusMonths(today, -12), to: today };
-  const isRecent = (date: string): boolean => civilDate.safeParse(date).success && isWithin(date, span);
+  const isRecent = (date: string): boolean =>
+    civilDate.safeParse(date).success && isWithin(date, span);
   const form = useForm<DatedResult>({
     defaultValues: { resultDistance: '5K', resultTime: '', date: today },
     resolver: resolverFor((answers) => ({
       resultTime: finishTimeRule(answers.resultDistance),
-      date: z.string().refine(isRecent, t('plans.result.badDate', { date: dateText(span.from, 'full') })),
+      date: z
+        .string()
+        .refine(isRecent, t('plans.result.badDate', { date: dateText(span.from, 'full') })),
     })),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'date' });

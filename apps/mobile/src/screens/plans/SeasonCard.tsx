@@ -28,21 +28,26 @@ export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
   }, [weekOne, weeks]);
 
   const volumes = seasonVolume(journal, weekOne, weeks);
-  const bars = volumes.map(
-    ({ plannedKm, runKm }, index): Bar => ({
-      label: String(index + 1),
-      value: fromKm(runKm, unit),
-      top: { value: fromKm(Math.max(0, plannedKm - runKm), unit), hue: 'grey' },
-    }),
-  );
+  const bars = volumes.map(({ plannedKm, runKm }, index): Bar => ({
+    label: String(index + 1),
+    value: fromKm(runKm, unit),
+    top: { value: fromKm(Math.max(0, plannedKm - runKm), unit), hue: 'grey' },
+  }));
   const summary = t('plans.overview.weeksSummary', {
     weeks: weeksText(weeks),
     peak: volumeText(Math.max(0, ...volumes.map((week) => week.plannedKm)), unit),
-    run: volumeText(volumes.reduce((sum, week) => sum + week.runKm, 0), unit),
+    run: volumeText(
+      volumes.reduce((sum, week) => sum + week.runKm, 0),
+      unit,
+    ),
   });
   return (
     <Card title={t('plans.overview.weeks')}>
-      <BarChart summary={summary} unit={t('plans.chart.unit', { unit: t(`common.unit.${unit}`) })} bars={bars} />
+      <BarChart
+        summary={summary}
+        unit={t('plans.chart.unit', { unit: t(`common.unit.${unit}`) })}
+        bars={bars}
+      />
       <ChartKey blue={t('plans.overview.run')} grey={t('plans.overview.planned')} />
     </Card>
   );

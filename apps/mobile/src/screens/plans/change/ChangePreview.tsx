@@ -38,7 +38,11 @@ function Differences(props: Pick<Props, 'choices' | 'current'> & { built: Built 
   const after = { ...context, journal: applyEdits(context.journal, built.edits) };
   const [was, now] = [choiceTexts(current), choiceTexts(props.choices)];
   const rows = [
-    ...CHOICES.map((name) => ({ label: t(`plans.change.${name}`), before: was[name], text: now[name] })),
+    ...CHOICES.map((name) => ({
+      label: t(`plans.change.${name}`),
+      before: was[name],
+      text: now[name],
+    })),
     {
       label: t('plans.change.ahead'),
       before: workAheadText(workAhead(context.journal, today), units.distance),
@@ -76,7 +80,13 @@ function Differences(props: Pick<Props, 'choices' | 'current'> & { built: Built 
   );
 }
 
-export function ChangePreview({ choices, outcome, current, onClose, onSaved }: Props): ReactElement {
+export function ChangePreview({
+  choices,
+  outcome,
+  current,
+  onClose,
+  onSaved,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [saving, setSaving] = useState(false);
 
@@ -88,7 +98,9 @@ export function ChangePreview({ choices, outcome, current, onClose, onSaved }: P
 
   const actions = (
     <>
-      {outcome.ok && <Button label={t('plans.change.apply')} busy={saving} onPress={() => void apply()} />}
+      {outcome.ok && (
+        <Button label={t('plans.change.apply')} busy={saving} onPress={() => void apply()} />
+      )}
       <Button kind="outline" label={t('plans.change.keepEditing')} onPress={onClose} />
     </>
   );

@@ -15,7 +15,11 @@ export const PARTS = ['race', 'running', 'lifting', 'days', 'next'] as const;
 export type Part = (typeof PARTS)[number];
 
 /** The form, filled with what the athlete is on now. */
-export function answersFor(part: Part, current: Choices, { journal, today }: Backdrop): GoalAnswers {
+export function answersFor(
+  part: Part,
+  current: Choices,
+  { journal, today }: Backdrop,
+): GoalAnswers {
   const { race, plan, liftProgram, preferences = {} } = current;
   const units = unitsOf(journal.User[0]);
   const { firstWeekKm, firstLongKm } = figuresOf(plan);
