@@ -29,7 +29,7 @@ const LANE_RADII = [58, 82, 106, 130];
 function LanesAndPlate(): ReactElement {
   return (
     <View aria-hidden style={styles.art}>
-      <Svg width={220} height={220} fill="none" stroke={DARK.ink} strokeOpacity={0.06}>
+      <Svg width={220} height={220} fill="none" stroke={DARK.ink} strokeOpacity={0.045}>
         {LANE_RADII.map((r) => (
           <Path key={r} d={`M${190 - r} 0V40A${r} ${r} 0 0 0 190 ${40 + r}H220`} strokeWidth={2} />
         ))}

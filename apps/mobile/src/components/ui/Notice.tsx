@@ -37,7 +37,7 @@ export function Notice({ message, title, tone = 'info', glyph, children }: Props
         {title ? <Txt as="strong">{title}</Txt> : null}
         <Txt>{message}</Txt>
         {children && (
-          <Row wrap style={styles.buttons}>
+          <Row wrap gap="none" style={styles.buttons}>
             {children}
           </Row>
         )}
@@ -77,6 +77,6 @@ export function Waiting({ message }: Pick<Props, 'message'>): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { padding: space.snug, borderRadius: corner.card },
-  buttons: { columnGap: space.roomy, rowGap: 0 },
+  buttons: { columnGap: space.wide },
   blank: { alignItems: 'center', justifyContent: 'center', padding: space.roomy },
 });
