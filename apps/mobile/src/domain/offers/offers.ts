@@ -10,6 +10,7 @@ import { longRunCap } from './longRunCap';
 import { sessionsIn } from './preview';
 import { rescueOffers, restOffers } from './today';
 import type { Offer } from './types';
+import { conflictOffers } from './unplanned';
 
 /** No offer outlives this, so older refusals need not be read. */
 const OFFER_DAYS = 7;
@@ -49,7 +50,14 @@ function capOffers(context: DayContext): Offer[] {
   ];
 }
 
-const MOST_PRESSING_FIRST = [unfinishedOffers, restOffers, rescueOffers, capOffers, missedOffers];
+const MOST_PRESSING_FIRST = [
+  unfinishedOffers,
+  restOffers,
+  rescueOffers,
+  conflictOffers,
+  capOffers,
+  missedOffers,
+];
 
 /** What the plan has to ask today, the most pressing first. It stops looking once it has `most`. */
 export function offersFor(context: DayContext, most = Infinity): Offer[] {

@@ -30,7 +30,12 @@ export interface LoadReview {
   weeks: WeekLoad[];
   total: number;
   /** Null until there is a whole earlier week with training to compare with. */
-  comparison: { usual: number; weeks: number; verdict: 'lighter' | 'steady' | 'spike' } | null;
+  comparison: {
+    usual: number;
+    weeks: number;
+    partial: boolean;
+    verdict: 'lighter' | 'steady' | 'spike';
+  } | null;
 }
 
 function weekLoad(logs: Journal['SessionLog'], monday: CivilDate, lastDay = 6): WeekLoad {
@@ -64,6 +69,6 @@ export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate
   return {
     weeks: [...earlier.map((each) => weekLoad(logs, each)), week],
     total,
-    comparison: usual > 0 ? { usual, weeks: trained.length, verdict } : null,
+    comparison: usual > 0 ? { usual, weeks: trained.length, partial: lastDay < 6, verdict } : null,
   };
 }

@@ -6,10 +6,10 @@ import { t } from '@/i18n';
 
 import { dateText } from './dates';
 
-export const spanText = ({ from, to }: DateSpan): string =>
+export const spanText = ({ from, to }: DateSpan, style: 'short' | 'dayMonth' = 'short'): string =>
   from === to
-    ? dateText(from)
-    : t('today.absence.span', { from: dateText(from), to: dateText(to) });
+    ? dateText(from, style)
+    : t('today.absence.span', { from: dateText(from, style), to: dateText(to, style) });
 
 /** "Mon 4 Jan to Wed 6 Jan, ramping back until Sat 9 Jan". */
 export function absenceText(absence: Absence): string {

@@ -14,7 +14,9 @@ import { useDayPart } from '@/hooks/useDayPart';
 import { dateText } from '@/i18n/phrases/dates';
 import { dotted, logSummary } from '@/i18n/phrases/day';
 
+import { ProgressOffers } from '../maxes/ProgressOffers';
 import { Gate } from '../paywall/Gate';
+import { RaceCard } from '../race/RaceCard';
 import { RecoveryDetails } from '../recovery/RecoveryDetails';
 import { SyncNote } from '../welcome/SyncNote';
 import { Tomorrow, WeekSoFar } from './Ahead';
@@ -54,6 +56,8 @@ function DayPlan(): ReactElement {
       {offers.map((offer) => (
         <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
       ))}
+      {offers.length < MOST_OFFERS && <ProgressOffers />}
+      <RaceCard day={day} />
       {day.position && <Countdown position={day.position} today={today} />}
       {day.sessions.map((session) => (
         <SessionCard key={session.id} session={session} {...shared} />

@@ -1,0 +1,108 @@
+import { derivedId, type CivilDate, type PlannedSession } from '@rlt/records';
+
+import { drop, put, type Edit, type Journal } from '../journal/journal';
+import { datesIn, plusDays, type DateSpan } from '../time/civil';
+import { dayOf } from './day';
+import type { DayContext, DaySession, TrainingDay } from './types';
+
+/** With its 14 days of baseline, the oldest of these days is still in the journal. */
+const DAYS_BACK = 60;
+const DAYS_AHEAD = 6;
+
+/** A stored copy of something that `dayOf` works out. */
+export interface Mirror {
+  /** Stays the same from one run to the next. */
+  id: string;
+  /** What it should hold, as text that can be compared. */
+  value: string;
+  /** Null when it holds that already. */
+  edit: Edit | null;
+}
+
+function mirror<Fields extends object>(
+  id: string,
+  wanted: Fields,
+  stored: Partial<Fields> | undefined,
+  write: () => Edit,
+): Mirror {
+  const fields = Object.keys(wanted) as (keyof Fields)[];
+  const inStep = fields.every((field) => stored?.[field] === wanted[field]);
+  return { id, value: JSON.stringify(wanted), edit: inStep ? null : write() };
+}
+
+const byDay = <Dated extends { date: CivilDate }>(records: readonly Dated[]) =>
+  new Map(records.map((record) => [record.date, record]));
+
+function scoreMirrors(days: TrainingDay[], stored: Journal): Mirror[] {
+  const scores = byDay(stored.RecoveryScore);
+  return days.flatMap(({ date, recovery }) => {
+    const old = scores.get(date);
+    const key = `score ${date}`;
+    if (recovery?.state === 'building' && old) {
+      return { id: key, value: '', edit: drop('RecoveryScore', old.id) };
+    }
+    if (recovery?.state !== 'scored') return [];
+    const { score, band, inputsUsed } = recovery;
+    const wanted = { date, score, band, inputsUsed };
+    return mirror(key, wanted, old, () =>
+      put('RecoveryScore', { ...old, ...wanted, id: derivedId('RecoveryScore', date) }),
+    );
+  });
+}
+
+/** A past day keeps the target that it had, whatever the athlete weighs now. */
+function nutritionMirrors(days: TrainingDay[], stored: Journal, context: DayContext): Mirror[] {
+  const targets = byDay(stored.NutritionTarget);
+  return days.flatMap(({ date, nutrition, recovery, sessions }) => {
+    if (!nutrition || date < context.today) return [];
+    const old = targets.get(date);
+    const mayBeAdjusted = recovery?.state === 'denied' && sessions.some(({ log }) => !log);
+    if (old && mayBeAdjusted && stored.RecoveryScore.some((score) => score.date === date))
+      return [];
+    return mirror(`nutrition ${date}`, nutrition, old, () =>
+      put('NutritionTarget', { ...old, ...nutrition, id: derivedId('NutritionTarget', date) }),
+    );
+  });
+}
+
+function statusOf({ status, planned }: DaySession): PlannedSession['status'] {
+  if (status === 'done' || status === 'skipped') return status;
+  return planned.movedFrom ? 'moved' : 'planned';
+}
+
+function sessionMirrors(days: TrainingDay[], stored: Journal): Mirror[] {
+  const records = new Map(stored.PlannedSession.map((session) => [session.id, session]));
+  return days.flatMap(({ sessions, recovery }) =>
+    sessions.flatMap((session) => {
+      const old = records.get(session.id);
+      if (!old) return [];
+      const cannotTell = recovery?.state === 'denied' && !session.log;
+      const wanted = {
+        status: statusOf(session),
+        ...(!cannotTell && { adjustment: session.adjustment }),
+      };
+      return mirror(old.id, wanted, old, () => put('PlannedSession', { ...old, ...wanted }));
+    }),
+  );
+}
+
+/** During a lift every set is a change, and none of them touches another day. */
+function spanToMirror(context: DayContext): DateSpan {
+  const { today } = context;
+  return dayOf(context, today).sessions.some(({ status }) => status === 'started')
+    ? { from: today, to: today }
+    : { from: plusDays(today, -DAYS_BACK), to: plusDays(today, DAYS_AHEAD) };
+}
+
+/**
+ * The records that copy what `dayOf` gives, each with the edit that brings it up to date. A phone
+ * that is denied health access has no score, so it leaves alone whatever follows from one.
+ */
+export function mirrorsOf(context: DayContext, stored: Journal = context.journal): Mirror[] {
+  const days = datesIn(spanToMirror(context)).map((date) => dayOf(context, date));
+  return [
+    ...scoreMirrors(days, stored),
+    ...nutritionMirrors(days, stored, context),
+    ...sessionMirrors(days, stored),
+  ];
+}
