@@ -133,16 +133,17 @@ export class Device {
       const gone = isDeletion(reason);
       const unsent = gone ? 0 : account.progress.unsent + account.progress.rejected;
       const keep = !gone && (unsent > 0 || !counted);
-      const tokens = await storedTokens(vault, identity.userId).catch(report);
-      await vault.clear().catch(report);
-      if (tokens && !reason) revokeTokens(this.ports, tokens).catch(() => {});
-
       const next = {
         signedIn: null,
         kept: keep ? [...roster.kept, identity] : roster.kept,
         wiping: keep ? roster.wiping : [...roster.wiping, identity.userId],
       };
-      await writeRoster(storage, next);
+      // On a full disk this fails, and the wipe below makes room to write it again.
+      await writeRoster(storage, next).catch(report);
+
+      const tokens = await storedTokens(vault, identity.userId).catch(report);
+      await vault.clear().catch(report);
+      if (tokens && !reason) revokeTokens(this.ports, tokens).catch(() => {});
       await finishWiping(storage, next);
       if (reason) this.show({ account: undefined, departure: { reason, unsent } });
     });

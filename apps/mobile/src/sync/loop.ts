@@ -9,8 +9,8 @@ type Ports = Pick<DevicePorts, 'later' | 'random' | 'isForeground'>;
 
 /** Decides when to sync: soon after a save, every few seconds while open, less often after failures. */
 export class SyncLoop {
+  stopped = false;
   private failures = 0;
-  private stopped = false;
   private cancelTimer: (() => void) | undefined;
   private running: Promise<boolean> | undefined;
   private queued: Promise<boolean> | undefined;

@@ -13,8 +13,9 @@ import { failureOf } from '@/services/api/request';
 import { SyncLoop } from './loop';
 import type { DevicePorts } from './ports';
 import { pullChanges } from './pull';
-import { pushQueue, requeueRejected } from './push';
+import { pushQueue } from './push';
 import { Replica } from './replica';
+import { requeueRejected } from './requeue';
 
 export interface SyncProgress {
   /** `waiting` after a failure, until a later try succeeds. */
@@ -99,6 +100,7 @@ export class OpenAccount {
       this.lastFailure = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {
+      if (this.loop.stopped) return false;
       // An hour in a basement is one report, not a hundred.
       const failure = failureOf(error) ?? String(error);
       if (failure !== this.lastFailure) ports.report(error);

@@ -5,6 +5,7 @@ import type { AccountApi } from '@/services/api/accountApi';
 
 import { clockCorrection, entryOf } from './incoming';
 import type { Replica } from './replica';
+import { requeueAll } from './requeue';
 import { merged } from './versions';
 
 interface Page extends PullReply {
@@ -68,6 +69,7 @@ export async function pullChanges(
   let next: Promise<Page> | undefined = fetchPage(replica.store.head.cursor);
   while (next) {
     const page: Page = await next;
+    if (page.restarted) await requeueAll(replica);
     next = page.more ? fetchPage(page.cursor) : undefined;
     if (await replica.transact(() => absorb(replica, page))) onPage(page.changes.length);
     else next = fetchPage(replica.store.head.cursor);

@@ -1,4 +1,4 @@
-import { CLOCK_AHEAD, type Change, type PushReply, type RecordType } from '@rlt/records';
+import { CLOCK_AHEAD, type Change, type PushReply, type PushResult, type RecordType } from '@rlt/records';
 
 import { writesFor } from '@/data/storage/records';
 import { isSameVersion, typeOfShard, type Entry, type ShardName } from '@/data/storage/shard';
@@ -7,7 +7,7 @@ import type { AccountApi } from '@/services/api/accountApi';
 
 import { clockCorrection, entryOf } from './incoming';
 import type { Replica } from './replica';
-import { acknowledged, merged, restamped, type Stamper } from './versions';
+import { acknowledged, merged, restamped, timeOf, type Stamper } from './versions';
 
 /** Well under the server's limits, and under the 1 MB that proxies allow by default. */
 const BATCH = { changes: 1000, length: 500_000 };
@@ -47,12 +47,13 @@ async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
   return batch;
 }
 
-function settled(entry: Entry, result: PushReply['results'][number], stamper: Stamper) {
+function settled(entry: Entry, result: PushResult, stamper: Stamper): Entry {
   if (result.status === 'applied') return acknowledged(entry);
   if (result.status === 'stale') {
-    return (
-      (result.current && merged(entry, entryOf(result.current), stamper)) ?? acknowledged(entry)
-    );
+    const winner = result.current && entryOf(result.current);
+    // Our own stamp on other data: the version was sent before, and has been edited since.
+    if (winner && isSameVersion(winner, entry)) return restamped(entry, stamper, timeOf(winner));
+    return (winner && merged(entry, winner, stamper)) ?? acknowledged(entry);
   }
   if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
   return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
@@ -93,22 +94,4 @@ export async function pushQueue(
     fruitless = finished > 0 ? 0 : fruitless + 1;
   }
   throw new Error('The server neither takes nor rejects the queued changes');
-}
-
-/** Puts rejected records back in the queue, in case the server has since been updated. */
-export function requeueRejected(replica: Replica): Promise<void> {
-  return replica.transact(async () => {
-    const { store } = replica;
-    const names = Object.keys(store.head.queue).filter((name) => store.head.queue[name]!.rejected);
-    const writes = (await store.load(names)).flatMap((shard, index) =>
-      [...shard.values()]
-        .filter((entry) => entry.unsent?.rejected)
-        .map((entry) => ({
-          shard: names[index]!,
-          id: entry.id,
-          entry: { ...entry, unsent: { floor: entry.unsent!.floor } },
-        })),
-    );
-    if (writes.length > 0) await store.commit(writes);
-  });
 }

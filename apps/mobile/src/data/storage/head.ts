@@ -24,7 +24,8 @@ const headSchema = z.object({
   held: z.array(changeSchema),
   /** The server's clock minus this device's. */
   clockOffsetMs: z.number(),
-  years: z.record(z.string(), z.array(z.string())),
+  /** The shards that exist, by type and year, one bit a month. An undated type has the year ''. */
+  shards: z.record(z.string(), z.record(z.string(), z.int())),
   /** The shards that hold changes which the server lacks. */
   queue: z.record(z.string(), z.object({ unsent: z.int(), rejected: z.int() })),
   /** By type: the revision that last changed each month, rising in both month and revision. */
@@ -44,7 +45,7 @@ export const emptyHead = (deviceId: string): Head => ({
   restored: false,
   held: [],
   clockOffsetMs: 0,
-  years: {},
+  shards: {},
   queue: {},
   marks: {},
 });
@@ -59,6 +60,19 @@ export function parseHead(text: string | undefined): Head | undefined {
   const knewAll = RECORD_TYPES.every((type) => head.types.includes(type));
   return { ...head, types: RECORD_TYPES, cursor: knewAll ? head.cursor : '' };
 }
+
+function placeOf(name: ShardName): { type: RecordType; year: string; bit: number } {
+  const month = monthOfShard(name);
+  return { type: typeOfShard(name), year: month.slice(0, 4), bit: 1 << Number(month.slice(5)) };
+}
+
+export function hasShard(head: Head, name: ShardName): boolean {
+  const { type, year, bit } = placeOf(name);
+  return ((head.shards[type]?.[year] ?? 0) & bit) !== 0;
+}
+
+export const yearsOf = (head: Head, type: RecordType): string[] =>
+  Object.keys(head.shards[type] ?? {}).sort();
 
 function marksAfter(head: Head, name: ShardName): Head['marks'] {
   const [type, month] = [typeOfShard(name), monthOfShard(name)];
@@ -77,11 +91,10 @@ export function withShard(head: Head, name: ShardName, shard: Shard, edited: boo
   const queue = { ...head.queue, [name]: counts };
   if (counts.unsent + counts.rejected === 0) delete queue[name];
 
-  const [type, year] = [typeOfShard(name), monthOfShard(name).slice(0, 4)];
-  const known = head.years[type] ?? [];
-  const years =
-    !year || known.includes(year) ? head.years : { ...head.years, [type]: [...known, year].sort() };
-  return { ...head, queue, years, marks: edited ? marksAfter(head, name) : head.marks };
+  const { type, year, bit } = placeOf(name);
+  const years = { ...head.shards[type], [year]: (head.shards[type]?.[year] ?? 0) | bit };
+  const shards = { ...head.shards, [type]: years };
+  return { ...head, queue, shards, marks: edited ? marksAfter(head, name) : head.marks };
 }
 
 /** Changes whenever a record of the type does, in a month before `month`. */

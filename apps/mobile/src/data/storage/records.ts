@@ -2,7 +2,7 @@ import { isDailyType, type RecordType } from '@rlt/records';
 
 import type { DateSpan } from '@/domain/time/civil';
 
-import type { Head } from './head';
+import { hasShard, yearsOf, type Head } from './head';
 import {
   homeShard,
   monthOfShard,
@@ -41,7 +41,7 @@ export async function locate(
     const missed = [...refs.keys()].filter((index) => !found[index] && refs[index]!.type === type);
     if (missed.length === 0) continue;
     const ids = missed.map((index) => refs[index]!.id);
-    const candidates = await store.directory.candidates(type, store.head.years[type] ?? [], ids);
+    const candidates = await store.directory.candidates(type, yearsOf(store.head, type), ids);
     await store.load(candidates.flat());
     missed.forEach((index, at) => {
       found[index] = candidates[at]!.map((shard) => lookIn(shard, ids[at]!)).find(Boolean);
@@ -65,10 +65,8 @@ export const touchesSpan = (name: ShardName, { from, to }: DateSpan): boolean =>
 /** The shards that may hold records of a type, oldest first. */
 export function shardsOf(head: Head, type: RecordType, span?: DateSpan): ShardName[] {
   if (!isDailyType(type)) return [type];
-  const years = head.years[type] ?? [];
-  if (!span) return years.flatMap((year) => shardsOfYear(type, year));
-  return years
-    .filter((year) => year >= span.from.slice(0, 4) && year <= span.to.slice(0, 4))
+  return yearsOf(head, type)
+    .filter((year) => !span || (year >= span.from.slice(0, 4) && year <= span.to.slice(0, 4)))
     .flatMap((year) => shardsOfYear(type, year))
-    .filter((name) => touchesSpan(name, span));
+    .filter((name) => hasShard(head, name) && (!span || touchesSpan(name, span)));
 }

@@ -1,5 +1,5 @@
 import { Directory, isDirectoryKey } from './directory';
-import { emptyHead, parseHead, withShard, type Head } from './head';
+import { emptyHead, hasShard, parseHead, withShard, type Head } from './head';
 import type { KeyValue } from './keyValue';
 import { readRedoLog, redoKeys, writeRedoLog } from './redoLog';
 import {
@@ -55,11 +55,14 @@ export class ShardStore {
   }
 
   async load(names: ShardName[]): Promise<Shard[]> {
-    const missing = [...new Set(names)].filter((name) => !this.cache.has(name));
-    const texts = await this.read(missing);
-    for (const [index, name] of missing.entries()) {
-      const shard = parseShard(texts[index]);
-      if (!shard) await this.setAside(name, texts[index]!);
+    const wanted = [...new Set(names)].filter((name) => !this.cache.has(name));
+    const texts = await this.read(wanted);
+    for (const [index, name] of wanted.entries()) {
+      const text = texts[index];
+      // While the redo log is owed, the head can name a shard that is not there yet.
+      const lost = text === undefined && this.head.redoParts === 0 && hasShard(this.head, name);
+      const shard = lost ? undefined : parseShard(text);
+      if (!shard) await this.setAside(name, text ?? '');
       this.cache.set(name, shard ?? new Map());
     }
     return names.map((name) => this.cache.get(name)!);
@@ -132,6 +135,8 @@ export class ShardStore {
   }
 
   private async reopen(text: string | undefined): Promise<void> {
+    // Never equal to a stored head, so that a reopening which fails half way is done again.
+    this.headText &&= 'stale';
     this.cache.clear();
     this.owed.clear();
     this.directory.forget();
@@ -142,7 +147,7 @@ export class ShardStore {
     this.head = head;
     const { shards } = await this.shardsAfter(redo);
     const values = await this.valuesOf(shards);
-    // Set last, so that a reopening which fails half way is done again.
+    // Setting a shard aside has written a newer head.
     if (this.head === head) this.headText = text;
     await this.adopt(shards, values);
   }
@@ -171,7 +176,7 @@ export class ShardStore {
     try {
       await this.writeHead(this.head);
       await this.folder.write([[`damaged/${name}`, text]]);
-      await this.folder.remove([name]);
+      await this.folder.write([[name, shardText(new Map())]]);
     } catch (error) {
       this.ports.report(error);
     }

@@ -1,0 +1,183 @@
+import { derivedId, type Credentials, type RunLog } from '@rlt/records';
+
+import { drop, put, type Saved } from '@/domain/journal/journal';
+
+import type { OpenAccount } from '../openAccount';
+import { daysFromNow, planEdits, runEdit } from './edits';
+import { Ledger } from './ledger';
+import { settle, TestPhone, type Network } from './testPhone';
+import { UnreliableNetwork } from './unreliableNetwork';
+
+const MINUTE = 60_000;
+const CLOCK_ERRORS = [0, 24 * 60 * MINUTE, -24 * 60 * MINUTE, 4 * MINUTE, -4 * MINUTE];
+/** Days from now: in the journal, long out of it, and in other years. */
+const DATES = [0, 0, -1, -35, 40, -200, -420, 300];
+const PLAN_DATES = [0, 31, 62];
+const CONTESTED_IDS = [1, 2, 3, 4].map((n) => derivedId('SessionLog', 'contested', n));
+
+export const serialOf = (log: RunLog): number => Math.round(log.run.km * 10);
+
+function seededRandom(seed: number): () => number {
+  let state = Math.imul(seed, 0x9e3779b1) | 1;
+  return () => {
+    state ^= state << 13;
+    state ^= state >>> 17;
+    state ^= state << 5;
+    return (state >>> 0) / 2 ** 32;
+  };
+}
+
+/** One random history of three phones on one account. It needs Jest's fake `Date`. */
+export class Simulation {
+  readonly ledger = new Ledger();
+  readonly network: UnreliableNetwork;
+  readonly phones: TestPhone[];
+  readonly savedPlans: string[] = [];
+  readonly events = { launches: 0, signIns: 0, damaged: 0, failedSaves: 0 };
+  private readonly random: () => number;
+  private ids = 0;
+
+  constructor(
+    private readonly seed: number,
+    private readonly server: Network,
+    private readonly credentials: Credentials,
+  ) {
+    this.random = seededRandom(seed);
+    this.network = new UnreliableNetwork(server, this.random);
+    this.phones = [0, 1, 2].map(() => new TestPhone(server, this.random, this.newId));
+  }
+
+  async run(steps: number): Promise<void> {
+    for (const [index, phone] of this.phones.entries()) {
+      phone.clockErrorMs = this.pick(CLOCK_ERRORS);
+      await phone.enter(index === 0 ? 'signup' : 'signin', this.credentials);
+      phone.network = this.network.send;
+    }
+    for (let step = 0; step < steps; step++) {
+      const phone = this.pick(this.phones);
+      if (await this.revive(phone)) await this.act(phone, phone.account);
+      // Left unsettled, the next action lands in the middle of this one's writes.
+      if (this.random() < 0.7) await settle();
+      jest.setSystemTime(Date.now() + Math.floor(this.random() ** 4 * 3000));
+      this.phones.forEach((each) => this.expectWholePlans(each));
+    }
+    await this.calmDown();
+  }
+
+  private readonly newId = (): string => derivedId('SessionLog', this.seed, this.ids++);
+
+  private pick<Item>(items: readonly Item[]): Item {
+    return items[Math.floor(this.random() * items.length)]!;
+  }
+
+  private async act(phone: TestPhone, account: OpenAccount): Promise<void> {
+    const soon = Math.floor(this.random() * 12);
+    const actions: [weight: number, action: () => unknown][] = [
+      [50, () => this.network.step()],
+      [12, () => void account.loop.now()],
+      [2, () => phone.fireTimers()],
+      [4, () => this.write(phone, this.newId())],
+      [14, () => this.write(phone, this.pick(CONTESTED_IDS))],
+      [6, () => this.mirror(account)],
+      [2, () => this.plan(account)],
+      [4, () => (phone.writesUntilKill = soon)],
+      [1, () => (phone.writesUntilFull = soon)],
+      [3, () => (phone.writesUntilFull = Infinity)],
+      [2, () => (phone.clockErrorMs = this.pick(CLOCK_ERRORS))],
+      [0.5, () => jest.setSystemTime(Date.now() + 20 * MINUTE)],
+      [0.5, () => this.damage(phone)],
+      [0.3, () => void phone.device.signOut().catch(() => {})],
+    ];
+    let roll = this.random() * actions.reduce((sum, [weight]) => sum + weight, 0);
+    await actions.find(([weight]) => (roll -= weight) < 0)![1]();
+  }
+
+  /** Restarts a killed app and signs in again where needed. False if it cannot be used yet. */
+  private async revive(phone: TestPhone): Promise<boolean> {
+    if (!phone.alive) {
+      this.events.launches++;
+      await phone.launch();
+    }
+    if (phone.alive && !phone.device.state.account) {
+      this.events.signIns++;
+      phone.writesUntilFull = Infinity;
+      phone.network = this.server;
+      const entered = phone.device.enter('signin', this.credentials);
+      await Promise.race([entered.then(() => phone.sync()), phone.killed]);
+      phone.network = this.network.send;
+    }
+    return phone.alive && !!phone.device.state.account;
+  }
+
+  /** Creates, edits, moves to another month, or deletes. */
+  private async write(phone: TestPhone, id: string): Promise<void> {
+    const { account } = phone;
+    const read = account.replica.history('SessionLog').catch(() => undefined);
+    const logs = await Promise.race([read, phone.killed]);
+    if (!logs || phone.device.state.account !== account) return;
+    const seen = logs.find((log) => log.id === id) as RunLog | undefined;
+    const deletes = !!seen && this.random() < 0.25;
+    const attempt = this.ledger.begin(phone, id, deletes, seen && serialOf(seen));
+    const date = daysFromNow(this.pick(DATES));
+    account.save([deletes ? drop('SessionLog', id) : runEdit(attempt.serial / 10, date, id)]).then(
+      () => (attempt.outcome = 'saved'),
+      () => {
+        attempt.outcome = 'failed';
+        this.events.failedSaves++;
+      },
+    );
+  }
+
+  /** Rewrites a record with the distance that this phone sees, which may be out of date. */
+  private mirror(account: OpenAccount): void {
+    const logs = account.replica.journal.SessionLog as Saved<RunLog>[];
+    const log = this.pick(logs.filter(({ id }) => CONTESTED_IDS.includes(id)));
+    if (!log) return;
+    const run = { ...log.run, effort: (log.run.effort % 10) + 1 };
+    account.save([put('SessionLog', { ...log, run })], true).catch(() => {});
+  }
+
+  private plan(account: OpenAccount): void {
+    const edits = planEdits(PLAN_DATES.map(daysFromNow), this.newId);
+    account.save(edits).then(
+      () => this.savedPlans.push(edits.at(-1)!.id),
+      () => {},
+    );
+  }
+
+  /** Spoils a value that holds nothing unsent, which no one could bring back. */
+  private async damage(phone: TestPhone): Promise<void> {
+    await settle();
+    phone.kill();
+    const keys = [...phone.disk.keys()];
+    if (keys.some((key) => key.includes('/redo/'))) return;
+    const spare = keys.filter((key) => /\/(SessionLog|head)/.test(key));
+    const key = this.pick(spare.filter((it) => !phone.disk.get(it)!.includes('"floor"')));
+    if (!key) return;
+    if (this.random() < 0.3) phone.disk.delete(key);
+    else phone.disk.set(key, phone.disk.get(key)!.slice(0, -1));
+    this.ledger.forget(phone);
+    this.events.damaged++;
+  }
+
+  private expectWholePlans(phone: TestPhone): void {
+    const journal = phone.device.state.account?.replica.journal;
+    for (const { id } of journal?.Enrollment ?? []) {
+      const sessions = journal!.PlannedSession.filter((session) => session.enrollmentId === id);
+      if (sessions.length !== PLAN_DATES.length) throw new Error('A plan lacks its sessions');
+    }
+  }
+
+  private async calmDown(): Promise<void> {
+    for (const phone of this.phones) phone.writesUntilKill = phone.writesUntilFull = Infinity;
+    await this.network.heal();
+    // A pass to send, one to find damage in old months, and one to receive.
+    for (const phone of [...this.phones, ...this.phones, ...this.phones]) {
+      do {
+        await settle();
+        await this.revive(phone);
+      } while (!(await phone.sync()));
+      await phone.account.replica.history('SessionLog');
+    }
+  }
+}
