@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { PUSH_LIMITS, type Change, type Credentials, type PullReply } from '@rlt/records';
+import { pullReply, PUSH_LIMITS, type Change, type Credentials, type PullReply } from '@rlt/records';
 
 import { startStandIn, type StandIn } from '../../../../api/src/testing/standIn';
 import { TestPhone, type Network } from './testPhone';
@@ -10,37 +10,36 @@ export const newCredentials = (): Credentials => ({
   password: 'correct horse battery',
 });
 
-/** Reaches the real server in this process, with no socket. */
-export const networkTo =
-  ({ app }: Pick<StandIn, 'app'>): Network =>
-  async (url, { method, headers, body }) => {
+/** Reaches the stand-in, whatever address the phone was built with. */
+const networkTo =
+  (standIn: StandIn): Network =>
+  async (url, init) => {
     const { pathname, search } = new URL(url);
-    const reply = await app.inject({
-      method: method as 'GET',
-      url: pathname + search,
-      headers: headers as Record<string, string>,
-      payload: body as string | undefined,
-    });
-    return { status: reply.statusCode, text: async () => reply.body };
+    const reply = await fetch(standIn.url + pathname + search, { ...init, signal: null });
+    const text = await reply.text();
+    return { status: reply.status, text: async () => text };
   };
 
-/** Speaks to the server directly, as another client would. */
-export function directClient({ app }: Pick<StandIn, 'app'>, phone: TestPhone) {
-  const headers = () => ({ authorization: `Bearer ${JSON.parse(phone.keychain!).accessToken}` });
+/** Speaks to the server directly with a phone's token, as another client would. */
+function directClient({ url }: StandIn, phone: TestPhone) {
+  const headers = () => ({
+    authorization: `Bearer ${JSON.parse(phone.keychain!).accessToken}`,
+    'content-type': 'application/json',
+  });
   return {
     async push(all: Change[]): Promise<void> {
       for (let at = 0; at < all.length; at += PUSH_LIMITS.changes) {
-        const payload = { changes: all.slice(at, at + PUSH_LIMITS.changes) };
-        const url = '/sync/push';
-        const { body } = await app.inject({ method: 'POST', url, headers: headers(), payload });
-        if (!body.includes('"applied"') || body.includes('"rejected"')) throw new Error(body);
+        const body = JSON.stringify({ changes: all.slice(at, at + PUSH_LIMITS.changes) });
+        const reply = await fetch(`${url}/sync/push`, { method: 'POST', headers: headers(), body });
+        const text = await reply.text();
+        if (!reply.ok || text.includes('"rejected"')) throw new Error(text);
       }
     },
     async records(): Promise<Change[]> {
       const changes: Change[] = [];
       for (let page = { cursor: '', more: true } as PullReply; page.more; ) {
-        const url = `/sync/pull?since=${page.cursor}`;
-        page = (await app.inject({ url, headers: headers() })).json();
+        const reply = await fetch(`${url}/sync/pull?since=${page.cursor}`, { headers: headers() });
+        page = pullReply.parse(await reply.json());
         changes.push(...page.changes);
       }
       return changes;
@@ -52,7 +51,7 @@ export function directClient({ app }: Pick<StandIn, 'app'>, phone: TestPhone) {
 export function withServer() {
   let standIn: StandIn;
   beforeAll(async () => {
-    standIn = await startStandIn({ listen: false });
+    standIn = await startStandIn();
   });
   afterEach(() => {
     standIn.faults.failWith = null;
