@@ -2,7 +2,8 @@ import { failureOf } from '@/services/api/request';
 
 import { runEdit } from './testing/edits';
 import { OFFLINE, settle, type TestPhone, type Network } from './testing/testPhone';
-import { newCredentials, withServer } from './testing/testServer';
+import { newCredentials } from './testing/testServer';
+import { withServer } from './testing/withServer';
 
 const server = withServer();
 

@@ -6,7 +6,7 @@ import { failureOf } from '@/services/api/request';
 import { POLL_MS } from './loop';
 import { changeFrom, dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
 import { OFFLINE, settle, TestPhone, type Network } from './testing/testPhone';
-import { withServer } from './testing/testServer';
+import { withServer } from './testing/withServer';
 
 const server = withServer();
 const DAY_MS = 86_400_000;

@@ -3,7 +3,8 @@ import { RECORD_TYPES, type RunLog } from '@rlt/records';
 import { journalStartOn } from './openAccount';
 import { daysFromNow } from './testing/edits';
 import { serialOf, Simulation } from './testing/simulation';
-import { newCredentials, withServer } from './testing/testServer';
+import { newCredentials } from './testing/testServer';
+import { withServer } from './testing/withServer';
 
 /** `SYNC_HISTORIES=1000` runs them all. */
 const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 20);

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { pullReply, PUSH_LIMITS, type Change, type Credentials, type PullReply } from '@rlt/records';
 
-import { startStandIn, type StandIn } from '../../../../api/src/testing/standIn';
-import { TestPhone, type Network } from './testPhone';
+import type { StandIn } from '../../../../api/src/testing/standIn';
+import type { Network, TestPhone } from './testPhone';
 
 export const newCredentials = (): Credentials => ({
   email: `${randomUUID()}@example.com`,
@@ -11,7 +11,7 @@ export const newCredentials = (): Credentials => ({
 });
 
 /** Reaches the stand-in, whatever address the phone was built with. */
-const networkTo =
+export const networkTo =
   (standIn: StandIn): Network =>
   async (url, init) => {
     const { pathname, search } = new URL(url);
@@ -21,7 +21,7 @@ const networkTo =
   };
 
 /** Speaks to the server directly with a phone's token, as another client would. */
-function directClient({ url }: StandIn, phone: TestPhone) {
+export function directClient({ url }: StandIn, phone: TestPhone) {
   const headers = () => ({
     authorization: `Bearer ${JSON.parse(phone.keychain!).accessToken}`,
     'content-type': 'application/json',
@@ -43,31 +43,6 @@ function directClient({ url }: StandIn, phone: TestPhone) {
         changes.push(...page.changes);
       }
       return changes;
-    },
-  };
-}
-
-/** One server for a test file, and new phones and accounts on it. */
-export function withServer() {
-  let standIn: StandIn;
-  beforeAll(async () => {
-    standIn = await startStandIn();
-  });
-  afterEach(() => {
-    standIn.faults.failWith = null;
-  });
-  afterAll(() => standIn.close());
-
-  const online: Network = (url, init) => networkTo(standIn)(url, init);
-  return {
-    online,
-    faults: () => standIn.faults,
-    direct: (phone: TestPhone) => directClient(standIn, phone),
-    async signUp() {
-      const credentials = newCredentials();
-      const phone = await new TestPhone(online).enter('signup', credentials);
-      const signIn = () => new TestPhone(online).enter('signin', credentials);
-      return { credentials, phone, signIn };
     },
   };
 }

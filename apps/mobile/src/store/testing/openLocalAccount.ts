@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
+import { deviceStorage } from '@/data/storage/deviceStorage';
+import { writeRoster } from '@/data/storage/roster';
+import type { Edit } from '@/domain/journal/journal';
+
+import { resumeAccount } from '../account';
+import { thisDevice } from '../device';
+
+/** Opens a new account on the real store, with sync switched off. Gives its user id. */
+export async function openLocalAccount(edits: readonly Edit[] = []): Promise<string> {
+  const signedIn = { userId: randomUUID(), email: 'athlete@example.com' };
+  await writeRoster(deviceStorage, { signedIn, kept: [], wiping: [] });
+  const unsubscribe = thisDevice.subscribe(() => thisDevice.state.account?.loop.stop());
+  await resumeAccount();
+  unsubscribe();
+  const account = thisDevice.state.account!;
+  await account.load(true);
+  await account.save(edits);
+  return signedIn.userId;
+}
