@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+import { pullReply } from '@rlt/records';
+
+import { expect, MONDAY, openTab, signIn, test, type Athlete } from './support';
+
+const syncNote = (page: Page) => page.getByText('Will sync later').filter({ visible: true });
+const loggedRun = (page: Page, km: string) =>
+  page.getByText(new RegExp(`${km} km`)).filter({ visible: true }).first();
+const signInButton = (page: Page) => page.getByRole('button', { name: 'Sign in' });
+
+async function openRunLog(page: Page): Promise<void> {
+  await page.goto(`/run?date=${MONDAY}`);
+  await expect(page.getByRole('button', { name: 'Save run' })).toBeVisible();
+}
+
+async function saveRun(page: Page, km: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Distance' }).fill(km);
+  await page.getByRole('textbox', { name: 'Duration' }).fill('42:00');
+  await page.getByRole('radio', { name: 'Effort 5' }).click();
+  await page.getByRole('button', { name: 'Save run' }).click();
+  await expect(loggedRun(page, km)).toBeVisible();
+}
+
+async function confirmInSettings(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+async function runsOnServer(page: Page, { accessToken }: Athlete): Promise<unknown[]> {
+  const reply = await page.request.get('/sync/pull?since=', {
+    headers: { authorization: `Bearer ${accessToken}` },
+  });
+  const { changes } = pullReply.parse(await reply.json());
+  return changes.filter(({ type }) => type === 'SessionLog').map(({ data }) => data);
+}
+
+/** Every key and value that the origin holds, in IndexedDB and localStorage. */
+async function storedText(page: Page): Promise<string> {
+  return JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
+}
+
+test('check 8: a run logged offline reaches the other phone', async ({
+  page,
+  context,
+  openAthlete,
+  anotherPhone,
+}) => {
+  const athlete = await openAthlete();
+  const other = await anotherPhone(athlete);
+  await openRunLog(page);
+  await context.setOffline(true);
+  await saveRun(page, '7.3');
+  await expect(syncNote(page)).toBeVisible();
+  expect(await runsOnServer(other, athlete)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(loggedRun(other, '7.3')).toBeVisible({ timeout: 15_000 });
+  expect(await runsOnServer(other, athlete)).toMatchObject([{ run: { km: 7.3 } }]);
+  await expect(syncNote(page)).toHaveCount(0);
+});
+
+test('check 11: a deleted account leaves nothing, and starts afresh', async ({
+  page,
+  openAthlete,
+  anotherPhone,
+}) => {
+  const athlete = await openAthlete({ today: '2027-02-08', lived: true });
+  const other = await anotherPhone(athlete);
+  await openRunLog(other);
+  await other.context().setOffline(true);
+  await other.getByRole('textbox', { name: 'Distance' }).fill('7.3');
+  await other.getByRole('textbox', { name: 'Duration' }).fill('42:00');
+  await other.getByRole('radio', { name: 'Effort 5' }).click();
+  await other.getByRole('button', { name: 'Save run' }).click();
+  await expect(syncNote(other)).toBeVisible();
+  expect(await storedText(page)).toContain('SessionLog');
+
+  await confirmInSettings(page, 'Delete account');
+  await expect(page.getByText('Your account and all of its records have been')).toBeVisible();
+  await other.context().setOffline(false);
+  await expect(other.getByText('Your account was deleted')).toBeVisible();
+  for (const phone of [page, other]) {
+    await expect.poll(() => storedText(phone)).not.toMatch(`${athlete.userId}`);
+    expect(await storedText(phone)).not.toMatch(/SessionLog|Token|example\.com|Marathon/);
+  }
+
+  await signIn(page, athlete);
+  await page.getByRole('button', { name: 'Start fresh with these details' }).click();
+  await expect(page).toHaveURL(/onboarding/);
+  await signIn(other, athlete);
+  await expect(other).toHaveURL(/onboarding/);
+  expect(await storedText(other)).not.toContain('SessionLog/');
+});
+
+test('case 16: a forced sign-out keeps an offline run', async ({ page, server, openAthlete }) => {
+  const athlete = await openAthlete();
+  await openRunLog(page);
+  server.faults.failWith = 503;
+  await saveRun(page, '7.3');
+  await expect(syncNote(page)).toBeVisible();
+
+  server.faults.failWith = 401;
+  await page.reload();
+  await expect(page.getByText(/You were signed out.*safe on this device/)).toBeVisible();
+  server.faults.failWith = null;
+  await signIn(page, athlete);
+  await expect(loggedRun(page, '7.3')).toBeVisible();
+  await expect.poll(() => runsOnServer(page, athlete)).toHaveLength(1);
+});
+
+test('deleting the account needs a connection', async ({ page, context, openAthlete }) => {
+  await openAthlete();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await context.setOffline(true);
+  await confirmInSettings(page, 'Delete account');
+  await expect(page.getByText('Connect and try again')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
+test('two tabs share one store, with no server', async ({ page, context, server, openAthlete }) => {
+  await openAthlete();
+  server.faults.failWith = 503;
+  const tab = await context.newPage();
+  await Promise.all([openRunLog(page), openRunLog(tab)]);
+  await Promise.all([saveRun(page, '7.3'), saveRun(tab, '8.4')]);
+  await expect(loggedRun(page, '8.4')).toBeVisible();
+  await expect(loggedRun(tab, '7.3')).toBeVisible();
+
+  await confirmInSettings(tab, 'Sign out');
+  await expect(signInButton(page)).toBeVisible();
+});
