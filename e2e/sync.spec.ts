@@ -5,7 +5,10 @@ import { expect, MONDAY, openTab, signIn, test, type Athlete } from './support';
 
 const syncNote = (page: Page) => page.getByText('Will sync later').filter({ visible: true });
 const loggedRun = (page: Page, km: string) =>
-  page.getByText(new RegExp(`${km} km`)).filter({ visible: true }).first();
+  page
+    .getByText(new RegExp(`${km} km`))
+    .filter({ visible: true })
+    .first();
 const signInButton = (page: Page) => page.getByRole('button', { name: 'Sign in' });
 
 async function openRunLog(page: Page): Promise<void> {

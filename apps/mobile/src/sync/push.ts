@@ -1,4 +1,10 @@
-import { CLOCK_AHEAD, type Change, type PushReply, type PushResult, type RecordType } from '@rlt/records';
+import {
+  CLOCK_AHEAD,
+  type Change,
+  type PushReply,
+  type PushResult,
+  type RecordType,
+} from '@rlt/records';
 
 import { writesFor } from '@/data/storage/records';
 import { isSameVersion, typeOfShard, type Entry, type ShardName } from '@/data/storage/shard';

@@ -43,7 +43,10 @@ describe('a save', () => {
     const run = runEdit(8);
     const phone = await offlinePhone([run]);
     const before = new Map(phone.disk);
-    const edits = [runEdit(9, daysFromNow(40), run.id), ...planEdits([0, 40, 400].map(daysFromNow))];
+    const edits = [
+      runEdit(9, daysFromNow(40), run.id),
+      ...planEdits([0, 40, 400].map(daysFromNow)),
+    ];
     const outcomes = new Set<string>();
     for (let round = 0; round < 60; round++) {
       phone.disk.clear();

@@ -12,7 +12,8 @@ export interface Stamper {
   now: number;
 }
 
-export const timeOf = (entry: Entry | undefined): number => (entry ? Date.parse(entry.updatedAt) : 0);
+export const timeOf = (entry: Entry | undefined): number =>
+  entry ? Date.parse(entry.updatedAt) : 0;
 
 const editTime = (after: number, { now }: Stamper): number =>
   Math.max(now, after + ROOM_FOR_MIRRORS_MS);
@@ -53,6 +54,7 @@ export function merged(
   if (isSameVersion(local, remote)) return local.unsent && acknowledged(local);
   if (!isNewer(remote, local)) return undefined;
   // An earlier edit of our own is ahead only because the clock was put right in between.
-  const ownEarlierEdit = local.unsent && local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
+  const ownEarlierEdit =
+    local.unsent && local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
   return ownEarlierEdit ? restamped(local, stamper, timeOf(remote)) : remote;
 }

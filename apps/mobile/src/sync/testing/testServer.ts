@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { pullReply, PUSH_LIMITS, type Change, type Credentials, type PullReply } from '@rlt/records';
+import {
+  pullReply,
+  PUSH_LIMITS,
+  type Change,
+  type Credentials,
+  type PullReply,
+} from '@rlt/records';
 
 import type { StandIn } from '../../../../api/src/testing/standIn';
 import type { Network, TestPhone } from './testPhone';
@@ -37,7 +43,7 @@ export function directClient({ url }: StandIn, phone: TestPhone) {
     },
     async records(): Promise<Change[]> {
       const changes: Change[] = [];
-      for (let page = { cursor: '', more: true } as PullReply; page.more; ) {
+      for (let page = { cursor: '', more: true } as PullReply; page.more;) {
         const reply = await fetch(`${url}/sync/pull?since=${page.cursor}`, { headers: headers() });
         page = pullReply.parse(await reply.json());
         changes.push(...page.changes);
