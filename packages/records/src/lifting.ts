@@ -78,6 +78,8 @@ export const loggedSetSchema = openObject({
   /** Which of the log's prescribed sets it was. A set that the athlete added has none. */
   index: setIndex.optional(),
   at: instant.optional(),
+  /** A lift that began on the phone can still have sets from the watch. */
+  source: z.literal('watch').optional(),
 });
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
 

@@ -69,7 +69,8 @@ async function logSet(target: LogTarget, report: SetReport): Promise<boolean> {
   const exercise = report.exercise ?? planned;
   if (!exercise) return false;
   const place = exercise === planned ? index : undefined;
-  const log = withSet(before, { id, index: place, exercise, reps, kg, rpe, at: at.toISOString() });
+  const set: LoggedSet = { id, index: place, exercise, reps, kg, rpe, at: at.toISOString() };
+  const log = withSet(before, source === 'watch' ? { ...set, source } : set);
   // A repeat is written again, so that its answer also waits for the storage.
   const stored = saveEdits([liftEdit(log)]);
   if (log === before || !log.inProgress || !log.startedAt) return stored;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isBelowBar } from '@/domain/lifting/exercises';
 import type { SetLine } from '@/domain/logging/lines';
 import type { WeightUnit } from '@/domain/units/units';
-import { exerciseName, setLines, setText } from '@/i18n/phrases/lifting';
+import { exerciseName, repsAtLoad, setText } from '@/i18n/phrases/lifting';
 
 import { Column, Hero, Pill, Row, Txt } from '../ui';
 
@@ -24,8 +24,6 @@ export function SetHero({ line, lastTime, eased, skipAdvised, unit }: Props): Re
   const notes = [
     planned.allOut && t('lifting.logger.allOut'),
     isBelowBar(planned, unit) && t('lifting.sets.belowBar'),
-    lastTime.length > 0 &&
-      t('lifting.logger.lastTime', { sets: setLines(lastTime, unit).join(', ') }),
   ].filter(Boolean);
   return (
     <Hero label={t('lifting.logger.current')}>
@@ -40,6 +38,11 @@ export function SetHero({ line, lastTime, eased, skipAdvised, unit }: Props): Re
       <Column gap="hair">
         <Txt as="banner">{exerciseName(exercise)}</Txt>
         <Txt as="lead">{t('lifting.logger.planned', { set: setText(planned, unit) })}</Txt>
+        {lastTime.length > 0 && (
+          <Txt ink="muted">
+            {t('lifting.logger.lastTime', { sets: repsAtLoad(lastTime, unit) })}
+          </Txt>
+        )}
         {notes.length > 0 && <Txt ink="muted">{notes.join(' ')}</Txt>}
       </Column>
     </Hero>

@@ -95,7 +95,9 @@ describe('5/3/1', () => {
   ])('after missed reps, "%s" leads to a next cycle at %d kg', (answer, kg) => {
     const athlete = lifter();
     athlete.lift(short('squat'));
-    expect(offersOf(athlete)).toMatchObject([{ reason: 'missedReps', lifts: [{ exercise: 'squat' }] }]);
+    expect(offersOf(athlete)).toMatchObject([
+      { reason: 'missedReps', lifts: [{ exercise: 'squat' }] },
+    ]);
     athlete.set('squat', answeredLoad(athlete.journal, athlete.standing('squat'), answer));
     expect(offersOf(athlete)).toEqual([]);
     athlete.repeat(7);

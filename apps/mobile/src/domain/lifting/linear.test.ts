@@ -25,7 +25,12 @@ describe('5×5', () => {
     expect(athlete.plan('squat')[0]).toBe('5×105 5×105 5×105 5×105 5×105');
     expect(athlete.load('bench')).toBe(52.5);
     const [next, later] = athlete.ahead();
-    expect(next?.origins[0]).toMatchObject({ kg: 105, cause: 'rise', fromKg: 100, provisional: false });
+    expect(next?.origins[0]).toMatchObject({
+      kg: 105,
+      cause: 'rise',
+      fromKg: 100,
+      provisional: false,
+    });
     expect(later?.origins[0]).toMatchObject({ kg: 105, provisional: true });
   });
 
@@ -52,7 +57,9 @@ describe('5×5', () => {
 
   it('fails a lighter load, builds on a heavier one, and passes over a lift that was left out', () => {
     const athlete = new Lifter('5x5');
-    athlete.lift((set) => (set.exercise === 'row' ? null : { kg: set.exercise === 'squat' ? 97.5 : 60 }));
+    athlete.lift((set) =>
+      set.exercise === 'row' ? null : { kg: set.exercise === 'squat' ? 97.5 : 60 },
+    );
     expect(athlete.standing('squat')).toMatchObject({ kg: 100, failures: 1 });
     expect(athlete.standing('bench')).toMatchObject({ kg: 62.5, failures: 0 });
     expect(athlete.standing('row')).toMatchObject({ kg: 35, failures: 0 });
@@ -84,7 +91,9 @@ describe('5×5', () => {
     athlete.lift();
     const log = athlete.lift();
     expect(athlete.load('squat')).toBe(110);
-    athlete.apply(put('SessionLog', { ...log, sets: log.sets.map((set) => ({ ...set, reps: 4 })) }));
+    athlete.apply(
+      put('SessionLog', { ...log, sets: log.sets.map((set) => ({ ...set, reps: 4 })) }),
+    );
     expect(athlete.standing('squat')).toMatchObject({ kg: 105, failures: 1 });
     athlete.apply(drop('SessionLog', log.id));
     expect(athlete.standing('squat')).toMatchObject({ kg: 105, failures: 0 });

@@ -12,7 +12,9 @@ import { standingsOf } from './standings';
 import { Lifter, short, START } from './testing/lifter';
 
 const allOutLifts = (athlete: Lifter) => [
-  ...new Set(athlete.ahead().flatMap(({ sets }) => sets.filter((s) => s.allOut).map((s) => s.exercise))),
+  ...new Set(
+    athlete.ahead().flatMap(({ sets }) => sets.filter((s) => s.allOut).map((s) => s.exercise)),
+  ),
 ];
 
 it('estimates a 1RM from a recent best', () => {
@@ -58,7 +60,12 @@ describe('over any history', () => {
       days: fc.integer({ min: 2, max: 4 }),
       oneRepMaxKg: fc.record({ squat: max, bench: max, deadlift: max, press: max }),
       steps: fc.array(
-        fc.tuple(fc.constantFrom(...deeds), program, max, fc.constantFrom(undefined, ...LIFT_TAPERS)),
+        fc.tuple(
+          fc.constantFrom(...deeds),
+          program,
+          max,
+          fc.constantFrom(undefined, ...LIFT_TAPERS),
+        ),
         { minLength: 8, maxLength: 20 },
       ),
     })
@@ -72,7 +79,8 @@ describe('over any history', () => {
         if (deed === 'edit') athlete.set('squat', { kg });
         if (deed === 'hold') athlete.set('bench', { hold: 'always' });
         if (deed === 'enrol') athlete.enrol(next, taper);
-        if (deed === 'unit') athlete.apply(put('User', { ...athlete.journal.User[0]!, weightUnit: 'lb' }));
+        if (deed === 'unit')
+          athlete.apply(put('User', { ...athlete.journal.User[0]!, weightUnit: 'lb' }));
       }
       return athlete;
     });
@@ -95,7 +103,9 @@ describe('over any history', () => {
     const property = fc.property(lives, fc.nat(40), fc.nat(10), (athlete, days, extra) => {
       const { journal, today } = athlete;
       const before = [plusDays(START, days), today].sort()[0]!;
-      const checkpoint = JSON.parse(JSON.stringify(checkpointOf(journal, journal.SessionLog, before)));
+      const checkpoint = JSON.parse(
+        JSON.stringify(checkpointOf(journal, journal.SessionLog, before)),
+      );
       // Some of the older logs are in the journal too, as after a look back in the calendar.
       const SessionLog = journal.SessionLog.filter((log) => log.date >= plusDays(before, -extra));
       const recent = { ...journal, SessionLog };

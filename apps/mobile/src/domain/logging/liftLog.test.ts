@@ -56,7 +56,9 @@ it('carries a changed load to the next like set only', () => {
 });
 
 it('fills in the open sets as planned, without the optional one', () => {
-  expect(withRestAsPlanned(withSkipped(STARTED, 0)).sets.map((set) => set.index)).toEqual([1, 2, 4]);
+  expect(withRestAsPlanned(withSkipped(STARTED, 0)).sets.map((set) => set.index)).toEqual([
+    1, 2, 4,
+  ]);
 });
 
 it('leaves no log when nothing was lifted', () => {
@@ -67,7 +69,14 @@ it('leaves no log when nothing was lifted', () => {
 
 it('numbers warm-ups apart from work sets, and an added set after them', () => {
   const lines = linesOf(withSet(STARTED, { exercise: 'bench', reps: 8, kg: 50 }));
-  expect(lines.map(({ n, of }) => `${n}/${of}`)).toEqual(['1/1', '1/3', '2/3', '3/3', '1/2', '2/2']);
+  expect(lines.map(({ n, of }) => `${n}/${of}`)).toEqual([
+    '1/1',
+    '1/3',
+    '2/3',
+    '3/3',
+    '1/2',
+    '2/2',
+  ]);
 });
 
 it('gives last time’s work sets from an earlier day', () => {

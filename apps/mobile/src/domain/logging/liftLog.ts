@@ -120,7 +120,7 @@ export const hasRoomForSet = (sheet: LiftSheet): boolean =>
 export const volumeKg = (sets: readonly LoggedSet[]): number =>
   sets.reduce((total, { reps, kg }) => total + reps * kg, 0);
 
-/** The work sets of the last session before a day that held this exercise. */
+/** The heaviest work sets of the last session before a day that held this exercise. */
 export function lastTime(
   logs: Journal['SessionLog'],
   exercise: string,
@@ -131,5 +131,7 @@ export function lastTime(
       (set) => set.exercise === exercise && log.prescribed?.[set.index ?? -1]?.role !== 'warmup',
     );
   const last = liftLogsOf(logs).findLast((log) => log.date < before && workOf(log).length > 0);
-  return last ? workOf(last) : [];
+  const work = last ? workOf(last) : [];
+  const heaviest = Math.max(...work.map((set) => set.kg));
+  return work.filter((set) => set.kg === heaviest);
 }

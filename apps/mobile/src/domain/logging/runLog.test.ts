@@ -9,7 +9,13 @@ const DAY = '2027-02-09';
 
 function workout(id: string, from: string, to: string, km: number, day = DAY): StoreWorkout {
   const [start, end] = [new Date(`${day}T${from}`), new Date(`${day}T${to}`)];
-  return { id, km, start: start.toISOString(), end: end.toISOString(), durationSec: (+end - +start) / 1000 };
+  return {
+    id,
+    km,
+    start: start.toISOString(),
+    end: end.toISOString(),
+    durationSec: (+end - +start) / 1000,
+  };
 }
 
 const WATCH = workout('watch', '07:00:00', '07:40:00', 8);
@@ -55,7 +61,11 @@ it('offers the run nearest to the planned distance first', () => {
 });
 
 it('doubts a pace that no one runs', () => {
-  expect([45, 2700, 45 * 3600].map((seconds) => paceDoubt(8, seconds))).toEqual(['fast', null, 'slow']);
+  expect([45, 2700, 45 * 3600].map((seconds) => paceDoubt(8, seconds))).toEqual([
+    'fast',
+    null,
+    'slow',
+  ]);
 });
 
 it('logs only real days that have come', () => {

@@ -143,6 +143,8 @@ export const lifting = {
     hold: 'Hold this load',
     holdNote: 'It stops rising until you switch this off.',
     held: 'Held',
+    week: 'Next: cycle {{cycle}}, week {{week}} of 4.',
+    deload: 'Next: the deload of cycle {{cycle}}.',
     saved: '{{lift}} is now {{load}}.',
   },
   offer: {

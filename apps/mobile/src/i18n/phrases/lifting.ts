@@ -38,11 +38,17 @@ export function liftTitle(sets: readonly { exercise: string }[]): string {
 const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;
 const isBodyweight = (set: SetFigures): boolean => set.kg === 0 && !isTracked(set.exercise);
 
-/** "5+ × 107.5 kg", or "8 reps" at bodyweight. */
-export const setText = (set: SetFigures, unit: WeightUnit): string =>
-  isBodyweight(set)
-    ? t('lifting.sets.reps', { count: set.reps, reps: repsFigure(set) })
-    : t('lifting.sets.one', { reps: repsFigure(set), load: weightText(set.kg, unit) });
+/** Sets at one load: "5, 5, 4 × 100 kg", or "8, 7 reps" at bodyweight. */
+export function repsAtLoad(sets: readonly SetFigures[], unit: WeightUnit): string {
+  const last = sets.at(-1);
+  if (!last) return '';
+  const reps = sets.map(repsFigure).join(', ');
+  return isBodyweight(last)
+    ? t('lifting.sets.reps', { count: last.reps, reps })
+    : t('lifting.sets.one', { reps, load: weightText(last.kg, unit) });
+}
+
+export const setText = (set: SetFigures, unit: WeightUnit): string => repsAtLoad([set], unit);
 
 /** One line for each run of like sets: "5 × 5 × 100 kg". */
 export function setLines(sets: readonly SetFigures[], unit: WeightUnit): string[] {

@@ -1,6 +1,7 @@
 import type { CivilDate, LiftLog } from '@rlt/records';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { SetHero } from '@/components/lifting/SetHero';
 import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
@@ -24,6 +25,9 @@ import { LiftFigures } from './LiftFigures';
 import { SetEntryCard } from './SetEntryCard';
 import { useSetEntry } from './useSetEntry';
 
+/** Below this height the live figures give way, so that the steppers stay in view. */
+const SHORT_SCREEN = 700;
+
 interface Props {
   target: LogTarget;
   session?: DayLift;
@@ -38,6 +42,7 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const logs = useJournal().SessionLog;
   const today = useToday();
   const isLive = log ? !!log.startedAt : date === today;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   useWorkoutDevice(isLive);
 
   const sheet: LiftSheet = log ?? { prescribed: session?.sets, sets: [] };
@@ -47,6 +52,9 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const left = lines.filter(
     (line) => !line.done && !line.skipped && !line.planned?.optional,
   ).length;
+  // A tap paints the next set and the rest at once; the totals and the list follow a frame later.
+  const listed = useDeferredValue(sheet);
+  const listedIndex = useDeferredValue(entry.index);
   const [asking, setAsking] = useState(false);
 
   async function finish(): Promise<void> {
@@ -56,6 +64,14 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
     leaveLogger(isLive);
   }
 
+  const figures = (
+    <LiftFigures
+      sets={listed.sets}
+      startedAt={log?.startedAt}
+      running={date === today}
+      unit={unit}
+    />
+  );
   const finishLink = log && (
     <Button
       kind="link"
@@ -71,12 +87,7 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
       aside={current && finishLink}
       dock={<LiftDock entry={entry} lines={lines} onFinish={() => void finish()} />}
     >
-      <LiftFigures
-        sets={sheet.sets}
-        startedAt={log?.startedAt}
-        running={date === today}
-        unit={unit}
-      />
+      {!isShort && figures}
       {current ? (
         <>
           <SetHero
@@ -97,6 +108,7 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
           />
         </Card>
       )}
+      {isShort && figures}
       {!isLive && left > 0 && (
         <Button
           kind="outline"
@@ -106,8 +118,8 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
       )}
       <EditableSets
         target={target}
-        sheet={sheet}
-        currentIndex={entry.index}
+        sheet={listed}
+        currentIndex={listedIndex}
         onChoose={entry.choose}
       />
       {asking && (

@@ -18,6 +18,13 @@ export function MaxesScreen(): ReactElement {
   const standings = useStandings();
   const [editing, setEditing] = useState<LoadOrigin>();
   const program = standings[0]?.program ?? '5/3/1';
+  const noteOf = (lift: LoadOrigin): string =>
+    program === '5/3/1'
+      ? t(lift.deload ? 'lifting.maxes.deload' : 'lifting.maxes.week', {
+          cycle: lift.cycle,
+          week: lift.week,
+        })
+      : originText(lift, unit);
   return (
     <Page
       title={t(`lifting.maxes.title.${kindOf(program)}`)}
@@ -33,7 +40,7 @@ export function MaxesScreen(): ReactElement {
             <ListRow
               glyph="barbell-outline"
               title={exerciseName(lift.exercise)}
-              note={originText(lift, unit)}
+              note={noteOf(lift)}
               end={
                 <Column gap="hair">
                   <Txt as="heading">{weightText(lift.kg, unit)}</Txt>

@@ -8,7 +8,14 @@ import {
   type PrescribedSet,
 } from '@rlt/records';
 
-import { applyEdits, EMPTY_JOURNAL, put, type Edit, type Journal, type Saved } from '../../journal/journal';
+import {
+  applyEdits,
+  EMPTY_JOURNAL,
+  put,
+  type Edit,
+  type Journal,
+  type Saved,
+} from '../../journal/journal';
 import { calendarOf } from '../../schedule/timeline';
 import { plusDays } from '../../time/civil';
 import { fromKg, roundTo, type WeightUnit } from '../../units/units';
@@ -51,7 +58,11 @@ export class Lifter {
     this.unit = options.unit ?? 'kg';
     const maxes = { squat: 200, bench: 100, deadlift: 220, press: 60, ...options.oneRepMaxKg };
     const body = { sex: 'female', birthYear: 1990, heightCm: 170, weightKg: 65 } as const;
-    const account = { id: derivedId('User'), email: 'a@example.com', createdAt: `${START}T06:00:00Z` };
+    const account = {
+      id: derivedId('User'),
+      email: 'a@example.com',
+      createdAt: `${START}T06:00:00Z`,
+    };
     this.apply(
       put('User', { ...account, ...body, units: 'metric', weightUnit: this.unit }),
       ...startingMaxes(program, maxes, START, this.unit),
