@@ -80,6 +80,9 @@ const widgetPlugins: Plugins = [
   ],
 ];
 
+// An export makes no Xcode project, and would only print this plugin's warning about a team id.
+const watchPlugins: Plugins = process.argv.includes('export') ? [] : ['@bacons/apple-targets'];
+
 const firebasePlugins: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
@@ -141,7 +144,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       '@react-native-community/datetimepicker',
       ...healthPlugins,
       ...widgetPlugins,
-      '@bacons/apple-targets',
+      ...watchPlugins,
       ...(firebase ? firebasePlugins : []),
     ],
     extra: { crashReports: firebase !== null },

@@ -1,1 +1,5 @@
 import 'expo-router/entry';
+
+import { startCompanions } from './src/store/companions';
+
+startCompanions();

@@ -1,7 +1,10 @@
 import { join } from 'node:path';
+import { runInNewContext } from 'node:vm';
 
-import { bundle, ROOT } from './expo';
-import { hasAll, noneOf, type Finding } from './findings';
+import { MEDIUM_TEXTS, textsIn, TIMELINE } from '@/services/widgets/testing/timeline';
+
+import { bundle, ROOT, widgetRuntime } from './expo';
+import { exactly, hasAll, noneOf, type Finding } from './findings';
 
 // Each is a text that only a native adapter, or the library behind it, brings into a bundle.
 const EVERY_PHONE = ['ExpoNotificationScheduler', 'NativeRNFBTurboCrashlytics', 'ExpoSecureStore'];
@@ -16,6 +19,29 @@ const WEAR = ['WearConnectivityTask', 'ExpoNotificationScheduler', 'Subscription
 const found = (code: string, texts: string[]): string[] =>
   texts.filter((text) => code.includes(text));
 
+/** The layout is in the bundle as a string, which the widget's process evaluates. */
+function checkWidgetLayout(iosBundle: string, runtime: string): Finding {
+  const literal = /(["'`])function\(props,environment\)(?:\\.|(?!\1).)*\1/.exec(iosBundle)?.[0];
+  if (!literal) throw new Error("The iOS bundle does not hold the widget's layout as text.");
+  const look = {
+    link: 'runlift:///',
+    ground: 'navy',
+    ink: 'white',
+    muted: 'grey',
+    run: 'blue',
+    lift: 'red',
+  };
+  const props = JSON.stringify({ content: TIMELINE[0]?.content, look });
+  const tree = runInNewContext(`${runtime};
+    globalThis.__expoWidgetLayout = eval('(' + ${literal} + ')');
+    __expoWidgetRender(${props}, { widgetFamily: 'systemMedium' })`);
+  return exactly(
+    "The iOS bundle's widget draws in the widget runtime",
+    textsIn(tree),
+    MEDIUM_TEXTS,
+  );
+}
+
 export function checkBundles(scratch: string): Finding[] {
   const ios = bundle(join(ROOT, 'apps/mobile'), 'ios', scratch);
   const android = bundle(join(ROOT, 'apps/mobile'), 'android', scratch);
@@ -23,8 +49,7 @@ export function checkBundles(scratch: string): Finding[] {
   return [
     hasAll('The iOS bundle holds its native adapters', ios, [...EVERY_PHONE, ...IOS_ONLY]),
     noneOf("The iOS bundle holds none of Android's", found(ios, ANDROID_ONLY)),
-    // Once compiled as ordinary code, these names would be minified away.
-    hasAll("The iOS bundle holds the widget's layout as text", ios, ['widgetURL(look.link)']),
+    checkWidgetLayout(ios, widgetRuntime(join(ROOT, 'apps/mobile'), scratch)),
     hasAll('The Android bundle holds its native adapters', android, [
       ...EVERY_PHONE,
       ...ANDROID_ONLY,

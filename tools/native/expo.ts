@@ -13,10 +13,16 @@ export const filesIn = (folder: string, ending: string): string[] =>
     .filter((file) => file.endsWith(ending))
     .map((file) => join(folder, file));
 
-function run(script: string, app: string, args: string[]): string {
+function run(script: string, app: string, args: string[], env = {}): string {
   return execFileSync(process.execPath, [join(ROOT, 'node_modules/expo/bin', script), ...args], {
     cwd: app,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' },
+    env: {
+      ...process.env,
+      ...env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_GIT_STATUS: '1',
+    },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'pipe'],
     maxBuffer: 64 * 1024 * 1024,
@@ -30,6 +36,22 @@ export function bundle(app: string, platform: Platform, scratch: string): string
   return filesIn(output, '.js')
     .map((file) => textOf(file))
     .join('\n');
+}
+
+/** The script that runs inside the iOS widget's process, built as Xcode's build step builds it. */
+export function widgetRuntime(app: string, scratch: string): string {
+  const library = join(ROOT, 'node_modules/expo-widgets');
+  const output = join(scratch, 'widget-runtime.js');
+  const files = ['--entry-file', join(library, 'bundle/index.ts'), '--bundle-output', output];
+  run(
+    'cli',
+    app,
+    ['export:embed', '--platform', 'ios', '--dev', 'false', '--skip-server', ...files],
+    {
+      EXPO_OVERRIDE_METRO_CONFIG: join(library, 'metro.config.js'),
+    },
+  );
+  return textOf(output);
 }
 
 const NOT_COPIED =

@@ -35,7 +35,7 @@ export function mismatches(source: string, struct: string, message: unknown): st
   const { structs, enums } = declarationsOf(source);
 
   function compare(type: string, value: unknown, path: string): string[] {
-    const wrong = [`${path} is not a ${type}`];
+    const wrong = [`${path} does not fit ${type}`];
     if (type.endsWith('?'))
       return value === undefined ? [] : compare(type.slice(0, -1), value, path);
     if (type.startsWith('[')) {

@@ -41,12 +41,12 @@ export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
   useEffect(() => wrist.start(), [wrist]);
   const view = useStore(wrist.view);
   const [height, setHeight] = useState(0);
-  const { face, unsentSets } = view;
+  const { face, unsentSets, settling } = view;
   return (
     <ScrollView
       // A new set starts at the top, with its own planned reps.
       key={face.kind === 'set' ? `${face.set.index} ${face.set.reps}` : face.kind}
-      style={styles.screen}
+      style={[styles.screen, settling && styles.settling]}
       showsVerticalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
@@ -67,6 +67,7 @@ export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: '#000000' },
+  settling: { pointerEvents: 'none' },
   dial: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 16 },
   below: { paddingBottom: 40 },
 });

@@ -10,6 +10,8 @@ export interface WristView {
   now: number;
   /** Completed sets that the phone has not stored yet. */
   unsentSets: number;
+  /** A press now would be the second half of a double tap. */
+  settling: boolean;
 }
 
 export interface Wrist {
@@ -22,7 +24,11 @@ export interface Wrist {
   finish(): void;
 }
 
+/** A tap before it is given its id, its owner and its time. */
+type Deed<Each = Tap> = Each extends Tap ? Omit<Each, 'id' | 'account' | 'session' | 'at'> : never;
+
 const TICK_MS = 250;
+const DOUBLE_TAP_MS = 400;
 const RESEND_MS = 5_000;
 /** The phone's messages can be lost too, so the watch asks now and then. */
 const ASK_MS = 30_000;
@@ -36,8 +42,15 @@ export function createWrist(device: WatchDevice): Wrist {
   let memory: WatchMemory = { taps: [] };
   let phoneIsNewer = false;
   let reportedAt = 0;
+  let tappedAt = 0;
   let restEndsAt: number | null = null;
-  const view = createStore<WristView>(() => ({ face: faceOf(memory, 0), now: 0, unsentSets: 0 }));
+  const view = createStore<WristView>(() => ({
+    face: faceOf(memory, 0),
+    now: 0,
+    unsentSets: 0,
+    settling: false,
+  }));
+  const isSettling = (): boolean => Math.abs(Date.now() - tappedAt) < DOUBLE_TAP_MS;
 
   function show(): void {
     const now = Date.now();
@@ -51,7 +64,7 @@ export function createWrist(device: WatchDevice): Wrist {
     }
     const unsentSets = tapsToSend(memory).filter((tap) => tap.kind === 'set').length;
     // The time moves only during a rest, so that a still screen is not drawn again.
-    const next = { face, now: endsAt ? now : 0, unsentSets };
+    const next = { face, now: endsAt ? now : 0, unsentSets, settling: isSettling() };
     if (JSON.stringify(next) !== JSON.stringify(view.getState())) view.setState(next);
   }
 
@@ -81,17 +94,18 @@ export function createWrist(device: WatchDevice): Wrist {
     if (Math.abs(Date.now() - reportedAt) >= (waiting ? RESEND_MS : ASK_MS)) report();
   }
 
-  function tap(kind: Tap['kind'], set?: ShownSet): void {
+  function tap(deed: Deed): void {
     const account = memory.briefing?.account;
     const session = memory.briefing?.lift?.session;
-    if (!account || !session) return;
-    const { face } = view.getState();
-    // A second press can land before the screen has moved on from the set.
-    if (set && !(face.kind === 'set' && face.set.index === set.index)) return;
-    const lifted = set && { index: set.index, exercise: set.exercise, reps: set.reps, kg: set.kg };
-    const made = { id: device.newId(), kind, account, session, at: Date.now(), set: lifted } as Tap;
+    if (!account || !session || isSettling()) return;
+    tappedAt = Date.now();
+    const made = { ...deed, id: device.newId(), account, session, at: tappedAt };
     remember({ ...memory, taps: [...memory.taps, made] });
     report();
+  }
+
+  function tapSet(kind: 'set' | 'skipSet', { index, exercise, reps, kg }: ShownSet): void {
+    tap({ kind, set: { index, exercise, reps, kg } });
   }
 
   function start(): () => void {
@@ -121,9 +135,9 @@ export function createWrist(device: WatchDevice): Wrist {
   return {
     view,
     start,
-    complete: (set, reps) => tap('set', { ...set, reps }),
-    skipSet: (set) => tap('skipSet', set),
-    skipRest: () => tap('skipRest'),
-    finish: () => tap('finish'),
+    complete: (set, reps) => tapSet('set', { ...set, reps }),
+    skipSet: (set) => tapSet('skipSet', set),
+    skipRest: () => tap({ kind: 'skipRest' }),
+    finish: () => tap({ kind: 'finish' }),
   };
 }

@@ -1,5 +1,39 @@
-import { followNotificationPermission } from './reminders';
+import { recordError } from '@/services/crash';
+import { push } from '@/services/push';
 
+import { onAccountClosed, useAccount } from './account';
+import { followNotificationPermission } from './reminders';
+import { followMorningReminders } from './remindersMorning';
+import { clearWatch, followWatch, listenToWatch } from './watch';
+import { answerWidgetRequests, clearWidgets, followWidgets } from './widgets';
+
+function clearAll(deletedAccount?: string): void {
+  void push.cancelAll();
+  clearWidgets().catch(recordError);
+  clearWatch(deletedAccount);
+}
+
+/** Called once at launch: the watch and the widgets can call on the app while it shows no screen. */
+export function startCompanions(): () => void {
+  answerWidgetRequests();
+  const stops = [
+    listenToWatch(),
+    onAccountClosed(({ userId, reason }) => clearAll(reason === 'deleted' ? userId : undefined)),
+    // A first launch, or the one after a sign-out that a kill cut short.
+    useAccount.subscribe(({ stage }, before) => {
+      if (stage === 'signedOut' && before.stage === 'starting') clearAll();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Keeps the watch, the widgets and the reminders in step with the plan. */
 export function followCompanions(): () => void {
-  return followNotificationPermission();
+  const stops = [
+    followNotificationPermission,
+    followMorningReminders,
+    followWatch,
+    followWidgets,
+  ].map((follow) => follow());
+  return () => stops.forEach((stop) => stop());
 }

@@ -15,12 +15,12 @@ export function SetFace({ set, onComplete }: Props): ReactElement {
   const [reps, setReps] = useState(set.reps);
   return (
     <>
-      <View style={styles.heading}>
+      <View>
         <Line look="accent">{set.caption}</Line>
         <Line look="title" role="heading">
           {set.name}
         </Line>
-        <Line look="title">{set.load}</Line>
+        <Line look="load">{set.load}</Line>
       </View>
       <View style={styles.stepper}>
         <Key
@@ -46,7 +46,6 @@ export function SetFace({ set, onComplete }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { maxWidth: '80%' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   count: { minWidth: 60 },
 });

@@ -43,6 +43,7 @@ export function Key({ label, sign, main, disabled, onPress }: KeyProps): ReactEl
 const looks = StyleSheet.create({
   clock: { color: DARK.ink, fontSize: 44, lineHeight: 48, fontWeight: '800' },
   figure: { color: DARK.ink, fontSize: 24, lineHeight: 26, fontWeight: '800' },
+  load: { color: DARK.ink, fontSize: 20, lineHeight: 23, fontWeight: '800' },
   title: { color: DARK.ink, fontSize: 15, lineHeight: 19, fontWeight: '700' },
   accent: { color: DARK.coral.text, fontSize: 12, lineHeight: 15, fontWeight: '700' },
   note: { color: DARK.muted, fontSize: 12, lineHeight: 15 },

@@ -1,4 +1,26 @@
 export const companions = {
   channel: { rest: 'Rest timer', plan: 'Morning reminder' },
   restOver: { title: 'Rest is over', body: 'Time for your next set.' },
+  morning: { title: 'Today’s training', raceDay: 'Race day' },
+  watch: {
+    allOut: 'All-out set',
+    optional: 'Optional set',
+    skipAdvised: 'Skip advised',
+    bodyweight: 'Bodyweight',
+  },
+  widget: {
+    name: 'Run + Lift',
+    restDay: 'Rest day',
+    more: '+{{count}} more',
+    done: 'Done',
+    started: 'Under way',
+    eased: 'Eased',
+    pushed: 'Extra set',
+    toRace_one: 'day to the {{race}}',
+    toRace_other: 'days to the {{race}}',
+    race: { '5K': '5K', '10K': '10K', HM: 'half marathon', M: 'marathon' },
+    subscription: 'Subscription needed',
+    stale: 'Open the app to see today’s plan',
+    signedOut: 'Sign in to see today’s plan',
+  },
 };

@@ -1,0 +1,41 @@
+import type { User } from '@rlt/records';
+import type { ShownLift } from '@rlt/watch';
+
+import type { DayLift } from '@/domain/day/types';
+import { isTracked } from '@/domain/lifting/exercises';
+import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
+import { unitsOf } from '@/domain/units/units';
+import { openSetsOf, type OpenSet } from '@/domain/watch/watchLift';
+import { t } from '@/i18n';
+
+import { exerciseName, liftTitle } from './lifting';
+import { weightText } from './measures';
+
+function captionOf({ role, allOut, optional, n, of }: OpenSet, lift: DayLift): string {
+  if (optional) return t(`companions.watch.${lift.skipAdvised ? 'skipAdvised' : 'optional'}`);
+  if (allOut) return t('companions.watch.allOut');
+  return t(`lifting.logger.position.${role}`, { n, of });
+}
+
+/** A lift with every word and figure worked out, so that a watch has only to show it. */
+export function shownLift(lift: DayLift, user: User | undefined): ShownLift {
+  return {
+    session: lift.id,
+    title: liftTitle(lift.sets),
+    started: lift.status === 'started',
+    finished: lift.status === 'done',
+    sets: openSetsOf(lift).map((set) => ({
+      index: set.index,
+      exercise: set.exercise,
+      reps: set.reps,
+      kg: set.kg,
+      name: exerciseName(set.exercise),
+      caption: captionOf(set, lift),
+      load:
+        set.kg === 0 && !isTracked(set.exercise)
+          ? t('companions.watch.bodyweight')
+          : weightText(set.kg, unitsOf(user).weight),
+      restSec: restSecAfter(set.exercise, restLengthsOf(user)),
+    })),
+  };
+}

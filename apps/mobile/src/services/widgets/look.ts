@@ -1,0 +1,16 @@
+import { createURL } from 'expo-linking';
+
+import { DARK, LIGHT } from '@/theme/palette';
+
+type Hex = `#${string}`;
+
+/** A widget is the navy hero in small, by day and by night. */
+export const COLOURS = {
+  ground: LIGHT.hero as Hex,
+  ink: DARK.ink as Hex,
+  muted: DARK.muted as Hex,
+  run: DARK.blue.mark as Hex,
+  lift: DARK.coral.mark as Hex,
+};
+
+export const todayLink = (): string => createURL('/');

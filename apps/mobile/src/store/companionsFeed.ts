@@ -1,0 +1,58 @@
+import { recordError } from '@/services/crash';
+import { isForeground, onForeground } from '@/services/lifecycle';
+
+import { useAccount } from './account';
+import { onDayChange } from './day';
+import { useJournalStore } from './journal';
+
+const entitlementNow = () => useJournalStore.getState().journal.Entitlement[0];
+
+/** The moment in ms at which the last known entitlement ends; 0 when there is none. */
+export function entitledUntil(): number {
+  const entitlement = entitlementNow();
+  return entitlement && entitlement.status !== 'expired' ? Date.parse(entitlement.expiresAt) : 0;
+}
+
+type Subscribe = (listener: () => void) => () => void;
+
+const onEntitlementChange: Subscribe = (listener) =>
+  useJournalStore.subscribe(({ journal }, before) => {
+    if (journal.Entitlement !== before.journal.Entitlement) listener();
+  });
+
+/**
+ * Runs `publish` at the start, and `delayMs` after the day, the entitlement or one of `others`
+ * changes: off the tap's path, and once for a burst. Returns the way to stop.
+ */
+export function publishOnChange(
+  publish: () => unknown,
+  delayMs: number,
+  others: Subscribe[] = [],
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function run(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    try {
+      // The journal empties on sign-out, a moment before this is stopped.
+      if (useAccount.getState().stage === 'open') await publish();
+    } catch (error) {
+      recordError(error);
+    }
+  }
+
+  function soon(): void {
+    // Timers do not run in the background, where a watch's sets still arrive.
+    if (!isForeground()) void Promise.resolve().then(run);
+    else timer ??= setTimeout(run, delayMs);
+  }
+
+  const sources = [onDayChange, onEntitlementChange, onForeground, ...others];
+  const stops = sources.map((subscribe) => subscribe(soon));
+  soon();
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,96 @@
+import { readTaps, WATCH_FORMAT, type Briefing } from '@rlt/watch';
+
+import { civilDateOf, localTime, plusDays } from '@/domain/time/civil';
+import { liftForWatch } from '@/domain/watch/watchLift';
+import { shownLift } from '@/i18n/phrases/watch';
+import { recordError } from '@/services/crash';
+import { watchLink } from '@/services/watch';
+
+import { useAccount } from './account';
+import { useClock } from './clock';
+import { entitledUntil, publishOnChange } from './companionsFeed';
+import { dayContext } from './day';
+import { useRestTimer } from './restTimer';
+import { storeTaps } from './watchTaps';
+
+type Content = Omit<Briefing, 'v' | 'type' | 'sentAt'>;
+
+const DELAY_MS = 100;
+
+let following = false;
+/** A message that came while the account was still opening, as one that wakes the app does. */
+let early: unknown;
+let answering = Promise.resolve();
+let last = { text: '', sentAt: 0 };
+let stored: string[] = [];
+let restEndsAt: number | undefined;
+let deletedAccount: string | undefined;
+
+function send(content: Content, evenIfSame: boolean): void {
+  const text = JSON.stringify(content);
+  if (text === last.text && !evenIfSame) return;
+  last = { text, sentAt: Date.now() };
+  const briefing: Briefing = { v: WATCH_FORMAT, type: 'briefing', sentAt: last.sentAt, ...content };
+  watchLink.send(JSON.stringify(briefing));
+}
+
+function brief(evenIfSame = false): void {
+  const { stage, userId } = useAccount.getState();
+  const erase = deletedAccount;
+  if (stage === 'signedOut')
+    send({ entitledUntil: 0, validUntil: 0, stored: [], erase }, evenIfSame);
+  if (stage !== 'open' || !userId || !following) return;
+
+  const context = dayContext();
+  const lift = liftForWatch(context, Date.now());
+  const rest = useRestTimer.getState();
+  // A rest that ran out keeps its end, or a watch that is a moment behind would lose its haptic.
+  restEndsAt = rest.endsAt ?? (rest.over ? restEndsAt : undefined);
+  send(
+    {
+      account: userId,
+      entitledUntil: entitledUntil(),
+      validUntil: localTime(plusDays(context.today, 1), 0).getTime(),
+      lift: lift && shownLift(lift, context.journal.User[0]),
+      restEndsAt,
+      stored,
+      erase,
+    },
+    evenIfSame,
+  );
+}
+
+/** A message that cannot be read is still answered, with nothing marked as stored. */
+async function answer(message: unknown): Promise<void> {
+  // The watch can wake an app whose midnight timer slept.
+  useClock.setState({ today: civilDateOf(new Date()) });
+  const reading = readTaps(message);
+  if (!following) early = message;
+  else if (reading.ok && reading.content.length > 0) stored = await storeTaps(reading.content);
+  brief(true);
+}
+
+function hear(message: unknown): void {
+  answering = answering.then(() => answer(message)).catch(recordError);
+}
+
+/** For the life of the app, so that a watch is answered also when nobody is signed in. */
+export const listenToWatch = (): (() => void) => watchLink.listen(hear);
+
+export function clearWatch(deleted?: string): void {
+  deletedAccount = deleted ?? deletedAccount;
+  early = undefined;
+  stored = [];
+  brief();
+}
+
+export function followWatch(): () => void {
+  following = true;
+  if (early !== undefined) hear(early);
+  early = undefined;
+  const stop = publishOnChange(brief, DELAY_MS, [useRestTimer.subscribe]);
+  return () => {
+    following = false;
+    stop();
+  };
+}

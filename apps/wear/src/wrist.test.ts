@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Briefing, ShownSet, Tap } from '@rlt/watch';
+import { example } from '@rlt/watch/src/testing/examples';
+
+import { createWrist } from './wrist';
+
+const RESTING: Briefing = example('briefing-resting');
+const READY: Briefing = { ...RESTING, restEndsAt: undefined };
+const [FOURTH, FIFTH] = RESTING.lift!.sets as [ShownSet, ShownSet];
+const HOUR = 3_600_000;
+
+beforeEach(() => jest.useFakeTimers({ now: RESTING.sentAt }));
+afterEach(() => jest.useRealTimers());
+
+async function watch(briefing?: Briefing, disk = { text: null as string | null }) {
+  const reports: { taps: Tap[] }[] = [];
+  const buzz = jest.fn();
+  const guardRest = jest.fn();
+  let receive = (_text: unknown): void => {};
+  const wrist = createWrist({
+    link: {
+      send: (text) => reports.push(JSON.parse(text)),
+      listen: (listener) => ((receive = listener), () => {}),
+    },
+    load: async () => disk.text,
+    save: async (text) => void (disk.text = text),
+    newId: randomUUID,
+    buzz,
+    guardRest,
+  });
+  const stop = wrist.start();
+  await jest.advanceTimersByTimeAsync(0);
+  const hear = (message: object): void => receive(JSON.stringify(message));
+  if (briefing) hear(briefing);
+  const face = () => wrist.view.getState().face;
+  const unsent = () => (jest.advanceTimersByTime(30_000), reports.at(-1)!.taps);
+  return { ...wrist, stop, hear, receive, face, unsent, reports, buzz, guardRest, disk };
+}
+
+const notice = (name: string) => ({ kind: 'notice', notice: name });
+
+test.each([
+  ['briefing-resting', { kind: 'rest', endsAt: RESTING.restEndsAt, next: FOURTH }],
+  ['briefing-no-lift', notice('noLift')],
+  ['briefing-expired', notice('subscription')],
+  ['briefing-finished', notice('done')],
+  ['briefing-account-deleted', notice('signIn')],
+])('%s shows its face', async (name, face) => {
+  expect((await watch(example(name))).face()).toEqual(face);
+});
+
+test('with no briefing it asks for one until it is answered', async () => {
+  const { face, reports } = await watch();
+  jest.advanceTimersByTime(5000);
+  expect(face()).toEqual(notice('openPhone'));
+  expect(reports).toEqual([example('taps-none'), example('taps-none')]);
+});
+
+test('with no phone in reach it works through a lift, and reports it as the example does', async () => {
+  const { complete, skipRest, skipSet, finish, face, reports } = await watch(READY);
+  jest.advanceTimersByTime(200_000);
+  complete(FOURTH, 4);
+  jest.advanceTimersByTime(60_000);
+  skipRest();
+  expect(face()).toEqual({ kind: 'set', set: FIFTH });
+  jest.advanceTimersByTime(10_000);
+  skipSet(FIFTH);
+  expect(face()).toEqual({ kind: 'finish', title: 'Squat' });
+  jest.advanceTimersByTime(10_000);
+  finish();
+
+  expect(face()).toEqual(notice('done'));
+  const expected = example('taps-each-kind');
+  const taps = expected.taps.map((tap: Tap) => ({ ...tap, id: expect.any(String) }));
+  expect(reports.at(-1)).toEqual({ ...expected, taps });
+});
+
+test('it buzzes once, when the rest ends', async () => {
+  const { complete, buzz, guardRest, face } = await watch(READY);
+  complete(FOURTH, 5);
+  expect(guardRest).toHaveBeenLastCalledWith(Date.now() + 180_000);
+  jest.advanceTimersByTime(179_900);
+  expect(buzz).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(100);
+  expect(face()).toEqual({ kind: 'set', set: FIFTH });
+  jest.advanceTimersByTime(60_000);
+  expect(buzz).toHaveBeenCalledTimes(1);
+  expect(guardRest).toHaveBeenLastCalledWith(null);
+});
+
+test('a rest that is skipped on either device ends with no buzz', async () => {
+  const [here, there] = [await watch(RESTING), await watch(RESTING)];
+  here.skipRest();
+  there.hear(READY);
+  jest.advanceTimersByTime(200_000);
+  expect([here.buzz.mock.calls, there.buzz.mock.calls]).toEqual([[], []]);
+});
+
+test('a double tap on Skip rest does not complete the set behind it', async () => {
+  const { complete, skipRest, unsent } = await watch(RESTING);
+  skipRest();
+  jest.advanceTimersByTime(300);
+  complete(FOURTH, 5);
+  expect(unsent()).toMatchObject([{ kind: 'skipRest' }]);
+});
+
+test('a set is resent under one id, across a restart, until the phone has stored it', async () => {
+  const first = await watch(READY);
+  first.complete(FOURTH, 5);
+  const sent = first.unsent();
+  first.stop();
+
+  const second = await watch(undefined, first.disk);
+  second.hear(READY);
+  expect(second.unsent()).toEqual(sent);
+  expect(second.view.getState().unsentSets).toBe(1);
+  second.hear({ ...READY, stored: [sent[0]!.id] });
+  expect(second.unsent()).toEqual([]);
+});
+
+test("a set waits out another account's sign-in, and goes when its own is deleted", async () => {
+  const { complete, hear, unsent } = await watch(READY);
+  complete(FOURTH, 5);
+  hear({ ...READY, account: randomUUID() });
+  expect(unsent()).toEqual([]);
+  hear(READY);
+  expect(unsent()).toHaveLength(1);
+  hear(example('briefing-account-deleted'));
+  hear(READY);
+  expect(unsent()).toEqual([]);
+});
+
+test('a broken, older or newer briefing costs no set', async () => {
+  const { complete, hear, receive, face, unsent } = await watch(READY);
+  complete(FOURTH, 5);
+  const stored = unsent().map(({ id }) => id);
+  receive('{"v":1,');
+  hear({ ...example('briefing-no-lift'), sentAt: READY.sentAt - 1 });
+  expect(face().kind).toBe('rest');
+  hear({ ...READY, v: 2, stored });
+  expect(face()).toEqual(notice('update'));
+  expect(unsent()).toHaveLength(1);
+});
+
+test('a phone whose clock was put back is still heard', async () => {
+  const { hear, face } = await watch({ ...READY, sentAt: Date.now() + HOUR });
+  hear(example('briefing-no-lift'));
+  expect(face()).toEqual(notice('noLift'));
+});
+
+test('a damaged briefing on the disk costs no set', async () => {
+  const { taps } = example('taps-each-kind');
+  const { unsent } = await watch(READY, { text: JSON.stringify({ briefing: { v: 0 }, taps }) });
+  expect(unsent()).toEqual(taps);
+});
+
+test.each([
+  ['the subscription', { entitledUntil: READY.sentAt + 1000 }, 'subscription'],
+  ['the day', { validUntil: READY.sentAt + 1000 }, 'openPhone'],
+])('when %s ends, a lift can be finished but not started', async (_, end, shown) => {
+  const started = await watch({ ...READY, ...end });
+  const unstarted = await watch({ ...READY, ...end, lift: { ...READY.lift!, started: false } });
+  expect(unstarted.face().kind).toBe('set');
+  jest.advanceTimersByTime(1000);
+  expect(started.face().kind).toBe('set');
+  expect(unstarted.face()).toEqual(notice(shown));
+});
+
+test("yesterday's unfinished lift is gone by morning", async () => {
+  const { face } = await watch(READY);
+  jest.setSystemTime(READY.validUntil + 4 * HOUR);
+  jest.advanceTimersByTime(250);
+  expect(face()).toEqual(notice('openPhone'));
+});
