@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ChangeLine } from '@/i18n/phrases/day';
+import { space } from '@/theme';
 
 import { Column, Icon, Row, Txt } from '../ui';
 
@@ -17,12 +18,10 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
           accessible
           role="img"
           aria-label={t('today.session.change', { ...line })}
-          spread
-          wrap
-          style={styles.line}
+          align="flex-start"
         >
-          <Txt>{line.label}</Txt>
-          <Row gap="hair" wrap style={styles.figures}>
+          <Txt style={styles.label}>{line.label}</Txt>
+          <Row gap="none" wrap style={styles.figures}>
             <Txt ink="grey" style={styles.before}>
               {line.before}
             </Txt>
@@ -36,7 +35,7 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
-  figures: { flexShrink: 1, rowGap: 0 },
+  label: { flex: 1 },
+  figures: { maxWidth: '84%', justifyContent: 'flex-end', columnGap: space.hair },
   before: { textDecorationLine: 'line-through' },
 });

@@ -5,7 +5,7 @@ import { easyRun, shortenRun } from '../running/runs';
 import { isHardRun } from '../schedule/placed';
 import { roundTo } from '../units/units';
 import { clearedBy, reliefOf, settleAdjustment, type Circumstances } from './circumstances';
-import { easingOf, RED_DAY } from './easing';
+import { EARLY_RAMP, easingOf, RED_DAY, strongerOf } from './easing';
 import type { DayRun, Relief } from './types';
 
 /** To the metre, which only removes floating-point noise. */
@@ -14,7 +14,12 @@ const shareOf = (run: RunDetail, share: number): number => roundTo(run.km * shar
 /** Each reason to run less, with the distance that it allows. */
 function limitsOn(run: RunDetail, { disruption, choice }: Circumstances): [Relief, number][] {
   const limits: [Relief, number][] = [];
-  if (disruption) limits.push([reliefOf(disruption), shareOf(run, easingOf(disruption).run)]);
+  if (disruption) {
+    // A long run is the last thing to come back after an illness.
+    const waits = run.type === 'long' && disruption.absence.reason === 'ill';
+    const easing = waits ? strongerOf(EARLY_RAMP, easingOf(disruption)) : easingOf(disruption);
+    limits.push([reliefOf(disruption), shareOf(run, easing.run)]);
+  }
   if (choice?.capKm !== undefined) limits.push(['capped', choice.capKm]);
   if (choice?.relief === 'cut' || choice?.relief === 'sore') {
     limits.push([choice.relief, shareOf(run, RED_DAY.run)]);

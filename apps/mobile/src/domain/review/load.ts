@@ -7,7 +7,7 @@ import { daysBetween, isWithin, plusDays } from '../time/civil';
 const EARLIER_WEEKS = 4;
 /** Stands in for the effort of a lift in which no set has an RPE. */
 const USUAL_LIFT_EFFORT = { normal: 7, eased: 5 };
-const STEADY = { from: 0.8, to: 1.3 };
+const STEADY = { from: -0.2, to: 0.3 };
 
 /** Effort from 1 to 10, times minutes: one scale for both sports. */
 export function loadOf(log: SessionLog): number {
@@ -62,10 +62,12 @@ export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate
   const trained = earlier.filter((each) =>
     journal.Enrollment.some((plan) => plan.startDate <= each),
   );
-  const usual =
-    trained.reduce((sum, each) => sum + totalOf(weekLoad(logs, each, lastDay)), 0) / trained.length;
-  const verdict =
-    total < usual * STEADY.from ? 'lighter' : total > usual * STEADY.to ? 'spike' : 'steady';
+  const averageUpTo = (day: number): number =>
+    trained.reduce((sum, each) => sum + totalOf(weekLoad(logs, each, day)), 0) / trained.length;
+  const usual = averageUpTo(lastDay);
+  // Measured against a whole week, so that one session more by Tuesday raises no alarm.
+  const gap = (total - usual) / averageUpTo(6);
+  const verdict = gap < STEADY.from ? 'lighter' : gap > STEADY.to ? 'spike' : 'steady';
   return {
     weeks: [...earlier.map((each) => weekLoad(logs, each)), week],
     total,

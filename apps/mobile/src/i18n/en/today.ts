@@ -74,6 +74,7 @@ export const today = {
     undoOne: 'Keep as planned',
     reapplyOne: { eased: 'Ease it again', pushed: 'Add the top set' },
     extraRun: 'Log an extra run',
+    readings: 'Add this morning’s HRV',
   },
   saved: {
     skipped: '{{name}} skipped.',
@@ -149,7 +150,7 @@ export const today = {
     ill: 'I’m ill',
     away: 'I’m away',
     noted: 'Noted for today. Your score stays as it is.',
-    soreNote: 'Ease today’s leg work. Your score stays.',
+    soreNote: 'Go easier on them today.',
     illNote: 'Rest or go lighter, then ramp back.',
     awayNote: 'Clear or lighten the days of a trip.',
   },
@@ -194,7 +195,7 @@ export const today = {
     },
     lostWorkout: {
       title: 'Save the workout',
-      message: '{{day}} is the best day for it, and breaks no rule.',
+      message: 'Do it fresh on {{day}} instead.',
       noDayTitle: 'No better day this week',
       noDay:
         'No later day has room for it between your other hard days. One workout will not decide your race.',
@@ -235,9 +236,9 @@ export const today = {
     to: 'Last day',
     mode: 'What happens to training?',
     clear: 'Clear these days',
-    clearNote: 'No running or lifting. Nothing is made up later.',
+    clearNote: 'No running and no lifting.',
     lighten: 'Lighten them',
-    lightenNote: 'Easy runs at half the distance, and lifts at 70%.',
+    lightenNote: 'Half the distance, 70% of the load.',
     illLighten:
       'Train only with a mild cold. With a fever or chest symptoms, rest and see a doctor.',
     preview: 'What changes',

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Pill, Row } from '@/components/ui';
 import { adjustable, setAdjustmentUndone } from '@/domain/day/choices';
 import type { DaySession } from '@/domain/day/types';
 import { dayContext } from '@/store/day';
 import { saveEdits } from '@/store/journal';
+import { space } from '@/theme';
 
 export const saveUndone = (sessions: readonly DaySession[], undone: boolean): void =>
   void saveEdits(setAdjustmentUndone(dayContext().journal, sessions, undone));
@@ -28,7 +30,7 @@ export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactEl
   if (open.length === 0) return null;
   const applied = open.find(({ adjustment }) => adjustment !== 'none');
   return (
-    <Row spread aria-live="polite" style={{ marginVertical: -8 }}>
+    <Row spread aria-live="polite" style={styles.bar}>
       <AppliedTag session={applied} />
       <Button
         kind="link"
@@ -39,3 +41,7 @@ export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactEl
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginVertical: -space.tight },
+});

@@ -55,7 +55,7 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
     >
       <Column grow gap="none">
         {lines.length > 0 && <ChangeList lines={lines} />}
-        <Row wrap style={styles.answers}>
+        <Row wrap gap="none" style={styles.answers}>
           {remedies.map((remedy) => (
             <Button
               key={remedy.kind}
@@ -77,5 +77,5 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  answers: { columnGap: space.roomy, rowGap: 0, marginBottom: -space.tight },
+  answers: { columnGap: space.roomy, marginBottom: -space.tight },
 });

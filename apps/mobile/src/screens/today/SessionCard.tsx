@@ -38,7 +38,7 @@ function SessionLinks({ context, session }: Pick<Props, 'context' | 'session'>):
     void saveWithUndo(restoreSession(journal, session), t('today.saved.restored', { name }));
 
   return (
-    <Row wrap style={styles.links}>
+    <Row wrap gap="none" style={styles.links}>
       {suggested !== 'none' && (
         <Button
           kind="link"
@@ -77,5 +77,5 @@ export function SessionCard({ context, day, session, paces, units }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: space.roomy, rowGap: 0, marginVertical: -space.tight },
+  links: { columnGap: space.roomy, marginVertical: -space.tight },
 });

@@ -44,9 +44,8 @@ export function heroAction(day: TrainingDay, state: DayState): HeroAction {
     case 'finished':
     case 'raced':
       return leadTo(t('today.action.review'), () => router.push('/review'));
-    case 'afterRace':
     case 'planEnded':
-      return leadTo(t('today.action.nextRace'), () => router.navigate('/plans'));
+      return leadTo(t('today.action.nextRace'), () => router.push('/plan/next'));
     case 'beforePlan':
       return leadTo(t('today.action.calendar'), () => router.navigate('/calendar'));
     default:

@@ -1,0 +1,109 @@
+import { RECORD_SCHEMAS, RECORD_TYPES } from '@rlt/records';
+
+import { conflictOffers } from '../offers/unplanned';
+import { conflictsIn } from '../schedule/conflicts';
+import { calendarOf } from '../schedule/timeline';
+import { plusDays } from '../time/civil';
+import { fromKg, LOAD_STEP, unitsOf } from '../units/units';
+import { isOpen } from './choices';
+import { dayOf } from './day';
+import { stateOf } from './state';
+import { Season } from './testing/season';
+import type { DayContext } from './types';
+
+const ATHLETES = 200;
+const DAYS_AFTER_RACE = 3;
+/** A week of rest days in a row would be a hole in the plan, not a rest. */
+const LONGEST_REST = 6;
+
+function loadFaults(context: DayContext): string[] {
+  const unit = unitsOf(context.journal.User[0]).weight;
+  return dayOf(context, context.today).sessions.flatMap((lift) => {
+    if (lift.kind !== 'lift') return [];
+    const offStep = lift.sets.filter(({ kg }) => {
+      const steps = fromKg(kg, unit) / LOAD_STEP[unit];
+      return !(Math.abs(steps - Math.round(steps)) < 1e-6);
+    });
+    if (lift.sets.length === 0) return 'a lift has no sets';
+    return offStep.map((set) => `${set.exercise} at ${set.kg} kg is off the ${unit} step`);
+  });
+}
+
+function conflictFaults({ context, warned }: Season): string[] {
+  const [from, to] = [-1, 1].map((days) => plusDays(context.today, days)) as [string, string];
+  const near = calendarOf(context.journal).filter(({ date }) => date >= from && date <= to);
+  return conflictsIn(near)
+    .filter(({ run }) => run.date === context.today)
+    .filter(({ lift }) => !warned.has(lift.date))
+    .map(({ lift }) => `the conflict of ${lift.date} had no warning`);
+}
+
+function surpriseFaults(context: DayContext): string[] {
+  const { sessions } = dayOf(context, plusDays(context.today, 1));
+  const legs = sessions.some((each) => each.planned.lowerBody && isOpen(each) && !each.reliefs[0]);
+  return legs && conflictOffers(context).length === 0 ? ['an unplanned hard run had no warning'] : [];
+}
+
+function raceFaults({ context, raceDate }: Season): string[] {
+  const [race, ...others] = dayOf(context, raceDate).sessions.filter(({ kind }) => kind === 'run');
+  const isIntact =
+    race?.kind === 'run' && race.run.type === 'race' && race.run === race.planned.detail;
+  return isIntact && !race.cleared && others.length === 0 ? [] : ['the race was changed'];
+}
+
+function logFaults({ context, logged }: Season): string[] {
+  return [...logged].flatMap(([id, date]) => {
+    const { sessions, extraLogs } = dayOf(context, date);
+    const unplanned = extraLogs.filter((log) => !log.plannedSessionId);
+    const shown = [...sessions.map(({ log }) => log), ...unplanned].filter((log) => log?.id === id);
+    return shown.length === 1 ? [] : `the log of ${date} shows ${shown.length} times`;
+  });
+}
+
+const recordFaults = ({ journal }: DayContext): string[] =>
+  RECORD_TYPES.filter((type) =>
+    journal[type].some((record) => !RECORD_SCHEMAS[type].safeParse(record).success),
+  ).map((type) => `the server would refuse a ${type}`);
+
+function faultsOf(season: Season): string[] {
+  const faults: string[] = [];
+  const note = (found: string[]) => faults.push(...found.map((f) => `${season.context.today}: ${f}`));
+  let restDays = 0;
+  while (season.context.today <= plusDays(season.raceDate, DAYS_AFTER_RACE)) {
+    season.wake();
+    const { context } = season;
+    const day = dayOf(context, context.today);
+    const state = stateOf(context.journal, day);
+    restDays = state === 'rest' ? restDays + 1 : 0;
+    const isBlank = restDays > LONGEST_REST || state === 'beforePlan' || state === 'planEnded';
+    if (isBlank || !day.nutrition) note([`the day is blank (${state})`]);
+    note([...loadFaults(context), ...conflictFaults(season)]);
+    if (season.train()) note(surpriseFaults(season.context));
+    season.sleep();
+  }
+  note([...logFaults(season), ...raceFaults(season), ...recordFaults(season.context)]);
+  return faults;
+}
+
+const seen = new Set<string>();
+const GROUP = 20;
+
+it.each(Array.from({ length: ATHLETES / GROUP }, (_, group) => group * GROUP))(
+  'takes twenty athletes through a whole block, from seed %i',
+  (first) => {
+    const faults = Array.from({ length: GROUP }, (_, index) => first + index).flatMap((seed) => {
+      const season = new Season(seed);
+      const found = faultsOf(season);
+      season.events.forEach((event) => seen.add(event));
+      return found.map((fault) => `seed ${seed}, ${fault}`);
+    });
+    expect(faults).toEqual([]);
+  },
+);
+
+it('met every kind of event on the way', () => {
+  const life = ['red day', 'undo', 'ill', 'away', 'plan change', 'unit change'];
+  const moves = ['clear move', 'relocated move', 'conflict move'];
+  const offers = ['rest', 'lostWorkout', 'missed', 'cap', 'conflict'];
+  expect([...seen]).toEqual(expect.arrayContaining([...life, ...moves, ...offers]));
+});

@@ -1,0 +1,121 @@
+import type { Absence } from '@rlt/records';
+
+import { dayOf } from '../day/day';
+import { rampDays } from '../day/disruption';
+import { stateOf } from '../day/state';
+import {
+  absent,
+  athleteOn,
+  dayIn,
+  doneAsAsked,
+  FRI,
+  liftOn,
+  MON,
+  runOn,
+  SAT,
+  SUN,
+  THU,
+  TUE,
+  waking,
+  WED,
+} from '../day/testing/scenes';
+import type { DayContext } from '../day/types';
+import { plusDays } from '../time/civil';
+import { absenceProblem, endAbsence, newAbsence, previewAbsence, removeAbsence } from './absence';
+import { sessionsIn, withEdits } from './preview';
+
+const well = athleteOn(dayIn(5, TUE));
+const flu: Absence = { reason: 'ill', mode: 'clear', from: dayIn(5, TUE), to: dayIn(5, FRI) };
+const ill = absent(well, flu);
+const saved = ill.journal.Absence[0]!;
+const fortnight = { from: dayIn(5, MON), to: dayIn(6, SUN) };
+
+function shareOn(context: DayContext, date: string): number {
+  const { run, planned } = runOn(context, date);
+  return Number((run.km / planned.detail.km).toFixed(2));
+}
+
+it('clears the days, feeds them as rest, and holds lifting progress', () => {
+  expect(sessionsIn(ill, flu).map(({ cleared }) => cleared)).toEqual(['ill', 'ill', 'ill', 'ill']);
+  expect(stateOf(ill.journal, dayOf(ill, ill.today))).toBe('ill');
+  expect(dayOf(ill, ill.today).nutrition?.kcal).toBe(dayOf(well, dayIn(5, WED)).nutrition?.kcal);
+  expect(liftOn(ill, dayIn(6, FRI)).sets).toEqual(liftOn(well, dayIn(5, FRI)).sets);
+});
+
+it('ramps both sports back, the long run last, and then gives the full plan', () => {
+  const days = [dayIn(5, SAT), dayIn(5, SUN), dayIn(6, TUE), dayIn(6, THU)];
+  expect(days.map((date) => shareOn(ill, date))).toEqual([0.6, 0.6, 0.8, 1]);
+  expect(runOn(ill, dayIn(6, TUE)).run.type).toBe('easy');
+
+  const { sets, prescribed, neutral } = liftOn(ill, dayIn(6, TUE));
+  expect(sets[5]?.exactKg).toBeCloseTo((prescribed[5]?.exactKg ?? NaN) * 0.9);
+  expect(neutral).toBe(true);
+  const green = waking('green', { ...ill, today: dayIn(6, TUE) });
+  expect(liftOn(green)).toMatchObject({ adjustment: 'pushed', skipAdvised: 'illness' });
+});
+
+it.each([
+  ['ill', 1, 2],
+  ['ill', 5, 5],
+  ['ill', 30, 10],
+  ['away', 2, 0],
+  ['away', 7, 4],
+  ['away', 30, 6],
+] as const)('gives someone %s for %i days %i to ramp back', (reason, days, ramp) => {
+  expect(rampDays({ reason, from: flu.from, to: plusDays(flu.from, days - 1) })).toBe(ramp);
+});
+
+it('lightens a day once, however many reasons there are', () => {
+  const lightened = absent(well, { ...flu, reason: 'away', mode: 'lighten' });
+  const red = waking('red', lightened);
+  expect(shareOn(red, red.today)).toBe(0.5);
+  expect(liftOn(red).sets[5]?.kg).toBe(75);
+  expect(dayOf(red, red.today).sessions).toEqual(dayOf(lightened, red.today).sessions);
+});
+
+it('lets a clearing absence win over one that overlaps it', () => {
+  const both = absent(ill, { reason: 'away', mode: 'lighten', ...fortnight });
+  expect(runOn(both).cleared).toBe('ill');
+  expect(runOn(both, dayIn(5, SAT)).reliefs).toEqual(['away']);
+});
+
+it('leaves a session that was already done, and the race, as they are', () => {
+  const ran = withEdits(well, [doneAsAsked(well, runOn(well))]);
+  expect(runOn(absent(ran, { ...flu, mode: 'lighten' }))).toEqual(runOn(ran));
+
+  const raceDate = dayIn(18, SUN);
+  const late = { ...flu, id: saved.id, from: dayIn(18, THU), to: raceDate };
+  expect(runOn(absent(well, late), raceDate)).toEqual(runOn(well, raceDate));
+  expect(previewAbsence(well, late).raceDate).toBe(raceDate);
+});
+
+it('previews exactly what saving does, and removing it restores the plan', () => {
+  const { during, ramp } = previewAbsence(well, saved);
+  const changed = sessionsIn(ill, fortnight).filter((each) => each.cleared ?? each.reliefs.length);
+  expect([...during, ...ramp].map(({ after }) => after)).toEqual(changed);
+  expect(previewAbsence(ill, saved)).toEqual({ during, ramp });
+
+  const restored = withEdits(ill, removeAbsence(saved));
+  expect(sessionsIn(restored, fortnight)).toEqual(sessionsIn(well, fortnight));
+});
+
+it('ends early: on its first day, part-way, or in the ramp', () => {
+  const endedOn = (today: string) =>
+    dayOf(withEdits({ ...ill, today }, endAbsence(saved, today)), today).disruption;
+  expect(endedOn(dayIn(5, TUE))).toBeNull();
+  expect(endedOn(dayIn(5, THU))?.ramp).toEqual({ day: 1, days: 2 });
+  expect(endedOn(dayIn(5, SUN))).toBeNull();
+});
+
+it.each([
+  [{ from: '' }, 'from', 'notADate'],
+  [{ to: '2027-02-30' }, 'to', 'notADate'],
+  [{ to: '2027-03-01' }, 'to', 'endsFirst'],
+  [{ to: '2027-05-01' }, 'to', 'tooLong'],
+  [{ from: '2027-01-01' }, 'from', 'tooFarBack'],
+  [{ from: '2029-01-01' }, 'from', 'tooFarAhead'],
+])('refuses %j', (dates, field, code) => {
+  const usual = newAbsence(saved.id, 'away', well.today);
+  expect(absenceProblem(usual, well.today)).toBeNull();
+  expect(absenceProblem({ ...usual, ...dates }, well.today)).toEqual({ field, code });
+});

@@ -1,0 +1,189 @@
+import { setAdjustmentUndone } from '../day/choices';
+import { dayOf } from '../day/day';
+import { stateOf } from '../day/state';
+import {
+  absent,
+  athleteOn,
+  dayIn,
+  FRI,
+  liftOn,
+  MON,
+  runLogged,
+  runOn,
+  SAT,
+  SUN,
+  THU,
+  trained,
+  TUE,
+  waking,
+  WED,
+} from '../day/testing/scenes';
+import type { DayContext } from '../day/types';
+import { invertEdits } from '../journal/journal';
+import { addReadings } from '../readings/edits';
+import { conflictsIn } from '../schedule/conflicts';
+import { calendarOf } from '../schedule/timeline';
+import { datesIn, weekOf } from '../time/civil';
+import { declineOffer, offersFor, reportSoreLegs } from './offers';
+import { previewOf, sessionsIn, withEdits } from './preview';
+import { soreOffers } from './today';
+import type { Offer, Remedy } from './types';
+
+const kindsOf = (context: DayContext): string[] => offersFor(context).map(({ kind }) => kind);
+
+function offerOf(context: DayContext, kind: Offer['kind']): Offer {
+  const offer = [...offersFor(context), ...soreOffers(context)].find((each) => each.kind === kind);
+  if (!offer) throw new Error(`No ${kind} offer, only: ${kindsOf(context)}`);
+  return offer;
+}
+
+/** Takes a remedy, after checking that it leaves no conflict and can be undone. */
+function take(context: DayContext, kind: Offer['kind'], remedy: Remedy['kind']): DayContext {
+  const edits = offerOf(context, kind).remedies.find((each) => each.kind === remedy)?.edits ?? [];
+  const after = withEdits(context, edits);
+  const week = weekOf(context.today);
+  expect(previewOf(context, edits, week)).not.toEqual([]);
+  expect(conflictsIn(calendarOf(after.journal))).toEqual([]);
+  const undone = withEdits(after, invertEdits(context.journal, edits));
+  expect(sessionsIn(undone, week)).toEqual(sessionsIn(context, week));
+  return after;
+}
+
+const tuesday = trained(athleteOn(dayIn(5, TUE)));
+
+it('has nothing to ask of an athlete who is on plan', () => {
+  expect(kindsOf(waking('green', tuesday))).toEqual([]);
+  expect(kindsOf(athleteOn(dayIn(1, MON)))).toEqual([]);
+});
+
+describe('on a red day', () => {
+  const red = waking('red', tuesday);
+
+  it('moves the lost workout, at full length, to the best later day', () => {
+    const after = take(red, 'lostWorkout', 'move');
+    expect(runOn(after, dayIn(5, FRI)).run).toEqual(runOn(tuesday).run);
+    expect(kindsOf(after)).toEqual([]);
+  });
+
+  it('swaps it with an easy run when that day is the best left', () => {
+    const start = trained(athleteOn(dayIn(5, TUE), { planId: 'm-advanced-18' }));
+    const after = take(waking('red', start), 'lostWorkout', 'move');
+    expect(runOn(after).run).toEqual(runOn(start, dayIn(5, THU)).run);
+    expect(runOn(after, dayIn(5, THU)).run).toEqual(runOn(start).run);
+  });
+
+  it('says so when no day is good', () => {
+    const trip = { from: dayIn(5, WED), to: dayIn(5, FRI) };
+    const busy = absent(red, { reason: 'away', mode: 'clear', ...trip });
+    expect(offerOf(busy, 'lostWorkout').remedies).toEqual([]);
+  });
+
+  it('offers no rescue once the easing is undone, or the offer turned down', () => {
+    const undo = setAdjustmentUndone(red.journal, [runOn(red)], true);
+    expect(kindsOf(withEdits(red, undo))).toEqual([]);
+    expect(kindsOf(withEdits(red, declineOffer(red, offerOf(red, 'lostWorkout'))))).toEqual([]);
+  });
+
+  it('offers to cut a long run to 70%, and to move it where the week has room', () => {
+    const sunday = waking('red', trained(athleteOn(dayIn(5, SUN))));
+    expect(offerOf(sunday, 'redLongRun').remedies.map(({ kind }) => kind)).toEqual(['cut']);
+    const { run } = runOn(take(sunday, 'redLongRun', 'cut'));
+    expect(run).toMatchObject({ type: 'long', km: expect.closeTo(runOn(sunday).run.km * 0.7) });
+
+    const saturday = waking(
+      'red',
+      athleteOn(dayIn(5, SAT), {
+        planId: 'm-beginner-18',
+        liftProgram: '5x5',
+        preferences: { longRunDay: SAT },
+      }),
+    );
+    expect(runOn(take(saturday, 'redLongRun', 'move'), dayIn(5, SUN)).run.type).toBe('long');
+  });
+
+  it('suggests rest first at a score of 10 or less, and still saves the workout', () => {
+    const reading = { date: red.today, hrvMs: 35, restingHr: 56, sleepMin: 360 };
+    const wrecked = withEdits(red, addReadings(red.journal.HealthDaily, [reading], 'typed'));
+    expect(kindsOf(wrecked)).toEqual(['rest', 'lostWorkout']);
+    const resting = take(wrecked, 'rest', 'rest');
+    expect(stateOf(resting.journal, dayOf(resting, red.today))).toBe('restChosen');
+    const moved = take(resting, 'lostWorkout', 'move');
+    expect(runOn(moved, dayIn(5, FRI))).toMatchObject({ status: 'planned', cleared: undefined });
+  });
+});
+
+it('eases only the leg work for sore legs, and never the score', () => {
+  const fine = waking('yellow', tuesday);
+  expect(soreOffers(fine)).toEqual([]);
+  const eased = take(withEdits(fine, reportSoreLegs(fine, true)), 'soreLegs', 'ease');
+  const setsOf = (context: DayContext, exercise: string) =>
+    liftOn(context).sets.filter((set) => set.exercise === exercise);
+  expect(setsOf(eased, 'bench')).toEqual(setsOf(fine, 'bench'));
+  expect(setsOf(eased, 'squat').at(-1)?.kg).toBeLessThan(setsOf(fine, 'squat').at(-1)!.kg);
+  expect(runOn(eased).run.type).toBe('easy');
+  expect(dayOf(eased, fine.today).recovery).toEqual(dayOf(fine, fine.today).recovery);
+  expect(soreOffers(eased)).toEqual([]);
+});
+
+describe('after missed training', () => {
+  it('offers a missed key run another day of the same week only', () => {
+    const missed = trained(athleteOn(dayIn(5, WED)), [dayIn(5, TUE)]);
+    const after = take(missed, 'missed', 'move');
+    const moved = sessionsIn(after, weekOf(after.today)).find(({ planned }) => planned.isHard);
+    expect(moved).toMatchObject({ status: 'planned', id: runOn(tuesday).id });
+    expect(kindsOf(trained(athleteOn(dayIn(6, MON)), [dayIn(5, TUE)]))).toEqual([]);
+  });
+
+  it('caps the next long run a step above the longest that was really run', () => {
+    const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
+    const longestKm = Math.max(...[3, 4].map((week) => runOn(missed, dayIn(week, SUN)).run.km));
+    expect(offerOf(missed, 'cap')).toMatchObject({ cause: 'missedLongRun', longestKm });
+    const after = take(missed, 'cap', 'cap');
+    const { run } = runOn(after, dayIn(7, SUN));
+    expect(run.km).toBeGreaterThan(longestKm);
+    expect(run.km).toBeLessThanOrEqual(longestKm + Math.max(1.5, longestKm / 10));
+    expect(kindsOf(after)).toEqual([]);
+  });
+
+  it('caps it below that after a missed week', () => {
+    const missed = trained(athleteOn(dayIn(7, MON)), datesIn(weekOf(dayIn(6, MON))));
+    const { run } = runOn(take(missed, 'cap', 'cap'), dayIn(7, SUN));
+    expect(run.km).toBeLessThan(runOn(missed, dayIn(5, SUN)).run.km);
+  });
+
+  it('counts a long run that was logged as an extra run', () => {
+    const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
+    const { km } = runOn(missed, dayIn(6, SUN)).run;
+    expect(kindsOf(withEdits(missed, [runLogged(dayIn(6, SAT), { km })]))).toEqual([]);
+  });
+});
+
+describe('an unplanned run on the day before leg work', () => {
+  const monday = trained(athleteOn(dayIn(5, MON)));
+
+  it.each([
+    ['hard', { km: 8, effort: 8 }],
+    ['long', { km: 20, effort: 4 }],
+  ])('brings up the conflict rule when it is %s', (_, run) => {
+    const ran = withEdits(monday, [runLogged(monday.today, run)]);
+    expect(offerOf(ran, 'conflict')).toMatchObject({ lift: { date: dayIn(5, TUE) } });
+    expect(kindsOf({ ...ran, today: dayIn(5, TUE) })).toContain('conflict');
+    expect(liftOn(take(ran, 'conflict', 'ease'), dayIn(5, TUE)).reliefs).toEqual(['sore']);
+  });
+
+  it('is let be when it is easy', () => {
+    expect(kindsOf(withEdits(monday, [runLogged(monday.today, { km: 6 })]))).toEqual([]);
+  });
+
+  it('sends the lift to the nearest free day', () => {
+    const planId = '5k-beginner-8';
+    const start = athleteOn(dayIn(1, MON), { planId, preferences: { liftsPerWeek: 2 } });
+    const lift = sessionsIn(start, weekOf(dayIn(2, MON))).find(({ planned }) => planned.lowerBody)!;
+    const eve = { ...start, today: dayIn(2, datesIn(weekOf(lift.date)).indexOf(lift.date) - 1) };
+    const ran = withEdits(eve, [runLogged(eve.today, { km: 8, effort: 9 })]);
+    const [move] = offerOf(ran, 'conflict').remedies;
+    if (move?.kind !== 'move') throw new Error('No move was offered');
+    expect(dayOf(ran, move.to).sessions).toEqual([]);
+    expect(liftOn(withEdits(ran, move.edits), move.to).id).toBe(lift.id);
+  });
+});
