@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import { addReadings } from '@/domain/readings/edits';
+import { plusDays } from '@/domain/time/civil';
+
+import { expect, expectAccessible, MONDAY, morningOf, openTab, test } from './support';
+
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const ring = (page: Page, score: number) =>
+  page.getByRole('img', { name: `Recovery score ${score} of 100` });
+
+/** The day after the first Monday holds a hard run and a lift. */
+const TUESDAY = plusDays(MONDAY, 1);
+
+async function chooseFile(page: Page, text: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
+  const file = { name: 'readings.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
+  await (await chooser).setFiles(file);
+}
+
+test('check 4: baseline still building', async ({ page, openAthlete }) => {
+  // Today's readings would make a deep red day if they were scored.
+  const days = [70, 68, 25].map((hrvMs, i) => ({ date: plusDays(MONDAY, i - 1), hrvMs, sleepMin: 240 }));
+  await openAthlete({ today: TUESDAY, edits: () => addReadings([], days, 'file') });
+
+  await expect(group(page, 'Recovery')).toContainText('Building baseline (3/5 days)');
+  await expect(group(page, 'Recovery')).toContainText('first score comes in 3 days');
+  await expect(group(page, 'Run')).toContainText(/Tempo run|Intervals/);
+  await expect(group(page, 'Lift')).toBeVisible();
+  await expect(page.getByText(/^(Eased|Pushed)$/)).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('the card adds up to the score, and says how it works', async ({ page, openAthlete }) => {
+  await openAthlete({ edits: (_, today) => morningOf('red', today) });
+  await expect(ring(page, 30)).toBeVisible();
+  await expect(group(page, 'Recovery')).toContainText(/Red.*HRV is 19% below your average/);
+  await expect(group(page, 'Every day starts at')).toContainText('50');
+  await expect(group(page, 'HRV')).toContainText(/50 ms−20Below your normal 56–69 ms/);
+  await expect(group(page, 'Score')).toContainText('30');
+
+  await button(page, 'How it works').click();
+  await expect(page.getByRole('dialog')).toContainText('not medical advice');
+  await expectAccessible(page);
+});
+
+test('a typed reading is checked, wins over the file, and can be removed', async ({ page, openAthlete }) => {
+  await openAthlete({ edits: (_, today) => morningOf('yellow', today) });
+  await openTab(page, 'Recovery');
+  await button(page, 'Type readings').click();
+  const hrv = page.getByRole('textbox', { name: 'HRV' });
+  await hrv.fill('620');
+  await page.getByRole('textbox', { name: 'Sleep' }).fill('7:75');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter a number from 1 to 500 ms.')).toBeVisible();
+  await expect(page.getByText('Enter a time up to 24 hours')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+  await hrv.fill('40,5');
+  await page.getByRole('textbox', { name: 'Sleep' }).fill('7:30');
+  await button(page, 'Save').click();
+  await expect(ring(page, 7)).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(group(page, 'Why 7?')).toContainText('Consider a rest day');
+
+  await page.goto('/readings');
+  await expect(hrv).toHaveValue('40.5');
+  await button(page, 'Remove typed readings').click();
+  await expect(ring(page, 50)).toBeVisible();
+});
+
+test('an import asks about dates, lists a bad row, and changes nothing twice', async ({ page, openAthlete }) => {
+  await openAthlete();
+  await button(page, 'Import a file').click();
+  await chooseFile(page, 'name,age\nAda,36');
+  await expect(page.getByRole('alert')).toContainText('No row of headings was found');
+
+  // The first row is older than the months that the app holds in memory.
+  const rows = ['01/03/2025;61;50;7:40', '02/03/2025;900;51;7:10', '01/02/2027;58,5;49;8:05'];
+  const text = ['My export', 'Date;HRV;Resting HR;Sleep', ...rows].join('\r\n');
+  await chooseFile(page, text);
+  await button(page, 'Day first: Sat 1 Mar 2025').click();
+  await expect(group(page, 'Left out (1)')).toContainText('Row 4: HRV “900” is outside 1–500 ms');
+  await expect(page.getByRole('row', { name: '1 Feb 59 ms 49 bpm 8 h 5 min' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Import 3 days').click();
+  await expect(group(page, 'Recovery')).toContainText('Building baseline (1/5 days)');
+
+  await page.goto('/import');
+  await chooseFile(page, text);
+  await button(page, 'Day first: Sat 1 Mar 2025').click();
+  await expect(page.getByText('Everything in this file is already here.')).toBeVisible();
+  await expect(group(page, 'Already here')).toContainText('3');
+});
+
+test('the history words its charts, and a tapped day shows what was adjusted', async ({ page, openAthlete }) => {
+  const longAgo = [{ date: '2026-10-20', hrvMs: 77 }];
+  await openAthlete({
+    today: plusDays(TUESDAY, 1),
+    edits: () => [...morningOf('red', TUESDAY), ...addReadings([], longAgo, 'file')],
+  });
+  await openTab(page, 'Recovery');
+  await expect(page.getByRole('img', { name: / chart\. / })).toHaveCount(5);
+  const scores = page.getByRole('img', { name: /^Score chart\. Scored on 10 of 30 days: 1 red/ });
+  await expect(scores.locator('rect')).toHaveCount(10);
+  await expectAccessible(page);
+
+  await scores.getByTestId(`chart-day-${TUESDAY}`).click();
+  const sheet = page.getByRole('dialog', { name: 'Tuesday 2 February' });
+  await expect(sheet).toContainText('From a file');
+  await expect(sheet).toContainText('an easy run at 70% of the distance');
+  await expectAccessible(page);
+  await button(page, 'Day after').click();
+  await expect(page.getByRole('dialog')).toContainText('No HRV yet today.');
+  await button(page, 'Close').click();
+
+  for (let turn = 0; turn < 3; turn++) await button(page, 'Earlier 30 days').click();
+  await expect(page.getByRole('img', { name: /^HRV chart\. Averaged 77 ms/ })).toBeVisible();
+});
