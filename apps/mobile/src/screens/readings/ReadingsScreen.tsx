@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { MethodChoice } from '@/components/recovery/MethodChoice';
-import { Button, Card, DateField, Page, Txt } from '@/components/ui';
+import { Button, Card, ConfirmSheet, DateField, Page, Txt } from '@/components/ui';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
 import { lastTypedMethod, typedOn, typeReadings, untypedOn } from '@/domain/readings/edits';
 import {
@@ -17,6 +17,7 @@ import {
   type ReadingField,
 } from '@/domain/readings/types';
 import { useToday } from '@/hooks/useAthlete';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
 import { readingText } from '@/i18n/phrases/recovery';
 import { loadSpan, saveWithUndo } from '@/store/journal';
@@ -46,6 +47,7 @@ export function ReadingsScreen(): ReactElement {
   });
   const { field: method } = useController({ control, name: 'hrvMethod' });
   const sleepMin = readTypedSleep(useWatch({ control, name: 'sleepMin' }));
+  const guard = useLeaveGuard(formState.isDirty);
   const title = t('recovery.form.title');
   if (access === 'denied') return <AccessNeededPage title={title} />;
 
@@ -62,7 +64,7 @@ export function ReadingsScreen(): ReactElement {
   async function save(day: DatedReadings): Promise<void> {
     const edits = typeReadings(healthDays, day);
     const message = t(`recovery.form.${hasReadings(day) ? 'saved' : 'cleared'}`);
-    if (edits.length === 0 || (await saveWithUndo(edits, message))) goBack();
+    if (edits.length === 0 || (await saveWithUndo(edits, message))) guard.leave(goBack);
   }
 
   const submit = handleSubmit(async ({ hrvMethod, ...values }) => {
@@ -115,6 +117,16 @@ export function ReadingsScreen(): ReactElement {
       </Card>
       {typed && (
         <Button kind="link" label={t('recovery.form.remove')} onPress={() => void save({ date })} />
+      )}
+      {guard.asking && (
+        <ConfirmSheet
+          destructive
+          title={t('common.discard.title')}
+          message={t('common.discard.body')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={guard.discard}
+          onClose={guard.stay}
+        />
       )}
     </Page>
   );
