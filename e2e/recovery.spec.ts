@@ -22,7 +22,11 @@ async function chooseFile(page: Page, text: string) {
 
 test('check 4: baseline still building', async ({ page, openAthlete }) => {
   // Today's readings would make a deep red day if they were scored.
-  const days = [70, 68, 25].map((hrvMs, i) => ({ date: plusDays(MONDAY, i - 1), hrvMs, sleepMin: 240 }));
+  const days = [70, 68, 25].map((hrvMs, i) => ({
+    date: plusDays(MONDAY, i - 1),
+    hrvMs,
+    sleepMin: 240,
+  }));
   await openAthlete({ today: TUESDAY, edits: () => addReadings([], days, 'file') });
 
   await expect(group(page, 'Recovery')).toContainText('Building baseline (3/5 days)');
@@ -46,7 +50,10 @@ test('the card adds up to the score, and says how it works', async ({ page, open
   await expectAccessible(page);
 });
 
-test('a typed reading is checked, wins over the file, and can be removed', async ({ page, openAthlete }) => {
+test('a typed reading is checked, wins over the file, and can be removed', async ({
+  page,
+  openAthlete,
+}) => {
   await openAthlete({ edits: (_, today) => morningOf('yellow', today) });
   await openTab(page, 'Recovery');
   await button(page, 'Type readings').click();
@@ -73,7 +80,10 @@ test('a typed reading is checked, wins over the file, and can be removed', async
   await expect(ring(page, 50)).toBeVisible();
 });
 
-test('an import asks about dates, lists a bad row, and changes nothing twice', async ({ page, openAthlete }) => {
+test('an import asks about dates, lists a bad row, and changes nothing twice', async ({
+  page,
+  openAthlete,
+}) => {
   await openAthlete();
   await button(page, 'Import a file').click();
   await chooseFile(page, 'name,age\nAda,36');
@@ -97,7 +107,10 @@ test('an import asks about dates, lists a bad row, and changes nothing twice', a
   await expect(group(page, 'Already here')).toContainText('3');
 });
 
-test('the history words its charts, and a tapped day shows what was adjusted', async ({ page, openAthlete }) => {
+test('the history words its charts, and a tapped day shows what was adjusted', async ({
+  page,
+  openAthlete,
+}) => {
   const longAgo = [{ date: '2026-10-20', hrvMs: 77 }];
   await openAthlete({
     today: plusDays(TUESDAY, 1),

@@ -15,7 +15,10 @@ function run(rows: string[], ...flags: string[]) {
   const log = jest.spyOn(console, 'log').mockImplementation();
   const error = jest.spyOn(console, 'error').mockImplementation();
   inspect([path, ...flags]);
-  return { lines: log.mock.calls.map(([line]) => JSON.parse(line)), notes: error.mock.calls.flat() };
+  return {
+    lines: log.mock.calls.map(([line]) => JSON.parse(line)),
+    notes: error.mock.calls.flat(),
+  };
 }
 
 it('prints a line a day, oldest first, and its notes apart', () => {

@@ -5,22 +5,36 @@ import type { FakeHealthConnect } from '@/services/health/testing/FakeHealthConn
 import { openNewAccount, storedReadings } from '@/services/health/testing/phoneAccount';
 
 import { signOut } from './account';
-import { openHealthSettings, readWorkouts, refreshHealth, requestHealthAccess, useHealth } from './health';
+import {
+  openHealthSettings,
+  readWorkouts,
+  refreshHealth,
+  requestHealthAccess,
+  useHealth,
+} from './health';
 
 // The library takes its native module once, as it loads.
 jest.mock('react-native-health-connect', () => {
-  const { FakeHealthConnect: Fake } = jest.requireActual('@/services/health/testing/FakeHealthConnect');
+  const { FakeHealthConnect: Fake } = jest.requireActual(
+    '@/services/health/testing/FakeHealthConnect',
+  );
   jest.requireActual('react-native').NativeModules.HealthConnect = new Fake();
   return jest.requireActual('react-native-health-connect');
 });
 
 const TODAY = '2027-02-09';
 const DAY = { from: TODAY, to: TODAY };
-const during = (start: string, end: string) => ({ startTime: `2027-02-${start}`, endTime: `2027-02-${end}` });
+const during = (start: string, end: string) => ({
+  startTime: `2027-02-${start}`,
+  endTime: `2027-02-${end}`,
+});
 
 const connect: FakeHealthConnect = NativeModules.HealthConnect;
 const addHrv = (day: string, heartRateVariabilityMillis: number) =>
-  connect.add('HeartRateVariabilityRmssd', { time: `2027-02-${day}T03:00`, heartRateVariabilityMillis });
+  connect.add('HeartRateVariabilityRmssd', {
+    time: `2027-02-${day}T03:00`,
+    heartRateVariabilityMillis,
+  });
 
 beforeEach(async () => {
   Object.assign(connect, Reflect.construct(connect.constructor, []));
@@ -108,7 +122,11 @@ it('takes a run’s distance from its own app, and no heart rate for 0', async (
   await requestHealthAccess();
   expect(await readWorkouts(DAY)).toMatchObject([{ km: 5, durationSec: 1500, avgHr: undefined }]);
 
-  connect.add('ExerciseSession', { ...during('09T07:00:20', '09T07:25'), exerciseType: 56 }, 'app.b');
+  connect.add(
+    'ExerciseSession',
+    { ...during('09T07:00:20', '09T07:25'), exerciseType: 56 },
+    'app.b',
+  );
   connect.add('HeartRate', { ...during('09T07:01', '09T07:25'), bpm: 150 }, 'app.b');
   expect(await readWorkouts(DAY)).toMatchObject([{ km: 5, avgHr: 150 }]);
 });

@@ -5,10 +5,19 @@ import { FakeHealthKit } from '@/services/health/testing/FakeHealthKit';
 import { openNewAccount, storedReadings } from '@/services/health/testing/phoneAccount';
 
 import { signOut } from './account';
-import { followHealthStore, readWorkouts, refreshHealth, requestHealthAccess, useHealth } from './health';
+import {
+  followHealthStore,
+  readWorkouts,
+  refreshHealth,
+  requestHealthAccess,
+  useHealth,
+} from './health';
 
 const TODAY = '2027-02-09';
-const during = (start: string, end = start) => ({ start: `2027-02-${start}`, end: `2027-02-${end}` });
+const during = (start: string, end = start) => ({
+  start: `2027-02-${start}`,
+  end: `2027-02-${end}`,
+});
 
 let kit: FakeHealthKit;
 
@@ -24,7 +33,13 @@ it('reads nothing before the prompt, which asks only to read', async () => {
   expect(useHealth.getState().access).toBe('notAsked');
   expect(storedReadings()).toEqual([]);
   await requestHealthAccess();
-  const read = ['HeartRateVariability', 'RestingHeartRate', 'SleepAnalysis', 'Workout', 'HeartRate'];
+  const read = [
+    'HeartRateVariability',
+    'RestingHeartRate',
+    'SleepAnalysis',
+    'Workout',
+    'HeartRate',
+  ];
   expect(kit.prompts).toEqual([{ permissions: { read, write: [] } }]);
   expect(useHealth.getState()).toMatchObject({ access: 'granted', found: 'hrv' });
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { liesOn, type DayPoint } from '@/domain/recovery/history';
-import type { Standing } from '@/domain/recovery/trend';
 import { corner, themedStyles, usePalette } from '@/theme';
 
 import { Row, Txt } from '../ui';
@@ -15,7 +15,7 @@ const BAND_OPACITY = 0.18;
 interface Props extends ChartProps {
   points: readonly DayPoint[];
   /** Points on this side of their range are marked. */
-  worseSide: Standing;
+  worseSide: 'below' | 'above';
   /** How many of the value's units make one on the axis: 60 for minutes drawn as hours. */
   perUnit?: number;
   lineLabel: string;
@@ -25,6 +25,7 @@ interface Props extends ChartProps {
 /** A line of readings over the range that each was measured against. */
 export function RangeChart(props: Props): ReactElement {
   const { points, worseSide, perUnit = 1, lineLabel, bandLabel, ...chart } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const drawn = points.flatMap(({ value, range }) => [value, range?.low, range?.high]);
@@ -87,6 +88,12 @@ export function RangeChart(props: Props): ReactElement {
           <View style={styles.bandKey} />
           <Txt as="note">{bandLabel}</Txt>
         </Row>
+        {points.some((point) => liesOn(worseSide, point)) && (
+          <Row gap="hair">
+            <View style={styles.markKey} />
+            <Txt as="note">{t(`recovery.history.marked.${worseSide}`)}</Txt>
+          </Row>
+        )}
       </Row>
     </>
   );
@@ -94,5 +101,6 @@ export function RangeChart(props: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   lineKey: { width: 14, height: 3, borderRadius: corner.pill, backgroundColor: palette.blue.mark },
+  markKey: { width: 8, height: 8, borderRadius: corner.pill, backgroundColor: palette.red.mark },
   bandKey: { width: 14, height: 10, opacity: BAND_OPACITY, backgroundColor: palette.blue.mark },
 }));

@@ -22,7 +22,9 @@ export function RecoverySummary({ recovery, isPast }: Props): ReactElement {
       <Column grow gap="hair">
         <Row wrap>
           {recovery.state === 'scored' && <BandPill band={recovery.band} />}
-          <Txt as="lead">{recoveryHeadline(recovery)}</Txt>
+          <Txt as={recovery.state === 'building' ? 'strong' : 'lead'}>
+            {recoveryHeadline(recovery)}
+          </Txt>
         </Row>
         <Txt>{recoverySentence(recovery, isPast)}</Txt>
       </Column>

@@ -76,7 +76,7 @@ export function recoveryHistory(
 }
 
 /** The side of its range on which a reading costs points. */
-export const WORSE_SIDE: Record<ReadingField, Standing> = {
+export const WORSE_SIDE: Record<ReadingField, 'below' | 'above'> = {
   hrvMs: 'below',
   restingHr: 'above',
   sleepMin: 'below',

@@ -59,9 +59,9 @@ export function recoverySentence(recovery: Recovery, isPast = false): string {
   if (recovery.state === 'denied') return t('recovery.denied.cause');
   if (recovery.state === 'building') return buildingText(recovery.cause, isPast);
   const driver = driverOf(recovery);
-  return driver
-    ? t(`recovery.sentence.${recovery.band}`, { cause: causeText(driver) })
-    : t('recovery.sentence.usual');
+  if (!driver) return t('recovery.sentence.usual');
+  const mood = recovery.band === 'yellow' && driver.z > 0 ? 'nearGreen' : recovery.band;
+  return t(`recovery.sentence.${mood}`, { cause: causeText(driver) });
 }
 
 export function remarkWords(remark: Remark): { title: string; message: string } {

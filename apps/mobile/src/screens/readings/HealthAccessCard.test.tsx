@@ -16,6 +16,9 @@ jest.mock('react-native-health-connect', () => {
   return jest.requireActual('react-native-health-connect');
 });
 
+// The kit imports the date picker, whose Android module Jest does not have.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 /** iOS hides a refusal behind an empty store. */
 const AFTER_REFUSAL = {
   ios: { store: 'Apple Health', status: 'No data found' },

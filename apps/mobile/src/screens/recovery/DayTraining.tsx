@@ -4,18 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '@/components/day/ChangeList';
 import { SessionDisc, SessionTag } from '@/components/day/SessionMarks';
-import { Card, Column, Row, Txt } from '@/components/ui';
+import { Button, Card, Column, Row, Txt } from '@/components/ui';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDay } from '@/hooks/useDay';
 import { changeLines, reasonsText, sessionName } from '@/i18n/phrases/day';
 
+interface Props {
+  date: CivilDate;
+  onOpen: () => void;
+}
+
 /** What a day's score did to its sessions. */
-export function DayTraining({ date }: { date: CivilDate }): ReactElement {
+export function DayTraining({ date, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { sessions } = useDay(date);
   return (
-    <Card title={t('recovery.history.training')}>
+    <Card
+      title={t('recovery.history.training')}
+      aside={<Button kind="link" label={t('recovery.history.openDay')} onPress={onOpen} />}
+    >
       {sessions.length === 0 && <Txt ink="muted">{t('recovery.history.noSessions')}</Txt>}
       {sessions.map((session) => {
         const lines = changeLines(session, units);

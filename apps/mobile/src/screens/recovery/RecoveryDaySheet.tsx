@@ -26,9 +26,9 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
   const isPast = date < useToday();
   const { recovery, readings, remarks } = useRecovery(date);
 
-  function editReadings(): void {
+  function leaveFor(pathname: '/readings' | '/day/[date]'): void {
     onPick(null);
-    router.push({ pathname: '/readings', params: { date } });
+    router.push({ pathname, params: { date } });
   }
 
   const actions = (
@@ -45,7 +45,7 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
           grow
           kind="outline"
           label={t(`recovery.add.${readings ? 'edit' : 'type'}`)}
-          onPress={editReadings}
+          onPress={() => leaveFor('/readings')}
         />
       )}
       <IconButton
@@ -65,7 +65,7 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
         {readings && <ScoreBreakdown recovery={recovery} readings={readings} showSources />}
       </Card>
       {!isPast && <RemarkList remarks={remarks} />}
-      <DayTraining date={date} />
+      <DayTraining date={date} onOpen={() => leaveFor('/day/[date]')} />
     </Sheet>
   );
 }

@@ -36,6 +36,18 @@ export function RecoveryScreen(): ReactElement {
     void loadSpan({ from: plusDays(span.from, -TREND_DAYS), to: span.to });
   }, [span.from, span.to]);
 
+  const recovery = recoveryOn(healthDays, today, access);
+  const why =
+    recovery.state === 'scored'
+      ? {
+          label: t('recovery.details.title', { score: recovery.score }),
+          onPress: () => {
+            setPage(0);
+            setPicked(today);
+          },
+        }
+      : undefined;
+
   return (
     <Page
       title={t('recovery.title')}
@@ -48,8 +60,8 @@ export function RecoveryScreen(): ReactElement {
         />
       }
     >
-      <Hero label={dateText(today, 'long')}>
-        <RecoverySummary recovery={recoveryOn(healthDays, today, access)} />
+      <Hero label={dateText(today, 'long')} action={why}>
+        <RecoverySummary recovery={recovery} />
       </Hero>
       {access === 'denied' || access === 'notAsked' ? <HealthAccessCard /> : null}
       {access !== 'denied' && <AddReadingsButtons />}

@@ -171,6 +171,11 @@ describe('bad input', () => {
     expect(problemOf(text).kind).toBe(kind);
   });
 
+  it('lists a cell of a million digits as missing', () => {
+    const { notes } = fileOf(CLEAN.replace('58.5', `${'7'.repeat(1_000_000)}x`));
+    expect(notes).toMatchObject([{ row: 2, field: 'hrvMs' }]);
+  });
+
   it('takes 20,000 rows and refuses one more', () => {
     const rows = Array.from({ length: 20_001 }, (_, i) => `${plusDays('1972-01-01', i)},60,50,480`);
     expect(problemOf(lines(HEAD, ...rows)).kind).toBe('tooManyRows');

@@ -6,6 +6,8 @@ import { FILE_LIMITS, type FileProblem } from './types';
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down the headings may be, under a title and details of the export. */
 const TOP = { rows: 50, characters: 50_000 };
+/** No date or reading is this long, and a cell of megabytes would stall the patterns that read it. */
+const LONGEST_CELL = 100;
 const INVISIBLE = /[\u0000-\u001f\u200b-\u200f\u202a-\u202e\ufeff]/g;
 
 export interface Table {
@@ -18,6 +20,8 @@ export interface Table {
 /** Makes full-width digits and odd spaces plain, and drops quotes that a stray space kept in. */
 export const tidyCell = (cell = ''): string =>
   cell
+    .trim()
+    .slice(0, LONGEST_CELL)
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .trim()
