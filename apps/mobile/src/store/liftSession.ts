@@ -11,7 +11,7 @@ import {
   withSkipped,
 } from '@/domain/logging/liftLog';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
-import { findLift, type LogTarget } from '@/domain/logging/target';
+import { findLift, liftLogAt, type LogTarget } from '@/domain/logging/target';
 import { civilDateOf } from '@/domain/time/civil';
 import { newId } from '@/services/device';
 
@@ -35,8 +35,9 @@ export interface SetReport extends Pick<LoggedSet, 'reps' | 'kg' | 'rpe'> {
 /** The log that is there, or a new one. Only a lift that is logged as it happens has a start time. */
 function logFor(target: LogTarget, source: LiftLog['source'], at: Date): Log {
   const context = dayContext();
-  const { log, session } = findLift(context, target);
+  const log = liftLogAt(context.journal, target);
   if (log) return log;
+  const { session } = findLift(context, target);
   const doneOn = civilDateOf(at);
   const plannedOn: CivilDate = session?.date ?? target.date ?? doneOn;
   const isLive = source === 'watch' || plannedOn >= doneOn;
@@ -92,7 +93,7 @@ export const skipSet = (target: LogTarget, index: number): Promise<boolean> =>
 /** A lift in which no set was done leaves no log. */
 export async function endLift(target: LogTarget): Promise<boolean> {
   skipRest();
-  return findLift(dayContext(), target).log ? changeLift(target, finishLift) : true;
+  return liftLogAt(dayContext().journal, target) ? changeLift(target, finishLift) : true;
 }
 
 export const logTypedSet = (

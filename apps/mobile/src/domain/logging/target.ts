@@ -8,7 +8,7 @@ import {
 
 import { daySessionOf } from '../day/day';
 import type { DayContext, DayLift, DayRun, DaySession } from '../day/types';
-import type { Saved } from '../journal/journal';
+import type { Journal, Saved } from '../journal/journal';
 
 export const EARLIEST_LOG = '2000-01-01';
 
@@ -24,13 +24,22 @@ interface Found<Session, Log> {
   log?: Saved<Log>;
 }
 
-function find(context: DayContext, { sessionId, logId }: LogTarget): Found<DaySession, SessionLog> {
-  const logs = context.journal.SessionLog;
-  const named = logs.find((log) => log.id === logId);
-  const id = named ? named.plannedSessionId : sessionId;
-  if (!id) return { log: named };
-  const session = daySessionOf(context, id);
-  return { session, log: named ?? session?.log ?? logs.find((log) => log.plannedSessionId === id) };
+/** Of two logs for one session it takes the one with the lower id, as the day does. */
+function logAt({ SessionLog: logs }: Journal, target: LogTarget): Saved<SessionLog> | undefined {
+  const own = logs.filter((log) => !!target.sessionId && log.plannedSessionId === target.sessionId);
+  return logs.find((log) => log.id === target.logId) ?? own.sort((a, b) => (a.id < b.id ? -1 : 1))[0];
+}
+
+/** Cheaper than `findLift`, since it works out no day. */
+export function liftLogAt(journal: Journal, target: LogTarget): Saved<LiftLog> | undefined {
+  const log = logAt(journal, target);
+  return log?.kind === 'lift' ? log : undefined;
+}
+
+function find(context: DayContext, target: LogTarget): Found<DaySession, SessionLog> {
+  const log = logAt(context.journal, target);
+  const id = log ? log.plannedSessionId : target.sessionId;
+  return { log, session: id ? daySessionOf(context, id) : undefined };
 }
 
 export function findLift(context: DayContext, target: LogTarget): Found<DayLift, LiftLog> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
 import { Card } from '@/components/ui';
-import { findLift, isLoggable, type LogTarget } from '@/domain/logging/target';
+import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/target';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useWorkout';
@@ -24,10 +24,12 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
   const [target] = useState((): LogTarget => {
     if (sessionId) return { sessionId };
     if (!logId) return { logId: freeId, date: date ?? context.today };
-    const named = findLift(context, { logId }).log;
+    const named = liftLogAt(context.journal, { logId });
     return { logId, sessionId: named?.plannedSessionId ?? undefined, date: named?.date };
   });
-  const { session, log } = findLift(context, target);
+  const log = liftLogAt(context.journal, target);
+  // A log holds its own sets, so a lift under way does not wait for the day to be worked out.
+  const session = log ? undefined : findLift(context, target).session;
   const day = log?.date ?? session?.date ?? target.date;
 
   function page(): ReactElement {

@@ -9,8 +9,9 @@ import type { DayLift } from '@/domain/day/types';
 import type { Saved } from '@/domain/journal/journal';
 import { lastTime, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
 import { linesOf } from '@/domain/logging/lines';
-import type { LogTarget } from '@/domain/logging/target';
-import { useJournal, useToday, useUnits } from '@/hooks/useAthlete';
+import { findLift, type LogTarget } from '@/domain/logging/target';
+import { useUnits } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
 import { liftTitle } from '@/i18n/phrases/lifting';
@@ -30,6 +31,7 @@ const SHORT_SCREEN = 700;
 
 interface Props {
   target: LogTarget;
+  /** Given until there is a log. */
   session?: DayLift;
   log?: Saved<LiftLog>;
   date: CivilDate;
@@ -39,8 +41,8 @@ interface Props {
 export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const logs = useJournal().SessionLog;
-  const today = useToday();
+  const context = useDayContext();
+  const { journal, today } = context;
   const isLive = log ? !!log.startedAt : date === today;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   useWorkoutDevice(isLive);
@@ -92,9 +94,9 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
         <>
           <SetHero
             line={current}
-            lastTime={lastTime(logs, current.exercise, date)}
+            lastTime={lastTime(journal.SessionLog, current.exercise, date)}
             eased={(log ?? session)?.adjustment === 'eased'}
-            skipAdvised={!!session?.skipAdvised}
+            skipAdvised={!!current.planned?.optional && !!findLift(context, target).session?.skipAdvised}
             unit={unit}
           />
           <SetEntryCard target={target} entry={entry} exercise={current.exercise} log={log} />
