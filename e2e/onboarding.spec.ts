@@ -1,0 +1,166 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, openTab, test } from './support';
+
+/** A Wednesday. */
+const NOW = new Date('2027-01-06T08:00Z');
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const expectStep = (page: Page, name: string) =>
+  expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+
+async function signUp(page: Page) {
+  await page.clock.install({ time: NOW });
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'Create account' }).click();
+  await field(page, 'Email').fill('new@example.com');
+  await page.getByLabel('Password', { exact: true }).fill('a long easy run');
+  await press(page, 'Create account');
+  await expectStep(page, 'About you');
+}
+
+async function reachRaceStep(page: Page) {
+  await signUp(page);
+  await field(page, 'Birth year').fill('1991');
+  await field(page, 'Height').fill('170');
+  await field(page, 'Weight').fill('62,5');
+  await press(page, 'Next');
+  await expectStep(page, 'Your goal race');
+}
+
+async function setRace(page: Page, distance: string, date: string) {
+  await page.getByRole('combobox', { name: 'Race distance' }).selectOption({ label: distance });
+  await page.getByLabel('Race date').fill(date);
+}
+
+async function finishAndOpenPlans(page: Page) {
+  await press(page, 'Build my plan');
+  await openTab(page, 'Plans');
+}
+
+test('three typed answers and the defaults give a plan', async ({ page }) => {
+  await reachRaceStep(page);
+  for (const step of ['Your running plan', 'Your lifting', 'Your recovery']) {
+    await expectAccessible(page);
+    await press(page, 'Next');
+    await expectStep(page, step);
+  }
+  await expectAccessible(page);
+  await finishAndOpenPlans(page);
+
+  const plan = page.getByRole('group', { name: 'Current plan' });
+  await expect(plan).toContainText('Intermediate half marathon');
+  await expect(plan).toContainText('Week 1 starts Mon 11 Jan');
+});
+
+test('a bad race says what to change, and keeps what was typed', async ({ page }) => {
+  await reachRaceStep(page);
+  const alerts = page.getByRole('alert');
+
+  await setRace(page, 'Marathon', '2027-01-26');
+  await expect(alerts).toHaveText('Pick a date at least 3 weeks away: Wed 27 Jan 2027 or later.');
+  await page.getByLabel('Race date').fill('2028-01-06');
+  await expect(alerts).toHaveText('Pick a date within 52 weeks: Wed 5 Jan 2028 or earlier.');
+  await page.getByLabel('Race date').fill('2027-02-21');
+  await expect(alerts).toContainText('at least 12 weeks. Pick a shorter race, such as the 10K');
+  await press(page, 'Next');
+  await expectStep(page, 'Your goal race');
+
+  await page.getByLabel('Race date').fill('2027-05-16');
+  await field(page, 'Target time (optional)').fill('1:30:00');
+  await press(page, 'Next');
+  await expect(alerts).toContainText('Enter a marathon time from 1:59:00 to 10:00:00');
+
+  await field(page, 'Target time (optional)').fill('3:00');
+  await field(page, 'Result time').fill('24:08');
+  await expect(page.getByText(/Predicted finish: 3:(49|50):/)).toBeVisible();
+  await expect(page.getByText(/3:00:00 is far beyond your current fitness/)).toBeVisible();
+  await press(page, 'Next');
+  await expectStep(page, 'Your running plan');
+});
+
+test('the plan list fits the weeks left, and follows the running and the days', async ({
+  page,
+}) => {
+  await reachRaceStep(page);
+  await setRace(page, 'Marathon', '2027-05-16');
+  await press(page, 'Next');
+
+  const chosen = page.getByRole('group', { name: 'Chosen plan' });
+  await expect(chosen).toContainText('Beginner marathon');
+  await expect(
+    chosen.getByRole('img', { name: /18 weeks: from 25 km to a peak of 56 km/ }),
+  ).toBeVisible();
+  await field(page, 'Weekly distance').fill('35');
+  await field(page, 'Longest run').fill('14');
+  await expect(chosen).toContainText('It starts at 32 km a week, close to the 35 km');
+
+  await page.getByRole('radio', { name: /^Advanced/ }).click();
+  await expect(page.getByText(/Week 1 is 50 km .* That jump risks injury/)).toBeVisible();
+  const daysOff = page.getByRole('group', { name: 'Days off' });
+  for (const name of ['Monday', 'Wednesday', 'Friday']) {
+    await daysOff.getByRole('checkbox', { name }).click();
+  }
+  await press(page, 'Next');
+  await expect(page.getByRole('alert')).toContainText('runs on 5 days a week');
+
+  await press(page, 'Back');
+  await page.getByLabel('Race date').fill('2027-04-11');
+  await press(page, 'Next');
+  const levels = page.getByRole('radiogroup', { name: 'Plans that fit' }).getByRole('radio');
+  await expect(levels).toHaveText([/Intermediate12 weeks/, /Advanced12 weeks/]);
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('answers are in pounds, feet and miles, and outlast Back and a restart', async ({
+    page,
+  }) => {
+    await signUp(page);
+    await field(page, 'Birth year').fill('abc');
+    await field(page, 'Height, feet').fill('8');
+    await field(page, 'Weight').fill('40');
+    await press(page, 'Next');
+    await expect(page.getByRole('alert')).toHaveText([
+      'Enter a whole number from 1927 to 2014.',
+      'Enter a height from 4 ft 0 in to 7 ft 6 in.',
+      'Enter a number from 66.2 to 551.1 lb.',
+    ]);
+
+    await field(page, 'Birth year').fill('1988');
+    await field(page, 'Height, feet').fill('5');
+    await field(page, 'Height, inches').fill('11');
+    await field(page, 'Weight').fill('185');
+    for (const step of ['Your goal race', 'Your running plan', 'Your lifting']) {
+      await press(page, 'Next');
+      await expectStep(page, step);
+    }
+    await page.getByRole('radio', { name: /^5×5/ }).click();
+    await field(page, 'Squat').fill('225');
+    await field(page, 'Squat reps').fill('5');
+    await expect(page.getByText('1RM: about 265 lb')).toBeVisible();
+
+    await page.reload();
+    await expect(field(page, 'Squat reps')).toHaveValue('5');
+    await expect(page.getByRole('radio', { name: /^5×5/ })).toBeChecked();
+    await press(page, 'Back');
+    await expect(field(page, 'Weekly distance')).toHaveValue('15');
+    await press(page, 'Back');
+    await press(page, 'Back');
+    await expect(field(page, 'Weight')).toHaveValue('185');
+    await page.getByRole('radio', { name: 'kg' }).click();
+    await expect(field(page, 'Weight')).toHaveValue('83.91');
+    await page.getByRole('radio', { name: 'lb' }).click();
+    await expect(field(page, 'Weight')).toHaveValue('185');
+
+    for (const step of ['Your goal race', 'Your running plan', 'Your lifting', 'Your recovery']) {
+      await press(page, 'Next');
+      await expectStep(page, step);
+    }
+    await finishAndOpenPlans(page);
+    await expect(page.getByRole('group', { name: 'This week' })).toContainText(/ \d+(\.\d)? mi/);
+    await expect(page.getByRole('button', { name: /^Lifting program/ })).toContainText('5×5');
+  });
+});

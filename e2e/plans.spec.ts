@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, openTab, test } from './support';
+
+/** The Tuesday of week 5 in an 18-week marathon plan that ends on 6 June. */
+const WEEK_FIVE = '2027-03-02';
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const row = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+test('a new running plan is previewed, joined at this week, and undone', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: WEEK_FIVE, lived: true });
+  await openTab(page, 'Plans');
+  await expect(group(page, 'Current plan')).toContainText('Week 5 of 18');
+  await expectAccessible(page);
+  const chart = group(page, 'Your weeks').getByRole('img');
+  const runSoFar = /You have run .*/.exec((await chart.getAttribute('aria-label')) ?? '')![0];
+  const weekBefore = await group(page, 'This week').innerText();
+
+  await row(page, 'Running plan').click();
+  await page.getByRole('radio', { name: /^Advanced/ }).click();
+  await expect(group(page, 'Chosen plan')).toContainText('You join at week 5 of 18.');
+  await expect(page.getByText(/That jump risks injury/)).toBeVisible();
+  await press(page, 'Preview changes');
+  await expect(group(page, 'Running plan')).toContainText('Was: Intermediate marathon');
+  await expect(group(page, 'Your next seven days')).toContainText('Long run · 20 km');
+  await expectAccessible(page);
+  await press(page, 'Rebuild my plan');
+
+  await expect(group(page, 'Current plan')).toContainText('Advanced marathon');
+  await expect(group(page, 'Current plan')).toContainText('Week 5 of 18');
+  await expect(chart).toHaveAccessibleName(
+    `Weekly distance over 18 weeks, with a peak of 85 km. ${runSoFar}`,
+  );
+
+  await press(page, 'Undo');
+  await expect(group(page, 'Current plan')).toContainText('Intermediate marathon');
+  await expect(group(page, 'This week')).toHaveText(weekBefore, { useInnerText: true });
+});
+
+test('a change of race can be undone when the old race is days away', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: '2027-05-27' });
+  await openTab(page, 'Plans');
+  await row(page, 'Goal race').click();
+  await page.getByRole('combobox', { name: 'Race distance' }).selectOption({ label: '10K' });
+  await expect(page.getByRole('alert')).toContainText('at least 3 weeks away');
+  await page.getByLabel('Race date').fill('2027-08-22');
+  await press(page, 'Preview changes');
+  await press(page, 'Rebuild my plan');
+  await expect(group(page, 'Current plan')).toContainText('10K on Sun 22 Aug 2027');
+
+  await press(page, 'Undo');
+  await expect(group(page, 'Current plan')).toContainText('Marathon on Sun 6 Jun 2027');
+  await expect(group(page, 'Current plan')).toContainText('10 days to go');
+});
+
+test('days and the lifting program change, and reach another phone', async ({
+  page,
+  openAthlete,
+  anotherPhone,
+}) => {
+  const athlete = await openAthlete({ today: WEEK_FIVE });
+  await openTab(page, 'Plans');
+  await row(page, 'Training days').click();
+  await group(page, 'Days off').getByRole('checkbox', { name: 'Sunday' }).click();
+  await expect(page.getByRole('alert')).toContainText(
+    'Sunday is both your long-run day and a day off',
+  );
+  await page.getByRole('radio', { name: 'Saturday' }).click();
+  await press(page, 'Preview changes');
+  await press(page, 'Rebuild my plan');
+  await expect(group(page, 'This week').getByRole('button', { name: /^Sat/ })).toContainText(
+    'Long run',
+  );
+  await expect(group(page, 'This week').getByRole('button', { name: /^Sun/ })).toContainText(
+    'Rest',
+  );
+
+  await row(page, 'Lifting program').click();
+  await page.getByRole('radio', { name: /^5×5/ }).click();
+  await press(page, 'Back');
+  await press(page, 'Cancel');
+  await press(page, 'Preview changes');
+  await press(page, 'Rebuild my plan');
+  await expect(group(page, 'This week')).toContainText('Squat, bench and row');
+
+  const other = await anotherPhone(athlete);
+  await openTab(other, 'Plans');
+  await expect(row(other, 'Training days')).toContainText('Long run on Saturday · Off Sun');
+});
+
+test('a result turns effort words into paces, on Plans and on Today', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: '2027-02-02' });
+  await expect(page.getByText(/1 km comfortably hard/)).toBeVisible();
+  await openTab(page, 'Plans');
+  await press(page, 'Add a result');
+  await page.getByRole('combobox', { name: 'Result distance' }).selectOption({ label: '10K' });
+  await page.getByRole('textbox', { name: 'Result time' }).fill('12:00');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('Enter a 10K time from 26:00 to 2:30:00');
+  await page.getByRole('textbox', { name: 'Result time' }).fill('41:21');
+  await press(page, 'Save');
+
+  await expect(group(page, 'Your paces')).toContainText('4:15 /km');
+  await expect(group(page, 'Your paces')).toContainText('Predicted finish: 3:10:');
+  await openTab(page, 'Today');
+  await expect(page.getByText(/1 km at 4:15 \/km with 1 min jog/)).toBeVisible();
+});

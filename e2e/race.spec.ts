@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, openTab, test } from './support';
+
+const RACE_DAY = '2027-06-06';
+const FOUR_HOURS = { targetTimeSec: 4 * 3600 };
+
+const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).first().click();
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+test('race day has splits, and the result sets the paces for the next race', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: RACE_DAY, race: FOUR_HOURS });
+  const splits = group(page, 'Race-day splits');
+  await expect(splits).toContainText('5:41 /km');
+  await expect(splits.getByRole('listitem').filter({ hasText: 'Halfway' })).toContainText(
+    '2:00:00',
+  );
+  await expectAccessible(page);
+
+  await press(page, 'Enter my result');
+  await page.getByRole('textbox', { name: 'Finish time' }).fill('3:49:45');
+  await press(page, 'Save');
+  const finished = group(page, 'Marathon: 3:49:45');
+  await expect(finished).toContainText('10:15 inside your target');
+  await expect(finished).toContainText('easy days until Sunday 20 June');
+
+  await press(page, 'Pick my next race');
+  await page
+    .getByRole('combobox', { name: 'Race distance' })
+    .selectOption({ label: 'Half marathon' });
+  await expect(page.getByText(/Predicted finish: 1:5[01]:/)).toBeVisible();
+  await press(page, 'Preview changes');
+  await expect(group(page, 'Your next seven days')).not.toContainText(/Tempo|Intervals|Long run/);
+  await press(page, 'Rebuild my plan');
+  await expect(finished).toBeHidden();
+  await openTab(page, 'Plans');
+  await expect(group(page, 'Current plan')).toContainText('Half marathon on');
+});
+
+test('long after the race, Today still leads somewhere', async ({ page, openAthlete }) => {
+  await openAthlete({ today: '2027-11-03' });
+  await expect(group(page, 'How did your marathon go?')).toBeVisible();
+  await expect(page.getByText(/(^|\s)[-−]\d+ days/)).toHaveCount(0);
+  await press(page, 'I did not finish or race');
+  await expect(group(page, 'What is next?')).toContainText('Your recovery is over');
+
+  await press(page, 'Pick my next race');
+  await press(page, 'Preview changes');
+  await press(page, 'Rebuild my plan');
+  await openTab(page, 'Plans');
+  await expect(group(page, 'Current plan')).toContainText('Marathon on Sun 12 Mar 2028');
+});
