@@ -31,12 +31,13 @@ function Steps({ lines }: { lines: StepLine[] }): ReactElement {
     <Column gap="tight" style={styles.steps}>
       {lines.length > 1 && (
         <Row aria-hidden gap="hair" align="flex-end">
-          {lines.map(({ zone, share }, index) => (
+          {lines.flatMap(({ zone, share, repeats }, index) =>
+ Array.from({ length: repeats }, (_, repeat) => (
             <View
-              key={index}
-              style={[styles.block, zone > 2 && styles.fast, { flex: share, height: zone * 5 }]}
+              key={`${index}.${repeat}`}
+              style={[styles.block, zone > 2 && styles.fast, { flex: share / repeats, height: zone * 5 }]}
             />
-          ))}
+          )))}
         </Row>
       )}
       {lines.map(({ label, text, zone }, index) => (

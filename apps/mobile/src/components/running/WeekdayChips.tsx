@@ -12,13 +12,17 @@ interface Props extends LabelProps {
   onPress: (day: number) => void;
 }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+/** On a narrow phone the weekend wraps as one. */
+const WORK_WEEK_AND_WEEKEND = [
+[0, 1, 2, 3, 4],
+[5, 6],
+];
 
 export function WeekdayChips({ chosen, single, onPress, ...label }: Props): ReactElement {
   return (
     <Labelled {...label}>
       <Row wrap role={single ? 'radiogroup' : 'group'} aria-label={label.label} style={styles.days}>
-        {WEEKDAYS.map((day) => (
+        {WORK_WEEK_AND_WEEKEND.map((days) => (<Row key={days[0]} wrap style={[styles.days, { flexGrow: days.length }]}>{days.map((day) => (
           <Chip
             key={day}
             role={single ? 'radio' : 'checkbox'}
@@ -27,12 +31,12 @@ export function WeekdayChips({ chosen, single, onPress, ...label }: Props): Reac
             chosen={chosen.includes(day)}
             onPress={() => onPress(day)}
           />
-        ))}
+        ))}</Row>))}
       </Row>
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { gap: 3 },
+  days: { gap: 3, flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export const onboarding = {
   },
   lifting: {
     title: 'Your lifting',
-    why: 'It is fitted around your runs, so that leg day never follows a hard one.',
+    why: 'It is fitted around your running, so that tired legs do not spoil leg day.',
     maxes: 'Your best lifts',
     maxesHint:
       'Enter a 1RM, or a recent best set with its reps. New to lifting? Keep these light starting loads.',
@@ -41,5 +41,6 @@ export const onboarding = {
     title: 'Your recovery',
     why: 'HRV, sleep and resting heart rate tell the plan when to ease off and when to push.',
     ready: 'Ready to build',
+    maxes: 'Starting 1RMs',
   },
 };

@@ -43,6 +43,7 @@ export const plans = {
   },
   outlook: {
     predicted: 'Predicted finish: {{time}}',
+    targetOnly: 'With no result, your training paces come from this target. Keep it honest.',
     alone: 'From your result, once you have trained for the distance.',
     withinReach: 'Your target of {{target}} is within reach.',
     stretch: 'Your target of {{target}} is a stretch, but a good block of training can get there.',
@@ -146,7 +147,7 @@ export const plans = {
     offOn: 'Off {{days}}',
     longOn: 'Long run on {{day}}',
     maxes: 'Training maxes',
-    maxesNote: 'The loads that your lifts are worked out from',
+    maxesNote: 'Edit or hold each lift’s load',
   },
   paces: {
     title: 'Your paces',

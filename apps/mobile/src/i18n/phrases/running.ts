@@ -89,6 +89,7 @@ export interface StepLine {
   zone: Zone;
   /** Its share of the run's distance. */
   share: number;
+  repeats: number;
 }
 
 const STEP_LABELS = [
@@ -103,6 +104,7 @@ export function runStepLines(run: RunDetail, paces: Paces | null, units: Units):
     text: stepText(step, paces, units),
     zone: stepZone(step),
     share: stepKm(step) / run.km,
+    repeats: step.kind === 'repeats' ? step.count : 1,
   }));
 }
 

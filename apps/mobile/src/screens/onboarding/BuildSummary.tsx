@@ -1,17 +1,22 @@
+import { MAIN_LIFTS } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '@/components/ui';
 import { enroll } from '@/domain/builder/enroll';
+import { roundLoad } from '@/domain/units/units';
 import { buildWarningText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { programName } from '@/i18n/phrases/lifting';
+import { dotted } from '@/i18n/phrases/day';
+import { exerciseName, programName } from '@/i18n/phrases/lifting';
+import { weightText } from '@/i18n/phrases/measures';
 import { planSummaryText, planTitle } from '@/i18n/phrases/plans';
 
 import type { Backdrop } from '../plans/form/answers';
 import { choicesFrom } from '../plans/form/goalRules';
 import type { SignUpAnswers } from './signUpAnswers';
+import { oneRepMaxOf } from './signUpRules';
 
 /** What is about to be built, and any conflict that the athlete's days force on it. */
 export function BuildSummary(backdrop: Backdrop): ReactElement {
@@ -21,6 +26,11 @@ export function BuildSummary(backdrop: Backdrop): ReactElement {
   const { journal, today } = backdrop;
   const choices = choicesFrom(answers, backdrop, '');
   const trial = enroll(journal, { ...choices, today, builtAt: today });
+  const unit = answers.units.weight;
+  const maxes = MAIN_LIFTS.map((lift) => {
+    const kg = roundLoad(oneRepMaxOf(answers, lift) ?? 0, unit);
+    return `${exerciseName(lift)} ${weightText(kg, unit)}`;
+  });
   return (
     <>
       <Card title={t('onboarding.health.ready')}>
@@ -41,6 +51,7 @@ export function BuildSummary(backdrop: Backdrop): ReactElement {
           title={programName(answers.program)}
           note={t('plans.liftsAWeek', { count: answers.liftsPerWeek })}
         />
+        <ListRow glyph="trending-up-outline" title={t('onboarding.health.maxes')} note={dotted(...maxes)} />
       </Card>
       {trial.ok &&
         trial.warnings.map((warning) => (

@@ -12,6 +12,8 @@ export function FormFault(backdrop: Backdrop): ReactElement | null {
   const { t } = useTranslation();
   const { errors } = useFormState();
   const answers = useGoalAnswers();
+  if (Object.keys(errors).length === 0) return null;
+
   // These can be mended from another field, which the form would not notice until the next press.
   const live = {
     raceDate: raceDateFault(answers, backdrop),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { OutlookNotice } from '@/components/running/OutlookNotice';
-import { Card, DateField, Picker } from '@/components/ui';
+import { Card, DateField, Notice, Picker } from '@/components/ui';
 import { raceDateSpan } from '@/domain/running/fit';
 import { daysBetween } from '@/domain/time/civil';
 import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
@@ -69,7 +69,10 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
 }
 
 export function LiveOutlook({ journal }: Pick<Backdrop, 'journal'>): ReactElement {
+  const { t } = useTranslation();
   const answers = useGoalAnswers();
   const race = { distance: answers.distance, targetTimeSec: targetSecOf(answers) };
-  return <OutlookNotice race={race} result={resultOf(answers, journal)} />;
+  const result = resultOf(answers, journal);
+  if (race.targetTimeSec && !result) return <Notice message={t('plans.outlook.targetOnly')} />;
+  return <OutlookNotice race={race} result={result} />;
 }

@@ -3,7 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
-import { Picker } from '@/components/ui';
+import { Picker, Row } from '@/components/ui';
 import { raceDistanceOptions } from '@/i18n/phrases/plans';
 
 import type { ResultAnswers } from './answers';
@@ -14,19 +14,19 @@ export function ResultFields(): ReactElement {
   const { control } = useFormContext<ResultAnswers>();
   const { field } = useController({ control, name: 'resultDistance' });
   return (
-    <>
-      <Picker
+    <Row gap="snug" align="flex-start">
+      <Picker grow
         label={t('plans.result.distance')}
         options={raceDistanceOptions()}
         value={field.value}
         onChange={field.onChange}
       />
-      <FormField
+      <FormField grow
         control={control}
         name="resultTime"
         label={t('plans.result.time')}
         {...finishTimeInput(field.value)}
       />
-    </>
+    </Row>
   );
 }
