@@ -5,7 +5,10 @@ import { RACE_DISTANCES } from '@rlt/records';
 
 import { chartPath, volumeSvg } from './volumeChart';
 
-it.each(RACE_DISTANCES)('the docs show today’s %s plans (redraw: tools/charts/main.ts)', (distance) => {
-  const committed = readFileSync(resolve(__dirname, '../..', chartPath(distance)), 'utf8');
-  expect(committed).toBe(volumeSvg(distance));
-});
+it.each(RACE_DISTANCES)(
+  'the docs show today’s %s plans (redraw: tools/charts/main.ts)',
+  (distance) => {
+    const committed = readFileSync(resolve(__dirname, '../..', chartPath(distance)), 'utf8');
+    expect(committed).toBe(volumeSvg(distance));
+  },
+);

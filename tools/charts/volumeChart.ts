@@ -31,15 +31,23 @@ function panel(plan: RunPlanTemplate, mostKm: number): string[] {
     const label = index % 2 ? [] : [text(x, y(0) + 16, index + 1, ' text-anchor="middle"')];
     return [bar(km, LIGHT.grey.mark), bar(longKm, LIGHT.blue.mark), ...label];
   });
-  const title = text(left, 24, planTitle(plan), ` font-weight="700" font-size="14" fill="${LIGHT.ink}"`);
+  const title = text(
+    left,
+    24,
+    planTitle(plan),
+    ` font-weight="700" font-size="14" fill="${LIGHT.ink}"`,
+  );
   return [title, ...grid, ...bars];
 }
 
-export const chartPath = (distance: RaceDistance): string => `docs/charts/${distance.toLowerCase()}.svg`;
+export const chartPath = (distance: RaceDistance): string =>
+  `docs/charts/${distance.toLowerCase()}.svg`;
 
 /** The longest plan of each level, side by side on one scale. */
 export function volumeSvg(distance: RaceDistance): string {
-  const plans = RUN_LEVELS.flatMap((level) => runPlansFor(distance).find((plan) => plan.level === level) ?? []);
+  const plans = RUN_LEVELS.flatMap(
+    (level) => runPlansFor(distance).find((plan) => plan.level === level) ?? [],
+  );
   const mostKm = Math.ceil(Math.max(...plans.flatMap(weeklyKmOf)) / TICK_KM) * TICK_KM;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${PANEL.width * plans.length} ${HEIGHT}" font-family="sans-serif" font-size="12" fill="${LIGHT.muted}">`,
@@ -49,7 +57,11 @@ export function volumeSvg(distance: RaceDistance): string {
       ...panel(plan, mostKm),
       '</g>',
     ]),
-    text(PANEL.left, HEIGHT - 14, 'Kilometres in each week, without the race. The blue part is the long run.'),
+    text(
+      PANEL.left,
+      HEIGHT - 14,
+      'Kilometres in each week, without the race. The blue part is the long run.',
+    ),
     '</svg>\n',
   ].join('\n');
 }

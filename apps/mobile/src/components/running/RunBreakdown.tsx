@@ -32,12 +32,17 @@ function Steps({ lines }: { lines: StepLine[] }): ReactElement {
       {lines.length > 1 && (
         <Row aria-hidden gap="hair" align="flex-end">
           {lines.flatMap(({ zone, share, repeats }, index) =>
- Array.from({ length: repeats }, (_, repeat) => (
-            <View
-              key={`${index}.${repeat}`}
-              style={[styles.block, zone > 2 && styles.fast, { flex: share / repeats, height: zone * 5 }]}
-            />
-          )))}
+            Array.from({ length: repeats }, (_, repeat) => (
+              <View
+                key={`${index}.${repeat}`}
+                style={[
+                  styles.block,
+                  zone > 2 && styles.fast,
+                  { flex: share / repeats, height: zone * 5 },
+                ]}
+              />
+            )),
+          )}
         </Row>
       )}
       {lines.map(({ label, text, zone }, index) => (

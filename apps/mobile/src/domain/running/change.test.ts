@@ -22,14 +22,19 @@ function applied(journal: Journal, built: BuildOutcome): Journal {
   return applyEdits(journal, built.edits);
 }
 
-const enrolled = applied(EMPTY_JOURNAL, enroll(EMPTY_JOURNAL, { ...marathon, ...on('2027-02-01') }));
+const enrolled = applied(
+  EMPTY_JOURNAL,
+  enroll(EMPTY_JOURNAL, { ...marathon, ...on('2027-02-01') }),
+);
 const daysOf = (journal: Journal) =>
   calendarOf(journal).map(({ date, detail, movedFrom }) => ({ date, detail, movedFrom }));
 
 describe('undoing a change', () => {
   it('brings back a race too near to choose afresh, with the athlete’s moves', () => {
     const today = '2027-05-18';
-    const easy = calendarOf(enrolled).find(({ date, kind }) => date === '2027-05-20' && kind === 'run')!;
+    const easy = calendarOf(enrolled).find(
+      ({ date, kind }) => date === '2027-05-20' && kind === 'run',
+    )!;
     const move = proposeMove(enrolled, today, easy.id, '2027-05-19');
     const before = applyEdits(enrolled, 'edits' in move ? move.edits : []);
     expect(daysOf(before)).not.toEqual(daysOf(enrolled));
@@ -65,7 +70,9 @@ describe('finishing the race', () => {
 
   it('adds nothing to the weekly distances, which follow the plan', () => {
     const weeks = seasonVolume(finished, '2027-02-01', 18);
-    expect(weeks.slice(0, 17).map((week) => week.plannedKm)).toEqual(weeklyKmOf(marathon.plan).slice(0, 17));
+    expect(weeks.slice(0, 17).map((week) => week.plannedKm)).toEqual(
+      weeklyKmOf(marathon.plan).slice(0, 17),
+    );
     expect(weeks[17]?.plannedKm).toBeLessThan(20);
     expect(weeks[17]?.runKm).toBe(0);
   });

@@ -9,7 +9,13 @@ import { earliestRaceFor, planFits, raceDateProblem, raceDateSpan, weekOneOf } f
 
 /** A Wednesday, 18 weeks and 4 days before a Sunday race. */
 const today = '2027-01-06';
-const usual: Situation = { today, raceDate: '2027-05-16', weeklyKm: 25, longestKm: 10, daysOff: [] };
+const usual: Situation = {
+  today,
+  raceDate: '2027-05-16',
+  weeklyKm: 25,
+  longestKm: 10,
+  daysOff: [],
+};
 
 function menu(distance: RaceDistance, changes: Partial<Situation> = {}) {
   const situation = { ...usual, ...changes };
@@ -66,6 +72,12 @@ describe('the recommendation', () => {
     expect(menu('M', now).advised).toEqual([id, reason]);
   });
 
+  it('is a shorter plan when the longest would cut into the last race’s recovery', () => {
+    const { advised, offer } = menu('M', { weeklyKm: 35, longestKm: 16, restedOn: '2027-01-18' });
+    expect(advised).toEqual(['m-intermediate-15', 'matches']);
+    expect(offer('m-intermediate-18')?.cutsRecovery).toBe(true);
+  });
+
   it('is none when no plan fits', () => {
     expect(menu('M', { raceDate: '2027-03-07' }).advised).toBeNull();
   });
@@ -73,7 +85,10 @@ describe('the recommendation', () => {
   it('is the plan under way, while the others can be joined at this week', () => {
     const { advised, offer } = menu('M', { today: '2027-03-10', underWayId: 'm-intermediate-18' });
     expect(advised).toEqual(['m-intermediate-18', 'current']);
-    expect(offer('m-advanced-18')).toMatchObject({ start: { week: 9, weeklyKm: 71 }, step: 'steep' });
+    expect(offer('m-advanced-18')).toMatchObject({
+      start: { week: 9, weeklyKm: 71 },
+      step: 'steep',
+    });
   });
 });
 
@@ -81,7 +96,9 @@ describe('the step up to week 1', () => {
   it('is steep far above the athlete’s running, unless a lead-in bridges it', () => {
     const little = { weeklyKm: 10, longestKm: 5 };
     expect(menu('M', little).offer('m-beginner-18')?.step).toBe('steep');
-    expect(menu('M', { ...little, raceDate: '2027-08-15' }).offer('m-beginner-18')?.step).toBe('bridged');
+    expect(menu('M', { ...little, raceDate: '2027-08-15' }).offer('m-beginner-18')?.step).toBe(
+      'bridged',
+    );
   });
 
   it('is comfortable from nothing to the first run-walk week', () => {
@@ -106,7 +123,12 @@ describe('running now, from the logs', () => {
 
   it('is the mean of the last three weeks, once the logs go back that far', () => {
     expect(runningFromLogs(logsOf([[3, 12]]), today)).toBeNull();
-    const logs = logsOf([[30, 25], [21, 10], [10, 8], [3, 12]]);
+    const logs = logsOf([
+      [30, 25],
+      [21, 10],
+      [10, 8],
+      [3, 12],
+    ]);
     expect(runningFromLogs(logs, today)).toEqual({ weeklyKm: 10, longestKm: 12 });
   });
 });

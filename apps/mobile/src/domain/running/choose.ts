@@ -1,4 +1,4 @@
-import type { CivilDate, RunPlanTemplate } from '@rlt/records';
+import { RUN_LEVELS, type CivilDate, type RunPlanTemplate } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { daysBetween, plusDays } from '../time/civil';
@@ -16,6 +16,8 @@ export interface Situation extends RunningNow {
   today: CivilDate;
   raceDate: CivilDate;
   daysOff: readonly number[];
+  /** When the recovery from the last race ends. */
+  restedOn?: CivilDate;
   /** The plan that the athlete is part-way through, which lets them join any other. */
   underWayId?: string;
 }
@@ -26,6 +28,8 @@ export interface PlanOffer {
   /** The week that the athlete would start on, and what it asks. */
   start: RunningNow & { week: number };
   enoughDays: boolean;
+  /** Week 1 would start before the athlete has recovered from the last race. */
+  cutsRecovery: boolean;
   /**
    * How that week compares with their running now. `bridged` is far above it, but with a lead-in
    * that is long enough to get there safely.
@@ -59,7 +63,9 @@ function isWithinSteps(
 
 function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number): PlanOffer {
   const leadIn = Math.max(0, weeksLeft - plan.weeks);
-  const daysIn = daysBetween(weekOneOf(situation.raceDate, plan.weeks), situation.today);
+  const { today, restedOn = today } = situation;
+  const weekOne = weekOneOf(situation.raceDate, plan.weeks);
+  const daysIn = daysBetween(weekOne, today);
   const week = Math.max(1, Math.floor(daysIn / 7) + 1);
   const start = demandOf(runsInWeek(plan, week));
   const within = (steps: number, demand = start): boolean =>
@@ -73,7 +79,8 @@ function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number)
   }
 
   const enoughDays = figuresOf(plan).runDays <= 7 - situation.daysOff.length;
-  return { plan, leadIn, start: { ...start, week }, enoughDays, step: step() };
+  const cutsRecovery = restedOn > today && weekOne < restedOn;
+  return { plan, leadIn, start: { ...start, week }, enoughDays, cutsRecovery, step: step() };
 }
 
 /** The plans that the weeks left allow, in the catalogue's order. */
@@ -84,9 +91,12 @@ export function offersFor(plans: readonly RunPlanTemplate[], situation: Situatio
     .map((plan) => offerOf(plan, situation, weeksLeft));
 }
 
-/** The longest offer of each level, gentlest level first. */
+/** The longest offer of each level that lets the athlete recover first, gentlest level first. */
 export const longestOfEachLevel = (offers: readonly PlanOffer[]): PlanOffer[] =>
-  offers.filter((offer, index) => offer.plan.level !== offers[index - 1]?.plan.level);
+  RUN_LEVELS.flatMap((level) => {
+    const own = offers.filter((offer) => offer.plan.level === level);
+    return own.find((offer) => !offer.cutsRecovery) ?? own.at(-1) ?? [];
+  });
 
 export interface Advice {
   offer: PlanOffer;

@@ -1,4 +1,4 @@
-import type { RunPlanTemplate, WeekPreferences } from '@rlt/records';
+import type { RaceDistance, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
 import { roundTo } from '../units/units';
 import type { RunDays, RunWalk } from './outline';
@@ -7,6 +7,7 @@ import { baseNeededFor, figuresOf, longRunStepKm, runsInWeek } from './volume';
 import { layOutWeek } from './week';
 
 const SMALLEST_WEEK_KM = 5;
+const SHORTEST_RUN_KM = 1.5;
 const KM_PER_RUN = 4;
 const CUTBACK_SHARE = 0.8;
 /** Where a lead-in starts when the athlete has not said what they run. */
@@ -65,17 +66,20 @@ export function leadInWeeks(
     const days = Math.min(runDays, Math.max(3, Math.floor(fullKm / KM_PER_RUN))) as RunDays;
     // The long run stays the longest of its week, however short the athlete's longest is now.
     const longKm = Math.max((km / days) * 1.2, Math.min(mostLong, km * longShare));
-    const runs = layOutWeek({ runDays: days, km, long: longRun(roundTo(longKm, step)) });
+    const long = longRun(Math.min(roundTo(longKm, step), km - (days - 1) * SHORTEST_RUN_KM));
+    const runs = layOutWeek({ runDays: days, km, long });
     const runWalk = walkBreaksFor(fullKm, plan);
     return runWalk ? runs.map((run) => withWalkBreaks(run, runWalk)) : runs;
   });
 }
 
-/** One gentle week after a 5K or 10K, and two after a longer race. Day 0 is the day after it. */
+export const RECOVERY_WEEKS: Record<RaceDistance, 1 | 2> = { '5K': 1, '10K': 1, HM: 2, M: 2 };
+
+/** The gentle weeks that follow a race. Day 0 is the day after it. */
 export function weeksAfterRace(plan: RunPlanTemplate): WeekRun[][] {
   const { peakKm } = figuresOf(plan);
   const km = (share: number): number => Math.max(2, Math.round(peakKm * share));
-  if (plan.distance === '5K' || plan.distance === '10K') {
+  if (RECOVERY_WEEKS[plan.distance] === 1) {
     return [
       [
         { ...recoveryRun(km(0.11)), dayIndex: 2 },

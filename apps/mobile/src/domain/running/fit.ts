@@ -9,6 +9,8 @@ import {
 import type { Journal } from '../journal/journal';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
+import { RECOVERY_WEEKS } from './extraWeeks';
+import { hasRaced } from './results';
 
 /** The Monday of week 1, for a plan whose last week holds the race. */
 export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
@@ -25,8 +27,18 @@ export function isUnderWayFor(journal: Journal, today: CivilDate, distance: Race
   const enrollment = currentEnrollment(journal);
   const race = raceOf(journal, enrollment);
   return (
-    race?.distance === distance && race.date >= today && (enrollment?.weekOne ?? today) < today
+    race?.distance === distance &&
+    !hasRaced(journal, race, today) &&
+    (enrollment?.weekOne ?? today) < today
   );
+}
+
+/** The first day on which a new plan should start: today, or the day after a race's recovery. */
+export function restedOn(journal: Journal, today: CivilDate): CivilDate {
+  const race = raceOf(journal, currentEnrollment(journal));
+  if (!race || !hasRaced(journal, race, today)) return today;
+  const rested = plusDays(race.date, 7 * RECOVERY_WEEKS[race.distance] + 1);
+  return rested > today ? rested : today;
 }
 
 /** The length of the longest plan that would fit. */

@@ -24,6 +24,11 @@ export function loggedRaceSec(journal: Journal, race: Race): number | undefined 
   return log && log.kind === 'run' ? log.run.durationSec : undefined;
 }
 
+/** The race is behind the athlete: it is past, or it is today's and has a result or a log. */
+export const hasRaced = (journal: Journal, race: Race, today: CivilDate): boolean =>
+  race.date < today ||
+  (race.date === today && !!(resultOfRace(journal, race) ?? loggedRaceSec(journal, race)));
+
 const RACE_EFFORT = 9;
 
 /** Saves the goal race's result, and logs the run unless the athlete already has. */

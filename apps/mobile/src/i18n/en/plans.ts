@@ -86,6 +86,8 @@ export const plans = {
     step: 'Week {{week}} is {{start}} with a long run of {{long}}. You run {{now}} a week now, and {{longest}} at most.',
     steep: 'That jump risks injury. A gentler plan, a later date or a shorter race is safer.',
     bridged: 'The lead-in builds you up to it, so do not skip it.',
+    cutsRecovery:
+      'This plan starts before you have recovered from your last race. A later date or a shorter plan is safer.',
     everyWeek: 'See every week',
   },
   chart: {

@@ -51,7 +51,11 @@ export function BuildSummary(backdrop: Backdrop): ReactElement {
           title={programName(answers.program)}
           note={t('plans.liftsAWeek', { count: answers.liftsPerWeek })}
         />
-        <ListRow glyph="trending-up-outline" title={t('onboarding.health.maxes')} note={dotted(...maxes)} />
+        <ListRow
+          glyph="trending-up-outline"
+          title={t('onboarding.health.maxes')}
+          note={dotted(...maxes)}
+        />
       </Card>
       {trial.ok &&
         trial.warnings.map((warning) => (

@@ -1,5 +1,6 @@
 import { MAIN_LIFTS, type CivilDate, type MainLift } from '@rlt/records';
 
+import { EMPTY_JOURNAL } from '@/domain/journal/journal';
 import { weeklyLifts } from '@/domain/lifting/rotation';
 import { readNumber } from '@/domain/units/typed';
 import { toKg, toKm, type Units } from '@/domain/units/units';
@@ -40,7 +41,7 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
   return {
     ...profileAnswersOf(units),
     distance: 'HM',
-    raceDate: suggestedRaceDate('HM', today),
+    raceDate: suggestedRaceDate('HM', { journal: EMPTY_JOURNAL, today }),
     targetTime: '',
     resultDistance: '5K',
     resultTime: '',

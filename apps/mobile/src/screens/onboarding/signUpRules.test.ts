@@ -47,7 +47,8 @@ describe('the five steps', () => {
     const built = firstBuild({ ...answered, resultTime: '19:57' }, backdrop, newcomer);
     const edits = built.ok ? built.edits : [];
     expect([edits[0]?.type, edits.at(-1)?.type]).toEqual(['User', 'Enrollment']);
-    for (const { type, data } of edits) expect(RECORD_SCHEMAS[type].safeParse(data).error).toBeUndefined();
+    for (const { type, data } of edits)
+      expect(RECORD_SCHEMAS[type].safeParse(data).error).toBeUndefined();
 
     const journal = applyEdits(EMPTY_JOURNAL, edits);
     expect(journal.User[0]).toMatchObject({ id: 'user', heightCm: 171, weightKg: 62.5 });
@@ -59,10 +60,19 @@ describe('typed values', () => {
   it('estimate a 1RM from a recent best, within the limit on loads', () => {
     const best = (load: string, reps: string) =>
       oneRepMaxOf(
-        { ...answered, loads: { ...answered.loads, squat: load }, reps: { ...answered.reps, squat: reps } },
+        {
+          ...answered,
+          loads: { ...answered.loads, squat: load },
+          reps: { ...answered.reps, squat: reps },
+        },
         'squat',
       );
-    expect([best('120', '1'), best('120', '6'), best('490', '5'), best('', '5')]).toEqual([120, 144, 500, null]);
+    expect([best('120', '1'), best('120', '6'), best('490', '5'), best('', '5')]).toEqual([
+      120,
+      144,
+      500,
+      null,
+    ]);
   });
 
   it('read a finish time in hours and minutes only where minutes make no sense', () => {
@@ -74,13 +84,23 @@ describe('typed values', () => {
 
   it('change unit and come back the same, and defaults stay round', () => {
     const imperial = inUnits(answered, IMPERIAL);
-    expect(imperial).toMatchObject({ feet: '5', inches: '7.5', weight: '137.8', weeklyDistance: '15' });
+    expect(imperial).toMatchObject({
+      feet: '5',
+      inches: '7.5',
+      weight: '137.8',
+      weeklyDistance: '15',
+    });
     expect(imperial.loads.deadlift).toBe('135');
     expect(inUnits(imperial, METRIC)).toMatchObject({ heightCm: '171', loads: answered.loads });
   });
 
   it.each([METRIC, IMPERIAL])('keep a stored profile exact when left unedited in %j', (units) => {
-    const stored = { sex: 'female', birthYear: 1988, heightCm: 170.18, weightKg: 83.91458845 } as const;
+    const stored = {
+      sex: 'female',
+      birthYear: 1988,
+      heightCm: 170.18,
+      weightKg: 83.91458845,
+    } as const;
     expect(profileFrom(profileAnswersOf(units, stored), today, stored)).toEqual(stored);
   });
 });

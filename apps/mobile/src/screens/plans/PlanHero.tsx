@@ -15,13 +15,13 @@ interface Props {
   choices: Choices;
   position: PlanPosition;
   weekOne: CivilDate;
+  isOver: boolean;
 }
 
-export function PlanHero({ choices, position, weekOne }: Props): ReactElement {
+export function PlanHero({ choices, position, weekOne, isOver }: Props): ReactElement {
   const { t } = useTranslation();
   const { plan, race, liftProgram } = choices;
   const { week, weeks, phase, daysToRace } = position;
-  const isOver = daysToRace === null;
   const place = week
     ? t('plans.weekOf', { week, weeks })
     : t('plans.overview.weekOneOn', { date: dateText(weekOne) });
@@ -32,7 +32,7 @@ export function PlanHero({ choices, position, weekOne }: Props): ReactElement {
   return (
     <Hero label={t('plans.overview.current')} action={isOver ? nextRace : undefined}>
       <Row>
-        <Pill hue="coral" label={t(`common.phase.${phase}`)} />
+        <Pill hue="coral" label={t(`common.phase.${isOver ? 'recovery' : phase}`)} />
       </Row>
       <Column gap="hair">
         <Txt as="figure">{planTitle(plan)}</Txt>

@@ -8,6 +8,7 @@ import { runPlanById } from '@/data/runPlans';
 import { dayOf } from '@/domain/day/day';
 import { currentChoices, type Choices } from '@/domain/running/change';
 import { weekOneOf } from '@/domain/running/fit';
+import { hasRaced } from '@/domain/running/results';
 import { datesIn, weekOf } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
@@ -66,11 +67,14 @@ export function PlansScreen(): ReactElement {
   const { race, plan } = choices;
   const { position } = dayOf(context, today);
   const weekOne = weekOneOf(race.date, plan.weeks);
+  const isOver = hasRaced(journal, race, today);
   const days = datesIn(weekOf(today)).map((date) => dayOf(context, date));
   return (
     <Page title={title}>
-      {position && <PlanHero choices={choices} position={position} weekOne={weekOne} />}
-      <ChangeRows choices={choices} isOver={race.date < today} />
+      {position && (
+        <PlanHero choices={choices} position={position} weekOne={weekOne} isOver={isOver} />
+      )}
+      <ChangeRows choices={choices} isOver={isOver} />
       <SeasonCard journal={journal} weekOne={weekOne} weeks={plan.weeks} />
       <Card title={t('plans.overview.thisWeek')}>
         <DayLines

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { TrainingDay } from '@/domain/day/types';
-import { resultOfRace } from '@/domain/running/results';
+import { hasRaced } from '@/domain/running/results';
 import { useJournal } from '@/hooks/useAthlete';
 
 import { AfterRace } from './AfterRace';
@@ -16,7 +16,7 @@ function FromRaceDay({ date, position }: TrainingDay): ReactElement | null {
   const ask = (): void => setAsking(true);
   return (
     <>
-      {date === race.date && !resultOfRace(journal, race) ? (
+      {!hasRaced(journal, race, date) ? (
         <RaceSplits race={race} onFinish={ask} />
       ) : (
         <AfterRace race={race} today={date} onFinish={ask} />

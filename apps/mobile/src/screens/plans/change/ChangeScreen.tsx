@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { currentChoices, type Choices } from '@/domain/running/change';
+import { hasRaced } from '@/domain/running/results';
 import { useJournal, useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
@@ -26,7 +27,9 @@ interface Props extends Backdrop {
 function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
   const { t } = useTranslation();
   // Once the race is run, the only change left is the next one.
-  const [part] = useState(current.race.date < backdrop.today ? 'next' : asked);
+  const [part] = useState(
+    hasRaced(backdrop.journal, current.race, backdrop.today) ? 'next' : asked,
+  );
   const [filled] = useState(() => answersFor(part, current, backdrop));
   const [proposal, setProposal] = useState<Proposal>();
   const form = useForm<GoalAnswers>({

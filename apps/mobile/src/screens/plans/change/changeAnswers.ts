@@ -27,7 +27,11 @@ export function answersFor(
     runningFromLogs(journal.SessionLog, today) ?? preferences;
   const goal =
     part === 'next'
-      ? { raceDate: suggestedRaceDate(race.distance, today), targetTime: '', planId: '' }
+      ? {
+          raceDate: suggestedRaceDate(race.distance, { journal, today }),
+          targetTime: '',
+          planId: '',
+        }
       : {
           raceDate: race.date,
           targetTime: race.targetTimeSec ? clockText(race.targetTimeSec) : '',

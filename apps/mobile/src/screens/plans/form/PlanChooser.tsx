@@ -58,6 +58,7 @@ export function PlanChooser(backdrop: Backdrop): ReactElement | null {
           message={stepUp}
         />
       )}
+      {chosen.cutsRecovery && <Notice tone="warning" message={t('plans.choose.cutsRecovery')} />}
       <Heading title={t('plans.choose.fitting')} />
       <Column gap="tight" role="radiogroup" aria-label={t('plans.choose.fitting')}>
         {longestOfEachLevel(offers).map(({ plan: longest }) => {

@@ -11,6 +11,7 @@ import { daysBetween } from '@/domain/time/civil';
 import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
 
 import {
+  isSameRace,
   resultOf,
   suggestedRaceDate,
   targetSecOf,
@@ -32,8 +33,9 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
 
   function pickDistance(picked: RaceDistance): void {
     // A date that the athlete has not set follows the distance.
-    if (raceDate === suggestedRaceDate(distance, today)) {
-      field.onChange(suggestedRaceDate(picked, today));
+    const isSuggested = raceDate === suggestedRaceDate(distance, backdrop);
+    if (isSuggested && !isSameRace(answers, backdrop.journal)) {
+      field.onChange(suggestedRaceDate(picked, backdrop));
     }
     setValue('distance', picked, { shouldDirty: true });
   }

@@ -15,13 +15,15 @@ export function ResultFields(): ReactElement {
   const { field } = useController({ control, name: 'resultDistance' });
   return (
     <Row gap="snug" align="flex-start">
-      <Picker grow
+      <Picker
+        grow
         label={t('plans.result.distance')}
         options={raceDistanceOptions()}
         value={field.value}
         onChange={field.onChange}
       />
-      <FormField grow
+      <FormField
+        grow
         control={control}
         name="resultTime"
         label={t('plans.result.time')}

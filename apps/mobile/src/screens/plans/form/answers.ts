@@ -10,7 +10,7 @@ import {
   type PlanOffer,
   type Situation,
 } from '@/domain/running/choose';
-import { earliestRaceFor, isUnderWayFor, raceDateProblem } from '@/domain/running/fit';
+import { earliestRaceFor, isUnderWayFor, raceDateProblem, restedOn } from '@/domain/running/fit';
 import { latestResult } from '@/domain/running/paces';
 import { RACE_KM } from '@/domain/running/runs';
 import { readFinishTime } from '@/domain/running/target';
@@ -49,10 +49,10 @@ export function useGoalAnswers(): GoalAnswers {
   return useWatch({ control }) as GoalAnswers;
 }
 
-/** The first Sunday that leaves room for the distance's usual plan. */
-export function suggestedRaceDate(distance: RaceDistance, today: CivilDate): CivilDate {
+/** The first Sunday that leaves room for any recovery, and then for the distance's usual plan. */
+export function suggestedRaceDate(distance: RaceDistance, { journal, today }: Backdrop): CivilDate {
   const [usual] = runPlansFor(distance);
-  return plusDays(earliestRaceFor(usual?.weeks ?? 0, today), 6);
+  return plusDays(earliestRaceFor(usual?.weeks ?? 0, restedOn(journal, today)), 6);
 }
 
 /** Whether the answers still name the race that the athlete is enrolled for. */
@@ -98,6 +98,7 @@ export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu 
     weeklyKm: km(answers.weeklyDistance),
     longestKm: km(answers.longestRun),
     daysOff: answers.daysOff,
+    restedOn: restedOn(journal, today),
     underWayId: underWay ? currentEnrollment(journal)?.runPlanId : undefined,
   };
   const plans = hasUsableDate(answers, backdrop) ? runPlansFor(answers.distance) : [];
