@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { inProcessLocks, type KeyValue } from './keyValue';
 
-// AsyncStorage throws on an empty batch.
+// AsyncStorage's `multiSet` throws on an empty batch.
 export const deviceStorage: KeyValue = {
   async read(keys) {
     const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);

@@ -8,7 +8,12 @@ export const account = {
   passwordHint: 'At least {{min}} characters.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  promise: 'Your training is saved on this device first, so it works with no signal.',
+  pitch: {
+    plan: 'Runs and lifts in one calendar, 5K to marathon',
+    recovery: 'Each day adjusted to how you recovered',
+    offline: 'Logs your sessions with no signal',
+  },
+  privacy: 'Privacy',
   field: {
     email: 'Enter an email address, like name@example.com.',
     password: 'Enter your password.',
@@ -16,7 +21,7 @@ export const account = {
   },
   offline: {
     title: 'Connect to sign in',
-    body: 'You need a connection just this once. After that, everything you log works offline.',
+    body: 'You need it just this once. After that, the app works offline.',
   },
   startFresh: 'Start fresh with these details',
   signInInstead: 'Sign in instead',
@@ -33,7 +38,7 @@ export const account = {
     newerFormat: 'A newer version of the app saved your training here. Update the app to open it.',
   },
   departure: {
-    refused: 'You were signed out. Sign in again to carry on.',
+    refused: 'You were signed out. Please sign in again.',
     unsent_one: '{{count}} change is safe on this device, and will sync when you do.',
     unsent_other: '{{count}} changes are safe on this device, and will sync when you do.',
     accountGone: 'Your account was deleted, so its records were removed from this device too.',

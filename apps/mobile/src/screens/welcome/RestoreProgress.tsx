@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, Notice, Waiting } from '@/components/ui';
+import { Button, Card, Column, Notice, Row, Txt } from '@/components/ui';
 import { signOut } from '@/store/account';
 import { syncNow, useSyncState } from '@/store/sync';
+import { usePalette } from '@/theme';
 
 export function RestoreProgress(): ReactElement {
   const { t } = useTranslation();
+  const palette = usePalette();
   const paused = useSyncState((sync) => sync.state === 'waiting');
   const count = useSyncState((sync) => sync.pulled);
   const progress =
@@ -26,7 +29,12 @@ export function RestoreProgress(): ReactElement {
           <Button label={t('common.retry')} onPress={syncNow} />
         </>
       ) : (
-        <Waiting message={progress} />
+        <Row role="status" gap="snug">
+          <ActivityIndicator aria-hidden size="large" color={palette.coral.mark} />
+          <Column grow>
+            <Txt ink="muted">{progress}</Txt>
+          </Column>
+        </Row>
       )}
       <Button kind="link" label={t('account.restore.signOut')} onPress={signOut} />
     </Card>

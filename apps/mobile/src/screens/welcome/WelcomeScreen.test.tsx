@@ -22,6 +22,8 @@ beforeEach(async () => {
       </I18nextProvider>
     </SafeAreaProvider>,
   );
+  // The icons draw again once their font has loaded.
+  await act(async () => {});
 });
 
 it('names each field’s rule, and keeps what was typed', async () => {

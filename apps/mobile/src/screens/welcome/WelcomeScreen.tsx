@@ -8,6 +8,7 @@ import { corner, space } from '@/theme';
 
 import { DepartureNotice } from './DepartureNotice';
 import { EntryForm } from './EntryForm';
+import { Pitch } from './Pitch';
 import { RestoreProgress } from './RestoreProgress';
 
 const MARK_SIZE = 84;
@@ -28,20 +29,17 @@ export function WelcomeScreen(): ReactElement {
       </Column>
       {signedOut && <DepartureNotice />}
       {signedOut ? <EntryForm /> : <RestoreProgress />}
-      <Txt as="note" center style={styles.promise}>
-        {t('account.promise')}
-      </Txt>
+      {signedOut && <Pitch />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  masthead: { alignItems: 'center', paddingTop: space.wide * 2, paddingBottom: space.page },
+  masthead: { alignItems: 'center', paddingTop: space.wide, paddingBottom: space.page },
   mark: {
     width: MARK_SIZE,
     height: MARK_SIZE,
     marginBottom: space.snug,
     borderRadius: corner.hero,
   },
-  promise: { paddingHorizontal: space.wide },
 });

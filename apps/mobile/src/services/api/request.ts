@@ -1,4 +1,4 @@
-import { errorReply } from '@rlt/records';
+import { ACCOUNT_GONE, errorReply } from '@rlt/records';
 import type { z } from 'zod';
 
 export type ServerFailure =
@@ -88,7 +88,7 @@ export async function callServer<Reply>(ports: HttpPorts, call: Call<Reply>): Pr
   }
   if (status >= 300) {
     const code = errorReply.safeParse(json).data?.error.code;
-    if (code === 'account_gone') throw fail('accountGone');
+    if (code === ACCOUNT_GONE) throw fail('accountGone');
     throw fail((code && FAILURES[status]) || 'server');
   }
   const reply = call.reply.safeParse(json);
