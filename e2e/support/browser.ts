@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Credentials } from '@rlt/records';
 
 import { findChromium } from './chromium';
+import { field, press, radio } from './controls';
 
 export const WEB_ROOT = resolve(__dirname, '../../dist/web');
 
@@ -14,13 +15,14 @@ export const LAUNCH_OPTIONS = {
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 
-/** From the Welcome screen. */
-export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
-  await page.getByRole('radio', { name: 'Sign in' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+async function enter(page: Page, way: string, { email, password }: Credentials): Promise<void> {
+  await radio(page, way).click();
+  await field(page, 'Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await press(page, way);
 }
 
-export const openTab = (page: Page, name: string): Promise<void> =>
-  page.getByRole('tab', { name }).click();
+/** Both start from the Welcome screen. */
+export const signIn = (page: Page, credentials: Credentials) => enter(page, 'Sign in', credentials);
+export const signUp = (page: Page, credentials: Credentials) =>
+  enter(page, 'Create account', credentials);

@@ -13,7 +13,8 @@ import { uploadAccount, type UploadedAccount } from '../../tools/sample/upload';
 import { PHONE, signIn, WEB_ROOT } from './browser';
 
 export { morningOf } from '../../tools/sample/readings';
-export { openTab, signIn } from './browser';
+export { signIn, signUp } from './browser';
+export * from './controls';
 export { expect };
 
 /** The day on which a test's athlete starts unless it says otherwise: week 1 of the plan. */

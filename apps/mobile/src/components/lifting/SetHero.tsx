@@ -31,9 +31,7 @@ export function SetHero({ line, lastTime, eased, skipAdvised, unit }: Props): Re
         <Pill hue="coral" label={t(`lifting.logger.position.${role}`, { n, of })} />
         {eased && <Pill hue="amber" label={t('lifting.logger.eased')} />}
         {planned.optional && <Pill hue="green" label={t('lifting.logger.topSet')} />}
-        {skipAdvised && (
-          <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />
-        )}
+        {skipAdvised && <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />}
       </Row>
       <Column gap="hair">
         <Txt as="banner">{exerciseName(exercise)}</Txt>

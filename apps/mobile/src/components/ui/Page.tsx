@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '@/theme';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 interface Props {
@@ -57,9 +58,7 @@ export function Page(props: Props): ReactElement {
       {fixed ? (
         <View style={[padding, styles.fixed]}>{content}</View>
       ) : (
-        <ScrollView contentContainerStyle={padding} keyboardShouldPersistTaps="handled">
-          {content}
-        </ScrollView>
+        <Scroller contentContainerStyle={padding}>{content}</Scroller>
       )}
       {dock && (
         <Column gap="tight" style={[styles.dock, { paddingBottom: space.snug + insets.bottom }]}>

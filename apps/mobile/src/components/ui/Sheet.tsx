@@ -1,19 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  useColorScheme,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, PaletteContext, paletteFor, size, space, themedStyles } from '@/theme';
 
 import { Button, IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 interface Props {
@@ -37,9 +31,7 @@ function Panel({ title, onClose, children, actions }: Props): ReactElement {
           </Txt>
           <IconButton glyph="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         {actions && (
           <Column gap="tight" style={styles.actions}>
             {actions}

@@ -27,7 +27,7 @@ export const common = {
   },
   discard: {
     title: 'Leave without saving?',
-    body: 'What you typed will be lost.',
+    body: 'Your changes will be lost.',
     confirm: 'Discard',
   },
   crash: {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Page } from '@/components/ui';
+import { DiscardSheet } from '@/components/forms/DiscardSheet';
+import { Button, Page } from '@/components/ui';
 import { put, type Saved } from '@/domain/journal/journal';
 import { unitsOf } from '@/domain/units/units';
 import { useProfile, useToday } from '@/hooks/useAthlete';
@@ -42,16 +43,7 @@ function ProfileForm({ user }: { user: Saved<User> }): ReactElement {
       >
         <ProfileFields />
       </Page>
-      {guard.asking && (
-        <ConfirmSheet
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.body')}
-          confirmLabel={t('common.discard.confirm')}
-          onConfirm={guard.discard}
-          onClose={guard.stay}
-        />
-      )}
+      <DiscardSheet guard={guard} />
     </FormProvider>
   );
 }
