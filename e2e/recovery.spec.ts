@@ -134,3 +134,19 @@ test('the history words its charts, and a tapped day shows what was adjusted', a
   for (let turn = 0; turn < 3; turn++) await button(page, 'Earlier 30 days').click();
   await expect(page.getByRole('img', { name: /^HRV chart\. Averaged 77 ms/ })).toBeVisible();
 });
+
+test('typed readings survive a change of date, and a future date is refused', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete();
+  await button(page, 'Type readings').click();
+  await page.getByRole('textbox', { name: 'HRV' }).fill('64');
+  await page.getByLabel('Morning of').fill(TUESDAY);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose today or an earlier day.')).toBeVisible();
+  await page.getByLabel('Morning of').fill(plusDays(MONDAY, -1));
+  await button(page, 'Save').click();
+  await openTab(page, 'Recovery');
+  await expect(page.getByRole('button', { name: /^Sun 31 Jan 64 ms/ })).toBeVisible();
+});
