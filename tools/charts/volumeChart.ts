@@ -53,7 +53,7 @@ export function volumeSvg(distance: RaceDistance): string {
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${PANEL.width * plans.length} ${HEIGHT}" font-family="sans-serif" font-size="12" fill="${LIGHT.muted}">`,
     `<rect width="100%" height="100%" rx="14" fill="${LIGHT.card}"/>`,
     ...plans.flatMap((plan, index) => [
-      `<g transform="translate(${index * PANEL.width})">`,
+      `<g transform="translate(${index * PANEL.width} 0)">`,
       ...panel(plan, mostKm),
       '</g>',
     ]),

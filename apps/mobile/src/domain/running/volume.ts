@@ -20,7 +20,7 @@ export interface PlanFigures {
   longestKm: number;
 }
 
-export function figuresOf(plan: RunPlanTemplate): PlanFigures {
+function measure(plan: RunPlanTemplate): PlanFigures {
   const first = runsInWeek(plan, 1);
   return {
     runDays: first.length,
@@ -29,6 +29,15 @@ export function figuresOf(plan: RunPlanTemplate): PlanFigures {
     peakKm: Math.max(...weeklyKmOf(plan)),
     longestKm: longestKmOf(plan.sessions),
   };
+}
+
+// The chooser asks for every plan's figures at each keystroke.
+const measured = new WeakMap<RunPlanTemplate, PlanFigures>();
+
+export function figuresOf(plan: RunPlanTemplate): PlanFigures {
+  const figures = measured.get(plan) ?? measure(plan);
+  measured.set(plan, figures);
+  return figures;
 }
 
 /** The least that a runner should be used to before a week of `km`: it may add 15%, or 3 km. */

@@ -182,8 +182,5 @@ export const plans = {
     movesKept_other: '{{count}} sessions that you moved stay where you put them.',
     movesDropped_one: '{{count}} of your moves no longer fits, and is undone.',
     movesDropped_other: '{{count}} of your moves no longer fit, and are undone.',
-    leaveTitle: 'Leave without rebuilding?',
-    leaveBody: 'Your plan stays as it is, and these changes are lost.',
-    leave: 'Discard changes',
   },
 };

@@ -69,9 +69,9 @@ function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
       {guard.asking && (
         <ConfirmSheet
           destructive
-          title={t('plans.change.leaveTitle')}
-          message={t('plans.change.leaveBody')}
-          confirmLabel={t('plans.change.leave')}
+          title={t('common.discard.title')}
+          message={t('common.discard.body')}
+          confirmLabel={t('common.discard.confirm')}
           onConfirm={guard.discard}
           onClose={guard.stay}
         />
