@@ -1,27 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, openTab, test } from './support';
+import { expect, expectAccessible, field, openTab, press, signUp, test } from './support';
 
 /** A Wednesday. */
 const NOW = new Date('2027-01-06T08:00Z');
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const expectStep = (page: Page, name: string) =>
   expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
 
-async function signUp(page: Page) {
+async function startOnboarding(page: Page) {
   await page.clock.install({ time: NOW });
   await page.goto('/');
-  await page.getByRole('radio', { name: 'Create account' }).click();
-  await field(page, 'Email').fill('new@example.com');
-  await page.getByLabel('Password', { exact: true }).fill('a long easy run');
-  await press(page, 'Create account');
+  await signUp(page, { email: 'new@example.com', password: 'a long easy run' });
   await expectStep(page, 'About you');
 }
 
 async function reachRaceStep(page: Page) {
-  await signUp(page);
+  await startOnboarding(page);
   await field(page, 'Birth year').fill('1991');
   await field(page, 'Height').fill('170');
   await field(page, 'Weight').fill('62,5');
@@ -118,7 +113,7 @@ test.describe('in the United States', () => {
   test('answers are in pounds, feet and miles, and outlast Back and a restart', async ({
     page,
   }) => {
-    await signUp(page);
+    await startOnboarding(page);
     await field(page, 'Birth year').fill('abc');
     await field(page, 'Height, feet').fill('8');
     await field(page, 'Weight').fill('40');

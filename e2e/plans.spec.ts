@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, openTab, test } from './support';
+import { button, expect, expectAccessible, group, openTab, press, test } from './support';
 
 /** The Tuesday of week 5 in an 18-week marathon plan that ends on 6 June. */
 const WEEK_FIVE = '2027-03-02';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const row = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const row = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 
 test('a new running plan is previewed, joined at this week, and undone', async ({
   page,

@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { expect, expectAccessible, openTab, test } from './support';
+import { expect, expectAccessible, group, openTab, press, test } from './support';
 
 const RACE_DAY = '2027-06-06';
 const FOUR_HOURS = { targetTimeSec: 4 * 3600 };
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 test('race day has splits, and the result sets the paces for the next race', async ({
   page,

@@ -1,8 +1,7 @@
 import { RUN_LEVELS, type RaceDistance, type RunPlanTemplate } from '@rlt/records';
 
 import { runPlansFor } from '@/data/runPlans';
-import { totalKm } from '@/domain/running/runs';
-import { runsInWeek, weeklyKmOf } from '@/domain/running/volume';
+import { longKmInWeek, weeklyKmOf } from '@/domain/running/volume';
 import { planTitle } from '@/i18n/phrases/plans';
 import { LIGHT } from '@/theme/palette';
 
@@ -25,7 +24,7 @@ function panel(plan: RunPlanTemplate, mostKm: number): string[] {
   ]);
   const bars = weeklyKmOf(plan).flatMap((km, index) => {
     const x = tenth(left + slot * (index + 0.5));
-    const longKm = totalKm(runsInWeek(plan, index + 1).filter((run) => run.type === 'long'));
+    const longKm = longKmInWeek(plan, index + 1);
     const bar = (to: number, color: string): string =>
       `<path d="M${x} ${y(0)}V${y(to)}" stroke="${color}" stroke-width="${tenth(slot * 0.72)}"/>`;
     const label = index % 2 ? [] : [text(x, y(0) + 16, index + 1, ' text-anchor="middle"')];

@@ -12,6 +12,9 @@ export const longestKmOf = (runs: readonly { km: number }[]): number =>
 export const weeklyKmOf = (plan: RunPlanTemplate): number[] =>
   plan.phases.map((_, index) => totalKm(runsInWeek(plan, index + 1)));
 
+export const longKmInWeek = (plan: RunPlanTemplate, week: number): number =>
+  totalKm(runsInWeek(plan, week).filter((run) => run.type === 'long'));
+
 export interface PlanFigures {
   runDays: number;
   firstWeekKm: number;

@@ -2,13 +2,11 @@ import type { CivilDate } from '@rlt/records';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BarChart, type Bar } from '@/components/charts/BarChart';
-import { ChartKey } from '@/components/running/ChartKey';
+import { WeeklyBars } from '@/components/running/WeeklyBars';
 import { Card } from '@/components/ui';
 import type { Journal } from '@/domain/journal/journal';
 import { seasonVolume } from '@/domain/running/seasonVolume';
 import { plusDays } from '@/domain/time/civil';
-import { fromKm } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
 import { loadSpan } from '@/store/journal';
@@ -28,11 +26,6 @@ export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
   }, [weekOne, weeks]);
 
   const volumes = seasonVolume(journal, weekOne, weeks);
-  const bars = volumes.map(({ plannedKm, runKm }, index): Bar => ({
-    label: String(index + 1),
-    value: fromKm(runKm, unit),
-    top: { value: fromKm(Math.max(0, plannedKm - runKm), unit), hue: 'grey' },
-  }));
   const summary = t('plans.overview.weeksSummary', {
     weeks: weeksText(weeks),
     peak: volumeText(Math.max(0, ...volumes.map((week) => week.plannedKm)), unit),
@@ -43,12 +36,12 @@ export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
   });
   return (
     <Card title={t('plans.overview.weeks')}>
-      <BarChart
+      <WeeklyBars
         summary={summary}
-        unit={t('plans.chart.unit', { unit: t(`common.unit.${unit}`) })}
-        bars={bars}
+        unit={unit}
+        weeks={volumes.map(({ plannedKm, runKm }) => ({ km: plannedKm, blueKm: runKm }))}
+        labels={{ blue: t('plans.overview.run'), grey: t('plans.overview.planned') }}
       />
-      <ChartKey blue={t('plans.overview.run')} grey={t('plans.overview.planned')} />
     </Card>
   );
 }

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Page } from '@/components/ui';
+import { DiscardSheet } from '@/components/forms/DiscardSheet';
+import { Button, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { currentChoices, type Choices } from '@/domain/running/change';
 import { hasRaced } from '@/domain/running/results';
@@ -66,16 +67,7 @@ function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
           onSaved={onSaved}
         />
       )}
-      {guard.asking && (
-        <ConfirmSheet
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.body')}
-          confirmLabel={t('common.discard.confirm')}
-          onConfirm={guard.discard}
-          onClose={guard.stay}
-        />
-      )}
+      <DiscardSheet guard={guard} />
     </FormProvider>
   );
 }
