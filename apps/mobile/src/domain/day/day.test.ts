@@ -159,7 +159,9 @@ describe('undo', () => {
   });
 
   it('puts back a session that was left out', () => {
-    const rested = withEdits(hardDay, [choose(hardDay.journal, runOn(hardDay), { relief: 'rest' })]);
+    const rested = withEdits(hardDay, [
+      choose(hardDay.journal, runOn(hardDay), { relief: 'rest' }),
+    ]);
     expect(runOn(rested)).toMatchObject({ status: 'skipped', cleared: 'rest' });
     const restored = withEdits(rested, restoreSession(rested.journal, runOn(rested)));
     expect(runOn(restored)).toEqual(runOn(hardDay));

@@ -6,7 +6,8 @@ import { mirrorsOf } from './mirrors';
 import { athleteOn, dayIn, doneAsAsked, runOn, TUE, waking, WED } from './testing/scenes';
 import type { DayContext } from './types';
 
-const editsFor = (context: DayContext): Edit[] => mirrorsOf(context).flatMap(({ edit }) => edit ?? []);
+const editsFor = (context: DayContext): Edit[] =>
+  mirrorsOf(context).flatMap(({ edit }) => edit ?? []);
 const mirrored = (context: DayContext): DayContext => withEdits(context, editsFor(context));
 
 const today = dayIn(5, TUE);
@@ -14,10 +15,14 @@ const red = mirrored(waking('red', athleteOn(today)));
 const ofToday = <Dated extends { date: string }>(records: readonly Dated[]): Dated[] =>
   records.filter(({ date }) => date === today);
 const states = ({ journal }: DayContext): string[] =>
-  ofToday(journal.PlannedSession).map((each) => `${each.kind} ${each.status} ${each.adjustment}`).sort();
+  ofToday(journal.PlannedSession)
+    .map((each) => `${each.kind} ${each.status} ${each.adjustment}`)
+    .sort();
 
 it('stores the score, the target and the adjustment, and then has nothing to write', () => {
-  expect(ofToday(red.journal.RecoveryScore)).toMatchObject([{ score: 30, band: 'red', inputsUsed: 3 }]);
+  expect(ofToday(red.journal.RecoveryScore)).toMatchObject([
+    { score: 30, band: 'red', inputsUsed: 3 },
+  ]);
   expect(ofToday(red.journal.NutritionTarget)).toMatchObject([dayOf(red, today).nutrition!]);
   expect(states(red)).toEqual(['lift planned eased', 'run planned eased']);
   expect(runOn(red).planned.detail).toEqual(runOn(athleteOn(today)).run);
@@ -37,7 +42,10 @@ it('follows an undo, a log and the turn of the day', () => {
 it('recalculates the targets to come after a change of weight, and keeps the past ones', () => {
   const heavier = put('User', { ...red.journal.User[0]!, weightKg: 80 });
   const { journal } = mirrored(withEdits({ ...red, today: dayIn(5, WED) }, [heavier]));
-  expect(journal.NutritionTarget.map(({ proteinG }) => proteinG)).toEqual([135, ...Array(7).fill(144)]);
+  expect(journal.NutritionTarget.map(({ proteinG }) => proteinG)).toEqual([
+    135,
+    ...Array(7).fill(144),
+  ]);
 });
 
 it('removes a score whose readings are gone', () => {

@@ -41,7 +41,9 @@ function conflictFaults({ context, warned }: Season): string[] {
 function surpriseFaults(context: DayContext): string[] {
   const { sessions } = dayOf(context, plusDays(context.today, 1));
   const legs = sessions.some((each) => each.planned.lowerBody && isOpen(each) && !each.reliefs[0]);
-  return legs && conflictOffers(context).length === 0 ? ['an unplanned hard run had no warning'] : [];
+  return legs && conflictOffers(context).length === 0
+    ? ['an unplanned hard run had no warning']
+    : [];
 }
 
 function raceFaults({ context, raceDate }: Season): string[] {
@@ -67,7 +69,8 @@ const recordFaults = ({ journal }: DayContext): string[] =>
 
 function faultsOf(season: Season): string[] {
   const faults: string[] = [];
-  const note = (found: string[]) => faults.push(...found.map((f) => `${season.context.today}: ${f}`));
+  const note = (found: string[]) =>
+    faults.push(...found.map((f) => `${season.context.today}: ${f}`));
   let restDays = 0;
   while (season.context.today <= plusDays(season.raceDate, DAYS_AFTER_RACE)) {
     season.wake();

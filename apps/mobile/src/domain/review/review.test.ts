@@ -31,7 +31,12 @@ const squat = (kg: number, rpe?: number): LoggedSet => ({ exercise: 'squat', rep
 
 it('sets planned against done, counting an extra run and leaving out a cleared day', () => {
   const lived = trained(athleteOn(dayIn(2, SUN)), [dayIn(2, THU), dayIn(2, SAT)]);
-  const away = absent(lived, { reason: 'away', mode: 'clear', from: dayIn(2, SAT), to: dayIn(2, SAT) });
+  const away = absent(lived, {
+    reason: 'away',
+    mode: 'clear',
+    from: dayIn(2, SAT),
+    to: dayIn(2, SAT),
+  });
   const context = withEdits(away, [runLogged(dayIn(2, WED), { km: 3 })]);
   const km = (weekday: number): number => runOn(context, dayIn(2, weekday)).run.km;
   expect(tallyWeek(context, context.today)).toMatchObject({
@@ -50,7 +55,8 @@ it('opens on last week until this one has a log', () => {
 });
 
 describe('combined load', () => {
-  const hour = (date: string, effort: number): Edit => runLogged(date, { durationSec: 3600, effort });
+  const hour = (date: string, effort: number): Edit =>
+    runLogged(date, { durationSec: 3600, effort });
   const month = applyEdits(
     fresh,
     [1, 2, 3, 4].flatMap((week) => [hour(dayIn(week, TUE), 5), hour(dayIn(week, SUN), 5)]),
@@ -86,7 +92,10 @@ describe('combined load', () => {
 
 describe('strength', () => {
   const trendWith = (...edits: Edit[]) =>
-    strengthTrends(applyEdits(fresh, [lifted(dayIn(2, TUE), [squat(100)]), ...edits]), dayIn(9, MON))[0];
+    strengthTrends(
+      applyEdits(fresh, [lifted(dayIn(2, TUE), [squat(100)]), ...edits]),
+      dayIn(9, MON),
+    )[0];
 
   it.each([
     [110, 'rising'],

@@ -74,6 +74,7 @@ export const today = {
     undoOne: 'Keep as planned',
     reapplyOne: { eased: 'Ease it again', pushed: 'Add the top set' },
     extraRun: 'Log an extra run',
+    explain: 'Shows how the score was made',
     readings: 'Add this morning’s HRV',
   },
   saved: {

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { Button, Column, Divider, Hero, Icon, Row, Txt, type Glyph } from '@/components/ui';
+import { Column, Divider, Hero, Icon, Row, Txt, type Glyph } from '@/components/ui';
 import { isOpen } from '@/domain/day/choices';
 import { stateOf } from '@/domain/day/state';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
@@ -14,6 +12,7 @@ import { stateWords, stretchText } from '@/i18n/phrases/dayState';
 
 import { AdjustmentBar } from './AdjustmentBar';
 import { heroAction } from './heroAction';
+import { HeroRecovery } from './HeroRecovery';
 import { HeroSession } from './HeroSession';
 
 export interface DayProps {
@@ -46,22 +45,11 @@ export function DayHero({ context, day, paces, units }: DayProps): ReactElement 
   const sessions = day.sessions.filter(({ cleared }) => !cleared);
   const run = sessions.find(({ kind }) => kind === 'run');
   const liftFollows = run && sessions.some((each) => each.kind === 'lift' && isOpen(each));
-  // Someone who has never had a reading is not asked for one every morning.
-  const awaitsReadings =
-    state === 'training' &&
-    day.recovery?.state === 'building' &&
-    day.recovery.cause.kind === 'noHrvToday';
 
   return (
     <Hero label={t('today.hero')} action={heroAction(day, state)}>
-      {day.recovery && <RecoverySummary recovery={day.recovery} />}
-      {awaitsReadings && (
-        <Button
-          kind="outline"
-          glyph="pulse-outline"
-          label={t('today.action.readings')}
-          onPress={() => router.push('/readings')}
-        />
+      {day.recovery && (
+        <HeroRecovery recovery={day.recovery} today={day.date} hasWork={state === 'training'} />
       )}
       <Divider />
       <AdjustmentBar sessions={sessions} />

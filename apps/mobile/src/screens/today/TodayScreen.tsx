@@ -7,6 +7,7 @@ import { SPORT_LOOK } from '@/components/day/SessionMarks';
 import { Card, IconButton, ListRow, Page } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
 import { offersFor } from '@/domain/offers/offers';
+import { remarksOn } from '@/domain/recovery/remarks';
 import { pacesFor } from '@/domain/running/paces';
 import { unitsOf } from '@/domain/units/units';
 import { useDayContext } from '@/hooks/useDay';
@@ -39,6 +40,10 @@ function DayPlan(): ReactElement {
   const units = unitsOf(user);
   const shared = { context, day, units, paces: pacesFor(journal) };
   const offers = offersFor(context, MOST_OFFERS);
+  // A warning that the score hides has to be read before the sessions, not after them.
+  const hasWarning = remarksOn(journal.HealthDaily, today, context.healthAccess).some(
+    ({ kind }) => kind === 'slump' || kind === 'shortSleep',
+  );
   const greeting = t(`today.greeting.${useDayPart()}`);
   const extraRun = (
     <IconButton
@@ -59,6 +64,7 @@ function DayPlan(): ReactElement {
       {offers.length < MOST_OFFERS && <ProgressOffers />}
       <RaceCard day={day} />
       {day.position && <Countdown position={day.position} today={today} />}
+      {hasWarning && <RecoveryDetails />}
       {day.sessions.map((session) => (
         <SessionCard key={session.id} session={session} {...shared} />
       ))}
@@ -73,7 +79,7 @@ function DayPlan(): ReactElement {
         </Card>
       ))}
       {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
-      <RecoveryDetails />
+      {!hasWarning && <RecoveryDetails />}
       <CheckIn context={context} units={units} />
       <Tomorrow {...shared} />
       <WeekSoFar {...shared} />

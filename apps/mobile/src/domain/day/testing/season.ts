@@ -134,7 +134,8 @@ export class Season {
     const { sessions } = dayOf(this.context, this.context.today);
     const isEased = sessions.some(({ adjustment }) => adjustment === 'eased');
     if (isEased) this.events.add('red day');
-    if (this.happens(10)) this.save(setAdjustmentUndone(this.context.journal, sessions, true), 'undo');
+    if (this.happens(10))
+      this.save(setAdjustmentUndone(this.context.journal, sessions, true), 'undo');
     if ((isEased || this.hasMissed) && this.happens(60)) {
       const [offer] = offersFor(this.context, 1);
       if (offer?.remedies.length) this.save(this.pick(offer.remedies).edits, offer.kind);

@@ -1,0 +1,57 @@
+import { router, Stack } from 'expo-router';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { athleteOn, dayIn, liftOn, TUE, waking } from '@/domain/day/testing/scenes';
+import { i18n } from '@/i18n';
+import { completeSet } from '@/store/liftSession';
+import { openAthlete } from '@/store/testing/openAthlete';
+
+import { TodayScreen } from './TodayScreen';
+
+const red = waking('red', athleteOn(dayIn(1, TUE)));
+const rendered = jest.fn();
+const hero = () => within(screen.getByLabelText('Your day'));
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(async () => {
+  await openAthlete(red);
+  renderRouter({
+    _layout: () => (
+      <I18nextProvider i18n={i18n}>
+        <Stack />
+      </I18nextProvider>
+    ),
+    index: () => (
+      <Profiler id="today" onRender={rendered}>
+        <TodayScreen />
+      </Profiler>
+    ),
+    lift: () => null,
+  });
+});
+
+it('eases a red day, and undoes and reapplies it', async () => {
+  expect(hero().getByText(/^Easy run/)).toBeOnTheScreen();
+  await press('Undo');
+  expect(hero().getByText(/^Tempo run/)).toBeOnTheScreen();
+  await press('Reapply');
+  expect(hero().getByText('Eased for a red day')).toBeOnTheScreen();
+});
+
+it('does not render under the Lift Logger, and catches up on the way back', async () => {
+  await press('Start lift');
+  expect(screen).toHavePathname('/lift');
+  rendered.mockClear();
+  for (const index of [0, 1]) {
+    const set = { id: `set ${index}`, index, reps: 5, kg: 40, source: 'manual' as const };
+    await act(() => completeSet(liftOn(red).id, set));
+  }
+  expect(rendered).not.toHaveBeenCalled();
+
+  act(() => router.back());
+  expect(hero().getByText('2 of 12 sets done')).toBeOnTheScreen();
+  expect(hero().getByRole('button', { name: 'Resume lift' })).toBeOnTheScreen();
+});
