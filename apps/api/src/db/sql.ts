@@ -1,10 +1,11 @@
 // The statements on the sync path are written once, in SQL that both databases understand. Knex
 // cannot keep a statement prepared, so they go to the driver on a connection from its pool.
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 
 import type Sqlite from 'better-sqlite3';
 import type { Knex } from 'knex';
-import type { Client } from 'pg';
+import { type Client, Query } from 'pg';
 
 import { remembering } from '../support/remembering';
 
@@ -37,11 +38,15 @@ async function onPostgres<Row>(
 
 const sqliteForms = new WeakMap<Sqlite.Database, (sql: string) => Sqlite.Statement>();
 
-function onSqlite<Row>(connection: Sqlite.Database, sql: string, values: SqlValue[]): Outcome<Row> {
+function sqliteForm(connection: Sqlite.Database, sql: string): Sqlite.Statement {
   const prepare =
     sqliteForms.get(connection) ?? remembering((text: string) => connection.prepare(text));
   sqliteForms.set(connection, prepare);
-  const statement = prepare(sql);
+  return prepare(sql);
+}
+
+function onSqlite<Row>(connection: Sqlite.Database, sql: string, values: SqlValue[]): Outcome<Row> {
+  const statement = sqliteForm(connection, sql);
   if (!statement.reader) return { rows: [], count: statement.run(values).changes };
   const rows = statement.all(values) as Row[];
   return { rows, count: rows.length };
@@ -66,6 +71,24 @@ async function withConnection<Result>(
 export function runSql<Row>(db: Knex, sql: string, values: SqlValue[]): Promise<Outcome<Row>> {
   const run = isPostgres(db) ? onPostgres<Row> : onSqlite<Row>;
   return withConnection(db, (connection) => run(connection, sql, values));
+}
+
+/** Like `runSql`, for a query of one text column, whose values are handed over as they arrive. */
+export function eachText(
+  db: Knex,
+  sql: string,
+  values: SqlValue[],
+  take: (text: string) => void,
+): Promise<void> {
+  return withConnection(db, async (connection) => {
+    if (isPostgres(db)) {
+      const config = { ...postgresForm(sql), values, rowMode: 'array' };
+      const query = new Query<[string]>(config).on('row', (row) => take(row[0]));
+      await once(connection.query(query), 'end');
+    } else {
+      for (const text of sqliteForm(connection, sql).pluck().all(values)) take(text as string);
+    }
+  });
 }
 
 /** Gives the number of rows that the second statement wrote. */

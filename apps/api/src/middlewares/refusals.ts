@@ -57,5 +57,7 @@ export function answerError(
   if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
   const { status, code, message, headers } =
     refusal ?? new Refusal(500, 'internal', 'The server could not do that. Try again later.');
+  // Left behind when a compressed stream fails before its first byte.
+  void reply.removeHeader('content-encoding');
   void reply.code(status).headers(headers).send({ error: { code, message } });
 }

@@ -5,7 +5,7 @@ import { changeChecker, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS } from '@rlt/records';
 export const MAX_RECORD_BYTES = 128 * 1024;
 
 /** With this, a range of positions limits a page's bytes as well as its number of records. */
-const BYTES_A_POSITION = 2048;
+const BYTES_A_POSITION = 1024;
 
 /** A change as it is stored. */
 export interface StoredChange {

@@ -1,61 +1,97 @@
+import { Readable } from 'node:stream';
+
 import type { Knex } from 'knex';
 
-import { runSql } from '../../db/sql';
+import { eachText, runSql } from '../../db/sql';
 import type { Caller } from '../accounts/signer';
 import { CALLERS_ACCOUNT, callerValues, lapsedToken } from '../accounts/signIns';
 
-export const PAGE_POSITIONS = 2000;
+/** A page is a range of this many positions. */
+export const PAGE_POSITIONS = 5000;
+
+/** Small enough for the allocator to reuse; a page built whole costs more than reading it. */
+const CHUNK_CHARACTERS = 100_000;
 
 /** A position, then the account's era once it has been restored from a backup. */
 export const CURSOR_FORMAT = /^(\d{1,15}(\.\d{1,15})?)?$/;
 
-export interface Page {
-  /** A JSON array, joined from the stored text without parsing it. */
-  changes: string;
-  cursor: string;
-  more: boolean;
-  restarted: boolean;
+const READ_BOUNDS = `
+  select era,
+    (select min(position) from records where account_id = accounts.id and position > ?) as next,
+    (select max(position) from records where account_id = accounts.id) as newest
+  from accounts where ${CALLERS_ACCOUNT}`;
+
+/**
+ * The range is what bounds the work, whatever the planner thinks of the account's size. The limit
+ * cuts nothing: as PostgreSQL cannot read it in advance, it walks the index instead of sorting.
+ */
+const READ_BODIES = `
+  select body from records where account_id = ? and position between ? and ?
+  order by position limit (select ${PAGE_POSITIONS})`;
+
+/** `next` is the first position after the cursor. Either position is 0 if there is none. */
+type Bounds = Record<'era' | 'next' | 'newest', number>;
+
+async function boundsAfter(db: Knex, caller: Caller, after: number): Promise<Bounds> {
+  const values = [after, ...callerValues(caller)];
+  const [row] = (await runSql<Record<keyof Bounds, unknown>>(db, READ_BOUNDS, values)).rows;
+  if (!row) throw await lapsedToken(db, caller);
+  return { era: Number(row.era), next: Number(row.next), newest: Number(row.newest) };
+}
+
+const OPENING = '{"changes":[';
+
+function closing(reached: number, { era, next }: Bounds, restarted: boolean): string {
+  const rest = JSON.stringify({
+    cursor: era ? `${reached}.${era}` : String(reached),
+    more: next > 0,
+    serverTime: new Date().toISOString(),
+    restarted: restarted || undefined,
+  });
+  return `],${rest.slice(1)}`;
 }
 
 /**
- * One statement, so the page and the account's newest position come from one snapshot. A page is a
- * range and not a `limit`: PostgreSQL takes any account to be of average size, and would sort all
- * of a large one's records for each page.
+ * Sends the stored JSON as it arrives, unparsed. It never waits for the phone, so a slow one holds
+ * at most a page of memory and no database connection.
  */
-const READ_PAGE = `
-  select era, page.bodies, page.reached,
-    (select max(position) from records where account_id = ?) as newest
-  from accounts, (
-    select string_agg(body, ',') as bodies, max(position) as reached
-    from (
-      select position, body from records
-      where account_id = ? and position > ? and position < ${PAGE_POSITIONS} +
-        (select min(position) from records where account_id = ? and position > ?)
-      order by position
-    ) as ordered
-  ) as page
-  where ${CALLERS_ACCOUNT}`;
+async function fillPage(
+  page: Readable,
+  db: Knex,
+  caller: Caller,
+  { next, newest }: Bounds,
+  restarted: boolean,
+): Promise<void> {
+  // Every position up to `newest` is committed, so none can appear in this range later.
+  const reached = Math.min(next + PAGE_POSITIONS - 1, newest);
+  let chunk = OPENING;
+  let separator = '';
+  await eachText(db, READ_BODIES, [caller.accountId, next, reached], (body) => {
+    chunk += separator + body;
+    separator = ',';
+    if (chunk.length < CHUNK_CHARACTERS) return;
+    page.push(chunk);
+    chunk = '';
+  });
+  // Read again, because a record that was edited just now has moved out of the range.
+  page.push(chunk + closing(reached, await boundsAfter(db, caller, reached), restarted));
+  page.push(null);
+}
 
-type PageRow = Record<'era' | 'bodies' | 'reached' | 'newest', string | number | null>;
-
-export async function readPage(db: Knex, caller: Caller, since: string): Promise<Page> {
-  const [after = 0, cursorEra = 0] = since.split('.').map(Number);
-  const { accountId } = caller;
-  const values = [accountId, accountId, after, accountId, after, ...callerValues(caller)];
-  const { rows } = await runSql<PageRow>(db, READ_PAGE, values);
-  const [row] = rows;
-  if (!row) throw await lapsedToken(db, caller);
-
-  const [era, newest] = [Number(row.era), Number(row.newest)];
+/** The answer to a pull, as JSON. */
+export async function pullPage(
+  db: Knex,
+  caller: Caller,
+  since: string,
+): Promise<string | Readable> {
+  const [after = 0, era = 0] = since.split('.').map(Number);
+  const asked = await boundsAfter(db, caller, after);
   // This database never gave out that cursor: it has been restored from a backup since.
-  if (after > 0 && (cursorEra !== era || after > newest)) {
-    return { ...(await readPage(db, caller, '')), restarted: true };
-  }
-  const reached = Number(row.reached ?? after);
-  return {
-    changes: `[${row.bodies ?? ''}]`,
-    cursor: era ? `${reached}.${era}` : String(reached),
-    more: reached < newest,
-    restarted: false,
-  };
+  const restarted = since !== '' && (era !== asked.era || after > asked.newest);
+  const bounds = restarted ? await boundsAfter(db, caller, 0) : asked;
+  if (!bounds.next) return OPENING + closing(bounds.newest, bounds, restarted);
+
+  const page = new Readable({ read() {} });
+  fillPage(page, db, caller, bounds, restarted).catch((error: Error) => page.destroy(error));
+  return page;
 }

@@ -7,7 +7,7 @@ import { storeChanges } from './store';
 const echo = (field: unknown): string =>
   JSON.stringify(typeof field === 'string' ? field.slice(0, 100) : '');
 
-/** Applies a push, and gives its `results` as JSON, in the order of the changes. */
+/** Applies a push, and gives the answer as JSON, with results in the order of the changes. */
 export async function applyPush(db: Knex, caller: Caller, changes: unknown[]): Promise<string> {
   const now = Date.now();
   const admitted = changes.map((raw) => admit(raw, now));
@@ -28,5 +28,5 @@ export async function applyPush(db: Knex, caller: Caller, changes: unknown[]): P
     const { type, id } = (changes[index] ?? {}) as Record<string, unknown>;
     return `{"type":${echo(type)},"id":${echo(id)},"status":${outcome(change)}}`;
   });
-  return `[${results.join()}]`;
+  return `{"results":[${results.join()}],"serverTime":"${new Date().toISOString()}"}`;
 }

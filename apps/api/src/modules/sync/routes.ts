@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { FastifyReply } from 'fastify';
 import type { Knex } from 'knex';
 import { z } from 'zod';
@@ -7,15 +9,12 @@ import { pullReply, PUSH_LIMITS, pushBody, pushReply } from '@rlt/records';
 import { BEARER_SECURITY } from '../../middlewares/bearer';
 import { refusedWith, type Routes } from '../../middlewares/describe';
 import { tooLarge } from '../../middlewares/refusals';
-import { CURSOR_FORMAT, readPage } from './pull';
+import { CURSOR_FORMAT, pullPage } from './pull';
 import { applyPush } from './push';
 
-/** Sends fields that are JSON already, with the clock that phones stamp their changes by. */
-function sendFields(reply: FastifyReply, fields: string): FastifyReply {
-  return reply
-    .type('application/json; charset=utf-8')
-    .send(`{${fields},"serverTime":"${new Date().toISOString()}"}`);
-}
+/** Stored records are JSON already, so these answers skip the schema's serializer. */
+const sendJson = (reply: FastifyReply, json: string | Readable): FastifyReply =>
+  reply.type('application/json; charset=utf-8').send(json);
 
 export function addSyncRoutes(app: Routes, db: Knex): void {
   const pushContract = {
@@ -30,7 +29,7 @@ export function addSyncRoutes(app: Routes, db: Knex): void {
     { schema: pushContract, bodyLimit: PUSH_LIMITS.bytes },
     async ({ caller, body: { changes } }, reply) => {
       if (changes.length > PUSH_LIMITS.changes) throw tooLarge();
-      return sendFields(reply, `"results":${await applyPush(db, caller, changes)}`);
+      return sendJson(reply, await applyPush(db, caller, changes));
     },
   );
 
@@ -43,8 +42,6 @@ export function addSyncRoutes(app: Routes, db: Knex): void {
     response: { 200: pullReply, ...refusedWith(400, 401) },
   };
   app.get('/sync/pull', { schema: pullContract }, async ({ caller, query }, reply) => {
-    const { changes, cursor, more, restarted } = await readPage(db, caller, query.since);
-    const fields = `"changes":${changes},"cursor":"${cursor}","more":${more}`;
-    return sendFields(reply, restarted ? `${fields},"restarted":true` : fields);
+    return sendJson(reply, await pullPage(db, caller, query.since));
   });
 }

@@ -1,0 +1,52 @@
+import { PUSH_LIMITS } from '@rlt/records';
+
+import { ask, Member, refusalIn } from '../testing/caller';
+import { suiteServer } from '../testing/suiteServer';
+import { MAX_DEPTH } from './jsonBody';
+
+const server = suiteServer();
+let member: Member;
+beforeAll(async () => {
+  member = await Member.signUp(server.url);
+});
+
+const POSTS = ['/auth/signup', '/auth/signin', '/auth/refresh', '/auth/signout', '/sync/push'];
+const nested = (depth: number) => `{"changes":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
+
+test.each(POSTS)('%s answers a body that it cannot use with 400', async (path) => {
+  for (const body of ['', '{"cut off', 'null', '[]', '"text"', '{}', '{"changes":{}}', '\u0000']) {
+    expect(refusalIn(await member.ask(`POST ${path}`, body))).toBe('400 bad_request');
+  }
+});
+
+test('a body that is not JSON gets 400, with the remedy', async () => {
+  const headers = { 'content-type': 'text/plain' };
+  const answer = await ask(server.url, 'POST /auth/signin', { body: member.credentials, headers });
+  expect(refusalIn(answer)).toBe('400 bad_request');
+  expect(answer.text).toContain('application/json');
+});
+
+test('nesting is limited, and brackets inside text do not count', async () => {
+  const push = (body: unknown) => member.ask('POST /sync/push', body);
+  expect((await push(nested(MAX_DEPTH))).status).toBe(200);
+  expect((await push({ changes: ['\\', `\\"${'[{'.repeat(100)}`] })).status).toBe(200);
+  for (const depth of [MAX_DEPTH + 1, 3_000_000]) {
+    const answer = await push(nested(depth));
+    expect(refusalIn(answer)).toBe('400 bad_request');
+    expect(answer.text).toContain('levels deep');
+  }
+});
+
+test('an oversized body gets 413', async () => {
+  const over = JSON.stringify({ changes: ['x'.repeat(PUSH_LIMITS.bytes)] });
+  for (let round = 0; round < 5; round++) {
+    expect(refusalIn(await member.ask('POST /sync/push', over))).toBe('413 too_large');
+    expect(refusalIn(await member.ask('POST /auth/signin', over))).toBe('413 too_large');
+  }
+});
+
+test('unknown routes and broken addresses get the same error shape', async () => {
+  expect(refusalIn(await member.ask('GET /sync/push'))).toBe('404 not_found');
+  expect(refusalIn(await member.ask('GET /'))).toBe('404 not_found');
+  expect(refusalIn(await member.ask('GET /%E0%A4%A'))).toBe('400 bad_request');
+});
