@@ -37,11 +37,15 @@ test('nesting is limited, and brackets inside text do not count', async () => {
   }
 });
 
-test('an oversized body gets 413', async () => {
-  const over = JSON.stringify({ changes: ['x'.repeat(PUSH_LIMITS.bytes)] });
-  for (let round = 0; round < 5; round++) {
-    expect(refusalIn(await member.ask('POST /sync/push', over))).toBe('413 too_large');
-    expect(refusalIn(await member.ask('POST /auth/signin', over))).toBe('413 too_large');
+test('an oversized body gets 413, on a connection left open so that the sender sees it', async () => {
+  const long = JSON.stringify({ changes: ['x'.repeat(PUSH_LIMITS.bytes)] });
+  const crowded = `{"changes":[[${'{},'.repeat(1_000_000)}{}]]}`;
+  for (const path of ['/sync/push', '/auth/signin']) {
+    for (const body of [long, crowded]) {
+      const answer = await member.ask(`POST ${path}`, body);
+      expect(refusalIn(answer)).toBe('413 too_large');
+      expect(answer.headers.get('connection')).not.toBe('close');
+    }
   }
 });
 

@@ -1,28 +1,31 @@
 import type { FastifyInstance } from 'fastify';
 
-import { badRequest } from './refusals';
+import { badRequest, tooLarge } from './refusals';
 
 export const MAX_DEPTH = 32;
+
+/** Well over the number of objects and lists in 8 MB of real records. */
+const MAX_CONTAINERS = 500_000;
 
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
 
 /** Looks at the bytes, because parsing megabytes of brackets would itself hold up the server. */
-function nestsTooDeep(json: Buffer): boolean {
+function checkShape(json: Buffer): void {
   const { length } = json;
-  for (let at = 0, depth = 0; at < length; at++) {
+  for (let at = 0, depth = 0, containers = 0; at < length; at++) {
     const byte = json[at];
     if (byte === QUOTE) {
       while (++at < length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
-      if (++depth > MAX_DEPTH) return true;
+      if (++depth > MAX_DEPTH) throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
+      if (++containers > MAX_CONTAINERS) throw tooLarge();
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
   }
-  return false;
 }
 
 async function parseBody(_request: unknown, json: Buffer): Promise<unknown> {
   if (!json.length) return undefined;
-  if (nestsTooDeep(json)) throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
+  checkShape(json);
   try {
     return JSON.parse(json.toString());
   } catch {

@@ -59,5 +59,7 @@ export function answerError(
     refusal ?? new Refusal(500, 'internal', 'The server could not do that. Try again later.');
   // Left behind when a compressed stream fails before its first byte.
   void reply.removeHeader('content-encoding');
+  // Fastify would hang up on a client that is still sending, which then never sees the answer.
+  void reply.removeHeader('connection');
   void reply.code(status).headers(headers).send({ error: { code, message } });
 }

@@ -23,7 +23,7 @@ export interface StandIn extends RunningServer {
 
 /**
  * The real server on an in-memory database, with no rate limits. With `listen: false` it opens no
- * port and has an empty `url`: call `app.inject`.
+ * port and has an empty `url`: call `app.inject`, which Jest cannot load (it needs an ES module).
  */
 export async function startStandIn({
   webRoot,
