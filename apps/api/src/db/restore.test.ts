@@ -1,0 +1,53 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import { tokenReply } from '@rlt/records';
+
+import { Member } from '../testing/caller';
+import { aChange, manyChanges } from '../testing/changes';
+import { scratchForEach, startOn, suiteServer } from '../testing/suiteServer';
+import { SQLITE_FILE } from './database';
+
+const original = suiteServer();
+const target = scratchForEach();
+
+/** Backs up the running server's database, and restores it as the target. */
+async function copyToTarget(): Promise<void> {
+  const [from, to] = [original.scratch.env.DATABASE_URL, target.env.DATABASE_URL];
+  if (from && to) {
+    const input = execFileSync('pg_dump', ['--format=custom', from]);
+    execFileSync('pg_restore', ['--no-owner', '--dbname', to], { input });
+  } else {
+    await original.db.raw('vacuum into ?', [join(target.env.DATA_DIR, SQLITE_FILE)]);
+  }
+}
+
+test('after a restore a phone stays signed in, misses nothing, and is asked for what was lost', async () => {
+  const member = await Member.signUp(original.url);
+  const [backedUp, lost] = [aChange(), aChange()];
+  await member.push(backedUp);
+  await copyToTarget();
+  await member.push(lost);
+  const { cursor } = await member.pull();
+  const { refreshToken: used } = tokenReply.parse((await member.refresh()).json);
+  const { refreshToken: newest } = tokenReply.parse((await member.refresh(used)).json);
+
+  const restored = await startOn(target);
+  try {
+    await restored.db('accounts').update({ era: 1_800_000_000 });
+    const phone = member.via(restored.url);
+    expect((await phone.refresh(newest)).status).toBe(200);
+
+    // Another phone gets in first, and its records take the positions that the cursor covers.
+    const others = manyChanges(3);
+    await phone.push(...others);
+    const page = await phone.pull(cursor);
+    expect(page).toMatchObject({ restarted: true, changes: [backedUp, ...others] });
+
+    await phone.push(backedUp, lost);
+    const next = await phone.pull(page.cursor);
+    expect([next.restarted, next.changes]).toEqual([undefined, [lost]]);
+  } finally {
+    await restored.close();
+  }
+});
