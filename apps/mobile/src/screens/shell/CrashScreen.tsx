@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { Blank, Button, Column } from '@/components/ui';
 import { t } from '@/i18n';
 
+import { home } from './home';
 import { Frame } from './Root';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   async function backToToday(): Promise<void> {
     await retry();
-    router.replace('/');
+    router.replace(home());
   }
   return (
     <Frame>

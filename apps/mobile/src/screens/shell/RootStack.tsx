@@ -2,23 +2,23 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '@/store/account';
-import { useJournalStore } from '@/store/journal';
 
-/** Opens the one part of the app that the account is ready for. */
+import { useHome } from './home';
+
 export function RootStack(): ReactElement | null {
-  const stage = useAccount((state) => state.stage);
-  const enrolled = useJournalStore((state) => state.journal.Enrollment.length > 0);
-  if (stage === 'starting') return null;
+  const starting = useAccount((state) => state.stage === 'starting');
+  const home = useHome();
+  if (starting) return null;
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={stage === 'open' && enrolled}>
+      <Stack.Protected guard={home === '/'}>
         <Stack.Screen name="(athlete)" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'open' && !enrolled}>
+      <Stack.Protected guard={home === '/onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={stage !== 'open'}>
+      <Stack.Protected guard={home === '/welcome'}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
     </Stack>

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
-/** Leaves a pushed page; one that was opened by a link has nothing behind it but Today. */
+import { home } from './home';
+
+/** Leaves a pushed page; one that was opened by a link has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(home());
 }

@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from 'react';
+
+import { useAccount } from '@/store/account';
+import { useJournalStore } from '@/store/journal';
+
+type Home = '/welcome' | '/onboarding' | '/';
+
+/** The one part of the app that the account is ready for; the router refuses the other two. */
+export function home(): Home {
+  if (useAccount.getState().stage !== 'open') return '/welcome';
+  return useJournalStore.getState().journal.Enrollment.length > 0 ? '/' : '/onboarding';
+}
+
+function subscribe(listener: () => void): () => void {
+  const stops = [useAccount.subscribe(listener), useJournalStore.subscribe(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const useHome = (): Home => useSyncExternalStore(subscribe, home);
