@@ -2,6 +2,7 @@ import { MAIN_LIFTS, type CivilDate, type Enrollment, type SessionLog } from '@r
 
 import type { Journal } from '../journal/journal';
 import { isLowerBody } from '../lifting/exercises';
+import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
 import { runWork, type Placed } from '../schedule/placed';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
@@ -59,16 +60,17 @@ export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild
   const moved = ahead.filter((session) => session.movedFrom);
 
   const old = currentEnrollment(journal);
-  const oldRaceDate = raceOf(journal, old)?.date ?? today;
-  const isRecovering = oldRaceDate < today && next.raceDate > today;
+  const oldRace = raceOf(journal, old);
+  const isSameRace = oldRace?.date === next.raceDate;
+  const isRecovering = !!oldRace && !isSameRace && hasRaced(journal, oldRace, today);
   const stillFits = (session: Placed): boolean =>
     old !== undefined &&
     !isNewDayOff(session.date, old, next) &&
     (session.kind === 'run'
-      ? isRecovering || (old.runPlanId === next.runPlanId && oldRaceDate === next.raceDate)
+      ? isRecovering || (old.runPlanId === next.runPlanId && isSameRace)
       : old.liftProgramId === next.liftProgramId &&
         old.preferences.liftsPerWeek === next.preferences.liftsPerWeek &&
-        (isRecovering || oldRaceDate === next.raceDate));
+        (isRecovering || isSameRace));
 
   // The next race's lead-in waits for the recovery from the last one.
   const recovery = isRecovering ? ahead.filter((session) => session.date < next.weekOne) : [];

@@ -1,7 +1,8 @@
 import { derivedId, type Enrollment, type PlannedSession, type Race } from '@rlt/records';
 
+import { choose } from '../day/choices';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
-import { isHardRun, type Placed } from '../schedule/placed';
+import { isHardRun, roleOf, type Placed } from '../schedule/placed';
 import { plannedDate } from './remainder';
 
 /** A race that changes its day or distance is a new record: the old plan still counts down to its own. */
@@ -32,6 +33,19 @@ export function sessionRecord(placed: Placed, enrollmentId: string): Saved<Plann
     : { ...placement, kind: 'lift', detail: placed.detail, isHard: false };
 }
 
+/** An undone adjustment, or a chosen rest, holds for the like session that takes over its day. */
+function carriedChoices(
+  journal: Journal,
+  replaced: readonly Saved<PlannedSession>[],
+  sessions: readonly Saved<PlannedSession>[],
+): Edit[] {
+  return journal.SessionChoice.flatMap(({ id, plannedSessionId, date, ...decision }) => {
+    const old = replaced.find((one) => one.id === plannedSessionId && one.date === date);
+    const heir = old && sessions.find((one) => one.date === date && roleOf(one) === roleOf(old));
+    return heir ? choose(journal, heir, decision) : [];
+  });
+}
+
 /**
  * The edits of a build, in an order that can stop anywhere. New sessions show only once their
  * enrollment is there, and the old ones go only after that.
@@ -47,12 +61,12 @@ export function buildEdits(
     ({ id, date }) => date >= enrollment.startDate && !logged.has(id),
   );
   const active = journal.Enrollment.filter(({ status }) => status === 'active');
-  const fresh = new Set(sessions.map(({ id }) => id));
   return [
     put('Race', race),
     ...sessions.map((session) => put('PlannedSession', session)),
+    ...carriedChoices(journal, replaced, sessions),
     put('Enrollment', enrollment),
     ...active.map((old) => put('Enrollment', { ...old, status: 'ended' })),
-    ...replaced.filter(({ id }) => !fresh.has(id)).map(({ id }) => drop('PlannedSession', id)),
+    ...replaced.map(({ id }) => drop('PlannedSession', id)),
   ];
 }

@@ -32,12 +32,12 @@ export interface Layout {
   last: Edge;
 }
 
-/** Each of the first four outweighs any sum of those below it. */
+/** The first three are the rules, in their order; the rest only choose among legal weeks. */
 const COST = {
   backToBack: 1e10,
   shortfall: 1e7,
   conflict: 1e4,
-  leftOut: 400,
+  leftOut: 500,
   legsBeforeKeyRun: 60,
   legsOnLongRun: 30,
   noRestDay: 26,
@@ -50,6 +50,9 @@ const COST = {
   runsInARow: 2,
   legsTwoDaysApart: 2,
 };
+
+/** A part of a week would otherwise spread into its spare days, and change with every rebuild. */
+const habitOf = ({ whole }: Shape): number => (whole ? 1 : 5);
 
 /** The cost of the step from one block's last day to the next block's first. */
 export function seamCost(last: Edge, first: Edge): number {
@@ -72,7 +75,9 @@ function fullestSets(open: DaySet, count: number): DaySet[] {
 }
 
 /** Every way to place the key runs and the legs, which alone decide the rules; cheapest first. */
-function skeletonsOf({ length, count, open, liked, fixed, anchor, whole }: Shape): Layout[] {
+function skeletonsOf(shape: Shape): Layout[] {
+  const { length, count, open, liked, fixed, anchor, whole } = shape;
+  const habit = habitOf(shape);
   const missing = whole ? COST.shortfall : COST.leftOut;
   const legSets = spacedSets(open.legs, count.legs, fixed.legs);
   const edge = (day: DaySet, keys: DaySet, legs: DaySet): Edge =>
@@ -83,7 +88,8 @@ function skeletonsOf({ length, count, open, liked, fixed, anchor, whole }: Shape
   for (const key of spacedSets(open.key, count.key, fixed.key | anchor)) {
     const allKeys = key | anchor | fixed.key;
     const keyCost =
-      (count.key - sizeOf(key)) * missing * 2 + sizeOf(key & ~liked.key) * COST.keyRunOffItsDay;
+      (count.key - sizeOf(key)) * missing * 2 +
+      sizeOf(key & ~liked.key) * COST.keyRunOffItsDay * habit;
     for (const legs of legSets) {
       const allLegs = legs | fixed.legs;
       const cost =
@@ -92,7 +98,7 @@ function skeletonsOf({ length, count, open, liked, fixed, anchor, whole }: Shape
         SIZES[(allKeys << 1) & allLegs]! * COST.conflict +
         SIZES[(allLegs << 1) & allKeys]! * COST.legsBeforeKeyRun +
         SIZES[legs & anchor]! * COST.legsOnLongRun +
-        SIZES[legs & ~liked.legs]! * COST.liftOffItsDay +
+        SIZES[legs & ~liked.legs]! * COST.liftOffItsDay * habit +
         SIZES[legs & ((legs << 2) | (legs >> (WEEK - 2)))]! * COST.legsTwoDaysApart;
       skeletons.push({
         days: { key, legs, easy: 0, upper: 0 },
@@ -109,6 +115,7 @@ function skeletonsOf({ length, count, open, liked, fixed, anchor, whole }: Shape
 function fleshOut(shape: Shape, skeleton: Layout): Layout {
   const { count, open, liked, fixed, anchor, needed } = shape;
   const { key, legs } = skeleton.days;
+  const habit = habitOf(shape);
   // A key run that found no day of its own is run easy.
   const easyCount = count.easy + count.key - sizeOf(key);
   const upperSets = fullestSets(open.upper & ~legs, count.upper);
@@ -118,7 +125,7 @@ function fleshOut(shape: Shape, skeleton: Layout): Layout {
     const runs = easy | key | anchor | fixed.key | fixed.easy;
     const runCost =
       (easyCount - SIZES[easy]!) * COST.leftOut +
-      SIZES[easy & ~liked.easy]! * COST.easyRunOffItsDay +
+      SIZES[easy & ~liked.easy]! * COST.easyRunOffItsDay * habit +
       SIZES[runs & ((runs << 1) | (runs >> (WEEK - 1)))]! * COST.runsInARow;
     for (const upper of upperSets) {
       const lifts = upper | legs | fixed.legs | fixed.upper;
@@ -128,7 +135,7 @@ function fleshOut(shape: Shape, skeleton: Layout): Layout {
         (needed & ~(runs | lifts) ? COST.shortfall : 0) +
         (SIZES[runs | lifts] === WEEK ? COST.noRestDay : 0) +
         SIZES[upper & anchor]! * COST.upperOnLongRun +
-        SIZES[upper & ~liked.upper]! * COST.liftOffItsDay +
+        SIZES[upper & ~liked.upper]! * COST.liftOffItsDay * habit +
         SIZES[runs & lifts]! * COST.twoSessions +
         SIZES[lifts & ((lifts << 1) | (lifts >> (WEEK - 1)))]! * COST.liftsInARow;
       if (cost < best.cost) best = { cost, easy, upper };

@@ -2,11 +2,20 @@ import type { CivilDate } from '@rlt/records';
 
 import { plusDays } from '../time/civil';
 import { isKeySession } from './conflicts';
-import type { Placed } from './placed';
+import { roleOf, type Placed } from './placed';
 
 /** What a coach would say about a move that the conflict rule allows. */
 export type MoveAdvice =
-  'dayOff' | 'twoRuns' | 'twoLifts' | 'keyRunsInARow' | 'legsInARow' | 'legsBeforeKeyRun';
+  | 'dayOff'
+  | 'twoRuns'
+  | 'twoLifts'
+  | 'keyRunsInARow'
+  | 'legsOnLongRun'
+  | 'legsInARow'
+  | 'legsBeforeKeyRun';
+
+const hasLegs = (day: readonly Placed[]): boolean => day.some((one) => one.lowerBody);
+const isLong = (session: Placed): boolean => roleOf(session) === 'long';
 
 /** `on` gives a day's sessions as they stand after the move. */
 export function adviceOn(
@@ -19,13 +28,15 @@ export function adviceOn(
     const { date, kind, lowerBody } = session;
     const [before, after] = [on(plusDays(date, -1)), on(plusDays(date, 1))];
     const isKey = isKeySession(session);
-    const hasLegs = (day: readonly Placed[]): boolean => day.some((one) => one.lowerBody);
 
     if (isOff(date)) advice.add('dayOff');
     if (on(date).filter((one) => one.kind === kind).length > 1) {
       advice.add(kind === 'run' ? 'twoRuns' : 'twoLifts');
     }
     if (isKey && [...before, ...after].some(isKeySession)) advice.add('keyRunsInARow');
+    if ((lowerBody && on(date).some(isLong)) || (isLong(session) && hasLegs(on(date)))) {
+      advice.add('legsOnLongRun');
+    }
     if (lowerBody && hasLegs([...before, ...after])) advice.add('legsInARow');
     if ((lowerBody && after.some(isKeySession)) || (isKey && hasLegs(before))) {
       advice.add('legsBeforeKeyRun');

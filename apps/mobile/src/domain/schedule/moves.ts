@@ -7,13 +7,15 @@ import { boardOf, refusalOf, type Board, type MoveRefusal, type Session } from '
 import { conflictsIn, isKeySession, type Conflict } from './conflicts';
 import { taperFor } from './liftTaper';
 
-/** A lift that the conflict rule sent to another day. */
-export interface Relocation {
-  /** The two sessions as they would have stood. */
-  conflict: Conflict<Session>;
-  to: CivilDate;
-  /** The day after the one asked for, when other sessions kept the lift from going there. */
+/** A conflict that a move makes, with the two sessions as it would leave them. */
+export interface Clash extends Conflict<Session> {
+  /** The day after the lift's, when another session keeps the lift from going there. */
   occupied: CivilDate | null;
+}
+
+/** A lift that the conflict rule sent to another day. */
+export interface Relocation extends Clash {
+  to: CivilDate;
 }
 
 export interface AllowedMove {
@@ -23,7 +25,7 @@ export interface AllowedMove {
   to: CivilDate;
   relocations: Relocation[];
   /** The conflicts that `edits` would leave. */
-  warnings: Conflict<Session>[];
+  warnings: Clash[];
   advice: MoveAdvice[];
   edits: Edit[];
   /** The move exactly as it was asked for, with no lift relocated. */
@@ -93,18 +95,18 @@ function settle(board: Board, session: Session, to: CivilDate) {
 
   let changed = [asked];
   const relocations: Relocation[] = [];
-  const warnings: Conflict<Session>[] = [];
+  const warnings: Clash[] = [];
   for (const conflict of conflictsIn([asked, ...others])) {
     const on = daysWith(board, changed);
     const lift = board.byId(conflict.lift.id);
     const free = lift && nearestFreeDay(board, lift, conflict.lift.date, on);
+    const next = plusDays(conflict.lift.date, 1);
+    const clash = { ...conflict, occupied: on(next).length || board.hasLog(next) ? next : null };
     if (!free) {
-      warnings.push(conflict);
+      warnings.push(clash);
       continue;
     }
-    const next = plusDays(conflict.lift.date, 1);
-    const isTaken = on(next).length > 0 || board.hasLog(next);
-    relocations.push({ conflict, to: free, occupied: isTaken ? next : null });
+    relocations.push({ ...clash, to: free });
     changed = [...changed.filter(({ id }) => id !== lift.id), onDay(board, lift, free)];
   }
   const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';

@@ -1,9 +1,16 @@
 import { LIMITS } from '@rlt/records';
 
 import type { BuildProblem, BuildWarning } from '@/domain/builder/outcome';
+import type { DaySession, TrainingDay } from '@/domain/day/types';
+import type { WeekTally } from '@/domain/review/tally';
+import type { PlanPosition } from '@/domain/schedule/position';
+import type { DateSpan } from '@/domain/time/civil';
+import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText, weekdayText } from './dates';
+import { dotted, logSummary, sessionTitle } from './day';
+import { distanceFigure, distanceText } from './measures';
 
 export function buildProblemText(problem: BuildProblem): string {
   switch (problem.code) {
@@ -27,3 +34,51 @@ export function buildProblemText(problem: BuildProblem): string {
 
 export const buildWarningText = ({ date, weeks }: BuildWarning): string =>
   t('calendar.forced', { count: weeks, date: dateText(date), weekday: dateText(date, 'weekday') });
+
+/** "4 Jan – 10 Jan". */
+export const spanText = ({ from, to }: DateSpan): string =>
+  t('calendar.dates', { from: dateText(from, 'dayMonth'), to: dateText(to, 'dayMonth') });
+
+/** "Week 3 · Base", or with `inFull` "Week 3 of 18 · Base". */
+export function positionText(position: PlanPosition | null, inFull = false): string {
+  if (!position) return t('calendar.noPlan');
+  const { week, weeks, phase } = position;
+  return dotted(
+    week !== null && t(inFull ? 'calendar.weekOf' : 'calendar.week', { week, weeks }),
+    t(`common.phase.${phase}`),
+  );
+}
+
+/** "42 km · 3 lifts" for a week to come, and "18 of 42 km · 1 of 3 lifts" once it has begun. */
+export function totalsText({ km, lifts }: WeekTally, begun: boolean, { distance }: Units): string {
+  const part = (done: string | number, planned: string): string =>
+    begun ? t('calendar.partOf', { done, planned }) : planned;
+  const planned = distanceText(km.planned, distance, 1);
+  return dotted(
+    km.planned > 0
+      ? part(distanceFigure(km.done, distance, 1), planned)
+      : km.done > 0 && distanceText(km.done, distance, 1),
+    lifts.planned > 0 && part(lifts.done, t('calendar.lifts', { count: lifts.planned })),
+  );
+}
+
+/** The one thing to mark on a session in a grid; nothing for one that is simply planned. */
+export function standingOf(
+  session: DaySession,
+): 'done' | 'started' | 'skipped' | 'eased' | 'pushed' | null {
+  if (session.status !== 'planned') return session.status;
+  if (session.adjustment !== 'none') return session.adjustment;
+  return session.reliefs.length > 0 ? 'eased' : null;
+}
+
+/** What a screen reader says of a day in a grid. */
+export function dayText(day: TrainingDay, units: Units): string {
+  const sessions = day.sessions.map((session) => {
+    const standing = standingOf(session);
+    return [sessionTitle(session, units), standing && t(`calendar.status.${standing}`)]
+      .filter(Boolean)
+      .join(', ');
+  });
+  const entries = [...sessions, ...day.extraLogs.map((log) => logSummary(log, units))];
+  return `${dateText(day.date, 'long')}: ${entries.join('; ') || t('calendar.nothing')}`;
+}

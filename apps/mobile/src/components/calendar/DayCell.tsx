@@ -1,0 +1,95 @@
+import type { CivilDate } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TrainingDay } from '@/domain/day/types';
+import type { DayRating } from '@/domain/schedule/moves';
+import type { Units } from '@/domain/units/units';
+import { dayText } from '@/i18n/phrases/calendar';
+import { corner, usePalette } from '@/theme';
+
+import { Icon, Tappable, Txt } from '../ui';
+import { CHIP_HEIGHT, MarkChip } from './MarkChip';
+import { marksOf } from './marks';
+import { RATING_LOOK } from './ratingLook';
+
+const DATE_HEIGHT = 22;
+const GAP = 2;
+
+/** Which of a cell's chips lies at a depth below the cell's top edge. */
+export const chipAt = (depth: number): number =>
+  Math.max(0, Math.floor((depth - GAP - DATE_HEIGHT) / (CHIP_HEIGHT + GAP)));
+
+interface Props {
+  day: TrainingDay;
+  units: Units;
+  isToday: boolean;
+  /** The day belongs to a neighbouring month. */
+  isOutside?: boolean;
+  /** Dots in place of chips, for the week strip. */
+  compact?: boolean;
+  rating?: DayRating;
+  onOpen: (date: CivilDate) => void;
+}
+
+export function DayCell(props: Props): ReactElement {
+  const { day, units, isToday, isOutside, compact, rating, onOpen } = props;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const marks = marksOf(day, units.distance);
+  const look = rating && rating !== 'closed' ? RATING_LOOK[rating] : undefined;
+  const label = dayText(day, units);
+
+  return (
+    <Tappable
+      aria-label={rating ? `${label}. ${t(`calendar.rating.${rating}`)}` : label}
+      aria-current={isToday ? 'date' : undefined}
+      onPress={() => onOpen(day.date)}
+      style={[
+        styles.cell,
+        !compact && styles.tall,
+        look && { backgroundColor: palette[look.hue].tint },
+        rating === 'closed' && styles.closed,
+      ]}
+    >
+      <View style={styles.top}>
+        {look && <Icon glyph={look.glyph} size={13} ink={look.hue} />}
+        <Txt
+          as={isOutside && !isToday ? 'plain' : 'strong'}
+          ink={isToday ? 'onAction' : isOutside ? 'grey' : 'ink'}
+          center
+          maxFontSizeMultiplier={1.1}
+          style={isToday && [styles.today, { backgroundColor: palette.action }]}
+        >
+          {Number(day.date.slice(8))}
+        </Txt>
+      </View>
+      {compact ? (
+        <View style={styles.dots}>
+          {marks.map(({ hue }, index) => (
+            <View key={index} style={[styles.dot, { backgroundColor: palette[hue].mark }]} />
+          ))}
+        </View>
+      ) : (
+        marks.map((mark, index) => <MarkChip key={index} {...mark} />)
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: corner.tag },
+  tall: { minHeight: DATE_HEIGHT + 2 * CHIP_HEIGHT + 4 * GAP },
+  closed: { opacity: 0.4 },
+  top: {
+    height: DATE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
+  today: { minWidth: 26, borderRadius: 6, overflow: 'hidden' },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
+  dot: { width: 7, height: 7, borderRadius: corner.pill },
+});

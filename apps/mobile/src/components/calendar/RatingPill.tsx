@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DayRating } from '@/domain/schedule/moves';
+
+import { Pill } from '../ui';
+import { RATING_LOOK } from './ratingLook';
+
+export function RatingPill({ rating }: { rating: DayRating }): ReactElement {
+  const { t } = useTranslation();
+  return <Pill {...RATING_LOOK[rating]} label={t(`calendar.rating.${rating}`)} />;
+}

@@ -1,0 +1,59 @@
+import type { CivilDate } from '@rlt/records';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TrainingDay } from '@/domain/day/types';
+import type { Units } from '@/domain/units/units';
+import { weekdayText } from '@/i18n/phrases/dates';
+
+import { Txt } from '../ui';
+import { DayCell } from './DayCell';
+import type { Ratings } from './ratingLook';
+
+interface Props {
+  days: readonly TrainingDay[];
+  today: CivilDate;
+  units: Units;
+  /** `YYYY-MM`, in a month grid. */
+  month?: string;
+  compact?: boolean;
+  ratings?: Ratings;
+  onOpen: (date: CivilDate) => void;
+  ref?: Ref<View>;
+}
+
+/** Seven days side by side. */
+export function WeekCells({ days, today, month, ratings, ref, ...cell }: Props): ReactElement {
+  return (
+    <View ref={ref} collapsable={false} style={styles.row}>
+      {days.map((day, weekday) => (
+        <DayCell
+          key={weekday}
+          day={day}
+          isToday={day.date === today}
+          isOutside={!!month && !day.date.startsWith(month)}
+          rating={ratings?.get(day.date)}
+          {...cell}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Each cell names its own weekday, so this row is for the eye alone. */
+export function WeekdayNames(): ReactElement {
+  return (
+    <View aria-hidden style={styles.row}>
+      {[0, 1, 2, 3, 4, 5, 6].map((weekday) => (
+        <Txt key={weekday} as="label" center maxFontSizeMultiplier={1.1} style={styles.name}>
+          {weekdayText(weekday, 'weekdayShort')}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  name: { flex: 1 },
+});

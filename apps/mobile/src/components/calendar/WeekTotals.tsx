@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Amount, WeekTally } from '@/domain/review/tally';
+import type { Units } from '@/domain/units/units';
+import { distanceFigure } from '@/i18n/phrases/measures';
+import { space } from '@/theme';
+
+import { Card, Column, Progress, Txt } from '../ui';
+
+interface TotalProps {
+  label: string;
+  amount: Amount;
+  begun: boolean;
+  hue: 'blue' | 'coral';
+  figure?: (value: number) => string;
+  unit?: string;
+}
+
+function Total({
+  label,
+  amount,
+  begun,
+  hue,
+  figure = String,
+  unit = '',
+}: TotalProps): ReactElement {
+  const { done, planned } = amount;
+  const rest = `${begun ? ` / ${figure(planned)}` : ''} ${unit}`.trimEnd();
+  return (
+    <Column grow gap="hair" role="group" aria-label={label}>
+      <Txt as="label">{label}</Txt>
+      <Txt as="heading">
+        {figure(begun ? done : planned)}
+        <Txt as="label">{rest}</Txt>
+      </Txt>
+      {begun && <Progress label={label} hue={hue} share={planned ? done / planned : 0} />}
+    </Column>
+  );
+}
+
+interface Props {
+  tally: WeekTally;
+  /** A week that has begun shows what is done against what is planned. */
+  begun: boolean;
+  units: Units;
+}
+
+export function WeekTotals({ tally, begun, units }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.totals}>
+      <Total
+        label={t('calendar.totals.distance')}
+        amount={tally.km}
+        begun={begun}
+        hue="blue"
+        figure={(km) => distanceFigure(km, units.distance, 1)}
+        unit={t(`common.unit.${units.distance}`)}
+      />
+      <Total label={t('calendar.totals.runs')} amount={tally.runs} begun={begun} hue="blue" />
+      <Total label={t('calendar.totals.lifts')} amount={tally.lifts} begun={begun} hue="coral" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', paddingVertical: space.snug },
+});

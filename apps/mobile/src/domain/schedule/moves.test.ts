@@ -1,0 +1,189 @@
+import { derivedId, plannedSessionSchema } from '@rlt/records';
+import fc from 'fast-check';
+
+import { build, sessionOn, weekEdits, weekIn, withLogs } from '../builder/testing/athletes';
+import { applyEdits, invertEdits, put, type Journal } from '../journal/journal';
+import { plusDays } from '../time/civil';
+import { conflictsIn } from './conflicts';
+import { proposeMove, rateDay, type AllowedMove } from './moves';
+import type { Work } from './placed';
+import { calendarOf } from './timeline';
+
+const MONDAY = '2027-03-01';
+const [MON, TUE, WED, THU, FRI, SAT, SUN] = [0, 1, 2, 3, 4, 5, 6];
+const day = (weekday: number): string => plusDays(MONDAY, weekday);
+
+const plan = build().journal;
+
+/** The week of `MONDAY` as given, after a week with nothing on its Sunday. */
+function withWeek(days: string[], journal = plan): Journal {
+  return applyEdits(journal, [
+    ...weekEdits(journal, day(-7), []),
+    ...weekEdits(journal, MONDAY, days),
+  ]);
+}
+
+function move(journal: Journal, from: number, kind: Work['kind'], to: number, today = MONDAY) {
+  const outcome = proposeMove(
+    journal,
+    today,
+    sessionOn(journal, day(from), kind).id,
+    day(to),
+  ) as AllowedMove;
+  return { ...outcome, week: weekIn(applyEdits(journal, outcome.edits ?? []), MONDAY) };
+}
+
+describe('check 5: squats dragged to the Wednesday after intervals', () => {
+  test('land on a free Thursday', () => {
+    const outcome = move(withWeek(['squat', 'interval', '', '', '', '', 'long']), MON, 'lift', WED);
+    expect(outcome.week).toEqual(['', 'interval', '', 'squat', '', '', 'long']);
+    expect(outcome).toMatchObject({
+      verdict: 'relocated',
+      relocations: [{ to: day(THU), occupied: null }],
+    });
+  });
+
+  test('go further when Thursday is occupied, and say so', () => {
+    const journal = withWeek(['squat', 'interval', '', 'easy', '', '', 'long']);
+    const outcome = move(journal, MON, 'lift', WED);
+    expect(outcome.relocations).toMatchObject([{ to: day(FRI), occupied: day(THU) }]);
+    expect(weekIn(applyEdits(journal, outcome.askedEdits), MONDAY)[WED]).toBe('squat');
+  });
+
+  test('stay there, with a warning, when no day is free', () => {
+    const outcome = move(
+      withWeek(['squat', 'interval', '', 'easy', 'bench', 'easy', 'long']),
+      MON,
+      'lift',
+      WED,
+    );
+    expect(outcome).toMatchObject({ verdict: 'conflict', warnings: [{ run: { date: day(TUE) } }] });
+    expect(outcome.week.slice(0, 3)).toEqual(['', 'interval', 'squat']);
+  });
+});
+
+describe('the free day', () => {
+  const week = ['', 'interval', '', 'easy', '', 'squat', 'long'];
+  const landing = (journal: Journal, today = MONDAY) =>
+    move(journal, SAT, 'lift', WED, today).relocations[0]?.to;
+  const fridayOff = build({ preferences: { daysOff: [FRI] } }).journal;
+
+  test('is the later of two as near', () => expect(landing(withWeek(week))).toBe(day(FRI)));
+  test('is no day off', () => expect(landing(withWeek(week, fridayOff))).toBe(day(MON)));
+  test('is not past', () => expect(landing(withWeek(week, fridayOff), day(TUE))).toBeUndefined());
+
+  test('makes no new conflict', () => {
+    expect(landing(withWeek(['', 'interval', '', 'tempo', '', 'squat', 'easy']))).toBe(day(MON));
+  });
+
+  test('is not one that an absence cleared', () => {
+    const absence = { reason: 'away', mode: 'clear', from: day(FRI), to: day(FRI) } as const;
+    const away = applyEdits(withWeek(week), [
+      put('Absence', { ...absence, id: derivedId('Absence') }),
+    ]);
+    expect(landing(away)).toBe(day(MON));
+  });
+});
+
+test('the rule looks across Sunday to Monday', () => {
+  const outcome = move(plan, FRI, 'lift', 7);
+  expect(outcome.warnings).toMatchObject([{ run: { date: day(SUN) }, lift: { date: day(7) } }]);
+});
+
+test('a key run moved in front of a leg day sends the lift away, perhaps to the day it left', () => {
+  const outcome = move(
+    withWeek(['easy', 'tempo', '', 'squat', 'easy', 'easy', 'long']),
+    TUE,
+    'run',
+    WED,
+  );
+  expect(outcome.week).toEqual(['easy', 'squat', 'tempo', '', 'easy', 'easy', 'long']);
+});
+
+test('easy runs and upper-body lifts make no conflict', () => {
+  const journal = withWeek(['bench', 'interval', '', '', 'squat', 'easy', '']);
+  expect(move(journal, MON, 'lift', WED).verdict).toBe('clear');
+  expect(move(journal, SAT, 'run', THU).verdict).toBe('clear');
+});
+
+test('what only a coach would mind is advice, and moves nothing', () => {
+  const journal = withWeek(['squat', '', 'tempo', '', 'deadlift', '', 'long']);
+  expect(move(journal, MON, 'lift', SAT)).toMatchObject({
+    verdict: 'clear',
+    advice: ['legsInARow', 'legsBeforeKeyRun'],
+  });
+  expect(move(journal, WED, 'run', SUN).advice).toEqual(['twoRuns']);
+  expect(move(journal, WED, 'run', SAT).advice).toContain('keyRunsInARow');
+  const { id } = sessionOn(journal, day(MON), 'lift');
+  expect([MON, TUE, WED, THU].map((to) => rateDay(journal, MONDAY, id, day(to)))).toEqual([
+    'closed',
+    'caution',
+    'good',
+    'conflict',
+  ]);
+});
+
+test.each([
+  ['2027-03-05', 'lift', '2027-02-28', 'past'],
+  ['2027-03-05', 'lift', '2027-03-05', 'sameDay'],
+  ['2027-03-05', 'lift', '2027-03-32', 'beyondPlan'],
+  ['2027-03-02', 'run', '2027-03-03', 'logged'],
+  ['2027-06-06', 'run', '2027-06-05', 'isRace'],
+  ['2027-06-05', 'run', '2027-06-06', 'raceDay'],
+  ['2027-06-05', 'run', '2027-06-07', 'acrossRace'],
+  ['2027-06-20', 'run', '2027-06-21', 'beyondPlan'],
+  ['2027-05-28', 'lift', '2027-06-01', 'legsNearRace'],
+] as const)('the %s %s cannot go to %s: %s', (from, kind, to, reason) => {
+  const journal = withLogs(plan, ({ date }) => date === '2027-03-02');
+  expect(proposeMove(journal, MONDAY, sessionOn(journal, from, kind).id, to)).toEqual({
+    verdict: 'refused',
+    reason,
+  });
+});
+
+test('a lift takes the taper of its new day, and gives it up on the way back', () => {
+  const { id } = sessionOn(plan, '2027-05-21', 'lift');
+  const after = (journal: Journal, to: string): Journal =>
+    applyEdits(journal, (proposeMove(journal, MONDAY, id, to) as AllowedMove).askedEdits);
+  const there = after(plan, '2027-05-23');
+  expect(sessionOn(there, '2027-05-23', 'lift')).toMatchObject({
+    status: 'moved',
+    detail: { taper: 'noMax' },
+  });
+  expect(calendarOf(after(there, '2027-05-21'))).toEqual(calendarOf(plan));
+});
+
+test('a session missed before a rebuild can still be made up after it', () => {
+  const today = day(WED);
+  const { journal } = build({ today, preferences: { daysOff: [MON] } }, plan);
+  expect(move(journal, MON, 'lift', WED, today).week[WED]).toContain('press');
+});
+
+test('any moves lose no session, make no conflict unannounced, and can be undone', () => {
+  const anyMove = fc.tuple(fc.nat(30), fc.integer({ min: -6, max: 6 }));
+  fc.assert(
+    fc.property(fc.array(anyMove, { maxLength: 12 }), (moves) => {
+      let journal = plan;
+      for (const [index, days] of moves) {
+        const before = calendarOf(journal);
+        const { id, date } = before.filter((one) => one.date >= MONDAY)[index]!;
+        const outcome = proposeMove(journal, MONDAY, id, plusDays(date, days));
+        if (outcome.verdict === 'refused') continue;
+
+        const next = applyEdits(journal, outcome.edits);
+        const after = calendarOf(next);
+        const known = [...conflictsIn(before), ...outcome.warnings].map(
+          ({ lift }) => lift.id + lift.date,
+        );
+        expect(
+          conflictsIn(after).filter(({ lift }) => !known.includes(lift.id + lift.date)),
+        ).toEqual([]);
+        expect(after).toHaveLength(before.length);
+        outcome.edits.forEach(({ data }) => plannedSessionSchema.parse(data));
+        expect(calendarOf(applyEdits(next, invertEdits(journal, outcome.edits)))).toEqual(before);
+        journal = next;
+      }
+    }),
+    { seed: 5, numRuns: 60 },
+  );
+});

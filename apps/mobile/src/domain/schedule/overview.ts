@@ -1,0 +1,47 @@
+import type { CivilDate } from '@rlt/records';
+
+import { dayOf } from '../day/day';
+import type { DayContext, DayRun, DaySession, TrainingDay } from '../day/types';
+import type { Journal } from '../journal/journal';
+import { datesIn, mondayOf, plusDays, weekOf, type DateSpan } from '../time/civil';
+import { isKeyRun } from './conflicts';
+import type { PlanPosition } from './position';
+import { calendarOf, currentEnrollment, raceOf } from './timeline';
+
+/** From the day on which training for the current race began, to its last session. */
+export function planSpan(journal: Journal): DateSpan | null {
+  const current = currentEnrollment(journal);
+  const race = raceOf(journal, current);
+  if (!current || !race) return null;
+  const starts = journal.Enrollment.filter(({ raceId }) => raceId === race.id);
+  const lastSession = calendarOf(journal).at(-1)?.date ?? race.date;
+  return {
+    from: starts.map(({ startDate }) => startDate).sort()[0] ?? current.startDate,
+    to: lastSession > race.date ? lastSession : race.date,
+  };
+}
+
+export const daysOfWeek = (context: DayContext, date: CivilDate): TrainingDay[] =>
+  datesIn(weekOf(date)).map((each) => dayOf(context, each));
+
+/** Where a week lies in the plan. Race week keeps its number, and an empty week after it has none. */
+export function weekPosition(days: readonly TrainingDay[]): PlanPosition | null {
+  const training = days.findLast(({ position }) => position && position.phase !== 'recovery');
+  return (training ?? days.findLast(({ sessions }) => sessions.length > 0))?.position ?? null;
+}
+
+/** The key run on the day before a leg day that is still to do, as both now stand. */
+export function runInTheWay(context: DayContext, session: DaySession): DayRun | undefined {
+  if (!session.planned.lowerBody || session.status !== 'planned') return undefined;
+  return dayOf(context, plusDays(session.date, -1))
+    .sessions.filter((other) => other.kind === 'run')
+    .find(({ run, cleared }) => isKeyRun(run) && !cleared);
+}
+
+/** The Mondays of the weeks that a span touches. */
+export function mondaysIn({ from, to }: DateSpan): CivilDate[] {
+  const mondays: CivilDate[] = [];
+  for (let monday = mondayOf(from); monday <= to; monday = plusDays(monday, 7))
+    mondays.push(monday);
+  return mondays;
+}

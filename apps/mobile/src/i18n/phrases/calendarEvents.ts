@@ -1,0 +1,51 @@
+import type { CivilDate } from '@rlt/records';
+
+import { dayOf } from '@/domain/day/day';
+import type { DayContext, DaySession } from '@/domain/day/types';
+import { byExercise } from '@/domain/lifting/sets';
+import { pacesFor, type Paces } from '@/domain/running/paces';
+import { planSpan } from '@/domain/schedule/overview';
+import { datesIn } from '@/domain/time/civil';
+import { unitsOf, type Units } from '@/domain/units/units';
+
+import { positionText } from './calendar';
+import { sessionTitle } from './day';
+import { exerciseName, setLines } from './lifting';
+import { runPurposeText, runStepsText } from './running';
+
+/** An all-day entry for another calendar. */
+export interface CalendarEvent {
+  id: string;
+  date: CivilDate;
+  title: string;
+  lines: string[];
+}
+
+function linesOf(session: DaySession, paces: Paces | null, units: Units): string[] {
+  if (session.kind === 'run') {
+    return [runStepsText(session.run, paces, units), runPurposeText(session.run)];
+  }
+  return byExercise(session.sets.filter((set) => set.role !== 'warmup')).map(
+    ([exercise, sets]) => `${exerciseName(exercise)}: ${setLines(sets, units.weight).join(', ')}`,
+  );
+}
+
+/** The sessions from today to the end of the plan. */
+export function calendarEvents(context: DayContext): CalendarEvent[] {
+  const { journal, today } = context;
+  const span = planSpan(journal);
+  if (!span || span.to < today) return [];
+  const [paces, units] = [pacesFor(journal), unitsOf(journal.User[0])];
+  return datesIn({ from: today, to: span.to }).flatMap((date) => {
+    const { sessions, position } = dayOf(context, date);
+    return sessions
+      .filter((session) => !session.cleared)
+      .map((session) => ({
+        // The builder's day outlasts moves and rebuilds, so a second import updates the first.
+        id: `${session.kind}-${session.planned.movedFrom ?? date}-${journal.User[0]?.id ?? ''}`,
+        date,
+        title: sessionTitle(session, units),
+        lines: [...linesOf(session, paces, units), positionText(position, true)],
+      }));
+  });
+}

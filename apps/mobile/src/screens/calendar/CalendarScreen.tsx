@@ -1,0 +1,101 @@
+import type { CivilDate } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Page, Row, Segments } from '@/components/ui';
+import { planSpan } from '@/domain/schedule/overview';
+import { BY_MONTH, BY_WEEK } from '@/domain/schedule/pages';
+import { isWithin } from '@/domain/time/civil';
+import { useUnits } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
+import { useSpan } from '@/hooks/useSpan';
+import { exportCalendar } from '@/store/calendarExport';
+import { requestMove, type MoveQuestion } from '@/store/moves';
+
+import { MoveQuestionSheet } from '../move/MoveQuestionSheet';
+import { MoveSheet } from '../move/MoveSheet';
+import { openDay } from '../today/routes';
+import { DragLayer } from './drag/DragLayer';
+import { createSessionDrag } from './drag/sessionDrag';
+import { MonthView } from './MonthView';
+import { PlanView } from './PlanView';
+import { WeekView } from './WeekView';
+
+const VIEWS = ['week', 'month', 'plan'] as const;
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const context = useDayContext();
+  const units = useUnits();
+  const { journal, today } = context;
+
+  const [view, setView] = useState<(typeof VIEWS)[number]>('week');
+  // Null follows today, also over midnight.
+  const [focus, setFocus] = useState<CivilDate | null>(null);
+  const [moving, setMoving] = useState<string | null>(null);
+  const [question, setQuestion] = useState<MoveQuestion | null>(null);
+  const [drag] = useState(() =>
+    createSessionDrag((sessionId, to) => void requestMove(sessionId, to).then(setQuestion)),
+  );
+
+  const paging = view === 'month' ? BY_MONTH : BY_WEEK;
+  const page = paging.pageOf(focus ?? today);
+  const wholePlan = planSpan(journal) ?? { from: today, to: today };
+  // Two pages back: the one that a swipe shows, and the week that it shares with the one before.
+  const nearby = { from: paging.spanOf(page - 2).from, to: paging.spanOf(page + 2).to };
+  useSpan(view === 'plan' ? wholePlan : nearby);
+
+  function turnTo(next: number): void {
+    const span = paging.spanOf(next);
+    setFocus(isWithin(today, span) ? null : span.from);
+  }
+  function openWeek(monday: CivilDate): void {
+    setFocus(monday);
+    setView('week');
+  }
+  const onOpenDay = (date: CivilDate): void => drag.unlessDragged(() => openDay(date));
+  const parts = { context, units, drag, onOpenDay };
+
+  const actions = (
+    <Row>
+      {view !== 'plan' && page !== paging.pageOf(today) && (
+        <IconButton
+          filled
+          glyph="today-outline"
+          label={t('calendar.toToday')}
+          onPress={() => setFocus(null)}
+        />
+      )}
+      <IconButton
+        filled
+        glyph="share-outline"
+        label={t('calendar.export.action')}
+        onPress={() => void exportCalendar()}
+      />
+    </Row>
+  );
+
+  return (
+    <View ref={drag.viewRef('stage')} collapsable={false} style={styles.stage}>
+      <Page fixed title={t('common.tabs.calendar')} aside={actions}>
+        <Segments
+          label={t('calendar.view.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        {view === 'week' && <WeekView {...parts} page={page} onPage={turnTo} onMove={setMoving} />}
+        {view === 'month' && <MonthView {...parts} page={page} onPage={turnTo} />}
+        {view === 'plan' && <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />}
+      </Page>
+      <DragLayer drag={drag} />
+      {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
+      {question && <MoveQuestionSheet question={question} onClose={() => setQuestion(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+});

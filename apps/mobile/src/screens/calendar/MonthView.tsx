@@ -1,0 +1,122 @@
+import type { CivilDate } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { chipAt } from '@/components/calendar/DayCell';
+import { Legend } from '@/components/calendar/Legend';
+import { Pager } from '@/components/calendar/Pager';
+import { PageTurner } from '@/components/calendar/PageTurner';
+import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
+import { Card, Row, Txt } from '@/components/ui';
+import { dayOf } from '@/domain/day/day';
+import { tallyWeek } from '@/domain/review/tally';
+import { isMovable } from '@/domain/schedule/board';
+import { daysOfWeek, mondaysIn, weekPosition } from '@/domain/schedule/overview';
+import { BY_MONTH } from '@/domain/schedule/pages';
+import { positionText, totalsText } from '@/i18n/phrases/calendar';
+import { dateText } from '@/i18n/phrases/dates';
+import { corner, space, themedStyles } from '@/theme';
+
+import { DragScroller } from './drag/DragScroller';
+import type { Choose } from './drag/sessionDrag';
+import type { CalendarParts, PagedView } from './parts';
+
+interface WeekProps extends CalendarParts {
+  monday: CivilDate;
+  month: string;
+  isShown: boolean;
+}
+
+function MonthWeek(props: WeekProps): ReactElement {
+  const { context, units, drag, monday, month, isShown, onOpenDay } = props;
+  const styles = useStyles();
+  const tally = tallyWeek(context, monday);
+  const days = daysOfWeek(context, monday);
+  const position = weekPosition(days);
+  const dates = days.map(({ date }) => date);
+  const ratings = useStore(drag.state, ({ held }) => (isShown ? held?.ratings : undefined));
+  return (
+    <View style={styles.week}>
+      <Row spread wrap style={styles.caption}>
+        <Txt as="label" ink="body">
+          {position ? positionText(position) : ' '}
+        </Txt>
+        <Txt as="note" ink="grey">
+          {totalsText(tally, monday <= context.today, units)}
+        </Txt>
+      </Row>
+      <View ref={isShown ? drag.zoneRef({ dates, scrolls: true }) : undefined} collapsable={false}>
+        <WeekCells
+          days={days}
+          today={context.today}
+          units={units}
+          month={month}
+          ratings={ratings}
+          onOpen={onOpenDay}
+        />
+      </View>
+    </View>
+  );
+}
+
+function MonthPage(props: CalendarParts & { page: number; isShown: boolean }): ReactElement[] {
+  const { page, ...parts } = props;
+  const span = BY_MONTH.spanOf(page);
+  return mondaysIn(span).map((monday) => (
+    <MonthWeek key={monday} {...parts} monday={monday} month={span.from.slice(0, 7)} />
+  ));
+}
+
+export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
+  const { context, units, drag } = parts;
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  // One gesture serves the whole grid: it takes the chip under the finger, or the day's other one.
+  const pick: Choose = (date, depth) => {
+    const sessions = date ? dayOf(context, date).sessions : [];
+    return [sessions[chipAt(depth)], ...[...sessions].reverse()].find(
+      (session) => session && isMovable(context.journal, context.today, session.id),
+    );
+  };
+
+  return (
+    <DragScroller drag={drag}>
+      <Card style={styles.month}>
+        <PageTurner
+          unit="month"
+          title={dateText(BY_MONTH.spanOf(page).from, 'month')}
+          onTurn={(pages) => onPage(page + pages)}
+        />
+        <WeekdayNames />
+        <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
+          <View collapsable={false}>
+            <Pager page={page} onChange={onPage}>
+              {(one) => <MonthPage {...parts} page={one} isShown={one === page} />}
+            </Pager>
+          </View>
+        </GestureDetector>
+      </Card>
+      <Legend unit={units.distance} />
+      <Txt as="note" center>
+        {t('calendar.hint.month')}
+      </Txt>
+    </DragScroller>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  month: { gap: space.hair, padding: space.hair },
+  week: { gap: 2, paddingBottom: space.hair },
+  caption: {
+    rowGap: 0,
+    marginHorizontal: 2,
+    paddingHorizontal: space.tight,
+    paddingVertical: 1,
+    borderRadius: corner.tag,
+    backgroundColor: palette.inset,
+  },
+}));

@@ -1,0 +1,98 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Pager } from '@/components/calendar/Pager';
+import { PageTurner } from '@/components/calendar/PageTurner';
+import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
+import { WeekTotals } from '@/components/calendar/WeekTotals';
+import { Blank, Card, Divider, Txt } from '@/components/ui';
+import { tallyWeek } from '@/domain/review/tally';
+import { daysOfWeek, weekPosition } from '@/domain/schedule/overview';
+import { BY_WEEK } from '@/domain/schedule/pages';
+import { positionText, spanText } from '@/i18n/phrases/calendar';
+import { space } from '@/theme';
+
+import { AgendaDay } from './AgendaDay';
+import { DragScroller } from './drag/DragScroller';
+import type { CalendarParts, PagedView } from './parts';
+
+function Strip(props: CalendarParts & { page: number; isShown: boolean }): ReactElement {
+  const { context, units, drag, page, isShown, onOpenDay } = props;
+  const days = daysOfWeek(context, BY_WEEK.spanOf(page).from);
+  const ratings = useStore(drag.state, ({ held }) => (isShown ? held?.ratings : undefined));
+  const dates = days.map(({ date }) => date);
+  return (
+    <WeekCells
+      ref={isShown ? drag.zoneRef({ dates, scrolls: false }) : undefined}
+      compact
+      days={days}
+      today={context.today}
+      units={units}
+      ratings={ratings}
+      onOpen={onOpenDay}
+    />
+  );
+}
+
+/** The strip stays in view, so that all seven days can be dropped on however far the list scrolls. */
+export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
+  const { page, onPage, onMove, ...parts } = props;
+  const { t } = useTranslation();
+  const span = BY_WEEK.spanOf(page);
+  const tally = tallyWeek(parts.context, span.from);
+  const days = daysOfWeek(parts.context, span.from);
+  const position = weekPosition(days);
+  const isEmpty = !position && days.every((day) => day.extraLogs.length === 0);
+
+  return (
+    <>
+      <Card style={styles.strip}>
+        <PageTurner
+          unit="week"
+          title={positionText(position, true)}
+          note={spanText(span)}
+          onTurn={(pages) => onPage(page + pages)}
+        />
+        <WeekdayNames />
+        <Pager page={page} onChange={onPage}>
+          {(one) => <Strip {...parts} page={one} isShown={one === page} />}
+        </Pager>
+      </Card>
+      <DragScroller drag={parts.drag}>
+        {isEmpty ? (
+          <Blank
+            glyph="calendar-outline"
+            title={t('calendar.emptyWeek.title')}
+            message={t('calendar.emptyWeek.message')}
+          />
+        ) : (
+          <>
+            <WeekTotals
+              tally={tally}
+              begun={span.from <= parts.context.today}
+              units={parts.units}
+            />
+            <Card style={styles.agenda}>
+              {days.map((day, weekday) => (
+                <Fragment key={weekday}>
+                  {weekday > 0 && <Divider />}
+                  <AgendaDay {...parts} day={day} onMove={onMove} />
+                </Fragment>
+              ))}
+            </Card>
+            <Txt as="note" center>
+              {t('calendar.hint.week')}
+            </Txt>
+          </>
+        )}
+      </DragScroller>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: space.hair, padding: space.hair },
+  agenda: { gap: 0, padding: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,51 @@
+import type { CivilDate } from '@rlt/records';
+import type { View } from 'react-native';
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Where a day can be dropped on, in the window. */
+export interface Target extends Box {
+  date: CivilDate;
+  /** The top of the day before any of it was scrolled out of view. */
+  origin: number;
+}
+
+/** A view that shows some days side by side; `scrolls` when it lies inside the scrolling part. */
+export interface Zone {
+  dates: readonly CivilDate[];
+  scrolls: boolean;
+}
+
+export function boxOf(view: View): Box {
+  const { left, top, right, bottom } = view.getBoundingClientRect();
+  return { left, top, right, bottom };
+}
+
+/** The days that are in view, each cut down to the part of it that shows. */
+export function targetsOf(zones: ReadonlyMap<View, Zone>, scroller: View | null): Target[] {
+  const shown = scroller && boxOf(scroller);
+  return [...zones].flatMap(([view, { dates, scrolls }]) => {
+    const box = boxOf(view);
+    const top = scrolls && shown ? Math.max(box.top, shown.top) : box.top;
+    const bottom = scrolls && shown ? Math.min(box.bottom, shown.bottom) : box.bottom;
+    const width = (box.right - box.left) / dates.length;
+    if (bottom <= top) return [];
+    return dates.map((date, index) => {
+      const left = box.left + index * width;
+      return { date, left, right: left + width, top, bottom, origin: box.top };
+    });
+  });
+}
+
+/** -1 when the point is on no day. */
+export function targetAt(targets: readonly Box[], x: number, y: number): number {
+  'worklet';
+  return targets.findIndex(
+    (box) => x >= box.left && x < box.right && y >= box.top && y < box.bottom,
+  );
+}

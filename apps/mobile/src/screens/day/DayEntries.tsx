@@ -1,0 +1,116 @@
+import type { SessionLog } from '@rlt/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionDetail } from '@/components/day/SessionDetail';
+import { Button, Card, Column, ListRow, Notice, Row, Txt } from '@/components/ui';
+import type { DayContext, DaySession } from '@/domain/day/types';
+import type { Saved } from '@/domain/journal/journal';
+import { byExercise } from '@/domain/lifting/sets';
+import { pacesFor } from '@/domain/running/paces';
+import { isMovable } from '@/domain/schedule/board';
+import { runInTheWay } from '@/domain/schedule/overview';
+import { useUnits } from '@/hooks/useAthlete';
+import { dotted, logSummary, sessionTitle } from '@/i18n/phrases/day';
+import { exerciseName, setLines } from '@/i18n/phrases/lifting';
+
+import { openLog, openSession } from '../today/routes';
+
+/** What a log holds beyond its one-line summary. */
+function LogFacts({ log }: { log: SessionLog }): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  if (log.kind === 'run') {
+    const { effort, avgHr } = log.run;
+    const heartRate = avgHr ? t('calendar.day.heartRate', { bpm: avgHr }) : null;
+    return <Txt ink="muted">{dotted(t('calendar.day.effort', { effort }), heartRate)}</Txt>;
+  }
+  return (
+    <Column gap="tight">
+      {byExercise(log.sets).map(([exercise, sets]) => (
+        <Column key={exercise} gap="none">
+          <Txt as="strong">{exerciseName(exercise)}</Txt>
+          <Txt ink="muted">{setLines(sets, units.weight).join(', ')}</Txt>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+function EditLog({ log }: { log: Saved<SessionLog> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      grow
+      kind="outline"
+      glyph="create-outline"
+      label={t(`calendar.day.edit.${log.kind}`)}
+      onPress={() => openLog(log)}
+    />
+  );
+}
+
+interface PlannedProps {
+  context: DayContext;
+  session: DaySession;
+  onMove: (sessionId: string) => void;
+}
+
+export function PlannedEntry({ context, session, onMove }: PlannedProps): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { journal, today } = context;
+  const { id, kind, date, log, status } = session;
+  const run = runInTheWay(context, session);
+  const canMove = isMovable(journal, today, id);
+  const canLog = date <= today && status !== 'done';
+  const step = status === 'started' ? 'resume' : kind === 'lift' && date === today ? 'start' : kind;
+
+  return (
+    <SessionDetail session={session} paces={pacesFor(journal)} units={units}>
+      {run && (
+        <Notice
+          tone="warning"
+          message={t('calendar.day.conflict', { run: sessionTitle(run, units) })}
+        />
+      )}
+      {log && status === 'done' && <LogFacts log={log} />}
+      {(log || canLog || canMove) && (
+        <Row>
+          {log && status === 'done' && <EditLog log={log} />}
+          {canLog && (
+            <Button
+              grow
+              kind={date === today ? 'main' : 'outline'}
+              label={t(`calendar.day.log.${step}`)}
+              onPress={() => openSession(session)}
+            />
+          )}
+          {canMove && (
+            <Button
+              grow
+              kind="outline"
+              label={t('calendar.move.open')}
+              onPress={() => onMove(id)}
+            />
+          )}
+        </Row>
+      )}
+    </SessionDetail>
+  );
+}
+
+/** A log that belongs to no planned session. */
+export function ExtraEntry({ log }: { log: Saved<SessionLog> }): ReactElement {
+  const { t } = useTranslation();
+  const title = t(log.kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift');
+  return (
+    <Card role="group" aria-label={title}>
+      <ListRow glyph="checkmark" hue="green" title={title} note={logSummary(log, useUnits())} />
+      <LogFacts log={log} />
+      <Row>
+        <EditLog log={log} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { civilDate, type CivilDate } from '@rlt/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NutritionStrip } from '@/components/day/NutritionStrip';
+import { RecoverySummary } from '@/components/recovery/RecoverySummary';
+import { Blank, Button, Card, Hero, IconButton, Page, Row } from '@/components/ui';
+import { dayOf } from '@/domain/day/day';
+import { isLoggable } from '@/domain/logging/target';
+import { planSpan } from '@/domain/schedule/overview';
+import { plusDays } from '@/domain/time/civil';
+import { useProfile } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
+import { useSpan } from '@/hooks/useSpan';
+import { positionText } from '@/i18n/phrases/calendar';
+import { dateText } from '@/i18n/phrases/dates';
+import { dotted } from '@/i18n/phrases/day';
+
+import { MoveSheet } from '../move/MoveSheet';
+import { goBack } from '../shell/goBack';
+import { ExtraEntry, PlannedEntry } from './DayEntries';
+
+/** The recovery score looks this far back. */
+const BASELINE_DAYS = 14;
+
+function DayPage({ date }: { date: CivilDate }): ReactElement {
+  const { t } = useTranslation();
+  const context = useDayContext();
+  const profile = useProfile();
+  const [moving, setMoving] = useState<string | null>(null);
+  useSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
+
+  const { today, journal } = context;
+  const day = dayOf(context, date);
+  const { sessions, extraLogs, recovery } = day;
+  const position = date <= (planSpan(journal)?.to ?? date) ? day.position : null;
+  const step = (days: number) => (): void => router.setParams({ date: plusDays(date, days) });
+  const arrows = (
+    <Row gap="none">
+      <IconButton glyph="chevron-back" label={t('calendar.previous.day')} onPress={step(-1)} />
+      <IconButton glyph="chevron-forward" label={t('calendar.next.day')} onPress={step(1)} />
+    </Row>
+  );
+
+  return (
+    <Page
+      title={dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full')}
+      subtitle={dotted(date === today && t('common.today'), positionText(position))}
+      onBack={goBack}
+      aside={arrows}
+    >
+      {recovery?.state === 'scored' && (
+        <Hero label={dateText(date, 'long')}>
+          <RecoverySummary recovery={recovery} isPast={date < today} />
+        </Hero>
+      )}
+      {sessions.map((session) => (
+        <PlannedEntry key={session.id} context={context} session={session} onMove={setMoving} />
+      ))}
+      {extraLogs.map((log) => (
+        <ExtraEntry key={log.id} log={log} />
+      ))}
+      {sessions.length + extraLogs.length === 0 && (
+        <Card>
+          <Blank
+            glyph={position ? 'bed-outline' : 'calendar-outline'}
+            title={t(position ? 'calendar.day.restTitle' : 'calendar.nothing')}
+            message={t(position ? 'calendar.day.restMessage' : 'calendar.day.outsideMessage')}
+          />
+        </Card>
+      )}
+      {isLoggable(date, today) && (
+        <Row>
+          {(['run', 'lift'] as const).map((kind) => (
+            <Button
+              key={kind}
+              grow
+              kind="outline"
+              glyph="add"
+              label={t(`calendar.day.add.${kind}`)}
+              onPress={() => router.push(`/${kind}?date=${date}`)}
+            />
+          ))}
+        </Row>
+      )}
+      {position && profile && <NutritionStrip day={day} weightKg={profile.weightKg} />}
+      {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
+    </Page>
+  );
+}
+
+export function DayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { date } = useLocalSearchParams<{ date: string }>();
+  // A link can hold anything, and dates in other millennia do not survive date arithmetic.
+  if (civilDate.safeParse(date).success && date.startsWith('2')) {
+    return <DayPage date={date} />;
+  }
+  return (
+    <Page title={t('common.tabs.calendar')} onBack={goBack}>
+      <Blank
+        glyph="calendar-outline"
+        title={t('calendar.day.invalid')}
+        message={t('calendar.day.invalidHelp')}
+      />
+    </Page>
+  );
+}
