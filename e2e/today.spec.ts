@@ -3,15 +3,21 @@ import { pullReply } from '@rlt/records';
 
 import { plusDays } from '@/domain/time/civil';
 
-import { expect, expectAccessible, MONDAY, morningOf, test, type Athlete } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  group,
+  MONDAY,
+  morningOf,
+  test,
+  type Athlete,
+} from './support';
 
 /** Week 5 of the marathon plan: a hard run, then squat and bench. */
 const HARD_DAY = plusDays(MONDAY, 29);
 const DAY_MS = 24 * 3_600_000;
 
-const group = (page: Page, name: string): Locator => page.getByRole('group', { name, exact: true });
-const button = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('button', { name, exact: true });
 const hero = (page: Page): Locator => group(page, 'Your day');
 
 async function storedAdjustments(page: Page, { accessToken, today }: Athlete): Promise<string[]> {
@@ -103,7 +109,7 @@ test('one tap moves a red day’s workout, and one takes it back', async ({ page
   await expect(page.getByRole('img', { name: /from Today to Friday$/ })).toBeVisible();
   await button(page, 'Move to Friday').click();
   await expect(group(page, 'Run')).toBeHidden();
-  await button(page, 'Undo').last().click();
+  await button(page.getByRole('status').filter({ hasText: 'Moved to Friday' }), 'Undo').click();
   await expect(hero(page)).toContainText('Easy run');
 
   await button(page, 'Move to Friday').click();

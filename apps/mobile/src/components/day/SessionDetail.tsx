@@ -57,6 +57,8 @@ export function SessionDetail({ session, paces, units, children }: Props): React
   const { movedFrom } = session.planned;
   const name = session.kind === 'run' ? runName(session.run) : liftTitle(session.sets);
   const isOver = session.status === 'done' || !!session.cleared;
+  // A run that is still to do has its figures just below.
+  const hasSummary = isOver || session.kind === 'lift';
   return (
     <Card role="group" aria-label={t(`today.session.${session.kind}`)}>
       <Row gap="snug">
@@ -65,7 +67,7 @@ export function SessionDetail({ session, paces, units, children }: Props): React
           <Txt as="lead" role="heading" aria-level={2}>
             {name}
           </Txt>
-          {(session.log || session.cleared) && <Txt>{sessionSummary(session, units)}</Txt>}
+          {hasSummary && <Txt ink="muted">{sessionSummary(session, units)}</Txt>}
           {movedFrom && movedFrom !== session.date && (
             <Txt as="note">{t('today.session.movedFrom', { day: dateText(movedFrom) })}</Txt>
           )}

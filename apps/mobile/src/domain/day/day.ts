@@ -5,7 +5,9 @@ import type { LiftPrescription } from '../lifting/prescribe';
 import { nutritionFor, type Workload } from '../nutrition/targets';
 import { recoveryOn } from '../recovery/score';
 import { positionOn } from '../schedule/position';
+import { plusDays } from '../time/civil';
 import { unitsOf } from '../units/units';
+import { isOpen } from './choices';
 import type { Circumstances } from './circumstances';
 import { disruptionOn } from './disruption';
 import { liftDay } from './liftDay';
@@ -78,6 +80,17 @@ export function dayOf(context: DayContext, date: CivilDate): TrainingDay {
   const day = days.get(date) ?? workOutDay(context, date);
   days.set(date, day);
   return day;
+}
+
+const LOOK_AHEAD_DAYS = 14;
+
+/** The sessions of the next day after today that has any to do. */
+export function comingSessions(context: DayContext): DaySession[] {
+  for (let ahead = 1; ahead <= LOOK_AHEAD_DAYS; ahead++) {
+    const open = dayOf(context, plusDays(context.today, ahead)).sessions.filter(isOpen);
+    if (open.length > 0) return open;
+  }
+  return [];
 }
 
 /** A session of the calendar, on whichever day it now lies. */

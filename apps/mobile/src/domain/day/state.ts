@@ -35,7 +35,7 @@ export function stateOf(journal: Journal, day: TrainingDay): DayState {
   if (race) return race.log ? 'raced' : 'raceDay';
   if (nextSession(day)) return 'training';
   if (day.extraLogs.length > 0 || sessions.some(({ log }) => log)) return 'finished';
-  if (disruption && !disruption.ramp) return disruption.absence.reason;
+  if (disruption?.absence.mode === 'clear' && !disruption.ramp) return disruption.absence.reason;
   if (sessions.some(({ cleared }) => cleared)) return 'restChosen';
   if (!position) return 'beforePlan';
   if (position.daysToRace !== null) return 'rest';

@@ -58,7 +58,8 @@ function weigh(context: DayContext, session: DaySession, to: CivilDate): Candida
   // A run that was left out still counts as a second one, and heavy legs only cost a key run a little.
   const allowed = session.kind === 'run' ? ['twoRuns', 'legsBeforeKeyRun'] : [];
   if (move.advice.some((advice) => !allowed.includes(advice))) return null;
-  if (session.kind === 'lift' && move.verdict !== 'clear') return null;
+  const hasKeyRun = present.some(({ planned }) => isKeySession(planned));
+  if (session.kind === 'lift' && (move.verdict !== 'clear' || hasKeyRun)) return null;
 
   const costs = [
     move.advice.includes('legsBeforeKeyRun') && COST.legsBefore,

@@ -17,6 +17,8 @@ const ENOUGH_OF_WEEK = 0.3;
 const STEP = { share: 0.1, leastKm: 1.5 };
 const AFTER_MISSED_WEEK = 0.9;
 const SHORTEST_CAP_KM = 4;
+/** With no run to go by, half of the plan, up to this. */
+const BLIND_CAP_KM = 10;
 
 export interface LongRunCap {
   session: DayRun;
@@ -40,7 +42,11 @@ const daysBefore = (date: CivilDate, days: number): DateSpan => ({
   to: plusDays(date, -1),
 });
 
-function causeOf({ journal, today }: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
+/** What was missed lately, if it bears on the next long run. */
+export function trainingGap({
+  journal,
+  today,
+}: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
   const [week, month] = [daysBefore(today, 7), daysBefore(today, MEMORY_DAYS)];
   const runs = calendarOf(journal)
     .filter((session) => session.kind === 'run')
@@ -60,6 +66,12 @@ function causeOf({ journal, today }: DayContext): Pick<LongRunCap, 'cause' | 'un
   return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId };
 }
 
+function safeDistance(cause: LongRunCap['cause'], longestKm: number, plannedKm: number): number {
+  if (longestKm === 0) return Math.min(plannedKm / 2, BLIND_CAP_KM);
+  if (cause === 'missedWeek') return longestKm * AFTER_MISSED_WEEK;
+  return longestKm + Math.max(STEP.leastKm, longestKm * STEP.share);
+}
+
 /** After missed training, how far the coming long run can safely go; null if it is fine as it is. */
 export function longRunCap(context: DayContext): LongRunCap | null {
   const { journal, today } = context;
@@ -70,17 +82,14 @@ export function longRunCap(context: DayContext): LongRunCap | null {
   const session = next && dayOf(context, next.date).sessions.find(({ id }) => id === next.id);
   if (session?.kind !== 'run' || !isOpen(session) || session.reliefs.includes('capped'))
     return null;
-  const gap = causeOf(context);
+  const gap = trainingGap(context);
   if (!gap) return null;
 
   const longestKm = Math.max(
     0,
     ...kmRun(journal, { ...daysBefore(today, MEMORY_DAYS), to: today }),
   );
-  const safeKm =
-    gap.cause === 'missedWeek'
-      ? longestKm * AFTER_MISSED_WEEK
-      : longestKm + Math.max(STEP.leastKm, longestKm * STEP.share);
+  const safeKm = safeDistance(gap.cause, longestKm, session.run.km);
   const unit = unitsOf(journal.User[0]).distance;
   const capKm = toKm(Math.floor(fromKm(Math.max(safeKm, SHORTEST_CAP_KM), unit) * 2) / 2, unit);
   return capKm <= session.run.km - 1 ? { session, ...gap, longestKm, capKm } : null;

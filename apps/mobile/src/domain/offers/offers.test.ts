@@ -134,6 +134,14 @@ describe('after missed training', () => {
     expect(kindsOf(trained(athleteOn(dayIn(6, MON)), [dayIn(5, TUE)]))).toEqual([]);
   });
 
+  it('offers a missed lift once, and never on the day of a key run', () => {
+    const pressMissed = trained(athleteOn(dayIn(5, TUE)), [dayIn(5, MON)]);
+    expect(liftOn(take(pressMissed, 'missed', 'move'), dayIn(5, WED)).sets[0]?.exercise).toBe('press');
+    expect(kindsOf(trained(athleteOn(dayIn(5, WED)), [dayIn(5, MON)]))).toEqual([]);
+    const legsMissed = trained(athleteOn(dayIn(5, SAT)), [dayIn(5, FRI)]);
+    expect(offersFor(legsMissed).flatMap(({ remedies }) => remedies)).toEqual([]);
+  });
+
   it('caps the next long run a step above the longest that was really run', () => {
     const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
     const longestKm = Math.max(...[3, 4].map((week) => runOn(missed, dayIn(week, SUN)).run.km));

@@ -6,7 +6,7 @@ import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/placed';
 import { mondayOf, plusDays } from '../time/civil';
 import { betterDay } from './betterDay';
-import { longRunCap } from './longRunCap';
+import { longRunCap, trainingGap } from './longRunCap';
 import { sessionsIn } from './preview';
 import { rescueOffers, restOffers } from './today';
 import type { Offer } from './types';
@@ -22,9 +22,11 @@ function unfinishedOffers({ journal, today }: DayContext): Offer[] {
     .map((log) => ({ kind: 'unfinishedLift', key: `unfinished ${log.id}`, log, remedies: [] }));
 }
 
-/** This week's missed key runs, latest first, and then any lift that has a good day to go to. */
+/** This week's missed key runs, latest first, and yesterday's lift if it has a good day to go to. */
 function missedOffers(context: DayContext): Offer[] {
   const { today } = context;
+  // After a whole week off, the way back is not a made-up hard session.
+  if (trainingGap(context)?.cause === 'missedWeek') return [];
   const yesterday = plusDays(today, -1);
   const missed = sessionsIn(context, { from: mondayOf(today), to: yesterday })
     .filter(({ status, cleared, reliefs }) => status === 'skipped' && !cleared && !reliefs.length)
@@ -32,7 +34,7 @@ function missedOffers(context: DayContext): Offer[] {
     .reverse();
   return [
     ...missed.filter(({ planned }) => isKeySession(planned) && !isRace(planned)),
-    ...missed.filter(({ kind }) => kind === 'lift'),
+    ...missed.filter(({ kind, date }) => kind === 'lift' && date === yesterday),
   ].flatMap((session): Offer[] => {
     const remedies = betterDay(context, session);
     // That no day is good is worth saying once, of a key run, on the morning after.

@@ -11,6 +11,7 @@ export interface Amount {
 
 /** A week's plan, as adjusted and less what was cleared, against its logs, extra ones included. */
 export interface WeekTally {
+  days: TrainingDay[];
   /** Planned sessions alone, and how many of them went each way. */
   sessions: Amount;
   skipped: number;
@@ -38,6 +39,7 @@ export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
   const count = (...statuses: DaySession['status'][]): number =>
     sessions.filter(({ status }) => statuses.includes(status)).length;
   return {
+    days,
     sessions: { planned: sessions.length, done: count('done') },
     skipped: count('skipped'),
     left: count('planned', 'started'),

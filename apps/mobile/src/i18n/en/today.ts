@@ -29,7 +29,7 @@ export const today = {
     ramp: 'Ramping back',
     capped: 'Capped',
     cut: 'Cut to 70%',
-    sore: 'Sore legs',
+    sore: 'Legs eased',
   },
   why: {
     easedRun: 'Red day: an easy run at 70% of the distance.',
@@ -41,7 +41,7 @@ export const today = {
     ramp: 'Lighter while you ramp back.',
     capped: 'Capped against what you have really run.',
     cut: 'Cut to 70% on a red day.',
-    sore: 'Leg work eased for sore legs.',
+    sore: 'Eased for sore or tired legs.',
   },
   cleared: {
     ill: 'Cleared while you are ill.',
@@ -122,14 +122,15 @@ export const today = {
     away: 'Lighter while you are away, until {{until}}.',
     raceIll: 'You are marked as ill. With a fever or chest symptoms, do not start.',
   },
-  nextUp: 'Next: {{name}}, {{day}}.',
+  nextUp: '{{day}}: {{names}}',
   countdown: {
     label: '{{race}} in',
     ago: '{{days}} ago',
     plan: 'Plan',
     week: 'Week {{week}}',
     of: 'of {{weeks}} · {{phase}}',
-    leadIn: '{{weeks}} weeks to follow',
+    weeks: '{{weeks}} weeks',
+    leadIn: 'After the lead-in',
     afterRace: 'After the race',
   },
   fuel: {
@@ -206,12 +207,12 @@ export const today = {
       message: 'It stays as planned, unless you move it or cut it.',
       noDay: 'No later day this week is good for it. Run it gently, or cut it.',
     },
-    soreLegs: { title: 'Go easy on your legs?', message: 'Your lifting progress waits for you.' },
+    soreLegs: { title: 'Go easy on your legs?', message: 'Only today changes.' },
     conflict: {
       title: 'Leg work after a big run',
-      message: '{{runDay}}’s run was hard or long, and legs follow the day after.',
+      message: '{{runDay}}’s run was hard or long, and heavy legs come the day after.',
       noDay:
-        '{{runDay}}’s run was hard or long, legs follow the day after, and no day this week is free.',
+        '{{runDay}}’s run was hard or long, and heavy legs come the day after. No other day this week is free.',
       keep: 'Keep it',
     },
     missed: {
@@ -281,6 +282,7 @@ export const today = {
     skipped: '{{count}} skipped.',
     eased: '{{count}} eased for recovery.',
     nothingPlanned: 'Nothing was planned this week.',
+    days: 'Day by day',
     running: 'Running',
     lifting: 'Lifting',
     ofPlanned: '{{done}} of {{planned}}',

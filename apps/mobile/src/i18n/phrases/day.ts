@@ -23,6 +23,9 @@ export const sessionTitle = (session: DaySession, units: Units): string =>
 export const sessionName = (session: DaySession): string =>
   session.kind === 'run' ? runName(session.planned.detail) : liftTitle(session.prescribed);
 
+export const extraTitle = ({ kind }: SessionLog): string =>
+  t(kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift');
+
 /** "8 km in 40:00 · 5:00 /km", or "12 sets". */
 export function logSummary(log: SessionLog, units: Units): string {
   if (log.kind === 'lift') return t('today.session.sets', { count: log.sets.length });

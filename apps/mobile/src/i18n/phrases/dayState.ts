@@ -1,17 +1,27 @@
 import type { CivilDate } from '@rlt/records';
 
 import { stretchOf, type DayState } from '@/domain/day/state';
-import type { TrainingDay } from '@/domain/day/types';
+import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { daysBetween, mondayOf, plusDays } from '@/domain/time/civil';
+import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
+import { sessionTitle } from './day';
 
 /** "Today", "Tomorrow", a weekday within a week either way, and otherwise the date. */
 export function dayText(date: CivilDate, today: CivilDate): string {
   const away = daysBetween(today, date);
   if (away === 0 || away === 1) return t(away ? 'common.tomorrow' : 'common.today');
   return dateText(date, Math.abs(away) < 7 ? 'weekday' : 'short');
+}
+
+/** "Thursday: Easy run · 8 km + Deadlift"; null when nothing is coming. */
+export function comingText(sessions: DaySession[], today: CivilDate, units: Units): string | null {
+  const [first] = sessions;
+  if (!first) return null;
+  const names = sessions.map((session) => sessionTitle(session, units)).join(' + ');
+  return t('today.nextUp', { day: dayText(first.date, today), names });
 }
 
 const untilText = ({ disruption, date }: TrainingDay, daysOn = 0): string =>

@@ -15,6 +15,7 @@ import { goBack } from '../shell/goBack';
 import { LoadCard } from './LoadCard';
 import { StrengthCard } from './StrengthCard';
 import { WeekHero } from './WeekHero';
+import { WeekSessions } from './WeekSessions';
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -43,17 +44,18 @@ export function ReviewScreen(): ReactElement {
       />
     </Row>
   );
-  const week = weekOf(monday);
+  const tally = tallyWeek(context, monday);
   return (
     <Page
       title={t('today.review.title')}
-      subtitle={spanText(week, 'dayMonth')}
+      subtitle={spanText(weekOf(monday), 'dayMonth')}
       onBack={goBack}
       aside={paging}
     >
-      <WeekHero tally={tallyWeek(context, monday)} units={units} />
+      <WeekHero tally={tally} units={units} />
       <LoadCard review={reviewLoad(journal, monday, today)} />
       <StrengthCard trends={strengthTrends(journal, monday)} unit={units.weight} />
+      <WeekSessions days={tally.days} units={units} />
     </Page>
   );
 }

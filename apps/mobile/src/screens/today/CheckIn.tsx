@@ -8,6 +8,7 @@ import type { DayContext } from '@/domain/day/types';
 import { currentAbsences } from '@/domain/offers/absence';
 import { reportSoreLegs } from '@/domain/offers/offers';
 import { soreOffers } from '@/domain/offers/today';
+import { isWithin } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { absenceText } from '@/i18n/phrases/absence';
 import { saveEdits } from '@/store/journal';
@@ -27,6 +28,9 @@ export function CheckIn({ context, units }: Props): ReactElement {
   const sore = !!noteOn(journal, today)?.soreLegs;
   const [offer] = soreOffers(context);
   const absences = currentAbsences(journal, today);
+  // An illness that is under way is lengthened from its own row, not reported again.
+  const isIll = absences.some((each) => each.reason === 'ill' && isWithin(today, each));
+  const reasons = isIll ? (['away'] as const) : (['ill', 'away'] as const);
   return (
     <Card title={t('today.checkIn.title')}>
       <ToggleRow
@@ -38,14 +42,14 @@ export function CheckIn({ context, units }: Props): ReactElement {
         onChange={(on) => void saveEdits(reportSoreLegs(context, on))}
       />
       {offer && <OfferNotice context={context} offer={offer} units={units} />}
-      {(['ill', 'away'] as const).map((reason) => (
+      {reasons.map((reason) => (
         <ListRow
           key={reason}
           glyph={ABSENCE_GLYPHS[reason]}
           hue="grey"
           title={t(`today.checkIn.${reason}`)}
           note={t(`today.checkIn.${reason}Note`)}
-          onPress={() => router.push({ pathname: '/absence', params: { reason } })}
+          onPress={() => router.navigate({ pathname: '/absence', params: { reason } })}
         />
       ))}
       {absences.map((absence) => (
@@ -55,7 +59,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
           hue="amber"
           title={t(`today.absence.row.${absence.reason}`)}
           note={absenceText(absence)}
-          onPress={() => router.push({ pathname: '/absence', params: { id: absence.id } })}
+          onPress={() => router.navigate({ pathname: '/absence', params: { id: absence.id } })}
         />
       ))}
     </Card>

@@ -20,7 +20,9 @@ export function Countdown({ position, today }: Props): ReactElement {
   const phase = t(`common.phase.${position.phase}`);
   const days = t('common.days', { count: Math.abs(daysBetween(today, race.date)) });
   const notToday = daysToRace ? days : t('today.countdown.ago', { days });
-  const unnumbered = daysToRace === null ? 'today.countdown.afterRace' : 'today.countdown.leadIn';
+  const isOver = daysToRace === null;
+  const unnumbered = isOver ? phase : t('today.countdown.weeks', { weeks });
+  const note = week ? 'of' : isOver ? 'afterRace' : 'leadIn';
   return (
     <Row gap="snug" align="stretch">
       <Tile
@@ -30,8 +32,8 @@ export function Countdown({ position, today }: Props): ReactElement {
       />
       <Tile
         label={t('today.countdown.plan')}
-        value={week ? t('today.countdown.week', { week }) : phase}
-        note={t(week ? 'today.countdown.of' : unnumbered, { weeks, phase })}
+        value={week ? t('today.countdown.week', { week }) : unnumbered}
+        note={t(`today.countdown.${note}`, { weeks, phase })}
       />
     </Row>
   );

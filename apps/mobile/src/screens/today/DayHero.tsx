@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Divider, Hero, Icon, Row, Txt, type Glyph } from '@/components/ui';
 import { isOpen } from '@/domain/day/choices';
-import { stateOf } from '@/domain/day/state';
+import { comingSessions } from '@/domain/day/day';
+import { nextSession, stateOf } from '@/domain/day/state';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
 import { enrollmentOn } from '@/domain/schedule/timeline';
 import type { Units } from '@/domain/units/units';
-import { stateWords, stretchText } from '@/i18n/phrases/dayState';
+import { comingText, stateWords, stretchText } from '@/i18n/phrases/dayState';
 
 import { AdjustmentBar } from './AdjustmentBar';
 import { heroAction } from './heroAction';
@@ -43,11 +44,13 @@ export function DayHero({ context, day, paces, units }: DayProps): ReactElement 
   const { weekOne } = enrollmentOn(context.journal.Enrollment, day.date) ?? {};
   const stretch = stretchText(day, state, weekOne);
   const sessions = day.sessions.filter(({ cleared }) => !cleared);
+  const ahead = nextSession(day) ? [] : comingSessions(context);
+  const coming = comingText(ahead, day.date, units);
   const run = sessions.find(({ kind }) => kind === 'run');
   const liftFollows = run && sessions.some((each) => each.kind === 'lift' && isOpen(each));
 
   return (
-    <Hero label={t('today.hero')} action={heroAction(day, state)}>
+    <Hero label={t('today.hero')} action={heroAction(day, state, ahead[0]?.date)}>
       {day.recovery && (
         <HeroRecovery recovery={day.recovery} today={day.date} hasWork={state === 'training'} />
       )}
@@ -67,6 +70,7 @@ export function DayHero({ context, day, paces, units }: DayProps): ReactElement 
       {liftFollows && (
         <Aside glyph="time-outline" text={t(run.log ? 'today.orderAfterRun' : 'today.order')} />
       )}
+      {coming && <Aside glyph="calendar-outline" text={coming} />}
       {stretch && <Aside glyph="information-circle-outline" text={stretch} />}
     </Hero>
   );

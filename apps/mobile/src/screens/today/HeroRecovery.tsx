@@ -37,7 +37,7 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           kind="outline"
           glyph="pulse-outline"
           label={t('today.action.readings')}
-          onPress={() => router.push('/readings')}
+          onPress={() => router.navigate('/readings')}
         />
       )}
       {open && (

@@ -31,6 +31,8 @@ beforeEach(async () => {
     ),
     lift: () => null,
   });
+  // Lets the icon font load.
+  await act(async () => {});
 });
 
 it('eases a red day, and undoes and reapplies it', async () => {

@@ -13,7 +13,7 @@ import { unitsOf } from '@/domain/units/units';
 import { useDayContext } from '@/hooks/useDay';
 import { useDayPart } from '@/hooks/useDayPart';
 import { dateText } from '@/i18n/phrases/dates';
-import { dotted, logSummary } from '@/i18n/phrases/day';
+import { dotted, extraTitle, logSummary } from '@/i18n/phrases/day';
 
 import { ProgressOffers } from '../maxes/ProgressOffers';
 import { Gate } from '../paywall/Gate';
@@ -44,24 +44,26 @@ function DayPlan(): ReactElement {
   const hasWarning = remarksOn(journal.HealthDaily, today, context.healthAccess).some(
     ({ kind }) => kind === 'slump' || kind === 'shortSleep',
   );
+  const isTraining = day.position?.daysToRace !== null || day.sessions.length > 0;
   const greeting = t(`today.greeting.${useDayPart()}`);
   const extraRun = (
     <IconButton
       filled
       glyph="add"
       label={t('today.action.extraRun')}
-      onPress={() => router.push({ pathname: '/run', params: { date: today } })}
+      onPress={() => router.navigate({ pathname: '/run', params: { date: today } })}
     />
   );
 
   return (
-    <Page title={t('common.today')} subtitle={dotted(greeting, dateText(today))} aside={extraRun}>
+    // A new day starts at the top, wherever yesterday was left.
+    <Page key={today} title={t('common.today')} subtitle={dotted(greeting, dateText(today))} aside={extraRun}>
       <DayHero {...shared} />
       <SyncNote />
       {offers.map((offer) => (
         <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
       ))}
-      {offers.length < MOST_OFFERS && <ProgressOffers />}
+      {offers.length < MOST_OFFERS && isTraining && <ProgressOffers />}
       <RaceCard day={day} />
       {day.position && <Countdown position={day.position} today={today} />}
       {hasWarning && <RecoveryDetails />}
@@ -72,7 +74,7 @@ function DayPlan(): ReactElement {
         <Card key={log.id}>
           <ListRow
             {...SPORT_LOOK[log.kind]}
-            title={t(log.kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift')}
+            title={extraTitle(log)}
             note={logSummary(log, units)}
             onPress={() => openLog(log)}
           />

@@ -1,3 +1,4 @@
+import type { CivilDate } from '@rlt/records';
 import { router } from 'expo-router';
 
 import type { HeroAction } from '@/components/ui';
@@ -5,7 +6,7 @@ import { nextSession, type DayState } from '@/domain/day/state';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { endAbsence } from '@/domain/offers/absence';
 import { isRace } from '@/domain/schedule/placed';
-import { plusDays } from '@/domain/time/civil';
+import { plusDays, weekOf } from '@/domain/time/civil';
 import { t } from '@/i18n';
 import { saveWithUndo } from '@/store/journal';
 
@@ -27,8 +28,8 @@ const leadTo = (label: string, onPress: () => void): HeroAction => ({
   onPress,
 });
 
-/** The coral bar. Every kind of day has a next step. */
-export function heroAction(day: TrainingDay, state: DayState): HeroAction {
+/** The coral bar. Every kind of day has a next step. `comingOn` is the next day with work. */
+export function heroAction(day: TrainingDay, state: DayState, comingOn?: CivilDate): HeroAction {
   const next = nextSession(day);
   if (next) return sessionAction(next);
 
@@ -40,12 +41,13 @@ export function heroAction(day: TrainingDay, state: DayState): HeroAction {
       onPress: () => void saveWithUndo(endAbsence(absence, day.date), message),
     };
   }
+  const endsWeek = state === 'finished' && (!comingOn || comingOn > weekOf(day.date).to);
+  if (endsWeek || state === 'raced') {
+    return leadTo(t('today.action.review'), () => router.navigate('/review'));
+  }
   switch (state) {
-    case 'finished':
-    case 'raced':
-      return leadTo(t('today.action.review'), () => router.push('/review'));
     case 'planEnded':
-      return leadTo(t('today.action.nextRace'), () => router.push('/plan/next'));
+      return leadTo(t('today.action.nextRace'), () => router.navigate('/plan/next'));
     case 'beforePlan':
       return leadTo(t('today.action.calendar'), () => router.navigate('/calendar'));
     default:

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 
 import type { Saved } from '@/domain/journal/journal';
 
+// These navigate, where a push would open the page twice on a double tap.
+
 /** Opens the logger of a planned session. */
 export const openSession = ({ id, kind }: { id: string; kind: 'run' | 'lift' }): void =>
-  router.push({ pathname: `/${kind}`, params: { session: id } });
+  router.navigate({ pathname: `/${kind}`, params: { session: id } });
 
 export const openLog = ({ id, kind }: Saved<SessionLog>): void =>
-  router.push({ pathname: `/${kind}`, params: { log: id } });
+  router.navigate({ pathname: `/${kind}`, params: { log: id } });
 
 export const openDay = (date: CivilDate): void =>
-  router.push({ pathname: '/day/[date]', params: { date } });
+  router.navigate({ pathname: '/day/[date]', params: { date } });
