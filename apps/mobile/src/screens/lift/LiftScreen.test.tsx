@@ -1,0 +1,160 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { LiftLog } from '@rlt/records';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { Lifter, START } from '@/domain/lifting/testing/lifter';
+import { useClock } from '@/store/clock';
+import { useJournalStore } from '@/store/journal';
+import { completeSet, endLift } from '@/store/liftSession';
+import { followRestTimer, useRestTimer } from '@/store/restTimer';
+
+import { LiftScreen } from './LiftScreen';
+import { openAt, pass, restart, show } from './testing/gym';
+
+const mockPlay = jest.fn();
+const mockAlerts = new Map<string, number>();
+
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: () => ({ seekTo: async () => {}, play: mockPlay }),
+  setAudioModeAsync: async () => {},
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: async () => {},
+}));
+jest.mock('@/services/push/notifier', () => ({
+  systemPages: {},
+  notifier: {
+    prepare: async () => {},
+    permission: async () => 'granted',
+    ask: async () => 'granted',
+    post: async ({ id, at }: { id: string; at: number }) => mockAlerts.set(id, at),
+    withdraw: async (id: string) => mockAlerts.delete(id),
+  },
+}));
+
+const athlete = new Lifter('5x5', { weeks: 1 });
+const sessionId = athlete.ahead()[0]!.slot.id;
+const at = (time: string) => +new Date(`${START}T${time}`);
+const logs = () => useJournalStore.getState().journal.SessionLog as LiftLog[];
+let stopTimer: () => void;
+
+async function press(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass();
+}
+
+async function doSet() {
+  await press('Complete set');
+  await pass(500);
+  await press('Skip rest');
+  await pass(500);
+}
+
+/** Time passes with no timer running, as it does in the background. */
+async function returnAt(time: string) {
+  jest.setSystemTime(at(time));
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, call]) => call);
+  act(() => listeners.forEach((listener) => listener('active')));
+  await pass(250);
+}
+
+async function openLogger() {
+  stopTimer = followRestTimer();
+  show(LiftScreen, `session=${sessionId}`);
+  await pass();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  mockAlerts.clear();
+  await openAt(START, athlete.journal);
+  await openLogger();
+});
+
+afterEach(() => stopTimer());
+
+it('case 11: the rest survives the background, with one alert pending until it is skipped', async () => {
+  await press('Complete set');
+  await returnAt('10:01:10');
+  expect([...mockAlerts.values()]).toEqual([at('10:03:00')]);
+  expect(screen.getByText('1:50')).toBeOnTheScreen();
+  await pass(500);
+  await press('Skip rest');
+  expect(mockAlerts.size).toBe(0);
+  await pass(200_000);
+  expect(mockPlay).not.toHaveBeenCalled();
+});
+
+it('sounds when the rest ends in front, but not on a return after its end', async () => {
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  await press('Complete set');
+  await pass(179_900);
+  expect(mockPlay).not.toHaveBeenCalled();
+  await pass(100);
+  expect(mockPlay).toHaveBeenCalledTimes(1);
+
+  await press('Complete set');
+  await returnAt('10:20:00');
+  expect(screen.getByText('Rest over')).toBeOnTheScreen();
+  expect(mockPlay).toHaveBeenCalledTimes(1);
+});
+
+it('case 15: killed after two of five sets, it resumes at set 3 with the same timer', async () => {
+  for (let set = 0; set < 3; set++) await doSet();
+  await press('Complete set');
+  const { endsAt } = useRestTimer.getState();
+  screen.unmount();
+  stopTimer();
+  await restart();
+  await openLogger();
+  expect(screen.getByText('Set 3 / 5')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Set \d, 5 × 100 kg, done$/ })).toHaveLength(2);
+  expect(useRestTimer.getState().endsAt).toBe(endsAt);
+  expect(endsAt).toBe(at('10:03:03'));
+});
+
+it('says that a set could not be stored, and keeps it on screen', async () => {
+  fireEvent.changeText(screen.getByLabelText('Load (kg)'), '52.5');
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
+  await press('Complete set');
+  await pass(500);
+  expect(screen.getByText(/^That set was not saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Load (kg)')).toHaveDisplayValue('52.5');
+  expect([logs(), mockAlerts.size]).toEqual([[], 0]);
+
+  await press('Complete set');
+  expect(logs()).toMatchObject([{ inProgress: true, sets: [{ kg: 52.5, reps: 5 }] }]);
+});
+
+describe('a set from the watch', () => {
+  const send = (id: string, index: number, time: string, exercise = 'squat', session = sessionId) =>
+    act(() => completeSet(session, { id, index, reps: 5, kg: 50, source: 'watch', at: at(time), exercise }));
+
+  it('is logged once, and its rest runs from when it was done', async () => {
+    await send('a', 0, '09:59:00');
+    await send('a', 0, '09:59:00');
+    expect(logs()).toMatchObject([{ source: 'watch', sets: [{ id: 'a', source: 'watch' }] }]);
+    expect(screen.getByText('2:00')).toBeOnTheScreen();
+  });
+
+  it('is kept when it comes after midnight, or after the lift was finished', async () => {
+    jest.setSystemTime(new Date('2027-02-02T00:30:00'));
+    act(() => useClock.setState({ today: '2027-02-02' }));
+    await send('a', 0, '23:50:00');
+    await act(() => endLift({ sessionId }));
+    await send('b', 1, '23:55:00');
+    expect(logs()).toMatchObject([{ date: START, inProgress: false, sets: [{}, {}] }]);
+    expect(useRestTimer.getState().endsAt).toBeNull();
+  });
+
+  it('is kept when its session has left the calendar', async () => {
+    const gone = '00000000-0000-4000-8000-000000000000';
+    await send('a', 3, '09:59:00', 'bench', gone);
+    await send('b', 4, '09:59:30', 'bench', gone);
+    expect(logs()).toMatchObject([{ neutral: true, sets: [{ exercise: 'bench' }, { id: 'b' }] }]);
+  });
+});
