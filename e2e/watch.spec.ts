@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 import { pullReply, type LiftLog } from '@rlt/records';
 
-import { expect, expectAccessible, MONDAY, openTab, test, type Athlete } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  MONDAY,
+  openTab,
+  press,
+  test,
+  type Athlete,
+} from './support';
 
 /** The Wear OS screen, in a second tab of the phone's browser. It counts its vibrations. */
 async function openWatch(phone: Page) {
@@ -14,7 +24,7 @@ async function openWatch(phone: Page) {
     page,
     buzzes,
     inReach: page.getByRole('checkbox', { name: 'Phone in reach' }),
-    press: (name: string) => page.getByRole('button', { name }).click(),
+    press: (name: string) => press(page, name),
     shows: (text: string | RegExp) => expect(page.getByText(text)).toBeVisible(),
   };
 }
@@ -34,7 +44,7 @@ test('check 7: the watch buzzes after 180 s, and its sets arrive once across a c
   openAthlete,
 }) => {
   const athlete = await openAthlete();
-  await page.getByRole('button', { name: 'Start lift' }).click();
+  await press(page, 'Start lift');
   const watch = await openWatch(page);
   await watch.shows('Warm-up 1 /');
   await expectAccessible(watch.page);
@@ -44,7 +54,7 @@ test('check 7: the watch buzzes after 180 s, and its sets arrive once across a c
     await watch.press('Complete set');
     await expect(watch.page.getByRole('timer')).toHaveText(/3:00|2:5\d/);
     await expect(page.getByText(/^1 \/ \d+ sets$/)).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Skip rest' })).toBeVisible();
+    await expect(button(page, 'Skip rest')).toBeVisible();
     await expectAccessible(watch.page);
   });
 
@@ -74,9 +84,9 @@ test('check 7: the watch buzzes after 180 s, and its sets arrive once across a c
   });
 
   await test.step('a set on the phone moves the watch on', async () => {
-    await page.getByRole('button', { name: 'Skip rest' }).click();
-    await expect(watch.page.getByRole('button', { name: 'Complete set' })).toBeVisible();
-    await page.getByRole('button', { name: 'Complete set' }).click();
+    await press(page, 'Skip rest');
+    await expect(button(watch.page, 'Complete set')).toBeVisible();
+    await press(page, 'Complete set');
     await expect(watch.page.getByRole('timer')).toBeVisible();
   });
 
@@ -91,6 +101,12 @@ test('check 7: the watch buzzes after 180 s, and its sets arrive once across a c
       kg: planned[index]!.kg,
     })),
   );
+  expect(lifts[0]!.sets.map(({ source }) => source)).toEqual([
+    'watch',
+    'watch',
+    'watch',
+    undefined,
+  ]);
   expect(watch.buzzes).toHaveLength(1);
 });
 
@@ -107,13 +123,13 @@ test('a lift done with the phone app closed arrives when it opens', async ({
   await watch.page.reload();
   await watch.shows('1 set to send');
   await watch.press('Skip rest');
-  const finish = watch.page.getByRole('button', { name: 'Finish lift' });
+  const finish = button(watch.page, 'Finish lift');
   while (!(await finish.isVisible())) await watch.press('Skip set');
   await finish.click();
   await watch.shows('Lift done');
 
   await page.goto('/');
-  await expect(page.getByRole('button', { name: 'Edit lift' })).toBeVisible();
+  await expect(button(page, 'Edit lift')).toBeVisible();
   await expect
     .poll(() => liftsOnServer(page, athlete))
     .toMatchObject([{ source: 'watch', inProgress: false, sets: [{ index: 0 }] }]);
@@ -138,5 +154,5 @@ test('the watch says when a subscription is needed, and clears on sign-out', asy
 test('an unknown link opens Today', async ({ page, openAthlete }) => {
   await openAthlete();
   await page.goto('/no/such/page?session=1');
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(heading(page, 'Today')).toBeVisible();
 });
