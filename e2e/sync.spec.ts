@@ -16,11 +16,15 @@ async function openRunLog(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Save run' })).toBeVisible();
 }
 
-async function saveRun(page: Page, km: string): Promise<void> {
+async function submitRun(page: Page, km: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Distance' }).fill(km);
   await page.getByRole('textbox', { name: 'Duration' }).fill('42:00');
   await page.getByRole('radio', { name: 'Effort 5' }).click();
   await page.getByRole('button', { name: 'Save run' }).click();
+}
+
+async function saveRun(page: Page, km: string): Promise<void> {
+  await submitRun(page, km);
   await expect(loggedRun(page, km)).toBeVisible();
 }
 
@@ -72,19 +76,18 @@ test('check 11: a deleted account leaves nothing, and starts afresh', async ({
   const other = await anotherPhone(athlete);
   await openRunLog(other);
   await other.context().setOffline(true);
-  await other.getByRole('textbox', { name: 'Distance' }).fill('7.3');
-  await other.getByRole('textbox', { name: 'Duration' }).fill('42:00');
-  await other.getByRole('radio', { name: 'Effort 5' }).click();
-  await other.getByRole('button', { name: 'Save run' }).click();
+  await submitRun(other, '7.3');
   await expect(syncNote(other)).toBeVisible();
   expect(await storedText(page)).toContain('SessionLog');
 
+  // Every tab is mounted when the journal empties.
+  for (const name of ['Calendar', 'Recovery', 'Plans']) await openTab(page, name);
   await confirmInSettings(page, 'Delete account');
   await expect(page.getByText('Your account and all of its records have been')).toBeVisible();
   await other.context().setOffline(false);
   await expect(other.getByText('Your account was deleted')).toBeVisible();
   for (const phone of [page, other]) {
-    await expect.poll(() => storedText(phone)).not.toMatch(`${athlete.userId}`);
+    await expect.poll(() => storedText(phone)).not.toContain(athlete.userId);
     expect(await storedText(phone)).not.toMatch(/SessionLog|Token|example\.com|Marathon/);
   }
 

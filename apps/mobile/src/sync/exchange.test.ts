@@ -3,6 +3,7 @@ import { pullReply, type RunLog } from '@rlt/records';
 import { drop, type Edit } from '@/domain/journal/journal';
 import { failureOf } from '@/services/api/request';
 
+import { PAGE_POSITIONS } from '../../../api/src/modules/sync/pull';
 import { POLL_MS } from './loop';
 import { changeFrom, dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
 import { OFFLINE, settle, TestPhone, type Network } from './testing/testPhone';
@@ -196,7 +197,9 @@ describe('two phones', () => {
   it('never show a plan before its sessions, though a page ends between them', async () => {
     const { phone } = await server.signUp();
     const [session, enrollment] = planEdits([daysFromNow(0)]);
-    const changes = [enrollment!, ...dailyHistory(1000), session!].map((it) => changeFrom(it));
+    const changes = [enrollment!, ...dailyHistory(PAGE_POSITIONS / 2), session!].map((it) =>
+      changeFrom(it),
+    );
     await server.direct(phone).push(changes);
     phone.network = rewriting('/pull', (reply) => {
       phone.network = OFFLINE;
@@ -223,7 +226,8 @@ describe('two phones', () => {
 
 it('resumes a restore that was cut off, and opens only at its end', async () => {
   const { phone, credentials } = await server.signUp();
-  await server.direct(phone).push(dailyHistory(1500).map((edit) => changeFrom(edit)));
+  const days = PAGE_POSITIONS / 2 + 50;
+  await server.direct(phone).push(dailyHistory(days).map((edit) => changeFrom(edit)));
   const pageSizes: number[] = [];
   const fresh = new TestPhone(
     rewriting('/pull', (reply) => {
@@ -234,12 +238,12 @@ it('resumes a restore that was cut off, and opens only at its end', async () => 
   );
   const { network } = fresh;
   await fresh.enter('signin', credentials);
-  expect(fresh.account.progress).toMatchObject({ state: 'waiting', pulled: 2000 });
+  expect(fresh.account.progress).toMatchObject({ state: 'waiting', pulled: PAGE_POSITIONS });
   expect((await fresh.launch()).account.replica.store.head.restored).toBe(false);
 
   fresh.network = network;
   await fresh.sync();
   expect(fresh.account.replica.store.head.restored).toBe(true);
-  expect(pageSizes.filter(Boolean)).toEqual([2000, 1000]);
-  expect(await distances(fresh)).toHaveLength(1500);
+  expect(pageSizes.filter(Boolean)).toEqual([PAGE_POSITIONS, 100]);
+  expect(await distances(fresh)).toHaveLength(days);
 });

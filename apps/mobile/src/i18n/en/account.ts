@@ -9,7 +9,7 @@ export const account = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   pitch: {
-    plan: 'Runs and lifts in one calendar, 5K to marathon',
+    plan: 'Your runs and lifts in one calendar',
     recovery: 'Each day adjusted to how you recovered',
     offline: 'Logs your sessions with no signal',
   },
