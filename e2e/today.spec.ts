@@ -118,6 +118,25 @@ test('one tap moves a red day’s workout, and one takes it back', async ({ page
   await expect(hero(page)).not.toContainText('Easy run');
 });
 
+test('a session can be skipped, put back and moved from its card', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: plusDays(MONDAY, 1) });
+  await button(group(page, 'Run'), 'Skip').click();
+  await expect(button(hero(page), 'Start lift')).toBeVisible();
+  await button(group(page, 'Run'), 'Put it back').click();
+  await expect(button(hero(page), 'Log run')).toBeVisible();
+
+  // Wednesday follows the hard run, so the conflict rule speaks up.
+  await button(group(page, 'Lift'), 'Move to…').click();
+  await button(page, /^Wednesday 3 February/).click();
+  await expect(page.getByRole('dialog')).toContainText('No free day that week');
+  await button(page, 'Keep Wednesday').click();
+  await expect(group(page, 'Lift')).toBeHidden();
+  await expect(group(page, 'Tomorrow')).toContainText('Squat and bench');
+});
+
 test('sore legs ease the leg work, and leave the score', async ({ page, openAthlete }) => {
   await openAthlete({ today: HARD_DAY, edits: (_, today) => morningOf('yellow', today) });
   await page.getByRole('switch', { name: 'Sore legs' }).click();
@@ -139,7 +158,7 @@ test('an illness clears its days, then ramps back', async ({ page, openAthlete }
   await expect(group(page, 'What changes')).toContainText('Then 5 days to ramp back');
   await expectAccessible(page);
   await button(page, 'Update my plan').click();
-  await expect(hero(page)).toContainText('Get well first');
+  await expect(hero(page).getByText('Get well first')).toBeInViewport();
 
   await page.clock.fastForward(2 * DAY_MS);
   await button(hero(page), 'I feel better').click();
@@ -163,10 +182,11 @@ test('the week in review covers both sports', async ({ page, openAthlete }) => {
 test('every stage of the race has its words and a next step', async ({ page, openAthlete }) => {
   await openAthlete({ startedOn: plusDays(MONDAY, -5), planId: 'hm-intermediate-12' });
   await expect(hero(page)).toContainText('Lead-in');
+  // The fake clock jumps three weeks at most.
   const stages = [
-    [21, ''],
-    [21, ''],
-    [21, ''],
+    [21, 'Rest day'],
+    [21, 'Rest day'],
+    [21, 'Rest day'],
     [20, 'Race week'],
     [4, 'The race is tomorrow'],
     [1, 'Race day'],

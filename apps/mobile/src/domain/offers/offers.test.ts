@@ -136,7 +136,9 @@ describe('after missed training', () => {
 
   it('offers a missed lift once, and never on the day of a key run', () => {
     const pressMissed = trained(athleteOn(dayIn(5, TUE)), [dayIn(5, MON)]);
-    expect(liftOn(take(pressMissed, 'missed', 'move'), dayIn(5, WED)).sets[0]?.exercise).toBe('press');
+    expect(liftOn(take(pressMissed, 'missed', 'move'), dayIn(5, WED)).sets[0]?.exercise).toBe(
+      'press',
+    );
     expect(kindsOf(trained(athleteOn(dayIn(5, WED)), [dayIn(5, MON)]))).toEqual([]);
     const legsMissed = trained(athleteOn(dayIn(5, SAT)), [dayIn(5, FRI)]);
     expect(offersFor(legsMissed).flatMap(({ remedies }) => remedies)).toEqual([]);
@@ -157,6 +159,13 @@ describe('after missed training', () => {
     const missed = trained(athleteOn(dayIn(7, MON)), datesIn(weekOf(dayIn(6, MON))));
     const { run } = runOn(take(missed, 'cap', 'cap'), dayIn(7, SUN));
     expect(run.km).toBeLessThan(runOn(missed, dayIn(5, SUN)).run.km);
+  });
+
+  it('offers no made-up workout after a missed week, and halves a long run with no run to go by', () => {
+    const idle = athleteOn(dayIn(2, WED));
+    expect(kindsOf(idle)).toEqual(['cap']);
+    const { run, planned } = runOn(take(idle, 'cap', 'cap'), dayIn(2, SUN));
+    expect(run.km).toBe(planned.detail.km / 2);
   });
 
   it('counts a long run that was logged as an extra run', () => {

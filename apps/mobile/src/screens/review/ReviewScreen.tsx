@@ -8,7 +8,7 @@ import { tallyWeek, weekToReview } from '@/domain/review/tally';
 import { mondayOf, plusDays, weekOf } from '@/domain/time/civil';
 import { unitsOf } from '@/domain/units/units';
 import { useDayContext } from '@/hooks/useDay';
-import { spanText } from '@/i18n/phrases/absence';
+import { spanText } from '@/i18n/phrases/calendar';
 import { loadSpan } from '@/store/journal';
 
 import { goBack } from '../shell/goBack';
@@ -48,7 +48,7 @@ export function ReviewScreen(): ReactElement {
   return (
     <Page
       title={t('today.review.title')}
-      subtitle={spanText(weekOf(monday), 'dayMonth')}
+      subtitle={spanText(weekOf(monday))}
       onBack={goBack}
       aside={paging}
     >

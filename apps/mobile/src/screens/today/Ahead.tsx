@@ -51,7 +51,11 @@ export function WeekSoFar({ context, units }: DayProps): ReactElement {
     />
   );
   const review = (
-    <Button kind="link" label={t('today.review.title')} onPress={() => router.navigate('/review')} />
+    <Button
+      kind="link"
+      label={t('today.review.title')}
+      onPress={() => router.navigate('/review')}
+    />
   );
   return (
     <>

@@ -7,6 +7,7 @@ import { Button, Row } from '@/components/ui';
 import { choose, isOpen, restoreSession } from '@/domain/day/choices';
 import { nextSession } from '@/domain/day/state';
 import type { DaySession } from '@/domain/day/types';
+import { isMovable } from '@/domain/schedule/board';
 import { isRace } from '@/domain/schedule/placed';
 import { sessionName } from '@/i18n/phrases/day';
 import { saveWithUndo } from '@/store/journal';
@@ -19,12 +20,17 @@ import { openLog } from './routes';
 
 interface Props extends DayProps {
   session: DaySession;
+  onMove: () => void;
 }
 
 /** The quiet ways to change a session that has not begun. */
-function SessionLinks({ context, session }: Pick<Props, 'context' | 'session'>): ReactElement {
+function SessionLinks({
+  context,
+  session,
+  onMove,
+}: Pick<Props, 'context' | 'session' | 'onMove'>): ReactElement {
   const { t } = useTranslation();
-  const { journal } = context;
+  const { journal, today } = context;
   const { suggested, adjustment, reliefs, cleared } = session;
   const name = sessionName(session);
   const isOwnChoice =
@@ -49,12 +55,15 @@ function SessionLinks({ context, session }: Pick<Props, 'context' | 'session'>):
         />
       )}
       {isOwnChoice && <Button kind="link" label={t('today.action.restore')} onPress={restore} />}
+      {isMovable(journal, today, session.id) && (
+        <Button kind="link" label={t('today.action.move')} onPress={onMove} />
+      )}
       {isOpen(session) && <Button kind="link" label={t('today.action.skip')} onPress={skip} />}
     </Row>
   );
 }
 
-export function SessionCard({ context, day, session, paces, units }: Props): ReactElement {
+export function SessionCard({ context, day, session, paces, units, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const { log, kind, status } = session;
   // The hero's bar already starts the next session.
@@ -71,7 +80,9 @@ export function SessionCard({ context, day, session, paces, units }: Props): Rea
           />
         </Row>
       )}
-      {!log && !isRace(session.planned) && <SessionLinks context={context} session={session} />}
+      {!log && !isRace(session.planned) && (
+        <SessionLinks context={context} session={session} onMove={onMove} />
+      )}
     </SessionDetail>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
@@ -16,6 +16,7 @@ import { dateText } from '@/i18n/phrases/dates';
 import { dotted, extraTitle, logSummary } from '@/i18n/phrases/day';
 
 import { ProgressOffers } from '../maxes/ProgressOffers';
+import { MoveSheet } from '../move/MoveSheet';
 import { Gate } from '../paywall/Gate';
 import { RaceCard } from '../race/RaceCard';
 import { RecoveryDetails } from '../recovery/RecoveryDetails';
@@ -34,6 +35,8 @@ const MOST_OFFERS = 2;
 function DayPlan(): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
+  // Held here, since the sheet still has things to say after its session has left the day.
+  const [movingId, setMovingId] = useState<string | null>(null);
   const { journal, today } = context;
   const [user] = journal.User;
   const day = dayOf(context, today);
@@ -56,8 +59,13 @@ function DayPlan(): ReactElement {
   );
 
   return (
-    // A new day starts at the top, wherever yesterday was left.
-    <Page key={today} title={t('common.today')} subtitle={dotted(greeting, dateText(today))} aside={extraRun}>
+    // A new day, or one that an absence has just changed, starts again at the top.
+    <Page
+      key={`${today} ${day.disruption?.absence.id}`}
+      title={t('common.today')}
+      subtitle={dotted(greeting, dateText(today))}
+      aside={extraRun}
+    >
       <DayHero {...shared} />
       <SyncNote />
       {offers.map((offer) => (
@@ -68,7 +76,12 @@ function DayPlan(): ReactElement {
       {day.position && <Countdown position={day.position} today={today} />}
       {hasWarning && <RecoveryDetails />}
       {day.sessions.map((session) => (
-        <SessionCard key={session.id} session={session} {...shared} />
+        <SessionCard
+          key={session.id}
+          session={session}
+          onMove={() => setMovingId(session.id)}
+          {...shared}
+        />
       ))}
       {day.extraLogs.map((log) => (
         <Card key={log.id}>
@@ -85,6 +98,7 @@ function DayPlan(): ReactElement {
       <CheckIn context={context} units={units} />
       <Tomorrow {...shared} />
       <WeekSoFar {...shared} />
+      {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
     </Page>
   );
 }
