@@ -137,6 +137,10 @@ test.describe('in the United States', () => {
     await field(page, 'Squat reps').fill('5');
     await expect(page.getByText('1RM: about 265 lb')).toBeVisible();
 
+    // Storing takes a few milliseconds, and no athlete restarts within them.
+    const stored = async () =>
+      JSON.stringify(await page.context().storageState({ indexedDB: true }));
+    await expect.poll(stored).toMatch(/reps\W+squat\W+5/);
     await page.reload();
     await expect(field(page, 'Squat reps')).toHaveValue('5');
     await expect(page.getByRole('radio', { name: /^5×5/ })).toBeChecked();

@@ -29,6 +29,7 @@ test('race day has splits, and the result sets the paces for the next race', asy
   await expect(page.getByText(/Predicted finish: 1:5[01]:/)).toBeVisible();
   await press(page, 'Preview changes');
   await expect(group(page, 'Your next seven days')).not.toContainText(/Tempo|Intervals|Long run/);
+  await expect(group(page, 'Your next seven days')).toContainText('Recovery run');
   await press(page, 'Rebuild my plan');
   await expect(finished).toBeHidden();
   await openTab(page, 'Plans');
