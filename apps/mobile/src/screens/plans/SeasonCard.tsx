@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeeklyBars } from '@/components/running/WeeklyBars';
@@ -8,8 +8,8 @@ import type { Journal } from '@/domain/journal/journal';
 import { seasonVolume } from '@/domain/running/seasonVolume';
 import { plusDays } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
+import { useSpan } from '@/hooks/useSpan';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
-import { loadSpan } from '@/store/journal';
 
 interface Props {
   journal: Journal;
@@ -21,9 +21,7 @@ export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
   // A marathon block is longer than the months that are loaded at start.
-  useEffect(() => {
-    void loadSpan({ from: weekOne, to: plusDays(weekOne, weeks * 7 - 1) });
-  }, [weekOne, weeks]);
+  useSpan({ from: weekOne, to: plusDays(weekOne, weeks * 7 - 1) });
 
   const volumes = seasonVolume(journal, weekOne, weeks);
   const summary = t('plans.overview.weeksSummary', {
