@@ -5,7 +5,7 @@ import { addReadings } from '@/domain/readings/edits';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { mondayOf, plusDays } from '@/domain/time/civil';
 
-import { newAthlete } from './athlete';
+import { newAthlete, type AthleteChoices } from './athlete';
 import { liveThrough } from './living';
 
 const BAD_NIGHT = { hrvMs: 54, restingHr: 52, sleepMin: 405 };
@@ -16,19 +16,19 @@ const interest = (journal: Journal, date: CivilDate): number =>
     .filter((session) => session.date === date)
     .reduce((sum, { isHard, kind }) => sum + (isHard ? 2 : kind === 'lift' ? 1 : 0), 0);
 
-/** In week 9 of a marathon block, on a red day. The week is turned so that today is a hard day. */
-export function demoAthlete(today: CivilDate, userId: string): Journal {
-  const startedOn = plusDays(mondayOf(today), -8 * 7);
-  const start = [6, 5, 4, 3, 2, 1, 0]
+/** A marathoner whose week is turned so that `today` holds a hard run and a lift, where it can. */
+export function withHardDay(today: CivilDate, choices: AthleteChoices): Journal {
+  return [6, 5, 4, 3, 2, 1, 0]
     .map((longRunDay) =>
-      newAthlete({
-        startedOn,
-        userId,
-        race: { targetTimeSec: 3.75 * 3600 },
-        preferences: { longRunDay },
-      }),
+      newAthlete({ race: { targetTimeSec: 3.75 * 3600 }, preferences: { longRunDay }, ...choices }),
     )
     .reduce((best, next) => (interest(next, today) > interest(best, today) ? next : best));
+}
+
+/** In week 9 of a marathon block, on a red day. */
+export function demoAthlete(today: CivilDate, userId: string): Journal {
+  const startedOn = plusDays(mondayOf(today), -8 * 7);
+  const start = withHardDay(today, { startedOn, userId });
   const lived = liveThrough(start, { from: startedOn, to: plusDays(today, -1) });
   return applyEdits(lived, addReadings([], [{ date: today, ...BAD_NIGHT }], 'file'));
 }
