@@ -3,30 +3,38 @@ import type { Page } from '@playwright/test';
 import { calendarOf } from '@/domain/schedule/timeline';
 import type { Journal } from '@/domain/journal/journal';
 
-import { expect, expectAccessible, morningOf, test, type Scene } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  group,
+  heading,
+  press,
+  morningOf,
+  test,
+  type Scene,
+} from './support';
 
 const liftsIn = (journal: Journal) => calendarOf(journal).filter(({ kind }) => kind === 'lift');
 const liftDay = (index: number) => (journal: Journal) => liftsIn(journal)[index]!.date;
 
 const FIVE_BY_FIVE: Scene = { liftProgram: '5x5', oneRepMaxKg: { squat: 200 }, today: liftDay(0) };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const current = (page: Page) => page.getByRole('group', { name: 'Current set' });
-const squats = (page: Page) => page.getByRole('group', { name: 'Squat', exact: true });
+const current = (page: Page) => group(page, 'Current set');
+const squats = (page: Page) => group(page, 'Squat');
 
 async function completeSets(page: Page, count: number) {
   for (let set = 0; set < count; set++) {
-    await button(page, 'Complete set').click();
-    await button(page, 'Skip rest').click();
+    await press(page, 'Complete set');
+    await press(page, 'Skip rest');
   }
 }
 
 async function finishEarly(page: Page) {
-  await button(page, 'Finish').click();
-  await button(page, 'Finish lift').click();
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await press(page, 'Finish');
+  await press(page, 'Finish lift');
+  await expect(heading(page, 'Today')).toBeVisible();
 }
 
 async function wakeOn(page: Page, date: string) {
@@ -38,7 +46,7 @@ test('check 6: 5×5 at 100 kg makes the next squat 105 kg', async ({ page, openA
   let next = '';
   await openAthlete({ ...FIVE_BY_FIVE, edits: (journal) => ((next = liftDay(1)(journal)), []) });
   await expect(squats(page)).toContainText('5 × 5 × 100 kg');
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await completeSets(page, 2);
   await expect(current(page)).toContainText(/Set 1 \/ 5.*Planned: 5 × 100 kg/);
   await expectAccessible(page);
@@ -48,7 +56,7 @@ test('check 6: 5×5 at 100 kg makes the next squat 105 kg', async ({ page, openA
   await wakeOn(page, next);
   await expect(squats(page)).toContainText('5 × 5 × 105 kg');
   await expect(squats(page)).toContainText('Up from 100 kg');
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await expect(current(page)).toContainText('Last time: 5, 5, 5, 5, 5 × 100 kg');
 });
 
@@ -66,10 +74,10 @@ test('check 7: the alert sounds 180 s after a set, across a restart', async ({
     };
   }`);
   const { today } = await openAthlete(FIVE_BY_FIVE);
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await completeSets(page, 1);
   await page.clock.pauseAt(new Date(`${today}T10:00:00Z`));
-  await button(page, 'Complete set').click();
+  await press(page, 'Complete set');
   await expect(page.getByRole('timer')).toHaveText('3:00');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
@@ -92,41 +100,41 @@ test('check 7: the alert sounds 180 s after a set, across a restart', async ({
 
 test('bad sets are refused, and a double tap logs one set', async ({ page, openAthlete }) => {
   await openAthlete(FIVE_BY_FIVE);
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await field(page, 'Load (kg)').fill('501');
   await field(page, 'Reps').fill('51');
-  await button(page, 'Complete set').click();
+  await press(page, 'Complete set');
   await expect(page.getByText('Enter a number from 0 to 500 kg.')).toBeVisible();
   await expect(page.getByText('Enter a whole number from 0 to 50.')).toBeVisible();
 
   await field(page, 'Load (kg)').fill('42,5');
   await field(page, 'Reps').fill('5');
-  await button(page, 'Increase Reps').click();
-  await button(page, 'Add RPE').click();
+  await press(page, 'Increase Reps');
+  await press(page, 'Add RPE');
   await field(page, 'RPE (optional)').fill('7.5');
   await button(page, 'Complete set').dblclick();
   await expect(button(page, /done$/)).toHaveText(/6 × 42.5 kg.*planned 5 × 50 kg · RPE 7.5/);
   await expect(page.getByRole('timer')).toBeVisible();
 
-  await button(page, 'Undo set').click();
+  await press(page, 'Undo set');
   await expect(button(page, /done$/)).toHaveCount(0);
   await expect(field(page, 'Load (kg)')).toHaveValue('42,5');
-  await button(page, 'Skip set').click();
+  await press(page, 'Skip set');
   await expect(current(page)).toContainText('Warm-up 2 / 2');
 });
 
 test('the rest can be set from 30 to 600 s', async ({ page, openAthlete }) => {
   await openAthlete(FIVE_BY_FIVE);
-  await button(page, 'Start lift').click();
-  await button(page, 'Rest 3:00').click();
+  await press(page, 'Start lift');
+  await press(page, 'Rest 3:00');
   await expect(field(page, 'Accessories (seconds)')).toHaveValue('90');
   await field(page, 'Main lifts (seconds)').fill('29');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Enter a whole number from 30 to 600.')).toBeVisible();
   await field(page, 'Main lifts (seconds)').fill('600');
-  await button(page, 'Save').click();
-  await button(page, 'Complete set').click();
-  await button(page, '15 seconds more rest').click();
+  await press(page, 'Save');
+  await press(page, 'Complete set');
+  await press(page, '15 seconds more rest');
   await expect(page.getByRole('timer')).toHaveText(/^(10:00|9:[45]\d)$/);
 });
 
@@ -138,29 +146,29 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
   const edits = (journal: Journal) => ((missed = liftsIn(journal)[0]!.id), []);
   await openAthlete({ ...FIVE_BY_FIVE, today: liftDay(1), edits });
   await page.goto(`/lift?session=${missed}`);
-  await button(page, 'Log the rest as planned').click();
-  await button(page, 'Finish lift').click();
+  await press(page, 'Log the rest as planned');
+  await press(page, 'Finish lift');
   await expect(squats(page)).toContainText('5 × 5 × 105 kg');
 
   await page.goto(`/lift?session=${missed}`);
   await squats(page)
     .getByRole('button', { name: /^Set 5/ })
     .click();
-  await button(page, 'Decrease Reps').click();
+  await press(page, 'Decrease Reps');
   await expectAccessible(page);
-  await button(page, 'Save').click();
-  await button(page, 'Back').click();
+  await press(page, 'Save');
+  await press(page, 'Back');
   await expect(squats(page)).toContainText(/5 × 5 × 100 kg.*after a miss/);
 
   await page.goto(`/lift?session=${missed}`);
-  await button(page, 'Delete this lift').click();
-  await button(page, 'Delete').click();
+  await press(page, 'Delete this lift');
+  await press(page, 'Delete');
   await expect(squats(page)).toContainText(/5 × 5 × 100 kg.*Starts at 50%/);
 });
 
 test('an eased lift is logged at 80% and moves no load', async ({ page, openAthlete }) => {
   await openAthlete({ ...FIVE_BY_FIVE, edits: (_, today) => morningOf('red', today) });
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await completeSets(page, 2);
   await expect(current(page)).toContainText(/Eased.*Planned: 5 × 80 kg/);
   await completeSets(page, 5);
@@ -174,32 +182,32 @@ test('a lift in progress can finish after expiry, and stays readable', async ({
   openAthlete,
 }) => {
   const { today } = await openAthlete({ subscribedUntil: '2027-02-01T09:00:00.000Z' });
-  await button(page, 'Start lift').click();
+  await press(page, 'Start lift');
   await completeSets(page, 1);
   const logger = page.url();
   await page.clock.setSystemTime(new Date(`${today}T09:30Z`));
   await page.reload();
   await completeSets(page, 1);
-  await button(page, 'Finish').click();
-  await button(page, 'Finish lift').click();
+  await press(page, 'Finish');
+  await press(page, 'Finish lift');
   await expect(button(page, /^Restore/)).toBeVisible();
   await page.goto(logger);
-  await expect(page.getByRole('group', { name: 'Press' })).toContainText('Warm-up 2');
+  await expect(group(page, 'Press')).toContainText('Warm-up 2');
   await expect(button(page, /Delete|Add a set|done$/)).toHaveCount(0);
 });
 
 test('a working load can be edited and held, in pounds', async ({ page, openAthlete }) => {
   await openAthlete({ ...FIVE_BY_FIVE, user: { units: 'imperial' } });
   await page.goto('/maxes');
-  await button(page, /^Barbell row/).click();
+  await press(page, /^Barbell row/);
   await field(page, 'Working load (lb)').fill('2000');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Enter a number from 0 to 1102.3 lb.')).toBeVisible();
   await field(page, 'Working load (lb)').fill('95');
   await page.getByRole('switch', { name: 'Hold this load' }).click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, /^Barbell row/)).toContainText(/95 lb.*Held/);
   await expectAccessible(page);
-  await button(page, 'Back').click();
-  await expect(page.getByRole('group', { name: 'Barbell row' })).toContainText('5 × 5 × 95 lb');
+  await press(page, 'Back');
+  await expect(group(page, 'Barbell row')).toContainText('5 × 5 × 95 lb');
 });

@@ -12,8 +12,10 @@ function onTick(listener: () => void): () => void {
 }
 
 /** Whole seconds until an instant, rounded up; negative once it is past. */
-export const useSecondsUntil = (instant: number): number =>
-  useSyncExternalStore(onTick, () => Math.ceil((instant - Date.now()) / 1000));
+export const useSecondsUntil = (instant: number | null): number =>
+  useSyncExternalStore(onTick, () =>
+    instant === null ? 0 : Math.ceil((instant - Date.now()) / 1000),
+  );
 
 /** Keeps the screen on, and has the chime loaded before the first rest ends. */
 export function useWorkoutDevice(active: boolean): void {

@@ -27,7 +27,9 @@ interface Found<Session, Log> {
 /** Of two logs for one session it takes the one with the lower id, as the day does. */
 function logAt({ SessionLog: logs }: Journal, target: LogTarget): Saved<SessionLog> | undefined {
   const own = logs.filter((log) => !!target.sessionId && log.plannedSessionId === target.sessionId);
-  return logs.find((log) => log.id === target.logId) ?? own.sort((a, b) => (a.id < b.id ? -1 : 1))[0];
+  return (
+    logs.find((log) => log.id === target.logId) ?? own.sort((a, b) => (a.id < b.id ? -1 : 1))[0]
+  );
 }
 
 /** Cheaper than `findLift`, since it works out no day. */

@@ -32,11 +32,6 @@ export const runLog = {
     slow: '{{distance}} in {{time}} is {{pace}}, which is slower than a walk. Check the distance and the duration.',
     confirm: 'Save anyway',
   },
-  discard: {
-    title: 'Leave without saving?',
-    body: 'What you typed for this run will be lost.',
-    confirm: 'Discard',
-  },
   deleteLog: 'Delete this run',
   deleteTitle: 'Delete this run?',
   deleteBody: 'It is removed from your history on every device.',

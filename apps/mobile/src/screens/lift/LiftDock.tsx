@@ -5,6 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { RestPanel } from '@/components/lifting/RestPanel';
 import { Button, Column, Icon, Progress, Row, Txt } from '@/components/ui';
 import type { SetLine } from '@/domain/logging/lines';
+import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
+import { useProfile } from '@/hooks/useAthlete';
 import { useSecondsUntil } from '@/hooks/useWorkout';
 import { resizeRest, skipRest, useRestTimer } from '@/store/restTimer';
 
@@ -13,9 +15,12 @@ import type { SetEntry } from './useSetEntry';
 /** The second half of a double tap lands within this time, on whatever took the button's place. */
 const DOUBLE_TAP_MS = 400;
 
-function Resting({ endsAt, onSkip }: { endsAt: number; onSkip: () => void }): ReactElement {
-  const totalSec = useRestTimer((state) => state.totalSec);
-  const leftSec = Math.min(totalSec, Math.max(0, useSecondsUntil(endsAt)));
+/** It waits out of sight with the coming rest drawn, so that a finished set only has to show it. */
+function Resting({ comingSec, onSkip }: { comingSec: number; onSkip: () => void }): ReactElement {
+  const endsAt = useRestTimer((state) => state.endsAt);
+  const totalSec = useRestTimer((state) => state.totalSec) || comingSec;
+  const untilEnd = Math.max(0, useSecondsUntil(endsAt));
+  const leftSec = endsAt === null ? totalSec : Math.min(totalSec, untilEnd);
   return <RestPanel leftSec={leftSec} totalSec={totalSec} onResize={resizeRest} onSkip={onSkip} />;
 }
 
@@ -27,7 +32,11 @@ interface Props {
 
 export function LiftDock({ entry, lines, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
-  const endsAt = useRestTimer((state) => state.endsAt);
+  const resting = useRestTimer((state) => state.endsAt !== null);
+  const comingSec = restSecAfter(
+    lines[entry.index ?? -1]?.exercise ?? '',
+    restLengthsOf(useProfile()),
+  );
   const over = useRestTimer((state) => state.over);
   const [settling, setSettling] = useState(false);
   useEffect(() => {
@@ -74,29 +83,35 @@ export function LiftDock({ entry, lines, onFinish }: Props): ReactElement {
             label={t('lifting.logger.finishLift')}
             onPress={once(onFinish)}
           />
-        ) : endsAt !== null ? (
-          <Resting endsAt={endsAt} onSkip={once(skipRest)} />
         ) : (
-          <Row>
-            <Button
-              big
-              kind="outline"
-              label={t('lifting.logger.skip')}
-              spokenLabel={t('lifting.logger.skipSet')}
-              onPress={once(entry.skip)}
-            />
-            <Button
-              big
-              grow
-              glyph="checkmark-circle-outline"
-              label={t('lifting.logger.complete')}
-              onPress={once(entry.complete)}
-            />
-          </Row>
+          <>
+            <View style={!resting && styles.hidden}>
+              <Resting comingSec={comingSec} onSkip={once(skipRest)} />
+            </View>
+            <Row style={resting && styles.hidden}>
+              <Button
+                big
+                kind="outline"
+                label={t('lifting.logger.skip')}
+                spokenLabel={t('lifting.logger.skipSet')}
+                onPress={once(entry.skip)}
+              />
+              <Button
+                big
+                grow
+                glyph="checkmark-circle-outline"
+                label={t('lifting.logger.complete')}
+                onPress={once(entry.complete)}
+              />
+            </Row>
+          </>
         )}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ settling: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  settling: { pointerEvents: 'none' },
+  hidden: { display: 'none' },
+});

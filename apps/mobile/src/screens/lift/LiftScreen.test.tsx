@@ -132,7 +132,9 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
 
 describe('a set from the watch', () => {
   const send = (id: string, index: number, time: string, exercise = 'squat', session = sessionId) =>
-    act(() => completeSet(session, { id, index, reps: 5, kg: 50, source: 'watch', at: at(time), exercise }));
+    act(() =>
+      completeSet(session, { id, index, reps: 5, kg: 50, source: 'watch', at: at(time), exercise }),
+    );
 
   it('is logged once, and its rest runs from when it was done', async () => {
     await send('a', 0, '09:59:00');

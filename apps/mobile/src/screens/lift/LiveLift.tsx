@@ -3,14 +3,13 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { SetHero } from '@/components/lifting/SetHero';
 import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
 import type { DayLift } from '@/domain/day/types';
 import type { Saved } from '@/domain/journal/journal';
-import { lastTime, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
+import { withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
 import { linesOf } from '@/domain/logging/lines';
-import { findLift, type LogTarget } from '@/domain/logging/target';
-import { useUnits } from '@/hooks/useAthlete';
+import type { LogTarget } from '@/domain/logging/target';
+import { useToday, useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
@@ -20,6 +19,7 @@ import { showToast } from '@/store/toast';
 
 import { leaveLogger } from '../run/NotLoggable';
 import { goBack } from '../shell/goBack';
+import { CurrentSet } from './CurrentSet';
 import { EditableSets } from './EditableSets';
 import { LiftDock } from './LiftDock';
 import { LiftFigures } from './LiftFigures';
@@ -41,8 +41,7 @@ interface Props {
 export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const context = useDayContext();
-  const { journal, today } = context;
+  const today = useToday();
   const isLive = log ? !!log.startedAt : date === today;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   useWorkoutDevice(isLive);
@@ -54,9 +53,10 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const left = lines.filter(
     (line) => !line.done && !line.skipped && !line.planned?.optional,
   ).length;
-  // A tap paints the next set and the rest at once; the totals and the list follow a frame later.
+  // A tap paints the dock and the steppers at once; what is only read follows a frame later.
+  const context = useDeferredValue(useDayContext());
   const listed = useDeferredValue(sheet);
-  const listedIndex = useDeferredValue(entry.index);
+  const shownLine = useDeferredValue(current);
   const [asking, setAsking] = useState(false);
 
   async function finish(): Promise<void> {
@@ -92,13 +92,9 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
       {!isShort && figures}
       {current ? (
         <>
-          <SetHero
-            line={current}
-            lastTime={lastTime(journal.SessionLog, current.exercise, date)}
-            eased={(log ?? session)?.adjustment === 'eased'}
-            skipAdvised={!!current.planned?.optional && !!findLift(context, target).session?.skipAdvised}
-            unit={unit}
-          />
+          {shownLine && (
+            <CurrentSet context={context} target={target} line={shownLine} date={date} />
+          )}
           <SetEntryCard target={target} entry={entry} exercise={current.exercise} log={log} />
         </>
       ) : (
@@ -121,7 +117,7 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
       <EditableSets
         target={target}
         sheet={listed}
-        currentIndex={listedIndex}
+        currentIndex={shownLine?.index}
         onChoose={entry.choose}
       />
       {asking && (

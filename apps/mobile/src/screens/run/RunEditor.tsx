@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, ConfirmSheet, Page } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
 import { put, type Saved } from '@/domain/journal/journal';
@@ -111,16 +112,7 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
           onClose={() => setDoubted(undefined)}
         />
       )}
-      {guard.asking && (
-        <ConfirmSheet
-          destructive
-          title={t('runLog.discard.title')}
-          message={t('runLog.discard.body')}
-          confirmLabel={t('runLog.discard.confirm')}
-          onConfirm={guard.discard}
-          onClose={guard.stay}
-        />
-      )}
+      <DiscardSheet guard={guard} />
     </Page>
   );
 }

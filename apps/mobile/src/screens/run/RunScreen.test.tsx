@@ -16,7 +16,7 @@ jest.mock('@/services/health', () => ({
     isAvailable: async () => true,
     isAllowed: async () => true,
     prompt: async () => {},
-    readSamples: async () => ({ hrv: [], restingHr: [], asleep: [] }),
+    readSamples: async () => ({ hrvMethod: 'sdnn', hrv: [], restingHr: [], asleep: [] }),
     readRuns: () => mockReadRuns(),
   },
 }));
@@ -49,7 +49,10 @@ beforeEach(async () => {
 });
 
 it('case 8: offers each run of the health store once, and never again after its import', async () => {
-  for (const [offered, name] of [[2, /^8 km in 40:00/], [1, /^3 km in 20:00/]] as const) {
+  for (const [offered, name] of [
+    [2, /^8 km in 40:00/],
+    [1, /^3 km in 20:00/],
+  ] as const) {
     await openRunLog();
     expect(screen.getAllByRole('radio', { name: / km in / })).toHaveLength(offered);
     await press('radio', name);
