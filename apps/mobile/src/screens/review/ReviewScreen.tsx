@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page, Row } from '@/components/ui';
@@ -8,8 +8,8 @@ import { tallyWeek, weekToReview } from '@/domain/review/tally';
 import { mondayOf, plusDays, weekOf } from '@/domain/time/civil';
 import { unitsOf } from '@/domain/units/units';
 import { useDayContext } from '@/hooks/useDay';
+import { useSpan } from '@/hooks/useSpan';
 import { spanText } from '@/i18n/phrases/calendar';
-import { loadSpan } from '@/store/journal';
 
 import { goBack } from '../shell/goBack';
 import { LoadCard } from './LoadCard';
@@ -24,9 +24,7 @@ export function ReviewScreen(): ReactElement {
   const [monday, setMonday] = useState(() => weekToReview(context));
   const units = unitsOf(journal.User[0]);
 
-  useEffect(() => {
-    void loadSpan({ from: plusDays(monday, -7 * TREND_WEEKS), to: plusDays(monday, 6) });
-  }, [monday]);
+  useSpan({ from: plusDays(monday, -7 * TREND_WEEKS), to: plusDays(monday, 6) });
 
   const paging = (
     <Row gap="none">

@@ -1,11 +1,13 @@
+import { derivedId } from '@rlt/records';
 import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { athleteOn, dayIn, liftOn, TUE, waking } from '@/domain/day/testing/scenes';
+import { liftEdit, startLift, withSet } from '@/domain/logging/liftLog';
 import { i18n } from '@/i18n';
-import { completeSet } from '@/store/liftSession';
+import { saveEdits } from '@/store/journal';
 import { openAthlete } from '@/store/testing/openAthlete';
 
 import { TodayScreen } from './TodayScreen';
@@ -47,9 +49,10 @@ it('does not render under the Lift Logger, and catches up on the way back', asyn
   await press('Start lift');
   expect(screen).toHavePathname('/lift');
   rendered.mockClear();
+  let log = startLift(red.journal, liftOn(red), { id: derivedId('SessionLog'), date: red.today });
   for (const index of [0, 1]) {
-    const set = { id: `set ${index}`, index, reps: 5, kg: 40, source: 'manual' as const };
-    await act(() => completeSet(liftOn(red).id, set));
+    log = withSet(log, { exercise: 'squat', index, reps: 5, kg: 40 });
+    await act(() => saveEdits([liftEdit(log)]));
   }
   expect(rendered).not.toHaveBeenCalled();
 
