@@ -10,7 +10,7 @@ import type { Environment } from './config/settings';
 import { serve } from './server';
 import { Member } from './testing/caller';
 import { aChange } from './testing/changes';
-import { POSTGRES_URL } from './testing/scratch';
+import { POSTGRES_URL, runOnPostgres } from './testing/scratch';
 import { spawnServer } from './testing/serverProcess';
 import { scratchForEach, startOn } from './testing/suiteServer';
 
@@ -79,6 +79,25 @@ test('a port in use is explained', async () => {
   const PORT = new URL(first.url).port;
   await expect(start({ PORT }).finally(first.close)).rejects.toThrow(`Port ${PORT} is in use`);
 });
+
+test('a DATA_DIR that cannot be a folder is explained', async () => {
+  const starting = start({ DATABASE_URL: '', DATA_DIR: __filename });
+  await expect(starting).rejects.toThrow('DATA_DIR must be a folder');
+});
+
+(POSTGRES_URL ? test : test.skip)(
+  'it will not open a database that cannot hold all text',
+  async () => {
+    const own = scratch.env.DATABASE_URL ?? '';
+    const name = `${new URL(own).pathname.slice(1)}_latin`;
+    await runOnPostgres(
+      own,
+      `create database ${name} encoding 'LATIN1' locale 'C' template template0`,
+    );
+    await expect(start({ DATABASE_URL: `${own}_latin` })).rejects.toThrow('must be UTF8');
+    await runOnPostgres(own, `drop database ${name}`);
+  },
+);
 
 test('it will not open a database that a newer version has migrated', async () => {
   const newer = await startOn(scratch);

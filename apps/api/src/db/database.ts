@@ -6,6 +6,7 @@ import { knex, type Knex } from 'knex';
 
 import type { Settings } from '../config/settings';
 import { bringUpToDate } from './migrations';
+import { isPostgres } from './sql';
 
 export const SQLITE_FILE = 'training.sqlite';
 export const POOL_SIZE = 10;
@@ -54,9 +55,17 @@ function postgres(connectionString: string): Knex.Config {
   };
 }
 
+/** In another encoding, one emoji in a record would fail its push on every retry. */
+async function requireUtf8(db: Knex): Promise<void> {
+  const [{ server_encoding: encoding }] = (await db.raw('show server_encoding')).rows;
+  if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
+  throw new Error(`its encoding is ${encoding}, and it must be UTF8.`);
+}
+
 async function connect(config: Knex.Config): Promise<Knex> {
   const db = knex({ ...COMMON, ...config });
   try {
+    if (isPostgres(db)) await requireUtf8(db);
     await bringUpToDate(db);
     return db;
   } catch (cause) {
@@ -71,9 +80,15 @@ export async function openStorage(
 ): Promise<Knex> {
   if (settings.DATABASE_URL) return connect(postgres(settings.DATABASE_URL));
   const file = join(settings.DATA_DIR, SQLITE_FILE);
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  // SQLite would create the file readable by everyone.
-  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  try {
+    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    // SQLite would create the file readable by everyone.
+    if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  } catch (cause) {
+    throw new Error(`DATA_DIR must be a folder that can be written: ${(cause as Error).message}`, {
+      cause,
+    });
+  }
   return connect(sqlite(file));
 }
 

@@ -21,7 +21,8 @@ const scratch = scratchForEach();
 
 test('a format 1 database opens whole, and carries on from its cursors', async () => {
   const { DATABASE_URL, DATA_DIR } = scratch.env;
-  if (DATABASE_URL) await runOnPostgres(DATABASE_URL, readFileSync(fixture('postgres.sql'), 'utf8'));
+  if (DATABASE_URL)
+    await runOnPostgres(DATABASE_URL, readFileSync(fixture('postgres.sql'), 'utf8'));
   else copyFileSync(fixture('training.sqlite'), join(DATA_DIR, SQLITE_FILE));
 
   const server = await startOn(scratch);

@@ -17,7 +17,8 @@ function checkShape(json: Buffer): void {
     if (byte === QUOTE) {
       while (++at < length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
-      if (++depth > MAX_DEPTH) throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
+      if (++depth > MAX_DEPTH)
+        throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
       if (++containers > MAX_CONTAINERS) throw tooLarge();
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
   }
