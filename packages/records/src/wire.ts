@@ -76,7 +76,7 @@ type KnownChange = Change & { type: RecordType };
 export type CheckedChange = { ok: true; change: KnownChange } | { ok: false; reason: string };
 
 /** Only one flaw is reported, and listing all those of a large, bad push would take seconds. */
-const FIRST_FLAW: z.core.ParseContextInternal = { abortEarly: true };
+const FIRST_FLAW: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
 
 function refusal({ issues: [issue] }: z.ZodError, ...prefix: string[]): CheckedChange {
   const path = [...prefix, ...(issue?.path ?? [])].map(String).join('.');
