@@ -12,6 +12,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { size } from '@/theme';
 
+import { OWN_LAYER } from './ownLayer';
+
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SWIPE_SLOP = 12;
 /** A swipe turns the page when it would carry this share of the width. */
@@ -27,7 +29,7 @@ interface Track {
 function swipeOn(
   { position, width }: Track,
   page: number,
-  onChange: (page: number) => void,
+  onSwipe: (page: number) => void,
 ): PanGesture {
   return Gesture.Pan()
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
@@ -42,7 +44,7 @@ function swipeOn(
       const turns = completed && Math.abs(carried) > TURNING_SHARE;
       const next = turns ? page - Math.sign(carried) : page;
       position.set(withTiming(next, SLIDE));
-      if (turns) scheduleOnRN(onChange, next);
+      scheduleOnRN(onSwipe, next);
     });
 }
 
@@ -58,7 +60,7 @@ function Leaf({ page, isAside, position, width, children }: LeafProps): ReactEle
   }));
   const inert = Platform.OS === 'web' && { inert: isAside };
   return (
-    <Animated.View aria-hidden={isAside} {...inert} style={[isAside && styles.aside, slide]}>
+    <Animated.View aria-hidden={isAside} {...inert} style={[OWN_LAYER, isAside && styles.aside, slide]}>
       {children}
     </Animated.View>
   );
@@ -66,12 +68,13 @@ function Leaf({ page, isAside, position, width, children }: LeafProps): ReactEle
 
 interface Props {
   page: number;
-  onChange: (page: number) => void;
+  /** Gives the page that a swipe ends on, which may be the same one. */
+  onSwipe: (page: number) => void;
   children: (page: number) => ReactNode;
 }
 
 /** An endless row of numbered pages to swipe through. React renders nothing while one slides. */
-export function Pager({ page, onChange, children }: Props): ReactElement {
+export function Pager({ page, onSwipe, children }: Props): ReactElement {
   const position = useSharedValue(page);
   const width = useSharedValue<number>(size.column);
   // The pages on either side are drawn after the one in view, in time that is left over.
@@ -85,7 +88,7 @@ export function Pager({ page, onChange, children }: Props): ReactElement {
   }, [page, position]);
 
   return (
-    <GestureDetector gesture={swipeOn({ position, width }, page, onChange)} touchAction="pan-y">
+    <GestureDetector gesture={swipeOn({ position, width }, page, onSwipe)} touchAction="pan-y">
       <View
         collapsable={false}
         style={styles.window}

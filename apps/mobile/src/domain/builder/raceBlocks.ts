@@ -13,6 +13,7 @@ const LAST_WORKOUT = 3;
 const LAST_LIFT = 2;
 /** Days after the race, at the least. */
 const FIRST_LIFT = 3;
+const FIRST_WEEK_LIFTS = 2;
 
 const upperBodyLift = (taper: LiftTaper): LiftWork => ({
   kind: 'lift',
@@ -73,12 +74,13 @@ export function recoveryBlocks(
     const openToRuns = index > 0 ? open : open & stretch(daysOf(runDays)[0] ?? 0);
     const openToLifts = index > 0 ? open : open & stretch(FIRST_LIFT - 1);
     const lifts = index === weeks.length - 1 ? usualLifts : [upperBodyLift('upperOnly')];
+    const most = index > 0 ? lifts.length : FIRST_WEEK_LIFTS;
     const usual = byKind((kind) => startingOn(routine.liked[kind], firstWeekday));
     return {
       start: plusDays(raceDate, 1 + index * WEEK),
       length: WEEK,
       whole: false,
-      works: [...runs.map(workOf), ...lifts],
+      works: [...runs.map(workOf), ...lifts.slice(0, most)],
       open: { key: openToRuns, easy: openToRuns, legs: openToLifts, upper: openToLifts },
       liked: { ...usual, key: runDays, easy: runDays, upper: usual.upper || only(FIRST_LIFT) },
     };

@@ -45,10 +45,10 @@ export const calendar = {
     conflict:
       'This leg day follows a hard or long run ({{run}}), so your legs will be tired. Move it, or go lighter.',
     log: {
-      run: 'Log this run',
-      lift: 'Log this lift',
+      run: 'Log run',
+      lift: 'Log lift',
       start: 'Start lift',
-      resume: 'Continue lift',
+      resume: 'Resume lift',
     },
     add: { run: 'Add a run', lift: 'Add a lift' },
     edit: { run: 'Edit run', lift: 'Edit lift' },

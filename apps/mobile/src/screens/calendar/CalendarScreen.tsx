@@ -50,12 +50,17 @@ export function CalendarScreen(): ReactElement {
     const span = paging.spanOf(next);
     setFocus(isWithin(today, span) ? null : span.from);
   }
+  function swipeTo(next: number): void {
+    drag.ignoreNextClick();
+    if (next !== page) turnTo(next);
+  }
   function openWeek(monday: CivilDate): void {
     setFocus(monday);
     setView('week');
   }
   const onOpenDay = (date: CivilDate): void => drag.unlessDragged(() => openDay(date));
   const parts = { context, units, drag, onOpenDay };
+  const paged = { page, onPage: turnTo, onSwipe: swipeTo };
 
   const actions = (
     <Row>
@@ -85,8 +90,8 @@ export function CalendarScreen(): ReactElement {
           value={view}
           onChange={setView}
         />
-        {view === 'week' && <WeekView {...parts} page={page} onPage={turnTo} onMove={setMoving} />}
-        {view === 'month' && <MonthView {...parts} page={page} onPage={turnTo} />}
+        {view === 'week' && <WeekView {...parts} {...paged} onMove={setMoving} />}
+        {view === 'month' && <MonthView {...parts} {...paged} />}
         {view === 'plan' && <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />}
       </Page>
       <DragLayer drag={drag} />

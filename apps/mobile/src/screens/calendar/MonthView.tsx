@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,23 +21,22 @@ import { dateText } from '@/i18n/phrases/dates';
 import { corner, space, themedStyles } from '@/theme';
 
 import { DragScroller } from './drag/DragScroller';
-import type { Choose } from './drag/sessionDrag';
+import { ratingsFrom, type Choose } from './drag/sessionDrag';
 import type { CalendarParts, PagedView } from './parts';
 
 interface WeekProps extends CalendarParts {
   monday: CivilDate;
   month: string;
-  isShown: boolean;
 }
 
 function MonthWeek(props: WeekProps): ReactElement {
-  const { context, units, drag, monday, month, isShown, onOpenDay } = props;
+  const { context, units, drag, monday, month, onOpenDay } = props;
   const styles = useStyles();
   const tally = tallyWeek(context, monday);
   const days = daysOfWeek(context, monday);
   const position = weekPosition(days);
   const dates = days.map(({ date }) => date);
-  const ratings = useStore(drag.state, ({ held }) => (isShown ? held?.ratings : undefined));
+  const ratings = useStore(drag.state, ratingsFrom(monday));
   return (
     <View style={styles.week}>
       <Row spread wrap style={styles.caption}>
@@ -48,7 +47,7 @@ function MonthWeek(props: WeekProps): ReactElement {
           {totalsText(tally, monday <= context.today, units)}
         </Txt>
       </Row>
-      <View ref={isShown ? drag.zoneRef({ dates, scrolls: true }) : undefined} collapsable={false}>
+      <View ref={drag.zoneRef({ dates, scrolls: true })} collapsable={false}>
         <WeekCells
           days={days}
           today={context.today}
@@ -62,15 +61,16 @@ function MonthWeek(props: WeekProps): ReactElement {
   );
 }
 
-function MonthPage(props: CalendarParts & { page: number; isShown: boolean }): ReactElement[] {
+// A turn of the page must not draw the months that stay again.
+const MonthPage = memo(function MonthPage(props: CalendarParts & { page: number }) {
   const { page, ...parts } = props;
   const span = BY_MONTH.spanOf(page);
   return mondaysIn(span).map((monday) => (
     <MonthWeek key={monday} {...parts} monday={monday} month={span.from.slice(0, 7)} />
   ));
-}
+});
 
-export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
+export function MonthView({ page, onPage, onSwipe, ...parts }: PagedView): ReactElement {
   const { context, units, drag } = parts;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -94,8 +94,8 @@ export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
         <WeekdayNames />
         <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
           <View collapsable={false}>
-            <Pager page={page} onChange={onPage}>
-              {(one) => <MonthPage {...parts} page={one} isShown={one === page} />}
+            <Pager page={page} onSwipe={onSwipe}>
+              {(one) => <MonthPage {...parts} page={one} />}
             </Pager>
           </View>
         </GestureDetector>

@@ -16,16 +16,18 @@ import { space } from '@/theme';
 
 import { AgendaDay } from './AgendaDay';
 import { DragScroller } from './drag/DragScroller';
+import { ratingsFrom } from './drag/sessionDrag';
 import type { CalendarParts, PagedView } from './parts';
 
-function Strip(props: CalendarParts & { page: number; isShown: boolean }): ReactElement {
-  const { context, units, drag, page, isShown, onOpenDay } = props;
-  const days = daysOfWeek(context, BY_WEEK.spanOf(page).from);
-  const ratings = useStore(drag.state, ({ held }) => (isShown ? held?.ratings : undefined));
+function Strip(props: CalendarParts & { page: number }): ReactElement {
+  const { context, units, drag, page, onOpenDay } = props;
+  const monday = BY_WEEK.spanOf(page).from;
+  const days = daysOfWeek(context, monday);
+  const ratings = useStore(drag.state, ratingsFrom(monday));
   const dates = days.map(({ date }) => date);
   return (
     <WeekCells
-      ref={isShown ? drag.zoneRef({ dates, scrolls: false }) : undefined}
+      ref={drag.zoneRef({ dates, scrolls: false })}
       compact
       days={days}
       today={context.today}
@@ -38,7 +40,7 @@ function Strip(props: CalendarParts & { page: number; isShown: boolean }): React
 
 /** The strip stays in view, so that all seven days can be dropped on however far the list scrolls. */
 export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
-  const { page, onPage, onMove, ...parts } = props;
+  const { page, onPage, onSwipe, onMove, ...parts } = props;
   const { t } = useTranslation();
   const span = BY_WEEK.spanOf(page);
   const tally = tallyWeek(parts.context, span.from);
@@ -56,8 +58,8 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
           onTurn={(pages) => onPage(page + pages)}
         />
         <WeekdayNames />
-        <Pager page={page} onChange={onPage}>
-          {(one) => <Strip {...parts} page={one} isShown={one === page} />}
+        <Pager page={page} onSwipe={onSwipe}>
+          {(one) => <Strip {...parts} page={one} />}
         </Pager>
       </Card>
       <DragScroller drag={parts.drag}>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
+import { OWN_LAYER } from '@/components/calendar/ownLayer';
 import { RATING_LOOK } from '@/components/calendar/ratingLook';
 import { SessionDisc } from '@/components/day/SessionMarks';
 import { Column, Txt } from '@/components/ui';
@@ -56,6 +57,7 @@ function HeldSession({
         <View
           style={[
             styles.outline,
+OWN_LAYER,
             {
               left: target.left - stage.left,
               top: target.top - stage.top,
@@ -67,7 +69,7 @@ function HeldSession({
         />
       )}
       <PaletteContext value={DARK}>
-        <Animated.View role="status" style={[styles.card, follow]}>
+        <Animated.View role="status" style={[styles.card, OWN_LAYER, follow]}>
           <SessionDisc session={session} />
           <Column grow gap="none">
             <Txt as="strong" numberOfLines={1}>

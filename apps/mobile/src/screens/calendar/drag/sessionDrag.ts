@@ -11,7 +11,7 @@ import type { DaySession } from '@/domain/day/types';
 import { rateDay } from '@/domain/schedule/moves';
 import { dayContext } from '@/store/day';
 
-import { boxOf, targetAt, targetsOf, type Box, type Target, type Zone } from './zones';
+import { boxOf, targetAt, targetsOf, zonesOn, type Box, type Target, type Zone } from './zones';
 
 /** A session that is under the finger. */
 export interface Held {
@@ -38,6 +38,12 @@ export interface SessionDrag {
   ignoreNextClick: () => void;
 }
 
+/** Selects the ratings for a week, so that the pages out of view are not drawn again. */
+export const ratingsFrom =
+  (monday: CivilDate) =>
+  ({ held }: { held: Held | null }): Ratings | undefined =>
+    held?.ratings.has(monday) ? held.ratings : undefined;
+
 const HOLD_MS = 250;
 const CLICK_FOLLOWS_MS = 100;
 
@@ -54,14 +60,17 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
   }
 
   function pickUp(pick: Choose, x: number, y: number): void {
-    const targets = targetsOf(zones, views.scroller);
+    if (!views.stage) return;
+    const stage = boxOf(views.stage);
+    const shown = zonesOn(stage, zones);
+    const targets = targetsOf(shown, views.scroller && boxOf(views.scroller));
     const under = targets[targetAt(targets, x, y)];
     const session = pick(under?.date, y - (under?.origin ?? y));
-    if (!session || !views.stage) return;
+    if (!session) return;
     const { journal, today } = dayContext();
-    const dates = [...zones.values()].flatMap((zone) => zone.dates);
+    const dates = shown.flatMap((zone) => zone.dates);
     const ratings = new Map(dates.map((to) => [to, rateDay(journal, today, session.id, to)]));
-    state.setState({ held: { session, ratings, targets, stage: boxOf(views.stage) } });
+    state.setState({ held: { session, ratings, targets, stage } });
   }
 
   function letGo(x: number, y: number, completed: boolean): void {

@@ -26,11 +26,16 @@ export function boxOf(view: View): Box {
   return { left, top, right, bottom };
 }
 
-/** The days that are in view, each cut down to the part of it that shows. */
-export function targetsOf(zones: ReadonlyMap<View, Zone>, scroller: View | null): Target[] {
-  const shown = scroller && boxOf(scroller);
-  return [...zones].flatMap(([view, { dates, scrolls }]) => {
-    const box = boxOf(view);
+/** Leaves out the pages that wait on either side of the screen. */
+export function zonesOn(stage: Box, zones: ReadonlyMap<View, Zone>): (Zone & { box: Box })[] {
+  return [...zones]
+    .map(([view, zone]) => ({ ...zone, box: boxOf(view) }))
+    .filter(({ box }) => box.left >= stage.left && box.right <= stage.right);
+}
+
+/** The days that are in view, each cut down to the part of it that the scroller shows. */
+export function targetsOf(zones: readonly (Zone & { box: Box })[], shown: Box | null): Target[] {
+  return zones.flatMap(({ dates, scrolls, box }) => {
     const top = scrolls && shown ? Math.max(box.top, shown.top) : box.top;
     const bottom = scrolls && shown ? Math.min(box.bottom, shown.bottom) : box.bottom;
     const width = (box.right - box.left) / dates.length;
