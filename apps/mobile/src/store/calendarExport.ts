@@ -1,7 +1,6 @@
 import { currentEnrollment, raceOf } from '@/domain/schedule/timeline';
 import { t } from '@/i18n';
 import { calendarEvents } from '@/i18n/phrases/calendarEvents';
-import { calendarFile } from '@/services/calendarFile';
 import { recordError } from '@/services/crash';
 import { shareFile } from '@/services/files';
 
@@ -16,7 +15,9 @@ export async function exportCalendar(): Promise<void> {
   if (!race || events.length === 0) return showToast({ message: t('calendar.export.nothing') });
   try {
     const name = t('calendar.export.name', { race: t(`common.race.${race.distance}`) });
-    const text = await calendarFile(name, events);
+    // The library is large, so it stays out of start-up.
+    const { calendarFile } = await import('@/services/calendarFile');
+    const text = calendarFile(name, events);
     await shareFile({ name: `training-plan-${race.date}.ics`, mimeType: 'text/calendar', text });
   } catch (error) {
     recordError(error);

@@ -1,6 +1,5 @@
 import type { CivilDate } from '@rlt/records';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TrainingDay } from '@/domain/day/types';
@@ -35,15 +34,13 @@ interface Props {
 
 export function DayCell(props: Props): ReactElement {
   const { day, units, isToday, isOutside, compact, rating, onOpen } = props;
-  const { t } = useTranslation();
   const palette = usePalette();
   const marks = marksOf(day, units.distance);
   const look = rating && rating !== 'closed' ? RATING_LOOK[rating] : undefined;
-  const label = dayText(day, units);
 
   return (
     <Tappable
-      aria-label={rating ? `${label}. ${t(`calendar.rating.${rating}`)}` : label}
+      aria-label={dayText(day, units)}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => onOpen(day.date)}
       style={[

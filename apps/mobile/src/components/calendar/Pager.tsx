@@ -60,7 +60,11 @@ function Leaf({ page, isAside, position, width, children }: LeafProps): ReactEle
   }));
   const inert = Platform.OS === 'web' && { inert: isAside };
   return (
-    <Animated.View aria-hidden={isAside} {...inert} style={[OWN_LAYER, isAside && styles.aside, slide]}>
+    <Animated.View
+      aria-hidden={isAside}
+      {...inert}
+      style={[OWN_LAYER, isAside && styles.aside, slide]}
+    >
       {children}
     </Animated.View>
   );

@@ -12,7 +12,7 @@ import { pacesFor } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/board';
 import { runInTheWay } from '@/domain/schedule/overview';
 import { dateText } from '@/i18n/phrases/dates';
-import { logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { dotted, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { size, space, usePalette } from '@/theme';
 
 import { DragHandle } from './drag/DragHandle';
@@ -61,10 +61,13 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
       <Entry
         disc={<SessionDisc session={session} />}
         title={title}
-        note={sessionSummary(session, units, pacesFor(context.journal))}
+        note={dotted(
+          session.status === 'done' && t('today.tag.done'),
+          sessionSummary(session, units, pacesFor(context.journal)),
+        )}
         tag={
           <>
-            <SessionTag session={session} />
+            {session.status !== 'done' && <SessionTag session={session} />}
             {isInConflict && <RatingPill rating="conflict" />}
           </>
         }

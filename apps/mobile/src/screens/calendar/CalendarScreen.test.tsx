@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,20 +7,24 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { build, weekEdits, weekIn } from '@/domain/builder/testing/athletes';
 import { civilDateOf, mondayOf, plusDays } from '@/domain/time/civil';
 import { i18n } from '@/i18n';
-import { shareFile } from '@/services/files';
-import { exportCalendar } from '@/store/calendarExport';
+import { calendarEvents } from '@/i18n/phrases/calendarEvents';
+import { calendarFile } from '@/services/calendarFile';
 import { useClock } from '@/store/clock';
+import { dayContext } from '@/store/day';
 import { useJournalStore } from '@/store/journal';
 import { openLocalAccount } from '@/store/testing/openLocalAccount';
 import { useToast } from '@/store/toast';
 
 import { CalendarScreen } from './CalendarScreen';
 
-jest.mock('@/services/files', () => ({ shareFile: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const { randomUUID, randomFillSync } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues: randomFillSync };
 });
+// Jest cannot load nanoid's phone build, an ES module. Like it, this one reads the global.
+jest.mock('nanoid', () => ({
+  nanoid: () => globalThis.crypto.getRandomValues(new Uint8Array(21)).join(''),
+}));
 
 const MONDAY = mondayOf(civilDateOf(new Date()));
 const WEEK = ['squat', 'interval', '', '', '', 'easy', 'long'];
@@ -33,7 +37,9 @@ const savedWeek = (): string[] => weekIn(useJournalStore.getState().journal, MON
 
 async function moveSquatTo(weekday: string): Promise<void> {
   await userEvent.press(screen.getByRole('button', { name: 'Move Squat' }));
-  await userEvent.press(screen.getAllByRole('button', { name: new RegExp(`^${weekday} `) }).at(-1)!);
+  await userEvent.press(
+    screen.getAllByRole('button', { name: new RegExp(`^${weekday} `) }).at(-1)!,
+  );
 }
 
 beforeEach(async () => {
@@ -74,13 +80,12 @@ test('the month names each week and its totals', async () => {
   expect(screen.getByText('0 of 24 km · 0 of 1 lift')).toBeOnTheScreen();
 });
 
-test('the export gives one all-day event for each session, on a phone with no global crypto', async () => {
+test('the export gives one all-day event for each session, on a phone with no global crypto', () => {
   const crypto = Object.getOwnPropertyDescriptor(globalThis, 'crypto')!;
   Reflect.deleteProperty(globalThis, 'crypto');
-  await act(exportCalendar);
+  const text = calendarFile('Marathon plan', calendarEvents(dayContext()));
   Object.defineProperty(globalThis, 'crypto', crypto);
 
-  const [{ text }] = jest.mocked(shareFile).mock.lastCall!;
   const sessions = useJournalStore.getState().journal.PlannedSession;
   expect(new Set(text.match(/^UID:.*/gm)).size).toBe(sessions.length);
   expect(text).toContain(`DTSTART;VALUE=DATE:${MONDAY.replaceAll('-', '')}`);

@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import type { DateArray } from 'ics';
+import { createEvents, type DateArray } from 'ics';
 
 import { plusDays } from '@/domain/time/civil';
 import type { CalendarEvent } from '@/i18n/phrases/calendarEvents';
@@ -10,14 +10,10 @@ const PRODUCT_ID = 'running-lifting-training';
 
 const dateParts = (date: CivilDate): DateArray => date.split('-').map(Number) as DateArray;
 
-/** The text of an .ics file. The library is large, so it stays out of start-up. */
-export async function calendarFile(
-  name: string,
-  events: readonly CalendarEvent[],
-): Promise<string> {
+/** The text of an .ics file. */
+export function calendarFile(name: string, events: readonly CalendarEvent[]): string {
   // It draws a random id for every event, even for one that has its own.
   provideRandomValues();
-  const { createEvents } = await import('ics');
   const { error, value } = createEvents(
     events.map(({ id, date, title, lines }) => ({
       uid: `${id}@${PRODUCT_ID}`,

@@ -57,7 +57,7 @@ function HeldSession({
         <View
           style={[
             styles.outline,
-OWN_LAYER,
+            OWN_LAYER,
             {
               left: target.left - stage.left,
               top: target.top - stage.top,
