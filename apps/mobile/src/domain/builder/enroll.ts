@@ -10,8 +10,7 @@ import {
 
 import type { Journal, Saved } from '../journal/journal';
 import { liftsPerWeekOptions } from '../lifting/rotation';
-import { planFits, raceDateProblem, weekOneOf, weeksLeftFor } from '../running/fit';
-import { hasRaced } from '../running/results';
+import { isUnderWayFor, planFits, raceDateProblem, weekOneOf, weeksLeftFor } from '../running/fit';
 import { conflictsIn } from '../schedule/conflicts';
 import { taperFor } from '../schedule/liftTaper';
 import type { Placed } from '../schedule/placed';
@@ -46,9 +45,9 @@ function requestProblem(journal: Journal, request: BuildRequest): BuildProblem |
   if (plan.distance !== race.distance) return { code: 'wrongDistance', distance: race.distance };
 
   // An athlete who is already in training for the distance joins a plan part-way.
-  const isInTraining =
-    current?.distance === race.distance && (!isNewDate || !hasRaced(journal, current, today));
-  if (!isInTraining && !planFits(plan, race.date, today)) {
+  const isSameRace = !isNewDate && current?.distance === race.distance;
+  const joins = isSameRace || isUnderWayFor(journal, today, race.distance);
+  if (!joins && !planFits(plan, race.date, today)) {
     return { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
   }
   const options = liftsPerWeekOptions(liftProgram);
