@@ -3,10 +3,17 @@ import type { Page } from '@playwright/test';
 import { addReadings } from '@/domain/readings/edits';
 import { plusDays } from '@/domain/time/civil';
 
-import { expect, expectAccessible, MONDAY, morningOf, openTab, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  group,
+  MONDAY,
+  morningOf,
+  openTab,
+  test,
+} from './support';
 
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const ring = (page: Page, score: number) =>
   page.getByRole('img', { name: `Recovery score ${score} of 100` });
 

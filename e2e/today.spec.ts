@@ -166,6 +166,24 @@ test('an illness clears its days, then ramps back', async ({ page, openAthlete }
   await expect(group(page, 'Run')).toContainText('Lighter while you ramp back.');
 });
 
+test('an illness that lingers is lengthened, and its ramp with it', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: HARD_DAY, lived: true });
+  await page.getByRole('button', { name: 'I’m ill' }).click();
+  await button(page, 'Update my plan').click();
+  await expect(hero(page)).toContainText('Get well first');
+  await page.clock.fastForward(3 * DAY_MS);
+  await expect(hero(page)).toContainText('Ramping back, day 1 of 3');
+
+  await page.getByRole('button', { name: 'I’m still ill' }).click();
+  await expect(group(page, 'What changes')).toContainText('Then 6 days to ramp back');
+  await button(page, 'Update my plan').click();
+  await expect(hero(page)).toContainText('Get well first');
+  await expect(page.getByRole('button', { name: /^Illness/ })).toHaveCount(1);
+});
+
 test('the week in review covers both sports', async ({ page, openAthlete }) => {
   await openAthlete({ today: plusDays(MONDAY, 56), lived: true });
   await button(page, 'Week in review').click();

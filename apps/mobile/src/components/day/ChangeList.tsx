@@ -18,7 +18,9 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
           accessible
           role="img"
           aria-label={t('today.session.change', { ...line })}
-          align="flex-start"
+          gap="none"
+          wrap
+          style={styles.line}
         >
           <Txt style={styles.label}>{line.label}</Txt>
           <Row gap="none" wrap style={styles.figures}>
@@ -35,7 +37,9 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
-  figures: { maxWidth: '84%', justifyContent: 'flex-end', columnGap: space.hair },
+  // Figures that do not fit beside their label go under it.
+  line: { columnGap: space.tight },
+  label: { flexShrink: 1 },
+  figures: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', columnGap: space.hair },
   before: { textDecorationLine: 'line-through' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { workloadOf } from '@/domain/day/day';
 import type { TrainingDay } from '@/domain/day/types';
 import { carbLoading } from '@/domain/nutrition/carbLoading';
+import { offPlanKcal } from '@/domain/nutrition/offPlan';
 import { trainingKcal } from '@/domain/nutrition/targets';
 import { groupedText } from '@/i18n/phrases/measures';
 
@@ -27,6 +28,7 @@ export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
     [t('today.fuel.fat'), grams(fatG)],
   ] as const;
   const forTraining = trainingKcal(weightKg, workloadOf(day.sessions));
+  const offPlan = offPlanKcal(day, weightKg);
   const loading = carbLoading(day.position, weightKg);
   return (
     <Card title={t('today.fuel.title')}>
@@ -42,6 +44,14 @@ export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
           kcal: groupedText(forTraining),
         })}
       </Txt>
+      {offPlan && (
+        <Notice
+          glyph="restaurant-outline"
+          message={t(offPlan > 0 ? 'today.fuel.didMore' : 'today.fuel.didLess', {
+            kcal: groupedText(Math.abs(offPlan)),
+          })}
+        />
+      )}
       {loading && (
         <Notice
           glyph="restaurant-outline"

@@ -12,9 +12,9 @@ import { corner, space, themedStyles } from '@/theme';
 
 import { ExerciseList } from '../lifting/ExerciseList';
 import { RunBreakdown } from '../running/RunBreakdown';
-import { Card, Column, Notice, Row, Txt } from '../ui';
+import { Card, Column, Notice, Txt } from '../ui';
 import { ChangeList } from './ChangeList';
-import { SessionDisc, SessionTag } from './SessionMarks';
+import { SessionHeading } from './SessionMarks';
 
 interface Props {
   session: DaySession;
@@ -61,19 +61,12 @@ export function SessionDetail({ session, paces, units, children }: Props): React
   const hasSummary = isOver || session.kind === 'lift';
   return (
     <Card role="group" aria-label={t(`today.session.${session.kind}`)}>
-      <Row gap="snug">
-        <SessionDisc session={session} />
-        <Column grow gap="none">
-          <Txt as="lead" role="heading" aria-level={2}>
-            {name}
-          </Txt>
-          {hasSummary && <Txt ink="muted">{sessionSummary(session, units)}</Txt>}
-          {movedFrom && movedFrom !== session.date && (
-            <Txt as="note">{t('today.session.movedFrom', { day: dateText(movedFrom) })}</Txt>
-          )}
-        </Column>
-        <SessionTag session={session} />
-      </Row>
+      <SessionHeading session={session} name={name}>
+        {hasSummary && <Txt ink="muted">{sessionSummary(session, units)}</Txt>}
+        {movedFrom && movedFrom !== session.date && (
+          <Txt as="note">{t('today.session.movedFrom', { day: dateText(movedFrom) })}</Txt>
+        )}
+      </SessionHeading>
       <Differences session={session} units={units} />
       {!isOver && <Prescription session={session} paces={paces} units={units} />}
       {children}

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DaySession } from '@/domain/day/types';
+import { space } from '@/theme';
 
-import { Disc, Pill, type Glyph } from '../ui';
+import { Column, Disc, Pill, Row, Txt, type Glyph } from '../ui';
 
 interface Props {
   session: DaySession;
@@ -38,3 +40,30 @@ export function SessionTag({ session }: Props): ReactElement | null {
   }
   return reliefs[0] ? <Pill hue="amber" label={t(`today.tag.${reliefs[0]}`)} /> : null;
 }
+
+/** A session's name and tag, over lines that have the whole width to themselves. */
+export function SessionHeading({
+  session,
+  name,
+  children,
+}: Props & { name: string; children: ReactNode }): ReactElement {
+  return (
+    <Row gap="snug">
+      <SessionDisc session={session} />
+      <Column grow gap="none">
+        <Row spread wrap gap="none" style={styles.title}>
+          <Txt as="lead" role="heading" aria-level={2} style={styles.name}>
+            {name}
+          </Txt>
+          <SessionTag session={session} />
+        </Row>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { columnGap: space.tight },
+  name: { flexShrink: 1 },
+});

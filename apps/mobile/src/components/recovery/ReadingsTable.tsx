@@ -21,7 +21,11 @@ export function ReadingsTable({ label, days }: Props): ReactElement {
     <Row key={key} role="row" gap="hair">
       {texts.map((text, index) => (
         <View key={index} role={isHead ? 'columnheader' : 'cell'} style={{ flex: WIDTHS[index] }}>
-          <Txt as={isHead ? 'label' : 'plain'} style={index > 0 && styles.figure}>
+          <Txt
+            as={isHead ? 'label' : 'plain'}
+            maxFontSizeMultiplier={1.2}
+            style={index > 0 && styles.figure}
+          >
             {text}
           </Txt>
         </View>

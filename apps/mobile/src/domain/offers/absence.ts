@@ -26,6 +26,15 @@ export function newAbsence(
   return { id, reason, from: today, to: plusDays(today, USUAL_DAYS - 1), mode: 'clear' };
 }
 
+/** An illness that ended yesterday. Ill again today is the same one, and earns its longer ramp. */
+export const illnessJustEnded = (journal: Journal, today: CivilDate): Saved<Absence> | undefined =>
+  journal.Absence.find(({ reason, to }) => reason === 'ill' && to === plusDays(today, -1));
+
+export const lengthened = (absence: Saved<Absence>): Saved<Absence> => ({
+  ...absence,
+  to: plusDays(absence.to, USUAL_DAYS),
+});
+
 /** A first day that passes the last takes it along. */
 export const withFirstDay = (absence: Saved<Absence>, from: CivilDate): Saved<Absence> => ({
   ...absence,

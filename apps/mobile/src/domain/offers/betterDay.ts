@@ -8,6 +8,7 @@ import { isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
 import { datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
 import type { Remedy } from './types';
+import { surpriseOn } from './unplanned';
 
 /** Closer to the race than this, making a session up costs more than it gives. */
 const DAYS_CLEAR_OF_RACE = { long: 7, other: 4 };
@@ -19,6 +20,7 @@ interface Candidate {
   to: CivilDate;
   edits: Edit[];
   cost: number;
+  shared?: DaySession;
 }
 
 function isUsable(context: DayContext, session: DaySession, date: CivilDate): boolean {
@@ -26,9 +28,11 @@ function isUsable(context: DayContext, session: DaySession, date: CivilDate): bo
   const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
   const isRed = recovery?.state === 'scored' && recovery.band === 'red';
   const daysToRace = position?.daysToRace ?? Infinity;
+  const loadsLegs = isKeySession(session.planned) || session.planned.lowerBody;
   return (
     !disruption &&
     !isRed &&
+    !(loadsLegs && surpriseOn(context, plusDays(date, -1))) &&
     !extraLogs.some(({ kind }) => kind === session.kind) &&
     daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other']
   );
@@ -61,15 +65,16 @@ function weigh(context: DayContext, session: DaySession, to: CivilDate): Candida
   const hasKeyRun = present.some(({ planned }) => isKeySession(planned));
   if (session.kind === 'lift' && (move.verdict !== 'clear' || hasKeyRun)) return null;
 
+  const shared = present.find(({ kind }) => kind !== session.kind);
   const costs = [
     move.advice.includes('legsBeforeKeyRun') && COST.legsBefore,
     move.verdict === 'relocated' && COST.liftMoves,
     session.date === today && daysBetween(today, to) === 1 && COST.dayAfterRed,
     inTheWay && COST.displacesRun,
-    present.some(({ kind }) => kind !== session.kind) && COST.doubleDay,
+    shared && COST.doubleDay,
   ];
   const cost = costs.reduce<number>((sum, each) => sum + (each || 0), 0);
-  return { to, edits: [...room, ...move.edits], cost };
+  return { to, edits: [...room, ...move.edits], cost, shared };
 }
 
 /** The best later day of its week for a session of today, or for a missed one. None if none is good. */
@@ -80,5 +85,5 @@ export function betterDay(context: DayContext, session: DaySession): Remedy[] {
     .filter((date) => isUsable(context, session, date))
     .flatMap((date) => weigh(context, session, date) ?? [])
     .sort((a, b) => a.cost - b.cost);
-  return best ? [{ kind: 'move', to: best.to, edits: best.edits }] : [];
+  return best ? [{ kind: 'move', to: best.to, edits: best.edits, shared: best.shared }] : [];
 }

@@ -1,7 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
 import { isOpen } from '../day/choices';
-import { dayOf } from '../day/day';
+import { daySessionOf } from '../day/day';
 import type { DayContext, DayRun } from '../day/types';
 import type { Journal } from '../journal/journal';
 import { calendarOf } from '../schedule/timeline';
@@ -42,28 +42,39 @@ const daysBefore = (date: CivilDate, days: number): DateSpan => ({
   to: plusDays(date, -1),
 });
 
+const longestRun = (journal: Journal, span: DateSpan): number =>
+  Math.max(0, ...kmRun(journal, span));
+
 /** What was missed lately, if it bears on the next long run. */
-export function trainingGap({
-  journal,
-  today,
-}: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
+export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
+  const { journal, today } = context;
   const [week, month] = [daysBefore(today, 7), daysBefore(today, MEMORY_DAYS)];
   const runs = calendarOf(journal)
     .filter((session) => session.kind === 'run')
     .filter((run) => isWithin(run.date, month));
-  const lastLong = runs.findLast((run) => run.detail.type === 'long');
+  const longRuns = runs.filter((run) => run.detail.type === 'long');
+  const lastLong = longRuns.at(-1);
   if (!lastLong) return null;
 
+  // A run that was cleared on purpose is not one whose log was forgotten.
+  const unlogged = (id: string): string | undefined => {
+    const session = daySessionOf(context, id);
+    return session?.log || session?.cleared ? undefined : id;
+  };
+
   const weekKm = sum(runs.filter((run) => run.date >= week.from).map((run) => run.detail.km));
-  const begun = journal.SessionLog.some((log) => log.plannedSessionId === lastLong.id);
-  const unloggedId = begun ? undefined : lastLong.id;
   if (sum(kmRun(journal, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
-    return { cause: 'missedWeek', unloggedId };
+    return { cause: 'missedWeek', unloggedId: unlogged(lastLong.id) };
   }
   // It counts whichever day it was run on, and whether or not it was logged against the session.
-  const since = kmRun(journal, { from: plusDays(lastLong.date, -2), to: today });
-  if (Math.max(0, ...since) >= lastLong.detail.km * ENOUGH_OF_LONG_RUN) return null;
-  return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId };
+  // So an earlier miss stands until a later run covers it, which a cutback week's may not.
+  const missed = longRuns.findLast(
+    ({ date, detail }) =>
+      longestRun(journal, { from: plusDays(date, -2), to: today }) < detail.km * ENOUGH_OF_LONG_RUN,
+  );
+  if (!missed) return null;
+  const begun = !!daySessionOf(context, missed.id)?.log;
+  return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId: unlogged(missed.id) };
 }
 
 function safeDistance(cause: LongRunCap['cause'], longestKm: number, plannedKm: number): number {
@@ -79,16 +90,13 @@ export function longRunCap(context: DayContext): LongRunCap | null {
   const next = calendarOf(journal).find(
     (each) => each.kind === 'run' && each.detail.type === 'long' && isWithin(each.date, soon),
   );
-  const session = next && dayOf(context, next.date).sessions.find(({ id }) => id === next.id);
+  const session = next && daySessionOf(context, next.id);
   if (session?.kind !== 'run' || !isOpen(session) || session.reliefs.includes('capped'))
     return null;
   const gap = trainingGap(context);
   if (!gap) return null;
 
-  const longestKm = Math.max(
-    0,
-    ...kmRun(journal, { ...daysBefore(today, MEMORY_DAYS), to: today }),
-  );
+  const longestKm = longestRun(journal, { ...daysBefore(today, MEMORY_DAYS), to: today });
   const safeKm = safeDistance(gap.cause, longestKm, session.run.km);
   const unit = unitsOf(journal.User[0]).distance;
   const capKm = toKm(Math.floor(fromKm(Math.max(safeKm, SHORTEST_CAP_KM), unit) * 2) / 2, unit);

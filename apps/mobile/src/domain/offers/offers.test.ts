@@ -1,5 +1,10 @@
+import { LIFT_PROGRAM_IDS } from '@rlt/records';
+
+import { allRunPlans } from '@/data/runPlans';
+import { offerWords } from '@/i18n/phrases/offers';
+
 import { setAdjustmentUndone } from '../day/choices';
-import { dayOf } from '../day/day';
+import { dayOf, daySessionOf } from '../day/day';
 import { stateOf } from '../day/state';
 import {
   absent,
@@ -21,9 +26,10 @@ import {
 import type { DayContext } from '../day/types';
 import { invertEdits } from '../journal/journal';
 import { addReadings } from '../readings/edits';
-import { conflictsIn } from '../schedule/conflicts';
+import { conflictsIn, isKeySession } from '../schedule/conflicts';
 import { calendarOf } from '../schedule/timeline';
-import { datesIn, weekOf } from '../time/civil';
+import { datesIn, plusDays, weekOf } from '../time/civil';
+import { unitsOf } from '../units/units';
 import { declineOffer, offersFor, reportSoreLegs } from './offers';
 import { previewOf, sessionsIn, withEdits } from './preview';
 import { soreOffers } from './today';
@@ -64,6 +70,44 @@ describe('on a red day', () => {
     expect(runOn(after, dayIn(5, FRI)).run).toEqual(runOn(tuesday).run);
     expect(kindsOf(after)).toEqual([]);
   });
+
+  it('says that the move makes a double day', () => {
+    const units = unitsOf(red.journal.User[0]);
+    expect(offerWords(offerOf(red, 'lostWorkout'), red.today, units).message).toContain(
+      'That makes it a double day (Deadlift)',
+    );
+  });
+
+  it.each(LIFT_PROGRAM_IDS)(
+    'never rescues into a clash, in any full plan with %s',
+    (liftProgram) => {
+      let rescues = 0;
+      for (const { id: planId } of allRunPlans().filter(({ weeks }) => weeks >= 8)) {
+        const start = athleteOn(dayIn(4, MON), { planId, liftProgram });
+        const clashes = ({ journal }: DayContext): number => {
+          const keyDays = calendarOf(journal).filter(isKeySession);
+          const inARow = keyDays.filter(
+            ({ date }, i) => date <= plusDays(keyDays[i - 1]?.date ?? '2000-01-01', 1),
+          );
+          return inARow.length + conflictsIn(calendarOf(journal)).length;
+        };
+        for (const { date, id, planned } of sessionsIn(start, weekOf(start.today))) {
+          if (!planned.isHard) continue;
+          const morning = waking('red', { ...start, today: date });
+          for (const { edits } of offerOf(morning, 'lostWorkout').remedies) {
+            const after = withEdits(morning, edits);
+            expect(clashes(after)).toBeLessThanOrEqual(clashes(morning));
+            expect(daySessionOf(after, id)).toMatchObject({
+              run: planned.detail,
+              status: 'planned',
+            });
+            rescues++;
+          }
+        }
+      }
+      expect(rescues).toBeGreaterThan(0);
+    },
+  );
 
   it('swaps it with an easy run when that day is the best left', () => {
     const start = trained(athleteOn(dayIn(5, TUE), { planId: 'm-advanced-18' }));
@@ -134,6 +178,23 @@ describe('after missed training', () => {
     expect(kindsOf(trained(athleteOn(dayIn(6, MON)), [dayIn(5, TUE)]))).toEqual([]);
   });
 
+  it('lets a missed workout go once a hard extra run has taken its place', () => {
+    const missed = trained(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
+    expect(kindsOf(missed)).toEqual(['missed']);
+    const late = runLogged(dayIn(5, WED), { km: 8, effort: 8 });
+    expect(kindsOf(withEdits(missed, [late]))).toEqual([]);
+  });
+
+  it('still caps the long run after the cutback that follows an illness', () => {
+    const flu = { from: dayIn(9, TUE), to: dayIn(9, SUN) };
+    const ill = absent(athleteOn(dayIn(11, TUE)), { reason: 'ill', mode: 'clear', ...flu });
+    const back = trained(ill, datesIn(flu));
+    expect(offerOf(back, 'cap')).toMatchObject({ cause: 'missedLongRun', unloggedId: undefined });
+    const longestKm = Math.max(...[7, 8, 10].map((week) => runOn(back, dayIn(week, SUN)).run.km));
+    const { run } = runOn(take(back, 'cap', 'cap'), dayIn(11, SUN));
+    expect(run.km).toBeLessThanOrEqual(longestKm * 1.1);
+  });
+
   it('offers a missed lift once, and never on the day of a key run', () => {
     const pressMissed = trained(athleteOn(dayIn(5, TUE)), [dayIn(5, MON)]);
     expect(liftOn(take(pressMissed, 'missed', 'move'), dayIn(5, WED)).sets[0]?.exercise).toBe(
@@ -170,7 +231,8 @@ describe('after missed training', () => {
 
   it('counts a long run that was logged as an extra run', () => {
     const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
-    const { km } = runOn(missed, dayIn(6, SUN)).run;
+    const { km } = runOn(missed, dayIn(5, SUN)).run;
+    expect(kindsOf(missed)).toEqual(['cap']);
     expect(kindsOf(withEdits(missed, [runLogged(dayIn(6, SAT), { km })]))).toEqual([]);
   });
 });

@@ -1,16 +1,18 @@
+import type { CivilDate } from '@rlt/records';
+
 import { amendNote, choose, noteOn } from '../day/choices';
 import { dayOf } from '../day/day';
 import type { DayContext } from '../day/types';
 import type { Edit } from '../journal/journal';
 import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/placed';
-import { mondayOf, plusDays } from '../time/civil';
+import { datesIn, mondayOf, plusDays } from '../time/civil';
 import { betterDay } from './betterDay';
 import { longRunCap, trainingGap } from './longRunCap';
 import { sessionsIn } from './preview';
 import { rescueOffers, restOffers } from './today';
 import type { Offer } from './types';
-import { conflictOffers } from './unplanned';
+import { conflictOffers, surpriseOn } from './unplanned';
 
 /** No offer outlives this, so older refusals need not be read. */
 const OFFER_DAYS = 7;
@@ -32,8 +34,13 @@ function missedOffers(context: DayContext): Offer[] {
     .filter(({ status, cleared, reliefs }) => status === 'skipped' && !cleared && !reliefs.length)
     .filter(({ date, kind }) => !dayOf(context, date).extraLogs.some((log) => log.kind === kind))
     .reverse();
+  // A hard or long run since then has made up for it, whichever way it was logged.
+  const isMadeUp = (from: CivilDate): boolean =>
+    datesIn({ from, to: today }).some((date) => surpriseOn(context, date));
   return [
-    ...missed.filter(({ planned }) => isKeySession(planned) && !isRace(planned)),
+    ...missed.filter(
+      ({ planned, date }) => isKeySession(planned) && !isRace(planned) && !isMadeUp(date),
+    ),
     ...missed.filter(({ kind, date }) => kind === 'lift' && date === yesterday),
   ].flatMap((session): Offer[] => {
     const remedies = betterDay(context, session);

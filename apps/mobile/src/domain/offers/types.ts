@@ -5,9 +5,9 @@ import type { Edit, Saved } from '../journal/journal';
 import type { RestAdvice } from '../recovery/remarks';
 import type { LongRunCap } from './longRunCap';
 
-/** One thing that the athlete can say yes to. */
+/** One thing that the athlete can say yes to. `shared` is the other sport's session on that day. */
 export type Remedy = { edits: Edit[] } & (
-  { kind: 'move'; to: CivilDate } | { kind: 'cut' | 'cap' | 'ease' | 'rest' }
+  { kind: 'move'; to: CivilDate; shared?: DaySession } | { kind: 'cut' | 'cap' | 'ease' | 'rest' }
 );
 
 export type Situation =

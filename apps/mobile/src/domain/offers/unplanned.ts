@@ -18,7 +18,7 @@ const wasHardOrLong = ({ run }: RunLog, plannedKm = 0): boolean =>
   (run.durationSec >= LONG.leastSec && run.km >= plannedKm * LONG.ofPlanned);
 
 /** An extra run, or an easy one that turned into more. A planned key run has had its warning. */
-function surpriseOn(context: DayContext, date: CivilDate): Saved<RunLog> | undefined {
+export function surpriseOn(context: DayContext, date: CivilDate): Saved<RunLog> | undefined {
   const { sessions, extraLogs } = dayOf(context, date);
   if (sessions.some(({ planned, log }) => log && isKeySession(planned))) return undefined;
   const overrun = sessions

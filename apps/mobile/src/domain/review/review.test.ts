@@ -4,6 +4,7 @@ import {
   absent,
   athleteOn,
   dayIn,
+  liftOn,
   MON,
   runLogged,
   runOn,
@@ -15,6 +16,7 @@ import {
   WED,
 } from '../day/testing/scenes';
 import { applyEdits, put, type Edit } from '../journal/journal';
+import { liftEdit, startLift } from '../logging/liftLog';
 import { withEdits } from '../offers/preview';
 import { reviewLoad } from './load';
 import { strengthTrends } from './strength';
@@ -28,6 +30,19 @@ function lifted(date: string, sets: LoggedSet[], neutral = false): Edit {
 }
 
 const squat = (kg: number, rpe?: number): LoggedSet => ({ exercise: 'squat', reps: 6, kg, rpe });
+
+it('counts a lift that was left unfinished as done, once its day is over', () => {
+  const monday = athleteOn(dayIn(1, MON));
+  const start = { id: derivedId('SessionLog', 'open'), date: monday.today };
+  const log = startLift(monday.journal, liftOn(monday), start);
+  const begun = withEdits(monday, [liftEdit({ ...log, sets: [squat(60)] })]);
+  expect(tallyWeek(begun, begun.today)).toMatchObject({ left: 7, lifts: { done: 0 } });
+  expect(tallyWeek({ ...begun, today: dayIn(1, TUE) }, begun.today)).toMatchObject({
+    sessions: { planned: 7, done: 1 },
+    left: 6,
+    lifts: { done: 1 },
+  });
+});
 
 it('sets planned against done, counting an extra run and leaving out a cleared day', () => {
   const lived = trained(athleteOn(dayIn(2, SUN)), [dayIn(2, THU), dayIn(2, SAT)]);

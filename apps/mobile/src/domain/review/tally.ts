@@ -1,8 +1,10 @@
 import type { CivilDate, SessionLog } from '@rlt/records';
 
-import { dayOf, workloadOf } from '../day/day';
-import type { DayContext, DaySession, TrainingDay } from '../day/types';
-import { datesIn, mondayOf, plusDays, weekOf } from '../time/civil';
+import { workloadOf } from '../day/day';
+import type { DayContext, TrainingDay } from '../day/types';
+import { isUnderWay } from '../lifting/history';
+import { daysOfWeek } from '../schedule/overview';
+import { mondayOf, plusDays } from '../time/civil';
 
 export interface Amount {
   planned: number;
@@ -29,27 +31,26 @@ const logsOf = (day: TrainingDay): SessionLog[] => [
 ];
 
 export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
-  const days = datesIn(weekOf(date)).map((each) => dayOf(context, each));
+  const days = daysOfWeek(context, date);
   const sessions = days.flatMap((day) => day.sessions).filter(({ cleared }) => !cleared);
   const logs = days.flatMap(logsOf);
   const runLogs = logs.filter((log) => log.kind === 'run');
   const liftLogs = logs.filter((log) => log.kind === 'lift');
   const plannedRuns = sessions.filter(({ kind }) => kind === 'run').length;
   const { runKm, liftSets } = workloadOf(sessions);
-  const count = (...statuses: DaySession['status'][]): number =>
-    sessions.filter(({ status }) => statuses.includes(status)).length;
+  const isOver = (log: SessionLog): boolean =>
+    log.kind === 'run' || !isUnderWay(log, context.today);
+  const done = sessions.filter(({ log }) => log && isOver(log)).length;
+  const skipped = sessions.filter(({ status }) => status === 'skipped').length;
   return {
     days,
-    sessions: { planned: sessions.length, done: count('done') },
-    skipped: count('skipped'),
-    left: count('planned', 'started'),
+    sessions: { planned: sessions.length, done },
+    skipped,
+    left: sessions.length - done - skipped,
     eased: sessions.filter(({ log }) => log?.adjustment === 'eased').length,
     runs: { planned: plannedRuns, done: runLogs.length },
     km: { planned: runKm, done: runLogs.reduce((km, log) => km + log.run.km, 0) },
-    lifts: {
-      planned: sessions.length - plannedRuns,
-      done: liftLogs.filter((log) => !log.inProgress).length,
-    },
+    lifts: { planned: sessions.length - plannedRuns, done: liftLogs.filter(isOver).length },
     sets: { planned: liftSets, done: liftLogs.reduce((sets, log) => sets + log.sets.length, 0) },
   };
 }

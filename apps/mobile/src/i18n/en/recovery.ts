@@ -209,7 +209,7 @@ export const recovery = {
       tooManyRows: 'That file has over {{rows}} rows. Export a shorter period.',
       empty: 'That file is empty. Export it again.',
       noHeadings:
-        'No row of headings was found. Use a CSV (UTF-8) file with a date column and at least one of hrvMs, restingHr and sleepMin, or a Whoop or Oura export.',
+        'No row of headings was found. Use a CSV file with a date column and at least one of hrvMs, restingHr and sleepMin, or a Whoop or Oura export.',
       noDays: 'That file has headings, but no days that can be used under them.',
       openQuote: 'Row {{row}} has a quotation mark that is not closed. Fix it and try again.',
       dateOrder:

@@ -4,6 +4,7 @@ export const todayOffers = {
   gotIt: 'Got it',
   didIt: 'I did it',
   cleared: 'Left out',
+  doubleDay: 'That makes it a double day ({{name}}): run first, lift six hours later.',
   remedy: {
     move: 'Move to {{day}}',
     cut: 'Cut to 70%',
@@ -55,8 +56,8 @@ export const todayOffers = {
   },
   cap: {
     title: 'Shorten {{day}}’s long run?',
-    missedLongRun: 'You missed the last long run.',
-    shortLongRun: 'The last long run was shorter than planned.',
+    missedLongRun: 'A recent long run did not happen.',
+    shortLongRun: 'A recent long run was shorter than planned.',
     missedWeek: 'You ran little this past week.',
     longest: 'Your longest in four weeks is {{distance}}.',
     noRuns: 'No run is logged in the last four weeks.',

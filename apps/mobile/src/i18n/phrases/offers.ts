@@ -24,11 +24,12 @@ export const remedyLabel = (remedy: Remedy, today: CivilDate): string =>
 export const remedyDoneText = (remedy: Remedy, today: CivilDate): string =>
   t(`today.offer.done.${remedy.kind}`, { day: remedyDay(remedy, today) });
 
-export function offerWords(
-  offer: Offer,
-  today: CivilDate,
-  units: Units,
-): { title: string; message: string } {
+interface OfferWords {
+  title: string;
+  message: string;
+}
+
+function situationWords(offer: Offer, today: CivilDate, units: Units): OfferWords {
   const move = offer.remedies.find((remedy) => remedy.kind === 'move');
   const day = remedyDay(move, today);
   const line = move ? 'message' : 'noDay';
@@ -79,6 +80,14 @@ export function offerWords(
       };
     }
   }
+}
+
+/** A move that makes a double day says so, as its preview lists only what changes. */
+export function offerWords(offer: Offer, today: CivilDate, units: Units): OfferWords {
+  const { title, message } = situationWords(offer, today, units);
+  const shared = offer.remedies.find((remedy) => remedy.kind === 'move')?.shared;
+  const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
+  return { title, message: double ? `${message} ${double}` : message };
 }
 
 /** The preview of one session: where it goes, that it is left out, or how it gets lighter. */

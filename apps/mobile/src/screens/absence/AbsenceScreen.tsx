@@ -9,6 +9,7 @@ import {
   ABSENCE_LIMITS,
   absenceProblem,
   endAbsence,
+  lengthened,
   newAbsence,
   removeAbsence,
   saveAbsence,
@@ -25,17 +26,18 @@ import { AbsencePreview } from './AbsencePreview';
 const REASONS = ['ill', 'away'] as const;
 const MODES = ['clear', 'lighten'] as const;
 
-/** `/absence?reason=ill` starts one, and `/absence?id=…` edits one. */
+/** `/absence?reason=ill` starts one, `?id=…` edits one, and `&longer=1` adds days to it. */
 export function AbsenceScreen(): ReactElement {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ id?: string; reason?: string }>();
+  const params = useLocalSearchParams<{ id?: string; reason?: string; longer?: string }>();
   const context = useDayContext();
   const { journal, today } = context;
   const id = useNewId();
   const [saved] = useState(() => journal.Absence.find((each) => each.id === params.id));
-  const [draft, setDraft] = useState(
-    () => saved ?? newAbsence(id, params.reason === 'away' ? 'away' : 'ill', today),
-  );
+  const [draft, setDraft] = useState(() => {
+    if (saved) return params.longer ? lengthened(saved) : saved;
+    return newAbsence(id, params.reason === 'away' ? 'away' : 'ill', today);
+  });
   const [saving, setSaving] = useState(false);
   const change = (part: Partial<Absence>): void => setDraft({ ...draft, ...part });
   const problem = absenceProblem(draft, today, saved?.from);
@@ -100,7 +102,7 @@ export function AbsenceScreen(): ReactElement {
         <Notice tone="warning" message={t('today.absence.illLighten')} />
       )}
       {!problem && <AbsencePreview context={context} absence={draft} />}
-      {saved && saved.to < today && (
+      {saved && saved.to < today && draft.to < today && (
         <Button
           kind="outline"
           label={t('today.absence.endRamp')}

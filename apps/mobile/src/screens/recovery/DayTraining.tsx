@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '@/components/day/ChangeList';
-import { SessionDisc, SessionTag } from '@/components/day/SessionMarks';
-import { Button, Card, Column, Row, Txt } from '@/components/ui';
+import { SessionHeading } from '@/components/day/SessionMarks';
+import { Button, Card, Column, Txt } from '@/components/ui';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDay } from '@/hooks/useDay';
-import { changeLines, reasonsText, sessionName } from '@/i18n/phrases/day';
+import { changeLines, reasonsText, sessionName, sessionSummary } from '@/i18n/phrases/day';
 
 interface Props {
   date: CivilDate;
@@ -27,16 +27,12 @@ export function DayTraining({ date, onOpen }: Props): ReactElement {
       {sessions.length === 0 && <Txt ink="muted">{t('recovery.history.noSessions')}</Txt>}
       {sessions.map((session) => {
         const lines = changeLines(session, units);
+        const why = session.cleared ? sessionSummary(session, units) : reasonsText(session);
         return (
           <Column key={session.id} gap="tight">
-            <Row gap="snug">
-              <SessionDisc session={session} />
-              <Column grow gap="none">
-                <Txt as="strong">{sessionName(session)}</Txt>
-                <Txt as="note">{reasonsText(session) || t('recovery.history.notAdjusted')}</Txt>
-              </Column>
-              <SessionTag session={session} />
-            </Row>
+            <SessionHeading session={session} name={sessionName(session)}>
+              <Txt as="note">{why || t('recovery.history.notAdjusted')}</Txt>
+            </SessionHeading>
             {lines.length > 0 && <ChangeList lines={lines} />}
           </Column>
         );

@@ -7,17 +7,18 @@ import { RecoverySummary } from '@/components/recovery/RecoverySummary';
 import { RemarkList } from '@/components/recovery/RemarkList';
 import { ScoreBreakdown } from '@/components/recovery/ScoreBreakdown';
 import { Button, Card, IconButton, Row, Sheet } from '@/components/ui';
-import { plusDays, type DateSpan } from '@/domain/time/civil';
+import { isWithin, plusDays, type DateSpan } from '@/domain/time/civil';
 import { useToday } from '@/hooks/useAthlete';
 import { useRecovery } from '@/hooks/useRecovery';
 import { dateText } from '@/i18n/phrases/dates';
 
+import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { DayTraining } from './DayTraining';
 
 interface Props {
   date: CivilDate;
-  /** The days that it can step through. */
-  span: DateSpan;
+  /** The days that it can step through, if any. */
+  span?: DateSpan;
   onPick: (date: CivilDate | null) => void;
 }
 
@@ -31,15 +32,19 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
     router.push({ pathname, params: { date } });
   }
 
-  const actions = (
-    <Row spread>
+  const stepper = (step: -1 | 1): ReactElement | undefined =>
+    span && (
       <IconButton
         filled
-        glyph="chevron-back"
-        label={t('recovery.history.dayBefore')}
-        disabled={date <= span.from}
-        onPress={() => onPick(plusDays(date, -1))}
+        glyph={step < 0 ? 'chevron-back' : 'chevron-forward'}
+        label={t(step < 0 ? 'recovery.history.dayBefore' : 'recovery.history.dayAfter')}
+        disabled={!isWithin(plusDays(date, step), span)}
+        onPress={() => onPick(plusDays(date, step))}
       />
+    );
+  const actions = (
+    <Row spread>
+      {stepper(-1)}
       {recovery.state !== 'denied' && (
         <Button
           grow
@@ -48,22 +53,21 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
           onPress={() => leaveFor('/readings')}
         />
       )}
-      <IconButton
-        filled
-        glyph="chevron-forward"
-        label={t('recovery.history.dayAfter')}
-        disabled={date >= span.to}
-        onPress={() => onPick(plusDays(date, 1))}
-      />
+      {stepper(1)}
     </Row>
   );
 
   return (
-    <Sheet title={dateText(date, 'long')} onClose={() => onPick(null)} actions={actions}>
+    <Sheet
+      title={dateText(date, 'long')}
+      onClose={() => onPick(null)}
+      actions={(span || recovery.state !== 'denied') && actions}
+    >
       <Card>
         <RecoverySummary recovery={recovery} isPast={isPast} />
         {readings && <ScoreBreakdown recovery={recovery} readings={readings} showSources />}
       </Card>
+      {recovery.state === 'denied' && <HealthAccessCard />}
       {!isPast && <RemarkList remarks={remarks} />}
       <DayTraining date={date} onOpen={() => leaveFor('/day/[date]')} />
     </Sheet>

@@ -47,7 +47,9 @@ export function WeekSoFar({ context, units }: DayProps): ReactElement {
     <Tile
       label={label}
       value={text(amount.done)}
-      note={t('today.week.of', { planned: text(amount.planned) })}
+      note={t(amount.planned ? 'today.week.of' : 'today.week.none', {
+        planned: text(amount.planned),
+      })}
     />
   );
   const review = (

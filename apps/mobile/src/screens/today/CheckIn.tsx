@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, ToggleRow } from '@/components/ui';
 import { noteOn } from '@/domain/day/choices';
 import type { DayContext } from '@/domain/day/types';
-import { currentAbsences } from '@/domain/offers/absence';
+import { currentAbsences, illnessJustEnded } from '@/domain/offers/absence';
 import { reportSoreLegs } from '@/domain/offers/offers';
 import { soreOffers } from '@/domain/offers/today';
 import { isWithin } from '@/domain/time/civil';
@@ -14,6 +13,7 @@ import { absenceText } from '@/i18n/phrases/absence';
 import { saveEdits } from '@/store/journal';
 
 import { OfferNotice } from './OfferNotice';
+import { openAbsence } from './routes';
 
 interface Props {
   context: DayContext;
@@ -30,7 +30,8 @@ export function CheckIn({ context, units }: Props): ReactElement {
   const absences = currentAbsences(journal, today);
   // An illness that is under way is lengthened from its own row, not reported again.
   const isIll = absences.some((each) => each.reason === 'ill' && isWithin(today, each));
-  const reasons = isIll ? (['away'] as const) : (['ill', 'away'] as const);
+  const lingering = isIll ? undefined : illnessJustEnded(journal, today);
+  const reasons = isIll || lingering ? (['away'] as const) : (['ill', 'away'] as const);
   return (
     <Card title={t('today.checkIn.title')}>
       <ToggleRow
@@ -42,6 +43,15 @@ export function CheckIn({ context, units }: Props): ReactElement {
         onChange={(on) => void saveEdits(reportSoreLegs(context, on))}
       />
       {offer && <OfferNotice context={context} offer={offer} units={units} />}
+      {lingering && (
+        <ListRow
+          glyph={ABSENCE_GLYPHS.ill}
+          hue="grey"
+          title={t('today.checkIn.stillIll')}
+          note={t('today.checkIn.stillIllNote')}
+          onPress={() => openAbsence({ id: lingering.id, longer: '1' })}
+        />
+      )}
       {reasons.map((reason) => (
         <ListRow
           key={reason}
@@ -49,7 +59,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
           hue="grey"
           title={t(`today.checkIn.${reason}`)}
           note={t(`today.checkIn.${reason}Note`)}
-          onPress={() => router.navigate({ pathname: '/absence', params: { reason } })}
+          onPress={() => openAbsence({ reason })}
         />
       ))}
       {absences.map((absence) => (
@@ -59,7 +69,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
           hue="amber"
           title={t(`today.absence.row.${absence.reason}`)}
           note={absenceText(absence)}
-          onPress={() => router.navigate({ pathname: '/absence', params: { id: absence.id } })}
+          onPress={() => openAbsence({ id: absence.id })}
         />
       ))}
     </Card>

@@ -40,13 +40,7 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           onPress={() => router.navigate('/readings')}
         />
       )}
-      {open && (
-        <RecoveryDaySheet
-          date={today}
-          span={{ from: today, to: today }}
-          onPick={(date) => setOpen(!!date)}
-        />
-      )}
+      {open && <RecoveryDaySheet date={today} onPick={(date) => setOpen(!!date)} />}
     </>
   );
 }

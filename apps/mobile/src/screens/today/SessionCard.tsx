@@ -80,7 +80,7 @@ export function SessionCard({ context, day, session, paces, units, onMove }: Pro
           />
         </Row>
       )}
-      {!log && !isRace(session.planned) && (
+      {!log && !isRace(session.planned) && session.cleared !== 'ill' && (
         <SessionLinks context={context} session={session} onMove={onMove} />
       )}
     </SessionDetail>

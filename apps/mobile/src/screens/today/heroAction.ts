@@ -35,7 +35,8 @@ export function heroAction(day: TrainingDay, state: DayState, comingOn?: CivilDa
 
   const absence = day.disruption?.absence;
   if (absence && (state === 'ill' || state === 'away')) {
-    const message = t(state === 'ill' ? 'today.saved.better' : 'today.saved.back');
+    const better = absence.from < day.date ? 'today.saved.better' : 'today.saved.neverIll';
+    const message = t(state === 'ill' ? better : 'today.saved.back');
     return {
       label: t(state === 'ill' ? 'today.action.feelBetter' : 'today.action.back'),
       onPress: () => void saveWithUndo(endAbsence(absence, day.date), message),

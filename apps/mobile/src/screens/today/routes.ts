@@ -1,4 +1,4 @@
-import type { CivilDate, SessionLog } from '@rlt/records';
+import type { Absence, CivilDate, SessionLog } from '@rlt/records';
 import { router } from 'expo-router';
 
 import type { Saved } from '@/domain/journal/journal';
@@ -14,3 +14,6 @@ export const openLog = ({ id, kind }: Saved<SessionLog>): void =>
 
 export const openDay = (date: CivilDate): void =>
   router.navigate({ pathname: '/day/[date]', params: { date } });
+
+export const openAbsence = (params: Pick<Absence, 'reason'> | { id: string; longer?: '1' }): void =>
+  router.navigate({ pathname: '/absence', params });

@@ -103,13 +103,25 @@ describe('a file as people save it', () => {
     expect(fileOf(oura)).toMatchObject({ format: 'oura', days });
   });
 
-  it('keeps the longer of two Whoop sleeps on one day', () => {
-    const text = lines(
-      'Wake onset,HRV,Asleep duration (min)',
-      '2026-03-12 06:00,60,440',
-      '2026-03-12 22:00,40,130',
-    );
-    expect(fileOf(text).days).toMatchObject([{ hrvMs: 60, sleepMin: 440 }]);
+  it('keeps the longer of two Whoop sleeps on one day, in either order, and says so', () => {
+    const head =
+      'Cycle start time,Heart rate variability (ms),Sleep onset,Wake onset,Sleep performance %,Light sleep duration (min),Sleep need (min),Asleep duration (min)';
+    const night = '2026-03-11 22:30,60,2026-03-11 22:30,2026-03-12 06:00,91,200,490,440';
+    const doze = '2026-03-12 19:40,40,2026-03-12 19:40,2026-03-12 22:00,27,90,480,130';
+    for (const rows of [
+      [night, doze],
+      [doze, night],
+    ]) {
+      expect(fileOf(lines(head, ...rows))).toMatchObject({
+        days: [{ date: '2026-03-12', hrvMs: 60, sleepMin: 440 }],
+        notes: [{ kind: 'repeated', row: rows.indexOf(doze) + 2 }],
+      });
+    }
+  });
+
+  it('reads a spreadsheet that was saved as Unicode text', () => {
+    const bytes = Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le');
+    expect(understandFile(bytes)).toMatchObject({ file: { days: DAYS, notes: [] } });
   });
 });
 

@@ -10,6 +10,16 @@ import { FILE_LIMITS, type FileAnswers, type FileOutcome, type FileProblem } fro
 export const sizeProblem = (bytes: number): FileProblem | null =>
   bytes > FILE_LIMITS.megabytes * 1024 * 1024 ? { kind: 'tooBig' } : null;
 
+/** Excel's "Unicode text" is UTF-16, which a phone's TextDecoder does not read. */
+function decode(bytes: Uint8Array): string {
+  if (bytes[0] !== 0xff || bytes[1] !== 0xfe) return new TextDecoder().decode(bytes);
+  let text = '';
+  for (let at = 2; at + 1 < bytes.length; at += 2) {
+    text += String.fromCharCode(bytes[at]! | (bytes[at + 1]! << 8));
+  }
+  return text;
+}
+
 function textsOf({ columns: { at }, headings, rows }: Table): RowTexts[] {
   return rows.map(({ row, cells }) => {
     const cell = (index: number | undefined): string => tidyCell(cells[index ?? -1]);
@@ -33,7 +43,7 @@ export function understandFile(
   answers: FileAnswers = {},
   today?: CivilDate,
 ): FileOutcome {
-  const table = sizeProblem(bytes.length) ?? tableIn(new TextDecoder().decode(bytes));
+  const table = sizeProblem(bytes.length) ?? tableIn(decode(bytes));
   if ('kind' in table) return { ok: false, problem: table };
   const { at, format, hrvMethod, sleepUnit: statedUnit } = table.columns;
   const headingAt = (index: number | undefined): string | undefined => table.headings[index ?? -1];
