@@ -1,32 +1,10 @@
 import type { Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
-import { expect, MONDAY, openTab, signIn, test, type Athlete } from './support';
+import { button, expect, MONDAY, openTab, signIn, test, type Athlete } from './support';
+import { loggedRun, openRunLog, saveRun, submitRun } from './support/runs';
 
 const syncNote = (page: Page) => page.getByText('Will sync later').filter({ visible: true });
-const loggedRun = (page: Page, km: string) =>
-  page
-    .getByText(new RegExp(`${km} km`))
-    .filter({ visible: true })
-    .first();
-const signInButton = (page: Page) => page.getByRole('button', { name: 'Sign in' });
-
-async function openRunLog(page: Page): Promise<void> {
-  await page.goto(`/run?date=${MONDAY}`);
-  await expect(page.getByRole('button', { name: 'Save run' })).toBeVisible();
-}
-
-async function submitRun(page: Page, km: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Distance' }).fill(km);
-  await page.getByRole('textbox', { name: 'Duration' }).fill('42:00');
-  await page.getByRole('radio', { name: 'Effort 5' }).click();
-  await page.getByRole('button', { name: 'Save run' }).click();
-}
-
-async function saveRun(page: Page, km: string): Promise<void> {
-  await submitRun(page, km);
-  await expect(loggedRun(page, km)).toBeVisible();
-}
 
 async function confirmInSettings(page: Page, name: string): Promise<void> {
   await openTab(page, 'Settings');
@@ -55,7 +33,7 @@ test('check 8: a run logged offline reaches the other phone', async ({
 }) => {
   const athlete = await openAthlete();
   const other = await anotherPhone(athlete);
-  await openRunLog(page);
+  await openRunLog(page, MONDAY);
   await context.setOffline(true);
   await saveRun(page, '7.3');
   await expect(syncNote(page)).toBeVisible();
@@ -74,7 +52,7 @@ test('check 11: a deleted account leaves nothing, and starts afresh', async ({
 }) => {
   const athlete = await openAthlete({ today: '2027-02-08', lived: true });
   const other = await anotherPhone(athlete);
-  await openRunLog(other);
+  await openRunLog(other, MONDAY);
   await other.context().setOffline(true);
   await submitRun(other, '7.3');
   await expect(syncNote(other)).toBeVisible();
@@ -101,7 +79,7 @@ test('check 11: a deleted account leaves nothing, and starts afresh', async ({
 
 test('case 16: a forced sign-out keeps an offline run', async ({ page, server, openAthlete }) => {
   const athlete = await openAthlete();
-  await openRunLog(page);
+  await openRunLog(page, MONDAY);
   server.faults.failWith = 503;
   await saveRun(page, '7.3');
   await expect(syncNote(page)).toBeVisible();
@@ -129,11 +107,11 @@ test('two tabs share one store, with no server', async ({ page, context, server,
   await openAthlete();
   server.faults.failWith = 503;
   const tab = await context.newPage();
-  await Promise.all([openRunLog(page), openRunLog(tab)]);
+  await Promise.all([openRunLog(page, MONDAY), openRunLog(tab, MONDAY)]);
   await Promise.all([saveRun(page, '7.3'), saveRun(tab, '8.4')]);
   await expect(loggedRun(page, '8.4')).toBeVisible();
   await expect(loggedRun(tab, '7.3')).toBeVisible();
 
   await confirmInSettings(tab, 'Sign out');
-  await expect(signInButton(page)).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { v5 } from 'uuid';
+import { v4, v5 } from 'uuid';
 import type { z } from 'zod';
 
 import { entitlementSchema, userSchema } from './athlete';
@@ -48,3 +48,7 @@ const ID_NAMESPACE = '6f1d3c0a-52b7-4e8e-9a41-7c2e5b90d3f6';
 export function derivedId(type: RecordType, ...parts: (string | number)[]): string {
   return v5([type, ...parts].join('|'), ID_NAMESPACE);
 }
+
+/** The caller brings the randomness, because Hermes has no global `crypto`. */
+export const randomId = (fill: (bytes: Uint8Array) => Uint8Array): string =>
+  v4({ random: fill(new Uint8Array(16)) });

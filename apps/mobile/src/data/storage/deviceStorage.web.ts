@@ -1,6 +1,7 @@
 import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 
-import { inProcessLocks, type KeyValue } from './keyValue';
+import type { KeyValue } from './keyValue';
+import { tabLocks } from './tabLocks';
 
 const NAME = 'running-lifting-training';
 
@@ -14,10 +15,7 @@ export const deviceStorage: KeyValue = {
   write: (values) => setMany(values, database).then(tellOtherTabs),
   remove: (unwanted) => delMany(unwanted, database).then(tellOtherTabs),
   keys: () => keys<string>(database),
-  // A page has Web Locks only over HTTPS or on localhost.
-  exclusive: navigator.locks
-    ? async (name, work) => await navigator.locks.request(name, work)
-    : inProcessLocks(),
+  exclusive: tabLocks(NAME),
   onOutsideWrite(listener) {
     otherTabs.addEventListener('message', listener);
     return () => otherTabs.removeEventListener('message', listener);

@@ -1,7 +1,9 @@
-import { randomUUID } from 'expo-crypto';
+import { randomId } from '@rlt/records';
+import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-export const newId = (): string => randomUUID();
+/** Not `randomUUID`, which a page has only over HTTPS or on localhost. */
+export const newId = (): string => randomId(getRandomValues);
 
 export interface DeviceLocale {
   languageTag: string;
