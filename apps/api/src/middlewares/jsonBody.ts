@@ -7,11 +7,17 @@ export const MAX_DEPTH = 32;
 /** Well over the number of objects and lists in 8 MB of real records. */
 const MAX_CONTAINERS = 500_000;
 
-const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+/** Far more than any record has. A huge object is the slowest thing that JSON can hold. */
+export const MAX_MEMBERS = { object: 1000, list: 100_000 } as const;
+
+const [QUOTE, BACKSLASH, COMMA] = Buffer.from('"\\,');
+const [OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('[]{}');
 
 /** Looks at the bytes, because parsing megabytes of brackets would itself hold up the server. */
 function checkShape(json: Buffer): void {
   const { length } = json;
+  /** By depth, how many more members the open object or list may have. */
+  const room = new Int32Array(MAX_DEPTH + 1);
   for (let at = 0, depth = 0, containers = 0; at < length; at++) {
     const byte = json[at];
     if (byte === QUOTE) {
@@ -20,6 +26,9 @@ function checkShape(json: Buffer): void {
       if (++depth > MAX_DEPTH)
         throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
       if (++containers > MAX_CONTAINERS) throw tooLarge();
+      room[depth] = byte === OPEN_LIST ? MAX_MEMBERS.list : MAX_MEMBERS.object;
+    } else if (byte === COMMA) {
+      if (--room[depth]! === 0) throw tooLarge('An object or a list has too many members.');
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
   }
 }

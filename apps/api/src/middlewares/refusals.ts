@@ -23,13 +23,11 @@ export const notSignedIn = (
 
 export const notFound = (): Refusal => new Refusal(404, 'not_found', 'There is no such route.');
 
-export const tooLarge = (): Refusal =>
-  new Refusal(
-    413,
-    'too_large',
-    `The body is too large. A push holds up to ${PUSH_LIMITS.changes} changes and ` +
-      `${PUSH_LIMITS.bytes / 2 ** 20} MB.`,
-  );
+const OVERSIZED =
+  `The body is too large. A push holds up to ${PUSH_LIMITS.changes} changes and ` +
+  `${PUSH_LIMITS.bytes / 2 ** 20} MB.`;
+
+export const tooLarge = (message = OVERSIZED): Refusal => new Refusal(413, 'too_large', message);
 
 export function tooManyRequests(waitMs: number): Refusal {
   const seconds = String(Math.max(1, Math.ceil(waitMs / 1000)));
@@ -53,6 +51,8 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
+  // The client went away before the first byte of a streamed answer.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return void reply.raw.destroy();
   const refusal = refusalFor(error);
   if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
   const { status, code, message, headers } =
