@@ -149,9 +149,25 @@ describe('damage', () => {
     expect(logs(phone)).toHaveLength(2);
   });
 
-  it('to the plan leads to a restore, not to onboarding', async () => {
+  it.each(['Enrollment', 'Enrollment head'])(
+    'to the plan still opens the app offline, with its unsent rebuild (%s)',
+    async (keys) => {
+      const phone = await offlinePhone(planEdits([daysFromNow(0)]));
+      await phone.account.save(planEdits([daysFromNow(1)]));
+      for (const key of keys.split(' ')) phone.disk.set(keyEnding(phone, key), '{"torn');
+      const { replica } = (await phone.launch()).account;
+      expect([replica.store.head.restored, replica.journal.Enrollment.length]).toEqual([true, 2]);
+      await phone.sync();
+      phone.network = server.online;
+      await phone.sync();
+      expect(await server.direct(phone).records()).toHaveLength(4);
+    },
+  );
+
+  it('to the plan and its spare copy leads to a restore, not to onboarding', async () => {
     const phone = await offlinePhone(planEdits([daysFromNow(0)]));
     phone.disk.set(keyEnding(phone, 'Enrollment'), '');
+    phone.disk.set(keyEnding(phone, 'spare/Enrollment'), '');
     expect((await phone.launch()).account.replica.store.head.restored).toBe(false);
     phone.network = server.online;
     await phone.sync();

@@ -4,6 +4,7 @@ import type { KeyValue } from './keyValue';
 import { readRedoLog, redoKeys, writeRedoLog } from './redoLog';
 import {
   isShardName,
+  monthOfShard,
   parseShard,
   shardText,
   type Entry,
@@ -15,6 +16,10 @@ import {
 const HEAD = 'head';
 /** Without these the app would take a returning athlete for a new one. */
 const NEEDED_TO_OPEN = ['User', 'Enrollment'];
+
+/** The app cannot be used offline without its undated records, so those few are stored twice. */
+const spareKey = (name: ShardName): string | undefined =>
+  monthOfShard(name) ? undefined : `spare/${name}`;
 
 /** The lock that every reader and writer of an account's folder holds. */
 export const FOLDER_LOCK = 'lock';
@@ -62,8 +67,7 @@ export class ShardStore {
       // While the redo log is owed, the head can name a shard that is not there yet.
       const lost = text === undefined && this.head.redoParts === 0 && hasShard(this.head, name);
       const shard = lost ? undefined : parseShard(text);
-      if (!shard) await this.setAside(name, text ?? '');
-      this.cache.set(name, shard ?? new Map());
+      this.cache.set(name, shard ?? (await this.setAside(name, text ?? '')));
     }
     return names.map((name) => this.cache.get(name)!);
   }
@@ -113,7 +117,9 @@ export class ShardStore {
   private async valuesOf(shards: Map<ShardName, Shard>): Promise<Map<string, string>> {
     const values = new Map<string, string>();
     for (const [name, shard] of shards) {
-      values.set(name, shardText(shard));
+      const [content, spare] = [shardText(shard), spareKey(name)];
+      values.set(name, content);
+      if (spare) values.set(spare, content);
       for (const [key, text] of await this.directory.note(name, shard)) values.set(key, text);
     }
     return values;
@@ -160,25 +166,34 @@ export class ShardStore {
     let head = emptyHead(this.ports.newId());
     for (const name of keys.filter(isShardName)) {
       const [text] = await this.folder.read([name]);
-      const shard = parseShard(text) ?? new Map();
+      const shard = parseShard(text) ?? (await this.readSpare(name)) ?? new Map();
       head = withShard(head, name, shard, true);
       if (name === 'Enrollment') head.restored = shard.size > 0;
     }
     await this.writeHead(head);
   }
 
-  /** Keeps the damaged text, and has the next pull fetch the account from its start. */
-  private async setAside(name: ShardName, text: string): Promise<void> {
+  private async readSpare(name: ShardName): Promise<Shard | undefined> {
+    const key = spareKey(name);
+    const [text] = key ? await this.folder.read([key]) : [];
+    return text === undefined ? undefined : parseShard(text);
+  }
+
+  /** Keeps the damaged text, and has the next pull fetch the whole account. Gives a stand-in. */
+  private async setAside(name: ShardName, text: string): Promise<Shard> {
     this.ports.report(new Error(`The shard ${name} was damaged`));
-    const restored = this.head.restored && !NEEDED_TO_OPEN.includes(name);
+    const spare = await this.readSpare(name);
+    const shard = spare ?? new Map<string, Entry>();
+    const restored = this.head.restored && (!!spare || !NEEDED_TO_OPEN.includes(name));
     const revision = this.head.revision + 1;
-    this.head = withShard({ ...this.head, cursor: '', restored, revision }, name, new Map(), true);
+    this.head = withShard({ ...this.head, cursor: '', restored, revision }, name, shard, true);
     try {
       await this.writeHead(this.head);
       await this.folder.write([[`damaged/${name}`, text]]);
-      await this.folder.write([[name, shardText(new Map())]]);
+      await this.folder.write([[name, shardText(shard)]]);
     } catch (error) {
       this.ports.report(error);
     }
+    return shard;
   }
 }
