@@ -12,6 +12,7 @@ test('the OpenAPI description has every route and every record', async () => {
   const { paths, components } = JSON.parse((await ask(server.url, 'GET /openapi.json')).text);
   expect(Object.keys(paths).sort()).toEqual([
     '/account',
+    '/auth/deleted',
     '/auth/refresh',
     '/auth/signin',
     '/auth/signout',

@@ -22,8 +22,15 @@ export const tokenReply = z.object({
   userId: uuid,
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** No credential: all that it allows is the question below. */
+  signInId: z.string().optional(),
 });
 export type TokenReply = z.infer<typeof tokenReply>;
+
+/** Lets a phone that was signed out ask whether the account whose records it kept was deleted. */
+export const deletionQuestion = z.object({ userId: uuid, signInId: z.string().max(100) });
+export type DeletionQuestion = z.infer<typeof deletionQuestion>;
+export const deletionAnswer = z.object({ deleted: z.boolean() });
 
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 

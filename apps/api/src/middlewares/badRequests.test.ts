@@ -2,7 +2,7 @@ import { PUSH_LIMITS } from '@rlt/records';
 
 import { ask, Member, refusalIn } from '../testing/caller';
 import { suiteServer } from '../testing/suiteServer';
-import { MAX_DEPTH } from './jsonBody';
+import { MAX_DEPTH, MAX_MEMBERS } from './jsonBody';
 
 const server = suiteServer();
 let member: Member;
@@ -10,7 +10,14 @@ beforeAll(async () => {
   member = await Member.signUp(server.url);
 });
 
-const POSTS = ['/auth/signup', '/auth/signin', '/auth/refresh', '/auth/signout', '/sync/push'];
+const POSTS = [
+  '/auth/signup',
+  '/auth/signin',
+  '/auth/refresh',
+  '/auth/signout',
+  '/auth/deleted',
+  '/sync/push',
+];
 const nested = (depth: number) => `{"changes":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
 
 test.each(POSTS)('%s answers a body that it cannot use with 400', async (path) => {
@@ -46,6 +53,18 @@ test('an oversized body gets 413, on a connection left open so that the sender s
       expect(refusalIn(answer)).toBe('413 too_large');
       expect(answer.headers.get('connection')).not.toBe('close');
     }
+  }
+});
+
+test('an object or a list with too many members gets 413, and commas inside text do not count', async () => {
+  const push = (data: unknown) => member.ask('POST /sync/push', { changes: [{ data }] });
+  const fields = (count: number) => ({ ...Array(count).fill({ note: ',,,' }) });
+  const items = (count: number) => Array(count).fill(0);
+  for (const data of [fields(MAX_MEMBERS.object), items(MAX_MEMBERS.list)]) {
+    expect((await push([data, data])).status).toBe(200);
+  }
+  for (const data of [fields(MAX_MEMBERS.object + 1), items(MAX_MEMBERS.list + 1)]) {
+    expect(refusalIn(await push(data))).toBe('413 too_large');
   }
 });
 

@@ -90,14 +90,20 @@ function followOtherTabs(): (() => void) | undefined {
   });
 }
 
+function catchUpWithServer(): void {
+  void syncNow();
+  // Offline it fails, and is tried again on reconnecting.
+  thisDevice.forgetDeleted().catch(() => {});
+}
+
 export function startAccount(): () => void {
   void resumeAccount();
   const stops = [
     followOtherTabs(),
-    onForeground(() => void syncNow()),
+    onForeground(catchUpWithServer),
     onConnection((online) => {
       useConnection.setState({ online });
-      void syncNow();
+      catchUpWithServer();
     }),
   ];
   return () => stops.forEach((stop) => stop?.());

@@ -59,6 +59,18 @@ describe('a 401', () => {
     expect(await server.direct(phone).records()).toMatchObject([{ id: run.id, data: run.data }]);
   });
 
+  it('wipes nothing, because a server that forgot the sign-in may have lost records too', async () => {
+    const { phone, credentials } = await server.signUp();
+    await phone.account.save([runEdit(8)]);
+    await phone.sync();
+    server.faults().failWith = 401;
+    await syncUntilSignedOut(phone);
+    server.faults().failWith = null;
+    watched(phone, (path) => (path.startsWith('/sync') ? OFFLINE('', {}) : undefined));
+    await phone.enter('signin', credentials);
+    expect(phone.account.replica.journal.SessionLog).toHaveLength(1);
+  });
+
   it('is mended by one refresh when the access token has expired', async () => {
     const { phone } = await server.signUp();
     phone.keychain = JSON.stringify({ ...JSON.parse(phone.keychain!), accessToken: 'expired' });
@@ -129,7 +141,19 @@ describe('deleting the account', () => {
     expect(await server.direct(second).records()).toEqual([]);
   });
 
-  it('drops what a signed-out phone kept, once the email belongs to a new account', async () => {
+  it('reaches a phone that was signed out with unsent changes', async () => {
+    const { phone, signIn } = await server.signUp();
+    const second = await signIn();
+    await logOffline(second);
+    await second.device.signOut();
+    await second.device.forgetDeleted();
+    expect(accountKeys(second)).not.toEqual([]);
+    await phone.device.deleteAccount();
+    await second.device.forgetDeleted();
+    expect(accountKeys(second)).toEqual([]);
+  });
+
+  it('gives nothing that a signed-out phone kept to a new account with that email', async () => {
     const { phone, credentials, signIn } = await server.signUp();
     const second = await signIn();
     const { userId } = second.account.identity;
@@ -138,6 +162,7 @@ describe('deleting the account', () => {
     await phone.device.deleteAccount();
     await second.enter('signup', credentials);
     expect(accountKeys(second).join()).not.toContain(userId);
+    expect(await server.direct(second).records()).toEqual([]);
   });
 
   it('changes nothing without a connection', async () => {

@@ -1,10 +1,17 @@
 import type { Credentials } from '@rlt/records';
 
 import { NewerFormatError } from '@/data/storage/head';
-import { finishWiping, readRoster, writeRoster, type Identity } from '@/data/storage/roster';
+import {
+  discardKept,
+  finishWiping,
+  readRoster,
+  writeRoster,
+  type Identity,
+} from '@/data/storage/roster';
 import { accountApi, type VaultLock } from '@/services/api/accountApi';
 import { requestTokens, revokeTokens, storedTokens, type EntryKind } from '@/services/api/signIns';
 
+import { deletedAmongKept, inheritLostAccounts } from './kept';
 import { endingOf, OpenAccount, type Ending } from './openAccount';
 import type { DevicePorts } from './ports';
 
@@ -60,23 +67,24 @@ export class Device {
 
   async enter(kind: EntryKind, credentials: Credentials): Promise<void> {
     const { storage, vault } = this.ports;
+    const email = credentials.email.trim().toLowerCase();
+    // First, or the records of a deleted account would be taken for those of a lost one.
+    await this.forgetDeleted(email);
     const tokens = await requestTokens(this.ports, kind, credentials);
-    const identity = { userId: tokens.userId, email: credentials.email.trim().toLowerCase() };
+    const identity = { userId: tokens.userId, email, signInId: tokens.signInId };
     await this.alone(async () => {
       const { kept, signedIn } = await finishWiping(storage, await readRoster(storage));
       const others = [...kept, signedIn ?? identity].filter((it) => it.userId !== identity.userId);
-      // The same email under another id: that account has been deleted since.
-      const deleted = others.filter(({ email }) => email === identity.email);
-      const roster = {
-        signedIn: identity,
-        kept: others.filter((other) => !deleted.includes(other)),
-        wiping: deleted.map(({ userId }) => userId),
-      };
       await vault.write(JSON.stringify(tokens));
-      await writeRoster(storage, roster);
-      await finishWiping(storage, roster);
+      await writeRoster(storage, { signedIn: identity, kept: others, wiping: [] });
       await this.open(identity, kind === 'signup');
     });
+  }
+
+  /** Wipes what was kept for signed-out accounts that the server says have been deleted. */
+  async forgetDeleted(email?: string): Promise<void> {
+    const deleted = await deletedAmongKept(this.ports, email);
+    if (deleted.length > 0) await this.alone(() => discardKept(this.ports.storage, deleted));
   }
 
   /** Needs no connection. */
@@ -110,11 +118,12 @@ export class Device {
       onEnded: (ending) => void this.leave(account, ending).catch(ports.report),
     });
     await account.load(brandNew);
+    await inheritLostAccounts(ports, account).catch(ports.report);
     this.show({ account });
     void account.loop.now();
   }
 
-  /** The account's records stay on the device only while some of them exist nowhere else. */
+  /** The account's records stay on the device only while some of them may exist nowhere else. */
   private leave(account: OpenAccount, reason?: Departure): Promise<void> {
     const { storage, vault, report } = this.ports;
     const { identity } = account;
@@ -132,7 +141,8 @@ export class Device {
       );
       const gone = isDeletion(reason);
       const unsent = gone ? 0 : account.progress.unsent + account.progress.rejected;
-      const keep = !gone && (unsent > 0 || !counted);
+      // A server that has forgotten the sign-in may have lost records that it once acknowledged.
+      const keep = !gone && (reason === 'refused' || unsent > 0 || !counted);
       const next = {
         signedIn: null,
         kept: keep ? [...roster.kept, identity] : roster.kept,

@@ -4,11 +4,10 @@ import { shardsOf } from '@/data/storage/records';
 import type { Entry, ShardName } from '@/data/storage/shard';
 
 import type { Replica } from './replica';
-import { timeOf } from './versions';
+import { requeued } from './versions';
 
 const SHARDS_AT_ONCE = 12;
 
-/** Marks entries as unsent, with their stamps unchanged, so they win only where they should. */
 async function requeue(replica: Replica, names: ShardName[], wanted: (entry: Entry) => boolean) {
   for (let at = 0; at < names.length; at += SHARDS_AT_ONCE) {
     const some = names.slice(at, at + SHARDS_AT_ONCE);
@@ -17,7 +16,7 @@ async function requeue(replica: Replica, names: ShardName[], wanted: (entry: Ent
         [...shard.values()].filter(wanted).map((entry) => ({
           shard: some[index]!,
           id: entry.id,
-          entry: { ...entry, unsent: { floor: entry.unsent?.floor ?? timeOf(entry) } },
+          entry: requeued(entry),
         })),
       );
       if (writes.length > 0) await replica.store.commit(writes);

@@ -44,6 +44,12 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry => entry;
 
+/** Unsent again, with its stamp unchanged, so that it wins only where it should. */
+export const requeued = (entry: Entry): Entry => ({
+  ...entry,
+  unsent: { floor: entry.unsent?.floor ?? timeOf(entry) },
+});
+
 /** What to store now that the server has shown its version; undefined to leave things be. */
 export function merged(
   local: Entry | undefined,

@@ -21,6 +21,7 @@ export async function accountsAndRecords(db: Knex): Promise<void> {
       expires_at bigint not null
     )`,
     'create index sign_ins_by_account on sign_ins (account_id)',
+    `create table sign_in_series (id ${text} not null primary key, issued integer not null)`,
     `create table records (
       ${owner},
       name ${text} not null,

@@ -1,6 +1,13 @@
 import type { Knex } from 'knex';
 
-import { refreshBody, signInBody, signUpBody, tokenReply } from '@rlt/records';
+import {
+  deletionAnswer,
+  deletionQuestion,
+  refreshBody,
+  signInBody,
+  signUpBody,
+  tokenReply,
+} from '@rlt/records';
 
 import { BEARER_SECURITY } from '../../middlewares/bearer';
 import { NO_CONTENT, refusedWith, type Routes } from '../../middlewares/describe';
@@ -8,7 +15,7 @@ import { notSignedIn, Refusal } from '../../middlewares/refusals';
 import { accountMatching, addAccount, eraseAccount } from './accounts';
 import type { Attempts } from './attempts';
 import type { Signer } from './signer';
-import { beginSignIn, endSignIn, lapsedToken, rotateSignIn } from './signIns';
+import { beginSignIn, endSignIn, lapsedToken, rotateSignIn, wasDeleted } from './signIns';
 
 export function addSignInRoutes(app: Routes, db: Knex, signer: Signer, attempts: Attempts): void {
   const signUpContract = {
@@ -59,6 +66,18 @@ export function addSignInRoutes(app: Routes, db: Knex, signer: Signer, attempts:
     if (grant) await endSignIn(db, grant);
     return reply.code(204).send();
   });
+
+  const deletionContract = {
+    summary: 'Ask whether the account of an earlier sign-in has been deleted',
+    body: deletionQuestion,
+    response: { 200: deletionAnswer, ...refusedWith(400) },
+  };
+  app.post('/auth/deleted', { schema: deletionContract }, async ({ body }) => ({
+    deleted: await wasDeleted(db, {
+      accountId: body.userId.toLowerCase(),
+      signInId: body.signInId,
+    }),
+  }));
 }
 
 export function addErasureRoute(app: Routes, db: Knex, signer: Signer): void {

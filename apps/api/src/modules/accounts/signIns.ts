@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Knex } from 'knex';
 
 import { ACCOUNT_GONE } from '@rlt/records';
@@ -7,6 +5,7 @@ import { ACCOUNT_GONE } from '@rlt/records';
 import { runSql } from '../../db/sql';
 import { notSignedIn, type Refusal } from '../../middlewares/refusals';
 import type { Caller, Grant } from './signer';
+import { nextSignInId, wasIssuedHere } from './signInIds';
 
 /** A phone that has not been opened for this long must sign in again. */
 export const IDLE_LIFE_MS = 180 * 86_400_000;
@@ -20,15 +19,19 @@ export const callerValues = (caller: Caller): string[] => [caller.signInId, call
 const accountExists = async (db: Knex, id: string): Promise<boolean> =>
   (await db('accounts').where({ id }).first('id')) !== undefined;
 
+/** False for an account that this database never knew, whose phones may hold its only copy. */
+export const wasDeleted = async (db: Knex, { accountId, signInId }: Caller): Promise<boolean> =>
+  !(await accountExists(db, accountId)) && wasIssuedHere(db, signInId);
+
 /** The 401 for a token that we signed, and that is no longer good. */
-export async function lapsedToken(db: Knex, { accountId }: Caller): Promise<Refusal> {
-  if (await accountExists(db, accountId)) return notSignedIn();
+export async function lapsedToken(db: Knex, caller: Caller): Promise<Refusal> {
+  if (!(await wasDeleted(db, caller))) return notSignedIn();
   return notSignedIn(ACCOUNT_GONE, 'The account has been deleted.');
 }
 
 /** Gives nothing if the account has just been deleted. */
 export async function beginSignIn(db: Knex, accountId: string): Promise<Grant | undefined> {
-  const signInId = randomUUID();
+  const signInId = await nextSignInId(db);
   try {
     await db('sign_ins').insert({
       id: signInId,

@@ -36,7 +36,7 @@ export interface Signer {
 
 const claimsSchema = z.object({
   sub: uuid,
-  sid: uuid,
+  sid: z.string(),
   gen: z.int32().default(0),
   exp: z.number().default(0),
 });
@@ -45,14 +45,11 @@ export async function createSigner(db: Knex, givenSecret?: string): Promise<Sign
   const secret = givenSecret ?? (await lastingRandom(db, 'signing secret', 32));
   // Given a string, jsonwebtoken would first try it as a public key, on every call.
   const key = createSecretKey(Buffer.from(secret));
-  // Tokens name their database. Otherwise a server pointed at an empty one by mistake would tell
-  // every phone that its account is gone.
-  const issuer = await lastingRandom(db, 'issuer', 9);
 
   function read(token: string, audience: string): (Grant & Access) | undefined {
     try {
       const { sub, sid, gen, exp } = claimsSchema.parse(
-        jwt.verify(token, key, { issuer, audience, algorithms: ['HS256'], ignoreExpiration: true }),
+        jwt.verify(token, key, { audience, algorithms: ['HS256'], ignoreExpiration: true }),
       );
       return { accountId: sub, signInId: sid, generation: gen, expiresAt: exp * 1000 };
     } catch {
@@ -63,17 +60,10 @@ export async function createSigner(db: Knex, givenSecret?: string): Promise<Sign
   return {
     issue: ({ accountId: sub, signInId: sid, generation: gen }) => ({
       userId: sub,
-      accessToken: jwt.sign({ sub, sid }, key, {
-        issuer,
-        audience: 'access',
-        expiresIn: ACCESS_LIFE_SEC,
-      }),
+      signInId: sid,
+      accessToken: jwt.sign({ sub, sid }, key, { audience: 'access', expiresIn: ACCESS_LIFE_SEC }),
       // With no timestamp, a repeated refresh gives the very same successor.
-      refreshToken: jwt.sign({ sub, sid, gen }, key, {
-        issuer,
-        audience: 'refresh',
-        noTimestamp: true,
-      }),
+      refreshToken: jwt.sign({ sub, sid, gen }, key, { audience: 'refresh', noTimestamp: true }),
     }),
     readAccess: remembering((token: string) => read(token, 'access')),
     readRefresh: (token) => read(token, 'refresh'),

@@ -1,4 +1,10 @@
-import { tokenReply, type Credentials, type TokenReply } from '@rlt/records';
+import {
+  deletionAnswer,
+  tokenReply,
+  type Credentials,
+  type DeletionQuestion,
+  type TokenReply,
+} from '@rlt/records';
 import { z } from 'zod';
 
 import type { TokenVault } from '../tokens/vault';
@@ -28,6 +34,11 @@ export const revokeTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Pr
     body: { refreshToken },
     reply: z.void(),
   });
+
+export async function wasDeleted(ports: HttpPorts, body: DeletionQuestion): Promise<boolean> {
+  const call = { method: 'POST', path: '/auth/deleted', body, reply: deletionAnswer } as const;
+  return (await callServer(ports, call)).deleted;
+}
 
 /** Never another account's, which a second browser tab may have put there. */
 export async function storedTokens(

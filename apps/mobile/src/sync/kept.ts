@@ -1,0 +1,61 @@
+// The records of signed-out accounts stay on the device while they may exist nowhere else.
+import { RECORD_TYPES } from '@rlt/records';
+
+import { accountFolder } from '@/data/storage/keyValue';
+import { locate, shardsOf, writesFor } from '@/data/storage/records';
+import { discardKept, readRoster, type Identity } from '@/data/storage/roster';
+import type { ShardName } from '@/data/storage/shard';
+import { ShardStore } from '@/data/storage/shardStore';
+import { wasDeleted } from '@/services/api/signIns';
+
+import type { OpenAccount } from './openAccount';
+import type { DevicePorts } from './ports';
+import { merged, requeued } from './versions';
+
+/** Asks the server which kept accounts, or which of one email, have been deleted. Gives their ids. */
+export async function deletedAmongKept(ports: DevicePorts, email?: string): Promise<string[]> {
+  const deleted: string[] = [];
+  for (const { userId, signInId, ...other } of (await readRoster(ports.storage)).kept) {
+    if (!signInId || (email && email !== other.email)) continue;
+    if (await wasDeleted(ports, { userId, signInId })) deleted.push(userId);
+  }
+  return deleted;
+}
+
+async function copyRecords(ports: DevicePorts, from: Identity, to: OpenAccount): Promise<void> {
+  const { replica } = to;
+  const source = new ShardStore(accountFolder(ports.storage, from.userId), ports);
+  const head = await source.transact(async () => source.head);
+  const read = (name: ShardName) => source.transact(async () => (await source.load([name]))[0]!);
+
+  for (const type of RECORD_TYPES) {
+    for (const name of shardsOf(head, type)) {
+      const records = [...(await read(name)).values()].map((entry) => {
+        // The profile's id is the account's.
+        const id = entry.id === from.userId ? to.identity.userId : entry.id;
+        return { type, id, data: entry.data, entry: { ...entry, id } };
+      });
+      await replica.transact(async () => {
+        const found = await locate(replica.store, records);
+        const writes = records.flatMap(({ entry }, index) =>
+          merged(found[index]?.entry, entry, replica.stamper) === entry
+            ? writesFor(type, requeued(entry), found[index])
+            : [],
+        );
+        await replica.store.commit(writes);
+      });
+    }
+  }
+}
+
+/**
+ * The same email under another id, and not deleted: the server lost that account, as in a restore
+ * from an older backup. Its records join the new one. A copy that is cut short is done again.
+ */
+export async function inheritLostAccounts(ports: DevicePorts, heir: OpenAccount): Promise<void> {
+  for (const lost of (await readRoster(ports.storage)).kept) {
+    if (lost.email !== heir.identity.email) continue;
+    await copyRecords(ports, lost, heir);
+    await discardKept(ports.storage, [lost.userId]);
+  }
+}
