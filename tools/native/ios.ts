@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import identity from '../../apps/mobile/identity.json';
@@ -17,7 +18,8 @@ export function checkIosProject(app: string): Finding[] {
     .filter((file) => /\.(swift|entitlements)$/.test(file))
     .map((file) => textOf(file))
     .join('\n');
-  const linked = [...linkedLibraries(app, 'ios').keys()];
+  const libraries = linkedLibraries(app, 'ios');
+  const pods = [...libraries.values()].flatMap((folder) => readdirSync(folder));
   const watchSettings = project
     .split('isa = XCBuildConfiguration')
     .filter((settings) => settings.includes('SDKROOT = watchos'));
@@ -64,11 +66,12 @@ export function checkIosProject(app: string): Finding[] {
       `WKCompanionAppBundleIdentifier = ${appId};`,
       `MARKETING_VERSION = ${version};`,
     ]),
-    hasAll('iOS: the native libraries are linked', linked, [
+    hasAll('iOS: the native libraries are linked', [...libraries.keys()], [
       'react-native-health',
       'react-native-watch-connectivity',
       'expo-widgets',
       'expo-notifications',
     ]),
+    noneOf("iOS: no pod hides Apple's framework of the same name", pods.filter((file) => file === 'WatchConnectivity.podspec')),
   ];
 }
