@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
 import { daysBetween } from '@/domain/time/civil';
@@ -21,17 +21,16 @@ function sessionsFor(changes?: object) {
   return answer.sessions;
 }
 
-function runCommand(lines: string[], TZ: string): string[] {
+function runCommand(lines: string[], TZ = 'UTC') {
   const command = ['--import', 'tsx', 'tools/inspect/main.ts', 'build'];
-  return execFileSync(process.execPath, command, {
+  const { status, stdout, stderr } = spawnSync(process.execPath, command, {
     cwd: join(__dirname, '../..'),
     input: lines.join('\n'),
     env: { ...process.env, TZ },
     encoding: 'utf8',
     maxBuffer: 2 ** 26,
-  })
-    .trimEnd()
-    .split('\n');
+  });
+  return { status, answers: stdout.trimEnd().split('\n'), stderr };
 }
 
 test.each([2, 3, 4])(
@@ -63,7 +62,7 @@ test.each(['5/3/1', '5x5', 'RSS'])(
     for (const { date, lowerBody, detail } of lifts) {
       const sets = detail.sets ?? [];
       const daysOut = daysBetween(date, REQUEST.race.date);
-      expect(sets.length).toBeGreaterThan(0);
+      expect(new Set(sets.map((set) => set.exercise)).size).toBeGreaterThan(1);
       expect(sets.some(({ exercise }) => /^(squat|deadlift)$/.test(exercise))).toBe(lowerBody);
       if (daysOut <= 14) expect(sets.filter((set) => set.allOut)).toEqual([]);
     }
@@ -89,7 +88,17 @@ test.each(['America/New_York', 'America/Santiago', 'Australia/Lord_Howe'])(
     const years = ['03-13', '03-14', '04-04', '09-05', '10-03', '11-07'].map((day) =>
       lineOf({ today: `2027-${day}`, race: { distance: 'M', date: '2028-03-11' } }),
     );
-    const lines = ['not JSON', ...years];
-    expect(runCommand(lines, zone)).toEqual(lines.map((line) => JSON.stringify(answerTo(line))));
+    const lines = [lineOf({ daysOff: [0, 1, 2, 3, 4] }), ...years];
+    const answers = lines.map((line) => JSON.stringify(answerTo(line)));
+    expect(answers[0]).toMatch(/^{"error"/);
+    expect(runCommand(lines, zone)).toMatchObject({ status: 0, answers });
   },
 );
+
+test('a malformed line makes the command fail, after it has answered the rest', () => {
+  expect(runCommand(['not JSON', lineOf()])).toEqual({
+    status: 1,
+    answers: [expect.stringMatching(/^{"error"/), expect.stringMatching(/^{"sessions"/)],
+    stderr: expect.stringContaining('This line is not JSON'),
+  });
+});

@@ -27,13 +27,15 @@ import { InputProblem, printLine } from './output';
 const requestSchema = z.object({
   today: civilDate.regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999'),
   race: z.object({ distance: z.enum(RACE_DISTANCES), date: civilDate }),
-  runPlanId: z.string(),
+  runPlanId: z.string().refine(runPlanById, 'No plan has this id. "inspect plans" lists them.'),
   liftProgram: z.enum(LIFT_PROGRAM_IDS),
   oneRepMaxKg: z.record(z.enum(MAIN_LIFTS), within(LIMITS.loadKg)),
   longRunDay: weekday.nullish(),
   daysOff: z.array(weekday).nullish(),
   liftsPerWeek: z.int().nullish(),
 });
+
+type Request = z.infer<typeof requestSchema>;
 
 type SetLine = Required<Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'role' | 'allOut'>>;
 
@@ -44,7 +46,7 @@ export type Answer =
       warnings: { date: string; message: string }[];
     };
 
-function readRequest(line: string): z.infer<typeof requestSchema> | { error: string } {
+function readRequest(line: string): Request | { error: string } {
   let json: unknown;
   try {
     json = JSON.parse(line);
@@ -68,18 +70,13 @@ const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): S
 });
 
 /** Signs up a new athlete as the app does, and gives their calendar. */
-export function answerTo(line: string): Answer {
-  const request = readRequest(line);
-  if ('error' in request) return request;
+function answerOf(request: Request): Answer {
   const { today, race, liftProgram, longRunDay, daysOff, liftsPerWeek } = request;
-  const plan = runPlanById(request.runPlanId);
-  if (!plan) return { error: 'No plan has this runPlanId. "inspect plans" lists them.' };
-
   const outcome = enroll(EMPTY_JOURNAL, {
     today,
     builtAt: `${today}T12:00:00.000Z`,
     race: { ...race, id: derivedId('Race', race.distance, race.date) },
-    plan,
+    plan: runPlanById(request.runPlanId)!,
     liftProgram,
     preferences: {
       longRunDay: longRunDay ?? undefined,
@@ -105,9 +102,20 @@ export function answerTo(line: string): Answer {
   };
 }
 
+export function answerTo(line: string): Answer {
+  const request = readRequest(line);
+  return 'error' in request ? request : answerOf(request);
+}
+
+/** Answers every line. A request that the engine refuses is an answer; a malformed one is a fault. */
 export async function inspect(args: string[]): Promise<void> {
   if (args.length > 0) throw new InputProblem('Usage: inspect build < requests.jsonl');
+  let fault: string | undefined;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    if (line.trim()) printLine(answerTo(line));
+    if (!line.trim()) continue;
+    const request = readRequest(line);
+    if ('error' in request) fault ??= request.error;
+    printLine(answerTo(line));
   }
+  if (fault) throw new InputProblem(fault);
 }
