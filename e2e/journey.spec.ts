@@ -55,7 +55,7 @@ test('check 1: a new plan is built', async ({ page }) => {
     await expect(button(page, /^Move .*( run|Intervals)/).first()).toBeVisible();
     await expect(button(page, /^Move (Squat|Bench|Deadlift|Press)/).first()).toBeVisible();
   }
-  await expect(group(page, /^Sunday 16/)).toContainText('Race · 42.2 km');
+  await expect(group(page, /^Sunday 16/)).toContainText('Marathon');
 });
 
 test('a run and a lift are logged, and found after a reload and on a second phone', async ({
@@ -72,7 +72,7 @@ test('a run and a lift are logged, and found after a reload and on a second phon
   await press(page, 'Start lift');
   await field(page, 'Reps').fill('7');
   const nextStep = button(page, /^(Complete set|Skip rest|Finish lift)$/);
-  for (let step: string | null = null; step !== 'Finish lift'; ) {
+  for (let step: string | null = null; step !== 'Finish lift';) {
     step = await nextStep.getAttribute('aria-label');
     await nextStep.click();
   }

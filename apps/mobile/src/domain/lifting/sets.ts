@@ -8,14 +8,7 @@ import type {
 } from '@rlt/records';
 
 import type { WeightUnit } from '../units/units';
-import {
-  ACCESSORIES,
-  isLowerBody,
-  isTracked,
-  plateLoad,
-  type Accessory,
-  type Exercise,
-} from './exercises';
+import { ACCESSORIES, isLowerBody, plateLoad, type Accessory, type Exercise } from './exercises';
 import { keptLoad } from './maxes';
 import { CYCLE_ACCESSORY, isRaceNear, schemeOf, workoutOf } from './programs';
 import { standingIn, type LiftProgress, type Standing } from './progress';
@@ -34,14 +27,16 @@ export function exercisesOf(
   progress: LiftProgress,
   slot: PlannedLift,
 ): Exercise[] {
-  const light = slot.detail.taper === 'raceWeek';
+  if (slot.detail.taper === 'raceWeek') return cycleLifts(slot);
   if (program === '5/3/1') {
     const lifts = cycleLifts(slot);
-    return light ? lifts : [...lifts, ...lifts.map((lift) => CYCLE_ACCESSORY[lift])];
+    return [...lifts, ...lifts.map((lift) => CYCLE_ACCESSORY[lift])];
   }
-  return workoutOf(program, progress.next, progress.workoutsDone).filter(
-    (exercise) => (slot.lowerBody || !isLowerBody(exercise)) && (!light || isTracked(exercise)),
+  const workout = workoutOf(program, progress.next, progress.workoutsDone).filter(
+    (exercise) => slot.lowerBody || !isLowerBody(exercise),
   );
+  // Without its leg work a workout can be a single lift, which is no session.
+  return workout.length > 1 ? workout : cycleLifts(slot);
 }
 
 export function liftSets(

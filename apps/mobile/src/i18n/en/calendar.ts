@@ -15,7 +15,7 @@ export const calendar = {
   nothing: 'Nothing planned',
   conflict: 'Conflict',
   hint: {
-    week: 'Hold a handle to drag a session to another day, or tap it to pick one.',
+    week: 'Hold a handle to drag a session, or tap it to pick a day.',
     month: 'Hold a session to drag it. Swipe to change month.',
   },
   emptyWeek: {

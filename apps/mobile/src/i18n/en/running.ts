@@ -1,6 +1,7 @@
 export const running = {
   title: '{{type}} · {{distance}}',
   runWalk: 'Run-walk',
+  raceName: { '5K': '5K race', '10K': '10K race', HM: 'Half marathon', M: 'Marathon' },
   marathonPace: 'Marathon-pace run',
   metres: '{{metres}} m',
   seconds: '{{seconds}} s',

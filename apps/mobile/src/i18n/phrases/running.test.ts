@@ -1,6 +1,8 @@
+import { RACE_DISTANCES } from '@rlt/records';
+
 import { allRunPlans } from '@/data/runPlans';
 import { pacesFrom } from '@/domain/running/paces';
-import { easyRun, steady, withWalkBreaks } from '@/domain/running/runs';
+import { easyRun, raceRun, steady, withWalkBreaks } from '@/domain/running/runs';
 import { hardRun } from '@/domain/running/workouts';
 import { METRIC, type Units } from '@/domain/units/units';
 
@@ -47,4 +49,13 @@ it('shows steady steps in miles that add up to the title', () => {
     const sum = runStepLines(run, null, MILES).reduce((total, { text }) => total + miles(text), 0);
     expect(sum).toBeCloseTo(miles(runTitle(run, MILES)));
   }
+});
+
+test('a race is called by its name', () => {
+  expect(RACE_DISTANCES.map((distance) => runTitle(raceRun(distance), MILES))).toEqual([
+    '5K race',
+    '10K race',
+    'Half marathon',
+    'Marathon',
+  ]);
 });

@@ -1,7 +1,13 @@
-import type { RunDetail, RunStep, Zone } from '@rlt/records';
+import {
+  RACE_DISTANCES,
+  type RaceDistance,
+  type RunDetail,
+  type RunStep,
+  type Zone,
+} from '@rlt/records';
 
 import type { Paces } from '@/domain/running/paces';
-import { stepKm, stepsOf, stepZone } from '@/domain/running/runs';
+import { RACE_KM, stepKm, stepsOf, stepZone } from '@/domain/running/runs';
 import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -11,16 +17,23 @@ const isRunWalk = (run: RunDetail): boolean => run.steps?.[0]?.kind === 'runWalk
 
 const isMarathonPace = (run: RunDetail): boolean => run.type === 'tempo' && run.zone === 3;
 
+const raceIn = ({ type, km }: RunDetail): RaceDistance | undefined =>
+  type === 'race' ? RACE_DISTANCES.find((distance) => RACE_KM[distance] === km) : undefined;
+
 /** "Tempo run". */
 export function runName(run: RunDetail): string {
+  const race = raceIn(run);
+  if (race) return t(`running.raceName.${race}`);
   if (isMarathonPace(run)) return t('running.marathonPace');
   if (isRunWalk(run) && run.type !== 'long') return t('running.runWalk');
   return t(`common.runType.${run.type}`);
 }
 
-/** "Tempo run · 10 km". */
+/** "Tempo run · 10 km". A race's name gives its distance already. */
 export const runTitle = (run: RunDetail, units: Units): string =>
-  t('running.title', { type: runName(run), distance: distanceText(run.km, units.distance) });
+  raceIn(run)
+    ? runName(run)
+    : t('running.title', { type: runName(run), distance: distanceText(run.km, units.distance) });
 
 /** "5:56–6:38 /km". */
 export function zonePaceText(zone: Zone, paces: Paces, { distance: unit }: Units): string {

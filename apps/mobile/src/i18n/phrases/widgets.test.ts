@@ -108,7 +108,7 @@ test('the countdown runs down to race day, and then stops', () => {
     countdownCaption: 'day to the marathon',
   });
   expect(shown(eve, { at: localTime(RACE_DAY) })).toMatchObject({
-    rows: [{ kind: 'run', title: 'Race', detail: '42.2 km' }],
+    rows: [{ kind: 'run', title: 'Marathon', detail: '42.2 km' }],
     countdownFigure: 'Today',
     countdownCaption: 'Marathon',
   });
