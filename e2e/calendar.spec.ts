@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { weekEdits } from '@/domain/builder/testing/athletes';
 
-import { expect, expectAccessible, MONDAY, morningOf, openTab, test } from './support';
+import { expect, expectAccessible, MONDAY, morningOf, openTab, press, test } from './support';
 
 const dayRow = (page: Page, weekday: string): Locator =>
   page.getByRole('group', { name: new RegExp(`^${weekday} \\d`) });
@@ -12,8 +12,6 @@ const cell = (page: Page, date: string): Locator =>
   page.getByRole('button', { name: new RegExp(`^${date}:`) });
 const handle = (page: Page, session: string): Locator =>
   page.getByRole('button', { name: new RegExp(`^Move ${session}`) });
-const press = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
 const showView = (page: Page, name: string): Promise<void> =>
   page.getByRole('radio', { name }).click();
 
@@ -188,7 +186,7 @@ test('the Plan view lists all 18 weeks, each with runs and lifts', async ({
   }
   await expect(cell(page, 'Sunday 6 June')).toHaveAccessibleName(/Race/);
   await page.getByRole('button', { name: /^Week 18 of 18/ }).click();
-  await expect(dayRow(page, 'Sunday')).toContainText('Race');
+  await expect(dayRow(page, 'Sunday')).toContainText('Marathon');
 });
 
 test('old months and their logs stay readable after the subscription ends', async ({
@@ -223,4 +221,19 @@ test('the plan exports as an .ics file', async ({ page, openAthlete }) => {
   const text = await readFile(await (await download).path(), 'utf8');
   expect(text).toMatch(/SUMMARY:Race.*\r\nDTSTAMP:.*\r\nDTSTART;VALUE=DATE:20270606\r\n/);
   expect(text).not.toContain('VALUE=DATE:202705');
+});
+
+test('on a narrow phone every view keeps its days wide enough to tap', async ({
+  page,
+  openAthlete,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAthlete();
+  await openTab(page, 'Calendar');
+  for (const view of ['Week', 'Month', 'Plan']) {
+    await showView(page, view);
+    const sunday = cell(page, 'Sunday 7 February').first();
+    await expect(sunday).toBeInViewport({ ratio: 1 });
+    expect((await sunday.boundingBox())?.width).toBeGreaterThanOrEqual(44);
+  }
 });

@@ -29,7 +29,7 @@ function Total({
   const { done, planned } = amount;
   const rest = `${begun ? ` / ${figure(planned)}` : ''} ${unit}`.trimEnd();
   return (
-    <Column grow gap="hair" role="group" aria-label={label}>
+    <Column gap="hair" role="group" aria-label={label} style={styles.total}>
       <Txt as="label">{label}</Txt>
       <Txt as="heading">
         {figure(begun ? done : planned)}
@@ -66,5 +66,6 @@ export function WeekTotals({ tally, begun, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', paddingVertical: space.snug },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.snug },
+  total: { flexGrow: 1, minWidth: 64 },
 });

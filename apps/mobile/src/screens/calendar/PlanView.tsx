@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Legend } from '@/components/calendar/Legend';
+import { useGridRoom } from '@/components/calendar/useGridRoom';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
 import { tallyWeek } from '@/domain/review/tally';
@@ -49,10 +50,11 @@ function PlanWeekCard(props: Props & { monday: CivilDate }): ReactElement {
 
 /** Every week of the plan, opened at the present one. */
 export function PlanView({ span, ...parts }: Props & { span: DateSpan }): ReactElement {
+  const room = useGridRoom();
   const mondays = mondaysIn(span);
   const present = mondays.findLastIndex((monday) => monday <= parts.context.today);
   return (
-    <Column grow gap="hair">
+    <Column grow gap="hair" style={room}>
       <View style={styles.weekdays}>
         <WeekdayNames />
       </View>

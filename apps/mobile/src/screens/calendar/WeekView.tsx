@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Pager } from '@/components/calendar/Pager';
 import { PageTurner } from '@/components/calendar/PageTurner';
+import { useGridRoom } from '@/components/calendar/useGridRoom';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { WeekTotals } from '@/components/calendar/WeekTotals';
 import { Blank, Card, Divider, Txt } from '@/components/ui';
@@ -42,6 +43,7 @@ function Strip(props: CalendarParts & { page: number }): ReactElement {
 export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
   const { page, onPage, onSwipe, onMove, ...parts } = props;
   const { t } = useTranslation();
+  const room = useGridRoom();
   const span = BY_WEEK.spanOf(page);
   const tally = tallyWeek(parts.context, span.from);
   const days = daysOfWeek(parts.context, span.from);
@@ -50,7 +52,7 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
 
   return (
     <>
-      <Card style={styles.strip}>
+      <Card style={[styles.strip, room]}>
         <PageTurner
           unit="week"
           title={positionText(position, true)}

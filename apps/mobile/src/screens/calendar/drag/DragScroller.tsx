@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useGridRoom } from '@/components/calendar/useGridRoom';
 import { space } from '@/theme';
 
 import type { SessionDrag } from './sessionDrag';
 
 /** The scrolling part of a view. A day that has scrolled out of it cannot be dropped on. */
 export function DragScroller(props: { drag: SessionDrag; children: ReactNode }): ReactElement {
+  const room = useGridRoom();
   return (
-    <View ref={props.drag.viewRef('scroller')} collapsable={false} style={styles.window}>
+    <View ref={props.drag.viewRef('scroller')} collapsable={false} style={[styles.window, room]}>
       <ScrollView contentContainerStyle={styles.content}>{props.children}</ScrollView>
     </View>
   );
