@@ -107,6 +107,24 @@ test('the plan list fits the weeks left, and follows the running and the days', 
   await expect(levels).toHaveText([/Intermediate12 weeks/, /Advanced12 weeks/]);
 });
 
+test('answers outlast a midnight that brings the race too close', async ({ page }) => {
+  await reachRaceStep(page);
+  await setRace(page, '5K', '2027-01-27');
+  await press(page, 'Next');
+  await expectStep(page, 'Your running plan');
+  await press(page, 'Next');
+  await field(page, 'Squat').fill('123');
+
+  await page.clock.fastForward('17:00:00');
+  await expectStep(page, 'Your goal race');
+  await expect(page.getByRole('alert')).toContainText('Thu 28 Jan 2027 or later');
+  await page.getByLabel('Race date').fill('2027-01-31');
+  await press(page, 'Next');
+  await expectStep(page, 'Your running plan');
+  await press(page, 'Next');
+  await expect(field(page, 'Squat')).toHaveValue('123');
+});
+
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
@@ -11,13 +11,14 @@ import { resolverFor } from '../plans/form/resolver';
 import type { SignUpAnswers } from './signUpAnswers';
 import { rulesOf, STEPS } from './signUpRules';
 import { StepFields } from './StepFields';
-import { keepPlace, saveAthlete, useSignUp, type SignUp } from './useSignUp';
+import { keepPlace, latestAnswers, saveAthlete, useSignUp, type SignUp } from './useSignUp';
 
 /** Each step is a form over all the answers, and checks only its own. */
 function StepForm({ step, answers, backdrop, goTo }: SignUp): ReactElement {
   const { t } = useTranslation();
+  const [defaultValues] = useState(() => latestAnswers(answers));
   const form = useForm<SignUpAnswers>({
-    defaultValues: answers,
+    defaultValues,
     resolver: resolverFor((typed) => rulesOf(step, typed, backdrop)),
   });
   const { isSubmitting } = useFormState({ control: form.control });

@@ -21,6 +21,12 @@ export interface Place {
 
 export const keepPlace = (place: Place): void => void writeLocal(KEY, place);
 
+/** The answers as last typed. Midnight can end a step before they are handed on. */
+export const latestAnswers = (handedOn: SignUpAnswers): SignUpAnswers => ({
+  ...handedOn,
+  ...readLocal<Place>(KEY)?.answers,
+});
+
 export async function saveAthlete(answers: SignUpAnswers, backdrop: Backdrop): Promise<void> {
   const { userId, email } = useAccount.getState();
   if (!userId) return;
@@ -39,11 +45,14 @@ export interface SignUp extends Place {
 export function useSignUp(): SignUp {
   const backdrop = { journal: useJournal(), today: useToday() };
   const units = useRegionUnits();
-  const [{ step, answers }, goTo] = useState((): Place => {
-    const kept = readLocal<Place>(KEY);
-    const first = firstAnswers(units, backdrop.today);
-    return { step: kept?.step ?? 'profile', answers: { ...first, ...kept?.answers } };
-  });
+  const [{ step, answers }, setPlace] = useState((): Place => ({
+    step: readLocal<Place>(KEY)?.step ?? 'profile',
+    answers: latestAnswers(firstAnswers(units, backdrop.today)),
+  }));
+  function goTo(place: Place): void {
+    keepPlace(place);
+    setPlace(place);
+  }
   const unfinished = firstUnfinishedStep(answers, backdrop);
   const isAhead = STEPS.indexOf(step) > STEPS.indexOf(unfinished);
   return { step: isAhead ? unfinished : step, answers, backdrop, goTo };
