@@ -34,6 +34,7 @@ test('race day has splits, and the result sets the paces for the next race', asy
   await expect(finished).toBeHidden();
   await openTab(page, 'Plans');
   await expect(group(page, 'Current plan')).toContainText('Half marathon on');
+  await expect(group(page, 'Current plan')).toContainText('Recovery');
 });
 
 test('long after the race, Today still leads somewhere', async ({ page, openAthlete }) => {

@@ -1,4 +1,4 @@
-import { v4, v5 } from 'uuid';
+import { parse, v4, v5 } from 'uuid';
 import type { z } from 'zod';
 
 import { entitlementSchema, userSchema } from './athlete';
@@ -52,3 +52,9 @@ export function derivedId(type: RecordType, ...parts: (string | number)[]): stri
 /** The caller brings the randomness, because Hermes has no global `crypto`. */
 export const randomId = (fill: (bytes: Uint8Array) => Uint8Array): string =>
   v4({ random: fill(new Uint8Array(16)) });
+
+/** Derives the ids of a record's many children. With it as the namespace, each takes half the hashing. */
+export function idsUnder(parentId: string): (name: string) => string {
+  const namespace = parse(parentId);
+  return (name) => v5(name, namespace);
+}

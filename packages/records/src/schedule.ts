@@ -31,6 +31,8 @@ export const enrollmentSchema = openObject({
   preferences: weekPreferencesSchema.default({}),
   /** The Monday of the plan's week 1. */
   weekOne: civilDate.optional(),
+  /** The last day of the recovery from the race before, when this build began inside it. */
+  recoveryEnd: civilDate.optional(),
   /** The phase of each numbered week. */
   phases: z.array(z.enum(PHASES)).max(60).default([]),
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Paces } from '@/domain/running/paces';
+import { raceRun } from '@/domain/running/runs';
 import { runsInWeek, weeklyKmOf } from '@/domain/running/volume';
 import type { Units } from '@/domain/units/units';
 import { distanceText } from '@/i18n/phrases/measures';
@@ -37,6 +38,9 @@ function Weeks({ plan, paces, units }: Props): ReactElement[] {
             {run.steps && <Txt as="note">{runStepsText(run, paces, units)}</Txt>}
           </Column>
         ))}
+        {index === plan.weeks - 1 && (
+          <Txt as="strong">{runTitle(raceRun(plan.distance), units)}</Txt>
+        )}
       </Card>
     );
   });

@@ -21,7 +21,7 @@ export function VolumeChart({ plan, unit }: Props): ReactElement {
     weeks: weeksText(plan.weeks),
     first: volumeText(weeks[0] ?? 0, unit),
     peak: volumeText(Math.max(...weeks), unit),
-    last: volumeText(weeks.at(-1) ?? 0, unit),
+    last: volumeText(weeks.findLast((km) => km > 0) ?? 0, unit),
   });
   return (
     <WeeklyBars

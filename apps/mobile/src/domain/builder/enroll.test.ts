@@ -2,11 +2,13 @@ import { runPlanById } from '@/data/runPlans';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 
 import { EMPTY_JOURNAL, type Journal } from '../journal/journal';
+import { seasonVolume } from '../running/seasonVolume';
 import { weeklyKmOf } from '../running/volume';
 import { positionOn } from '../schedule/position';
-import { calendarOf } from '../schedule/timeline';
+import { calendarOf, currentEnrollment } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays, weekOf } from '../time/civil';
 import { enroll } from './enroll';
+import { planAsPlaced } from './preview';
 import { attempt, build, nameOf, USUAL, weekIn, type Wish } from './testing/athletes';
 
 const runsIn = (journal: Journal) => calendarOf(journal).filter((one) => one.kind === 'run');
@@ -81,7 +83,10 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
 );
 
 test('a forced conflict is warned of once, on the first such lift', () => {
-  const { warnings } = build({ liftProgram: '5x5', preferences: { daysOff: [1, 2] } });
+  const { warnings } = build({
+    liftProgram: '5x5',
+    preferences: { daysOff: [1, 2], longRunDay: 6 },
+  });
   expect(warnings).toEqual([{ code: 'conflict', date: '2027-02-08', weeks: 16 }]);
   expect(buildWarningText(warnings[0]!)).toMatch(
     /^On Mondays you lift legs .* 16 weeks from Mon 8 Feb/,
@@ -126,3 +131,40 @@ test('with Sunday off and no long-run day, the long run is on Saturday', () => {
   const week = weekIn(build({ preferences: { daysOff: [6] } }).journal, '2027-02-08');
   expect(week.slice(5)).toEqual(['long', '']);
 });
+
+test('a long run with no chosen day gives up Sunday to avoid a conflict', () => {
+  const { journal, warnings } = build({ liftProgram: '5x5', preferences: { daysOff: [1, 2] } });
+  expect(warnings).toEqual([]);
+  expect(currentEnrollment(journal)?.preferences.longRunDay).toBe(5);
+  expect(weekIn(journal, '2027-02-08')[5]).toMatch(/^long/);
+});
+
+test('race-week runs that fall in the week before do not swell it', () => {
+  const { journal } = build({
+    planId: '10k-intermediate-4',
+    raceDate: '2027-02-26',
+    preferences: { longRunDay: 5, daysOff: [3] },
+  });
+  const [, , closing] = seasonVolume(journal, USUAL.today, 4);
+  expect(weekIn(journal, '2027-02-15').at(-1)).not.toBe('');
+  expect(closing?.plannedKm).toBeLessThanOrEqual(38);
+  expect(closing?.plannedKm).toBeGreaterThan(35);
+});
+
+test('the light lift goes later, not next to the last leg day, when its usual days are off', () => {
+  const preferences = { daysOff: [2, 3], longRunDay: 4, liftsPerWeek: 2 };
+  const week = weekIn(build({ liftProgram: '5x5', preferences }).journal, USUAL.raceDate);
+  expect(week.findIndex((day) => day.includes('bench/press'))).toBe(4);
+});
+
+test.each([0, 1, 2, 3, 4, 5, 6])(
+  'the preview of a plan has the weeks of its calendar, for a race on weekday %i',
+  (weekday) => {
+    const race = { distance: 'M' as const, date: plusDays('2027-05-31', weekday) };
+    const { journal } = build({ raceDate: race.date });
+    const preview = planAsPlaced(runPlanById(USUAL.planId)!, race, USUAL.liftProgram, {});
+    const built = seasonVolume(journal, USUAL.today, 18).map((week) => week.plannedKm);
+    expect(weeklyKmOf(preview)).toEqual(built);
+    expect(built[0]).toBe(weekday < 5 ? 35 : 32);
+  },
+);

@@ -19,7 +19,7 @@ import { byDate, weekdayOf } from '../time/civil';
 import { inheritanceOf, isNewDayOff } from './inheritance';
 import type { BuildOutcome, BuildProblem, BuildWarning } from './outcome';
 import { placeBlocks } from './place';
-import { buildEdits, buildStamp, raceToSave, sessionRecord } from './records';
+import { buildEdits, buildStamp, raceToSave, sessionRecords } from './records';
 import { replayMoves } from './replayMoves';
 import { findRoutine } from './routine';
 import { seasonOf } from './season';
@@ -69,10 +69,11 @@ function warningsFor(sessions: readonly Placed[], today: CivilDate): BuildWarnin
 
 /** Builds the calendar from today on: the first time, and after every change of plan. */
 export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
-  const { today, plan, liftProgram: liftProgramId, preferences = {} } = request;
-  const routine = requestProblem(journal, request) ?? findRoutine(plan, liftProgramId, preferences);
+  const { today, plan, liftProgram: liftProgramId, preferences: asked = {} } = request;
+  const routine = requestProblem(journal, request) ?? findRoutine(plan, liftProgramId, asked);
   if ('code' in routine) return { ok: false, problem: routine };
 
+  const preferences = { ...asked, longRunDay: routine.longRunDay };
   const old = currentEnrollment(journal);
   const race = raceToSave(journal, request.race);
   const weekOne = weekOneOf(race.date, plan.weeks);
@@ -103,8 +104,9 @@ export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
     status: 'active',
     builtAt,
     phases,
+    ...(inherited.recoveryEnd && { recoveryEnd: inherited.recoveryEnd }),
   };
-  const records = sessions.map((session) => sessionRecord(session, enrollment.id));
+  const records = sessionRecords(sessions, enrollment.id);
   const kept = sessions.filter((session) => session.movedFrom).length;
   return {
     ok: true,

@@ -2,18 +2,21 @@ import { MAIN_LIFTS, type CivilDate, type Enrollment, type SessionLog } from '@r
 
 import type { Journal } from '../journal/journal';
 import { isLowerBody } from '../lifting/exercises';
+import { weeklyLifts } from '../lifting/rotation';
+import { restedOn } from '../running/fit';
 import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
 import { runWork, type Placed } from '../schedule/placed';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { plusDays, weekdayOf } from '../time/civil';
 import { WEEK } from './daySets';
-import type { Surroundings } from './remainder';
+import { plannedDate, type Surroundings } from './remainder';
 
 /** What a rebuild takes over from the calendar that it replaces. */
 export interface Inheritance extends Surroundings {
   /** The first day to plan: today, or later while the athlete recovers from the last race. */
   from: CivilDate;
+  recoveryEnd?: CivilDate;
   /** Sessions to copy into the new build as they are. */
   carried: Placed[];
   /** Moves to make again, where they still make sense. */
@@ -62,28 +65,35 @@ export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild
   const old = currentEnrollment(journal);
   const oldRace = raceOf(journal, old);
   const isSameRace = oldRace?.date === next.raceDate;
-  const isRecovering = !!oldRace && !isSameRace && hasRaced(journal, oldRace, today);
-  const stillFits = (session: Placed): boolean =>
-    old !== undefined &&
-    !isNewDayOff(session.date, old, next) &&
-    (session.kind === 'run'
-      ? isRecovering || (old.runPlanId === next.runPlanId && isSameRace)
-      : old.liftProgramId === next.liftProgramId &&
-        old.preferences.liftsPerWeek === next.preferences.liftsPerWeek &&
-        (isRecovering || isSameRace));
 
-  // The next race's lead-in waits for the recovery from the last one.
-  const recovery = isRecovering ? ahead.filter((session) => session.date < next.weekOne) : [];
-  const recoveryEnd = recovery.at(-1)?.date;
-  const from = recoveryEnd ? plusDays(recoveryEnd, 1) : today;
-  // A session that was moved here from a day now past has no twin in the new build.
-  const madeUp = moved.filter(({ movedFrom = today }) => movedFrom < today);
-  const carried = (isRecovering ? recovery : madeUp).filter(stillFits);
+  // The next race's lead-in waits for the recovery from the last one, though its week 1 does not.
+  const keepsRaceJustRun = isSameRace && !!oldRace && hasRaced(journal, oldRace, today);
+  const rested = keepsRaceJustRun ? today : restedOn(journal, today);
+  const resumes = rested < next.weekOne ? rested : next.weekOne;
+  const from = resumes > today ? resumes : today;
+  const recovery = ahead.filter((session) => session.date < from);
+
+  const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): number =>
+    weeklyLifts(liftProgramId, preferences.liftsPerWeek).length;
+  const stillFits = ({ kind }: Placed): boolean =>
+    old !== undefined &&
+    isSameRace &&
+    (kind === 'run'
+      ? old.runPlanId === next.runPlanId
+      : old.liftProgramId === next.liftProgramId && liftsAWeek(old) === liftsAWeek(next));
+
+  // A session that was moved here from a day that is not planned again has no twin in the new build.
+  const movedLater = moved.filter((session) => session.date >= from);
+  const madeUp = movedLater.filter((session) => plannedDate(session) < from);
+  const carried = [...recovery, ...madeUp.filter(stillFits)].filter(
+    ({ date }) => old && !isNewDayOff(date, old, next),
+  );
 
   return {
     from,
+    recoveryEnd: from > today ? plusDays(from, -1) : undefined,
     carried,
-    moved: isRecovering ? [] : moved.filter((session) => !madeUp.includes(session)),
+    moved: movedLater.filter((session) => !madeUp.includes(session)),
     moveCount: moved.length,
     counted: [...done, ...carried],
     standing: [...unlogged.filter((session) => session.date < today), ...done, ...carried],

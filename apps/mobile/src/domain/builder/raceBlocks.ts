@@ -34,7 +34,9 @@ export function runInBlock(
   const runs = lastWeek.filter((run) => dayOf(run) >= 0);
 
   const liftDays = open & stretch(0, raceDay - LAST_LIFT);
-  const upper = liftDays & stretch(raceDay - weekdayOf(race.date)) || liftDays;
+  // The block's first day may follow a full lift, so outside race week it is not worth using.
+  const upper = liftDays & stretch(raceDay - weekdayOf(race.date)) || liftDays & stretch(1);
+  const lastLift = raceDay - LAST_LIFT;
   return {
     start,
     length: raceDay + 1,
@@ -51,7 +53,7 @@ export function runInBlock(
       key: setOf(runs.filter(isKeyRun).map(dayOf)),
       easy: setOf(runs.map(dayOf)),
       legs: 0,
-      upper: stretch(raceDay - LAST_LIFT - 2, raceDay - LAST_LIFT - 1),
+      upper: upper & stretch(lastLift - 2, lastLift - 1) || upper & only(lastLift) || stretch(1),
     },
   };
 }

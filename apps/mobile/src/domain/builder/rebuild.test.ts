@@ -124,6 +124,17 @@ test.each(['2027-06-06', '2027-06-08'])(
   },
 );
 
+test('the recovery keeps its name and its lifts through further changes to the next plan', () => {
+  const next = { today: '2027-06-07', raceDate: '2027-10-17', planId: 'hm-intermediate-12' };
+  const picked = build({ ...next, liftProgram: 'RSS' }, first).journal;
+  const { journal } = build({ ...next, today: '2027-06-08', planId: 'hm-beginner-12' }, picked);
+  const recovery = (one: Journal) => outline(one).filter((line) => line < '2027-06-21');
+  expect(recovery(picked)).toEqual(recovery(first));
+  expect(recovery(journal)).toEqual(recovery(first));
+  expect(positionOn(journal, '2027-06-20')).toMatchObject({ phase: 'recovery', daysToRace: 119 });
+  expect(positionOn(journal, '2027-06-21')?.phase).toBe('leadIn');
+});
+
 test("today's undone adjustment stays undone", () => {
   const today = '2027-03-02';
   const before = applyEdits(first, [

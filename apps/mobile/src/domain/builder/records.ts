@@ -1,4 +1,4 @@
-import { derivedId, type Enrollment, type PlannedSession, type Race } from '@rlt/records';
+import { derivedId, idsUnder, type Enrollment, type PlannedSession, type Race } from '@rlt/records';
 
 import { choose } from '../day/choices';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
@@ -18,10 +18,10 @@ export function buildStamp(builtAt: string, previous?: Enrollment): string {
   return new Date(Math.max(Date.parse(builtAt), earliest)).toISOString();
 }
 
-export function sessionRecord(placed: Placed, enrollmentId: string): Saved<PlannedSession> {
+function sessionRecord(placed: Placed, id: string, enrollmentId: string): Saved<PlannedSession> {
   const { date, movedFrom, lowerBody } = placed;
   const placement = {
-    id: derivedId('PlannedSession', enrollmentId, placed.kind, plannedDate(placed)),
+    id,
     enrollmentId,
     date,
     lowerBody,
@@ -31,6 +31,16 @@ export function sessionRecord(placed: Placed, enrollmentId: string): Saved<Plann
   return placed.kind === 'run'
     ? { ...placement, kind: 'run', detail: placed.detail, isHard: isHardRun(placed.detail) }
     : { ...placement, kind: 'lift', detail: placed.detail, isHard: false };
+}
+
+export function sessionRecords(
+  sessions: readonly Placed[],
+  enrollmentId: string,
+): Saved<PlannedSession>[] {
+  const idOf = idsUnder(enrollmentId);
+  return sessions.map((placed) =>
+    sessionRecord(placed, idOf(`${placed.kind}|${plannedDate(placed)}`), enrollmentId),
+  );
 }
 
 /** An undone adjustment, or a chosen rest, holds for the like session that takes over its day. */

@@ -6,7 +6,7 @@ import { isKeyRun } from '../schedule/conflicts';
 import { runWork, type LiftWork, type RunWork } from '../schedule/placed';
 import { byKind, shapeOf, type Block } from './block';
 import { usualLayout } from './chain';
-import { daysOf, only, setOf, sizeOf, stretch, WEEK, type DaySet } from './daySets';
+import { daysOf, only, setOf, sizeOf, startingOn, stretch, WEEK, type DaySet } from './daySets';
 import type { BuildProblem } from './outcome';
 import type { ByKind } from './search';
 
@@ -19,7 +19,6 @@ export interface Routine {
   lifts: LiftWork[];
 }
 
-const SUNDAY = 6;
 /** The routine is the same for any dates, so its week needs none in particular. */
 const ANY_MONDAY = '2024-01-01';
 
@@ -55,7 +54,38 @@ export function trainingWeek(routine: Routine, monday: CivilDate, runs: readonly
 const demandOf = (runs: readonly WeekRun[]): number =>
   runs.filter(isKeyRun).length * WEEK + runs.length;
 
-/** Lays out the plan's most demanding week. If that fits the athlete's days, every week does. */
+function routineAround(
+  longRunDay: number,
+  { open, lifts }: Pick<Routine, 'open' | 'lifts'>,
+  runs: readonly WeekRun[],
+): Routine | BuildProblem {
+  if (!(open & only(longRunDay))) return { code: 'longRunOnDayOff', weekday: longRunDay };
+
+  // The plan is written around a Sunday long run, and turns with it.
+  const turned = (some: readonly WeekRun[]): DaySet =>
+    setOf(some.map((run) => (run.dayIndex + longRunDay + 1) % WEEK));
+  const liked = { key: turned(runs.filter(isKeyRun)), easy: turned(runs), legs: open, upper: open };
+  const draft = { open, longRunDay, lifts, liked };
+  const shape = shapeOf(trainingWeek(draft, ANY_MONDAY, runs));
+  const { days } = usualLayout(shape);
+
+  if (sizeOf(days.key) < shape.count.key) return { code: 'keyRunsTooClose' };
+  if (sizeOf(days.legs) < shape.count.legs) {
+    return { code: 'legDaysTooClose', needed: shape.count.legs };
+  }
+  return { ...draft, liked: { ...days, easy: days.easy | days.key | shape.anchor } };
+}
+
+function conflictCount(routine: Routine | BuildProblem): number {
+  if ('code' in routine) return Infinity;
+  const { liked, longRunDay } = routine;
+  return sizeOf((liked.key | only(longRunDay)) & startingOn(liked.legs, 1));
+}
+
+/**
+ * Lays out the plan's most demanding week. If that fits the athlete's days, every week does. Unless
+ * they chose its day, the long run takes the latest one that leaves the fewest conflicts.
+ */
 export function findRoutine(
   plan: RunPlanTemplate,
   program: LiftProgramId,
@@ -71,21 +101,17 @@ export function findRoutine(
   if (left < runDays) return { code: 'tooFewRunDays', needed: runDays, left };
   if (left < lifts.length) return { code: 'tooFewLiftDays', needed: lifts.length, left };
 
-  const longRunDay = preferences.longRunDay ?? daysOf(open).at(-1) ?? SUNDAY;
-  if (!(open & only(longRunDay))) return { code: 'longRunOnDayOff', weekday: longRunDay };
-
-  // The plan is written around a Sunday long run, and turns with it.
   const busiest = weeks.reduce((most, runs) => (demandOf(runs) > demandOf(most) ? runs : most));
-  const turned = (runs: WeekRun[]): DaySet =>
-    setOf(runs.map((run) => (run.dayIndex + longRunDay + 1) % WEEK));
-  const liked = { key: turned(busiest.filter(isKeyRun)), easy: turned(busiest) };
-  const draft = { open, longRunDay, lifts, liked: { ...liked, legs: open, upper: open } };
-  const shape = shapeOf(trainingWeek(draft, ANY_MONDAY, busiest));
-  const { days } = usualLayout(shape);
+  const around = (day: number): Routine | BuildProblem =>
+    routineAround(day, { open, lifts }, busiest);
+  if (preferences.longRunDay !== undefined) return around(preferences.longRunDay);
 
-  if (sizeOf(days.key) < shape.count.key) return { code: 'keyRunsTooClose' };
-  if (sizeOf(days.legs) < shape.count.legs) {
-    return { code: 'legDaysTooClose', needed: shape.count.legs };
+  const [latest, ...earlier] = daysOf(open).reverse();
+  let best = around(latest!);
+  for (const day of earlier) {
+    if (conflictCount(best) === 0) break;
+    const other = around(day);
+    if (conflictCount(other) < conflictCount(best)) best = other;
   }
-  return { ...draft, liked: { ...days, easy: days.easy | days.key | shape.anchor } };
+  return best;
 }

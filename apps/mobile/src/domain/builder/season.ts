@@ -1,11 +1,12 @@
 import type { CivilDate, Phase, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
-import { leadInWeeks, weeksAfterRace } from '../running/extraWeeks';
-import { weekOneOf } from '../running/fit';
-import { easyRun, type WeekRun } from '../running/runs';
-import { isHardRun } from '../schedule/placed';
+import { leadInWeeks, SHORTEST_RUN_KM, weeksAfterRace } from '../running/extraWeeks';
+import { weekOneOf, weeksAheadFor } from '../running/fit';
+import { easyRun, shortenRun, totalKm, type WeekRun } from '../running/runs';
+import { isHardRun, isRace, runWork, type Work } from '../schedule/placed';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
-import type { Block } from './block';
+import { fill, shapeOf, type Block } from './block';
+import { usualLayout } from './chain';
 import { WEEK } from './daySets';
 import { recoveryBlocks, runInBlock } from './raceBlocks';
 import { partOf } from './remainder';
@@ -33,14 +34,35 @@ const SATURDAY = 5;
 const withoutWorkouts = (runs: readonly WeekRun[]): WeekRun[] =>
   runs.map((run) => (isHardRun(run) ? { ...easyRun(run.km), dayIndex: run.dayIndex } : run));
 
-/**
- * Lays the plan along the calendar. A plan is written for a Sunday race after Sunday long runs. When
- * the race falls two or more weekdays before the long-run day, every long run would be that much
- * too close to it, so the whole plan runs a week ahead and its first week joins the lead-in.
- */
+const kmOf = (works: readonly Work[]): number =>
+  totalKm(works.flatMap((work) => (work.kind === 'run' && !isRace(work) ? work.detail : [])));
+
+const blockKm = ({ anchor, works }: Block): number =>
+  kmOf(anchor ? [anchor.work, ...works] : works);
+
+/** The last training week up to its weekday `last`, shortened by the race-week runs that share it. */
+function closingBlock(week: Block, last: number, runIn: Block): Block {
+  if (last === WEEK - 1) return week;
+  const part = partOf(week, { first: 0, last });
+  const shared = fill(runIn, usualLayout(shapeOf(runIn))).filter(
+    ({ date }) => mondayOf(date) === week.start,
+  );
+  const share = (blockKm(week) - kmOf(shared)) / blockKm(part);
+  if (share >= 1) return part;
+
+  const shortened = (work: Work): Work => {
+    if (work.kind !== 'run') return work;
+    const km = Math.max(SHORTEST_RUN_KM, Math.floor(work.detail.km * share * 2) / 2);
+    return runWork(shortenRun(work.detail, km));
+  };
+  const anchor = part.anchor && { ...part.anchor, work: shortened(part.anchor.work) };
+  return { ...part, anchor, works: part.works.map(shortened) };
+}
+
+/** Lays the plan along the calendar. When it runs a week ahead, its first week joins the lead-in. */
 export function seasonOf({ race, plan, preferences, routine, since }: SeasonInput): Season {
   const raceWeekday = weekdayOf(race.date);
-  const ahead = routine.longRunDay - raceWeekday >= 2 ? 1 : 0;
+  const ahead = weeksAheadFor(race.date, routine.longRunDay);
   const weekOne = weekOneOf(race.date, plan.weeks);
   const planWeeks = weeksOf(plan);
   const lastWeek = planWeeks.pop() ?? [];
@@ -60,17 +82,13 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
   // The last training week ends seven days out; six, to take in its long run or its Sunday.
   const runsOver = raceWeekday === SATURDAY || routine.longRunDay === raceWeekday + 1;
   const last = raceWeekday + (runsOver ? 1 : 0);
+  const runIn = runInBlock(routine, race, plusDays(mondayOf(race.date), last + 1 - WEEK), lastWeek);
   const closing = blocks.pop();
-  if (closing) blocks.push(last < WEEK - 1 ? partOf(closing, { first: 0, last }) : closing);
-  const runInStart = plusDays(mondayOf(race.date), last + 1 - WEEK);
+  if (closing) blocks.push(closingBlock(closing, last, runIn));
 
   return {
     weekOne,
     phases: [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])],
-    blocks: [
-      ...blocks,
-      runInBlock(routine, race, runInStart, lastWeek),
-      ...recoveryBlocks(routine, race.date, weeksAfterRace(plan)),
-    ],
+    blocks: [...blocks, runIn, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
   };
 }

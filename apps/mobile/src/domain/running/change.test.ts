@@ -13,7 +13,7 @@ const marathon: Choices = {
   race: { id: 'race', distance: 'M', date: '2027-06-06' },
   plan: runPlanById('m-intermediate-18')!,
   liftProgram: '5/3/1',
-  preferences: {},
+  preferences: { longRunDay: 6 },
 };
 const on = (today: string) => ({ today, builtAt: `${today}T08:00:00.000Z` });
 

@@ -8,9 +8,10 @@ import { totalKm } from './runs';
 
 export type Choices = Omit<BuildRequest, 'today' | 'builtAt'>;
 
-/** Unless it was chosen, the long run is on the week's last day that is not a day off. */
-export const longRunDayOf = ({ longRunDay, daysOff = [] }: WeekPreferences): number =>
-  longRunDay ?? [6, 5, 4, 3, 2, 1].find((day) => !daysOff.includes(day)) ?? 0;
+const SUNDAY = 6;
+
+/** The builder records the day that it used. Before any build, it is Sunday. */
+export const longRunDayOf = ({ longRunDay = SUNDAY }: WeekPreferences): number => longRunDay;
 
 /** The choices that the athlete is enrolled with; null if this build does not know their plan. */
 export function currentChoices(

@@ -14,6 +14,7 @@ const usual: Situation = {
   raceDate: '2027-05-16',
   weeklyKm: 25,
   longestKm: 10,
+  longRunDay: 6,
   daysOff: [],
 };
 
@@ -131,4 +132,14 @@ describe('running now, from the logs', () => {
     ]);
     expect(runningFromLogs(logs, today)).toEqual({ weeklyKm: 10, longestKm: 12 });
   });
+});
+
+it('judges a plan that runs a week ahead by the week that it really starts on', () => {
+  const startFor = (changes: Partial<Situation>) => {
+    const { start, step } = menu('M', { weeklyKm: 20, ...changes }).offer('m-beginner-18')!;
+    return [start.weeklyKm, step];
+  };
+  expect(startFor({ raceDate: '2027-05-16' })).toEqual([25, 'noticeable']);
+  expect(startFor({ raceDate: '2027-05-10' })).toEqual([28, 'steep']);
+  expect(startFor({ raceDate: '2027-05-10', longRunDay: 1 })).toEqual([25, 'noticeable']);
 });

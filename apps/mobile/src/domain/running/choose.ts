@@ -3,7 +3,7 @@ import { RUN_LEVELS, type CivilDate, type RunPlanTemplate } from '@rlt/records';
 import type { Journal } from '../journal/journal';
 import { daysBetween, plusDays } from '../time/civil';
 import { leadInWeeks } from './extraWeeks';
-import { weekOneOf, weeksLeftFor } from './fit';
+import { weekOneOf, weeksAheadFor, weeksLeftFor } from './fit';
 import { totalKm } from './runs';
 import { baseNeededFor, figuresOf, longestKmOf, longRunStepKm, runsInWeek } from './volume';
 
@@ -15,6 +15,7 @@ export interface RunningNow {
 export interface Situation extends RunningNow {
   today: CivilDate;
   raceDate: CivilDate;
+  longRunDay: number;
   daysOff: readonly number[];
   /** When the recovery from the last race ends. */
   restedOn?: CivilDate;
@@ -67,15 +68,17 @@ function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number)
   const weekOne = weekOneOf(situation.raceDate, plan.weeks);
   const daysIn = daysBetween(weekOne, today);
   const week = Math.max(1, Math.floor(daysIn / 7) + 1);
-  const start = demandOf(runsInWeek(plan, week));
+  const ahead = weeksAheadFor(situation.raceDate, situation.longRunDay);
+  const start = demandOf(runsInWeek(plan, Math.min(plan.weeks, week + ahead)));
   const within = (steps: number, demand = start): boolean =>
     isWithinSteps(steps, demand, situation, longRunStepKm(plan));
 
   function step(): PlanOffer['step'] {
     if (plan.id === situation.underWayId || within(1)) return 'comfortable';
     if (within(2)) return 'noticeable';
-    const [first] = leadInWeeks(plan, leadIn, situation);
-    return first && within(1, demandOf(first)) ? 'bridged' : 'steep';
+    if (leadIn === 0) return 'steep';
+    const [first = runsInWeek(plan, 1)] = leadInWeeks(plan, leadIn - ahead, situation);
+    return within(1, demandOf(first)) ? 'bridged' : 'steep';
   }
 
   const enoughDays = figuresOf(plan).runDays <= 7 - situation.daysOff.length;

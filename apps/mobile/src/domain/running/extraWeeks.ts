@@ -7,7 +7,7 @@ import { baseNeededFor, figuresOf, longRunStepKm, runsInWeek } from './volume';
 import { layOutWeek } from './week';
 
 const SMALLEST_WEEK_KM = 5;
-const SHORTEST_RUN_KM = 1.5;
+export const SHORTEST_RUN_KM = 1.5;
 const KM_PER_RUN = 4;
 const CUTBACK_SHARE = 0.8;
 /** Where a lead-in starts when the athlete has not said what they run. */

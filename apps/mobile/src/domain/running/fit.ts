@@ -8,13 +8,21 @@ import {
 
 import type { Journal } from '../journal/journal';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
-import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
+import { daysBetween, mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
 import { RECOVERY_WEEKS } from './extraWeeks';
 import { hasRaced } from './results';
 
 /** The Monday of week 1, for a plan whose last week holds the race. */
 export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
   plusDays(mondayOf(raceDate), -7 * (weeks - 1));
+
+/**
+ * A plan is written for a Sunday race after Sunday long runs. When the race falls two or more weekdays
+ * before the long-run day, every long run would be that much too close to it, so the plan runs a
+ * week ahead.
+ */
+export const weeksAheadFor = (raceDate: CivilDate, longRunDay: number): 0 | 1 =>
+  longRunDay - weekdayOf(raceDate) >= 2 ? 1 : 0;
 
 export const planFits = (
   plan: Pick<RunPlanTemplate, 'weeks'>,
@@ -35,10 +43,13 @@ export function isUnderWayFor(journal: Journal, today: CivilDate, distance: Race
 
 /** The first day on which a new plan should start: today, or the day after a race's recovery. */
 export function restedOn(journal: Journal, today: CivilDate): CivilDate {
-  const race = raceOf(journal, currentEnrollment(journal));
-  if (!race || !hasRaced(journal, race, today)) return today;
-  const rested = plusDays(race.date, 7 * RECOVERY_WEEKS[race.distance] + 1);
-  return rested > today ? rested : today;
+  const enrollment = currentEnrollment(journal);
+  const race = raceOf(journal, enrollment);
+  const recoveryEnd =
+    race && hasRaced(journal, race, today)
+      ? plusDays(race.date, 7 * RECOVERY_WEEKS[race.distance])
+      : enrollment?.recoveryEnd;
+  return recoveryEnd && recoveryEnd >= today ? plusDays(recoveryEnd, 1) : today;
 }
 
 /** The length of the longest plan that would fit. */

@@ -1,6 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
+import { isRace } from '../schedule/placed';
 import { calendarOf } from '../schedule/timeline';
 import { daysBetween } from '../time/civil';
 
@@ -9,16 +10,19 @@ export interface WeekVolume {
   runKm: number;
 }
 
-/** Each numbered week as the calendar really holds it, beside what was run. The race is left out. */
+/** Each numbered week as the calendar really holds it, beside what was run. The race and what follows it are left out. */
 export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number): WeekVolume[] {
   const volumes = Array.from({ length: weeks }, () => ({ plannedKm: 0, runKm: 0 }));
+  const calendar = calendarOf(journal);
+  const raceDate = calendar.findLast(isRace)?.date;
   function add(date: CivilDate, key: keyof WeekVolume, km: number): void {
-    const week = date < weekOne ? undefined : volumes[Math.floor(daysBetween(weekOne, date) / 7)];
+    if (date < weekOne || (raceDate && date > raceDate)) return;
+    const week = volumes[Math.floor(daysBetween(weekOne, date) / 7)];
     if (week) week[key] += km;
   }
 
   const races = new Set<string | null | undefined>();
-  for (const session of calendarOf(journal)) {
+  for (const session of calendar) {
     if (session.kind !== 'run') continue;
     if (session.detail.type === 'race') races.add(session.id);
     else add(session.date, 'plannedKm', session.detail.km);

@@ -20,12 +20,14 @@ export function positionOn(journal: Journal, date: CivilDate): PlanPosition | nu
   const race = raceOf(journal, enrollment);
   if (!enrollment || !race) return null;
 
-  const { phases, weekOne = enrollment.startDate } = enrollment;
+  const { phases, weekOne = enrollment.startDate, recoveryEnd = '' } = enrollment;
   const plan = { race, weeks: phases.length };
   if (date > race.date) return { ...plan, daysToRace: null, week: null, phase: 'recovery' };
 
+  const daysToRace = daysBetween(date, race.date);
+  if (date <= recoveryEnd) return { ...plan, daysToRace, week: null, phase: 'recovery' };
+
   const index = Math.floor(daysBetween(weekOne, date) / 7);
   const phase = phases[index];
-  const daysToRace = daysBetween(date, race.date);
   return { ...plan, daysToRace, week: phase ? index + 1 : null, phase: phase ?? 'leadIn' };
 }

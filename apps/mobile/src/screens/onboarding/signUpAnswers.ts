@@ -2,6 +2,7 @@ import { MAIN_LIFTS, type CivilDate, type MainLift } from '@rlt/records';
 
 import { EMPTY_JOURNAL } from '@/domain/journal/journal';
 import { weeklyLifts } from '@/domain/lifting/rotation';
+import { longRunDayOf } from '@/domain/running/change';
 import { readNumber } from '@/domain/units/typed';
 import { toKg, toKm, type Units } from '@/domain/units/units';
 import { distanceFigure, weightFigure } from '@/i18n/phrases/measures';
@@ -20,8 +21,6 @@ export interface SignUpAnswers extends GoalAnswers, ProfileAnswers {
   loads: Record<MainLift, string>;
   reps: Record<MainLift, string>;
 }
-
-const SUNDAY = 6;
 
 /** Light enough for someone new to the barbell. */
 const STARTING_LOADS = {
@@ -47,7 +46,7 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
     resultTime: '',
     ...USUAL_RUNNING[units.distance],
     planId: '',
-    longRunDay: SUNDAY,
+    longRunDay: longRunDayOf({}),
     daysOff: [],
     program: '5/3/1',
     liftsPerWeek: weeklyLifts('5/3/1').length,

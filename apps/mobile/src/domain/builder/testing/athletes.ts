@@ -20,7 +20,7 @@ import { isHardRun, runWork, type Work } from '../../schedule/placed';
 import { calendarOf, currentEnrollment } from '../../schedule/timeline';
 import { datesIn, isWithin, plusDays, weekOf } from '../../time/civil';
 import { enroll, type BuildOutcome, type Built } from '../enroll';
-import { sessionRecord } from '../records';
+import { sessionRecords } from '../records';
 
 export interface Wish {
   today: CivilDate;
@@ -87,15 +87,16 @@ function workNamed(name: string): Work {
 export function weekEdits(journal: Journal, monday: CivilDate, days: readonly string[]) {
   const enrollmentId = currentEnrollment(journal)!.id;
   const sessions = days.flatMap((names, weekday) =>
-    (names ? names.split(' ') : []).map((name) =>
-      sessionRecord({ ...workNamed(name), date: plusDays(monday, weekday) }, enrollmentId),
-    ),
+    (names ? names.split(' ') : []).map((name) => ({
+      ...workNamed(name),
+      date: plusDays(monday, weekday),
+    })),
   );
   return [
     ...calendarOf(journal)
       .filter(({ date }) => isWithin(date, weekOf(monday)))
       .map(({ id }) => drop('PlannedSession', id)),
-    ...sessions.map((session) => put('PlannedSession', session)),
+    ...sessionRecords(sessions, enrollmentId).map((session) => put('PlannedSession', session)),
   ];
 }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EveryWeek } from '@/components/running/EveryWeek';
 import { VolumeChart } from '@/components/running/VolumeChart';
 import { ChoiceCard, Column, Heading, Hero, Notice, Picker, Pill, Row, Txt } from '@/components/ui';
+import { planAsPlaced } from '@/domain/builder/preview';
 import { longestOfEachLevel } from '@/domain/running/choose';
 import { pacesFrom } from '@/domain/running/paces';
 import {
@@ -34,7 +35,9 @@ export function PlanChooser(backdrop: Backdrop): ReactElement | null {
   const isAdvised = chosen === advice.offer;
   const stepUp = stepUpText(chosen, situation, unit);
   const lengths = offers.filter((offer) => offer.plan.level === plan.level);
-  const paces = pacesFrom(resultOf(answers, backdrop.journal), raceFrom(answers));
+  const race = raceFrom(answers);
+  const paces = pacesFrom(resultOf(answers, backdrop.journal), race);
+  const placed = planAsPlaced(plan, race, answers.program, answers);
   const recommended = <Pill hue="green" label={t('plans.choose.recommended')} />;
   return (
     <>
@@ -47,9 +50,9 @@ export function PlanChooser(backdrop: Backdrop): ReactElement | null {
           <Txt as="figure">{planTitle(plan)}</Txt>
           <Txt>{isAdvised ? adviceText(advice, situation, unit) : methodText(plan)}</Txt>
         </Column>
-        <VolumeChart plan={plan} unit={unit} />
+        <VolumeChart plan={placed} unit={unit} />
         <Txt ink="muted">{planStartText(chosen, situation)}</Txt>
-        <EveryWeek plan={plan} paces={paces} units={answers.units} />
+        <EveryWeek plan={placed} paces={paces} units={answers.units} />
       </Hero>
       {stepUp && (
         <Notice

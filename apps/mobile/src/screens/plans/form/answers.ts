@@ -97,6 +97,7 @@ export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu 
     raceDate: answers.raceDate,
     weeklyKm: km(answers.weeklyDistance),
     longestKm: km(answers.longestRun),
+    longRunDay: answers.longRunDay,
     daysOff: answers.daysOff,
     restedOn: restedOn(journal, today),
     underWayId: underWay ? currentEnrollment(journal)?.runPlanId : undefined,
