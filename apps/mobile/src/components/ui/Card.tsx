@@ -15,7 +15,7 @@ interface HeadingProps {
 export function Heading({ title, aside }: HeadingProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row spread>
+    <Row spread wrap>
       <Txt as="lead" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Txt>
@@ -49,8 +49,12 @@ export function Tile({ label, value, note, bare }: TileProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={[styles.tile, !bare && styles.card]}>
-      <Txt as="label">{label}</Txt>
-      <Txt as={bare ? 'heading' : 'figure'}>{value}</Txt>
+      <Txt as="label" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Txt>
+      <Txt as={bare ? 'heading' : 'figure'} maxFontSizeMultiplier={1.3}>
+        {value}
+      </Txt>
       {note ? <Txt as="note">{note}</Txt> : null}
     </View>
   );

@@ -113,12 +113,13 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
 const useStyles = themedStyles((palette) => ({
   segments: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: corner.control,
     backgroundColor: palette.grey.tint,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minWidth: size.touch,
     paddingHorizontal: space.hair,
     borderRadius: corner.control - 2,

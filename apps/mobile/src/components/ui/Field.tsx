@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -17,12 +17,13 @@ export interface FieldProps extends LabelProps, TextInputProps {
 }
 
 export function Field(props: FieldProps): ReactElement {
-  const { label, hint, error, grow, start, end, style, ...input } = props;
+  const { label, hint, error, grow, start, end, style, onFocus, onBlur, ...input } = props;
   const box = useInputStyles();
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
     <Labelled label={label} hint={hint} error={error} grow={grow}>
-      <View style={[box.box, !!error && box.invalid]}>
+      <View style={[box.box, !!error && box.invalid, focused && box.focused]}>
         {start}
         <TextInput
           aria-label={label}
@@ -30,6 +31,14 @@ export function Field(props: FieldProps): ReactElement {
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.muted}
           style={[box.text, box.typed, box.padded, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
           {...input}
         />
         {typeof end === 'string' ? (

@@ -42,7 +42,8 @@ export const useInputStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   invalid: { borderColor: palette.red.mark },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: palette.blue.mark },
   padded: { paddingHorizontal: space.snug },
   text: { fontFamily: lettering.lead.fontFamily, fontSize: 16, color: palette.ink },
-  typed: { flex: 1, width: 0, alignSelf: 'stretch', borderRadius: corner.control },
+  typed: { flex: 1, width: 0, alignSelf: 'stretch', outlineStyle: 'solid', outlineWidth: 0 },
 }));

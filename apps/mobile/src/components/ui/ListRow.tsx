@@ -29,13 +29,15 @@ export function ListRow(props: Props): ReactElement {
       {glyph || letter ? (
         <Disc glyph={glyph} label={letter} hue={destructive ? 'red' : hue} />
       ) : null}
-      <Column grow gap="none">
-        <Txt as="strong" ink={destructive ? 'red' : 'ink'}>
-          {title}
-        </Txt>
-        {note ? <Txt as="note">{note}</Txt> : null}
-      </Column>
-      {typeof end === 'string' ? <Txt ink="muted">{end}</Txt> : end}
+      <Row grow wrap gap="hair">
+        <Column gap="none" style={styles.words}>
+          <Txt as="strong" ink={destructive ? 'red' : 'ink'}>
+            {title}
+          </Txt>
+          {note ? <Txt as="note">{note}</Txt> : null}
+        </Column>
+        {typeof end === 'string' ? <Txt ink="muted">{end}</Txt> : end}
+      </Row>
       {onPress && <Icon glyph="chevron-forward" size={16} ink="muted" />}
     </Row>
   );
@@ -64,6 +66,8 @@ export function ToggleRow({ on, onChange, ...row }: ToggleProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touch },
+  // With large text, what sits at the end drops below rather than squeezing the words.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   track: { width: 46, padding: 3, borderRadius: corner.pill },
   thumb: { width: 22, height: 22, borderRadius: corner.pill },
   thumbOn: { alignSelf: 'flex-end' },

@@ -104,7 +104,7 @@ describe('the history', () => {
   it('puts each chart into words', () => {
     expect(scoreTakeaway(history)).toBe('Scored on 9 of 30 days: 1 red, 8 yellow and 0 green.');
     expect(readingTakeaway('sleepMin', history.series.sleepMin)).toBe(
-      'Averaged 8 h 0 min over 14 days, from 8 h 0 min to 8 h 0 min.',
+      'Averaged 8 h over 14 days, from 8 h to 8 h.',
     );
     expect(trendTakeaway(history.series.trend)).toMatch(/^Your 7-day mean is 64 ms\. Its 60-day/);
   });

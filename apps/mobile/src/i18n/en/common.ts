@@ -39,6 +39,7 @@ export const common = {
   amount: '{{value}} {{unit}}',
   pace: '{{time}} /{{unit}}',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

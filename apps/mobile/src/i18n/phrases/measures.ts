@@ -36,9 +36,9 @@ export function clockText(totalSeconds: number): string {
 /** "45 min" or "1 h 5 min". */
 export function minutesText(totalMinutes: number): string {
   const minutes = Math.round(totalMinutes);
-  return minutes < 60
-    ? t('common.minutes', { minutes })
-    : t('common.hoursMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+  if (minutes < 60) return t('common.minutes', { minutes });
+  const parts = { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
+  return t(parts.minutes ? 'common.hoursMinutes' : 'common.hours', parts);
 }
 
 export const paceFigure = (secPerKm: number, unit: DistanceUnit): string =>
