@@ -2,6 +2,8 @@ import type { TextStyle } from 'react-native';
 
 export const face = { plain: 'Inter400', firm: 'Inter600', heavy: 'Inter800' } as const;
 
+export const ICON_FACE = 'ionicons';
+
 const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const lettering = {

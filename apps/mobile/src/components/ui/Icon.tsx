@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
-import { usePalette } from '@/theme';
+import { ICON_FACE, usePalette } from '@/theme';
 
 import { inkColor, type Ink } from './Txt';
 
@@ -13,7 +14,20 @@ interface Props {
   ink?: Ink;
 }
 
-/** Decoration only: the words beside it, or its control's label, carry the meaning. */
+/**
+ * Decoration only: the words beside it, or its control's label, carry the meaning. It is plain text
+ * in a font that the root loads, as the library's component would wait for that font once per icon.
+ */
 export function Icon({ glyph, size = 20, ink = 'body' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={glyph} size={size} color={inkColor(usePalette(), ink)} />;
+  const color = inkColor(usePalette(), ink);
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: ICON_FACE, fontSize: size, color }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[glyph]))}
+    </Text>
+  );
 }

@@ -1,4 +1,5 @@
 export * from './Badges';
+export * from './BelowFold';
 export * from './Button';
 export * from './Card';
 export * from './Choices';

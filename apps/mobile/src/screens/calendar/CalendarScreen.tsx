@@ -2,6 +2,7 @@ import type { CivilDate } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { IconButton, Page, Row, Segments } from '@/components/ui';
 import { planSpan } from '@/domain/schedule/overview';
@@ -82,22 +83,25 @@ export function CalendarScreen(): ReactElement {
   );
 
   return (
-    <View ref={drag.viewRef('stage')} collapsable={false} style={styles.stage}>
-      <Page fixed title={t('common.tabs.calendar')} aside={actions}>
-        <Segments
-          label={t('calendar.view.label')}
-          options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-        {view === 'week' && <WeekView {...parts} {...paged} onMove={setMoving} />}
-        {view === 'month' && <MonthView {...parts} {...paged} />}
-        {view === 'plan' && <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />}
-      </Page>
-      <DragLayer drag={drag} />
-      {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
-      {question && <MoveQuestionSheet question={question} onClose={() => setQuestion(null)} />}
-    </View>
+    // Here and not at the root, so that start-up loads neither gestures nor Reanimated.
+    <GestureHandlerRootView>
+      <View ref={drag.viewRef('stage')} collapsable={false} style={styles.stage}>
+        <Page fixed title={t('common.tabs.calendar')} aside={actions}>
+          <Segments
+            label={t('calendar.view.label')}
+            options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'week' && <WeekView {...parts} {...paged} onMove={setMoving} />}
+          {view === 'month' && <MonthView {...parts} {...paged} />}
+          {view === 'plan' && <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />}
+        </Page>
+        <DragLayer drag={drag} />
+        {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
+        {question && <MoveQuestionSheet question={question} onClose={() => setQuestion(null)} />}
+      </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLines } from '@/components/running/DayLines';
-import { Card, ListRow, Notice, Page } from '@/components/ui';
+import { BelowFold, Card, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { dayOf } from '@/domain/day/day';
 import { currentChoices, type Choices } from '@/domain/running/change';
@@ -75,16 +75,18 @@ export function PlansScreen(): ReactElement {
         <PlanHero choices={choices} position={position} weekOne={weekOne} isOver={isOver} />
       )}
       <ChangeRows choices={choices} isOver={isOver} />
-      <SeasonCard journal={journal} weekOne={weekOne} weeks={plan.weeks} />
-      <Card title={t('plans.overview.thisWeek')}>
-        <DayLines
-          days={days.filter((day) => day.position)}
-          today={today}
-          units={units}
-          onOpen={(date) => router.push(`/day/${date}`)}
-        />
-      </Card>
-      <PacesCard journal={journal} race={race} />
+      <BelowFold>
+        <SeasonCard journal={journal} weekOne={weekOne} weeks={plan.weeks} />
+        <Card title={t('plans.overview.thisWeek')}>
+          <DayLines
+            days={days.filter((day) => day.position)}
+            today={today}
+            units={units}
+            onOpen={(date) => router.push(`/day/${date}`)}
+          />
+        </Card>
+        <PacesCard journal={journal} race={race} />
+      </BelowFold>
     </Page>
   );
 }

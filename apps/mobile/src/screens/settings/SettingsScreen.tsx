@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Page } from '@/components/ui';
+import { BelowFold, Page } from '@/components/ui';
 
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { AccountCard } from './AccountCard';
@@ -18,8 +18,10 @@ export function SettingsScreen(): ReactElement {
       <YouCard />
       <NotificationsCard />
       <HealthAccessCard />
-      <DataCard />
-      <AccountCard />
+      <BelowFold>
+        <DataCard />
+        <AccountCard />
+      </BelowFold>
     </Page>
   );
 }

@@ -1,10 +1,12 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Tappable, Txt } from '@/components/ui';
 import { space, themedStyles } from '@/theme';
+
+import { TabScene } from './TabScene';
 
 const TABS = [
   { route: 'index', name: 'today', glyph: 'sunny' },
@@ -14,9 +16,29 @@ const TABS = [
   { route: 'settings', name: 'settings', glyph: 'person' },
 ] as const;
 
+const PRELOAD_AFTER_MS = 1000;
+const PRELOAD_EVERY_MS = 300;
+
+/** Draws the other tabs one by one while the athlete reads Today, so that a first visit is quick. */
+function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
+  useEffect(() => {
+    const timers = TABS.map(({ route }, index) =>
+      setTimeout(
+        () => {
+          const { routes, index: shown } = navigation.getState();
+          if (routes[shown]?.name !== route) navigation.preload(route);
+        },
+        PRELOAD_AFTER_MS + index * PRELOAD_EVERY_MS,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  usePreloadedTabs(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, name, glyph }) => {
@@ -42,7 +64,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function MainTabs(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(bar) => <TabBar {...bar} />}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -4,7 +4,6 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { i18n } from '@/i18n';
 import { startAccount } from '@/store/account';
@@ -16,7 +15,7 @@ import { RootStack } from './RootStack';
 import { SampleStrip } from './SampleStrip';
 import { ToastBar } from './ToastBar';
 
-/** Text, theme and gestures, in a phone-width column. */
+/** Text and theme, in a phone-width column. */
 export function Frame({ children }: { children: ReactNode }): ReactElement | null {
   const palette = paletteFor(useColorScheme());
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -30,10 +29,10 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
   return (
     <I18nextProvider i18n={i18n}>
       <PaletteContext value={palette}>
-        <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.line }]}>
+        <View style={[styles.window, { backgroundColor: palette.line }]}>
           <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
           <StatusBar style="auto" />
-        </GestureHandlerRootView>
+        </View>
       </PaletteContext>
     </I18nextProvider>
   );

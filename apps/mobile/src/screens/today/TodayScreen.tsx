@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
 import { SPORT_LOOK } from '@/components/day/SessionMarks';
-import { Card, IconButton, ListRow, Page } from '@/components/ui';
+import { BelowFold, Card, IconButton, ListRow, Page } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
 import { offersFor } from '@/domain/offers/offers';
 import { remarksOn } from '@/domain/recovery/remarks';
@@ -74,31 +74,33 @@ function DayPlan(): ReactElement {
       {offers.length < MOST_OFFERS && isTraining && <ProgressOffers />}
       <RaceCard day={day} />
       {day.position && <Countdown position={day.position} today={today} />}
-      {hasWarning && <RecoveryDetails />}
-      {day.sessions.map((session) => (
-        <SessionCard
-          key={session.id}
-          session={session}
-          onMove={() => setMovingId(session.id)}
-          {...shared}
-        />
-      ))}
-      {day.extraLogs.map((log) => (
-        <Card key={log.id}>
-          <ListRow
-            {...SPORT_LOOK[log.kind]}
-            title={extraTitle(log)}
-            note={logSummary(log, units)}
-            onPress={() => openLog(log)}
+      <BelowFold>
+        {hasWarning && <RecoveryDetails />}
+        {day.sessions.map((session) => (
+          <SessionCard
+            key={session.id}
+            session={session}
+            onMove={() => setMovingId(session.id)}
+            {...shared}
           />
-        </Card>
-      ))}
-      {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
-      {!hasWarning && <RecoveryDetails />}
-      <CheckIn context={context} units={units} />
-      <Tomorrow {...shared} />
-      <WeekSoFar {...shared} />
-      {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
+        ))}
+        {day.extraLogs.map((log) => (
+          <Card key={log.id}>
+            <ListRow
+              {...SPORT_LOOK[log.kind]}
+              title={extraTitle(log)}
+              note={logSummary(log, units)}
+              onPress={() => openLog(log)}
+            />
+          </Card>
+        ))}
+        {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
+        {!hasWarning && <RecoveryDetails />}
+        <CheckIn context={context} units={units} />
+        <Tomorrow {...shared} />
+        <WeekSoFar {...shared} />
+        {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
+      </BelowFold>
     </Page>
   );
 }
