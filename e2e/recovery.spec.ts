@@ -52,6 +52,10 @@ test('the card adds up to the score, and says how it works', async ({ page, open
   await expect(group(page, 'HRV')).toContainText(/50 ms−20Below your normal 56–69 ms/);
   await expect(group(page, 'Score')).toContainText('30');
 
+  await button(page, /^Recovery score 30 of 100\. Red\..*HRV is 19% below/).press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('From a file');
+  await button(page, 'Close').click();
+
   await button(page, 'How it works').click();
   await expect(page.getByRole('dialog')).toContainText('not medical advice');
   await expectAccessible(page);

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
+import { runLogged } from '@/domain/day/testing/scenes';
 import { plusDays } from '@/domain/time/civil';
 
 import {
@@ -102,6 +103,18 @@ test('check 9: nutrition responds to load', async ({ page, openAthlete }) => {
   expect(onLongRun[0]).toBeGreaterThan(kcal);
   expect(onLongRun[1]).toBeGreaterThan(carbs);
   expect(onLongRun[2]).toBe(protein);
+});
+
+test('an extra run brings advice to eat more, and leaves the targets', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({
+    today: plusDays(MONDAY, 2),
+    edits: (_, today) => [runLogged(today, { km: 8 })],
+  });
+  await expect(group(page, 'Nutrition')).toContainText('Eat about 600 kcal on top');
+  await expect(group(page, 'kcal')).toContainText('2,187');
 });
 
 test('one tap moves a red day’s workout, and one takes it back', async ({ page, openAthlete }) => {

@@ -10,9 +10,9 @@ export interface Easing {
 }
 
 export const RED_DAY: Easing = { run: 0.7, load: 0.8, keepsAccessories: false };
-export const LIGHTENED: Easing = { run: 0.5, load: 0.7, keepsAccessories: false };
+const LIGHTENED: Easing = { run: 0.5, load: 0.7, keepsAccessories: false };
 export const EARLY_RAMP: Easing = { run: 0.6, load: 0.8, keepsAccessories: false };
-export const LATE_RAMP: Easing = { run: 0.8, load: 0.9, keepsAccessories: true };
+const LATE_RAMP: Easing = { run: 0.8, load: 0.9, keepsAccessories: true };
 
 export const strongerOf = (a: Easing | null, b: Easing): Easing => ({
   run: Math.min(a?.run ?? 1, b.run),

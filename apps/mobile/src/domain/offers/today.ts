@@ -42,7 +42,7 @@ export function rescueOffers(context: DayContext): Offer[] {
 }
 
 /** Today's hard or long running, squats and deadlifts, where nothing has eased them yet. */
-export const legWork = (context: DayContext): DaySession[] =>
+const legWork = (context: DayContext): DaySession[] =>
   changeable(context)
     .filter((each) => each.adjustment !== 'eased' && each.reliefs.every((r) => r === 'capped'))
     .filter((each) =>

@@ -8,7 +8,7 @@ import { recoveryOn } from './score';
 import { hrvTrendOn, standingOf, type Standing } from './trend';
 import type { HealthAccess, NormalRange, Recovery } from './types';
 
-export const HISTORY_DAYS = 30;
+const HISTORY_DAYS = 30;
 
 /** A day on a chart. With no value it is a gap. */
 export interface DayPoint {

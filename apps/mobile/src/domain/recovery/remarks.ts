@@ -19,7 +19,7 @@ export type Remark =
   | { kind: 'disagreement'; better: ScoreInput; worse: ScoreInput }
   | { kind: 'slump'; weekMean: number; range: NormalRange };
 
-export const isOutsideRange = ({ value, range }: ScoreInput): boolean =>
+const isOutsideRange = ({ value, range }: ScoreInput): boolean =>
   standingOf(value, range) !== 'within';
 
 export function restAdviceOn(

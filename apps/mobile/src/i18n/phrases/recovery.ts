@@ -99,3 +99,12 @@ export function remarkWords(remark: Remark): { title: string; message: string } 
       };
   }
 }
+
+/** The whole summary in one line, for a control that a screen reader reads as one thing. */
+export function recoverySpoken(recovery: Recovery): string {
+  const figures =
+    recovery.state === 'scored'
+      ? [t('recovery.ring', { score: recovery.score }), t(`common.band.${recovery.band}`)]
+      : [];
+  return [...figures, recoveryHeadline(recovery), recoverySentence(recovery)].join('. ');
+}

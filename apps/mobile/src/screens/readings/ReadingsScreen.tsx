@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { civilDate, type CivilDate } from '@rlt/records';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { FormField } from '@/components/forms/FormField';
 import { MethodChoice } from '@/components/recovery/MethodChoice';
-import { Button, Card, ConfirmSheet, DateField, Page, Txt } from '@/components/ui';
+import { Button, Card, DateField, Page, Txt } from '@/components/ui';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
 import { lastTypedMethod, typedOn, typeReadings, untypedOn } from '@/domain/readings/edits';
 import {
@@ -19,8 +20,9 @@ import {
 import { useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
+import { useSpan } from '@/hooks/useSpan';
 import { readingText } from '@/i18n/phrases/recovery';
-import { loadSpan, saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/journal';
 
 import { goBack } from '../shell/goBack';
 import { AccessNeededPage } from './AccessNeededPage';
@@ -34,9 +36,8 @@ export function ReadingsScreen(): ReactElement {
   const asked = useLocalSearchParams<{ date?: string }>().date;
   const [date, setDate] = useState<CivilDate>(civilDate.safeParse(asked).data ?? today);
   const isValidDate = civilDate.safeParse(date).success && date <= today;
-  useEffect(() => {
-    if (isValidDate) void loadSpan({ from: date, to: date });
-  }, [date, isValidDate]);
+  const shownDay = isValidDate ? date : today;
+  useSpan({ from: shownDay, to: shownDay });
 
   const typed = typedOn(healthDays, date);
   const { control, handleSubmit, setError, formState } = useForm({
@@ -118,16 +119,7 @@ export function ReadingsScreen(): ReactElement {
       {typed && (
         <Button kind="link" label={t('recovery.form.remove')} onPress={() => void save({ date })} />
       )}
-      {guard.asking && (
-        <ConfirmSheet
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.body')}
-          confirmLabel={t('common.discard.confirm')}
-          onConfirm={guard.discard}
-          onClose={guard.stay}
-        />
-      )}
+      <DiscardSheet guard={guard} />
     </Page>
   );
 }

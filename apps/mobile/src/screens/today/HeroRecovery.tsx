@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
 import { Button, Column, Icon, Row, Tappable } from '@/components/ui';
 import type { Recovery } from '@/domain/recovery/types';
+import { recoverySpoken } from '@/i18n/phrases/recovery';
 
 import { RecoveryDaySheet } from '../recovery/RecoveryDaySheet';
 
@@ -24,7 +25,11 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
   const awaitsHrv = recovery.state === 'building' && recovery.cause.kind === 'noHrvToday';
   return (
     <>
-      <Tappable accessibilityHint={t('today.action.explain')} onPress={() => setOpen(true)}>
+      <Tappable
+        aria-label={recoverySpoken(recovery)}
+        accessibilityHint={t('today.action.explain')}
+        onPress={() => setOpen(true)}
+      >
         <Row gap="none">
           <Column grow>
             <RecoverySummary recovery={recovery} />
