@@ -100,10 +100,14 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
           ink={chosen ? 'coral' : 'muted'}
         />
         <Column grow gap="none">
-          <Txt as="lead">{label}</Txt>
+          <Row spread wrap>
+            <Txt as="lead" style={styles.name}>
+              {label}
+            </Txt>
+            {aside}
+          </Row>
           {note ? <Txt ink="grey">{note}</Txt> : null}
         </Column>
-        {aside}
       </Row>
       {children}
     </Tappable>
@@ -138,5 +142,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.control,
   },
   card: { gap: space.tight, padding: space.page, borderRadius: corner.card },
+  name: { flexShrink: 1 },
   chosen: { borderColor: palette.coral.mark, backgroundColor: palette.coral.tint },
 }));
