@@ -7,8 +7,11 @@ export const MAX_DEPTH = 32;
 /** Well over the number of objects and lists in 8 MB of real records. */
 const MAX_CONTAINERS = 500_000;
 
-/** Far more than any record has. A huge object is the slowest thing that JSON can hold. */
-export const MAX_MEMBERS = { object: 1000, list: 100_000 } as const;
+/** In one change, or outside them all. A record that is small enough to store cannot have more. */
+export const MAX_VALUES = 65_536;
+
+/** A change is in the list, which is in the body. */
+const CHANGE_DEPTH = 3;
 
 const [QUOTE, BACKSLASH, COMMA] = Buffer.from('"\\,');
 const [OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('[]{}');
@@ -16,8 +19,7 @@ const [OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('[]{}');
 /** Looks at the bytes, because parsing megabytes of brackets would itself hold up the server. */
 function checkShape(json: Buffer): void {
   const { length } = json;
-  /** By depth, how many more members the open object or list may have. */
-  const room = new Int32Array(MAX_DEPTH + 1);
+  let [inChange, outside] = [0, 0];
   for (let at = 0, depth = 0, containers = 0; at < length; at++) {
     const byte = json[at];
     if (byte === QUOTE) {
@@ -26,9 +28,10 @@ function checkShape(json: Buffer): void {
       if (++depth > MAX_DEPTH)
         throw badRequest(`The body nests more than ${MAX_DEPTH} levels deep.`);
       if (++containers > MAX_CONTAINERS) throw tooLarge();
-      room[depth] = byte === OPEN_LIST ? MAX_MEMBERS.list : MAX_MEMBERS.object;
+      inChange = depth > CHANGE_DEPTH ? inChange + 1 : 0;
     } else if (byte === COMMA) {
-      if (--room[depth]! === 0) throw tooLarge('An object or a list has too many members.');
+      const values = depth < CHANGE_DEPTH ? ++outside : ++inChange;
+      if (values > MAX_VALUES) throw tooLarge('The body, or a change in it, has too many values.');
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
   }
 }
