@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
-import { button, expect, MONDAY, openTab, signIn, test, type Athlete } from './support';
+import {
+  button,
+  expect,
+  field,
+  MONDAY,
+  openTab,
+  press,
+  signIn,
+  signUp,
+  test,
+  type Athlete,
+} from './support';
 import { loggedRun, openRunLog, saveRun, submitRun } from './support/runs';
 
 const syncNote = (page: Page) => page.getByText('Will sync later').filter({ visible: true });
@@ -87,10 +98,34 @@ test('case 16: a forced sign-out keeps an offline run', async ({ page, server, o
   server.faults.failWith = 401;
   await page.reload();
   await expect(page.getByText(/You were signed out.*safe on this device/)).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue(athlete.email);
   server.faults.failWith = null;
   await signIn(page, athlete);
   await expect(loggedRun(page, '7.3')).toBeVisible();
   await expect.poll(() => runsOnServer(page, athlete)).toHaveLength(1);
+});
+
+test('another athlete on the same phone sees nothing of the first', async ({
+  page,
+  server,
+  openAthlete,
+}) => {
+  const first = await openAthlete();
+  await openRunLog(page, MONDAY);
+  server.faults.failWith = 503;
+  await saveRun(page, '7.3');
+  await confirmInSettings(page, 'Sign out');
+  await expect(field(page, 'Email')).toHaveValue('');
+  server.faults.failWith = null;
+
+  await signUp(page, { email: 'second@example.com', password: 'long enough' });
+  await expect(page).toHaveURL(/onboarding/);
+  await page.goto('/');
+  await expect(page).toHaveURL(/onboarding/);
+  await press(page, 'Sign out');
+  await signIn(page, first);
+  await expect(loggedRun(page, '7.3')).toBeVisible();
+  await expect.poll(() => runsOnServer(page, first)).toHaveLength(1);
 });
 
 test('deleting the account needs a connection', async ({ page, context, openAthlete }) => {

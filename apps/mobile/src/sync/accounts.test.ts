@@ -43,7 +43,7 @@ describe('a 401', () => {
     server.faults().failWith = 401;
     await syncUntilSignedOut(phone);
     expect(paths).toEqual(['/sync/push', '/auth/refresh']);
-    expect(phone.device.state.departure).toEqual({ reason: 'refused', unsent: 1 });
+    expect(phone.device.state.departure).toEqual({ reason: 'refused', email: credentials.email });
     expect(phone.keychain).toBeNull();
     server.faults().failWith = null;
 

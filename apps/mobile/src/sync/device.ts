@@ -24,7 +24,8 @@ export const isDeletion = (reason: Departure | undefined): boolean =>
 export interface DeviceState {
   started: boolean;
   account: OpenAccount | undefined;
-  departure?: { reason: Departure; unsent: number };
+  /** `email` is that of a sign-in that the server ended. */
+  departure?: { reason: Departure; email?: string };
 }
 
 /** Who is signed in on this device. Each change of that is done alone, even across browser tabs. */
@@ -61,7 +62,7 @@ export class Device {
     } catch (error) {
       report(error);
       const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageFailed';
-      if (!this.state.account) this.show({ account: undefined, departure: { reason, unsent: 0 } });
+      if (!this.state.account) this.show({ account: undefined, departure: { reason } });
     }
   }
 
@@ -134,15 +135,15 @@ export class Device {
       if (roster.signedIn?.userId !== identity.userId) return this.show({ account: undefined });
 
       // Closed first, so that no save can slip in between the count and the wipe.
-      this.show({ account: undefined, departure: reason && { reason, unsent: 0 } });
+      const email = reason === 'refused' ? identity.email : undefined;
+      this.show({ account: undefined, departure: reason && { reason, email } });
       const counted = await account.replica.catchUp().then(
         () => true,
         () => false,
       );
-      const gone = isDeletion(reason);
-      const unsent = gone ? 0 : account.progress.unsent + account.progress.rejected;
+      const unsent = account.progress.unsent + account.progress.rejected;
       // A server that has forgotten the sign-in may have lost records that it once acknowledged.
-      const keep = !gone && (reason === 'refused' || unsent > 0 || !counted);
+      const keep = !isDeletion(reason) && (reason === 'refused' || unsent > 0 || !counted);
       const next = {
         signedIn: null,
         kept: keep ? [...roster.kept, identity] : roster.kept,
@@ -155,7 +156,6 @@ export class Device {
       await vault.clear().catch(report);
       if (tokens && !reason) revokeTokens(this.ports, tokens).catch(() => {});
       await finishWiping(storage, next);
-      if (reason) this.show({ account: undefined, departure: { reason, unsent } });
     });
   }
 

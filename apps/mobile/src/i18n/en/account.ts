@@ -38,9 +38,7 @@ export const account = {
     newerFormat: 'A newer version of the app saved your training here. Update the app to open it.',
   },
   departure: {
-    refused: 'You were signed out. Please sign in again.',
-    unsent_one: '{{count}} change is safe on this device, and will sync when you do.',
-    unsent_other: '{{count}} changes are safe on this device, and will sync when you do.',
+    refused: 'You were signed out. Your training is safe on this device. Sign in to carry on.',
     accountGone: 'Your account was deleted, so its records were removed from this device too.',
     deleted: 'Your account and all of its records have been deleted.',
   },

@@ -7,10 +7,9 @@ import { resumeAccount, useAccount } from '@/store/account';
 /** Says why the athlete is back at Welcome. */
 export function DepartureNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const departure = useAccount((account) => account.departure);
-  if (!departure) return null;
+  const reason = useAccount((account) => account.departure?.reason);
+  if (!reason) return null;
 
-  const { reason, unsent } = departure;
   if (reason === 'storageFailed' || reason === 'newerFormat') {
     return (
       <Notice tone="error" message={t(`account.problem.${reason}`)}>
@@ -18,6 +17,5 @@ export function DepartureNotice(): ReactElement | null {
       </Notice>
     );
   }
-  const kept = unsent > 0 ? ` ${t('account.departure.unsent', { count: unsent })}` : '';
-  return <Notice message={t(`account.departure.${reason}`) + kept} />;
+  return <Notice message={t(`account.departure.${reason}`)} />;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { Button, Card, IconButton, Segments } from '@/components/ui';
-import { enterAccount, type EntryKind } from '@/store/account';
+import { enterAccount, useAccount, type EntryKind } from '@/store/account';
 import { useConnection } from '@/store/sync';
 
 import { EntryProblemNotice, type FormProblem } from './EntryProblemNotice';
@@ -17,12 +17,13 @@ const KINDS = ['signin', 'signup'] as const;
 export function EntryForm(): ReactElement {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
+  const lastEmail = useAccount((account) => account.departure?.email);
   const [kind, setKind] = useState<EntryKind>('signin');
   const [problem, setProblem] = useState<FormProblem>();
   const [busy, setBusy] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const { control, handleSubmit, clearErrors, setError, setFocus } = useForm<Credentials>({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: lastEmail ?? '', password: '' },
     resolver: zodResolver(entryRules(kind)),
   });
 
