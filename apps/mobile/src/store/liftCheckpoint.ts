@@ -26,7 +26,7 @@ interface Cached {
 
 const KEY = 'liftCheckpoint';
 /** Raise it when the fold's rules or its shape change. */
-const VERSION = 1;
+const VERSION = 2;
 
 export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
 

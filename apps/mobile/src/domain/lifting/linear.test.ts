@@ -99,6 +99,16 @@ describe('5×5', () => {
     expect(athlete.standing('squat')).toMatchObject({ kg: 105, failures: 0 });
   });
 
+  it('never follows a miss with more weight, when an earlier log is mended into a success', () => {
+    const athlete = new Lifter('5x5');
+    const first = athlete.lift(short('squat'));
+    athlete.lift(short('squat'));
+    athlete.apply(
+      put('SessionLog', { ...first, sets: first.sets.map((set) => ({ ...set, reps: 5 })) }),
+    );
+    expect(athlete.standing('squat')).toMatchObject({ kg: 100, failures: 1 });
+  });
+
   it('counts a lift that was left unfinished once its day is over', () => {
     const athlete = new Lifter('5x5');
     athlete.lift(undefined, { inProgress: true });

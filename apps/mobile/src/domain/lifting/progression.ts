@@ -71,9 +71,10 @@ function afterLift(
     const kg = plateLoad(made + riseKg(program, lift, unit), unit);
     return { ...kept, kg, cause: 'rise', fromKg: made };
   }
+  // Mending an earlier log can raise the load after the fact. A miss must not lead to more weight.
+  const fromKg = Math.min(plateLoad(standing.kg, unit), work.at(-1)?.kg ?? Infinity);
   const failures = standing.failures + 1;
-  if (failures < FAILURES_BEFORE_CUT[program]) return { ...standing, failures };
-  const fromKg = plateLoad(standing.kg, unit);
+  if (failures < FAILURES_BEFORE_CUT[program]) return { ...standing, kg: fromKg, failures };
   const kg = plateLoad(fromKg * CUT, unit);
   const oneRepMaxKg = Math.min(standing.oneRepMaxKg, estimateOneRepMax(fromKg, 5));
   return { ...standing, kg, cause: 'cut', fromKg, oneRepMaxKg, failures: 0 };

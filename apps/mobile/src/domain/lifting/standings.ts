@@ -52,7 +52,7 @@ export function changeMax(journal: Journal, today: CivilDate, change: MaxChange)
   return putMax({ ...max, ...(hold && { hold }), ...(lastLog && { afterLogId: lastLog.id }) });
 }
 
-export const LAYOFF_DAYS = 21;
+const LAYOFF_DAYS = 21;
 
 export interface ProgressOffer {
   reason: 'missedReps' | 'layoff';
