@@ -146,7 +146,7 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
   const edits = (journal: Journal) => ((missed = liftsIn(journal)[0]!.id), []);
   await openAthlete({ ...FIVE_BY_FIVE, today: liftDay(1), edits });
   await page.goto(`/lift?session=${missed}`);
-  await press(page, 'Log the rest as planned');
+  await press(page, 'Log remaining sets as planned');
   await press(page, 'Finish lift');
   await expect(squats(page)).toContainText('5 × 5 × 105 kg');
 

@@ -1,7 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { recordError } from '@/services/crash';
-import { newId } from '@/services/device';
 import { keepScreenAwake, prepareChime } from '@/services/workout';
 
 const TICK_MS = 250;
@@ -29,6 +28,3 @@ export function useWorkoutDevice(active: boolean): void {
     return keepScreenAwake();
   }, [active]);
 }
-
-/** One random id for as long as the screen is open, so that saving twice makes one record. */
-export const useNewId = (): string => useState(newId)[0];

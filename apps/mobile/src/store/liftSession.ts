@@ -4,6 +4,7 @@ import type { Saved } from '@/domain/journal/journal';
 import {
   finishLift,
   freeLift,
+  isLiveAt,
   liftEdit,
   nextIndex,
   startLift,
@@ -70,11 +71,13 @@ async function logSet(target: LogTarget, report: SetReport): Promise<boolean> {
   const exercise = report.exercise ?? planned;
   if (!exercise) return false;
   const place = exercise === planned ? index : undefined;
-  const set: LoggedSet = { id, index: place, exercise, reps, kg, rpe, at: at.toISOString() };
+  const isLive = isLiveAt(before, at);
+  const doneAt = isLive ? at.toISOString() : undefined;
+  const set: LoggedSet = { id, index: place, exercise, reps, kg, rpe, at: doneAt };
   const log = withSet(before, source === 'watch' ? { ...set, source } : set);
   // A repeat is written again, so that its answer also waits for the storage.
   const stored = saveEdits([liftEdit(log)]);
-  if (log === before || !log.inProgress || !log.startedAt) return stored;
+  if (log === before || !log.inProgress || !isLive) return stored;
 
   if (nextIndex(log) === undefined) skipRest();
   else startRest(restSecAfter(exercise, restLengthsOf(dayContext().journal.User[0])), +at);

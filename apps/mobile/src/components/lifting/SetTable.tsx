@@ -6,7 +6,7 @@ import { byExercise } from '@/domain/lifting/sets';
 import type { SetLine } from '@/domain/logging/lines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t as phrase } from '@/i18n';
-import { exerciseName, setText } from '@/i18n/phrases/lifting';
+import { exerciseName, setName, setText } from '@/i18n/phrases/lifting';
 import { corner, size, space, themedStyles } from '@/theme';
 
 import { Card, Icon, Tappable, Txt } from '../ui';
@@ -59,7 +59,7 @@ function Line({ name, figures, note, state, index, place, onPick }: LineProps): 
 }
 
 function wordsOf(line: SetLine, unit: WeightUnit): Pick<LineProps, 'name' | 'figures' | 'note'> {
-  const { planned, done, role, n } = line;
+  const { planned, done } = line;
   const shown = done ?? planned;
   const differs = done && planned && (done.reps !== planned.reps || done.kg !== planned.kg);
   const notes = [
@@ -68,9 +68,7 @@ function wordsOf(line: SetLine, unit: WeightUnit): Pick<LineProps, 'name' | 'fig
     line.skipped && phrase('lifting.logger.skipped'),
   ];
   return {
-    name: phrase(planned?.optional ? 'lifting.logger.topSet' : `lifting.logger.setName.${role}`, {
-      n,
-    }),
+    name: setName(line),
     figures: shown ? setText(shown, unit) : '',
     note: notes.filter(Boolean).join(' · '),
   };

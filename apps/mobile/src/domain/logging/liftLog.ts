@@ -9,6 +9,7 @@ import {
 import type { DayLift } from '../day/types';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { liftLogsOf } from '../lifting/history';
+import { civilDateOf } from '../time/civil';
 import { unitsOf } from '../units/units';
 
 export interface LogStart extends Pick<LiftLog, 'startedAt'> {
@@ -42,6 +43,12 @@ export function startLift(journal: Journal, lift: DayLift, start: LogStart): Sav
     inProgress: true,
   };
 }
+
+const LONGEST_LIFT_MS = 6 * 60 * 60 * 1000;
+
+/** Whether it is being lifted at that moment, past midnight too, rather than filled in afterwards. */
+export const isLiveAt = ({ startedAt, date }: LiftLog, moment: Date): boolean =>
+  !!startedAt && (civilDateOf(moment) <= date || +moment - Date.parse(startedAt) < LONGEST_LIFT_MS);
 
 /** A set that is already there, by its id or by its place in the plan, is not logged again. */
 export function withSet<Log extends LiftLog>(log: Log, set: LoggedSet): Log {

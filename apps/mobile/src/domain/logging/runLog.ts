@@ -13,7 +13,8 @@ export function paceDoubt(km: number, durationSec: number): 'fast' | 'slow' | nu
   return pace < PLAUSIBLE_PACE.min ? 'fast' : pace > PLAUSIBLE_PACE.max ? 'slow' : null;
 }
 
-const dateOf = (workout: StoreWorkout): CivilDate => civilDateOf(new Date(workout.start));
+export const workoutDate = (workout: StoreWorkout): CivilDate =>
+  civilDateOf(new Date(workout.start));
 const isClose = (a: number, b: number): boolean => Math.abs(a - b) <= 0.03 * Math.max(a, b);
 
 /** Also true for another app's copy of an imported run, and for a run that was typed in. */
@@ -23,13 +24,13 @@ function holds(log: RunLog, workout: StoreWorkout): boolean {
     return imported.id === workout.id || distinctRuns([imported, workout]).length === 1;
   }
   return (
-    log.date === dateOf(workout) &&
+    log.date === workoutDate(workout) &&
     isClose(log.run.km, workout.km) &&
     isClose(log.run.durationSec, workout.durationSec)
   );
 }
 
-export const isLogged = (logs: Journal['SessionLog'], workout: StoreWorkout): boolean =>
+const isLogged = (logs: Journal['SessionLog'], workout: StoreWorkout): boolean =>
   logs.some((log) => log.kind === 'run' && holds(log, workout));
 
 /** The day's runs that no log holds yet, with the one nearest to the planned distance first. */
@@ -41,7 +42,7 @@ export function workoutsToOffer(
 ): StoreWorkout[] {
   const gap = ({ km }: StoreWorkout): number => Math.abs(km - (plannedKm ?? km));
   return distinctRuns(workouts)
-    .filter((workout) => dateOf(workout) === date && !isLogged(logs, workout))
+    .filter((workout) => workoutDate(workout) === date && !isLogged(logs, workout))
     .sort((a, b) => gap(a) - gap(b));
 }
 

@@ -48,6 +48,8 @@ export const lifting = {
     edit: 'You set this load.',
     rise: 'Up from {{from}}, where you made every rep.',
     cut: 'Down 10% from {{from}}, after {{limit}} misses in a row.',
+    tooLightToCut:
+      'After {{limit}} misses, 10% off rounds back to this load. You can lower it under Plans.',
     repeat: 'The same load again after a miss ({{failures}} of {{limit}} before it drops).',
     held: 'Held until you release it.',
     heldCycle: 'It stays there for the next cycle.',
@@ -59,9 +61,9 @@ export const lifting = {
     finishLift: 'Finish lift',
     finishTitle: 'Finish now?',
     finishLeft_one:
-      '{{count}} set is still to do. A lift that is cut short counts as a miss; one that you never began does not.',
+      '{{count}} set is still to do. An exercise that you stop part-way counts as a miss. One that you leave out does not.',
     finishLeft_other:
-      '{{count}} sets are still to do. A lift that is cut short counts as a miss; one that you never began does not.',
+      '{{count}} sets are still to do. An exercise that you stop part-way counts as a miss. One that you leave out does not.',
     finishLeftNeutral_one:
       '{{count}} set is still to do. This session does not move your loads either way.',
     finishLeftNeutral_other:
@@ -98,10 +100,11 @@ export const lifting = {
     notSaved:
       'That set was not saved: this device could not store it. Free some space and try again.',
     allDone: 'All sets done',
-    allDoneNote: 'Finish to save the lift and move your loads on.',
-    asPlanned: 'Log the rest as planned',
+    allDoneNote: 'Finish the lift to set your next loads.',
+    asPlanned: 'Log remaining sets as planned',
     addSet: 'Add a set',
     deleteSet: 'Delete set',
+    setTitle: '{{exercise}} · {{set}}',
     setDeleted: 'Set deleted.',
     exercise: 'Exercise',
     setName: { warmup: 'Warm-up {{n}}', work: 'Set {{n}}', accessory: 'Set {{n}}' },
@@ -123,8 +126,8 @@ export const lifting = {
     left: '{{time}} of rest left',
     skip: 'Skip rest',
     over: 'Rest over',
-    shorter: '−15 s',
-    longer: '+15 s',
+    shorter: '−15',
+    longer: '+15',
     shorterSpoken: '15 seconds less rest',
     longerSpoken: '15 seconds more rest',
     setting: 'Rest {{time}}',

@@ -1,6 +1,6 @@
 import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
 
-import { isAccessory, isTracked } from '@/domain/lifting/exercises';
+import { isAccessory, isTracked, SAME_LOAD_KG } from '@/domain/lifting/exercises';
 import type { LoadOrigin } from '@/domain/lifting/origins';
 import {
   FAILURES_BEFORE_CUT,
@@ -8,6 +8,7 @@ import {
   ROW_OF_BENCH,
   START_SHARE,
 } from '@/domain/lifting/programs';
+import type { SetLine } from '@/domain/logging/lines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -50,6 +51,9 @@ export function repsAtLoad(sets: readonly SetFigures[], unit: WeightUnit): strin
 
 export const setText = (set: SetFigures, unit: WeightUnit): string => repsAtLoad([set], unit);
 
+export const setName = ({ planned, role, n }: SetLine): string =>
+  t(planned?.optional ? 'lifting.logger.topSet' : `lifting.logger.setName.${role}`, { n });
+
 /** One line for each run of like sets: "5 × 5 × 100 kg". */
 export function setLines(sets: readonly SetFigures[], unit: WeightUnit): string[] {
   const runs: { set: SetFigures; count: number }[] = [];
@@ -85,6 +89,9 @@ function causeText(origin: LoadOrigin, unit: WeightUnit): string {
   if (failures > 0) return t('lifting.origin.repeat', { failures, limit });
   if (cause === 'start' && exercise === 'row') {
     return t('lifting.origin.rowStart', { percent: Math.round(ROW_OF_BENCH * 100) });
+  }
+  if (cause === 'cut' && origin.kg >= origin.fromKg - SAME_LOAD_KG) {
+    return t('lifting.origin.tooLightToCut', { limit });
   }
   const percent = Math.round(START_SHARE[program] * 100);
   return t(`lifting.origin.${cause}`, { percent, limit, from: weightText(origin.fromKg, unit) });

@@ -14,6 +14,7 @@ import {
 import { linesOf, type SetLine } from '@/domain/logging/lines';
 import type { LogTarget } from '@/domain/logging/target';
 import { useUnits } from '@/hooks/useAthlete';
+import { exerciseName, setName } from '@/i18n/phrases/lifting';
 import { changeLift } from '@/store/liftSession';
 
 import { SetSheet } from './SetSheet';
@@ -32,6 +33,7 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const [picked, setPicked] = useState<Pick<SetLine, 'index' | 'place'>>();
+  const lines = linesOf(sheet);
 
   function pick(line: Pick<SetLine, 'index' | 'place'>): void {
     if (onChoose && line.place === undefined && line.index !== undefined) onChoose(line.index);
@@ -48,8 +50,13 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
       );
     const remove = (at: number): Promise<boolean> =>
       changeLift(target, (log) => withoutSet(log, at), t('lifting.logger.setDeleted'));
+    const line = lines.find((each) => each.index === index && each.place === place);
+    const title = line
+      ? t('lifting.logger.setTitle', { exercise: exerciseName(line.exercise), set: setName(line) })
+      : t('lifting.logger.addSet');
     return (
       <SetSheet
+        title={title}
         set={logged ?? { exercise, reps, kg, index }}
         unit={unit}
         onSave={save}
@@ -61,7 +68,7 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
 
   return (
     <>
-      <SetTable lines={linesOf(sheet)} currentIndex={currentIndex} unit={unit} onPick={pick} />
+      <SetTable lines={lines} currentIndex={currentIndex} unit={unit} onPick={pick} />
       {hasRoomForSet(sheet) && (
         <Button
           kind="outline"

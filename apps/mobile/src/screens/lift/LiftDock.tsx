@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RestPanel } from '@/components/lifting/RestPanel';
-import { Button, Column, Icon, Progress, Row, Txt } from '@/components/ui';
-import type { SetLine } from '@/domain/logging/lines';
+import { Button, Row } from '@/components/ui';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
 import { useSecondsUntil } from '@/hooks/useWorkout';
@@ -26,18 +25,16 @@ function Resting({ comingSec, onSkip }: { comingSec: number; onSkip: () => void 
 
 interface Props {
   entry: SetEntry;
-  lines: SetLine[];
+  exercise?: string;
+  /** Whether to draw the coming rest ahead of its start. */
+  drawsAhead: boolean;
   onFinish: () => void;
 }
 
-export function LiftDock({ entry, lines, onFinish }: Props): ReactElement {
+export function LiftDock({ entry, exercise = '', drawsAhead, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const resting = useRestTimer((state) => state.endsAt !== null);
-  const comingSec = restSecAfter(
-    lines[entry.index ?? -1]?.exercise ?? '',
-    restLengthsOf(useProfile()),
-  );
-  const over = useRestTimer((state) => state.over);
+  const comingSec = restSecAfter(exercise, restLengthsOf(useProfile()));
   const [settling, setSettling] = useState(false);
   useEffect(() => {
     if (!settling) return;
@@ -49,65 +46,35 @@ export function LiftDock({ entry, lines, onFinish }: Props): ReactElement {
     Keyboard.dismiss();
     if (act() !== false) setSettling(true);
   };
-  const done = lines.filter((line) => line.done).length;
-  const of = lines.filter((line) => !line.skipped).length;
-  const isSaved = done > 0 && entry.storage !== 'saving' && entry.storage !== 'failed';
 
   return (
-    <>
-      <Row gap="snug">
-        <Txt as="label">{t('lifting.logger.count', { done, of })}</Txt>
-        <Column grow>
-          <Progress label={t('lifting.logger.progress')} share={of ? done / of : 0} />
-        </Column>
-        <Row gap="hair" role="status">
-          {(over || isSaved) && (
-            <>
-              <Icon
-                glyph={over ? 'notifications' : 'checkmark-circle'}
-                size={14}
-                ink={over ? 'coral' : 'green'}
-              />
-              <Txt as="label" ink={over ? 'coral' : 'green'}>
-                {t(over ? 'lifting.rest.over' : 'lifting.logger.saved')}
-              </Txt>
-            </>
-          )}
-        </Row>
-      </Row>
-      <View style={settling && styles.settling}>
-        {entry.index === undefined ? (
-          <Button
-            big
-            glyph="flag"
-            label={t('lifting.logger.finishLift')}
-            onPress={once(onFinish)}
-          />
-        ) : (
-          <>
-            <View style={!resting && styles.hidden}>
-              <Resting comingSec={comingSec} onSkip={once(skipRest)} />
-            </View>
-            <Row style={resting && styles.hidden}>
-              <Button
-                big
-                kind="outline"
-                label={t('lifting.logger.skip')}
-                spokenLabel={t('lifting.logger.skipSet')}
-                onPress={once(entry.skip)}
-              />
-              <Button
-                big
-                grow
-                glyph="checkmark-circle-outline"
-                label={t('lifting.logger.complete')}
-                onPress={once(entry.complete)}
-              />
-            </Row>
-          </>
-        )}
-      </View>
-    </>
+    <View style={settling && styles.settling}>
+      {entry.index === undefined ? (
+        <Button big glyph="flag" label={t('lifting.logger.finishLift')} onPress={once(onFinish)} />
+      ) : (
+        <>
+          <View style={!resting && styles.hidden}>
+            {(resting || drawsAhead) && <Resting comingSec={comingSec} onSkip={once(skipRest)} />}
+          </View>
+          <Row style={resting && styles.hidden}>
+            <Button
+              big
+              kind="outline"
+              label={t('lifting.logger.skip')}
+              spokenLabel={t('lifting.logger.skipSet')}
+              onPress={once(entry.skip)}
+            />
+            <Button
+              big
+              grow
+              glyph="checkmark-circle-outline"
+              label={t('lifting.logger.complete')}
+              onPress={once(entry.complete)}
+            />
+          </Row>
+        </>
+      )}
+    </View>
   );
 }
 

@@ -1,17 +1,28 @@
 import type { LoggedSet } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, Row, Tile } from '@/components/ui';
+import { Card, Column, Row, Txt } from '@/components/ui';
 import { volumeKg } from '@/domain/logging/liftLog';
 import { fromKg, type WeightUnit } from '@/domain/units/units';
 import { useSecondsUntil } from '@/hooks/useWorkout';
 import { clockText, groupedText } from '@/i18n/phrases/measures';
 
-function RunningTime({ since }: { since: number }): ReactElement {
+/** As wide as its number, so that large text moves it to the next line and never breaks it. */
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Column gap="none" role="group" aria-label={label} style={styles.figure}>
+      <Txt as="label">{label}</Txt>
+      <Txt as="heading">{value}</Txt>
+    </Column>
+  );
+}
+
+function RunningTime({ since }: { since: number | null }): ReactElement {
   const { t } = useTranslation();
   const seconds = Math.max(0, -useSecondsUntil(since));
-  return <Tile bare label={t('lifting.logger.time')} value={clockText(seconds)} />;
+  return <Figure label={t('lifting.logger.time')} value={clockText(seconds)} />;
 }
 
 interface Props {
@@ -25,24 +36,21 @@ export function LiftFigures({ sets, startedAt, running, unit }: Props): ReactEle
   const { t } = useTranslation();
   const start = Date.parse(startedAt ?? '');
   const tookSec = (Date.parse(sets.findLast((set) => set.at)?.at ?? '') - start) / 1000;
-  const volume = groupedText(fromKg(volumeKg(sets), unit));
   return (
     <Card>
-      <Row align="flex-start">
-        {running && startedAt ? (
-          <RunningTime since={start} />
-        ) : (
-          (running || tookSec > 0) && (
-            <Tile bare label={t('lifting.logger.time')} value={clockText(tookSec || 0)} />
-          )
+      <Row wrap gap="snug">
+        {running && <RunningTime since={startedAt ? start : null} />}
+        {!running && tookSec > 0 && (
+          <Figure label={t('lifting.logger.time')} value={clockText(tookSec)} />
         )}
-        <Tile
-          bare
+        <Figure
           label={t('lifting.logger.volume', { unit: t(`common.unit.${unit}`) })}
-          value={volume}
+          value={groupedText(fromKg(volumeKg(sets), unit))}
         />
-        <Tile bare label={t('lifting.logger.setsDone')} value={String(sets.length)} />
+        <Figure label={t('lifting.logger.setsDone')} value={String(sets.length)} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: 56 } });

@@ -12,7 +12,7 @@ import { dateText } from '@/i18n/phrases/dates';
 import { liftTitle } from '@/i18n/phrases/lifting';
 import { useEntitled } from '@/store/entitlement';
 
-import { DeleteLog } from '../run/DeleteLog';
+import { DeleteLog } from '../logging/DeleteLog';
 import { goBack } from '../shell/goBack';
 import { EditableSets } from './EditableSets';
 import { LiftFigures } from './LiftFigures';

@@ -130,6 +130,20 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
   expect(logs()).toMatchObject([{ inProgress: true, sets: [{ kg: 52.5, reps: 5 }] }]);
 });
 
+it('lets a lift that was left open days ago be filled in, with no rest and no running clock', async () => {
+  await doSet();
+  screen.unmount();
+  stopTimer();
+  jest.setSystemTime(new Date('2027-02-03T18:00:00'));
+  useClock.setState({ today: '2027-02-03' });
+  await openLogger();
+  await press('Complete set');
+  expect(useRestTimer.getState().endsAt).toBeNull();
+  expect(logs()[0]?.sets.map((set) => !!set.at)).toEqual([true, false]);
+  await press('Log remaining sets as planned');
+  expect(logs()[0]?.sets).toHaveLength(21);
+});
+
 describe('a set from the watch', () => {
   const send = (id: string, index: number, time: string, exercise = 'squat', session = sessionId) =>
     act(() =>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
@@ -7,17 +7,19 @@ import { Card } from '@/components/ui';
 import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/target';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
-import { useNewId } from '@/hooks/useWorkout';
+import { useNewId } from '@/hooks/useNewId';
 import { dateText } from '@/i18n/phrases/dates';
 
+import { NotLoggable } from '../logging/NotLoggable';
+import type { LogParams } from '../logging/route';
 import { Gate } from '../paywall/Gate';
-import { NotLoggable, type LogParams } from '../run/NotLoggable';
 import { LiftRecord } from './LiftRecord';
 import { LiveLift } from './LiveLift';
 
 function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
   const { t } = useTranslation();
-  const context = useDayContext();
+  // A finished set paints its rest at once, from the timer's own store. The page follows.
+  const context = useDeferredValue(useDayContext());
   const units = useUnits();
   const freeId = useNewId();
   // The log's session and day are kept, so that the screen outlives the removal of its last set.
@@ -34,7 +36,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
 
   function page(): ReactElement {
     if (day && (log ? log.inProgress : session && day <= context.today)) {
-      return <LiveLift target={target} session={session} log={log} date={day} />;
+      return <LiveLift context={context} target={target} session={session} log={log} date={day} />;
     }
     if (day && (log || isLoggable(day, context.today))) {
       return <LiftRecord target={target} log={log} date={day} />;

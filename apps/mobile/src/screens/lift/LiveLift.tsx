@@ -4,25 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
-import type { DayLift } from '@/domain/day/types';
+import type { DayContext, DayLift } from '@/domain/day/types';
 import type { Saved } from '@/domain/journal/journal';
-import { withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
+import { isLiveAt, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
 import { linesOf } from '@/domain/logging/lines';
 import type { LogTarget } from '@/domain/logging/target';
-import { useToday, useUnits } from '@/hooks/useAthlete';
-import { useDayContext } from '@/hooks/useDay';
+import { useUnits } from '@/hooks/useAthlete';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
 import { liftTitle } from '@/i18n/phrases/lifting';
 import { changeLift, endLift } from '@/store/liftSession';
 import { showToast } from '@/store/toast';
 
-import { leaveLogger } from '../run/NotLoggable';
+import { leaveLogger } from '../logging/route';
 import { goBack } from '../shell/goBack';
 import { CurrentSet } from './CurrentSet';
 import { EditableSets } from './EditableSets';
 import { LiftDock } from './LiftDock';
 import { LiftFigures } from './LiftFigures';
+import { LiftProgress } from './LiftProgress';
 import { SetEntryCard } from './SetEntryCard';
 import { useSetEntry } from './useSetEntry';
 
@@ -30,6 +30,7 @@ import { useSetEntry } from './useSetEntry';
 const SHORT_SCREEN = 700;
 
 interface Props {
+  context: DayContext;
   target: LogTarget;
   /** Given until there is a log. */
   session?: DayLift;
@@ -38,13 +39,16 @@ interface Props {
 }
 
 /** A lift that is under way, or about to be. */
-export function LiveLift({ target, session, log, date }: Props): ReactElement {
+export function LiveLift({ context, target, session, log, date }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const today = useToday();
-  const isLive = log ? !!log.startedAt : date === today;
+  const { today } = context;
+  const [openedAt] = useState(() => new Date());
+  const isLive = log ? isLiveAt(log, openedAt) : date === today;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
-  useWorkoutDevice(isLive);
+  // The first paint holds what the first set needs. The list, the ring and the chime follow it.
+  const hasOpened = useDeferredValue(true, false);
+  useWorkoutDevice(isLive && hasOpened);
 
   const sheet: LiftSheet = log ?? { prescribed: session?.sets, sets: [] };
   const lines = linesOf(sheet);
@@ -53,10 +57,6 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
   const left = lines.filter(
     (line) => !line.done && !line.skipped && !line.planned?.optional,
   ).length;
-  // A tap paints the dock and the steppers at once; what is only read follows a frame later.
-  const context = useDeferredValue(useDayContext());
-  const listed = useDeferredValue(sheet);
-  const shownLine = useDeferredValue(current);
   const [asking, setAsking] = useState(false);
 
   async function finish(): Promise<void> {
@@ -67,12 +67,7 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
   }
 
   const figures = (
-    <LiftFigures
-      sets={listed.sets}
-      startedAt={log?.startedAt}
-      running={date === today}
-      unit={unit}
-    />
+    <LiftFigures sets={sheet.sets} startedAt={log?.startedAt} running={isLive} unit={unit} />
   );
   const finishLink = log && (
     <Button
@@ -87,14 +82,22 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
       subtitle={date === today ? undefined : dateText(date, 'long')}
       onBack={goBack}
       aside={current && finishLink}
-      dock={<LiftDock entry={entry} lines={lines} onFinish={() => void finish()} />}
+      dock={
+        <>
+          <LiftProgress lines={lines} storage={entry.storage} />
+          <LiftDock
+            entry={entry}
+            exercise={current?.exercise}
+            drawsAhead={hasOpened}
+            onFinish={() => void finish()}
+          />
+        </>
+      }
     >
       {!isShort && figures}
       {current ? (
         <>
-          {shownLine && (
-            <CurrentSet context={context} target={target} line={shownLine} date={date} />
-          )}
+          <CurrentSet context={context} target={target} line={current} date={date} />
           <SetEntryCard target={target} entry={entry} exercise={current.exercise} log={log} />
         </>
       ) : (
@@ -114,12 +117,14 @@ export function LiveLift({ target, session, log, date }: Props): ReactElement {
           onPress={() => void changeLift(target, withRestAsPlanned)}
         />
       )}
-      <EditableSets
-        target={target}
-        sheet={listed}
-        currentIndex={shownLine?.index}
-        onChoose={entry.choose}
-      />
+      {hasOpened && (
+        <EditableSets
+          target={target}
+          sheet={sheet}
+          currentIndex={entry.index}
+          onChoose={entry.choose}
+        />
+      )}
       {asking && (
         <ConfirmSheet
           title={t('lifting.logger.finishTitle')}

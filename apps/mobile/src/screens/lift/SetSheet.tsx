@@ -10,6 +10,7 @@ import type { WeightUnit } from '@/domain/units/units';
 import { exerciseName } from '@/i18n/phrases/lifting';
 
 interface Props {
+  title: string;
   set: LoggedSet;
   unit: WeightUnit;
   onSave: (set: LoggedSet) => Promise<boolean>;
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function SetSheet(props: Props): ReactElement {
-  const { unit, onSave, onDelete, onClose } = props;
+  const { title, unit, onSave, onDelete, onClose } = props;
   const { t } = useTranslation();
   const [set, setSet] = useState(props.set);
   const [draft, setDraft] = useState(() => draftOf(set, unit));
@@ -54,11 +55,7 @@ export function SetSheet(props: Props): ReactElement {
     </>
   );
   return (
-    <Sheet
-      title={isFree ? t('lifting.logger.addSet') : exerciseName(set.exercise)}
-      onClose={onClose}
-      actions={actions}
-    >
+    <Sheet title={title} onClose={onClose} actions={actions}>
       {stage === 'failed' && <Notice tone="error" message={t('common.saveFailed')} />}
       {isFree && (
         <Picker<string>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { draftOf, readDraft, type SetDraft, type SetErrors } from '@/components/lifting/setDraft';
 import { nextIndex, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
@@ -38,8 +38,9 @@ export function useSetEntry(target: LogTarget, sheet: LiftSheet, unit: WeightUni
       setRefused({ index, errors: read.errors });
       return false;
     }
-    setStorage('saving');
-    void logTypedSet(target, index, read.values).then((ok) => setStorage(ok ? 'saved' : 'failed'));
+    const show = (state: SetEntry['storage']): void => startTransition(() => setStorage(state));
+    show('saving');
+    void logTypedSet(target, index, read.values).then((ok) => show(ok ? 'saved' : 'failed'));
     return true;
   }
 

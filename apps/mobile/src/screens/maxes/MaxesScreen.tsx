@@ -38,7 +38,6 @@ export function MaxesScreen(): ReactElement {
           <Fragment key={lift.exercise}>
             {index > 0 && <Divider />}
             <ListRow
-              glyph="barbell-outline"
               title={exerciseName(lift.exercise)}
               note={noteOf(lift)}
               end={

@@ -5,24 +5,24 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
-import { Button, ConfirmSheet, Page } from '@/components/ui';
+import { Button, ConfirmSheet, Page, Txt } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
 import { put, type Saved } from '@/domain/journal/journal';
-import { newRunLog, paceDoubt } from '@/domain/logging/runLog';
+import { newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
 import { isLoggable } from '@/domain/logging/target';
 import type { StoreWorkout } from '@/domain/readings/workouts';
 import { useToday, useUnits } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useWorkout';
+import { useNewId } from '@/hooks/useNewId';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { runTitle } from '@/i18n/phrases/running';
 import { useHealth } from '@/store/health';
 import { saveWithUndo } from '@/store/journal';
 
+import { DeleteLog } from '../logging/DeleteLog';
+import { leaveLogger } from '../logging/route';
 import { goBack } from '../shell/goBack';
-import { DeleteLog } from './DeleteLog';
-import { leaveLogger } from './NotLoggable';
 import { fieldsOf, runRules, type RunValues } from './runForm';
 import { RunInputs } from './RunInputs';
 import { WorkoutOffers } from './WorkoutOffers';
@@ -39,21 +39,23 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   const today = useToday();
   const id = useNewId();
   const hasStore = useHealth((state) => state.access === 'granted');
-  const [workout, setWorkout] = useState<StoreWorkout>();
+  const [picked, setPicked] = useState<StoreWorkout>();
   const [doubted, setDoubted] = useState<RunValues>();
 
   const unit = units.distance;
   const filled = log?.run ?? { km: session?.run.km };
   const { control, handleSubmit, formState, getValues, reset } = useForm({
     defaultValues: fieldsOf(date, filled, unit),
-    resolver: zodResolver(runRules(today, unit, (workout ?? filled).km)),
+    resolver: zodResolver(runRules(today, unit, (picked ?? filled).km)),
   });
   const typedDate = useWatch({ control, name: 'date' });
+  // A run on another day is not that workout, and must leave it to be imported.
+  const workout = picked && workoutDate(picked) === typedDate ? picked : undefined;
   const guard = useLeaveGuard(formState.isDirty);
 
   function choose(next?: StoreWorkout): void {
     if (next?.id === workout?.id) return;
-    setWorkout(next);
+    setPicked(next);
     const fields = { ...fieldsOf(typedDate, next ?? filled, unit), effort: getValues('effort') };
     reset(fields, { keepDefaultValues: true });
   }
@@ -82,11 +84,19 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
       }
       onBack={goBack}
       dock={
-        <Button
-          label={t('runLog.save')}
-          busy={formState.isSubmitting}
-          onPress={() => void submit()}
-        />
+        <>
+          {/* A typed field takes the focus when it is refused, but the effort may be out of view. */}
+          {formState.errors.effort && (
+            <Txt as="label" ink="red" center>
+              {t('runLog.effortFirst')}
+            </Txt>
+          )}
+          <Button
+            label={t('runLog.save')}
+            busy={formState.isSubmitting}
+            onPress={() => void submit()}
+          />
+        </>
       }
     >
       {!log && hasStore && isLoggable(typedDate, today) && (

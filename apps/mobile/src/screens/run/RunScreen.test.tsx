@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { DateField } from '@/components/ui';
 import { Lifter, START } from '@/domain/lifting/testing/lifter';
 import { requestHealthAccess } from '@/store/health';
 import { useJournalStore } from '@/store/journal';
@@ -75,4 +76,22 @@ it('says when the health store cannot be read, and tries again', async () => {
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
   await press('button', 'Try again');
   expect(screen.getAllByRole('radio', { name: / km in / })).toHaveLength(2);
+});
+
+it('says beside Save that the effort is missing, since the list may push it out of view', async () => {
+  await openRunLog();
+  await press('radio', /^8 km in 40:00/);
+  await press('button', 'Save run');
+  expect(screen.getByText('Add your effort to save this run.')).toBeOnTheScreen();
+});
+
+it('does not use up a workout whose form is moved to another day', async () => {
+  await openRunLog();
+  await press('radio', /^8 km in 40:00/);
+  await press('radio', 'Effort 6');
+  await act(async () => screen.UNSAFE_getByType(DateField).props.onChange('2027-01-31'));
+  await press('button', 'Save run');
+  expect(useJournalStore.getState().journal.SessionLog).toMatchObject([
+    { date: '2027-01-31', source: 'manual' },
+  ]);
 });

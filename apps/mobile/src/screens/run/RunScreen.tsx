@@ -11,9 +11,10 @@ import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { useEntitled } from '@/store/entitlement';
 
+import { NotLoggable } from '../logging/NotLoggable';
+import type { LogParams } from '../logging/route';
 import { Gate } from '../paywall/Gate';
 import { goBack } from '../shell/goBack';
-import { NotLoggable, type LogParams } from './NotLoggable';
 import { RunEditor } from './RunEditor';
 
 /** History stays readable without a subscription. */

@@ -1,4 +1,4 @@
-import type { AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
@@ -7,16 +7,11 @@ const ignore = (): void => {};
 
 let player: AudioPlayer | undefined;
 
-/** Loads the chime ahead of its use. The audio library stays out of start-up until a lift begins. */
+/** Loads the chime ahead of its use. */
 export function prepareChime(): AudioPlayer {
-  /* eslint-disable @typescript-eslint/no-require-imports */
-  const audio = require('expo-audio') as typeof import('expo-audio');
-  player ??= audio.createAudioPlayer(require('../../../assets/rest-over.wav'));
-  /* eslint-enable @typescript-eslint/no-require-imports */
+  player ??= createAudioPlayer(require('../../../assets/rest-over.wav'));
   // Lifters listen to music: the chime sounds over it, with the ringer off too, and does not stop it.
-  audio
-    .setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
-    .catch(ignore);
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(ignore);
   return player;
 }
 

@@ -6,15 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Page } from '@/components/ui';
 
 import { goBack } from '../shell/goBack';
-
-/** What both loggers take from their route. */
-export type LogParams = { session?: string; log?: string; date?: string };
-
-/** Saving today's training leads to Today; mending the past leads back to where it began. */
-export function leaveLogger(isToday: boolean): void {
-  if (isToday) router.dismissTo('/');
-  else goBack();
-}
+import { leaveLogger } from './route';
 
 interface Props {
   title: string;

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Icon, Progress, Row, Txt } from '@/components/ui';
+import type { SetLine } from '@/domain/logging/lines';
+import { useRestTimer } from '@/store/restTimer';
+
+import type { SetEntry } from './useSetEntry';
+
+interface Props {
+  lines: SetLine[];
+  storage: SetEntry['storage'];
+}
+
+/** How far the lift has come, and a word on the last set or its rest. */
+export function LiftProgress({ lines, storage }: Props): ReactElement {
+  const { t } = useTranslation();
+  const over = useRestTimer((state) => state.over);
+  const done = lines.filter((line) => line.done).length;
+  const of = lines.filter((line) => !line.skipped).length;
+  const isSaved = done > 0 && storage !== 'saving' && storage !== 'failed';
+  const ink = over ? 'coral' : 'green';
+  return (
+    <Row gap="snug">
+      <Txt as="label">{t('lifting.logger.count', { done, of })}</Txt>
+      <Column grow>
+        <Progress label={t('lifting.logger.progress')} share={of ? done / of : 0} />
+      </Column>
+      <Row gap="hair" role="status">
+        {(over || isSaved) && (
+          <>
+            <Icon glyph={over ? 'notifications' : 'checkmark-circle'} size={14} ink={ink} />
+            <Txt as="label" ink={ink}>
+              {t(over ? 'lifting.rest.over' : 'lifting.logger.saved')}
+            </Txt>
+          </>
+        )}
+      </Row>
+    </Row>
+  );
+}
