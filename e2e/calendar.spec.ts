@@ -184,7 +184,7 @@ test('the Plan view lists all 18 weeks, each with runs and lifts', async ({
     await card.evaluate((element) => element.scrollIntoView());
     await expect(card).toContainText(/\d+ km · .*\d lifts?/);
   }
-  await expect(cell(page, 'Sunday 6 June')).toHaveAccessibleName(/Race/);
+  await expect(cell(page, 'Sunday 6 June')).toHaveAccessibleName(/Marathon/);
   await page.getByRole('button', { name: /^Week 18 of 18/ }).click();
   await expect(dayRow(page, 'Sunday')).toContainText('Marathon');
 });
@@ -219,7 +219,7 @@ test('the plan exports as an .ics file', async ({ page, openAthlete }) => {
   await press(page, 'Export to your calendar');
   expect((await download).suggestedFilename()).toBe('training-plan-2027-06-06.ics');
   const text = await readFile(await (await download).path(), 'utf8');
-  expect(text).toMatch(/SUMMARY:Race.*\r\nDTSTAMP:.*\r\nDTSTART;VALUE=DATE:20270606\r\n/);
+  expect(text).toMatch(/SUMMARY:Marathon.*\r\nDTSTAMP:.*\r\nDTSTART;VALUE=DATE:20270606\r\n/);
   expect(text).not.toContain('VALUE=DATE:202705');
 });
 

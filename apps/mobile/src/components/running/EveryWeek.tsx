@@ -27,7 +27,7 @@ function Weeks({ plan, paces, units }: Props): ReactElement[] {
     const tags = (
       <Row>
         <Pill label={isCutback ? t('plans.cutback') : t(`common.phase.${phase}`)} />
-        <Txt as="strong">{distanceText(km, units.distance)}</Txt>
+        {km > 0 && <Txt as="strong">{distanceText(km, units.distance)}</Txt>}
       </Row>
     );
     return (

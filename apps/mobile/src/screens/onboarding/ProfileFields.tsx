@@ -56,7 +56,6 @@ export function ProfileFields(): ReactElement {
         name="birthYear"
         label={t('onboarding.profile.birthYear')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
       {units.distance === 'mi' ? (
         <FeetAndInches />
