@@ -78,7 +78,7 @@ test('a run and a lift are logged, and found after a reload and on a second phon
   }
 
   async function expectBothLogs(phone: Page) {
-    await expect(group(phone, 'Run')).toContainText(/6\.2 km in 37:12.*Done/);
+    await expect(group(phone, 'Run')).toContainText(/Done.*6\.2 km in 37:12/);
     await expect(group(phone, 'Lift')).toContainText('Done');
     await press(phone, 'Edit lift');
     await expect(phone.getByRole('button', { name: /7 × / })).toBeVisible();

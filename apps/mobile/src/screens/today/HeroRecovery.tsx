@@ -34,7 +34,7 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           <Column grow>
             <RecoverySummary recovery={recovery} />
           </Column>
-          <Icon glyph="chevron-forward" size={16} ink="muted" />
+          <Icon glyph="chevron-forward" size={20} ink="ink" />
         </Row>
       </Tappable>
       {awaitsHrv && hasWork && (
