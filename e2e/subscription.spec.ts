@@ -33,6 +33,12 @@ test('check 10: an expired trial shows the Paywall, and history stays readable',
   await page.clock.fastForward(2 * 3600_000);
   await expect(heading(page, LAPSED)).toBeVisible();
 
+  // A clock that was wrong, and is put right, has ended nothing.
+  await page.clock.setSystemTime(new Date('2027-02-16T08:00Z'));
+  await page.reload();
+  await expect(heading(page, 'Today')).toBeVisible();
+  await page.clock.setSystemTime(new Date('2027-02-22T10:00Z'));
+
   const planned = (kind: string) =>
     journal.PlannedSession.find((each) => each.kind === kind && each.date >= '2027-02-22')!;
   for (const kind of ['lift', 'run']) {

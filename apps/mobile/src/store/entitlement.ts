@@ -11,11 +11,12 @@ import { deviceLocale } from '@/services/device';
 import { onForeground } from '@/services/lifecycle';
 
 import { saveEdits, useJournalStore } from './journal';
+import { syncNow } from './sync';
 
 export { BILLING_MODES } from '@/services/billing/localBilling';
 export type { Offer } from '@/services/billing/types';
 
-export type BillingOutcome = 'entitled' | 'nothing' | BillingFailure['kind'];
+export type BillingOutcome = 'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'];
 
 /** The local store's switch. Only development builds can change it. */
 export const useBillingMode = create<{ mode: BillingMode }>(() => ({ mode: 'normal' }));
@@ -32,17 +33,33 @@ export const billing = createLocalBilling({
 
 export const isEntitled = (): boolean => isInForce(lastKnown(), Date.now());
 
-export const useEntitled = (): boolean =>
-  useSyncExternalStore(useJournalStore.subscribe, isEntitled);
+const rechecks = new Set<() => void>();
+
+function subscribe(recheck: () => void): () => void {
+  rechecks.add(recheck);
+  const stop = useJournalStore.subscribe(recheck);
+  return () => {
+    rechecks.delete(recheck);
+    stop();
+  };
+}
+
+export const useEntitled = (): boolean => useSyncExternalStore(subscribe, isEntitled);
+
+/** A lapse by the clock is not stored: one wrong clock would end the subscription on every phone. */
+function isNews(next: Entitlement): boolean {
+  const known = lastKnown();
+  if (next.expiresAt !== known?.expiresAt) return true;
+  return next.status !== known.status && Date.now() < Date.parse(next.expiresAt);
+}
 
 /** Keeps the store's answer as the last known entitlement. A failure leaves that as it was. */
 async function keep(answer: Promise<Entitlement | null>, derived = false): Promise<BillingOutcome> {
   try {
     const next = await answer;
-    const known = lastKnown();
-    if (next && (next.status !== known?.status || next.expiresAt !== known.expiresAt)) {
-      await saveEdits([put('Entitlement', { ...next, id: derivedId('Entitlement') })], { derived });
-    }
+    const isNew = next && isNews(next);
+    const edits = isNew ? [put('Entitlement', { ...next, id: derivedId('Entitlement') })] : [];
+    if (!(await saveEdits(edits, { derived }))) return 'unsaved';
     return isEntitled() ? 'entitled' : 'nothing';
   } catch (error) {
     if (error instanceof BillingFailure) return error.kind;
@@ -53,10 +70,14 @@ async function keep(answer: Promise<Entitlement | null>, derived = false): Promi
 export const subscribeTo = (productId: string): Promise<BillingOutcome> =>
   keep(billing.purchase(productId));
 
-export const restorePurchase = (): Promise<BillingOutcome> => keep(billing.restore());
+/** Syncs first, since the purchase may have been made on another phone a moment ago. */
+export const restorePurchase = (): Promise<BillingOutcome> => keep(syncNow().then(billing.restore));
 
-// Saved as derived, so that a lapse seen here never overwrites a renewal made on another phone.
-const askStore = (): void => void keep(billing.getEntitlement(), true);
+function askStore(): void {
+  rechecks.forEach((recheck) => recheck());
+  // Saved as derived, so that it never overwrites a purchase made on another phone.
+  void keep(billing.getEntitlement(), true);
+}
 
 const RECHECK_MS = 60_000;
 

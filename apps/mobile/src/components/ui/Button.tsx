@@ -67,6 +67,7 @@ export function IconButton({ label, glyph, filled, ...rest }: IconButtonProps): 
 const useStyles = themedStyles((palette) => ({
   button: {
     minHeight: size.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.tight,

@@ -23,6 +23,7 @@ export const paywall = {
   restore: 'Restore',
   outcome: {
     nothing: 'There is no current subscription on this account.',
+    unsaved: 'The subscription could not be saved on this device.',
     cancelled: 'The purchase was cancelled. You were not charged.',
     unreachable: 'The store can’t be reached. Check your connection and try again.',
   },

@@ -32,9 +32,7 @@ export const settings = {
     now: 'Sync now',
     synced: 'Everything is synced',
     syncing: 'Syncing…',
-    waiting: 'The server can’t be reached just now',
-    unsent_one: '{{count}} change to send',
-    unsent_other: '{{count}} changes to send',
+    unsent: 'Some changes are not on the server yet',
   },
   export: 'Export my data',
   exportNote: 'Every record, as a JSON file',
@@ -42,10 +40,8 @@ export const settings = {
   signOut: {
     title: 'Sign out',
     safe: 'Everything is synced. Sign in again to get it back on this device.',
-    unsent_one:
-      '{{count}} change has not reached the server. It stays on this device and is sent when you next sign in here.',
-    unsent_other:
-      '{{count}} changes have not reached the server. They stay on this device and are sent when you next sign in here.',
+    unsent:
+      'Some changes have not reached the server. They stay on this device, and are sent when you next sign in here.',
   },
   delete: {
     title: 'Delete account',

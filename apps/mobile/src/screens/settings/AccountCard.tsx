@@ -11,7 +11,7 @@ import { BillingSwitch } from '../paywall/BillingSwitch';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
-  const unsent = useSyncState((sync) => sync.unsent + sync.rejected);
+  const hasUnsent = useSyncState((sync) => sync.unsent + sync.rejected > 0);
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const [deleting, setDeleting] = useState(false);
 
@@ -51,9 +51,7 @@ export function AccountCard(): ReactElement {
       {asking === 'signOut' && (
         <ConfirmSheet
           title={t('settings.signOut.title')}
-          message={
-            unsent ? t('settings.signOut.unsent', { count: unsent }) : t('settings.signOut.safe')
-          }
+          message={t(hasUnsent ? 'settings.signOut.unsent' : 'settings.signOut.safe')}
           confirmLabel={t('settings.signOut.title')}
           onConfirm={signOut}
           onClose={() => setAsking(null)}

@@ -11,16 +11,16 @@ import { SyncNote } from '../welcome/SyncNote';
 export function DataCard(): ReactElement {
   const { t } = useTranslation();
   const state = useSyncState((sync) => sync.state);
-  const unsent = useSyncState((sync) => sync.unsent);
+  const hasUnsent = useSyncState((sync) => sync.unsent + sync.rejected > 0);
+  // While the server is out of reach, the sync note below says so.
+  const note = state === 'waiting' ? undefined : t(`settings.sync.${hasUnsent ? 'unsent' : state}`);
   return (
     <Card title={t('settings.data')}>
       <ListRow
         glyph={state === 'waiting' ? 'cloud-offline-outline' : 'cloud-done-outline'}
         hue="blue"
         title={t('settings.sync.now')}
-        note={
-          unsent > 0 ? t('settings.sync.unsent', { count: unsent }) : t(`settings.sync.${state}`)
-        }
+        note={note}
         onPress={syncNow}
       />
       <SyncNote />
