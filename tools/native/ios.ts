@@ -66,12 +66,19 @@ export function checkIosProject(app: string): Finding[] {
       `WKCompanionAppBundleIdentifier = ${appId};`,
       `MARKETING_VERSION = ${version};`,
     ]),
-    hasAll('iOS: the native libraries are linked', [...libraries.keys()], [
-      'react-native-health',
-      'react-native-watch-connectivity',
-      'expo-widgets',
-      'expo-notifications',
-    ]),
-    noneOf("iOS: no pod hides Apple's framework of the same name", pods.filter((file) => file === 'WatchConnectivity.podspec')),
+    hasAll(
+      'iOS: the native libraries are linked',
+      [...libraries.keys()],
+      [
+        'react-native-health',
+        'react-native-watch-connectivity',
+        'expo-widgets',
+        'expo-notifications',
+      ],
+    ),
+    noneOf(
+      "iOS: no pod hides Apple's framework of the same name",
+      pods.filter((file) => file === 'WatchConnectivity.podspec'),
+    ),
   ];
 }
