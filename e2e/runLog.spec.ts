@@ -79,7 +79,7 @@ test('an implausible pace asks first, and so does leaving', async ({ page, openA
   await expect(page.getByRole('dialog')).toContainText('12 km in 1:05 is 0:05 /km');
   await press(page, 'Save anyway');
   await expect(heading(page, 'Today')).toBeVisible();
-  await expect(page.getByText(/12 km.*1:05/)).toHaveCount(1);
+  await expect(button(page, /12 km.*1:05/)).toHaveCount(1);
 
   await press(page, 'Log an extra run');
   await field(page, 'Distance').fill('5');
