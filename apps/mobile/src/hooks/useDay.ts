@@ -1,28 +1,38 @@
 import type { CivilDate } from '@rlt/records';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useSyncExternalStore } from 'react';
+import { use, useState, useSyncExternalStore, type ContextType } from 'react';
 
 import { dayOf } from '@/domain/day/day';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
 import { dayContext, onDayChange } from '@/store/day';
 
+interface Feed {
+  subscribe: (refresh: () => void) => () => void;
+  read: () => DayContext;
+}
+
+function feedFor(screen: ContextType<typeof NavigationContext>): Feed {
+  let seen = dayContext();
+  return {
+    subscribe(refresh) {
+      const stops = [screen?.addListener('focus', refresh), onDayChange(refresh)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    read() {
+      if (screen?.isFocused() ?? true) seen = dayContext();
+      return seen;
+    },
+  };
+}
+
 /**
- * A screen that is covered, or on another tab, hears of no change until it is shown again. So a
- * set that the Lift Logger saves costs Today and the Calendar nothing.
+ * A screen that is covered, or on another tab, sees no change until it is shown again. So a set
+ * that the Lift Logger saves costs Today and the Calendar nothing.
  */
 export function useDayContext(): DayContext {
   const screen = use(NavigationContext);
-  function subscribe(refresh: () => void): () => void {
-    const stopFocus = screen?.addListener('focus', refresh);
-    const stopChanges = onDayChange(() => {
-      if (screen?.isFocused() ?? true) refresh();
-    });
-    return () => {
-      stopFocus?.();
-      stopChanges();
-    };
-  }
-  return useSyncExternalStore(subscribe, dayContext);
+  const [{ subscribe, read }] = useState(() => feedFor(screen));
+  return useSyncExternalStore(subscribe, read);
 }
 
 export const useDay = (date: CivilDate): TrainingDay => dayOf(useDayContext(), date);
