@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { RECORD_TYPES } from '@rlt/records';
 
 import { ask, Member, refusalIn } from './testing/caller';
-import { aChange, runOf } from './testing/changes';
+import { aChange, manyChanges, runOf } from './testing/changes';
 import { POSTGRES_URL, runOnPostgres } from './testing/scratch';
 import { startOn, suiteServer } from './testing/suiteServer';
 
@@ -92,6 +94,37 @@ test('a pull that fails after its first query is an error, not a short page', as
   expect([plain, compressed].map(refusalIn)).toEqual(['500 internal', '500 internal']);
   expect(await member.everything()).toHaveLength(1);
 });
+
+test.each(['GET /sync/pull', 'POST /sync/push'])(
+  'a phone that leaves during %s is no error',
+  async (route) => {
+    const member = await Member.signUp(server.url);
+    const changes = manyChanges(2000);
+    await member.push(...changes);
+    const logged = server.logLines.length;
+    const leaving = new AbortController();
+    const { client } = server.db;
+    jest.spyOn(client, 'acquireConnection').mockImplementationOnce(async () => {
+      leaving.abort();
+      await sleep(50);
+      return client.acquireConnection();
+    });
+    const [method, path] = route.split(' ');
+    const reply = fetch(server.url + path, {
+      method,
+      signal: leaving.signal,
+      body: method === 'POST' ? JSON.stringify({ changes }) : undefined,
+      headers: {
+        authorization: `Bearer ${member.tokens.accessToken}`,
+        'content-type': 'application/json',
+      },
+    });
+    await expect(reply).rejects.toThrow('aborted');
+    await sleep(100);
+    expect(await member.everything()).toHaveLength(changes.length);
+    expect(server.logLines.slice(logged).filter((line) => JSON.parse(line).level > 30)).toEqual([]);
+  },
+);
 
 test('/health says whether the database answers', async () => {
   const copy = await startOn(server.scratch);
