@@ -72,6 +72,11 @@ module.exports = defineConfig([
     ),
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    // Only the app's bundler inlines the environment.
+    ignores: ['apps/mobile/**', 'apps/wear/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
