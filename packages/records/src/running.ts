@@ -9,8 +9,7 @@ export type RaceDistance = (typeof RACE_DISTANCES)[number];
 export const RUN_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type RunLevel = (typeof RUN_LEVELS)[number];
 
-export const RUN_TYPES = ['easy', 'long', 'tempo', 'interval', 'recovery', 'rest', 'race'] as const;
-export type RunType = (typeof RUN_TYPES)[number];
+const RUN_TYPES = ['easy', 'long', 'tempo', 'interval', 'recovery', 'rest', 'race'] as const;
 
 export const PHASES = ['leadIn', 'base', 'build', 'peak', 'taper', 'recovery'] as const;
 export type Phase = (typeof PHASES)[number];

@@ -34,8 +34,6 @@ export interface AllowedMove {
 
 export type MoveOutcome = AllowedMove | { verdict: 'refused'; reason: MoveRefusal };
 
-export type MoveVerdict = MoveOutcome['verdict'];
-
 function onDay(board: Board, session: Session, date: CivilDate): Session {
   const { movedFrom: home = session.date, ...rest } = session;
   // The old day's recovery adjustment stays behind.
