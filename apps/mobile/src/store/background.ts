@@ -1,4 +1,3 @@
-import { followCompanions } from './companions';
 import { followEntitlement } from './entitlement';
 import { followHealthStore } from './health';
 import { mirrorDerivedRecords } from './mirror';
@@ -6,12 +5,8 @@ import { followRestTimer } from './restTimer';
 
 /** The work that goes on behind every screen while an athlete with a plan is signed in. */
 export function startBackgroundWork(): () => void {
-  const stops = [
-    followEntitlement,
-    followHealthStore,
-    followRestTimer,
-    mirrorDerivedRecords,
-    followCompanions,
-  ].map((start) => start());
+  const stops = [followEntitlement, followHealthStore, followRestTimer, mirrorDerivedRecords].map(
+    (start) => start(),
+  );
   return () => stops.forEach((stop) => stop());
 }

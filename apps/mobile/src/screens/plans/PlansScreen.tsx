@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLines } from '@/components/running/DayLines';
-import { BelowFold, Card, ListRow, Notice, Page } from '@/components/ui';
+import { Card, DrawnLater, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { dayOf } from '@/domain/day/day';
 import { currentChoices, type Choices } from '@/domain/running/change';
@@ -75,7 +75,7 @@ export function PlansScreen(): ReactElement {
         <PlanHero choices={choices} position={position} weekOne={weekOne} isOver={isOver} />
       )}
       <ChangeRows choices={choices} isOver={isOver} />
-      <BelowFold>
+      <DrawnLater>
         <SeasonCard journal={journal} weekOne={weekOne} weeks={plan.weeks} />
         <Card title={t('plans.overview.thisWeek')}>
           <DayLines
@@ -86,7 +86,7 @@ export function PlansScreen(): ReactElement {
           />
         </Card>
         <PacesCard journal={journal} race={race} />
-      </BelowFold>
+      </DrawnLater>
     </Page>
   );
 }

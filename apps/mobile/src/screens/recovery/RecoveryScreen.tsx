@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplainerSheet } from '@/components/recovery/ExplainerSheet';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { BelowFold, Blank, Card, Hero, IconButton, Page } from '@/components/ui';
+import { Blank, Card, DrawnLater, Hero, IconButton, Page } from '@/components/ui';
 import { historySpan, recoveryHistory } from '@/domain/recovery/history';
 import { recoveryOn } from '@/domain/recovery/score';
 import { TREND_DAYS } from '@/domain/recovery/trend';
@@ -67,10 +67,10 @@ export function RecoveryScreen(): ReactElement {
       {access !== 'denied' && <AddReadingsButtons />}
       <HistoryFigures history={history} span={span} page={page} onPage={setPage} />
       {history.days.some(({ readings }) => readings) ? (
-        <BelowFold>
+        <DrawnLater>
           <HistoryCharts history={history} onPick={setPicked} />
           <DayList days={history.days} onPick={setPicked} />
-        </BelowFold>
+        </DrawnLater>
       ) : (
         <Card>
           <Blank

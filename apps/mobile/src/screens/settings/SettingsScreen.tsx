@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BelowFold, Page } from '@/components/ui';
+import { DrawnLater, Page } from '@/components/ui';
 
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { AccountCard } from './AccountCard';
@@ -18,10 +18,10 @@ export function SettingsScreen(): ReactElement {
       <YouCard />
       <NotificationsCard />
       <HealthAccessCard />
-      <BelowFold>
+      <DrawnLater>
         <DataCard />
         <AccountCard />
-      </BelowFold>
+      </DrawnLater>
     </Page>
   );
 }

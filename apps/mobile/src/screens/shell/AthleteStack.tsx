@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react';
 
 import { startBackgroundWork } from '@/store/background';
+import { followCompanions } from '@/store/companions';
 import { followLiftCheckpoint, useLiftCheckpoint } from '@/store/liftCheckpoint';
 
 export function AthleteStack(): ReactElement | null {
@@ -9,5 +10,8 @@ export function AthleteStack(): ReactElement | null {
   const ready = useLiftCheckpoint((state) => state.ready);
   useLayoutEffect(() => followLiftCheckpoint(), []);
   useEffect(() => (ready ? startBackgroundWork() : undefined), [ready]);
+  // Nothing on screen waits for the watch, the widgets or the reminders.
+  const painted = useDeferredValue(ready, false);
+  useEffect(() => (painted ? followCompanions() : undefined), [painted]);
   return ready ? <Stack screenOptions={{ headerShown: false }} /> : null;
 }

@@ -35,30 +35,39 @@ function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
   }, [navigation]);
 }
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  active: boolean;
+}
+
+function Tab({ tab: { route, name, glyph }, active, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const ink = active ? 'coral' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={active}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon glyph={active ? glyph : `${glyph}-outline`} size={23} ink={ink} />
+      <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {t(`common.tabs.${name}`)}
+      </Txt>
+    </Tappable>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const shown = state.routes[state.index]?.name;
   usePreloadedTabs(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, name, glyph }) => {
-        const active = state.routes[state.index]?.name === route;
-        const ink = active ? 'coral' : 'muted';
-        return (
-          <Tappable
-            key={route}
-            role="tab"
-            aria-selected={active}
-            onPress={() => navigation.navigate(route)}
-            style={styles.tab}
-          >
-            <Icon glyph={active ? glyph : `${glyph}-outline`} size={23} ink={ink} />
-            <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {t(`common.tabs.${name}`)}
-            </Txt>
-          </Tappable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab key={tab.route} tab={tab} active={tab.route === shown} navigation={navigation} />
+      ))}
     </View>
   );
 }

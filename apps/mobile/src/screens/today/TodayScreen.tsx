@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
 import { SPORT_LOOK } from '@/components/day/SessionMarks';
-import { BelowFold, Card, IconButton, ListRow, Page } from '@/components/ui';
+import { Card, DrawnLater, IconButton, ListRow, Page } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
-import { offersFor } from '@/domain/offers/offers';
 import { remarksOn } from '@/domain/recovery/remarks';
 import { pacesFor } from '@/domain/running/paces';
 import { unitsOf } from '@/domain/units/units';
@@ -15,7 +14,6 @@ import { useDayPart } from '@/hooks/useDayPart';
 import { dateText } from '@/i18n/phrases/dates';
 import { dotted, extraTitle, logSummary } from '@/i18n/phrases/day';
 
-import { ProgressOffers } from '../maxes/ProgressOffers';
 import { MoveSheet } from '../move/MoveSheet';
 import { Gate } from '../paywall/Gate';
 import { RaceCard } from '../race/RaceCard';
@@ -25,12 +23,9 @@ import { Tomorrow, WeekSoFar } from './Ahead';
 import { CheckIn } from './CheckIn';
 import { Countdown } from './Countdown';
 import { DayHero } from './DayHero';
-import { OfferNotice } from './OfferNotice';
+import { Offers } from './Offers';
 import { openLog } from './routes';
 import { SessionCard } from './SessionCard';
-
-/** More than this reads as a wall of notices. The rest come up as these are answered. */
-const MOST_OFFERS = 2;
 
 function DayPlan(): ReactElement {
   const { t } = useTranslation();
@@ -42,12 +37,10 @@ function DayPlan(): ReactElement {
   const day = dayOf(context, today);
   const units = unitsOf(user);
   const shared = { context, day, units, paces: pacesFor(journal) };
-  const offers = offersFor(context, MOST_OFFERS);
   // A warning that the score hides has to be read before the sessions, not after them.
   const hasWarning = remarksOn(journal.HealthDaily, today, context.healthAccess).some(
     ({ kind }) => kind === 'slump' || kind === 'shortSleep',
   );
-  const isTraining = day.position?.daysToRace !== null || day.sessions.length > 0;
   const greeting = t(`today.greeting.${useDayPart()}`);
   const extraRun = (
     <IconButton
@@ -68,13 +61,10 @@ function DayPlan(): ReactElement {
     >
       <DayHero {...shared} />
       <SyncNote />
-      {offers.map((offer) => (
-        <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
-      ))}
-      {offers.length < MOST_OFFERS && isTraining && <ProgressOffers />}
-      <RaceCard day={day} />
-      {day.position && <Countdown position={day.position} today={today} />}
-      <BelowFold>
+      <DrawnLater>
+        <Offers context={context} day={day} units={units} />
+        <RaceCard day={day} />
+        {day.position && <Countdown position={day.position} today={today} />}
         {hasWarning && <RecoveryDetails />}
         {day.sessions.map((session) => (
           <SessionCard
@@ -100,7 +90,7 @@ function DayPlan(): ReactElement {
         <Tomorrow {...shared} />
         <WeekSoFar {...shared} />
         {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
-      </BelowFold>
+      </DrawnLater>
     </Page>
   );
 }
