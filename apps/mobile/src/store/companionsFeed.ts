@@ -1,3 +1,4 @@
+import { inForceUntil } from '@/domain/subscription/entitlement';
 import { recordError } from '@/services/crash';
 import { isForeground, onForeground } from '@/services/lifecycle';
 
@@ -5,13 +6,8 @@ import { useAccount } from './account';
 import { onDayChange } from './day';
 import { useJournalStore } from './journal';
 
-const entitlementNow = () => useJournalStore.getState().journal.Entitlement[0];
-
-/** The moment in ms at which the last known entitlement ends; 0 when there is none. */
-export function entitledUntil(): number {
-  const entitlement = entitlementNow();
-  return entitlement && entitlement.status !== 'expired' ? Date.parse(entitlement.expiresAt) : 0;
-}
+export const entitledUntil = (): number =>
+  inForceUntil(useJournalStore.getState().journal.Entitlement[0]);
 
 type Subscribe = (listener: () => void) => () => void;
 
