@@ -59,6 +59,7 @@ jest.mock('@/services/network', () => ({}));
 jest.mock('@/services/workout', () => ({ soundRestOver: async () => {} }));
 // In the background, as a phone is while its owner lifts with a watch: no timer may be relied on.
 jest.mock('@/services/lifecycle', () => ({
+  afterPaint: async () => {},
   isForeground: () => false,
   onForeground: () => () => {},
 }));

@@ -15,6 +15,7 @@ import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { findLift, liftLogAt, type LogTarget } from '@/domain/logging/target';
 import { civilDateOf } from '@/domain/time/civil';
 import { newId } from '@/services/device';
+import { afterPaint } from '@/services/lifecycle';
 
 import { dayContext } from './day';
 import { saveEdits, saveWithUndo } from './journal';
@@ -74,11 +75,15 @@ async function logSet(target: LogTarget, report: SetReport): Promise<boolean> {
   const isLive = isLiveAt(before, at);
   const doneAt = isLive ? at.toISOString() : undefined;
   const set: LoggedSet = { id, index: place, exercise, reps, kg, rpe, at: doneAt };
-  const log = withSet(before, source === 'watch' ? { ...set, source } : set);
+  const withIt = (log: Log): Log => withSet(log, source === 'watch' ? { ...set, source } : set);
+  const store = (): Promise<boolean> => saveEdits([liftEdit(withIt(logFor(target, source, at)))]);
+  const log = withIt(before);
   // A repeat is written again, so that its answer also waits for the storage.
-  const stored = saveEdits([liftEdit(log)]);
-  if (log === before || !log.inProgress || !isLive) return stored;
+  if (log === before || !log.inProgress || !isLive) return store();
 
+  // The rest shows first, and the set is stored first. Its log is read again after the wait,
+  // since the watch may have added to it.
+  const stored = source === 'watch' ? store() : afterPaint().then(store);
   if (nextIndex(log) === undefined) skipRest();
   else startRest(restSecAfter(exercise, restLengthsOf(dayContext().journal.User[0])), +at);
   const { endsAt } = useRestTimer.getState();

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { allowedRestSec } from '@/domain/logging/rest';
 import { recordError } from '@/services/crash';
-import { isForeground, onForeground } from '@/services/lifecycle';
+import { afterPaint, isForeground, onForeground } from '@/services/lifecycle';
 import { soundRestOver } from '@/services/workout';
 
 import { readLocal, writeLocal } from './local';
@@ -43,10 +43,16 @@ function watchClock(): void {
   }, endsAt - Date.now());
 }
 
+/** Makes the rest outlast the app: it is stored, and the system is given its alert. */
+function keepRest(): Promise<void> {
+  const rest = useRestTimer.getState();
+  void writeLocal(KEY, rest.endsAt === null ? undefined : rest);
+  return scheduleRestAlert(rest.endsAt);
+}
+
 function setRest(rest: RestState): void {
   useRestTimer.setState(rest);
-  void writeLocal(KEY, rest.endsAt === null ? undefined : rest);
-  scheduleRestAlert(rest.endsAt).catch(recordError);
+  afterPaint().then(keepRest).catch(recordError);
   watchClock();
 }
 

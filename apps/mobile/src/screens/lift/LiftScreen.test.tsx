@@ -130,6 +130,13 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
   expect(logs()).toMatchObject([{ inProgress: true, sets: [{ kg: 52.5, reps: 5 }] }]);
 });
 
+it('stores a set and its alert though the app leaves before the next frame', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Complete set' }));
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, call]) => call);
+  await act(async () => listeners.forEach((listener) => listener('background')));
+  expect([logs()[0]?.sets.length, mockAlerts.size]).toEqual([1, 1]);
+});
+
 it('lets a lift that was left open days ago be filled in, with no rest and no running clock', async () => {
   await doSet();
   screen.unmount();
@@ -155,6 +162,13 @@ describe('a set from the watch', () => {
     await send('a', 0, '09:59:00');
     expect(logs()).toMatchObject([{ source: 'watch', sets: [{ id: 'a', source: 'watch' }] }]);
     expect(screen.getByText('2:00')).toBeOnTheScreen();
+  });
+
+  it('is kept beside a set that was completed on the phone in the same frame', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Complete set' }));
+    await send('a', 1, '09:59:59');
+    await pass();
+    expect(logs()).toMatchObject([{ sets: [{ id: 'a', index: 1 }, { index: 0 }] }]);
   });
 
   it('is kept when it comes after midnight, or after the lift was finished', async () => {
