@@ -31,6 +31,9 @@ export const RECORD_SCHEMAS = {
   ...DAILY_SCHEMAS,
 };
 
+/** Raise it when a schema changes, so that phones check their stored records again. */
+export const SCHEMA_EDITION = 1;
+
 export type RecordType = keyof typeof RECORD_SCHEMAS;
 export type DailyRecordType = keyof typeof DAILY_SCHEMAS;
 export type RecordData<Type extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[Type]>;

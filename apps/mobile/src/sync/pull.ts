@@ -40,7 +40,8 @@ async function absorb(replica: Replica, page: Page): Promise<boolean> {
   const stamper = { ...replica.stamper, now: page.arrivedAt + clockOffsetMs };
   const writes = incoming.flatMap(({ type, entry }, index) => {
     const next = merged(found[index]?.entry, entry, stamper);
-    return next ? writesFor(type, next, found[index]) : [];
+    if (!next) return [];
+    return writesFor(type, next === entry ? replica.admit(type, entry) : next, found[index]);
   });
   // Meeting a damaged shard on the way sends the cursor back to the start.
   await store.commit(writes, (head) =>

@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS, type RecordType } from '@rlt/records';
+import { RECORD_SCHEMAS, SCHEMA_EDITION, type RecordType } from '@rlt/records';
 
 import type { Entry } from '@/data/storage/shard';
 
@@ -15,11 +15,12 @@ const shownByData = new WeakMap<object, Shown | undefined>();
  */
 export function shownRecord(
   type: RecordType,
-  { id, data }: Pick<Entry, 'id' | 'data'>,
+  { id, data, checked }: Pick<Entry, 'id' | 'data' | 'checked'>,
 ): Shown | undefined {
   if (!data) return undefined;
   if (!shownByData.has(data)) {
-    const parsed = RECORD_SCHEMAS[type].safeParse(data).data;
+    const parsed =
+      checked === SCHEMA_EDITION ? { ...data } : RECORD_SCHEMAS[type].safeParse(data).data;
     shownByData.set(data, parsed && Object.assign(parsed, { id }));
   }
   return shownByData.get(data);
@@ -27,6 +28,15 @@ export function shownRecord(
 
 export function showAs(data: object, shown: Shown | undefined): void {
   shownByData.set(data, shown);
+}
+
+/** Marks an entry that this app can read, so that no later start has to check it again. */
+export function markedAsChecked(type: RecordType, entry: Entry): Entry {
+  const shown = shownRecord(type, entry);
+  if (!shown) return entry;
+  const { id: _, ...data } = shown;
+  showAs(data, shown);
+  return { ...entry, data, checked: SCHEMA_EDITION };
 }
 
 /** The data to store for an edit: checked, with its defaults, and no longer the caller's object. */

@@ -1,8 +1,10 @@
+import { RECORD_SCHEMAS, SCHEMA_EDITION } from '@rlt/records';
+
 import { markBefore } from '@/data/storage/head';
 import { drop, type Edit } from '@/domain/journal/journal';
 
 import { InvalidEditError } from './readable';
-import { dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
+import { changeFrom, dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
 import { OFFLINE, type TestPhone } from './testing/testPhone';
 import { withServer } from './testing/withServer';
 
@@ -131,6 +133,37 @@ describe('old months', () => {
     // Only the head grows, by a few characters a year; the history itself is over a megabyte.
     expect(long.read - short.read).toBeLessThan(4000);
     expect(long.written - short.written).toBeLessThan(2000);
+  });
+});
+
+describe('a stored record', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is not checked again at start-up, whether it was saved here or pulled', async () => {
+    const { phone } = await server.signUp();
+    const bare = { type: 'HealthDaily', id: runEdit(1).id, data: { date: daysFromNow(0) } };
+    await phone.account.save([runEdit(8)]);
+    await server.direct(phone).push([runEdit(9), bare].map((edit) => changeFrom(edit)));
+    await phone.sync();
+    phone.network = OFFLINE;
+    const { journal } = phone.account.replica;
+    expect(journal.HealthDaily).toMatchObject([{ source: 'typed' }]);
+    expect(journal.SessionLog).toHaveLength(2);
+
+    const checks = Object.values(RECORD_SCHEMAS).map((schema) => jest.spyOn(schema, 'safeParse'));
+    expect((await phone.launch()).account.replica.journal).toEqual(journal);
+    expect(checks.flatMap((check) => check.mock.calls)).toEqual([]);
+  });
+
+  it('is checked again if it passed another edition of the schemas', async () => {
+    const phone = await offlinePhone([runEdit(8), runEdit(9)]);
+    const key = keyEnding(phone, `SessionLog/${thisMonth()}`);
+    const byNewerApp = phone.disk
+      .get(key)
+      .replaceAll(`"checked":${SCHEMA_EDITION}`, `"checked":${SCHEMA_EDITION + 1}`)
+      .replace('"kind":"run"', '"kind":"swim"');
+    phone.disk.set(key, byNewerApp);
+    expect(logs(await phone.launch())).toMatchObject([{ run: { km: 9 } }]);
   });
 });
 

@@ -1,7 +1,7 @@
-import { RECORD_TYPES, uuid, type CivilDate, type RecordType } from '@rlt/records';
+import { RECORD_TYPES, SCHEMA_EDITION, uuid, type CivilDate, type RecordType } from '@rlt/records';
 
 import { locate, shardsOf, writesFor, type RecordRef } from '@/data/storage/records';
-import type { ShardWrite } from '@/data/storage/shard';
+import { homeShard, type Entry, type ShardWrite } from '@/data/storage/shard';
 import type { ShardStore } from '@/data/storage/shardStore';
 import type { Edit, Journal } from '@/domain/journal/journal';
 import { isWithin, type DateSpan } from '@/domain/time/civil';
@@ -11,6 +11,7 @@ import type { DevicePorts } from './ports';
 import {
   checkedData,
   InvalidEditError,
+  markedAsChecked,
   shownRecord,
   withNewerFields,
   type Shown,
@@ -111,6 +112,12 @@ export class Replica {
     });
   }
 
+  /** Readies a pulled record. An older one is checked only if it is ever read, to keep a restore quick. */
+  admit(type: RecordType, entry: Entry): Entry {
+    const home = homeShard(type, entry.data);
+    return home && this.view.covers(home) ? markedAsChecked(type, entry) : entry;
+  }
+
   /** `basis` holds the records that a mirror was worked out from. */
   private async write(edits: RecordRef[], basis?: Map<string, Shown>): Promise<Edit[]> {
     const found = await locate(this.store, edits);
@@ -128,7 +135,8 @@ export class Replica {
       if (basis && shown !== basis.get(keyOf(edit))) return;
 
       const data = edit.data && old ? withNewerFields(type, id, edit.data, old) : edit.data;
-      writes.push(...writesFor(type, nextVersion({ id, data }, before?.entry, stamper), before));
+      const version = nextVersion({ id, data }, before?.entry, stamper);
+      writes.push(...writesFor(type, { ...version, checked: SCHEMA_EDITION }, before));
       undo.push({ type, id, data: old } as Edit);
     });
     if (writes.length > 0) await this.store.commit(writes);

@@ -9,6 +9,8 @@ export interface Entry {
   deviceId: string;
   /** Null in a tombstone. */
   data: object | null;
+  /** The edition of the schemas that `data` has passed, and has its defaults from. */
+  checked?: number;
   /** Set until the server has this version. A restamp must stay after `floor`, in epoch ms. */
   unsent?: { floor: number; rejected?: string };
 }
