@@ -1,3 +1,4 @@
+export * from './layers';
 export * from './lettering';
 export * from './metrics';
 export * from './palette';

@@ -22,3 +22,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheetFor(usePalette());
   };
 }
+
+/** A style for each entry of a table. Styles in a sheet cost less to draw than inline ones. */
+export const stylesFor = <Name extends string, Value, Style>(
+  table: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Name, Style> =>
+  Object.fromEntries(
+    Object.entries<Value>(table).map(([name, value]) => [name, styleOf(value)]),
+  ) as Record<Name, Style>;

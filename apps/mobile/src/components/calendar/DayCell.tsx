@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TrainingDay } from '@/domain/day/types';
-import type { DayRating } from '@/domain/schedule/moves';
 import type { Units } from '@/domain/units/units';
 import { dayText } from '@/i18n/phrases/calendar';
 import { corner, usePalette } from '@/theme';
 
-import { Icon, Tappable, Txt } from '../ui';
+import { Tappable, Txt } from '../ui';
 import { CHIP_HEIGHT, MarkChip } from './MarkChip';
 import { marksOf } from './marks';
-import { RATING_LOOK } from './ratingLook';
 
 const DATE_HEIGHT = 22;
 const GAP = 2;
@@ -28,40 +26,30 @@ interface Props {
   isOutside?: boolean;
   /** Dots in place of chips, for the week strip. */
   compact?: boolean;
-  rating?: DayRating;
   onOpen: (date: CivilDate) => void;
 }
 
 export function DayCell(props: Props): ReactElement {
-  const { day, units, isToday, isOutside, compact, rating, onOpen } = props;
+  const { day, units, isToday, isOutside, compact, onOpen } = props;
   const palette = usePalette();
   const marks = marksOf(day, units.distance);
-  const look = rating && rating !== 'closed' ? RATING_LOOK[rating] : undefined;
 
   return (
     <Tappable
       aria-label={dayText(day, units)}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => onOpen(day.date)}
-      style={[
-        styles.cell,
-        !compact && styles.tall,
-        look && { backgroundColor: palette[look.hue].tint },
-        rating === 'closed' && styles.closed,
-      ]}
+      style={[styles.cell, !compact && styles.tall]}
     >
-      <View style={styles.top}>
-        {look && <Icon glyph={look.glyph} size={13} ink={look.hue} />}
-        <Txt
-          as={isOutside && !isToday ? 'plain' : 'strong'}
-          ink={isToday ? 'onAction' : isOutside ? 'grey' : 'ink'}
-          center
-          maxFontSizeMultiplier={1.1}
-          style={isToday && [styles.today, { backgroundColor: palette.action }]}
-        >
-          {Number(day.date.slice(8))}
-        </Txt>
-      </View>
+      <Txt
+        as={isOutside && !isToday ? 'plain' : 'strong'}
+        ink={isToday ? 'onAction' : isOutside ? 'grey' : 'ink'}
+        center
+        maxFontSizeMultiplier={1.1}
+        style={[styles.date, isToday && [styles.today, { backgroundColor: palette.action }]]}
+      >
+        {Number(day.date.slice(8))}
+      </Txt>
       {compact ? (
         <View style={styles.dots}>
           {marks.map(({ hue }, index) => (
@@ -78,15 +66,8 @@ export function DayCell(props: Props): ReactElement {
 const styles = StyleSheet.create({
   cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: corner.tag },
   tall: { minHeight: DATE_HEIGHT + 2 * CHIP_HEIGHT + 4 * GAP },
-  closed: { opacity: 0.4 },
-  top: {
-    height: DATE_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 1,
-  },
-  today: { minWidth: 26, borderRadius: 6, overflow: 'hidden' },
+  date: { height: DATE_HEIGHT, lineHeight: DATE_HEIGHT, alignSelf: 'center' },
+  today: { minWidth: 26, borderRadius: 6 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
   dot: { width: 7, height: 7, borderRadius: corner.pill },
 });

@@ -1,38 +1,40 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { lettering, usePalette } from '@/theme';
+import { ICON_FACE, lettering, NO_LAYER, usePalette } from '@/theme';
 
+import { glyphText } from '../ui';
 import type { Mark } from './marks';
 
 export const CHIP_HEIGHT = 18;
 
+/** One piece of text, since a month holds forty of these and each view adds to every frame. */
 export function MarkChip({ hue, solid, glyphs, figure }: Mark): ReactElement {
   const palette = usePalette();
   const { text, tint } = palette[hue];
-  const color = solid ? palette.card : text;
+  const colors = { color: solid ? palette.card : text, backgroundColor: solid ? text : tint };
+  const icons = glyphs.map(glyphText).join('');
   return (
-    <View style={[styles.chip, { backgroundColor: solid ? text : tint }]}>
-      {glyphs.map((glyph) => (
-        <Ionicons key={glyph} aria-hidden name={glyph} size={13} color={color} />
-      ))}
-      {figure ? (
-        <Text maxFontSizeMultiplier={1.1} style={[lettering.label, { color }]}>
-          {figure}
-        </Text>
-      ) : null}
-    </View>
+    <Text
+      aria-hidden={!figure}
+      maxFontSizeMultiplier={1.1}
+      style={[figure ? styles.figure : styles.icons, styles.chip, colors]}
+    >
+      {figure && icons ? <Text style={styles.icons}>{icons}</Text> : icons}
+      {figure}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   chip: {
+    ...NO_LAYER,
     height: CHIP_HEIGHT,
+    lineHeight: CHIP_HEIGHT,
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    textAlign: 'center',
     borderRadius: 5,
   },
+  figure: lettering.label,
+  icons: { ...NO_LAYER, fontFamily: ICON_FACE, fontSize: 13 },
 });

@@ -10,9 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { size } from '@/theme';
-
-import { OWN_LAYER } from './ownLayer';
+import { OWN_LAYER, size } from '@/theme';
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SWIPE_SLOP = 12;
@@ -26,25 +24,45 @@ interface Track {
   width: SharedValue<number>;
 }
 
+interface Turning {
+  page: number;
+  /** Gives the page that a swipe has come to rest on, which may be the same one. */
+  onPage: (page: number) => void;
+  /** The finger has lifted from a swipe. */
+  onRelease: () => void;
+}
+
+/** `goal` is the page that is in view or sliding into it, which React learns of afterwards. */
 function swipeOn(
   { position, width }: Track,
-  page: number,
-  onSwipe: (page: number) => void,
+  goal: SharedValue<number>,
+  { page, onPage, onRelease }: Turning,
 ): PanGesture {
   return Gesture.Pan()
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
     .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+    .onStart(() => {
+      'worklet';
+      // This swipe cuts the last one's slide short.
+      if (goal.get() !== page) scheduleOnRN(onPage, goal.get());
+    })
     .onUpdate(({ translationX }) => {
       'worklet';
-      position.set(page - Math.max(-1, Math.min(1, translationX / width.get())));
+      position.set(goal.get() - Math.max(-1, Math.min(1, translationX / width.get())));
     })
     .onEnd(({ translationX, velocityX }, completed) => {
       'worklet';
       const carried = (translationX + velocityX * CARRY_SECONDS) / width.get();
       const turns = completed && Math.abs(carried) > TURNING_SHARE;
-      const next = turns ? page - Math.sign(carried) : page;
-      position.set(withTiming(next, SLIDE));
-      scheduleOnRN(onSwipe, next);
+      const next = goal.get() - (turns ? Math.sign(carried) : 0);
+      goal.set(next);
+      position.set(
+        withTiming(next, SLIDE, (arrived) => {
+          'worklet';
+          if (arrived) scheduleOnRN(onPage, next);
+        }),
+      );
+      scheduleOnRN(onRelease);
     });
 }
 
@@ -70,15 +88,14 @@ function Leaf({ page, isAside, position, width, children }: LeafProps): ReactEle
   );
 }
 
-interface Props {
-  page: number;
-  /** Gives the page that a swipe ends on, which may be the same one. */
-  onSwipe: (page: number) => void;
+interface Props extends Turning {
   children: (page: number) => ReactNode;
 }
 
 /** An endless row of numbered pages to swipe through. React renders nothing while one slides. */
-export function Pager({ page, onSwipe, children }: Props): ReactElement {
+export function Pager({ children, ...turning }: Props): ReactElement {
+  const { page } = turning;
+  const goal = useSharedValue(page);
   const position = useSharedValue(page);
   const width = useSharedValue<number>(size.column);
   // The pages on either side are drawn after the one in view, in time that is left over.
@@ -88,11 +105,13 @@ export function Pager({ page, onSwipe, children }: Props): ReactElement {
   );
 
   useEffect(() => {
+    if (goal.get() === page) return;
+    goal.set(page);
     position.set(Math.abs(position.get() - page) > 1 ? page : withTiming(page, SLIDE));
-  }, [page, position]);
+  }, [page, goal, position]);
 
   return (
-    <GestureDetector gesture={swipeOn({ position, width }, page, onSwipe)} touchAction="pan-y">
+    <GestureDetector gesture={swipeOn({ position, width }, goal, turning)} touchAction="pan-y">
       <View
         collapsable={false}
         style={styles.window}

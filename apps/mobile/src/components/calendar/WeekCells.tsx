@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TrainingDay } from '@/domain/day/types';
@@ -8,7 +8,6 @@ import { weekdayText } from '@/i18n/phrases/dates';
 
 import { Txt } from '../ui';
 import { DayCell } from './DayCell';
-import type { Ratings } from './ratingLook';
 
 interface Props {
   days: readonly TrainingDay[];
@@ -17,22 +16,23 @@ interface Props {
   /** `YYYY-MM`, in a month grid. */
   month?: string;
   compact?: boolean;
-  ratings?: Ratings;
+  /** Drawn behind the days, which need not be drawn again when it changes. */
+  backdrop?: ReactNode;
   onOpen: (date: CivilDate) => void;
   ref?: Ref<View>;
 }
 
 /** Seven days side by side. */
-export function WeekCells({ days, today, month, ratings, ref, ...cell }: Props): ReactElement {
+export function WeekCells({ days, today, month, backdrop, ref, ...cell }: Props): ReactElement {
   return (
     <View ref={ref} collapsable={false} style={styles.row}>
+      {backdrop}
       {days.map((day, weekday) => (
         <DayCell
           key={weekday}
           day={day}
           isToday={day.date === today}
           isOutside={!!month && !day.date.startsWith(month)}
-          rating={ratings?.get(day.date)}
           {...cell}
         />
       ))}

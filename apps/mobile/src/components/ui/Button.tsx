@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { corner, size, space, themedStyles, usePalette } from '@/theme';
+import { corner, size, space, themedStyles } from '@/theme';
 
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
-import { inkColor, Txt, type Ink } from './Txt';
+import { Txt, useInks, type Ink } from './Txt';
 
 const INKS = {
   main: 'onAction',
@@ -31,8 +31,8 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'main', glyph, big, grow, busy, disabled, spokenLabel } = props;
   const styles = useStyles();
-  const palette = usePalette();
   const ink = INKS[kind];
+  const { color } = useInks()[ink];
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
@@ -41,7 +41,7 @@ export function Button(props: Props): ReactElement {
       onPress={onPress}
       style={[styles.button, styles[kind], big && styles.big, grow && styles.grow]}
     >
-      {busy && <ActivityIndicator aria-hidden color={inkColor(palette, ink)} />}
+      {busy && <ActivityIndicator aria-hidden color={color} />}
       {!busy && glyph && <Icon glyph={glyph} size={18} ink={ink} />}
       <Txt as={kind === 'main' ? 'lead' : 'strong'} ink={ink} center style={styles.label}>
         {label}

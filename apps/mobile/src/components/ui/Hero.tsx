@@ -62,7 +62,7 @@ export function Hero({ label, children, action }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { borderRadius: corner.hero, overflow: 'hidden' },
-  art: { position: 'absolute', top: 0, right: 0 },
+  art: { position: 'absolute', zIndex: -1, top: 0, right: 0 },
   content: { padding: space.roomy },
   bar: {
     minHeight: size.workoutButton,

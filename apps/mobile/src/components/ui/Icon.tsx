@@ -1,12 +1,15 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { ICON_FACE, usePalette } from '@/theme';
+import { ICON_FACE, NO_LAYER } from '@/theme';
 
-import { inkColor, type Ink } from './Txt';
+import { useInks, type Ink } from './Txt';
 
 export type Glyph = keyof typeof Ionicons.glyphMap;
+
+export const glyphText = (glyph: Glyph): string =>
+  String.fromCodePoint(Number(Ionicons.glyphMap[glyph]));
 
 interface Props {
   glyph: Glyph;
@@ -19,15 +22,17 @@ interface Props {
  * in a font that the root loads, as the library's component would wait for that font once per icon.
  */
 export function Icon({ glyph, size = 20, ink = 'body' }: Props): ReactElement {
-  const color = inkColor(usePalette(), ink);
+  const color = useInks()[ink];
   return (
     <Text
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={{ fontFamily: ICON_FACE, fontSize: size, color }}
+      style={[styles.icon, color, { fontSize: size }]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[glyph]))}
+      {glyphText(glyph)}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ icon: { ...NO_LAYER, fontFamily: ICON_FACE } });

@@ -1,47 +1,54 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { space, usePalette } from '@/theme';
+import { NO_LAYER, space, stylesFor, themedStyles } from '@/theme';
 
 interface ColumnProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
+  gap?: keyof typeof gaps;
   /** Takes the room that is left in its row. */
   grow?: boolean;
 }
 
 interface RowProps extends ColumnProps {
-  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch' | 'baseline';
+  align?: keyof typeof alignments;
   spread?: boolean;
   wrap?: boolean;
 }
 
 export function Column({ gap = 'snug', grow, style, ...view }: ColumnProps): ReactElement {
-  return (
-    <View style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} {...view} />
-  );
+  return <View style={[styles.column, gaps[gap], grow && styles.grow, style]} {...view} />;
 }
 
 export function Row({ align = 'center', spread, wrap, style, ...rest }: RowProps): ReactElement {
   return (
     <Column
       gap="tight"
-      style={[
-        styles.row,
-        { alignItems: align },
-        spread && styles.spread,
-        wrap && styles.wrap,
-        style,
-      ]}
+      style={[styles.row, alignments[align], spread && styles.spread, wrap && styles.wrap, style]}
       {...rest}
     />
   );
 }
 
 export function Divider(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: usePalette().line }} />;
+  return <View style={useThemed().divider} />;
 }
 
+const gaps = StyleSheet.create({ none: {}, ...stylesFor(space, (gap) => ({ gap })) });
+
+const alignments = StyleSheet.create({
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
+const useThemed = themedStyles(({ line }) => ({
+  divider: { ...NO_LAYER, height: 1, backgroundColor: line },
+}));
+
 const styles = StyleSheet.create({
+  column: { ...NO_LAYER },
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },

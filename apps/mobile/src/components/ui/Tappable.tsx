@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { size } from '@/theme';
+import { NO_LAYER, size } from '@/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -42,7 +42,7 @@ export function Tappable({ role = 'button', style, ...pressable }: Props): React
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, justifyContent: 'center' },
+  target: { ...NO_LAYER, minHeight: size.touch, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

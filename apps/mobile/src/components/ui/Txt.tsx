@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { lettering, usePalette, type HueName, type Palette } from '@/theme';
+import { lettering, NO_LAYER, stylesFor, themedStyles, type HueName } from '@/theme';
 
 export type Ink = 'ink' | 'body' | 'muted' | 'onAction' | HueName;
 
-export function inkColor(palette: Palette, ink: Ink): string {
-  const color = palette[ink];
-  return typeof color === 'string' ? color : color.text;
-}
+export const useInks = themedStyles((palette) => {
+  const { ink, body, muted, onAction, coral, blue, green, amber, red, grey } = palette;
+  const inks = { ink, body, muted, onAction, coral, blue, green, amber, red, grey };
+  return stylesFor(inks, (color) => ({ color: typeof color === 'string' ? color : color.text }));
+});
 
 interface Props extends TextProps {
   as?: keyof typeof lettering;
@@ -23,12 +24,17 @@ const DEFAULT_INK: Partial<Record<keyof typeof lettering, Ink>> = {
 };
 
 export function Txt({ as = 'plain', ink, center, style, ...text }: Props): ReactElement {
-  const color = inkColor(usePalette(), ink ?? DEFAULT_INK[as] ?? 'ink');
+  const color = useInks()[ink ?? DEFAULT_INK[as] ?? 'ink'];
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[lettering[as], { color }, center && { textAlign: 'center' }, style]}
+      style={[styles[as], color, center && styles.center, style]}
       {...text}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...stylesFor(lettering, (style) => ({ ...NO_LAYER, ...style })),
+  center: { textAlign: 'center' },
+});

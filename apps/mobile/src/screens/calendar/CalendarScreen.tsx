@@ -51,17 +51,13 @@ export function CalendarScreen(): ReactElement {
     const span = paging.spanOf(next);
     setFocus(isWithin(today, span) ? null : span.from);
   }
-  function swipeTo(next: number): void {
-    drag.ignoreNextClick();
-    if (next !== page) turnTo(next);
-  }
   function openWeek(monday: CivilDate): void {
     setFocus(monday);
     setView('week');
   }
   const onOpenDay = (date: CivilDate): void => drag.unlessDragged(() => openDay(date));
   const parts = { context, units, drag, onOpenDay };
-  const paged = { page, onPage: turnTo, onSwipe: swipeTo };
+  const paged = { page, onPage: turnTo };
 
   const actions = (
     <Row>

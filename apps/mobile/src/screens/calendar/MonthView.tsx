@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 
 import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
@@ -18,10 +17,11 @@ import { daysOfWeek, mondaysIn, weekPosition } from '@/domain/schedule/overview'
 import { BY_MONTH } from '@/domain/schedule/pages';
 import { positionText, totalsText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { corner, space, themedStyles } from '@/theme';
+import { corner, NO_LAYER, space, themedStyles } from '@/theme';
 
+import { DropMarks } from './drag/DropMarks';
 import { DragScroller } from './drag/DragScroller';
-import { ratingsFrom, type Choose } from './drag/sessionDrag';
+import { type Choose } from './drag/sessionDrag';
 import type { CalendarParts, PagedView } from './parts';
 
 interface WeekProps extends CalendarParts {
@@ -36,7 +36,6 @@ function MonthWeek(props: WeekProps): ReactElement {
   const days = daysOfWeek(context, monday);
   const position = weekPosition(days);
   const dates = days.map(({ date }) => date);
-  const ratings = useStore(drag.state, ratingsFrom(monday));
   return (
     <View style={styles.week}>
       <Row spread wrap style={styles.caption}>
@@ -47,16 +46,15 @@ function MonthWeek(props: WeekProps): ReactElement {
           {totalsText(tally, monday <= context.today, units)}
         </Txt>
       </Row>
-      <View ref={drag.zoneRef({ dates, scrolls: true })} collapsable={false}>
-        <WeekCells
-          days={days}
-          today={context.today}
-          units={units}
-          month={month}
-          ratings={ratings}
-          onOpen={onOpenDay}
-        />
-      </View>
+      <WeekCells
+        ref={drag.zoneRef({ dates, scrolls: true })}
+        days={days}
+        today={context.today}
+        units={units}
+        month={month}
+        backdrop={<DropMarks drag={drag} dates={dates} />}
+        onOpen={onOpenDay}
+      />
     </View>
   );
 }
@@ -70,7 +68,7 @@ const MonthPage = memo(function MonthPage(props: CalendarParts & { page: number 
   ));
 });
 
-export function MonthView({ page, onPage, onSwipe, ...parts }: PagedView): ReactElement {
+export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
   const { context, units, drag } = parts;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -94,7 +92,7 @@ export function MonthView({ page, onPage, onSwipe, ...parts }: PagedView): React
         <WeekdayNames />
         <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
           <View collapsable={false}>
-            <Pager page={page} onSwipe={onSwipe}>
+            <Pager page={page} onPage={onPage} onRelease={drag.ignoreNextClick}>
               {(one) => <MonthPage {...parts} page={one} />}
             </Pager>
           </View>
@@ -110,7 +108,7 @@ export function MonthView({ page, onPage, onSwipe, ...parts }: PagedView): React
 
 const useStyles = themedStyles((palette) => ({
   month: { gap: space.hair, padding: space.hair },
-  week: { gap: 2, paddingBottom: space.hair },
+  week: { ...NO_LAYER, gap: 2, paddingBottom: space.hair },
   caption: {
     rowGap: 0,
     marginHorizontal: 2,

@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Pager } from '@/components/calendar/Pager';
 import { PageTurner } from '@/components/calendar/PageTurner';
@@ -17,14 +16,13 @@ import { space } from '@/theme';
 
 import { AgendaDay } from './AgendaDay';
 import { DragScroller } from './drag/DragScroller';
-import { ratingsFrom } from './drag/sessionDrag';
+import { DropMarks } from './drag/DropMarks';
 import type { CalendarParts, PagedView } from './parts';
 
 function Strip(props: CalendarParts & { page: number }): ReactElement {
   const { context, units, drag, page, onOpenDay } = props;
   const monday = BY_WEEK.spanOf(page).from;
   const days = daysOfWeek(context, monday);
-  const ratings = useStore(drag.state, ratingsFrom(monday));
   const dates = days.map(({ date }) => date);
   return (
     <WeekCells
@@ -33,7 +31,7 @@ function Strip(props: CalendarParts & { page: number }): ReactElement {
       days={days}
       today={context.today}
       units={units}
-      ratings={ratings}
+      backdrop={<DropMarks drag={drag} dates={dates} />}
       onOpen={onOpenDay}
     />
   );
@@ -41,7 +39,7 @@ function Strip(props: CalendarParts & { page: number }): ReactElement {
 
 /** The strip stays in view, so that all seven days can be dropped on however far the list scrolls. */
 export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
-  const { page, onPage, onSwipe, onMove, ...parts } = props;
+  const { page, onPage, onMove, ...parts } = props;
   const { t } = useTranslation();
   const room = useGridRoom();
   const span = BY_WEEK.spanOf(page);
@@ -60,7 +58,7 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
           onTurn={(pages) => onPage(page + pages)}
         />
         <WeekdayNames />
-        <Pager page={page} onSwipe={onSwipe}>
+        <Pager page={page} onPage={onPage} onRelease={parts.drag.ignoreNextClick}>
           {(one) => <Strip {...parts} page={one} />}
         </Pager>
       </Card>

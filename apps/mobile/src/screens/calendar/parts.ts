@@ -16,5 +16,4 @@ export interface CalendarParts {
 export interface PagedView extends CalendarParts {
   page: number;
   onPage: (page: number) => void;
-  onSwipe: (page: number) => void;
 }

@@ -5,35 +5,30 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { OWN_LAYER } from '@/components/calendar/ownLayer';
 import { RATING_LOOK } from '@/components/calendar/ratingLook';
 import { SessionDisc } from '@/components/day/SessionMarks';
 import { Column, Txt } from '@/components/ui';
+import type { DayRating } from '@/domain/schedule/moves';
 import { useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { dotted, sessionTitle } from '@/i18n/phrases/day';
-import { corner, DARK, PaletteContext, space, usePalette } from '@/theme';
+import { corner, DARK, OWN_LAYER, PaletteContext, space, usePalette } from '@/theme';
 
 import type { Held, SessionDrag } from './sessionDrag';
-import { targetAt } from './zones';
+import { targetAt, type Target } from './zones';
 
 const CARD_WIDTH = 240;
 /** The card rides this far above the finger, so that the day under it stays in view. */
 const CARD_RISE = 96;
 
-function HeldSession({
-  held,
-  finger,
-}: {
+interface HeldProps {
   held: Held;
   finger: SessionDrag['finger'];
-}): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const units = useUnits();
-  const { session, ratings, targets, stage } = held;
+}
 
-  // React hears of the finger only when it crosses into another day.
+/** The day under the finger. React hears of the finger only when it crosses into another. */
+function useDayUnder({ held, finger }: HeldProps): { target?: Target; rating: DayRating } {
+  const { session, ratings, targets } = held;
   const [over, setOver] = useState(-1);
   useAnimatedReaction(
     () => targetAt(targets, finger.get().x, finger.get().y),
@@ -41,6 +36,40 @@ function HeldSession({
       if (now !== before) scheduleOnRN(setOver, now);
     },
   );
+  const target = targets[over]?.date === session.date ? undefined : targets[over];
+  return { target, rating: (target && ratings.get(target.date)) ?? 'closed' };
+}
+
+function Outline(props: HeldProps): ReactElement | null {
+  const palette = usePalette();
+  const { target, rating } = useDayUnder(props);
+  if (!target) return null;
+  const { stage } = props.held;
+  const place = {
+    left: target.left - stage.left,
+    top: target.top - stage.top,
+    width: target.right - target.left,
+    height: target.bottom - target.top,
+    borderColor: palette[RATING_LOOK[rating].hue].mark,
+  };
+  return <View style={[styles.outline, place]} />;
+}
+
+function Verdict(props: HeldProps): ReactElement {
+  const { t } = useTranslation();
+  const { target, rating } = useDayUnder(props);
+  return (
+    <Txt as="label" ink={RATING_LOOK[rating].hue} numberOfLines={1}>
+      {target
+        ? dotted(dateText(target.date), t(`calendar.rating.${rating}`))
+        : t('calendar.move.dropHere')}
+    </Txt>
+  );
+}
+
+function HeldSession({ held, finger }: HeldProps): ReactElement {
+  const units = useUnits();
+  const { session, stage } = held;
   const follow = useAnimatedStyle(() => {
     const { x, y } = finger.get();
     const most = stage.right - stage.left - CARD_WIDTH - space.tight;
@@ -48,38 +77,17 @@ function HeldSession({
     return { transform: [{ translateX: left }, { translateY: y - stage.top - CARD_RISE }] };
   });
 
-  const target = targets[over]?.date === session.date ? undefined : targets[over];
-  const rating = (target && ratings.get(target.date)) ?? 'closed';
-  const { hue } = RATING_LOOK[rating];
   return (
     <View style={styles.layer}>
-      {target && (
-        <View
-          style={[
-            styles.outline,
-            OWN_LAYER,
-            {
-              left: target.left - stage.left,
-              top: target.top - stage.top,
-              width: target.right - target.left,
-              height: target.bottom - target.top,
-              borderColor: palette[hue].mark,
-            },
-          ]}
-        />
-      )}
+      <Outline held={held} finger={finger} />
       <PaletteContext value={DARK}>
-        <Animated.View role="status" style={[styles.card, OWN_LAYER, follow]}>
+        <Animated.View role="status" style={[styles.card, follow]}>
           <SessionDisc session={session} />
           <Column grow gap="none">
             <Txt as="strong" numberOfLines={1}>
               {sessionTitle(session, units)}
             </Txt>
-            <Txt as="label" ink={hue} numberOfLines={1}>
-              {target
-                ? dotted(dateText(target.date), t(`calendar.rating.${rating}`))
-                : t('calendar.move.dropHere')}
-            </Txt>
+            <Verdict held={held} finger={finger} />
           </Column>
         </Animated.View>
       </PaletteContext>
@@ -106,8 +114,9 @@ export function DragLayer({ drag }: { drag: SessionDrag }): ReactElement | null 
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  outline: { position: 'absolute', borderWidth: 2, borderRadius: corner.tag },
+  outline: { ...OWN_LAYER, position: 'absolute', borderWidth: 2, borderRadius: corner.tag },
   card: {
+    ...OWN_LAYER,
     position: 'absolute',
     width: CARD_WIDTH,
     flexDirection: 'row',

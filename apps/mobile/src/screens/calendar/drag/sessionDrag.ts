@@ -38,12 +38,6 @@ export interface SessionDrag {
   ignoreNextClick: () => void;
 }
 
-/** Selects the ratings for a week, so that the pages out of view are not drawn again. */
-export const ratingsFrom =
-  (monday: CivilDate) =>
-  ({ held }: { held: Held | null }): Ratings | undefined =>
-    held?.ratings.has(monday) ? held.ratings : undefined;
-
 const HOLD_MS = 250;
 const CLICK_FOLLOWS_MS = 100;
 
