@@ -58,10 +58,8 @@ jest.mock('@/services/device', () => ({ newId: () => crypto.randomUUID() }));
 jest.mock('@/services/network', () => ({}));
 jest.mock('@/services/workout', () => ({ soundRestOver: async () => {} }));
 // In the background, as a phone is while its owner lifts with a watch: no timer may be relied on.
-jest.mock('@/services/lifecycle', () => ({
-  afterPaint: async () => {},
-  isForeground: () => false,
-  onForeground: () => () => {},
+jest.mock('react-native', () => ({
+  AppState: { currentState: 'background', addEventListener: () => ({ remove() {} }) },
 }));
 jest.mock('@/services/push/notifier', () => ({
   systemPages: {},

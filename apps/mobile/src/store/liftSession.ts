@@ -15,7 +15,7 @@ import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { findLift, liftLogAt, type LogTarget } from '@/domain/logging/target';
 import { civilDateOf } from '@/domain/time/civil';
 import { newId } from '@/services/device';
-import { afterPaint } from '@/services/lifecycle';
+import { afterPaint } from '@/services/lifecycle/afterPaint';
 
 import { dayContext } from './day';
 import { saveEdits, saveWithUndo } from './journal';

@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 import { allowedRestSec } from '@/domain/logging/rest';
 import { recordError } from '@/services/crash';
-import { afterPaint, isForeground, onForeground } from '@/services/lifecycle';
+import { isForeground, onForeground } from '@/services/lifecycle';
+import { afterPaint } from '@/services/lifecycle/afterPaint';
 import { soundRestOver } from '@/services/workout';
 
 import { readLocal, writeLocal } from './local';

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -23,18 +23,68 @@ function Resting({ comingSec, onSkip }: { comingSec: number; onSkip: () => void 
   return <RestPanel leftSec={leftSec} totalSec={totalSec} onResize={resizeRest} onSkip={onSkip} />;
 }
 
-interface Props {
-  entry: SetEntry;
-  exercise?: string;
+interface SwapProps {
+  rest: ReactElement;
+  children: ReactNode;
   /** Whether to draw the coming rest ahead of its start. */
   drawsAhead: boolean;
+}
+
+/** Both sides come ready drawn, so the start of a rest draws neither again. */
+function UnlessResting({ rest, children, drawsAhead }: SwapProps): ReactElement {
+  const resting = useRestTimer((state) => state.endsAt !== null);
+  return (
+    <>
+      <View style={!resting && styles.hidden}>{(resting || drawsAhead) && rest}</View>
+      <Row style={resting && styles.hidden}>{children}</Row>
+    </>
+  );
+}
+
+interface Props extends Pick<SwapProps, 'drawsAhead'> {
+  entry: SetEntry;
+  exercise?: string;
   onFinish: () => void;
 }
 
-export function LiftDock({ entry, exercise = '', drawsAhead, onFinish }: Props): ReactElement {
+function Controls(props: Props & { onActed: () => void }): ReactElement {
+  const { entry, exercise = '', drawsAhead, onFinish, onActed } = props;
   const { t } = useTranslation();
-  const resting = useRestTimer((state) => state.endsAt !== null);
   const comingSec = restSecAfter(exercise, restLengthsOf(useProfile()));
+  const once = (act: () => unknown) => (): void => {
+    Keyboard.dismiss();
+    if (act() !== false) onActed();
+  };
+
+  if (entry.index === undefined) {
+    return (
+      <Button big glyph="flag" label={t('lifting.logger.finishLift')} onPress={once(onFinish)} />
+    );
+  }
+  return (
+    <UnlessResting
+      drawsAhead={drawsAhead}
+      rest={<Resting comingSec={comingSec} onSkip={once(skipRest)} />}
+    >
+      <Button
+        big
+        kind="outline"
+        label={t('lifting.logger.skip')}
+        spokenLabel={t('lifting.logger.skipSet')}
+        onPress={once(entry.skip)}
+      />
+      <Button
+        big
+        grow
+        glyph="checkmark-circle-outline"
+        label={t('lifting.logger.complete')}
+        onPress={once(entry.complete)}
+      />
+    </UnlessResting>
+  );
+}
+
+export function LiftDock(props: Props): ReactElement {
   const [settling, setSettling] = useState(false);
   useEffect(() => {
     if (!settling) return;
@@ -42,38 +92,9 @@ export function LiftDock({ entry, exercise = '', drawsAhead, onFinish }: Props):
     return () => clearTimeout(timer);
   }, [settling]);
 
-  const once = (act: () => unknown) => (): void => {
-    Keyboard.dismiss();
-    if (act() !== false) setSettling(true);
-  };
-
   return (
     <View style={settling && styles.settling}>
-      {entry.index === undefined ? (
-        <Button big glyph="flag" label={t('lifting.logger.finishLift')} onPress={once(onFinish)} />
-      ) : (
-        <>
-          <View style={!resting && styles.hidden}>
-            {(resting || drawsAhead) && <Resting comingSec={comingSec} onSkip={once(skipRest)} />}
-          </View>
-          <Row style={resting && styles.hidden}>
-            <Button
-              big
-              kind="outline"
-              label={t('lifting.logger.skip')}
-              spokenLabel={t('lifting.logger.skipSet')}
-              onPress={once(entry.skip)}
-            />
-            <Button
-              big
-              grow
-              glyph="checkmark-circle-outline"
-              label={t('lifting.logger.complete')}
-              onPress={once(entry.complete)}
-            />
-          </Row>
-        </>
-      )}
+      <Controls {...props} onActed={() => setSettling(true)} />
     </View>
   );
 }
