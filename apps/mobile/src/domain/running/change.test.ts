@@ -5,7 +5,7 @@ import { applyEdits, EMPTY_JOURNAL, type Journal } from '../journal/journal';
 import { proposeMove } from '../schedule/moves';
 import { calendarOf } from '../schedule/timeline';
 import { currentChoices, enrollAsBefore, workAhead, type Choices } from './change';
-import { finishRace, loggedRaceSec, resultOfRace } from './results';
+import { finishRace, loggedRaceSec, resultAfterEdit, resultOfRace } from './results';
 import { seasonVolume } from './seasonVolume';
 import { weeklyKmOf } from './volume';
 
@@ -66,6 +66,18 @@ describe('finishing the race', () => {
   it('leaves the athlete’s own log of the race alone', () => {
     const ownLog = { ...finished, SessionLog: [{ ...finished.SessionLog[0]!, id: 'own' }] };
     expect(finishRace(ownLog, race, 13_700).map((edit) => edit.type)).toEqual(['RaceResult']);
+  });
+
+  it.each([
+    ['a corrected time', {}, { durationSec: 13_600, km: 42.6 }, 13_600],
+    ['a run that was cut short', {}, { durationSec: 9000, km: 28 }, 13_785],
+    ['a time that nobody has run', {}, { durationSec: 230 }, 13_785],
+    ['a watch time beside a chip time', { durationSec: 13_800 }, { durationSec: 13_810 }, 13_785],
+  ])('keeps the result true when its log is edited to %s', (_, was, now, timeSec) => {
+    const [log] = finished.SessionLog;
+    const withRun = (run) => ({ ...log, run: { ...log.run, ...run } });
+    const edited = applyEdits(finished, resultAfterEdit(finished, withRun(was), withRun(now)));
+    expect(edited.RaceResult).toMatchObject([{ timeSec, raceId: race.id }]);
   });
 
   it('adds nothing to the weekly distances, which follow the plan', () => {

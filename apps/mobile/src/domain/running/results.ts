@@ -1,8 +1,16 @@
-import { derivedId, type CivilDate, type Race, type RaceResult } from '@rlt/records';
+import {
+  derivedId,
+  RACE_DISTANCES,
+  type CivilDate,
+  type Race,
+  type RaceResult,
+  type RunLog,
+} from '@rlt/records';
 
 import { put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { calendarOf } from '../schedule/timeline';
 import { RACE_KM } from './runs';
+import { FINISH_SEC } from './target';
 
 /** One result a day, so that entering it again corrects it. */
 export const typedResultEdit = (result: RaceResult): Edit =>
@@ -28,6 +36,23 @@ export function loggedRaceSec(journal: Journal, race: Race): number | undefined 
 export const hasRaced = (journal: Journal, race: Race, today: CivilDate): boolean =>
   race.date < today ||
   (race.date === today && !!(resultOfRace(journal, race) ?? loggedRaceSec(journal, race)));
+
+/** A watch measures a course a little long or short; further off than this is another run. */
+const COURSE_SHARE = 0.05;
+
+/** A result that had the same time as the race's run log follows a correction of that log. */
+export function resultAfterEdit(journal: Journal, before: RunLog, { run }: RunLog): Edit[] {
+  const result = journal.RaceResult.find(
+    ({ date, timeSec }) => date === before.date && timeSec === before.run.durationSec,
+  );
+  const distance = RACE_DISTANCES.find((one) => RACE_KM[one] === result?.km);
+  if (!result || !distance) return [];
+  const { min, max } = FINISH_SEC[distance];
+  const timeSec = run.durationSec;
+  const isFinish =
+    Math.abs(run.km / result.km - 1) <= COURSE_SHARE && timeSec >= min && timeSec <= max;
+  return isFinish && timeSec !== result.timeSec ? [put('RaceResult', { ...result, timeSec })] : [];
+}
 
 const RACE_EFFORT = 9;
 

@@ -11,7 +11,8 @@ import { put, type Saved } from '@/domain/journal/journal';
 import { newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
 import { isLoggable } from '@/domain/logging/target';
 import type { StoreWorkout } from '@/domain/readings/workouts';
-import { useToday, useUnits } from '@/hooks/useAthlete';
+import { resultAfterEdit } from '@/domain/running/results';
+import { useJournal, useToday, useUnits } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
 import { dateText } from '@/i18n/phrases/dates';
@@ -37,6 +38,7 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const today = useToday();
+  const journal = useJournal();
   const id = useNewId();
   const hasStore = useHealth((state) => state.access === 'granted');
   const [picked, setPicked] = useState<StoreWorkout>();
@@ -65,7 +67,8 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
     const saved = log
       ? { ...log, date: day, run: { ...log.run, ...run } }
       : newRunLog(id, { date: day, run, session, workout });
-    if (!(await saveWithUndo([put('SessionLog', saved)], t('runLog.saved')))) return;
+    const edits = [put('SessionLog', saved), ...(log ? resultAfterEdit(journal, log, saved) : [])];
+    if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
   }
 
