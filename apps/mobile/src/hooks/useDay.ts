@@ -4,6 +4,7 @@ import { use, useState, useSyncExternalStore, type ContextType } from 'react';
 
 import { dayOf } from '@/domain/day/day';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
+import { stopAll } from '@/domain/stopAll';
 import { dayContext, onDayChange } from '@/store/day';
 
 interface Feed {
@@ -15,8 +16,7 @@ function feedFor(screen: ContextType<typeof NavigationContext>): Feed {
   let seen = dayContext();
   return {
     subscribe(refresh) {
-      const stops = [screen?.addListener('focus', refresh), onDayChange(refresh)];
-      return () => stops.forEach((stop) => stop?.());
+      return stopAll([screen?.addListener('focus', refresh), onDayChange(refresh)]);
     },
     read() {
       if (screen?.isFocused() ?? true) seen = dayContext();

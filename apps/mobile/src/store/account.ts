@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { deviceStorage } from '@/data/storage/deviceStorage';
 import { NewerFormatError } from '@/data/storage/head';
 import { EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { stopAll } from '@/domain/stopAll';
 import { t } from '@/i18n';
 import { failureOf, type ServerFailure } from '@/services/api/request';
 import type { EntryKind } from '@/services/api/signIns';
@@ -98,15 +99,14 @@ function catchUpWithServer(): void {
 
 export function startAccount(): () => void {
   void resumeAccount();
-  const stops = [
+  return stopAll([
     followOtherTabs(),
     onForeground(catchUpWithServer),
     onConnection((online) => {
       useConnection.setState({ online });
       catchUpWithServer();
     }),
-  ];
-  return () => stops.forEach((stop) => stop?.());
+  ]);
 }
 
 /** Signs in or up. Gives what went wrong, if anything did. */

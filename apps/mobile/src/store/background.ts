@@ -1,3 +1,5 @@
+import { stopAll } from '@/domain/stopAll';
+
 import { followEntitlement } from './entitlement';
 import { followHealthStore } from './health';
 import { mirrorDerivedRecords } from './mirror';
@@ -5,8 +7,10 @@ import { followRestTimer } from './restTimer';
 
 /** The work that goes on behind every screen while an athlete with a plan is signed in. */
 export function startBackgroundWork(): () => void {
-  const stops = [followEntitlement, followHealthStore, followRestTimer, mirrorDerivedRecords].map(
-    (start) => start(),
-  );
-  return () => stops.forEach((stop) => stop());
+  return stopAll([
+    followEntitlement(),
+    followHealthStore(),
+    followRestTimer(),
+    mirrorDerivedRecords(),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { stopAll } from '@/domain/stopAll';
 import { recordError } from '@/services/crash';
 import { push } from '@/services/push';
 
@@ -16,24 +17,22 @@ function clearAll(deletedAccount?: string): void {
 /** Called once at launch: the watch and the widgets can call on the app while it shows no screen. */
 export function startCompanions(): () => void {
   answerWidgetRequests();
-  const stops = [
+  return stopAll([
     listenToWatch(),
     onAccountClosed(({ userId, reason }) => clearAll(reason === 'deleted' ? userId : undefined)),
     // A first launch, or the one after a sign-out that a kill cut short.
     useAccount.subscribe(({ stage }, before) => {
       if (stage === 'signedOut' && before.stage === 'starting') clearAll();
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 /** Keeps the watch, the widgets and the reminders in step with the plan. */
 export function followCompanions(): () => void {
-  const stops = [
-    followNotificationPermission,
-    followMorningReminders,
-    followWatch,
-    followWidgets,
-  ].map((follow) => follow());
-  return () => stops.forEach((stop) => stop());
+  return stopAll([
+    followNotificationPermission(),
+    followMorningReminders(),
+    followWatch(),
+    followWidgets(),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { stopAll } from '@/domain/stopAll';
 import { inForceUntil } from '@/domain/subscription/entitlement';
 import { recordError } from '@/services/crash';
 import { isForeground, onForeground } from '@/services/lifecycle';
@@ -45,10 +46,10 @@ export function publishOnChange(
   }
 
   const sources = [onDayChange, onEntitlementChange, onForeground, ...others];
-  const stops = sources.map((subscribe) => subscribe(soon));
+  const stopListening = stopAll(sources.map((subscribe) => subscribe(soon)));
   soon();
   return () => {
     clearTimeout(timer);
-    stops.forEach((stop) => stop());
+    stopListening();
   };
 }

@@ -1,6 +1,7 @@
 import { RECORD_TYPES, type RecordType } from '@rlt/records';
 
 import type { DayContext } from '@/domain/day/types';
+import { stopAll } from '@/domain/stopAll';
 
 import { useClock } from './clock';
 import { useHealth } from './health';
@@ -39,11 +40,10 @@ export function onDayChange(listener: () => void): () => void {
     seen = dayContext();
     listener();
   }
-  const stops = [
+  return stopAll([
     useJournalStore.subscribe(check),
     useClock.subscribe(check),
     useHealth.subscribe(check),
     useLiftCheckpoint.subscribe(check),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }

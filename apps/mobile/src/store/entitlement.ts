@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import { put } from '@/domain/journal/journal';
+import { stopAll } from '@/domain/stopAll';
 import { isInForce } from '@/domain/subscription/entitlement';
 import { createLocalBilling, type BillingMode } from '@/services/billing/localBilling';
 import { openSubscriptionSettings } from '@/services/billing/systemSettings';
@@ -84,9 +85,9 @@ const RECHECK_MS = 60_000;
 export function followEntitlement(): () => void {
   askStore();
   const timer = setInterval(askStore, RECHECK_MS);
-  const stops = [onForeground(askStore), useBillingMode.subscribe(askStore)];
+  const stopListening = stopAll([onForeground(askStore), useBillingMode.subscribe(askStore)]);
   return () => {
     clearInterval(timer);
-    stops.forEach((stop) => stop());
+    stopListening();
   };
 }

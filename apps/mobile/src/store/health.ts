@@ -5,6 +5,7 @@ import { addReadings } from '@/domain/readings/edits';
 import { readingsFromSamples, sampleWindow, spanToRead } from '@/domain/readings/samples';
 import { distinctRuns, type StoreWorkout } from '@/domain/readings/workouts';
 import type { HealthAccess } from '@/domain/recovery/types';
+import { stopAll } from '@/domain/stopAll';
 import { localTime, plusDays, type DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
@@ -142,6 +143,5 @@ export async function readWorkouts({ from, to }: DateSpan): Promise<StoreWorkout
 export function followHealthStore(): () => void {
   const refresh = (): void => void refreshHealth();
   refresh();
-  const stops = [onForeground(refresh), useClock.subscribe(refresh)];
-  return () => stops.forEach((stop) => stop());
+  return stopAll([onForeground(refresh), useClock.subscribe(refresh)]);
 }

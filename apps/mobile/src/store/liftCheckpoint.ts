@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { checkpointOf, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { stopAll } from '@/domain/stopAll';
 import { plusDays } from '@/domain/time/civil';
 import { recordError } from '@/services/crash';
 
@@ -71,14 +72,14 @@ export function followLiftCheckpoint(): () => void {
   }
 
   void refresh();
-  const stops = [
+  const stopListening = stopAll([
     onHistoryChange(() => void refresh()),
     useJournalStore.subscribe(({ journal }, previous) => {
       if (journal.TrainingMax !== previous.journal.TrainingMax) void refresh();
     }),
-  ];
+  ]);
   return () => {
-    stops.forEach((stop) => stop());
+    stopListening();
     wanted = undefined;
     useLiftCheckpoint.setState({ checkpoint: undefined, ready: false });
   };

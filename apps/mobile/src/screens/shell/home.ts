@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import { stopAll } from '@/domain/stopAll';
 import { useAccount } from '@/store/account';
 import { useJournalStore } from '@/store/journal';
 
@@ -12,8 +13,7 @@ export function home(): Home {
 }
 
 function subscribe(listener: () => void): () => void {
-  const stops = [useAccount.subscribe(listener), useJournalStore.subscribe(listener)];
-  return () => stops.forEach((stop) => stop());
+  return stopAll([useAccount.subscribe(listener), useJournalStore.subscribe(listener)]);
 }
 
 export const useHome = (): Home => useSyncExternalStore(subscribe, home);

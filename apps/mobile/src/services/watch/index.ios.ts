@@ -5,6 +5,8 @@ import {
   watchEvents,
 } from 'react-native-watch-connectivity';
 
+import { stopAll } from '@/domain/stopAll';
+
 // Being out of reach is normal, and the application context covers it.
 const ignore = (): void => {};
 
@@ -15,10 +17,9 @@ export const watchLink: WatchLink = {
     sendMessage({ json }, ignore, ignore);
   },
   listen(onMessage) {
-    const stops = [
+    return stopAll([
       watchEvents.on('message', (message) => onMessage(message?.json)),
       watchEvents.on('user-info', (queued) => queued.forEach((item) => onMessage(item?.json))),
-    ];
-    return () => stops.forEach((stop) => stop());
+    ]);
   },
 };
