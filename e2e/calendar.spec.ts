@@ -149,6 +149,47 @@ test('the month shows how each day went, and takes swipes and drags', async ({
   await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible();
 });
 
+test('an arrow counts from the month that a swipe is bringing in', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete();
+  await openTab(page, 'Calendar');
+  await showView(page, 'Month');
+  const { x, y } = await middleOf(cell(page, 'Sunday 14 February'));
+  for (const [arrow, month] of [
+    ['Previous month', 'February'],
+    ['Next month', 'April'],
+  ]) {
+    const tap = await middleOf(page.getByRole('button', { name: arrow }));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - 220, y, { steps: 3 });
+    await page.mouse.up();
+    await page.mouse.click(tap.x, tap.y);
+    await page.waitForTimeout(600);
+    await expect(page.getByRole('heading', { name: `${month} 2027` })).toBeVisible();
+  }
+});
+
+test('a tap after a brisk swipe with a finger opens its day', async ({ page, openAthlete }) => {
+  await openAthlete();
+  await openTab(page, 'Calendar');
+  await showView(page, 'Month');
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  const touch = (type, ...touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { x, y } = await middleOf(cell(page, 'Sunday 14 February'));
+  await touch('touchStart', { x, y });
+  for (let step = 1; step <= 8; step++) await touch('touchMove', { x: x - 25 * step, y });
+  await touch('touchEnd');
+  await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+  await touch('touchStart', await middleOf(cell(page, 'Wednesday 17 March')));
+  await touch('touchEnd');
+  await expect(page).toHaveURL(/day\/2027-03-17/);
+});
+
 test('a finger drags by holding, in the week and in the month', async ({ page, openAthlete }) => {
   await openAthlete();
   await openTab(page, 'Calendar');

@@ -45,7 +45,7 @@ export function DayCell(props: Props): ReactElement {
         as={isOutside && !isToday ? 'plain' : 'strong'}
         ink={isToday ? 'onAction' : isOutside ? 'grey' : 'ink'}
         center
-        maxFontSizeMultiplier={1.1}
+        allowFontScaling={false}
         style={[styles.date, isToday && [styles.today, { backgroundColor: palette.action }]]}
       >
         {Number(day.date.slice(8))}
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: corner.tag },
   tall: { minHeight: DATE_HEIGHT + 2 * CHIP_HEIGHT + 4 * GAP },
   date: { height: DATE_HEIGHT, lineHeight: DATE_HEIGHT, alignSelf: 'center' },
-  today: { minWidth: 26, borderRadius: 6 },
+  today: { minWidth: DATE_HEIGHT, borderRadius: 6 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
   dot: { width: 7, height: 7, borderRadius: corner.pill },
 });

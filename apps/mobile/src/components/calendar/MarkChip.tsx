@@ -8,7 +8,10 @@ import type { Mark } from './marks';
 
 export const CHIP_HEIGHT = 18;
 
-/** One piece of text, since a month holds forty of these and each view adds to every frame. */
+/**
+ * One piece of text, since a month holds forty of these and each view adds to every frame. It does
+ * not scale, as Android would scale its line past any cap and out of its box.
+ */
 export function MarkChip({ hue, solid, glyphs, figure }: Mark): ReactElement {
   const palette = usePalette();
   const { text, tint } = palette[hue];
@@ -17,7 +20,7 @@ export function MarkChip({ hue, solid, glyphs, figure }: Mark): ReactElement {
   return (
     <Text
       aria-hidden={!figure}
-      maxFontSizeMultiplier={1.1}
+      allowFontScaling={false}
       style={[figure ? styles.figure : styles.icons, styles.chip, colors]}
     >
       {figure && icons ? <Text style={styles.icons}>{icons}</Text> : icons}

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: `${DAY_PERCENT}%`,
     paddingTop: 7,
-    paddingLeft: 2,
+    paddingLeft: 1,
     borderRadius: corner.tag,
     pointerEvents: 'none',
   },

@@ -8,6 +8,7 @@ import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
 import { Pager } from '@/components/calendar/Pager';
 import { PageTurner } from '@/components/calendar/PageTurner';
+import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Row, Txt } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
@@ -72,6 +73,7 @@ export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
   const { context, units, drag } = parts;
   const styles = useStyles();
   const { t } = useTranslation();
+  const paging = usePaging({ page, onPage, onRelease: drag.ignoreNextClick });
 
   // One gesture serves the whole grid: it takes the chip under the finger, or the day's other one.
   const pick: Choose = (date, depth) => {
@@ -87,14 +89,12 @@ export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
         <PageTurner
           unit="month"
           title={dateText(BY_MONTH.spanOf(page).from, 'month')}
-          onTurn={(pages) => onPage(page + pages)}
+          onTurn={paging.turn}
         />
         <WeekdayNames />
         <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
           <View collapsable={false}>
-            <Pager page={page} onPage={onPage} onRelease={drag.ignoreNextClick}>
-              {(one) => <MonthPage {...parts} page={one} />}
-            </Pager>
+            <Pager paging={paging}>{(one) => <MonthPage {...parts} page={one} />}</Pager>
           </View>
         </GestureDetector>
       </Card>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Pager } from '@/components/calendar/Pager';
 import { PageTurner } from '@/components/calendar/PageTurner';
 import { useGridRoom } from '@/components/calendar/useGridRoom';
+import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { WeekTotals } from '@/components/calendar/WeekTotals';
 import { Blank, Card, Divider, Txt } from '@/components/ui';
@@ -41,6 +42,7 @@ function Strip(props: CalendarParts & { page: number }): ReactElement {
 export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
   const { page, onPage, onMove, ...parts } = props;
   const { t } = useTranslation();
+  const paging = usePaging({ page, onPage, onRelease: parts.drag.ignoreNextClick });
   const room = useGridRoom();
   const span = BY_WEEK.spanOf(page);
   const tally = tallyWeek(parts.context, span.from);
@@ -55,12 +57,10 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
           unit="week"
           title={positionText(position, true)}
           note={spanText(span)}
-          onTurn={(pages) => onPage(page + pages)}
+          onTurn={paging.turn}
         />
         <WeekdayNames />
-        <Pager page={page} onPage={onPage} onRelease={parts.drag.ignoreNextClick}>
-          {(one) => <Strip {...parts} page={one} />}
-        </Pager>
+        <Pager paging={paging}>{(one) => <Strip {...parts} page={one} />}</Pager>
       </Card>
       <DragScroller drag={parts.drag}>
         {isEmpty ? (

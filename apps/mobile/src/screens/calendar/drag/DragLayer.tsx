@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { RATING_LOOK } from '@/components/calendar/ratingLook';
+import { useTouchHold } from '@/components/calendar/useTouchHold';
 import { SessionDisc } from '@/components/day/SessionMarks';
 import { Column, Txt } from '@/components/ui';
 import type { DayRating } from '@/domain/schedule/moves';
@@ -98,17 +99,7 @@ function HeldSession({ held, finger }: HeldProps): ReactElement {
 /** Draws the session that is being dragged, over the whole screen. */
 export function DragLayer({ drag }: { drag: SessionDrag }): ReactElement | null {
   const held = useStore(drag.state, (state) => state.held);
-
-  // A browser would take a finger that moves up or down for a scroll, and end the drag.
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const holdStill = (event: Event): void => {
-      if (drag.state.getState().held) event.preventDefault();
-    };
-    document.addEventListener('touchmove', holdStill, { passive: false });
-    return () => document.removeEventListener('touchmove', holdStill);
-  }, [drag]);
-
+  useTouchHold(() => !!drag.state.getState().held);
   return held && <HeldSession held={held} finger={drag.finger} />;
 }
 
