@@ -50,3 +50,21 @@ test('long after the race, Today still leads somewhere', async ({ page, openAthl
   await openTab(page, 'Plans');
   await expect(group(page, 'Current plan')).toContainText('Marathon on Sun 12 Mar 2028');
 });
+
+test('the result is still asked for once the next race is chosen', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: '2027-06-07' });
+  await openTab(page, 'Plans');
+  await press(page, 'Pick my next race');
+  await press(page, 'Preview changes');
+  await press(page, 'Rebuild my plan');
+  await openTab(page, 'Today');
+  await press(page, 'Enter my result');
+  await page.getByRole('dialog').getByRole('textbox').fill('3:49:45');
+  await press(page, 'Save');
+  await expect(group(page, 'How did your marathon go?')).toBeHidden();
+  await openTab(page, 'Plans');
+  await expect(page.getByText(/From your marathon in 3:49:45/)).toBeVisible();
+});

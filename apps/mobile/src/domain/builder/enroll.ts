@@ -44,7 +44,7 @@ function requestProblem(journal: Journal, request: BuildRequest): BuildProblem |
   if (problem) return { code: 'raceDate', problem };
   if (plan.distance !== race.distance) return { code: 'wrongDistance', distance: race.distance };
 
-  // An athlete who is already in training for the distance joins a plan part-way.
+  // An athlete who is already in training for the distance, or a longer one, joins a plan part-way.
   const isSameRace = !isNewDate && current?.distance === race.distance;
   const joins = isSameRace || isUnderWayFor(journal, today, race.distance);
   if (!joins && !planFits(plan, race.date, today)) {

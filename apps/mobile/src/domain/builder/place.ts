@@ -1,9 +1,9 @@
 import type { CivilDate } from '@rlt/records';
 
 import { isKeySession } from '../schedule/conflicts';
-import type { Placed } from '../schedule/placed';
+import { roleOf, runWork, type Placed } from '../schedule/placed';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
-import { fill, shapeOf, type Block } from './block';
+import { fill, runEasy, shapeOf, type Block } from './block';
 import { chainLayouts } from './chain';
 import { partOf, plannedDate, type Surroundings } from './remainder';
 import { KEY_EDGE, LEGS_EDGE } from './search';
@@ -12,6 +12,19 @@ interface PlaceInput extends Surroundings {
   from: CivilDate;
   /** Whether `from` is the athlete's very first day, which always holds a session. */
   isFirstDay: boolean;
+}
+
+const DAYS_BETWEEN_LONG_RUNS = 5;
+
+/** A new long-run day can come too soon after the old one, and that week's long run is then easy. */
+function easedIfTooSoon(session: Placed, counted: readonly Placed[]): Placed {
+  if (session.kind !== 'run' || roleOf(session) !== 'long') return session;
+  const isTooSoon = counted.some(
+    (done) =>
+      roleOf(done) === 'long' &&
+      Math.abs(daysBetween(plannedDate(done), session.date)) < DAYS_BETWEEN_LONG_RUNS,
+  );
+  return isTooSoon ? { ...runWork(runEasy(session.detail)), date: session.date } : session;
 }
 
 /** Gives a day to every session of the blocks from a day on, around what is already there. */
@@ -38,5 +51,7 @@ export function placeBlocks(season: readonly Block[], input: PlaceInput): Placed
     (onEve.some(isKeySession) ? KEY_EDGE : 0) |
     (onEve.some((session) => session.lowerBody) ? LEGS_EDGE : 0);
   const layouts = chainLayouts(blocks.map(shapeOf), edge);
-  return blocks.flatMap((block, index) => fill(block, layouts[index]!));
+  return blocks
+    .flatMap((block, index) => fill(block, layouts[index]!))
+    .map((session) => easedIfTooSoon(session, input.counted));
 }

@@ -1,6 +1,7 @@
 import type { CivilDate, LiftTaper, Race } from '@rlt/records';
 
 import { raceRun, type WeekRun } from '../running/runs';
+import { LAST_WORKOUT } from '../schedule/advice';
 import { isKeyRun } from '../schedule/conflicts';
 import { runWork, type LiftWork } from '../schedule/placed';
 import { daysBetween, plusDays, weekdayOf } from '../time/civil';
@@ -9,7 +10,6 @@ import { daysOf, only, setOf, startingOn, stretch, WEEK } from './daySets';
 import { workOf, type Routine } from './routine';
 
 /** Days before the race, at the least. */
-const LAST_WORKOUT = 3;
 const LAST_LIFT = 2;
 /** Days after the race, at the least. */
 const FIRST_LIFT = 3;

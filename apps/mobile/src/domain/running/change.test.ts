@@ -1,11 +1,13 @@
 import { runPlanById } from '@/data/runPlans';
 
 import { enroll, type BuildOutcome } from '../builder/enroll';
+import { runLogged } from '../day/testing/scenes';
 import { applyEdits, EMPTY_JOURNAL, type Journal } from '../journal/journal';
 import { proposeMove } from '../schedule/moves';
+import { roleOf } from '../schedule/placed';
 import { calendarOf } from '../schedule/timeline';
 import { currentChoices, enrollAsBefore, workAhead, type Choices } from './change';
-import { finishRace, loggedRaceSec, resultAfterEdit, resultOfRace } from './results';
+import { finishRace, loggedRaceSec, recentRace, resultAfterEdit, resultOfRace } from './results';
 import { seasonVolume } from './seasonVolume';
 import { weeklyKmOf } from './volume';
 
@@ -52,6 +54,37 @@ describe('undoing a change', () => {
   });
 });
 
+describe('a change part-way', () => {
+  const longRuns = (journal) => calendarOf(journal).filter((one) => roleOf(one) === 'long');
+
+  it.each(['2027-04-18', '2027-04-19'])(
+    'to Tuesday long runs, on %s, leaves time after Sunday’s',
+    (today) => {
+      const sunday = longRuns(enrolled).find(({ date }) => date === '2027-04-18');
+      const ran = applyEdits(enrolled, [runLogged(sunday.date, { km: 29 }, sunday)]);
+      const request = { ...marathon, preferences: { longRunDay: 1 }, ...on(today) };
+      const dates = longRuns(applied(ran, enroll(ran, request))).map(({ date }) => date);
+      expect(dates.filter((date) => date >= sunday.date).slice(0, 2)).toEqual([
+        '2027-04-18',
+        '2027-04-27',
+      ]);
+    },
+  );
+
+  it('to a shorter race joins its plan late, but not to a longer one', () => {
+    const half = {
+      ...marathon,
+      race: { ...marathon.race, distance: 'HM' },
+      plan: runPlanById('hm-intermediate-12'),
+    };
+    const dropped = applied(enrolled, enroll(enrolled, { ...half, ...on('2027-04-22') }));
+    expect(currentChoices(dropped, runPlanById)?.plan).toBe(half.plan);
+    expect(enroll(dropped, { ...marathon, ...on('2027-04-23') })).toMatchObject({
+      problem: { code: 'planTooLong' },
+    });
+  });
+});
+
 describe('finishing the race', () => {
   const { race } = marathon;
   const finished = applyEdits(enrolled, finishRace(enrolled, race, 13_785));
@@ -63,9 +96,28 @@ describe('finishing the race', () => {
     expect([corrected.RaceResult.length, corrected.SessionLog.length]).toEqual([1, 1]);
   });
 
-  it('leaves the athlete’s own log of the race alone', () => {
-    const ownLog = { ...finished, SessionLog: [{ ...finished.SessionLog[0]!, id: 'own' }] };
-    expect(finishRace(ownLog, race, 13_700).map((edit) => edit.type)).toEqual(['RaceResult']);
+  it('corrects only the time of a log that agreed with the result', () => {
+    const [log] = finished.SessionLog;
+    const afterCorrection = (run) => {
+      const before = { ...finished, SessionLog: [{ ...log, id: 'own', run }] };
+      return applyEdits(before, finishRace(before, race, 13_700)).SessionLog.map((one) => one.run);
+    };
+    const own = { km: 42.6, durationSec: 13_785, avgHr: 162, effort: 10 };
+    expect(afterCorrection(own)).toEqual([{ ...own, durationSec: 13_700 }]);
+    const watchTime = { ...own, durationSec: 13_800 };
+    expect(afterCorrection(watchTime)).toEqual([watchTime]);
+  });
+
+  it('knows the race for two weeks, though the next one has been chosen', () => {
+    const next = { ...marathon, race: { ...race, id: 'next', date: '2027-11-07' } };
+    const journal = applied(enrolled, enroll(enrolled, { ...next, ...on('2027-06-07') }));
+    const raceOn = (today) => recentRace(journal, today)?.id;
+    expect(['2027-06-05', '2027-06-07', '2027-06-20', '2027-06-21'].map(raceOn)).toEqual([
+      undefined,
+      'race',
+      'race',
+      undefined,
+    ]);
   });
 
   it.each([

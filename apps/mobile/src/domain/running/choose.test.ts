@@ -84,12 +84,23 @@ describe('the recommendation', () => {
   });
 
   it('is the plan under way, while the others can be joined at this week', () => {
-    const { advised, offer } = menu('M', { today: '2027-03-10', underWayId: 'm-intermediate-18' });
+    const { advised, offer } = menu('M', {
+      today: '2027-03-10',
+      underWay: { runPlanId: 'm-intermediate-18', weekOne: '2027-01-11' },
+    });
     expect(advised).toEqual(['m-intermediate-18', 'current']);
     expect(offer('m-advanced-18')).toMatchObject({
       start: { week: 9, weeklyKm: 71 },
       step: 'steep',
     });
+  });
+
+  it('is no longer that plan as it stands, when an earlier race would skip its weeks', () => {
+    const underWay = { runPlanId: 'm-beginner-18', weekOne: '2027-02-01' };
+    const from = (raceDate) => menu('M', { today: '2027-02-02', raceDate, underWay });
+    expect(from('2027-02-28').offer('m-beginner-18')?.step).toBe('steep');
+    expect(from('2027-02-28').advised?.[1]).toBe('gentlest');
+    expect(from('2027-06-13').advised).toEqual(['m-beginner-18', 'current']);
   });
 });
 

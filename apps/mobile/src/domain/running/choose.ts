@@ -1,4 +1,4 @@
-import { RUN_LEVELS, type CivilDate, type RunPlanTemplate } from '@rlt/records';
+import { RUN_LEVELS, type CivilDate, type Enrollment, type RunPlanTemplate } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { daysBetween, plusDays } from '../time/civil';
@@ -20,7 +20,7 @@ export interface Situation extends RunningNow {
   /** When the recovery from the last race ends. */
   restedOn?: CivilDate;
   /** The plan that the athlete is part-way through, which lets them join any other. */
-  underWayId?: string;
+  underWay?: Pick<Enrollment, 'runPlanId' | 'weekOne'>;
 }
 
 export interface PlanOffer {
@@ -73,8 +73,12 @@ function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number)
   const within = (steps: number, demand = start): boolean =>
     isWithinSteps(steps, demand, situation, longRunStepKm(plan));
 
+  // An earlier race would skip weeks of the plan, which is a step up like any other.
+  const { runPlanId, weekOne: began = weekOne } = situation.underWay ?? {};
+  const carriesOn = plan.id === runPlanId && weekOne >= began;
+
   function step(): PlanOffer['step'] {
-    if (plan.id === situation.underWayId || within(1)) return 'comfortable';
+    if (carriesOn || within(1)) return 'comfortable';
     if (within(2)) return 'noticeable';
     if (leadIn === 0) return 'steep';
     const [first = runsInWeek(plan, 1)] = leadInWeeks(plan, leadIn - ahead, situation);
@@ -90,7 +94,7 @@ function offerOf(plan: RunPlanTemplate, situation: Situation, weeksLeft: number)
 export function offersFor(plans: readonly RunPlanTemplate[], situation: Situation): PlanOffer[] {
   const weeksLeft = weeksLeftFor(situation.raceDate, situation.today);
   return plans
-    .filter((plan) => situation.underWayId || plan.weeks <= weeksLeft)
+    .filter((plan) => situation.underWay || plan.weeks <= weeksLeft)
     .map((plan) => offerOf(plan, situation, weeksLeft));
 }
 
@@ -108,8 +112,8 @@ export interface Advice {
 
 /** The most that the athlete is ready for today, over as many weeks as there are. */
 export function adviceFor(offers: readonly PlanOffer[], situation: Situation): Advice | null {
-  const current = offers.find((offer) => offer.plan.id === situation.underWayId);
-  if (current?.enoughDays) return { offer: current, reason: 'current' };
+  const current = offers.find((offer) => offer.plan.id === situation.underWay?.runPlanId);
+  if (current?.enoughDays && current.step !== 'steep') return { offer: current, reason: 'current' };
 
   const levels = longestOfEachLevel(offers);
   const ready = levels.filter((offer) => offer.step === 'comfortable');

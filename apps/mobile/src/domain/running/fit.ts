@@ -11,6 +11,7 @@ import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
 import { RECOVERY_WEEKS } from './extraWeeks';
 import { hasRaced } from './results';
+import { RACE_KM } from './runs';
 
 /** The Monday of week 1, for a plan whose last week holds the race. */
 export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
@@ -30,12 +31,13 @@ export const planFits = (
   today: CivilDate,
 ): boolean => weekOneOf(raceDate, plan.weeks) >= today;
 
-/** Part-way through a plan for this distance, the athlete can join another at the current week. */
+/** Part-way through a plan for this distance or a longer one, the athlete can join a plan late. */
 export function isUnderWayFor(journal: Journal, today: CivilDate, distance: RaceDistance): boolean {
   const enrollment = currentEnrollment(journal);
   const race = raceOf(journal, enrollment);
   return (
-    race?.distance === distance &&
+    race !== undefined &&
+    RACE_KM[race.distance] >= RACE_KM[distance] &&
     !hasRaced(journal, race, today) &&
     (enrollment?.weekOne ?? today) < today
   );

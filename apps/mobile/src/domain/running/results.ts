@@ -8,7 +8,9 @@ import {
 } from '@rlt/records';
 
 import { put, type Edit, type Journal, type Saved } from '../journal/journal';
-import { calendarOf } from '../schedule/timeline';
+import { isRace } from '../schedule/placed';
+import { calendarOf, raceOf } from '../schedule/timeline';
+import { isWithin, plusDays } from '../time/civil';
 import { RACE_KM } from './runs';
 import { FINISH_SEC } from './target';
 
@@ -21,16 +23,17 @@ export const resultOfRace = (journal: Journal, race: Race): Saved<RaceResult> | 
   journal.RaceResult.find(({ date, km }) => date === race.date && km === RACE_KM[race.distance]);
 
 const raceSessionOn = (journal: Journal, date: CivilDate): { id: string } | undefined =>
-  calendarOf(journal).find(
-    (session) => session.kind === 'run' && session.detail.type === 'race' && session.date === date,
-  );
+  calendarOf(journal).find((session) => isRace(session) && session.date === date);
 
-/** The time in the race's run log, if it has one. */
-export function loggedRaceSec(journal: Journal, race: Race): number | undefined {
+function raceLog(journal: Journal, race: Race): Saved<RunLog> | undefined {
   const id = raceSessionOn(journal, race.date)?.id;
   const log = id && journal.SessionLog.find((one) => one.plannedSessionId === id);
-  return log && log.kind === 'run' ? log.run.durationSec : undefined;
+  return log && log.kind === 'run' ? log : undefined;
 }
+
+/** The time in the race's run log, if it has one. */
+export const loggedRaceSec = (journal: Journal, race: Race): number | undefined =>
+  raceLog(journal, race)?.run.durationSec;
 
 /** The race is behind the athlete: it is past, or it is today's and has a result or a log. */
 export const hasRaced = (journal: Journal, race: Race, today: CivilDate): boolean =>
@@ -56,28 +59,42 @@ export function resultAfterEdit(journal: Journal, before: RunLog, { run }: RunLo
 
 const RACE_EFFORT = 9;
 
-/** Saves the goal race's result, and logs the run unless the athlete already has. */
+/**
+ * Saves the goal race's result, and logs the run unless the athlete already has. A log that had the
+ * old result's time takes the new one.
+ */
 export function finishRace(journal: Journal, race: Saved<Race>, timeSec: number): Edit[] {
   const { date, id: raceId } = race;
   const km = RACE_KM[race.distance];
   const result = typedResultEdit({ date, km, timeSec, raceId });
 
+  const log = raceLog(journal, race);
+  if (log) {
+    const follows = log.run.durationSec === resultOfRace(journal, race)?.timeSec;
+    const run = { ...log.run, durationSec: timeSec };
+    return follows ? [result, put('SessionLog', { ...log, run })] : [result];
+  }
   const session = raceSessionOn(journal, date);
-  const id = derivedId('SessionLog', 'result', raceId);
-  const loggedByHand = journal.SessionLog.some(
-    (log) => log.plannedSessionId === session?.id && log.id !== id,
-  );
-  if (!session || loggedByHand) return [result];
-  const run = { km, durationSec: timeSec, effort: RACE_EFFORT };
+  if (!session) return [result];
   return [
     result,
     put('SessionLog', {
-      id,
+      id: derivedId('SessionLog', 'result', raceId),
       plannedSessionId: session.id,
       date,
       kind: 'run',
       source: 'manual',
-      run,
+      run: { km, durationSec: timeSec, effort: RACE_EFFORT },
     }),
   ];
+}
+
+const DAYS_TO_ASK = 14;
+
+/** The race of the last two weeks, which is still known once the next one has been chosen. */
+export function recentRace(journal: Journal, today: CivilDate): Saved<Race> | undefined {
+  const span = { from: plusDays(today, -DAYS_TO_ASK), to: today };
+  const session = calendarOf(journal).findLast((one) => isRace(one) && isWithin(one.date, span));
+  const enrollment = journal.Enrollment.find(({ id }) => id === session?.enrollmentId);
+  return raceOf(journal, enrollment);
 }

@@ -1,18 +1,24 @@
 import type { CivilDate } from '@rlt/records';
 
-import { plusDays } from '../time/civil';
+import { daysBetween, plusDays } from '../time/civil';
+import type { Board } from './board';
 import { isKeySession } from './conflicts';
 import { roleOf, type Placed } from './placed';
 
 /** What a coach would say about a move that the conflict rule allows. */
 export type MoveAdvice =
   | 'dayOff'
+  | 'nearRace'
   | 'twoRuns'
   | 'twoLifts'
   | 'keyRunsInARow'
   | 'legsOnLongRun'
   | 'legsInARow'
   | 'legsBeforeKeyRun';
+
+/** Days before the race, at the least. */
+export const LAST_WORKOUT = 3;
+const LAST_LONG_RUN = 6;
 
 const hasLegs = (day: readonly Placed[]): boolean => day.some((one) => one.lowerBody);
 const isLong = (session: Placed): boolean => roleOf(session) === 'long';
@@ -21,7 +27,7 @@ const isLong = (session: Placed): boolean => roleOf(session) === 'long';
 export function adviceOn(
   moved: readonly Placed[],
   on: (date: CivilDate) => readonly Placed[],
-  isOff: (date: CivilDate) => boolean,
+  { isOff, raceDate }: Pick<Board, 'isOff' | 'raceDate'>,
 ): MoveAdvice[] {
   const advice = new Set<MoveAdvice>();
   for (const session of moved) {
@@ -30,6 +36,10 @@ export function adviceOn(
     const isKey = isKeySession(session);
 
     if (isOff(date)) advice.add('dayOff');
+    const toRace = daysBetween(date, raceDate);
+    if (isKey && toRace > 0 && toRace < (isLong(session) ? LAST_LONG_RUN : LAST_WORKOUT)) {
+      advice.add('nearRace');
+    }
     if (on(date).filter((one) => one.kind === kind).length > 1) {
       advice.add(kind === 'run' ? 'twoRuns' : 'twoLifts');
     }

@@ -130,7 +130,7 @@ export function proposeMove(
     ...settled,
     session,
     to,
-    advice: adviceOn(changed, daysWith(board, changed), board.isOff),
+    advice: adviceOn(changed, daysWith(board, changed), board),
     edits,
     askedEdits: settled.relocations.length ? editsFor(board, [asked]) : edits,
   };
@@ -151,5 +151,5 @@ export function rateDay(
   if (!board || !session || refusalOf(board, session, to)) return 'closed';
   const { verdict, changed } = settle(board, session, to);
   if (verdict !== 'clear') return 'conflict';
-  return adviceOn(changed, daysWith(board, changed), board.isOff).length ? 'caution' : 'good';
+  return adviceOn(changed, daysWith(board, changed), board).length ? 'caution' : 'good';
 }

@@ -77,6 +77,7 @@ export const calendar = {
   },
   advice: {
     dayOff: 'That is a day off.',
+    nearRace: 'That is too close to your race to recover from.',
     twoRuns: 'That makes two runs in one day.',
     twoLifts: 'That makes two lifts in one day.',
     keyRunsInARow: 'That puts hard or long runs on two days in a row.',

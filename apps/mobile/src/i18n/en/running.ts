@@ -37,7 +37,7 @@ export const running = {
   purpose: {
     easy: 'Builds your engine at little cost. If you cannot chat, slow down.',
     long: 'Teaches your legs to keep going. Distance is the goal, not speed.',
-    fastFinish: 'A rehearsal: race pace on tired legs. Try your race-day shoes and fuel.',
+    fastFinish: 'A rehearsal: a strong finish on tired legs. Try your race-day shoes and fuel.',
     tempo: 'Raises the pace that you can hold. Finish feeling that you could do more.',
     marathonPace: 'Makes a strong, steady pace feel familiar. Settle in and do not race it.',
     interval: 'Lifts your top-end fitness. Run the last repeat as fast as the first.',

@@ -16,13 +16,15 @@ import { readLocal, writeLocal } from '@/store/local';
 interface Props {
   race: Saved<Race>;
   today: CivilDate;
+  /** The next race has been chosen, so only the result is left to ask for. */
+  hasNext: boolean;
   onFinish: () => void;
 }
 
 const DECLINED_KEY = 'raceWithoutResult';
 
 /** Asks for the result, then offers the next race. */
-export function AfterRace({ race, today, onFinish }: Props): ReactElement {
+export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactElement | null {
   const { t } = useTranslation();
   const journal = useJournal();
   const unit = useUnits().distance;
@@ -43,6 +45,8 @@ export function AfterRace({ race, today, onFinish }: Props): ReactElement {
       </Card>
     );
   }
+
+  if (hasNext) return null;
 
   const lastDay = calendarOf(journal).at(-1)?.date ?? '';
   const spareSec = result ? (race.targetTimeSec ?? 0) - result.timeSec : 0;

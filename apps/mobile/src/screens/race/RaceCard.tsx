@@ -1,32 +1,29 @@
 import { useState, type ReactElement } from 'react';
 
 import type { TrainingDay } from '@/domain/day/types';
-import { hasRaced } from '@/domain/running/results';
-import { useJournal } from '@/hooks/useAthlete';
+import { hasRaced, recentRace } from '@/domain/running/results';
+import { useDayContext } from '@/hooks/useDay';
 
 import { AfterRace } from './AfterRace';
 import { FinishSheet } from './FinishSheet';
 import { RaceSplits } from './RaceSplits';
 
-function FromRaceDay({ date, position }: TrainingDay): ReactElement | null {
-  const journal = useJournal();
+/** Today's card from race day on: the splits, then the result, then the next race. */
+export function RaceCard({ day: { date, position } }: { day: TrainingDay }): ReactElement | null {
+  const { journal } = useDayContext();
   const [asking, setAsking] = useState(false);
-  if (!position) return null;
-  const { race } = position;
+  const hasNext = !!position && position.race.date > date;
+  const race = hasNext ? recentRace(journal, date) : position?.race;
+  if (!race) return null;
   const ask = (): void => setAsking(true);
   return (
     <>
       {!hasRaced(journal, race, date) ? (
         <RaceSplits race={race} onFinish={ask} />
       ) : (
-        <AfterRace race={race} today={date} onFinish={ask} />
+        <AfterRace race={race} today={date} hasNext={hasNext} onFinish={ask} />
       )}
       {asking && <FinishSheet race={race} onClose={() => setAsking(false)} />}
     </>
   );
-}
-
-/** Today's card from race day on: the splits, then the result, then the next race. */
-export function RaceCard({ day }: { day: TrainingDay }): ReactElement | null {
-  return day.position && day.date >= day.position.race.date ? <FromRaceDay {...day} /> : null;
 }

@@ -100,7 +100,7 @@ export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu 
     longRunDay: answers.longRunDay,
     daysOff: answers.daysOff,
     restedOn: restedOn(journal, today),
-    underWayId: underWay ? currentEnrollment(journal)?.runPlanId : undefined,
+    underWay: underWay ? currentEnrollment(journal) : undefined,
   };
   const plans = hasUsableDate(answers, backdrop) ? runPlansFor(answers.distance) : [];
   const offers = offersFor(plans, situation);
