@@ -211,3 +211,61 @@ test('a working load can be edited and held, in pounds', async ({ page, openAthl
   await press(page, 'Back');
   await expect(group(page, 'Barbell row')).toContainText('5 × 5 × 95 lb');
 });
+
+test('Undo set takes back one thing, the last, and can itself be undone', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete(FIVE_BY_FIVE);
+  await press(page, 'Start lift');
+  await completeSets(page, 3);
+  await press(page, 'Skip set');
+  await expect(current(page)).toContainText('Set 3 / 5');
+  await press(page, 'Undo set');
+  await expect(current(page)).toContainText('Set 2 / 5');
+  await expect(group(page, 'Sets')).toHaveText('Sets3');
+
+  await button(page, 'Undo set').dblclick({ delay: 40 });
+  await expect(group(page, 'Sets')).toHaveText('Sets2');
+  await press(page, 'Undo');
+  await expect(group(page, 'Sets')).toHaveText('Sets3');
+
+  // Undo would bring back a log without the set that follows.
+  await press(page, 'Undo set');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await press(page, 'Complete set');
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 3000 });
+});
+
+test('a skip goes on from the exercise that was jumped to, and a refusal comes into view', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete(FIVE_BY_FIVE);
+  await press(page, 'Start lift');
+  await button(group(page, 'Bench press'), /^Set 1,/).click();
+  await expect(current(page)).toBeInViewport();
+  await press(page, 'Skip set');
+  await expect(current(page)).toContainText(/Set 2 \/ 5/);
+  await expect(current(page)).toContainText('Bench');
+
+  await field(page, 'Reps').fill('55');
+  await button(page, 'Add a set').scrollIntoViewIfNeeded();
+  await press(page, 'Complete set');
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('a toast floats clear of the rest', async ({ page, openAthlete }) => {
+  await openAthlete(FIVE_BY_FIVE);
+  await press(page, 'Add a run');
+  await field(page, 'Distance').fill('5');
+  await field(page, 'Duration').fill('30');
+  await page.getByRole('radio', { name: 'Effort 3' }).click();
+  await press(page, 'Save run');
+  await press(page, 'Start lift');
+  await press(page, 'Complete set');
+  const edge = async (part, side) =>
+    (await part.evaluate((node) => node.getBoundingClientRect().toJSON()))[side];
+  const top = await edge(group(page, 'Rest'), 'top');
+  await expect.poll(() => edge(button(page, 'Dismiss'), 'bottom')).toBeLessThan(top);
+});

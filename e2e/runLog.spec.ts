@@ -67,7 +67,7 @@ test('a run is checked, saved, edited and deleted', async ({ page, openAthlete }
 
 test('an implausible pace asks first, and so does leaving', async ({ page, openAthlete }) => {
   await openAthlete();
-  await press(page, 'Log an extra run');
+  await press(page, 'Add a run');
   await field(page, 'Distance').fill('12');
   await field(page, 'Duration').fill('1:05');
   await radio(page, 'Effort 3').click();
@@ -81,7 +81,7 @@ test('an implausible pace asks first, and so does leaving', async ({ page, openA
   await expect(heading(page, 'Today')).toBeVisible();
   await expect(button(page, /12 km.*1:05/)).toHaveCount(1);
 
-  await press(page, 'Log an extra run');
+  await press(page, 'Add a run');
   await field(page, 'Distance').fill('5');
   await press(page, 'Back');
   await press(page, 'Discard');
@@ -98,4 +98,27 @@ test('a link to a day or a log that does not exist says what to do', async ({
     await press(page, 'Back to Today');
     await expect(heading(page, 'Today')).toBeVisible();
   }
+});
+
+test('a run added on a running day is that day’s run, unless it is marked as extra', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: firstRunDay });
+  const isPlanned = page.getByRole('switch', { name: 'This is the day’s planned run' });
+  await press(page, 'Add a run');
+  await expect(isPlanned).toBeChecked();
+  await isPlanned.click();
+  await field(page, 'Distance').fill('7');
+  await field(page, 'Duration').fill('41');
+  await radio(page, 'Effort 3').click();
+  await button(page, 'Save run').dblclick({ delay: 60 });
+  await expect(button(page, 'Log run')).toBeVisible();
+  await expect(heading(page, 'Today')).toBeVisible();
+
+  await press(page, /^Extra run/);
+  await isPlanned.click();
+  await press(page, 'Save run');
+  await expect(runCard(page)).toContainText('41:00');
+  await expect(button(page, /^Extra run/)).toBeHidden();
 });

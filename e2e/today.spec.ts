@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
 import { runLogged } from '@/domain/day/testing/scenes';
+import { drop } from '@/domain/journal/journal';
 import { plusDays } from '@/domain/time/civil';
 
 import {
@@ -103,6 +104,23 @@ test('check 9: nutrition responds to load', async ({ page, openAthlete }) => {
   expect(onLongRun[0]).toBeGreaterThan(kcal);
   expect(onLongRun[1]).toBeGreaterThan(carbs);
   expect(onLongRun[2]).toBe(protein);
+});
+
+test('a double tap takes one offer, though the next slides under the finger', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({
+    today: plusDays(HARD_DAY, 1),
+    lived: true,
+    edits: (journal) =>
+      journal.SessionLog.filter(({ date }) => date === HARD_DAY).map(({ id }) =>
+        drop('SessionLog', id),
+      ),
+  });
+  await button(page, 'Move to Friday').dblclick({ delay: 60 });
+  await expect(page.getByRole('status').filter({ hasText: 'Moved to Friday' })).toBeVisible();
+  await expect(button(page, 'Move to today')).toBeVisible();
 });
 
 test('an extra run brings advice to eat more, and leaves the targets', async ({

@@ -11,20 +11,33 @@ import { InvalidEditError } from '@/sync/readable';
 
 import { useClock } from './clock';
 import { thisDevice } from './device';
-import { showToast } from './toast';
+import { hideToast, showToast, useToast, type Toast } from './toast';
 
 export const useJournalStore = create<{ journal: Journal }>(() => ({ journal: EMPTY_JOURNAL }));
 
 /** The journal holds every daily record from this day on, and all records of the other types. */
 export const journalStart = (): CivilDate => journalStartOn(useClock.getState().today);
 
+/** The last toast that a save put up, and whether a later save makes it untrue. */
+let raised: { toast: Toast; isOutdatedBy: (edits: readonly Edit[]) => boolean } | undefined;
+
+function raise(toast: Toast, isOutdatedBy: (edits: readonly Edit[]) => boolean): void {
+  raised = { toast, isOutdatedBy };
+  showToast(toast);
+}
+
 async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | undefined> {
+  if (!derived && raised?.toast === useToast.getState().toast && raised.isOutdatedBy(edits)) {
+    hideToast();
+  }
   try {
     return await thisDevice.state.account?.save(edits, derived);
   } catch (error) {
     recordError(error);
     const invalid = error instanceof InvalidEditError;
-    showToast({ message: t(invalid ? 'account.invalidEdit' : 'common.saveFailed'), failure: true });
+    const message = t(invalid ? 'account.invalidEdit' : 'common.saveFailed');
+    // Left up after a retry that worked, it would invite a second one.
+    raise({ message, failure: true }, (later) => later.some(({ type }) => type === edits[0]?.type));
     return undefined;
   }
 }
@@ -48,7 +61,11 @@ export async function saveWithUndo(edits: readonly Edit[], message: string): Pro
     // The toast can outlast the sign-in.
     if (thisDevice.state.account === account) void saveEdits(undo);
   };
-  showToast({ message, action: { label: t('common.undo'), run } });
+  const ids = new Set(undo.map(({ id }) => id));
+  // Undo would wipe out whatever has been saved to those records since.
+  raise({ message, action: { label: t('common.undo'), run } }, (later) =>
+    later.some(({ id }) => ids.has(id)),
+  );
   return true;
 }
 

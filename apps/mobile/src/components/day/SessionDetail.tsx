@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changesOf } from '@/domain/day/changes';
 import type { DaySession } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
@@ -43,10 +44,15 @@ function Prescription({ session, paces, units }: Props): ReactElement {
   const { t } = useTranslation();
   if (session.kind === 'run') return <RunBreakdown run={session.run} paces={paces} units={units} />;
   const { sets, origins, skipAdvised } = session;
+  const easedFrom = new Map(
+    changesOf(session).flatMap((one) =>
+      one.kind === 'load' ? [[one.exercise, one.beforeKg]] : [],
+    ),
+  );
   return (
     <>
       {skipAdvised && <Notice tone="warning" message={t(`today.skipAdvised.${skipAdvised}`)} />}
-      <ExerciseList sets={sets} origins={origins} units={units} />
+      <ExerciseList sets={sets} origins={origins} easedFrom={easedFrom} units={units} />
     </>
   );
 }

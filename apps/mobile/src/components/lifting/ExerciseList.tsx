@@ -15,10 +15,19 @@ interface RowProps {
   letter: string;
   sets: PrescribedSet[];
   origin?: LoadOrigin;
+  /** The top load before it was eased. */
+  usualKg?: number;
   unit: WeightUnit;
 }
 
-function PrescribedExercise({ exercise, letter, sets, origin, unit }: RowProps): ReactElement {
+function PrescribedExercise({
+  exercise,
+  letter,
+  sets,
+  origin,
+  usualKg,
+  unit,
+}: RowProps): ReactElement {
   const { t } = useTranslation();
   const name = exerciseName(exercise);
   const listed = (some: PrescribedSet[]): string =>
@@ -47,7 +56,7 @@ function PrescribedExercise({ exercise, letter, sets, origin, unit }: RowProps):
             {t('lifting.sets.optional', { sets: setLines(optional, unit).join(', ') })}
           </Txt>
         )}
-        {origin && <Txt as="note">{originText(origin, unit)}</Txt>}
+        {origin && <Txt as="note">{originText(origin, unit, usualKg)}</Txt>}
       </Column>
     </Row>
   );
@@ -57,10 +66,12 @@ interface Props {
   sets: readonly PrescribedSet[];
   /** With them, each load says where it came from, and a taper says that it is one. */
   origins?: readonly LoadOrigin[];
+  /** By exercise, the top loads that the day has been eased from. */
+  easedFrom?: ReadonlyMap<string, number>;
   units: Units;
 }
 
-export function ExerciseList({ sets, origins, units }: Props): ReactElement {
+export function ExerciseList({ sets, origins, easedFrom, units }: Props): ReactElement {
   const { t } = useTranslation();
   const taper = origins?.[0]?.taper;
   const footnotes = [
@@ -78,6 +89,7 @@ export function ExerciseList({ sets, origins, units }: Props): ReactElement {
             letter={String.fromCharCode(65 + index)}
             sets={own}
             origin={origins?.find((origin) => origin.exercise === exercise)}
+            usualKg={easedFrom?.get(exercise)}
             unit={units.weight}
           />
         </Fragment>

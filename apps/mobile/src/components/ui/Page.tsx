@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '@/theme';
 
 import { IconButton } from './Button';
+import { Dock } from './Dock';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Txt } from './Txt';
@@ -20,11 +21,12 @@ interface Props {
   dock?: ReactNode;
   /** For content that scrolls itself, such as a FlashList. */
   fixed?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function Page(props: Props): ReactElement {
-  const { title, subtitle, onBack, aside, dock, fixed, children } = props;
+  const { title, subtitle, onBack, aside, dock, fixed, scrollRef, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -58,13 +60,11 @@ export function Page(props: Props): ReactElement {
       {fixed ? (
         <View style={[padding, styles.fixed]}>{content}</View>
       ) : (
-        <Scroller contentContainerStyle={padding}>{content}</Scroller>
+        <Scroller ref={scrollRef} contentContainerStyle={padding}>
+          {content}
+        </Scroller>
       )}
-      {dock && (
-        <Column gap="tight" style={[styles.dock, { paddingBottom: space.snug + insets.bottom }]}>
-          {dock}
-        </Column>
-      )}
+      {dock && <Dock>{dock}</Dock>}
     </KeyboardAvoidingView>
   );
 }
@@ -74,11 +74,4 @@ const useStyles = themedStyles((palette) => ({
   pinned: { paddingVertical: space.tight, paddingLeft: space.hair, paddingRight: space.page },
   content: { flexGrow: 1, gap: space.snug, padding: space.page, paddingBottom: space.wide },
   fixed: { flex: 1, paddingBottom: 0 },
-  dock: {
-    paddingHorizontal: space.page,
-    paddingTop: space.snug,
-    borderTopWidth: 1,
-    borderTopColor: palette.line,
-    backgroundColor: palette.card,
-  },
 }));

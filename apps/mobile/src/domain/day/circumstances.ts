@@ -10,7 +10,10 @@ export interface Circumstances {
   choice: SessionChoice | undefined;
 }
 
-export function clearedBy({ disruption, choice }: Circumstances): DaySession['cleared'] {
+export function clearedBy({
+  disruption,
+  choice,
+}: Pick<Circumstances, 'disruption' | 'choice'>): DaySession['cleared'] {
   if (disruption && !disruption.ramp && disruption.absence.mode === 'clear') {
     return disruption.absence.reason;
   }

@@ -46,6 +46,7 @@ export function liftDay(
       : lighter;
   const eased = prescribed.flatMap((set) => easeSet(set, easingFor(set.exercise), unit) ?? []);
   const sets = log?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
+  const isAbandoned = around.isPast && log?.sets.length === 0;
   const unlogged = cleared || around.isPast ? 'skipped' : 'planned';
 
   return {
@@ -54,7 +55,7 @@ export function liftDay(
     date: planned.date,
     planned,
     log,
-    status: log ? (log.inProgress ? 'started' : 'done') : unlogged,
+    status: log && !isAbandoned ? (log.inProgress ? 'started' : 'done') : unlogged,
     adjustment,
     suggested,
     reliefs: [...(disruption ? [reliefOf(disruption)] : []), ...(sore ? ['sore' as const] : [])],

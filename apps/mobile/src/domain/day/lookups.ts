@@ -5,6 +5,7 @@ import { memoizeLast } from '../journal/memoize';
 import { prescribeLifts, type LiftPrescription } from '../lifting/prescribe';
 import { groupByDate } from '../schedule/placed';
 import { calendarOf } from '../schedule/timeline';
+import { clearedBy } from './circumstances';
 import { disruptionOn } from './disruption';
 import type { DayContext, TrainingDay } from './types';
 
@@ -35,6 +36,11 @@ function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
     choices.get(date)?.find((choice) => choice.plannedSessionId === id);
   const isNeutral = (session: Saved<PlannedSession>): boolean =>
     !!disruptionOn(journal.Absence, session.date) || !!choiceFor(session)?.relief;
+  const isCleared = (session: Saved<PlannedSession>): boolean =>
+    !!clearedBy({
+      disruption: disruptionOn(journal.Absence, session.date),
+      choice: choiceFor(session),
+    });
 
   let lifts: Map<string, LiftPrescription> | undefined;
   return {
@@ -44,7 +50,11 @@ function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
     dateOf: (id) => calendar.find((session) => session.id === id)?.date,
     choiceFor,
     lifts: () =>
-      (lifts ??= prescribeLifts(journal, today, { checkpoint: liftCheckpoint, isNeutral })),
+      (lifts ??= prescribeLifts(journal, today, {
+        checkpoint: liftCheckpoint,
+        isNeutral,
+        isCleared,
+      })),
   };
 }
 

@@ -22,6 +22,8 @@ export interface PrescribeOptions {
   checkpoint?: LiftCheckpoint;
   /** Marks sessions still to come that will not count. */
   isNeutral?: (session: Saved<PlannedLift>) => boolean;
+  /** Marks those that will not take place, so that the next one takes their turn. */
+  isCleared?: (session: Saved<PlannedLift>) => boolean;
 }
 
 /** A screen reads a few sessions out of hundreds, so sets are worked out when first asked for. */
@@ -59,7 +61,7 @@ function prescription(
 export function prescribeLifts(
   journal: Journal,
   today: CivilDate,
-  { checkpoint, isNeutral }: PrescribeOptions = {},
+  { checkpoint, isNeutral, isCleared }: PrescribeOptions = {},
 ): Map<string, LiftPrescription> {
   const unit = unitsOf(journal.User[0]).weight;
   const defaults = { enrollments: journal.Enrollment, unit };
@@ -112,6 +114,7 @@ export function prescribeLifts(
     const program = programOf(session);
     progress = inProgram(progress, program);
     result.set(session.id, prescription(program, progress, session, unit, assumed));
+    if (isCleared?.(session)) continue;
     const exercises = exercisesOf(program, progress, session);
     progress = afterWorkout(progress, exercises);
     if (isNeutral?.(session) || taperPausesProgress(program, session.detail.taper)) continue;

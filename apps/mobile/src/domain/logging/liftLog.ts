@@ -57,8 +57,7 @@ export function withSet<Log extends LiftLog>(log: Log, set: LoggedSet): Log {
       (id !== undefined && id === set.id) || (index !== undefined && index === set.index),
   );
   if (isRepeat) return log;
-  const skipped = log.skipped?.filter((index) => index !== set.index);
-  return { ...log, sets: [...log.sets, set], skipped };
+  return { ...withoutSkip(log, set.index), sets: [...log.sets, set] };
 }
 
 export const withSetChanged = <Log extends LiftLog>(
@@ -77,6 +76,17 @@ export const withoutSet = <Log extends LiftLog>(log: Log, place: number): Log =>
 
 export const withSkipped = <Log extends LiftLog>(log: Log, index: number): Log =>
   openIndexes(log).includes(index) ? { ...log, skipped: [...(log.skipped ?? []), index] } : log;
+
+/** The skip that led to the set now in hand, if no set has been done since. */
+export function skipBefore({ sets, skipped }: LiftSheet, current: number): number | undefined {
+  const skip = skipped?.at(-1) ?? -1;
+  return skip > (sets.at(-1)?.index ?? -1) && skip < current ? skip : undefined;
+}
+
+export const withoutSkip = <Log extends LiftLog>(log: Log, index?: number): Log => ({
+  ...log,
+  skipped: log.skipped?.filter((skip) => skip !== index),
+});
 
 /** Fills in every set that is still open, apart from an optional one. */
 export function withRestAsPlanned<Log extends LiftLog>(log: Log): Log {

@@ -1,8 +1,10 @@
 import { derivedId, type CivilDate, type LoggedRun, type RunLog } from '@rlt/records';
 
-import type { DayRun } from '../day/types';
+import { dayOf } from '../day/day';
+import type { DayContext, DayRun } from '../day/types';
 import type { Journal, Saved } from '../journal/journal';
 import { distinctRuns, type StoreWorkout } from '../readings/workouts';
+import { isRace } from '../schedule/placed';
 import { civilDateOf } from '../time/civil';
 
 /** Seconds a km: quicker than a 5K world record, and slower than a stroll. */
@@ -46,6 +48,17 @@ export function workoutsToOffer(
     .sort((a, b) => gap(a) - gap(b));
 }
 
+/** The day's planned run that has no log, which a run on that day most likely is. Never the race. */
+export function unloggedRunOn(context: DayContext, date: CivilDate): DayRun | undefined {
+  return dayOf(context, date)
+    .sessions.filter((session) => session.kind === 'run')
+    .find(({ log, cleared, planned }) => !log && !cleared && !isRace(planned));
+}
+
+/** The fields that tie a log to its planned run. */
+export const linkTo = (session?: DayRun): Pick<RunLog, 'plannedSessionId' | 'adjustment'> =>
+  session ? { plannedSessionId: session.id, adjustment: session.adjustment } : {};
+
 export interface RunEntry {
   date: CivilDate;
   run: LoggedRun;
@@ -56,8 +69,7 @@ export interface RunEntry {
 /** An imported run is named by its workout, so that two phones that both import it make one log. */
 export function newRunLog(randomId: string, entry: RunEntry): Saved<RunLog> {
   const { date, run, session, workout } = entry;
-  const planned = session && { plannedSessionId: session.id, adjustment: session.adjustment };
-  const log = { ...planned, kind: 'run', date, run } as const;
+  const log = { ...linkTo(session), kind: 'run', date, run } as const;
   if (!workout) return { ...log, id: randomId, source: 'manual' };
   const { id, start, end } = workout;
   return {

@@ -1,5 +1,7 @@
 import type { Absence } from '@rlt/records';
 
+import { shiftOutline } from '@/i18n/phrases/offers';
+
 import { dayOf } from '../day/day';
 import { rampDays } from '../day/disruption';
 import { stateOf } from '../day/state';
@@ -15,14 +17,16 @@ import {
   SAT,
   SUN,
   THU,
+  trained,
   TUE,
   waking,
   WED,
 } from '../day/testing/scenes';
 import type { DayContext } from '../day/types';
+import { put } from '../journal/journal';
 import { plusDays } from '../time/civil';
 import { absenceProblem, endAbsence, newAbsence, previewAbsence, removeAbsence } from './absence';
-import { sessionsIn, withEdits } from './preview';
+import { previewOf, sessionsIn, withEdits } from './preview';
 
 const well = athleteOn(dayIn(5, TUE));
 const flu: Absence = { reason: 'ill', mode: 'clear', from: dayIn(5, TUE), to: dayIn(5, FRI) };
@@ -40,6 +44,32 @@ it('clears the days, feeds them as rest, and holds lifting progress', () => {
   expect(stateOf(ill.journal, dayOf(ill, ill.today))).toBe('ill');
   expect(dayOf(ill, ill.today).nutrition?.kcal).toBe(dayOf(well, dayIn(5, WED)).nutrition?.kcal);
   expect(liftOn(ill, dayIn(6, FRI)).sets).toEqual(liftOn(well, dayIn(5, FRI)).sets);
+});
+
+it('foretells the workout that will really come after cleared ones', () => {
+  const start = trained(athleteOn(dayIn(7, TUE), { liftProgram: '5x5' }));
+  for (const to of [dayIn(7, WED), dayIn(7, SUN)]) {
+    const off = absent(start, { ...flu, from: start.today, to });
+    const next = sessionsIn(off, { from: plusDays(to, 1), to: plusDays(to, 7) }).find(
+      ({ kind }) => kind === 'lift',
+    );
+    expect(next.sets).toEqual(liftOn({ ...off, today: next.date }).sets);
+  }
+});
+
+it('never previews a lightened load as a rise', () => {
+  const start = trained(athleteOn(dayIn(3, MON)));
+  const trip = { reason: 'away', mode: 'clear', from: start.today, to: dayIn(3, SUN) };
+  const { journal } = absent(start, trip);
+  const lifts = previewOf(
+    start,
+    journal.Absence.map((one) => put('Absence', one)),
+    { from: dayIn(4, MON), to: dayIn(4, SUN) },
+  )
+    .filter(({ after }) => after.kind === 'lift')
+    .map((shift) => shiftOutline(shift, { distance: 'km', weight: 'kg' }));
+  expect(lifts).not.toEqual([]);
+  for (const { before, after } of lifts) expect(parseFloat(after)).toBeLessThan(parseFloat(before));
 });
 
 it('ramps both sports back, the long run last, and then gives the full plan', () => {

@@ -27,6 +27,7 @@ import type { DayContext } from '../day/types';
 import { invertEdits } from '../journal/journal';
 import { addReadings } from '../readings/edits';
 import { conflictsIn, isKeySession } from '../schedule/conflicts';
+import { proposeMove } from '../schedule/moves';
 import { calendarOf } from '../schedule/timeline';
 import { datesIn, plusDays, weekOf } from '../time/civil';
 import { unitsOf } from '../units/units';
@@ -250,6 +251,14 @@ describe('an unplanned run on the day before leg work', () => {
     expect(liftOn(take(ran, 'conflict', 'ease'), dayIn(5, TUE)).reliefs).toEqual(['sore']);
   });
 
+  it('includes a key run that was logged on a later day than its own', () => {
+    const thursday = trained(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
+    const late = runLogged(thursday.today, { effort: 9 }, runOn(thursday, dayIn(5, TUE)));
+    expect(offerOf(withEdits(thursday, [late]), 'conflict')).toMatchObject({
+      lift: { date: dayIn(5, FRI) },
+    });
+  });
+
   it('is let be when it is easy', () => {
     expect(kindsOf(withEdits(monday, [runLogged(monday.today, { km: 6 })]))).toEqual([]);
   });
@@ -265,4 +274,38 @@ describe('an unplanned run on the day before leg work', () => {
     expect(dayOf(ran, move.to).sessions).toEqual([]);
     expect(liftOn(withEdits(ran, move.edits), move.to).id).toBe(lift.id);
   });
+});
+
+describe('a key run on the day after an unplanned big one', () => {
+  function morningAfter(date, run) {
+    const eve = trained(athleteOn(date));
+    const planned = dayOf(eve, date).sessions.find(({ kind }) => kind === 'run');
+    return { ...withEdits(eve, [runLogged(date, run, planned)]), today: plusDays(date, 1) };
+  }
+
+  it('can be cut or left out, when the long run was done a day early', () => {
+    const sunday = morningAfter(dayIn(7, SAT), { km: 24 });
+    expect(runOn(take(sunday, 'backToBack', 'cut')).run.km).toBeCloseTo(runOn(sunday).run.km * 0.7);
+    const rested = take(sunday, 'backToBack', 'drop');
+    expect([runOn(rested).cleared, kindsOf(rested)]).toEqual(['rest', []]);
+    expect(kindsOf(waking('red', sunday))).not.toContain('backToBack');
+  });
+
+  it('can move to a later day, when it is a workout', () => {
+    const morning = morningAfter(dayIn(5, MON), { km: 8, effort: 8 });
+    const moved = daySessionOf(take(morning, 'backToBack', 'move'), runOn(morning).id);
+    expect(moved.date > morning.today).toBe(true);
+  });
+
+  it('is let be after an easy day', () => {
+    expect(kindsOf(morningAfter(dayIn(7, SAT), {}))).toEqual([]);
+  });
+});
+
+it('advises against moving a long run into the days before the race', () => {
+  const context = athleteOn(dayIn(17, FRI));
+  const long = runOn(context, dayIn(17, SUN));
+  const adviceFor = (date) => proposeMove(context.journal, context.today, long.id, date).advice;
+  expect(adviceFor(dayIn(18, FRI))).toContain('nearRace');
+  expect(adviceFor(dayIn(17, SAT))).not.toContain('nearRace');
 });

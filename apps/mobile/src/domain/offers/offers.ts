@@ -10,7 +10,7 @@ import { datesIn, mondayOf, plusDays } from '../time/civil';
 import { betterDay } from './betterDay';
 import { longRunCap, trainingGap } from './longRunCap';
 import { sessionsIn } from './preview';
-import { rescueOffers, restOffers } from './today';
+import { backToBackOffers, rescueOffers, restOffers } from './today';
 import type { Offer } from './types';
 import { conflictOffers, surpriseOn } from './unplanned';
 
@@ -63,6 +63,7 @@ const MOST_PRESSING_FIRST = [
   unfinishedOffers,
   restOffers,
   rescueOffers,
+  backToBackOffers,
   conflictOffers,
   capOffers,
   missedOffers,

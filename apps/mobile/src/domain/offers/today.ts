@@ -5,11 +5,18 @@ import type { DayContext, DaySession } from '../day/types';
 import { restAdviceOn } from '../recovery/remarks';
 import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/placed';
+import { plusDays } from '../time/civil';
 import { betterDay } from './betterDay';
 import type { Offer, Remedy } from './types';
+import { surpriseOn } from './unplanned';
 
 const changeable = (context: DayContext): DaySession[] =>
   dayOf(context, context.today).sessions.filter((each) => isOpen(each) && !isRace(each.planned));
+
+const cutShort = ({ journal }: DayContext, session: DaySession): Remedy => ({
+  kind: 'cut',
+  edits: [choose(journal, session, { relief: 'cut' })],
+});
 
 export function restOffers(context: DayContext): Offer[] {
   const { journal, today, healthAccess } = context;
@@ -33,11 +40,8 @@ export function rescueOffers(context: DayContext): Offer[] {
     }
     const isEased = session.reliefs.some((relief) => relief !== 'capped');
     if (!isOpen(session) || session.run.type !== 'long' || isEased) return [];
-    const cut: Remedy = {
-      kind: 'cut',
-      edits: [choose(context.journal, session, { relief: 'cut' })],
-    };
-    return [{ kind: 'redLongRun', key, session, remedies: [...betterDay(context, session), cut] }];
+    const remedies = [...betterDay(context, session), cutShort(context, session)];
+    return [{ kind: 'redLongRun', key, session, remedies }];
   });
 }
 
@@ -50,6 +54,30 @@ const legWork = (context: DayContext): DaySession[] =>
         ? isKeySession(each.planned)
         : each.sets.some((set) => set.role === 'work' && worksLegs(set.exercise)),
     );
+
+/** A key run on the morning after an unplanned hard or long one. A red day has its own offers. */
+export function backToBackOffers(context: DayContext): Offer[] {
+  const { journal, today } = context;
+  const log = surpriseOn(context, plusDays(today, -1));
+  const { recovery } = dayOf(context, today);
+  if (!log || (recovery?.state === 'scored' && recovery.band === 'red')) return [];
+  return legWork(context)
+    .filter((session) => session.kind === 'run')
+    .map((session): Offer => {
+      const drop: Remedy = { kind: 'drop', edits: [choose(journal, session, { relief: 'rest' })] };
+      const remedies =
+        session.run.type === 'long'
+          ? [cutShort(context, session), drop]
+          : [...betterDay(context, session), drop];
+      return {
+        kind: 'backToBack',
+        key: `backToBack ${log.id} ${session.id}`,
+        log,
+        session,
+        remedies,
+      };
+    });
+}
 
 export function soreOffers(context: DayContext): Offer[] {
   const { journal, today } = context;

@@ -7,7 +7,8 @@ import type { LongRunCap } from './longRunCap';
 
 /** One thing that the athlete can say yes to. `shared` is the other sport's session on that day. */
 export type Remedy = { edits: Edit[] } & (
-  { kind: 'move'; to: CivilDate; shared?: DaySession } | { kind: 'cut' | 'cap' | 'ease' | 'rest' }
+  | { kind: 'move'; to: CivilDate; shared?: DaySession }
+  | { kind: 'cut' | 'cap' | 'ease' | 'rest' | 'drop' }
 );
 
 export type Situation =
@@ -17,6 +18,7 @@ export type Situation =
   | { kind: 'redLongRun'; session: DayRun }
   | { kind: 'soreLegs' }
   | { kind: 'conflict'; log: Saved<RunLog>; lift: DayLift }
+  | { kind: 'backToBack'; log: Saved<RunLog>; session: DayRun }
   | { kind: 'missed'; session: DaySession }
   | ({ kind: 'cap' } & LongRunCap);
 

@@ -17,13 +17,19 @@ const wasHardOrLong = ({ run }: RunLog, plannedKm = 0): boolean =>
   (run.effort >= HARD.effort && run.durationSec >= HARD.leastSec) ||
   (run.durationSec >= LONG.leastSec && run.km >= plannedKm * LONG.ofPlanned);
 
-/** An extra run, or an easy one that turned into more. A planned key run has had its warning. */
+/**
+ * An extra run, an easy one that turned into more, or a key run that was logged on another day than
+ * its own. A key run on its own day has had its warning.
+ */
 export function surpriseOn(context: DayContext, date: CivilDate): Saved<RunLog> | undefined {
   const { sessions, extraLogs } = dayOf(context, date);
-  if (sessions.some(({ planned, log }) => log && isKeySession(planned))) return undefined;
-  const overrun = sessions
-    .filter((session) => session.kind === 'run')
-    .find(({ log, run }) => log && wasHardOrLong(log, run.km));
+  const runs = sessions.filter((session) => session.kind === 'run');
+  const key = runs.find(({ planned, log }) => log && isKeySession(planned));
+  if (key) {
+    const stored = context.journal.PlannedSession.find(({ id }) => id === key.id);
+    return stored?.date === date ? undefined : key.log;
+  }
+  const overrun = runs.find(({ log, run }) => log && wasHardOrLong(log, run.km));
   const extra = extraLogs.filter((log) => log.kind === 'run').find((log) => wasHardOrLong(log));
   return extra ?? overrun?.log;
 }

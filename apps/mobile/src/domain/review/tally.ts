@@ -39,7 +39,7 @@ export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
   const plannedRuns = sessions.filter(({ kind }) => kind === 'run').length;
   const { runKm, liftSets } = workloadOf(sessions);
   const isOver = (log: SessionLog): boolean =>
-    log.kind === 'run' || !isUnderWay(log, context.today);
+    log.kind === 'run' || (log.sets.length > 0 && !isUnderWay(log, context.today));
   const done = sessions.filter(({ log }) => log && isOver(log)).length;
   const skipped = sessions.filter(({ status }) => status === 'skipped').length;
   return {

@@ -43,6 +43,7 @@ export const lifting = {
     cycle: 'Cycle {{cycle}}, week {{week}} of 4, from a training max of {{load}}.',
     deload: 'Cycle {{cycle}}, deload week, from a training max of {{load}}.',
     light: '{{percent}}% of your usual {{load}}.',
+    eased: 'Lighter than your usual {{load}}.',
     start: 'Starts at {{percent}}% of your {{from}} 1RM.',
     rowStart: 'Starts at {{percent}}% of your bench load.',
     edit: 'You set this load.',

@@ -2,6 +2,7 @@ export const runLog = {
   title: 'Log a run',
   editTitle: 'Your run',
   planned: 'Planned: {{run}}',
+  isPlanned: 'This is the day’s planned run',
   fromStore: 'From your health store',
   workout: '{{distance}} in {{time}}',
   noDistance: '{{time}}, no distance recorded',

@@ -77,7 +77,7 @@ export const today = {
     reapply: 'Reapply',
     undoOne: 'Keep as planned',
     reapplyOne: { eased: 'Ease it again', pushed: 'Add the top set' },
-    extraRun: 'Log an extra run',
+    addRun: 'Add a run',
     explain: 'Shows how the score was made',
     readings: 'Add this morning’s HRV',
   },

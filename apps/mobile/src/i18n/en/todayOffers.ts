@@ -11,6 +11,7 @@ export const todayOffers = {
     cap: 'Cap it',
     ease: 'Ease the leg work',
     rest: 'Rest today',
+    drop: 'Leave it out',
   },
   done: {
     move: 'Moved to {{day}}.',
@@ -18,10 +19,12 @@ export const todayOffers = {
     cap: 'Long run capped.',
     ease: 'Leg work eased.',
     rest: 'Resting today.',
+    drop: 'Run left out.',
   },
   unfinishedLift: {
     title: '{{day}}’s lift is still open',
     message: 'Its sets are saved. Open it to carry on or to finish.',
+    noSets: 'No set was logged. Open it to fill it in, or finish it to count it as missed.',
     open: 'Open it',
   },
   rest: {
@@ -48,6 +51,10 @@ export const todayOffers = {
     noDay:
       '{{runDay}}’s run was hard or long, and heavy legs come the day after. No other day this week is free.',
     keep: 'Keep it',
+  },
+  backToBack: {
+    title: 'Two big runs in a row',
+    message: '{{runDay}}’s run was hard or long, and so is today’s. Your legs need a day between.',
   },
   missed: {
     title: 'Missed on {{day}}: {{name}}',

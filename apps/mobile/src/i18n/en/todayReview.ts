@@ -15,6 +15,7 @@ export const todayReview = {
   skipped: '{{count}} skipped.',
   eased: '{{count}} eased for recovery.',
   nothingPlanned: 'Nothing was planned this week.',
+  allCleared: 'Every session of this week was left out.',
   days: 'Day by day',
   running: 'Running',
   lifting: 'Lifting',

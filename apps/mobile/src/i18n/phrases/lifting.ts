@@ -98,8 +98,11 @@ function causeText(origin: LoadOrigin, unit: WeightUnit): string {
 }
 
 /** Where a load came from, in a sentence or two. */
-export function originText(origin: LoadOrigin, unit: WeightUnit): string {
+export function originText(origin: LoadOrigin, unit: WeightUnit, usualKg?: number): string {
   const assumed = origin.provisional && origin.program === '5/3/1';
+  if (usualKg && origin.program !== '5/3/1') {
+    return t('lifting.origin.eased', { load: weightText(usualKg, unit) });
+  }
   return [
     causeText(origin, unit),
     origin.hold && t(origin.hold === 'always' ? 'lifting.origin.held' : 'lifting.origin.heldCycle'),

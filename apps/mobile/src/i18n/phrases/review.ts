@@ -8,8 +8,11 @@ import { dateText } from './dates';
 import { exerciseName, liftTitle } from './lifting';
 import { groupedText, weightText } from './measures';
 
-export function weekVerdict({ sessions, skipped, left, eased }: WeekTally): string {
-  if (sessions.planned === 0) return t('today.review.nothingPlanned');
+export function weekVerdict({ days, sessions, skipped, left, eased }: WeekTally): string {
+  if (sessions.planned === 0) {
+    const wasCleared = days.some((day) => day.sessions.length > 0);
+    return t(wasCleared ? 'today.review.allCleared' : 'today.review.nothingPlanned');
+  }
   return [
     skipped === 0 && left === 0 && t('today.review.allDone'),
     left > 0 && t('today.review.left', { count: left }),

@@ -1,18 +1,15 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RestPanel } from '@/components/lifting/RestPanel';
-import { Button, Row } from '@/components/ui';
+import { Button, Row, useDoubleTapGuard } from '@/components/ui';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
 import { useSecondsUntil } from '@/hooks/useWorkout';
 import { resizeRest, skipRest, useRestTimer } from '@/store/restTimer';
 
 import type { SetEntry } from './useSetEntry';
-
-/** The second half of a double tap lands within this time, on whatever took the button's place. */
-const DOUBLE_TAP_MS = 400;
 
 /** It waits out of sight with the coming rest drawn, so that a finished set only has to show it. */
 function Resting({ comingSec, onSkip }: { comingSec: number; onSkip: () => void }): ReactElement {
@@ -85,21 +82,20 @@ function Controls(props: Props & { onActed: () => void }): ReactElement {
 }
 
 export function LiftDock(props: Props): ReactElement {
-  const [settling, setSettling] = useState(false);
-  useEffect(() => {
-    if (!settling) return;
-    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [settling]);
+  const { style, raise } = useDoubleTapGuard();
+  // A tap that was meant for Skip rest, as the rest runs out, would land on Complete set.
+  useEffect(
+    () => useRestTimer.subscribe((rest, before) => rest.over && !before.over && raise()),
+    [raise],
+  );
 
   return (
-    <View style={settling && styles.settling}>
-      <Controls {...props} onActed={() => setSettling(true)} />
+    <View style={style}>
+      <Controls {...props} onActed={raise} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  settling: { pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

@@ -15,8 +15,9 @@ interface Props {
 /** How far the lift has come, and a word on the last set or its rest. */
 export function LiftProgress({ lines, storage }: Props): ReactElement {
   const { t } = useTranslation();
-  const over = useRestTimer((state) => state.over);
   const done = lines.filter((line) => line.done).length;
+  // Without a set, the rest that ran out was another lift's.
+  const over = useRestTimer((state) => state.over) && done > 0;
   const of = lines.filter((line) => !line.skipped).length;
   const isSaved = done > 0 && storage !== 'saving' && storage !== 'failed';
   const ink = over ? 'coral' : 'green';

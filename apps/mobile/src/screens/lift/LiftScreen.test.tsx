@@ -9,6 +9,7 @@ import { useClock } from '@/store/clock';
 import { useJournalStore } from '@/store/journal';
 import { completeSet, endLift } from '@/store/liftSession';
 import { followRestTimer, useRestTimer } from '@/store/restTimer';
+import { useToast } from '@/store/toast';
 
 import { LiftScreen } from './LiftScreen';
 import { openAt, pass, restart, show } from './testing/gym';
@@ -126,8 +127,10 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
   expect(screen.getByLabelText('Load (kg)')).toHaveDisplayValue('52.5');
   expect([logs(), mockAlerts.size]).toEqual([[], 0]);
 
+  expect(useToast.getState().toast?.failure).toBe(true);
   await press('Complete set');
   expect(logs()).toMatchObject([{ inProgress: true, sets: [{ kg: 52.5, reps: 5 }] }]);
+  expect(useToast.getState().toast).toBeNull();
 });
 
 it('stores a set and its alert though the app leaves before the next frame', async () => {

@@ -1,7 +1,7 @@
 import type { CivilDate, LiftLog } from '@rlt/records';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
 import type { DayContext, DayLift } from '@/domain/day/types';
@@ -52,7 +52,10 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
 
   const sheet: LiftSheet = log ?? { prescribed: session?.sets, sets: [] };
   const lines = linesOf(sheet);
-  const entry = useSetEntry(target, sheet, unit);
+  const scroller = useRef<ScrollView>(null);
+  const entry = useSetEntry(target, sheet, unit, () =>
+    scroller.current?.scrollTo({ y: 0, animated: false }),
+  );
   const current = lines[entry.index ?? -1];
   const left = lines.filter(
     (line) => !line.done && !line.skipped && !line.planned?.optional,
@@ -81,6 +84,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       title={liftTitle(lines)}
       subtitle={date === today ? undefined : dateText(date, 'long')}
       onBack={goBack}
+      scrollRef={scroller}
       aside={current && finishLink}
       dock={
         <>

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SetFields } from '@/components/lifting/SetFields';
-import { Button, Card, Notice, Row } from '@/components/ui';
-import { withoutSet } from '@/domain/logging/liftLog';
+import { Button, Card, Notice, Row, useDoubleTapGuard } from '@/components/ui';
+import { skipBefore, withoutSet, withoutSkip } from '@/domain/logging/liftLog';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import type { LogTarget } from '@/domain/logging/target';
 import { useProfile, useUnits } from '@/hooks/useAthlete';
@@ -28,13 +28,18 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
   const restSec = restSecAfter(exercise, restLengthsOf(useProfile()));
   const [showRpe, setShowRpe] = useState(false);
   const [editingRest, setEditingRest] = useState(false);
+  const guard = useDoubleTapGuard();
   if (!entry.draft) return null;
+  const skip = log && skipBefore(log, entry.index ?? -1);
 
   function undoSet(): void {
-    const index = log?.sets.at(-1)?.index;
+    guard.raise();
+    const index = skip ?? log?.sets.at(-1)?.index;
     if (index !== undefined) entry.choose(index);
+    if (skip !== undefined) return void changeLift(target, (saved) => withoutSkip(saved, skip));
     skipRest();
-    void changeLift(target, (saved) => withoutSet(saved, saved.sets.length - 1));
+    const removed = t('lifting.logger.setDeleted');
+    void changeLift(target, (saved) => withoutSet(saved, saved.sets.length - 1), removed);
   }
 
   return (
@@ -47,7 +52,7 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
         showRpe={showRpe}
         onChange={entry.type}
       />
-      <Row spread wrap>
+      <Row spread wrap style={guard.style}>
         <Button
           kind="link"
           glyph="timer-outline"
@@ -60,7 +65,7 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
         <Button
           kind="link"
           label={t('lifting.logger.undoSet')}
-          disabled={!log?.sets.length}
+          disabled={!log?.sets.length && skip === undefined}
           onPress={undoSet}
         />
       </Row>

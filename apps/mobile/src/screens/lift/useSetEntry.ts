@@ -1,7 +1,7 @@
 import { startTransition, useState } from 'react';
 
 import { draftOf, readDraft, type SetDraft, type SetErrors } from '@/components/lifting/setDraft';
-import { nextIndex, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
+import { nextIndex, openIndexes, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
 import type { LogTarget } from '@/domain/logging/target';
 import type { WeightUnit } from '@/domain/units/units';
 import { logTypedSet, skipSet } from '@/store/liftSession';
@@ -20,7 +20,12 @@ export interface SetEntry {
 }
 
 /** What was typed is kept by set, so it is still there after a failed save or an undo. */
-export function useSetEntry(target: LogTarget, sheet: LiftSheet, unit: WeightUnit): SetEntry {
+export function useSetEntry(
+  target: LogTarget,
+  sheet: LiftSheet,
+  unit: WeightUnit,
+  showFields: () => void,
+): SetEntry {
   const [chosen, setChosen] = useState<number>();
   const [typed, setTyped] = useState<Record<number, SetDraft>>({});
   const [refused, setRefused] = useState<{ index: number; errors: SetErrors }>();
@@ -36,6 +41,7 @@ export function useSetEntry(target: LogTarget, sheet: LiftSheet, unit: WeightUni
     const read = draft === typed[index] ? readDraft(draft, suggested, unit) : { values: suggested };
     if ('errors' in read) {
       setRefused({ index, errors: read.errors });
+      showFields();
       return false;
     }
     const show = (state: SetEntry['storage']): void => startTransition(() => setStorage(state));
@@ -50,14 +56,19 @@ export function useSetEntry(target: LogTarget, sheet: LiftSheet, unit: WeightUni
     errors: refused?.index === index ? refused?.errors : undefined,
     storage,
     complete,
-    choose: setChosen,
+    choose(next) {
+      setChosen(next);
+      showFields();
+    },
     type(next) {
       if (index !== undefined) setTyped({ ...typed, [index]: next });
       setRefused(undefined);
     },
     skip() {
-      setChosen(undefined);
-      if (index !== undefined) void skipSet(target, index);
+      if (index === undefined) return;
+      // After a jump to another exercise, it goes on from there.
+      setChosen(stillOpen ? openIndexes(sheet).find((open) => open > index) : undefined);
+      void skipSet(target, index);
     },
   };
 }

@@ -5,14 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
-import { Button, ConfirmSheet, Page, Txt } from '@/components/ui';
+import { Button, Card, ConfirmSheet, Page, ToggleRow, Txt } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
 import { put, type Saved } from '@/domain/journal/journal';
-import { newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
+import { linkTo, newRunLog, paceDoubt, unloggedRunOn, workoutDate } from '@/domain/logging/runLog';
 import { isLoggable } from '@/domain/logging/target';
 import type { StoreWorkout } from '@/domain/readings/workouts';
 import { resultAfterEdit } from '@/domain/running/results';
-import { useJournal, useToday, useUnits } from '@/hooks/useAthlete';
+import { useUnits } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
 import { dateText } from '@/i18n/phrases/dates';
@@ -37,8 +38,8 @@ interface Props {
 export function RunEditor({ date, session, log }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const today = useToday();
-  const journal = useJournal();
+  const context = useDayContext();
+  const { journal, today } = context;
   const id = useNewId();
   const hasStore = useHealth((state) => state.access === 'granted');
   const [picked, setPicked] = useState<StoreWorkout>();
@@ -53,6 +54,10 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   const typedDate = useWatch({ control, name: 'date' });
   // A run on another day is not that workout, and must leave it to be imported.
   const workout = picked && workoutDate(picked) === typedDate ? picked : undefined;
+  const isUnplanned = !session && !log?.plannedSessionId && isLoggable(typedDate, today);
+  const candidate = isUnplanned ? unloggedRunOn(context, typedDate) : undefined;
+  const [isCandidate, setIsCandidate] = useState(!log);
+  const planned = isCandidate ? candidate : undefined;
   const guard = useLeaveGuard(formState.isDirty);
 
   function choose(next?: StoreWorkout): void {
@@ -65,8 +70,8 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   async function save({ date: day, ...run }: RunValues): Promise<void> {
     setDoubted(undefined);
     const saved = log
-      ? { ...log, date: day, run: { ...log.run, ...run } }
-      : newRunLog(id, { date: day, run, session, workout });
+      ? { ...log, ...linkTo(planned), date: day, run: { ...log.run, ...run } }
+      : newRunLog(id, { date: day, run, session: session ?? planned, workout });
     const edits = [put('SessionLog', saved), ...(log ? resultAfterEdit(journal, log, saved) : [])];
     if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
@@ -102,10 +107,20 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
         </>
       }
     >
+      {candidate && (
+        <Card>
+          <ToggleRow
+            title={t('runLog.isPlanned')}
+            note={runTitle(candidate.run, units)}
+            on={isCandidate}
+            onChange={setIsCandidate}
+          />
+        </Card>
+      )}
       {!log && hasStore && isLoggable(typedDate, today) && (
         <WorkoutOffers
           date={typedDate}
-          plannedKm={session?.run.km}
+          plannedKm={(session ?? planned)?.run.km}
           chosen={workout}
           onChoose={choose}
         />

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Icon, IconButton, Row, Txt } from '@/components/ui';
+import { Button, Icon, IconButton, Row, Txt, useDockHeight } from '@/components/ui';
 import { hideToast, useToast } from '@/store/toast';
 import { corner, DARK, PaletteContext, space } from '@/theme';
 
 const SHOWN_MS = 10_000;
-const CLEAR_OF_DOCKS = 84;
+const CLEAR_OF_TABS = 84;
 
 export function ToastBar(): ReactElement | null {
   const { t } = useTranslation();
   const toast = useToast((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + CLEAR_OF_DOCKS;
+  const bottom = Math.max(
+    useSafeAreaInsets().bottom + CLEAR_OF_TABS,
+    useDockHeight() + space.tight,
+  );
 
   useEffect(() => {
     if (!toast) return;

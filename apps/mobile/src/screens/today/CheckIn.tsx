@@ -18,11 +18,12 @@ import { openAbsence } from './routes';
 interface Props {
   context: DayContext;
   units: Units;
+  onAnswer: () => void;
 }
 
 const ABSENCE_GLYPHS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
 
-export function CheckIn({ context, units }: Props): ReactElement {
+export function CheckIn({ context, units, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const { journal, today } = context;
   const sore = !!noteOn(journal, today)?.soreLegs;
@@ -42,7 +43,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
         on={sore}
         onChange={(on) => void saveEdits(reportSoreLegs(context, on))}
       />
-      {offer && <OfferNotice context={context} offer={offer} units={units} />}
+      {offer && <OfferNotice context={context} offer={offer} units={units} onAnswer={onAnswer} />}
       {lingering && (
         <ListRow
           glyph={ABSENCE_GLYPHS.ill}

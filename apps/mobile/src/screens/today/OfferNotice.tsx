@@ -21,6 +21,7 @@ interface Props {
   context: DayContext;
   offer: Offer;
   units: Units;
+  onAnswer: () => void;
 }
 
 /** Often the session was done, and only its log is missing. */
@@ -37,7 +38,7 @@ function wayToLog(offer: Offer): { label: string; onPress: () => void } | null {
 }
 
 /** An offer with its preview in view, so that one tap takes it. */
-export function OfferNotice({ context, offer, units }: Props): ReactElement {
+export function OfferNotice({ context, offer, units, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = context;
   const { remedies, kind } = offer;
@@ -46,10 +47,11 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
     .flatMap(({ edits }) => previewOf(context, edits, reach))
     .flatMap((shift) => shiftLines(shift, today, units));
   const log = wayToLog(offer);
-  const decline = kind === 'conflict' ? 'conflict.keep' : remedies.length ? 'notNow' : 'gotIt';
+  const isClash = kind === 'conflict' || kind === 'backToBack';
+  const decline = isClash ? 'conflict.keep' : remedies.length ? 'notNow' : 'gotIt';
   return (
     <Notice
-      tone={kind === 'rest' || kind === 'conflict' ? 'warning' : 'info'}
+      tone={kind === 'rest' || isClash ? 'warning' : 'info'}
       glyph={kind === 'rest' ? 'bed-outline' : undefined}
       {...offerWords(offer, today, units)}
     >
@@ -61,14 +63,20 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
               key={remedy.kind}
               kind="link"
               label={remedyLabel(remedy, today)}
-              onPress={() => void saveWithUndo(remedy.edits, remedyDoneText(remedy, today))}
+              onPress={() => {
+                onAnswer();
+                void saveWithUndo(remedy.edits, remedyDoneText(remedy, today));
+              }}
             />
           ))}
           {log && <Button kind="link" {...log} />}
           <Button
             kind="link"
             label={t(`today.offer.${decline}`)}
-            onPress={() => void saveEdits(declineOffer(context, offer))}
+            onPress={() => {
+              onAnswer();
+              void saveEdits(declineOffer(context, offer));
+            }}
           />
         </Row>
       </Column>
