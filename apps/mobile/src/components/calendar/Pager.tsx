@@ -10,14 +10,15 @@ import type { Paging, Track } from './usePaging';
 interface LeafProps extends Track {
   page: number;
   isAside: boolean;
+  isInert: boolean;
   children: ReactNode;
 }
 
-function Leaf({ page, isAside, position, width, children }: LeafProps): ReactElement {
+function Leaf({ page, isAside, isInert, position, width, children }: LeafProps): ReactElement {
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (page - position.get()) * width.get() }],
   }));
-  const inert = Platform.OS === 'web' && { inert: isAside };
+  const inert = Platform.OS === 'web' && { inert: isInert };
   return (
     <Animated.View
       aria-hidden={isAside}
@@ -37,11 +38,9 @@ interface Props {
 /** An endless row of numbered pages to swipe through. */
 export function Pager({ paging, children }: Props): ReactElement {
   const { page, position, width, swipe } = paging;
-  // The pages on either side are drawn after the one in view, in time that is left over.
+  // The pages on either side are drawn, dropped and made inert after a turn, in time that is left over.
   const settled = useDeferredValue(page, NaN);
-  const pages = [page - 1, page, page + 1].filter(
-    (one) => one === page || Math.abs(one - settled) <= 1,
-  );
+  const pages = Math.abs(page - settled) <= 1 ? [settled - 1, settled, settled + 1] : [page];
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -52,7 +51,14 @@ export function Pager({ paging, children }: Props): ReactElement {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && width.set(layout.width)}
       >
         {pages.map((one) => (
-          <Leaf key={one} page={one} isAside={one !== page} position={position} width={width}>
+          <Leaf
+            key={one}
+            page={one}
+            isAside={one !== page}
+            isInert={one !== page && one !== settled}
+            position={position}
+            width={width}
+          >
             {children(one)}
           </Leaf>
         ))}
@@ -63,5 +69,5 @@ export function Pager({ paging, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
-  aside: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  aside: { position: 'absolute', top: 0, width: '100%' },
 });

@@ -8,6 +8,7 @@ import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
 import { Pager } from '@/components/calendar/Pager';
 import { PageTurner } from '@/components/calendar/PageTurner';
+import { useOneByOne } from '@/components/calendar/useOneByOne';
 import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Row, Txt } from '@/components/ui';
@@ -30,7 +31,8 @@ interface WeekProps extends CalendarParts {
   month: string;
 }
 
-function MonthWeek(props: WeekProps): ReactElement {
+// A turn of the page must not draw the weeks that stay again.
+const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
   const { context, units, drag, monday, month, onOpenDay } = props;
   const styles = useStyles();
   const tally = tallyWeek(context, monday);
@@ -58,16 +60,15 @@ function MonthWeek(props: WeekProps): ReactElement {
       />
     </View>
   );
-}
+});
 
-// A turn of the page must not draw the months that stay again.
-const MonthPage = memo(function MonthPage(props: CalendarParts & { page: number }) {
-  const { page, ...parts } = props;
+function MonthPage(props: CalendarParts & { page: number; isInView: boolean }): ReactElement[] {
+  const { page, isInView, ...parts } = props;
   const span = BY_MONTH.spanOf(page);
-  return mondaysIn(span).map((monday) => (
+  return useOneByOne(mondaysIn(span), isInView).map((monday) => (
     <MonthWeek key={monday} {...parts} monday={monday} month={span.from.slice(0, 7)} />
   ));
-});
+}
 
 export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
   const { context, units, drag } = parts;
@@ -94,7 +95,9 @@ export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
         <WeekdayNames />
         <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
           <View collapsable={false}>
-            <Pager paging={paging}>{(one) => <MonthPage {...parts} page={one} />}</Pager>
+            <Pager paging={paging}>
+              {(one) => <MonthPage {...parts} page={one} isInView={one === page} />}
+            </Pager>
           </View>
         </GestureDetector>
       </Card>
