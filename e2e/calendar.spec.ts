@@ -4,7 +4,17 @@ import type { Locator, Page } from '@playwright/test';
 
 import { weekEdits } from '@/domain/builder/testing/athletes';
 
-import { expect, expectAccessible, MONDAY, morningOf, openTab, press, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  middleOf,
+  MONDAY,
+  morningOf,
+  openTab,
+  press,
+  test,
+  type Point,
+} from './support';
 
 const dayRow = (page: Page, weekday: string): Locator =>
   page.getByRole('group', { name: new RegExp(`^${weekday} \\d`) });
@@ -14,11 +24,6 @@ const handle = (page: Page, session: string): Locator =>
   page.getByRole('button', { name: new RegExp(`^Move ${session}`) });
 const showView = (page: Page, name: string): Promise<void> =>
   page.getByRole('radio', { name }).click();
-
-async function middleOf(target: Locator): Promise<{ x: number; y: number }> {
-  const { x, y, width, height } = (await target.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Presses and holds until the session lifts, then carries it over the target. */
 async function carry(page: Page, from: Locator, to: Locator): Promise<void> {
@@ -32,6 +37,20 @@ async function carry(page: Page, from: Locator, to: Locator): Promise<void> {
 async function drag(page: Page, from: Locator, to: Locator): Promise<void> {
   await carry(page, from, to);
   await page.mouse.up();
+}
+
+async function swipeLeft(page: Page, { x, y }: Point): Promise<void> {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 220, y, { steps: 3 });
+  await page.mouse.up();
+}
+
+async function fingerOn(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  return (type, ...touchPoints: Point[]) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
 const weekOf = (...days: string[]) => ({
@@ -139,11 +158,7 @@ test('the month shows how each day went, and takes swipes and drags', async ({
   await drag(page, cell(page, 'Friday 12 February'), cell(page, 'Wednesday 3 February'));
   await expect(page.getByText('That day is past.')).toBeVisible();
 
-  const { x, y } = await middleOf(cell(page, 'Sunday 14 February'));
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x - 220, y, { steps: 3 });
-  await page.mouse.up();
+  await swipeLeft(page, await middleOf(cell(page, 'Sunday 14 February')));
   await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
   await press(page, 'Back to today');
   await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible();
@@ -156,16 +171,13 @@ test('an arrow counts from the month that a swipe is bringing in', async ({
   await openAthlete();
   await openTab(page, 'Calendar');
   await showView(page, 'Month');
-  const { x, y } = await middleOf(cell(page, 'Sunday 14 February'));
+  const start = await middleOf(cell(page, 'Sunday 14 February'));
   for (const [arrow, month] of [
     ['Previous month', 'February'],
     ['Next month', 'April'],
   ]) {
     const tap = await middleOf(page.getByRole('button', { name: arrow }));
-    await page.mouse.move(x, y);
-    await page.mouse.down();
-    await page.mouse.move(x - 220, y, { steps: 3 });
-    await page.mouse.up();
+    await swipeLeft(page, start);
     await page.mouse.click(tap.x, tap.y);
     await page.waitForTimeout(600);
     await expect(page.getByRole('heading', { name: `${month} 2027` })).toBeVisible();
@@ -176,10 +188,7 @@ test('a tap after a brisk swipe with a finger opens its day', async ({ page, ope
   await openAthlete();
   await openTab(page, 'Calendar');
   await showView(page, 'Month');
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Emulation.setTouchEmulationEnabled', { enabled: true });
-  const touch = (type, ...touchPoints) =>
-    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await fingerOn(page);
   const { x, y } = await middleOf(cell(page, 'Sunday 14 February'));
   await touch('touchStart', { x, y });
   for (let step = 1; step <= 8; step++) await touch('touchMove', { x: x - 25 * step, y });
@@ -193,16 +202,15 @@ test('a tap after a brisk swipe with a finger opens its day', async ({ page, ope
 test('a finger drags by holding, in the week and in the month', async ({ page, openAthlete }) => {
   await openAthlete();
   await openTab(page, 'Calendar');
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  const touch = await fingerOn(page);
   async function touchDrag(from: Locator, to: Locator): Promise<void> {
     const [start, end] = [await middleOf(from), await middleOf(to)];
-    await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+    await touch('touchStart', start);
     await expect(page.getByText('Drop it on a day')).toBeVisible();
     for (const point of [{ x: start.x, y: (start.y + end.y) / 2 }, end]) {
-      await browser.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+      await touch('touchMove', point);
     }
-    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await touch('touchEnd');
   }
 
   await touchDrag(handle(page, 'Press'), dayRow(page, 'Wednesday'));

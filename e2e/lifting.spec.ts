@@ -15,6 +15,7 @@ import {
   test,
   type Scene,
 } from './support';
+import { submitRun } from './support/runs';
 
 const liftsIn = (journal: Journal) => calendarOf(journal).filter(({ kind }) => kind === 'lift');
 const liftDay = (index: number) => (journal: Journal) => liftsIn(journal)[index]!.date;
@@ -258,10 +259,7 @@ test('a skip goes on from the exercise that was jumped to, and a refusal comes i
 test('a toast floats clear of the rest', async ({ page, openAthlete }) => {
   await openAthlete(FIVE_BY_FIVE);
   await press(page, 'Add a run');
-  await field(page, 'Distance').fill('5');
-  await field(page, 'Duration').fill('30');
-  await page.getByRole('radio', { name: 'Effort 3' }).click();
-  await press(page, 'Save run');
+  await submitRun(page, '5');
   await press(page, 'Start lift');
   await press(page, 'Complete set');
   const edge = async (part, side) =>

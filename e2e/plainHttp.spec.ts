@@ -2,7 +2,7 @@
 // a secure context, so it has no Web Locks and no `crypto.randomUUID`.
 import { expect, MONDAY, signUp, test } from './support';
 import { LAUNCH_OPTIONS } from './support/browser';
-import { loggedRun, openRunLog, saveRun } from './support/runs';
+import { expectTabsToShareRuns } from './support/runs';
 
 const HOST = 'training.test';
 
@@ -30,8 +30,5 @@ test('two tabs keep each other’s runs on plain HTTP', async ({
   await openAthlete();
   server.faults.failWith = 503;
   const tab = await context.newPage();
-  await Promise.all([openRunLog(page, MONDAY), openRunLog(tab, MONDAY)]);
-  await Promise.all([saveRun(page, '7.3'), saveRun(tab, '8.4')]);
-  await expect(loggedRun(page, '8.4')).toBeVisible();
-  await expect(loggedRun(tab, '7.3')).toBeVisible();
+  await expectTabsToShareRuns(page, tab, MONDAY);
 });

@@ -13,7 +13,7 @@ import {
   test,
   type Athlete,
 } from './support';
-import { loggedRun, openRunLog, saveRun, submitRun } from './support/runs';
+import { expectTabsToShareRuns, loggedRun, openRunLog, saveRun, submitRun } from './support/runs';
 
 const syncNote = (page: Page) => page.getByText('Will sync later').filter({ visible: true });
 
@@ -142,10 +142,7 @@ test('two tabs share one store, with no server', async ({ page, context, server,
   await openAthlete();
   server.faults.failWith = 503;
   const tab = await context.newPage();
-  await Promise.all([openRunLog(page, MONDAY), openRunLog(tab, MONDAY)]);
-  await Promise.all([saveRun(page, '7.3'), saveRun(tab, '8.4')]);
-  await expect(loggedRun(page, '8.4')).toBeVisible();
-  await expect(loggedRun(tab, '7.3')).toBeVisible();
+  await expectTabsToShareRuns(page, tab, MONDAY);
 
   await confirmInSettings(tab, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -9,3 +9,13 @@ export const radio = (page: Page, name: Name) => page.getByRole('radio', { name,
 export const heading = (page: Page, name: Name) => page.getByRole('heading', { name, exact: true });
 export const press = (page: Page, name: Name) => button(page, name).click();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export async function middleOf(target: Locator): Promise<Point> {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}

@@ -24,3 +24,11 @@ export async function saveRun(page: Page, km: string): Promise<void> {
   await submitRun(page, km);
   await expect(loggedRun(page, km)).toBeVisible();
 }
+
+/** Saves a run in each of two tabs at once, and finds each in the other. */
+export async function expectTabsToShareRuns(page: Page, tab: Page, date: string): Promise<void> {
+  await Promise.all([openRunLog(page, date), openRunLog(tab, date)]);
+  await Promise.all([saveRun(page, '7.3'), saveRun(tab, '8.4')]);
+  await expect(loggedRun(page, '8.4')).toBeVisible();
+  await expect(loggedRun(tab, '7.3')).toBeVisible();
+}
