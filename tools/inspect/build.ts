@@ -70,7 +70,8 @@ const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): S
 });
 
 /** Signs up a new athlete as the app does, and gives their calendar. */
-function answerOf(request: Request): Answer {
+function answerOf(request: Request | { error: string }): Answer {
+  if ('error' in request) return request;
   const { today, race, liftProgram, longRunDay, daysOff, liftsPerWeek } = request;
   const outcome = enroll(EMPTY_JOURNAL, {
     today,
@@ -102,10 +103,7 @@ function answerOf(request: Request): Answer {
   };
 }
 
-export function answerTo(line: string): Answer {
-  const request = readRequest(line);
-  return 'error' in request ? request : answerOf(request);
-}
+export const answerTo = (line: string): Answer => answerOf(readRequest(line));
 
 /** Answers every line. A request that the engine refuses is an answer; a malformed one is a fault. */
 export async function inspect(args: string[]): Promise<void> {
@@ -115,7 +113,7 @@ export async function inspect(args: string[]): Promise<void> {
     if (!line.trim()) continue;
     const request = readRequest(line);
     if ('error' in request) fault ??= request.error;
-    printLine(answerTo(line));
+    printLine(answerOf(request));
   }
   if (fault) throw new InputProblem(fault);
 }

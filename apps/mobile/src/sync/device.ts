@@ -54,7 +54,7 @@ export class Device {
         }
         if (account) this.show({ account: undefined });
         await finishWiping(storage, roster).catch(report);
-        if (roster.signedIn) return this.open(roster.signedIn, false);
+        if (roster.signedIn) return this.open(roster.signedIn, roster.kept, false);
         // The keychain outlives an uninstall on iOS.
         if (!started) await vault.clear().catch(report);
         this.show({ account: undefined, departure: account ? undefined : departure });
@@ -78,7 +78,7 @@ export class Device {
       const others = [...kept, signedIn ?? identity].filter((it) => it.userId !== identity.userId);
       await vault.write(JSON.stringify(tokens));
       await writeRoster(storage, { signedIn: identity, kept: others, wiping: [] });
-      await this.open(identity, kind === 'signup');
+      await this.open(identity, others, kind === 'signup');
     });
   }
 
@@ -108,7 +108,7 @@ export class Device {
     await this.leave(account, 'deleted');
   }
 
-  private async open(identity: Identity, brandNew: boolean): Promise<void> {
+  private async open(identity: Identity, kept: Identity[], brandNew: boolean): Promise<void> {
     const { ports } = this;
     const api = accountApi(ports, identity.userId, {
       vault: this.alone,
@@ -119,7 +119,7 @@ export class Device {
       onEnded: (ending) => void this.leave(account, ending).catch(ports.report),
     });
     await account.load(brandNew);
-    await inheritLostAccounts(ports, account).catch(ports.report);
+    await inheritLostAccounts(ports, account, kept).catch(ports.report);
     this.show({ account });
     void account.loop.now();
   }

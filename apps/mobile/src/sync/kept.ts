@@ -52,8 +52,12 @@ async function copyRecords(ports: DevicePorts, from: Identity, to: OpenAccount):
  * The same email under another id, and not deleted: the server lost that account, as in a restore
  * from an older backup. Its records join the new one. A copy that is cut short is done again.
  */
-export async function inheritLostAccounts(ports: DevicePorts, heir: OpenAccount): Promise<void> {
-  for (const lost of (await readRoster(ports.storage)).kept) {
+export async function inheritLostAccounts(
+  ports: DevicePorts,
+  heir: OpenAccount,
+  kept: readonly Identity[],
+): Promise<void> {
+  for (const lost of kept) {
     if (lost.email !== heir.identity.email) continue;
     await copyRecords(ports, lost, heir);
     await discardKept(ports.storage, [lost.userId]);

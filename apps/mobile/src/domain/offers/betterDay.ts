@@ -4,6 +4,7 @@ import { choose, isOpen } from '../day/choices';
 import { dayOf } from '../day/day';
 import type { DayContext, DaySession } from '../day/types';
 import { applyEdits, type Edit } from '../journal/journal';
+import { isRed } from '../recovery/score';
 import { isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
 import { datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
@@ -26,12 +27,11 @@ interface Candidate {
 function isUsable(context: DayContext, session: DaySession, date: CivilDate): boolean {
   const { position, disruption, recovery, extraLogs } = dayOf(context, date);
   const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
-  const isRed = recovery?.state === 'scored' && recovery.band === 'red';
   const daysToRace = position?.daysToRace ?? Infinity;
   const loadsLegs = isKeySession(session.planned) || session.planned.lowerBody;
   return (
     !disruption &&
-    !isRed &&
+    !isRed(recovery) &&
     !(loadsLegs && surpriseOn(context, plusDays(date, -1))) &&
     !extraLogs.some(({ kind }) => kind === session.kind) &&
     daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other']

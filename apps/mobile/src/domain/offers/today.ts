@@ -3,6 +3,7 @@ import { dayOf } from '../day/day';
 import { worksLegs } from '../day/liftSets';
 import type { DayContext, DaySession } from '../day/types';
 import { restAdviceOn } from '../recovery/remarks';
+import { isRed } from '../recovery/score';
 import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/placed';
 import { plusDays } from '../time/civil';
@@ -29,7 +30,7 @@ export function restOffers(context: DayContext): Offer[] {
 /** A red day would cost a key run, or leaves a long run at its full length. */
 export function rescueOffers(context: DayContext): Offer[] {
   const { recovery, sessions, disruption } = dayOf(context, context.today);
-  if (recovery?.state !== 'scored' || recovery.band !== 'red' || disruption) return [];
+  if (!isRed(recovery) || disruption) return [];
   return sessions.flatMap((session): Offer[] => {
     if (session.kind !== 'run' || !isKeySession(session.planned) || isRace(session.planned)) {
       return [];
@@ -59,8 +60,7 @@ const legWork = (context: DayContext): DaySession[] =>
 export function backToBackOffers(context: DayContext): Offer[] {
   const { journal, today } = context;
   const log = surpriseOn(context, plusDays(today, -1));
-  const { recovery } = dayOf(context, today);
-  if (!log || (recovery?.state === 'scored' && recovery.band === 'red')) return [];
+  if (!log || isRed(dayOf(context, today).recovery)) return [];
   return legWork(context)
     .filter((session) => session.kind === 'run')
     .map((session): Offer => {

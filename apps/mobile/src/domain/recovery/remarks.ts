@@ -2,7 +2,7 @@ import type { CivilDate, HealthDaily } from '@rlt/records';
 
 import { readingDaysOf } from '../readings/merge';
 import { plusDays } from '../time/civil';
-import { recoveryOn } from './score';
+import { isRed, recoveryOn } from './score';
 import { hrvTrendOn, standingOf } from './trend';
 import type { HealthAccess, NormalRange, ScoredRecovery, ScoreInput } from './types';
 
@@ -27,12 +27,8 @@ export function restAdviceOn(
   date: CivilDate,
   access: HealthAccess,
 ): RestAdvice | null {
-  const isRed = (daysAgo: number): boolean => {
-    const recovery = recoveryOn(healthDays, plusDays(date, -daysAgo), access);
-    return recovery.state === 'scored' && recovery.band === 'red';
-  };
   let days = 0;
-  while (isRed(days)) days++;
+  while (isRed(recoveryOn(healthDays, plusDays(date, -days), access))) days++;
   if (days >= REST_RED_DAYS) return { kind: 'redStreak', days };
   const recovery = recoveryOn(healthDays, date, access);
   return recovery.state === 'scored' && recovery.score <= REST_SCORE

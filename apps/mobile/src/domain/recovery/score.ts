@@ -81,3 +81,6 @@ export function recoveryOn(
   known.set(date, recovery);
   return recovery;
 }
+
+export const isRed = (recovery: Recovery | null): boolean =>
+  recovery?.state === 'scored' && recovery.band === 'red';

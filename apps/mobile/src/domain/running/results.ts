@@ -1,18 +1,11 @@
-import {
-  derivedId,
-  RACE_DISTANCES,
-  type CivilDate,
-  type Race,
-  type RaceResult,
-  type RunLog,
-} from '@rlt/records';
+import { derivedId, type CivilDate, type Race, type RaceResult, type RunLog } from '@rlt/records';
 
 import { put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { isRace } from '../schedule/placed';
 import { calendarOf, raceOf } from '../schedule/timeline';
 import { isWithin, plusDays } from '../time/civil';
-import { RACE_KM } from './runs';
-import { FINISH_SEC } from './target';
+import { RACE_KM, raceOfLength } from './runs';
+import { isFinishTime } from './target';
 
 /** One result a day, so that entering it again corrects it. */
 export const typedResultEdit = (result: RaceResult): Edit =>
@@ -48,12 +41,11 @@ export function resultAfterEdit(journal: Journal, before: RunLog, { run }: RunLo
   const result = journal.RaceResult.find(
     ({ date, timeSec }) => date === before.date && timeSec === before.run.durationSec,
   );
-  const distance = RACE_DISTANCES.find((one) => RACE_KM[one] === result?.km);
+  const distance = result && raceOfLength(result.km);
   if (!result || !distance) return [];
-  const { min, max } = FINISH_SEC[distance];
   const timeSec = run.durationSec;
   const isFinish =
-    Math.abs(run.km / result.km - 1) <= COURSE_SHARE && timeSec >= min && timeSec <= max;
+    Math.abs(run.km / result.km - 1) <= COURSE_SHARE && isFinishTime(timeSec, distance);
   return isFinish && timeSec !== result.timeSec ? [put('RaceResult', { ...result, timeSec })] : [];
 }
 

@@ -1,9 +1,18 @@
-import type { RaceDistance, RunDetail, RunStep, Zone } from '@rlt/records';
+import {
+  RACE_DISTANCES,
+  type RaceDistance,
+  type RunDetail,
+  type RunStep,
+  type Zone,
+} from '@rlt/records';
 
 import { roundTo } from '../units/units';
 import type { RunWalk } from './outline';
 
 export const RACE_KM: Record<RaceDistance, number> = { '5K': 5, '10K': 10, HM: 21.0975, M: 42.195 };
+
+export const raceOfLength = (km: number): RaceDistance | undefined =>
+  RACE_DISTANCES.find((distance) => RACE_KM[distance] === km);
 
 const RACE_ZONE: Record<RaceDistance, Zone> = { '5K': 5, '10K': 4, HM: 4, M: 3 };
 

@@ -14,11 +14,13 @@ export const FINISH_SEC: Record<RaceDistance, Limit> = {
   M: { min: 2 * HOUR - MINUTE, max: 10 * HOUR },
 };
 
+export const isFinishTime = (seconds: number, distance: RaceDistance): boolean =>
+  seconds >= FINISH_SEC[distance].min && seconds <= FINISH_SEC[distance].max;
+
 /** Seconds, or null for a time that nobody could mean. For a marathon, "3:45" is hours and minutes. */
 export function readFinishTime(text: string, distance: RaceDistance): number | null {
-  const { min, max } = FINISH_SEC[distance];
   const readings = [text, ...(text.includes(':') ? [`${text.trim()}:00`] : [])].map(readDuration);
-  return readings.find((seconds) => seconds !== null && seconds >= min && seconds <= max) ?? null;
+  return readings.find((seconds) => seconds !== null && isFinishTime(seconds, distance)) ?? null;
 }
 
 /** How much faster than predicted a target can be. One block of training brings a few per cent. */

@@ -1,4 +1,4 @@
-import type { CivilDate, PrescribedSet } from '@rlt/records';
+import type { CivilDate } from '@rlt/records';
 
 import { topSetOf } from '@/domain/day/liftSets';
 import type { DaySession } from '@/domain/day/types';
@@ -113,23 +113,17 @@ export function shiftLines({ before, after }: Shift, today: CivilDate, units: Un
 
 /** The same in one short line, for a list that covers many days. */
 export function shiftOutline({ before, after }: Shift, units: Units): ChangeLine {
-  const label = dotted(dateText(after.date), sessionName(before));
-  const loadOf = (sets: PrescribedSet[]): string =>
-    weightText(topSetOf(sets)?.kg ?? 0, units.weight);
   const amount = (session: DaySession): string => {
     if (session.cleared) return t('today.offer.cleared');
-    if (session.kind === 'lift') return loadOf(session.sets);
+    if (session.kind === 'lift') return weightText(topSetOf(session.sets)?.kg ?? 0, units.weight);
     const distance = distanceText(session.run.km, units.distance);
     const isEased = session.run.type !== session.planned.detail.type;
     return isEased ? t('running.step.easy', { distance }) : distance;
   };
   // Missed sessions hold the program back, so a lightened load is set against the one it came from.
-  if (after.kind === 'lift' && !after.cleared && after.reliefs.length > 0 && !before.cleared) {
-    return {
-      label: dotted(dateText(after.date), sessionName(after)),
-      before: loadOf(after.prescribed),
-      after: amount(after),
-    };
-  }
-  return { label, before: amount(before), after: amount(after) };
+  const isLightened =
+    after.kind === 'lift' && after.reliefs.length > 0 && !after.cleared && !before.cleared;
+  const was = isLightened ? { ...after, sets: after.prescribed } : before;
+  const label = dotted(dateText(after.date), sessionName(was));
+  return { label, before: amount(was), after: amount(after) };
 }

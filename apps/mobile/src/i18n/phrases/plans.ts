@@ -12,7 +12,7 @@ import { longRunDayOf, type Choices, type WorkAhead } from '@/domain/running/cha
 import type { Advice, PlanOffer, RunningNow, Situation } from '@/domain/running/choose';
 import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/fit';
 import { METHODS } from '@/domain/running/outline';
-import { RACE_KM } from '@/domain/running/runs';
+import { raceOfLength } from '@/domain/running/runs';
 import { figuresOf } from '@/domain/running/volume';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
@@ -140,6 +140,6 @@ export const workAheadText = ({ runs, km, lifts }: WorkAhead, unit: DistanceUnit
 
 /** "10K", or the distance of a result that was no standard race. */
 export function resultDistanceText(km: number, unit: DistanceUnit): string {
-  const race = RACE_DISTANCES.find((distance) => RACE_KM[distance] === km);
+  const race = raceOfLength(km);
   return race ? raceWords(race) : distanceText(km, unit);
 }

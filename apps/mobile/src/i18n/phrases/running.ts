@@ -1,13 +1,7 @@
-import {
-  RACE_DISTANCES,
-  type RaceDistance,
-  type RunDetail,
-  type RunStep,
-  type Zone,
-} from '@rlt/records';
+import type { RaceDistance, RunDetail, RunStep, Zone } from '@rlt/records';
 
 import type { Paces } from '@/domain/running/paces';
-import { RACE_KM, stepKm, stepsOf, stepZone } from '@/domain/running/runs';
+import { raceOfLength, stepKm, stepsOf, stepZone } from '@/domain/running/runs';
 import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -18,7 +12,7 @@ const isRunWalk = (run: RunDetail): boolean => run.steps?.[0]?.kind === 'runWalk
 const isMarathonPace = (run: RunDetail): boolean => run.type === 'tempo' && run.zone === 3;
 
 const raceIn = ({ type, km }: RunDetail): RaceDistance | undefined =>
-  type === 'race' ? RACE_DISTANCES.find((distance) => RACE_KM[distance] === km) : undefined;
+  type === 'race' ? raceOfLength(km) : undefined;
 
 /** "Tempo run". */
 export function runName(run: RunDetail): string {

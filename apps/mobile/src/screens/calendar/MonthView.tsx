@@ -15,7 +15,7 @@ import { Card, Row, Txt } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
 import { tallyWeek } from '@/domain/review/tally';
 import { isMovable } from '@/domain/schedule/board';
-import { daysOfWeek, mondaysIn, weekPosition } from '@/domain/schedule/overview';
+import { mondaysIn, weekPosition } from '@/domain/schedule/overview';
 import { BY_MONTH } from '@/domain/schedule/pages';
 import { positionText, totalsText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
@@ -23,7 +23,7 @@ import { corner, NO_LAYER, space, themedStyles } from '@/theme';
 
 import { DropMarks } from './drag/DropMarks';
 import { DragScroller } from './drag/DragScroller';
-import { type Choose } from './drag/sessionDrag';
+import type { Choose } from './drag/sessionDrag';
 import type { CalendarParts, PagedView } from './parts';
 
 interface WeekProps extends CalendarParts {
@@ -36,7 +36,7 @@ const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
   const { context, units, drag, monday, month, onOpenDay } = props;
   const styles = useStyles();
   const tally = tallyWeek(context, monday);
-  const days = daysOfWeek(context, monday);
+  const { days } = tally;
   const position = weekPosition(days);
   const dates = days.map(({ date }) => date);
   return (

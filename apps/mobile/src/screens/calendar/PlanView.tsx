@@ -8,7 +8,7 @@ import { useGridRoom } from '@/components/calendar/useGridRoom';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
 import { tallyWeek } from '@/domain/review/tally';
-import { daysOfWeek, mondaysIn, weekPosition } from '@/domain/schedule/overview';
+import { mondaysIn, weekPosition } from '@/domain/schedule/overview';
 import { mondayOf, weekOf, type DateSpan } from '@/domain/time/civil';
 import { positionText, spanText, totalsText } from '@/i18n/phrases/calendar';
 import { space } from '@/theme';
@@ -22,7 +22,7 @@ interface Props extends CalendarParts {
 function PlanWeekCard(props: Props & { monday: CivilDate }): ReactElement {
   const { context, units, monday, onOpenDay, onOpenWeek } = props;
   const tally = tallyWeek(context, monday);
-  const days = daysOfWeek(context, monday);
+  const { days } = tally;
   const title = positionText(weekPosition(days), true);
   const isThisWeek = monday === mondayOf(context.today);
   return (

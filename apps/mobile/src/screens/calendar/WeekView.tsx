@@ -46,7 +46,7 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
   const room = useGridRoom();
   const span = BY_WEEK.spanOf(page);
   const tally = tallyWeek(parts.context, span.from);
-  const days = daysOfWeek(parts.context, span.from);
+  const { days } = tally;
   const position = weekPosition(days);
   const isEmpty = !position && days.every((day) => day.extraLogs.length === 0);
 

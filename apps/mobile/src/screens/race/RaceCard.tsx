@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
 import type { TrainingDay } from '@/domain/day/types';
+import type { Journal } from '@/domain/journal/journal';
 import { hasRaced, recentRace } from '@/domain/running/results';
-import { useDayContext } from '@/hooks/useDay';
 
 import { AfterRace } from './AfterRace';
 import { FinishSheet } from './FinishSheet';
 import { RaceSplits } from './RaceSplits';
 
+interface Props {
+  journal: Journal;
+  day: TrainingDay;
+}
+
 /** Today's card from race day on: the splits, then the result, then the next race. */
-export function RaceCard({ day: { date, position } }: { day: TrainingDay }): ReactElement | null {
-  const { journal } = useDayContext();
+export function RaceCard({ journal, day: { date, position } }: Props): ReactElement | null {
   const [asking, setAsking] = useState(false);
   const hasNext = !!position && position.race.date > date;
   const race = hasNext ? recentRace(journal, date) : position?.race;

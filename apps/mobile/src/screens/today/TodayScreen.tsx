@@ -74,7 +74,7 @@ function DayPlan(): ReactElement {
       <DrawnLater>
         <Column style={guard.style}>
           <Offers context={context} day={day} units={units} onAnswer={guard.raise} />
-          <RaceCard day={day} />
+          <RaceCard journal={journal} day={day} />
           {day.position && <Countdown position={day.position} today={today} />}
           {hasWarning && <RecoveryDetails />}
           {day.sessions.map((session) => (
