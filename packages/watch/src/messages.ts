@@ -28,6 +28,17 @@ const shownSetSchema = liftedSetSchema.extend({
 });
 export type ShownSet = z.infer<typeof shownSetSchema>;
 
+/** What a watch needs in order to step a load: the unit's name, its kg, and a step in that unit. */
+const loadUnitSchema = z.object({
+  name: z.string(),
+  kg: z.number().positive(),
+  step: z.number().positive(),
+});
+export type LoadUnit = z.infer<typeof loadUnitSchema>;
+
+/** The prescription and adjustment that a lift is shown from. Only the phone reads it. */
+const basis = z.string().optional();
+
 const shownLiftSchema = z.object({
   session: uuid,
   title: z.string(),
@@ -35,6 +46,8 @@ const shownLiftSchema = z.object({
   finished: z.boolean(),
   /** The sets still to do, in order. */
   sets: z.array(shownSetSchema),
+  unit: loadUnitSchema.optional(),
+  basis,
 });
 export type ShownLift = z.infer<typeof shownLiftSchema>;
 
@@ -58,9 +71,9 @@ export const briefingSchema = z.object({
 });
 export type Briefing = z.infer<typeof briefingSchema>;
 
-const tapped = { id: uuid, account: uuid, session: uuid, at: moment };
+const tapped = { id: uuid, account: uuid, session: uuid, at: moment, basis };
 
-/** One thing that the athlete did on the watch. */
+/** One thing that the athlete did on the watch, with the basis of the lift that it showed. */
 export const tapSchema = z.discriminatedUnion('kind', [
   z.object({ ...tapped, kind: z.enum(['set', 'skipSet']), set: liftedSetSchema }),
   z.object({ ...tapped, kind: z.enum(['skipRest', 'finish']) }),
@@ -73,3 +86,14 @@ export interface TapReport {
   type: 'taps';
   taps: Tap[];
 }
+
+/** A basis is long, so a report leaves it out of a tap that has the same one as the tap before. */
+export const reportOf = (taps: readonly Tap[]): TapReport => ({
+  v: WATCH_FORMAT,
+  type: 'taps',
+  taps: taps.map((tap, i) => {
+    const before = taps[i - 1];
+    const repeats = before?.session === tap.session && before.basis === tap.basis;
+    return repeats ? { ...tap, basis: undefined } : tap;
+  }),
+});

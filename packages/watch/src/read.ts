@@ -27,8 +27,18 @@ export const readableTaps = z
   .array(z.unknown())
   .transform((taps) => taps.flatMap((tap) => tapSchema.safeParse(tap).data ?? []));
 
+/** Puts back what `reportOf` left out. */
+function withBases(taps: Tap[]): Tap[] {
+  const latest = new Map<string, string | undefined>();
+  return taps.map((tap) => {
+    const basis = tap.basis ?? latest.get(tap.session);
+    latest.set(tap.session, basis);
+    return { ...tap, basis };
+  });
+}
+
 const reportedTaps = z
   .object({ v: z.literal(WATCH_FORMAT), type: z.literal('taps'), taps: readableTaps })
-  .transform((report) => report.taps);
+  .transform((report) => withBases(report.taps));
 
 export const readTaps = (text: unknown): Reading<Tap[]> => read(text, reportedTaps);

@@ -20,7 +20,7 @@ import { deleteAccount, enterAccount, resumeAccount, signOut, useAccount } from 
 import { useClock } from './clock';
 import { followCompanions, startCompanions } from './companions';
 import { saveEdits, useJournalStore } from './journal';
-import { changeLift, completeSet, endLift } from './liftSession';
+import { changeLift, endLift, logTypedSet } from './liftSession';
 import { scheduleRestAlert, setReminder, useReminders } from './reminders';
 import { skipRest, useRestTimer } from './restTimer';
 import { syncNow } from './sync';
@@ -148,6 +148,7 @@ function tapsFor(count: number, kind: 'set' | 'skipSet' = 'set'): Tap[] {
     account: account!,
     session: lift!.session,
     at: Date.now(),
+    basis: lift!.basis,
     set: { index, exercise, reps, kg },
   }));
 }
@@ -228,15 +229,9 @@ describe('the watch', () => {
 
   test('a set that was ticked on both devices is one set', async () => {
     const taps = tapsFor(1);
-    await completeSet(taps[0]!.session, {
-      id: 'phone',
-      index: 0,
-      reps: 5,
-      kg: 20,
-      source: 'manual',
-    });
+    await logTypedSet({ sessionId: taps[0]!.session }, 0, { reps: 4, kg: 20 });
     expect(await report(taps)).toEqual(idsOf(taps));
-    expect(idsOf(logs()[0]!.sets)).toEqual(['phone']);
+    expect(logs()[0]!.sets).toMatchObject([{ reps: 4, kg: 20 }]);
   });
 
   test('sets that arrive the next day belong to the day they were done, and start no rest', async () => {

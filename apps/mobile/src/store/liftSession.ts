@@ -1,57 +1,45 @@
-import type { CivilDate, LiftLog, LoggedSet } from '@rlt/records';
+import type { LiftLog } from '@rlt/records';
+import type { Tap } from '@rlt/watch';
 
+import type { DayContext } from '@/domain/day/types';
 import type { Saved } from '@/domain/journal/journal';
 import {
-  finishLift,
-  freeLift,
-  isLiveAt,
-  liftEdit,
-  nextIndex,
-  startLift,
-  withSet,
-  withSkipped,
-} from '@/domain/logging/liftLog';
-import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
-import { findLift, liftLogAt, type LogTarget } from '@/domain/logging/target';
-import { civilDateOf } from '@/domain/time/civil';
+  applyChange,
+  applySet,
+  type Act,
+  type LiftOutcome,
+  type SetReport,
+} from '@/domain/logging/applySet';
+import { finishLift, withSkipped } from '@/domain/logging/liftLog';
+import type { LogTarget } from '@/domain/logging/target';
+import { applyTap } from '@/domain/watch/applyTap';
 import { newId } from '@/services/device';
-import { afterPaint } from '@/services/lifecycle/afterPaint';
 
 import { dayContext } from './day';
 import { saveEdits, saveWithUndo } from './journal';
-import { skipRest, startRest, useRestTimer } from './restTimer';
+import { endRestBegunBy, skipRest, startRest } from './restTimer';
 
 type Log = Saved<LiftLog>;
+type Rule = (context: DayContext) => LiftOutcome | undefined;
 
-export interface SetReport extends Pick<LoggedSet, 'reps' | 'kg' | 'rpe'> {
-  id: string;
-  /** Which of the prescribed sets it is. */
-  index: number;
-  source: LiftLog['source'];
-  /** When it was done, in ms or ISO 8601. The default is now. */
-  at?: number | string;
-  /** Lets the set be kept even if its session has left the calendar or has changed. */
-  exercise?: string;
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that each rule reads the log that the one before it stored. */
+function carryOut(rule: Rule, at: number, message?: string): Promise<boolean> {
+  const turn = lastTurn.then(async () => {
+    const outcome = rule(dayContext());
+    if (!outcome) return false;
+    const { edits, restSec } = outcome;
+    if (!(await (message ? saveWithUndo(edits, message) : saveEdits(edits)))) return false;
+    if (restSec) startRest(restSec, at);
+    else if (restSec === 0) endRestBegunBy(at);
+    return true;
+  });
+  lastTurn = turn.catch(() => {});
+  return turn;
 }
 
-/** The log that is there, or a new one. Only a lift that is logged as it happens has a start time. */
-function logFor(target: LogTarget, source: LiftLog['source'], at: Date): Log {
-  const context = dayContext();
-  const log = liftLogAt(context.journal, target);
-  if (log) return log;
-  const { session } = findLift(context, target);
-  const doneOn = civilDateOf(at);
-  const plannedOn: CivilDate = session?.date ?? target.date ?? doneOn;
-  const isLive = source === 'watch' || plannedOn >= doneOn;
-  const start = {
-    id: target.logId ?? newId(),
-    date: isLive ? doneOn : plannedOn,
-    source,
-    startedAt: isLive ? at.toISOString() : undefined,
-  };
-  if (session) return startLift(context.journal, session, start);
-  return { ...freeLift(start), plannedSessionId: target.sessionId };
-}
+const actNow = (): Act => ({ id: newId(), at: Date.now() });
 
 /** Saves a change to a lift's log, and starts the log if there is none. A message offers Undo. */
 export function changeLift(
@@ -59,53 +47,29 @@ export function changeLift(
   change: (log: Log) => Log,
   message?: string,
 ): Promise<boolean> {
-  const edits = [liftEdit(change(logFor(target, 'manual', new Date())))];
-  return message ? saveWithUndo(edits, message) : saveEdits(edits);
+  const act = actNow();
+  return carryOut((context) => applyChange(context, target, act, change), act.at, message);
 }
 
-/** Logs one planned set and starts the rest. Gives true once the set is stored. */
-async function logSet(target: LogTarget, report: SetReport): Promise<boolean> {
-  const { id, index, reps, kg, rpe, source } = report;
-  const at = new Date(report.at ?? Date.now());
-  const before = logFor(target, source, at);
-  const planned = before.prescribed?.[index]?.exercise;
-  const exercise = report.exercise ?? planned;
-  if (!exercise) return false;
-  const place = exercise === planned ? index : undefined;
-  const isLive = isLiveAt(before, at);
-  const doneAt = isLive ? at.toISOString() : undefined;
-  const set: LoggedSet = { id, index: place, exercise, reps, kg, rpe, at: doneAt };
-  const withIt = (log: Log): Log => withSet(log, source === 'watch' ? { ...set, source } : set);
-  const store = (): Promise<boolean> => saveEdits([liftEdit(withIt(logFor(target, source, at)))]);
-  const log = withIt(before);
-  // A repeat is written again, so that its answer also waits for the storage.
-  if (log === before || !log.inProgress || !isLive) return store();
-
-  // The rest shows first, and the set is stored first. Its log is read again after the wait,
-  // since the watch may have added to it.
-  const stored = source === 'watch' ? store() : afterPaint().then(store);
-  if (nextIndex(log) === undefined) skipRest();
-  else startRest(restSecAfter(exercise, restLengthsOf(dayContext().journal.User[0])), +at);
-  const { endsAt } = useRestTimer.getState();
-  if (await stored) return true;
-  if (useRestTimer.getState().endsAt === endsAt) skipRest();
-  return false;
+/** Stores one planned set, and then starts the rest. */
+export function logTypedSet(
+  target: LogTarget,
+  index: number,
+  { reps, kg, rpe }: Pick<SetReport, 'reps' | 'kg' | 'rpe'>,
+): Promise<boolean> {
+  const report = { ...actNow(), index, reps, kg, rpe };
+  return carryOut((context) => applySet(context, target, report), report.at);
 }
 
-export const completeSet = (sessionId: string, report: SetReport): Promise<boolean> =>
-  logSet({ sessionId }, report);
+export const saveTap = (tap: Tap): Promise<boolean> =>
+  carryOut((context) => applyTap(context, tap), tap.at);
 
 export const skipSet = (target: LogTarget, index: number): Promise<boolean> =>
   changeLift(target, (log) => withSkipped(log, index));
 
 /** A lift in which no set was done leaves no log. */
 export async function endLift(target: LogTarget): Promise<boolean> {
-  skipRest();
-  return liftLogAt(dayContext().journal, target) ? changeLift(target, finishLift) : true;
+  const ended = await changeLift(target, finishLift);
+  if (ended) skipRest();
+  return ended;
 }
-
-export const logTypedSet = (
-  target: LogTarget,
-  index: number,
-  { reps, kg, rpe }: Pick<SetReport, 'reps' | 'kg' | 'rpe'>,
-): Promise<boolean> => logSet(target, { id: newId(), index, reps, kg, rpe, source: 'manual' });

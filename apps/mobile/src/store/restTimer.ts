@@ -62,6 +62,12 @@ export function skipRest(): void {
   else setRest(IDLE);
 }
 
+/** A late tap must not end a rest that began after it. */
+export function endRestBegunBy(at: number): void {
+  const { endsAt, totalSec } = useRestTimer.getState();
+  if (endsAt !== null && endsAt - totalSec * 1000 <= at) skipRest();
+}
+
 /** A rest that would be over already, after a set that reached the phone late, starts nothing. */
 export function startRest(totalSec: number, from: number): void {
   const endsAt = Math.min(from, Date.now()) + totalSec * 1000;

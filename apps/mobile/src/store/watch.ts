@@ -51,7 +51,7 @@ function brief(evenIfSame = false): void {
       account: userId,
       entitledUntil: entitledUntil(),
       validUntil: localTime(plusDays(context.today, 1), 0).getTime(),
-      lift: lift && shownLift(lift, context.journal.User[0]),
+      lift: lift && shownLift(lift, context.journal),
       restEndsAt,
       stored,
       erase,

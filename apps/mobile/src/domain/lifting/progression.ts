@@ -37,8 +37,10 @@ export function nextStep(standing: Standing, lift: TrackedLift, unit: WeightUnit
 function loadMade(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
   const [target] = deciding;
   if (!target) return null;
+  // They differ only where a change of unit in mid-lift rounded the later ones anew.
+  const askedKg = Math.min(...deciding.map(({ kg }) => kg));
   const loads = done
-    .filter(({ reps, kg }) => reps >= target.reps && kg >= target.kg - SAME_LOAD_KG)
+    .filter(({ reps, kg }) => reps >= target.reps && kg >= askedKg - SAME_LOAD_KG)
     .map(({ kg }) => kg)
     .sort((a, b) => b - a);
   return loads[deciding.length - 1] ?? null;

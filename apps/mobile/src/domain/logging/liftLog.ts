@@ -8,9 +8,10 @@ import {
 
 import type { DayLift } from '../day/types';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
+import { plateLoad } from '../lifting/exercises';
 import { liftLogsOf } from '../lifting/history';
 import { civilDateOf } from '../time/civil';
-import { unitsOf } from '../units/units';
+import { unitsOf, type WeightUnit } from '../units/units';
 
 export interface LogStart extends Pick<LiftLog, 'startedAt'> {
   id: string;
@@ -28,20 +29,42 @@ export const freeLift = ({ source = 'manual', ...start }: LogStart): Saved<LiftL
   neutral: true,
 });
 
-/** Freezes what the day asks for, so that nothing later changes a lift that has begun. */
-export function startLift(journal: Journal, lift: DayLift, start: LogStart): Saved<LiftLog> {
+/** What a log freezes at its start, so that nothing later changes a lift that has begun. */
+export type LiftBasis = Pick<
+  LiftLog,
+  'prescribed' | 'adjustment' | 'neutral' | 'program' | 'taper' | 'unit'
+>;
+
+export function basisOf(journal: Journal, lift: DayLift): LiftBasis {
   const { enrollmentId, detail } = lift.planned;
   return {
-    ...freeLift(start),
-    plannedSessionId: lift.id,
     prescribed: lift.sets.map(({ exactKg: _unrounded, ...set }) => set),
     adjustment: lift.adjustment,
     neutral: lift.neutral,
     program: journal.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
     taper: detail.taper,
     unit: unitsOf(journal.User[0]).weight,
-    inProgress: true,
   };
+}
+
+export const startFrom = (basis: LiftBasis, session: string, start: LogStart): Saved<LiftLog> => ({
+  ...freeLift(start),
+  ...basis,
+  plannedSessionId: session,
+  inProgress: true,
+});
+
+export const startLift = (journal: Journal, lift: DayLift, start: LogStart): Saved<LiftLog> =>
+  startFrom(basisOf(journal, lift), lift.id, start);
+
+/** After a change of unit in mid-lift, the sets still to do are ones that its plates can make. */
+export function inUnit<Log extends LiftLog>(log: Log, unit: WeightUnit): Log {
+  if (!log.inProgress || (log.unit ?? unit) === unit) return log;
+  const open = openIndexes(log);
+  const prescribed = log.prescribed?.map((set, index) =>
+    open.includes(index) ? { ...set, kg: plateLoad(set.kg, unit) } : set,
+  );
+  return { ...log, prescribed, unit };
 }
 
 const LONGEST_LIFT_MS = 6 * 60 * 60 * 1000;

@@ -2,11 +2,19 @@ import type { PrescribedSet } from '@rlt/records';
 
 import { dayOf } from '../day/day';
 import type { DayContext, DayLift } from '../day/types';
-import { nextIndex, openIndexes, suggestedSet } from '../logging/liftLog';
+import { inUnit, nextIndex, openIndexes, suggestedSet } from '../logging/liftLog';
 import { linesOf, type SetLine } from '../logging/lines';
 import { localTime, plusDays } from '../time/civil';
+import type { WeightUnit } from '../units/units';
 
 export type OpenSet = PrescribedSet & Pick<SetLine, 'n' | 'of'> & { index: number };
+
+/** A load that was typed on the phone for a set that is still to do. */
+export interface TypedLoad {
+  session: string;
+  index: number;
+  kg: number;
+}
 
 /** From this hour, a lift that was left open last night gives way to the new day. */
 const OVERTIME_HOUR = 4;
@@ -28,14 +36,18 @@ export function liftForWatch(context: DayContext, now: number): DayLift | undefi
 }
 
 /** The sets still to do, in the order and at the loads that the Lift Logger would offer them. */
-export function openSetsOf(lift: DayLift): OpenSet[] {
+export function openSetsOf(lift: DayLift, unit: WeightUnit, typed?: TypedLoad): OpenSet[] {
   if (lift.status === 'done') return [];
-  const sheet = lift.log ?? { prescribed: lift.sets, sets: [] };
+  const sheet = lift.log ? inUnit(lift.log, unit) : { prescribed: lift.sets, sets: [] };
   const open = openIndexes(sheet);
-  const first = open.indexOf(nextIndex(sheet) ?? 0);
   const lines = linesOf(sheet);
+  const inHand = typed?.session === lift.id && open.includes(typed.index) ? typed : undefined;
+  const first = open.indexOf(inHand?.index ?? nextIndex(sheet) ?? 0);
+  // A typed load carries on to the like sets after it, as it will once its set is done.
+  const planned = sheet.prescribed?.[inHand?.index ?? -1];
+  const ahead = planned ? { ...sheet, sets: [...sheet.sets, { ...planned, ...inHand }] } : sheet;
   return [...open.slice(first), ...open.slice(0, first)].flatMap((index) => {
-    const [set, line] = [suggestedSet(sheet, index), lines[index]];
+    const [set, line] = [suggestedSet(ahead, index), lines[index]];
     return set && line ? { ...set, index, n: line.n, of: line.of } : [];
   });
 }

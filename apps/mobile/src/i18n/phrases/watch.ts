@@ -1,11 +1,12 @@
-import type { User } from '@rlt/records';
 import type { ShownLift } from '@rlt/watch';
 
 import type { DayLift } from '@/domain/day/types';
+import type { Journal } from '@/domain/journal/journal';
 import { isTracked } from '@/domain/lifting/exercises';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
-import { unitsOf } from '@/domain/units/units';
-import { openSetsOf, type OpenSet } from '@/domain/watch/watchLift';
+import { LOAD_STEP, toKg, unitsOf } from '@/domain/units/units';
+import { basisText } from '@/domain/watch/basis';
+import { openSetsOf, type OpenSet, type TypedLoad } from '@/domain/watch/watchLift';
 import { t } from '@/i18n';
 
 import { exerciseName, liftTitle } from './lifting';
@@ -18,13 +19,17 @@ function captionOf({ role, allOut, optional, n, of }: OpenSet, lift: DayLift): s
 }
 
 /** A lift with every word and figure worked out, so that a watch has only to show it. */
-export function shownLift(lift: DayLift, user: User | undefined): ShownLift {
+export function shownLift(lift: DayLift, journal: Journal, typed?: TypedLoad): ShownLift {
+  const [user] = journal.User;
+  const unit = unitsOf(user).weight;
   return {
     session: lift.id,
     title: liftTitle(lift.sets),
     started: lift.status === 'started',
     finished: lift.status === 'done',
-    sets: openSetsOf(lift).map((set) => ({
+    unit: { name: t(`common.unit.${unit}`), kg: toKg(1, unit), step: LOAD_STEP[unit] },
+    basis: basisText(journal, lift),
+    sets: openSetsOf(lift, unit, typed).map((set) => ({
       index: set.index,
       exercise: set.exercise,
       reps: set.reps,
@@ -34,7 +39,7 @@ export function shownLift(lift: DayLift, user: User | undefined): ShownLift {
       load:
         set.kg === 0 && !isTracked(set.exercise)
           ? t('companions.watch.bodyweight')
-          : weightText(set.kg, unitsOf(user).weight),
+          : weightText(set.kg, unit),
       restSec: restSecAfter(set.exercise, restLengthsOf(user)),
     })),
   };

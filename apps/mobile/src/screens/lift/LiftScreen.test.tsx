@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { LiftLog } from '@rlt/records';
+import { derivedId, type LiftLog } from '@rlt/records';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { Lifter, START } from '@/domain/lifting/testing/lifter';
 import { useClock } from '@/store/clock';
 import { useJournalStore } from '@/store/journal';
-import { completeSet, endLift } from '@/store/liftSession';
+import { endLift, saveTap } from '@/store/liftSession';
 import { followRestTimer, useRestTimer } from '@/store/restTimer';
 import { useToast } from '@/store/toast';
 
@@ -157,13 +157,22 @@ it('lets a lift that was left open days ago be filled in, with no rest and no ru
 describe('a set from the watch', () => {
   const send = (id: string, index: number, time: string, exercise = 'squat', session = sessionId) =>
     act(() =>
-      completeSet(session, { id, index, reps: 5, kg: 50, source: 'watch', at: at(time), exercise }),
+      saveTap({
+        id: derivedId(id),
+        kind: 'set',
+        account: '',
+        session,
+        at: at(time),
+        set: { index, exercise, reps: 5, kg: 50 },
+      }),
     );
 
   it('is logged once, and its rest runs from when it was done', async () => {
     await send('a', 0, '09:59:00');
     await send('a', 0, '09:59:00');
-    expect(logs()).toMatchObject([{ source: 'watch', sets: [{ id: 'a', source: 'watch' }] }]);
+    expect(logs()).toMatchObject([
+      { source: 'watch', sets: [{ id: derivedId('a'), source: 'watch' }] },
+    ]);
     expect(screen.getByText('2:00')).toBeOnTheScreen();
   });
 
@@ -171,7 +180,7 @@ describe('a set from the watch', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Complete set' }));
     await send('a', 1, '09:59:59');
     await pass();
-    expect(logs()).toMatchObject([{ sets: [{ id: 'a', index: 1 }, { index: 0 }] }]);
+    expect(logs()).toMatchObject([{ sets: [{ index: 0 }, { id: derivedId('a'), index: 1 }] }]);
   });
 
   it('is kept when it comes after midnight, or after the lift was finished', async () => {
@@ -188,6 +197,8 @@ describe('a set from the watch', () => {
     const gone = '00000000-0000-4000-8000-000000000000';
     await send('a', 3, '09:59:00', 'bench', gone);
     await send('b', 4, '09:59:30', 'bench', gone);
-    expect(logs()).toMatchObject([{ neutral: true, sets: [{ exercise: 'bench' }, { id: 'b' }] }]);
+    expect(logs()).toMatchObject([
+      { neutral: true, sets: [{ exercise: 'bench' }, { id: derivedId('b') }] },
+    ]);
   });
 });

@@ -1,0 +1,90 @@
+import type { LiftLog, PrescribedSet } from '@rlt/records';
+import type { Tap } from '@rlt/watch';
+
+import type { DayContext, DayLift } from '../day/types';
+import type { Saved } from '../journal/journal';
+import { addSet, type LiftOutcome } from '../logging/applySet';
+import {
+  basisOf,
+  finishLift,
+  freeLift,
+  inUnit,
+  liftEdit,
+  startFrom,
+  withSkipped,
+  type LiftBasis,
+} from '../logging/liftLog';
+import { findLift, liftLogAt } from '../logging/target';
+import { civilDateOf } from '../time/civil';
+import { readBasis } from './basis';
+
+type SetTap = Extract<Tap, { set: unknown }>;
+
+/** For a tap with no basis: a load from before the day was eased shows that it began before. */
+function likelyLift(lift: DayLift, { index, kg }: SetTap['set']): DayLift {
+  const beganUneased =
+    lift.adjustment === 'eased' && lift.sets[index]?.kg !== kg && lift.prescribed[index]?.kg === kg;
+  if (!beganUneased) return lift;
+  return { ...lift, sets: lift.prescribed, adjustment: 'none', neutral: lift.reliefs.length > 0 };
+}
+
+/** A lift begins as the watch showed it, whatever the phone has learnt since. */
+function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Saved<LiftLog> {
+  const moment = new Date(tap.at);
+  const start = {
+    id: tap.id,
+    source: 'watch' as const,
+    date: civilDateOf(moment),
+    startedAt: moment.toISOString(),
+  };
+  const lift = shown ? undefined : findLift(context, { sessionId: tap.session }).session;
+  const basis = lift ? basisOf(context.journal, likelyLift(lift, tap.set)) : shown;
+  if (basis) return startFrom(basis, tap.session, start);
+  return { ...freeLift(start), plannedSessionId: tap.session };
+}
+
+/** The log may have begun from another basis, in which the second work set is on another row. */
+function sameRow(
+  { prescribed = [] }: LiftLog,
+  shown: PrescribedSet[],
+  index: number,
+): number | undefined {
+  const set = shown[index];
+  const likeRows = (sets: PrescribedSet[]): number[] =>
+    sets.flatMap(({ exercise, role, optional }, row) =>
+      exercise === set?.exercise && role === set.role && !optional === !set.optional ? row : [],
+    );
+  return likeRows(prescribed)[likeRows(shown).indexOf(index)];
+}
+
+/** For a tap with no basis: a green day's extra set may have moved its row by one. */
+function likelyRow(
+  { prescribed = [], sets }: LiftLog,
+  { index, exercise, kg }: SetTap['set'],
+): number | undefined {
+  const rows = [index, index + 1, index - 1].filter(
+    (row) =>
+      prescribed[row]?.exercise === exercise &&
+      !sets.some((set) => set.index === row && set.source === 'watch'),
+  );
+  return rows.find((row) => prescribed[row]?.kg === kg) ?? rows[0];
+}
+
+/** What one tap does to the logs. Applied again, it does nothing more. */
+export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
+  const begun = liftLogAt(context.journal, { sessionId: tap.session });
+  if (!('set' in tap)) {
+    const finishes = tap.kind === 'finish' && begun?.inProgress;
+    return { edits: finishes ? [liftEdit(finishLift(begun))] : [], restSec: 0 };
+  }
+  const shown = readBasis(tap.basis);
+  const found = begun ?? startedBy(context, tap, shown);
+  const log = shown?.unit ? inUnit(found, shown.unit) : found;
+  const index = shown?.prescribed
+    ? sameRow(log, shown.prescribed, tap.set.index)
+    : likelyRow(log, tap.set);
+  if (tap.kind === 'set') {
+    return addSet(context, log, { ...tap.set, index, id: tap.id, source: 'watch' }, tap.at);
+  }
+  return { edits: index === undefined ? [] : [liftEdit(withSkipped(log, index))] };
+}
