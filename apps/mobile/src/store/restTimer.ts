@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { allowedRestSec } from '@/domain/logging/rest';
 import { recordError } from '@/services/crash';
 import { isForeground, onForeground } from '@/services/lifecycle';
-import { afterPaint } from '@/services/lifecycle/afterPaint';
 import { soundRestOver } from '@/services/workout';
 
 import { readLocal, writeLocal } from './local';
@@ -53,7 +52,7 @@ function keepRest(): Promise<void> {
 
 function setRest(rest: RestState): void {
   useRestTimer.setState(rest);
-  afterPaint().then(keepRest).catch(recordError);
+  keepRest().catch(recordError);
   watchClock();
 }
 

@@ -52,6 +52,8 @@ export class JournalView {
   }
 
   setSaving(edits: readonly RecordRef[], saving: boolean): void {
+    // No screen may say that training is done before it is stored.
+    if (edits.some(({ type }) => type === 'SessionLog')) return;
     if (saving) this.saving.add(edits);
     else this.saving.delete(edits);
     edits.forEach(({ type }) => this.changed.add(type));

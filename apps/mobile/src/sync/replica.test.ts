@@ -25,12 +25,13 @@ const logs = (phone: TestPhone) => phone.account.replica.journal.SessionLog;
 const thisMonth = (): string => daysFromNow(0).slice(0, 7);
 
 describe('a save', () => {
-  it('shows at once, and changes no object once it is stored and synced', async () => {
+  it('of a log shows only once it is stored, and changes no object once it is synced', async () => {
     const { phone } = await server.signUp();
     const saved = phone.account.save([runEdit(8)]);
+    expect(phone.account.replica.journal.SessionLog).toEqual([]);
+    await saved;
     const { journal } = phone.account.replica;
     expect(journal.SessionLog).toMatchObject([{ run: { km: 8 } }]);
-    await saved;
     await phone.sync();
     expect(phone.account.replica.journal).toBe(journal);
   });

@@ -65,7 +65,7 @@ function likelyRow(
   const rows = [index, index + 1, index - 1].filter(
     (row) =>
       prescribed[row]?.exercise === exercise &&
-      !sets.some((set) => set.index === row && set.source === 'watch'),
+      !sets.some((set) => set.index === row && (row !== index || set.source === 'watch')),
   );
   return rows.find((row) => prescribed[row]?.kg === kg) ?? rows[0];
 }

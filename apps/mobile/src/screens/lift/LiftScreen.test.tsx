@@ -133,6 +133,23 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
   expect(useToast.getState().toast).toBeNull();
 });
 
+it('shows no set, skip or rest until it is stored', async () => {
+  const write = jest.mocked(AsyncStorage.multiSet);
+  for (const name of ['Skip set', 'Complete set']) {
+    const before = logs();
+    let release = () => {};
+    const held = new Promise<void>((resolve) => (release = resolve));
+    write.mockImplementationOnce(async (pairs) => held.then(() => AsyncStorage.multiSet(pairs)));
+    await press(name);
+    await pass(500);
+    expect([logs(), useRestTimer.getState().endsAt]).toEqual([before, null]);
+    release();
+    await pass(500);
+    expect(logs()).not.toEqual(before);
+  }
+  expect(screen.getByText('3:00')).toBeOnTheScreen();
+});
+
 it('stores a set and its alert though the app leaves before the next frame', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Complete set' }));
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, call]) => call);
