@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { markBefore } from '@/data/storage/head';
 import { EMPTY_JOURNAL, type Edit, type Journal } from '@/domain/journal/journal';
+import { onEveryCopy } from '@/domain/schedule/timeline';
 import type { DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
@@ -31,7 +32,10 @@ async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | u
     hideToast();
   }
   try {
-    return await thisDevice.state.account?.save(edits, derived);
+    return await thisDevice.state.account?.save(
+      onEveryCopy(useJournalStore.getState().journal, edits),
+      derived,
+    );
   } catch (error) {
     recordError(error);
     const invalid = error instanceof InvalidEditError;

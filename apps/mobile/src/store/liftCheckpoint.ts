@@ -27,7 +27,7 @@ interface Cached {
 
 const KEY = 'liftCheckpoint';
 /** Raise it when the fold's rules or its shape change. */
-const VERSION = 2;
+const VERSION = 3;
 
 export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
 
@@ -54,12 +54,14 @@ export function followLiftCheckpoint(): () => void {
       return useLiftCheckpoint.setState({ checkpoint: cached.checkpoint, ready: true });
     }
     try {
-      const logs = await readHistory('SessionLog', {
-        from: '0001-01-01',
-        to: plusDays(before, -1),
-      });
+      const span = { from: '0001-01-01', to: plusDays(before, -1) };
+      const [logs, PlannedSession] = await Promise.all([
+        readHistory('SessionLog', span),
+        readHistory('PlannedSession', span),
+      ]);
       if (mark !== wanted) return;
-      const checkpoint = checkpointOf(useJournalStore.getState().journal, logs, before);
+      const journal = { ...useJournalStore.getState().journal, PlannedSession };
+      const checkpoint = checkpointOf(journal, logs, before);
       useLiftCheckpoint.setState({ checkpoint, ready: true });
       await writeLocal(KEY, { mark, checkpoint } satisfies Cached);
     } catch (error) {

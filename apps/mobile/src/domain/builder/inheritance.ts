@@ -6,11 +6,11 @@ import { weeklyLifts } from '../lifting/rotation';
 import { restedOn } from '../running/fit';
 import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
-import { runWork, type Placed } from '../schedule/placed';
-import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
+import { plannedDate, runWork, type Placed } from '../schedule/placed';
+import { calendarOf, currentEnrollment, logsOf, raceOf } from '../schedule/timeline';
 import { plusDays, weekdayOf } from '../time/civil';
 import { WEEK } from './daySets';
-import { plannedDate, type Surroundings } from './remainder';
+import type { Surroundings } from './remainder';
 
 /** What a rebuild takes over from the calendar that it replaces. */
 export interface Inheritance extends Surroundings {
@@ -50,7 +50,7 @@ export function isNewDayOff(
 export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild): Inheritance {
   const since = plusDays(today, -WEEK - 1);
   const calendar = calendarOf(journal).filter((session) => session.date >= since);
-  const logs = journal.SessionLog.filter((log) => log.date >= since);
+  const logs = logsOf(journal).filter((log) => log.date >= since);
   const logged = new Set(logs.map((log) => log.plannedSessionId));
   const planned = new Set<unknown>(calendar.map((session) => session.id));
 

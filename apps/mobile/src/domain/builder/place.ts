@@ -1,11 +1,11 @@
 import type { CivilDate } from '@rlt/records';
 
 import { isKeySession } from '../schedule/conflicts';
-import { roleOf, runWork, type Placed } from '../schedule/placed';
+import { plannedDate, roleOf, runWork, type Placed } from '../schedule/placed';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
 import { fill, runEasy, shapeOf, type Block } from './block';
 import { chainLayouts } from './chain';
-import { partOf, plannedDate, type Surroundings } from './remainder';
+import { partOf, type Surroundings } from './remainder';
 import { KEY_EDGE, LEGS_EDGE } from './search';
 
 interface PlaceInput extends Surroundings {

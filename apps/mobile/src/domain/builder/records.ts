@@ -2,8 +2,7 @@ import { derivedId, idsUnder, type Enrollment, type PlannedSession, type Race } 
 
 import { choose } from '../day/choices';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
-import { isHardRun, roleOf, type Placed } from '../schedule/placed';
-import { plannedDate } from './remainder';
+import { isHardRun, plannedDate, roleOf, type Placed } from '../schedule/placed';
 
 /** A race that changes its day or distance is a new record: the old plan still counts down to its own. */
 export function raceToSave(journal: Journal, race: Saved<Race>): Saved<Race> {

@@ -1,7 +1,5 @@
-import type { CivilDate } from '@rlt/records';
-
 import { isKeySession } from '../schedule/conflicts';
-import { isRace, roleOf, type Placed, type Work } from '../schedule/placed';
+import { isRace, plannedDate, roleOf, type Placed, type Work } from '../schedule/placed';
 import { daysBetween } from '../time/civil';
 import { byKind, fill, kindOf, shapeOf, type Block } from './block';
 import { usualLayout } from './chain';
@@ -15,8 +13,6 @@ export interface Surroundings {
   /** Those of them that are done or kept, and so take the place of one of the week's. */
   counted: readonly Placed[];
 }
-
-export const plannedDate = (session: Placed): CivilDate => session.movedFrom ?? session.date;
 
 /** The sessions of a block that are left once `counted` has taken its share. */
 function stillOwed(usual: readonly Placed[], counted: readonly Placed[]): Placed[] {

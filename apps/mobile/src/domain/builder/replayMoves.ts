@@ -2,9 +2,8 @@ import type { CivilDate } from '@rlt/records';
 
 import { conflictsIn } from '../schedule/conflicts';
 import { dayProblem } from '../schedule/dayProblem';
-import { roleOf, type Placed } from '../schedule/placed';
+import { plannedDate, roleOf, type Placed } from '../schedule/placed';
 import { isWithin, weekOf } from '../time/civil';
-import { plannedDate } from './remainder';
 
 interface ReplayInput {
   /** The moved sessions of the old calendar, and the whole of that calendar. */

@@ -4,7 +4,7 @@ import type { Journal, Saved } from '../journal/journal';
 import { memoizeLast } from '../journal/memoize';
 import { prescribeLifts, type LiftPrescription } from '../lifting/prescribe';
 import { groupByDate } from '../schedule/placed';
-import { calendarOf } from '../schedule/timeline';
+import { calendarOf, logsOf } from '../schedule/timeline';
 import { clearedBy } from './circumstances';
 import { disruptionOn } from './disruption';
 import type { DayContext, TrainingDay } from './types';
@@ -22,7 +22,7 @@ interface Lookups {
 const sessionsByDate = memoizeLast(groupByDate<Saved<PlannedSession>>);
 const choicesByDate = memoizeLast(groupByDate<SessionChoice>);
 
-// Sorted, so that of two logs for one session every phone pairs the same one with it.
+// Sorted, so that every phone lists a day's logs in the same order.
 const logsByDate = memoizeLast((logs: Journal['SessionLog']) =>
   groupByDate([...logs].sort((a, b) => (a.id < b.id ? -1 : 1))),
 );
@@ -30,7 +30,7 @@ const logsByDate = memoizeLast((logs: Journal['SessionLog']) =>
 function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
   const calendar = calendarOf(journal);
   const sessions = sessionsByDate(calendar);
-  const logs = logsByDate(journal.SessionLog);
+  const logs = logsByDate(logsOf(journal));
   const choices = choicesByDate(journal.SessionChoice);
   const choiceFor: Lookups['choiceFor'] = ({ id, date }) =>
     choices.get(date)?.find((choice) => choice.plannedSessionId === id);

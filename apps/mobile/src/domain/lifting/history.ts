@@ -12,18 +12,12 @@ export type LiftEvent = { date: CivilDate } & ({ log: Saved<LiftLog> } | { max: 
 
 const startOrder = (log: Saved<LiftLog>): string => `${log.date}|${log.startedAt ?? ''}|${log.id}`;
 
-/** Lift logs, oldest first. A session that two phones both logged counts once, by its fuller log. */
-export function liftLogsOf(logs: Journal['SessionLog']): Saved<LiftLog>[] {
-  const bySession = new Map<string, Saved<LiftLog>>();
-  for (const log of logs) {
-    if (log.kind !== 'lift' || log.sets.length === 0) continue;
-    const key = log.plannedSessionId ?? log.id;
-    const other = bySession.get(key);
-    const lead = other ? log.sets.length - other.sets.length || (log.id < other.id ? 1 : -1) : 1;
-    if (lead > 0) bySession.set(key, log);
-  }
-  return [...bySession.values()].sort((a, b) => (startOrder(a) < startOrder(b) ? -1 : 1));
-}
+/** The lifts among the logs that count, oldest first. */
+export const liftLogsOf = (logs: Journal['SessionLog']): Saved<LiftLog>[] =>
+  logs
+    .filter((log) => log.kind === 'lift')
+    .filter((log) => log.sets.length > 0)
+    .sort((a, b) => (startOrder(a) < startOrder(b) ? -1 : 1));
 
 /** Logs and edits in the order in which they happened. */
 export function eventsOf(logs: Saved<LiftLog>[], maxes: Journal['TrainingMax']): LiftEvent[] {

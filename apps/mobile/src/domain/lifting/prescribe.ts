@@ -1,7 +1,7 @@
 import type { CivilDate, LiftProgramId, PlannedLift, PrescribedSet } from '@rlt/records';
 
 import type { Journal, Saved } from '../journal/journal';
-import { calendarOf, currentEnrollment } from '../schedule/timeline';
+import { calendarOf, currentEnrollment, logsOf } from '../schedule/timeline';
 import { unitsOf, type WeightUnit } from '../units/units';
 import type { LiftCheckpoint } from './checkpoint';
 import { isTracked } from './exercises';
@@ -70,7 +70,7 @@ export function prescribeLifts(
   const programOf = (session: PlannedLift): LiftProgramId =>
     programs.get(session.enrollmentId) ?? usual;
 
-  const logs = liftLogsOf(journal.SessionLog);
+  const logs = liftLogsOf(logsOf(journal));
   const events = eventsOf(logs, journal.TrainingMax).filter(
     (event) => !('log' in event && isUnderWay(event.log, today)),
   );

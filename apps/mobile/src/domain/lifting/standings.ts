@@ -1,7 +1,7 @@
 import { MAIN_LIFTS, TRACKED_LIFTS, type CivilDate, type TrainingMax } from '@rlt/records';
 
 import type { Edit, Journal } from '../journal/journal';
-import { currentEnrollment } from '../schedule/timeline';
+import { currentEnrollment, logsOf } from '../schedule/timeline';
 import { daysBetween } from '../time/civil';
 import { unitsOf } from '../units/units';
 import type { LiftCheckpoint } from './checkpoint';
@@ -21,7 +21,7 @@ export function standingsOf(
   if (!program) return [];
   const unit = unitsOf(journal.User[0]).weight;
   const defaults = { enrollments: journal.Enrollment, unit };
-  const reached = eventsOf(liftLogsOf(journal.SessionLog), journal.TrainingMax)
+  const reached = eventsOf(liftLogsOf(logsOf(journal)), journal.TrainingMax)
     .filter((event) => event.date >= (checkpoint?.before ?? ''))
     .filter((event) => !('log' in event && isUnderWay(event.log, today)))
     .reduce(
@@ -41,7 +41,7 @@ export function changeMax(journal: Journal, today: CivilDate, change: MaxChange)
   const orders = journal.TrainingMax.filter((max) => max.since === today).map(
     (max) => max.order ?? 0,
   );
-  const lastLog = liftLogsOf(journal.SessionLog.filter((log) => log.date === today)).at(-1);
+  const lastLog = liftLogsOf(logsOf(journal).filter((log) => log.date === today)).at(-1);
   const max: TrainingMax = {
     exercise,
     program,

@@ -9,6 +9,7 @@ import {
 import { daySessionOf } from '../day/day';
 import type { DayContext, DayLift, DayRun, DaySession } from '../day/types';
 import type { Journal, Saved } from '../journal/journal';
+import { countedLog } from '../schedule/timeline';
 
 export const EARLIEST_LOG = '2000-01-01';
 
@@ -24,13 +25,8 @@ interface Found<Session, Log> {
   log?: Saved<Log>;
 }
 
-/** Of two logs for one session it takes the one with the lower id, as the day does. */
-function logAt({ SessionLog: logs }: Journal, target: LogTarget): Saved<SessionLog> | undefined {
-  const own = logs.filter((log) => !!target.sessionId && log.plannedSessionId === target.sessionId);
-  return (
-    logs.find((log) => log.id === target.logId) ?? own.sort((a, b) => (a.id < b.id ? -1 : 1))[0]
-  );
-}
+const logAt = (journal: Journal, target: LogTarget): Saved<SessionLog> | undefined =>
+  countedLog(journal, target.logId) ?? countedLog(journal, target.sessionId);
 
 /** Cheaper than `findLift`, since it works out no day. */
 export function liftLogAt(journal: Journal, target: LogTarget): Saved<LiftLog> | undefined {

@@ -4,6 +4,7 @@ import { lastRampDay, rampDays } from '../day/disruption';
 import type { DayContext } from '../day/types';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { isRace } from '../schedule/placed';
+import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays, type DateSpan } from '../time/civil';
 import { previewOf, sessionsIn, withEdits, type Shift } from './preview';
 
@@ -70,9 +71,9 @@ const reachOf = (absence: Absence): DateSpan => ({
 export function saveAbsence(journal: Journal, absence: Saved<Absence>): Edit[] {
   const earlier = journal.Absence.find(({ id }) => id === absence.id);
   const reach = reachOf(absence);
-  const logged = journal.SessionLog.filter((log) => isWithin(log.date, reach)).flatMap(
-    (log) => log.plannedSessionId ?? [],
-  );
+  const logged = logsOf(journal)
+    .filter((log) => isWithin(log.date, reach))
+    .flatMap((log) => log.plannedSessionId ?? []);
   const spared = earlier ? earlier.spared : logged;
   return [put('Absence', { ...earlier, ...absence, spared, rampEnd: undefined })];
 }

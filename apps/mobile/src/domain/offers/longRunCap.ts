@@ -4,7 +4,7 @@ import { isOpen } from '../day/choices';
 import { daySessionOf } from '../day/day';
 import type { DayContext, DayRun } from '../day/types';
 import type { Journal } from '../journal/journal';
-import { calendarOf } from '../schedule/timeline';
+import { calendarOf, logsOf } from '../schedule/timeline';
 import { isWithin, plusDays, type DateSpan } from '../time/civil';
 import { fromKm, toKm, unitsOf } from '../units/units';
 
@@ -31,7 +31,7 @@ export interface LongRunCap {
 }
 
 const kmRun = (journal: Journal, span: DateSpan): number[] =>
-  journal.SessionLog.flatMap((log) =>
+  logsOf(journal).flatMap((log) =>
     log.kind === 'run' && isWithin(log.date, span) ? log.run.km : [],
   );
 

@@ -6,6 +6,7 @@ import type { DayContext } from '../day/types';
 import type { Edit } from '../journal/journal';
 import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/placed';
+import { logsOf } from '../schedule/timeline';
 import { datesIn, mondayOf, plusDays } from '../time/civil';
 import { betterDay } from './betterDay';
 import { longRunCap, trainingGap } from './longRunCap';
@@ -19,7 +20,8 @@ const OFFER_DAYS = 7;
 
 function unfinishedOffers({ journal, today }: DayContext): Offer[] {
   const since = plusDays(today, -OFFER_DAYS);
-  return journal.SessionLog.filter((log) => log.kind === 'lift')
+  return logsOf(journal)
+    .filter((log) => log.kind === 'lift')
     .filter((log) => log.inProgress && log.date < today && log.date > since)
     .map((log) => ({ kind: 'unfinishedLift', key: `unfinished ${log.id}`, log, remedies: [] }));
 }

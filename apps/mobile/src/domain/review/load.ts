@@ -2,6 +2,7 @@ import type { CivilDate, SessionLog } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { MINUTES_PER_SET } from '../nutrition/targets';
+import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
 
 const EARLIER_WEEKS = 4;
@@ -49,7 +50,7 @@ const totalOf = ({ run, lift }: WeekLoad): number => run + lift;
 
 /** A week that is under way is compared with the same weekdays of the weeks before it. */
 export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate): LoadReview {
-  const logs = journal.SessionLog;
+  const logs = logsOf(journal);
   const earlier = Array.from({ length: EARLIER_WEEKS }, (_, index) =>
     plusDays(monday, (index - EARLIER_WEEKS) * 7),
   );

@@ -2,6 +2,7 @@ import { MAIN_LIFTS, type CivilDate, type LiftLog, type MainLift } from '@rlt/re
 
 import type { Journal } from '../journal/journal';
 import { estimateOneRepMax } from '../lifting/maxes';
+import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
 
 export const TREND_WEEKS = 12;
@@ -39,7 +40,8 @@ function changeOf(recent: number | null, earlier: number | null): StrengthTrend[
 /** The twelve weeks that end with the week of `monday`. */
 export function strengthTrends(journal: Journal, monday: CivilDate): StrengthTrend[] {
   const span = { from: plusDays(monday, -7 * (TREND_WEEKS - 1)), to: plusDays(monday, 6) };
-  const logs = journal.SessionLog.filter((log) => log.kind === 'lift')
+  const logs = logsOf(journal)
+    .filter((log) => log.kind === 'lift')
     .filter((log) => isWithin(log.date, span))
     .map((log) => ({ log, week: Math.floor(daysBetween(span.from, log.date) / 7) }));
 

@@ -2,7 +2,7 @@ import { derivedId, type CivilDate, type Race, type RaceResult, type RunLog } fr
 
 import { put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { isRace } from '../schedule/placed';
-import { calendarOf, raceOf } from '../schedule/timeline';
+import { calendarOf, countedLog, raceOf } from '../schedule/timeline';
 import { isWithin, plusDays } from '../time/civil';
 import { RACE_KM, raceOfLength } from './runs';
 import { isFinishTime } from './target';
@@ -19,9 +19,8 @@ const raceSessionOn = (journal: Journal, date: CivilDate): { id: string } | unde
   calendarOf(journal).find((session) => isRace(session) && session.date === date);
 
 function raceLog(journal: Journal, race: Race): Saved<RunLog> | undefined {
-  const id = raceSessionOn(journal, race.date)?.id;
-  const log = id && journal.SessionLog.find((one) => one.plannedSessionId === id);
-  return log && log.kind === 'run' ? log : undefined;
+  const log = countedLog(journal, raceSessionOn(journal, race.date)?.id);
+  return log?.kind === 'run' ? log : undefined;
 }
 
 /** The time in the race's run log, if it has one. */

@@ -2,7 +2,7 @@ import type { CivilDate } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { isRace } from '../schedule/placed';
-import { calendarOf } from '../schedule/timeline';
+import { calendarOf, logsOf } from '../schedule/timeline';
 import { daysBetween } from '../time/civil';
 
 export interface WeekVolume {
@@ -27,7 +27,7 @@ export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number
     if (session.detail.type === 'race') races.add(session.id);
     else add(session.date, 'plannedKm', session.detail.km);
   }
-  for (const log of journal.SessionLog) {
+  for (const log of logsOf(journal)) {
     if (log.kind === 'run' && !races.has(log.plannedSessionId)) add(log.date, 'runKm', log.run.km);
   }
   return volumes;

@@ -5,7 +5,7 @@ import { memoizeLast } from '../journal/memoize';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
 import { groupByDate, isRace } from './placed';
-import { calendarOf, currentEnrollment, raceOf } from './timeline';
+import { calendarOf, currentEnrollment, logsOf, raceOf } from './timeline';
 
 export type Session = Saved<PlannedSession>;
 
@@ -36,8 +36,8 @@ export const boardOf = memoizeLast((journal: Journal, today: CivilDate): Board |
   const calendar = calendarOf(journal);
   const byId = new Map(calendar.map((session) => [session.id, session]));
   const byDay = groupByDate(calendar);
-  const logged = new Set(journal.SessionLog.map((log) => log.plannedSessionId));
-  const logDays = new Set(journal.SessionLog.map((log) => log.date));
+  const logged = new Set(logsOf(journal).map((log) => log.plannedSessionId));
+  const logDays = new Set(logsOf(journal).map((log) => log.date));
   const builds = new Map(journal.Enrollment.map((one) => [one.id, one]));
   const isForRace = (session: Session): boolean =>
     builds.get(session.enrollmentId)?.raceId === race.id;

@@ -18,6 +18,8 @@ export type Work = RunWork | LiftWork;
 /** All that the placing rules need to know of a session. Every PlannedSession is one. */
 export type Placed = Work & { date: CivilDate; movedFrom?: CivilDate };
 
+export const plannedDate = (session: Placed): CivilDate => session.movedFrom ?? session.date;
+
 export const runWork = (detail: RunDetail): RunWork => ({ kind: 'run', detail, lowerBody: false });
 
 export const isRace = (work: Work): boolean => work.kind === 'run' && work.detail.type === 'race';

@@ -1,8 +1,8 @@
-import type { CivilDate, Enrollment, PlannedSession, Race } from '@rlt/records';
+import type { CivilDate, Enrollment, PlannedSession, Race, SessionLog } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import { drop, type Edit, type Journal, type Saved } from '../journal/journal';
 import { memoizeLast } from '../journal/memoize';
-import { byDate } from '../time/civil';
+import { pairLogs, type Pairing } from './pairing';
 
 const buildOrder = (enrollment: Saved<Enrollment>): string =>
   `${enrollment.builtAt ?? enrollment.startDate}|${enrollment.id}`;
@@ -27,27 +27,42 @@ export function raceOf(journal: Journal, enrollment?: Enrollment): Saved<Race> |
   return journal.Race.find((race) => race.id === enrollment?.raceId);
 }
 
-const liveSessions = memoizeLast(
+const paired = memoizeLast(
   (
     sessions: Journal['PlannedSession'],
     enrollments: Journal['Enrollment'],
     logs: Journal['SessionLog'],
-  ): readonly Saved<PlannedSession>[] => {
-    const loggedOn = new Map(logs.map((log) => [log.plannedSessionId, log.date]));
-    return sessions
-      .flatMap((session) => {
-        const date = loggedOn.get(session.id);
-        if (date) return date === session.date ? session : { ...session, date };
-        return enrollmentOn(enrollments, session.date)?.id === session.enrollmentId ? session : [];
-      })
-      .sort((a, b) => byDate(a, b) || (a.kind === b.kind ? 0 : a.kind === 'run' ? -1 : 1));
-  },
+  ) => pairLogs(sessions, logs, (date) => enrollmentOn(enrollments, date)?.id),
 );
+
+const pairingOf = (journal: Journal): Pairing =>
+  paired(journal.PlannedSession, journal.Enrollment, journal.SessionLog);
 
 /**
  * The calendar, oldest first and runs before lifts. It leaves out sessions that a later build
  * replaced. A session with a log always stays, on the log's day, whatever a stale move says.
  */
-export function calendarOf(journal: Journal): readonly Saved<PlannedSession>[] {
-  return liveSessions(journal.PlannedSession, journal.Enrollment, journal.SessionLog);
+export const calendarOf = (journal: Journal): readonly Saved<PlannedSession>[] =>
+  pairingOf(journal).calendar;
+
+/**
+ * The logs that count, one for each session, each naming its session in the calendar. Read these,
+ * never `journal.SessionLog`, which holds every phone's copy.
+ */
+export const logsOf = (journal: Journal): Journal['SessionLog'] => pairingOf(journal).logs;
+
+/** The log that counts, by the id of a log or a planned session, also one that it has absorbed. */
+export const countedLog = (journal: Journal, id = ''): Saved<SessionLog> | undefined =>
+  pairingOf(journal).logAt.get(id);
+
+/** Repeats each edit of a log on its other copies, so that none of them shows again afterwards. */
+export function onEveryCopy(journal: Journal, edits: readonly Edit[]): Edit[] {
+  return edits.flatMap((edit) => {
+    const log = edit.type === 'SessionLog' && countedLog(journal, edit.id);
+    const ids = (log && pairingOf(journal).copyIds.get(log)) || [];
+    const others = ids.filter((id) => !edits.some((other) => other.id === id));
+    // Copies of a run that no longer name a session would each count.
+    const isUntied = edit.type === 'SessionLog' && !edit.data?.plannedSessionId;
+    return [edit, ...others.map((id) => (isUntied ? drop('SessionLog', id) : { ...edit, id }))];
+  });
 }

@@ -6,6 +6,7 @@ import type { DayContext } from '@/domain/day/types';
 import { lastTime } from '@/domain/logging/liftLog';
 import type { SetLine } from '@/domain/logging/lines';
 import { findLift, type LogTarget } from '@/domain/logging/target';
+import { logsOf } from '@/domain/schedule/timeline';
 import { useUnits } from '@/hooks/useAthlete';
 
 interface Props {
@@ -20,7 +21,7 @@ export function CurrentSet({ context, target, line, date }: Props): ReactElement
   return (
     <SetHero
       line={line}
-      lastTime={lastTime(context.journal.SessionLog, line.exercise, date)}
+      lastTime={lastTime(logsOf(context.journal), line.exercise, date)}
       eased={(log ?? session)?.adjustment === 'eased'}
       skipAdvised={!!line.planned?.optional && !!session?.skipAdvised}
       unit={useUnits().weight}

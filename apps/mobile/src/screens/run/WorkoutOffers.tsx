@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChoiceCard, Column, Heading, Notice, Txt } from '@/components/ui';
 import { workoutsToOffer } from '@/domain/logging/runLog';
 import type { StoreWorkout } from '@/domain/readings/workouts';
+import { logsOf } from '@/domain/schedule/timeline';
 import { useJournal, useUnits } from '@/hooks/useAthlete';
 import { useStoreWorkouts } from '@/hooks/useStoreWorkouts';
 import { clockText, distanceText } from '@/i18n/phrases/measures';
@@ -20,7 +21,7 @@ interface Props {
 export function WorkoutOffers({ date, plannedKm, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
-  const logs = useJournal().SessionLog;
+  const logs = logsOf(useJournal());
   const { workouts, retry } = useStoreWorkouts(date);
 
   if (workouts === 'failed') {

@@ -4,6 +4,7 @@ import { weeklyLifts } from '@/domain/lifting/rotation';
 import { longRunDayOf, type Choices } from '@/domain/running/change';
 import { runningFromLogs } from '@/domain/running/choose';
 import { figuresOf } from '@/domain/running/volume';
+import { logsOf } from '@/domain/schedule/timeline';
 import { unitsOf } from '@/domain/units/units';
 import { clockText, distanceFigure } from '@/i18n/phrases/measures';
 
@@ -24,7 +25,7 @@ export function answersFor(
   const units = unitsOf(journal.User[0]);
   const { firstWeekKm, firstLongKm } = figuresOf(plan);
   const { weeklyKm = firstWeekKm, longestKm = firstLongKm } =
-    runningFromLogs(journal.SessionLog, today) ?? preferences;
+    runningFromLogs(logsOf(journal), today) ?? preferences;
   const goal =
     part === 'next'
       ? {

@@ -1,0 +1,145 @@
+import { build, sessionOn } from '../builder/testing/athletes';
+import { dayOf } from '../day/day';
+import { athleteOn, dayIn, liftOn, runOn, SUN, THU, TUE } from '../day/testing/scenes';
+import { applyEdits, drop, put } from '../journal/journal';
+import { checkpointOf } from '../lifting/checkpoint';
+import { startLift, withRestAsPlanned, withSet } from '../logging/liftLog';
+import { findLift, findRun } from '../logging/target';
+import { withEdits } from '../offers/preview';
+import { tallyWeek } from '../review/tally';
+import { seasonVolume } from '../running/seasonVolume';
+import { plusDays } from '../time/civil';
+import { proposeMove } from './moves';
+import { logsOf, onEveryCopy } from './timeline';
+
+const on = (weekday) => ({ ...athleteOn(dayIn(1, weekday)), journal: build().journal });
+const saved = (context, edits) => withEdits(context, onEveryCopy(context.journal, edits));
+const rebuild = ({ journal, today }, wish) => build({ today, ...wish }, journal).edits;
+
+function ran(context, id, km = runOn(context).run.km, session = runOn(context)) {
+  const run = { km, durationSec: 3000, effort: 5 };
+  const link = { date: context.today, plannedSessionId: session.id };
+  return put('SessionLog', { id, kind: 'run', source: 'manual', run, ...link });
+}
+
+function lifted(context, id, indexes, added = []) {
+  const start = startLift(context.journal, liftOn(context), { id, date: context.today });
+  const sets = indexes.map((index) => {
+    const { exercise, reps, kg } = start.prescribed[index];
+    return { id: `${id}${index}`, index, exercise, reps, kg };
+  });
+  return put('SessionLog', [...sets, ...added].reduce(withSet, start));
+}
+
+function summary(context) {
+  const { sessions, extraLogs } = dayOf(context, context.today);
+  return [
+    ...sessions.map(({ kind, status }) => `${kind} ${status}`),
+    ...extraLogs.map(() => 'extra'),
+  ];
+}
+
+describe('a run that two phones logged', () => {
+  const phone = on(THU);
+  const once = withEdits(phone, [ran(phone, 'a', 10)]);
+  const twice = withEdits(phone, [ran(phone, 'b', 10), ran(phone, 'a', 10)]);
+
+  test('is one run in the day, the week and the season', () => {
+    expect(dayOf(twice, phone.today)).toEqual(dayOf(once, phone.today));
+    expect(tallyWeek(twice, dayIn(1, 0)).km.done).toBe(10);
+    expect(seasonVolume(twice.journal, dayIn(1, 0), 1)[0].runKm).toBe(10);
+    expect(findRun(twice, { logId: 'b' }).log.id).toBe('a');
+  });
+
+  test('is deleted whole', () => {
+    expect(summary(saved(twice, [drop('SessionLog', 'a')]))).toEqual(['run planned']);
+  });
+
+  test('stays one run when it is untied from its session', () => {
+    const untied = put('SessionLog', { ...runOn(twice).log, plannedSessionId: null });
+    expect(summary(saved(twice, [untied]))).toEqual(['run planned', 'extra']);
+  });
+});
+
+describe('a lift that two phones logged', () => {
+  const phone = on(TUE);
+  const curl = (id) => ({ id, exercise: 'curl', reps: 10, kg: 20 });
+  const twice = withEdits(phone, [
+    lifted(phone, 'b', [1, 2, 3], [curl('y')]),
+    lifted(phone, 'a', [0, 1], [curl('x')]),
+  ]);
+  const setsIn = (context) => liftOn(context).log.sets.map(({ id }) => id);
+
+  test('has each place once, and every added set', () => {
+    expect(setsIn(twice)).toEqual(['a0', 'a1', 'x', 'b2', 'b3', 'y']);
+    expect(summary(twice)).toEqual(['run planned', 'lift started']);
+  });
+
+  test('loses a deleted set for good, and keeps one that a copy gains later', () => {
+    const { log } = liftOn(twice);
+    const sets = log.sets.filter(({ index }) => index !== 1);
+    const edited = saved(twice, [put('SessionLog', { ...log, sets })]);
+    const copy = edited.journal.SessionLog.find(({ id }) => id === 'b');
+    const later = withEdits(edited, [put('SessionLog', withSet(copy, curl('z')))]);
+    expect(setsIn(later)).toEqual(['a0', 'x', 'b2', 'b3', 'y', 'z']);
+  });
+
+  test('moves the loads as one whole session does, in the checkpoint too', () => {
+    const start = startLift(phone.journal, liftOn(phone), { id: 'a', date: phone.today });
+    const whole = { ...withRestAsPlanned(start), inProgress: false };
+    const half = (id, odd) => ({ ...whole, id, sets: whole.sets.filter((_, i) => i % 2 === odd) });
+    const fold = (logs) => checkpointOf(phone.journal, logs, dayIn(2, 0));
+    expect(fold([half('a', 0), half('b', 1)])).toEqual(fold([whole]));
+  });
+});
+
+describe('a log whose session another phone replaced', () => {
+  const phone = on(SUN);
+  const toRss = rebuild(phone, { liftProgram: 'RSS' });
+  const toBeginner = rebuild(phone, { planId: 'm-beginner-18' });
+  const runsIn = (context) => summary(context).filter((line) => !line.startsWith('lift'));
+
+  test('completes the run of that day', () => {
+    expect(runsIn(withEdits(phone, [ran(phone, 'a'), ...toRss]))).toEqual(['run done']);
+  });
+
+  test('does so when the rebuild came days before, and removed its session', () => {
+    const earlier = rebuild(on(TUE), { liftProgram: 'RSS' });
+    const synced = withEdits(phone, [ran(phone, 'a'), ...earlier]);
+    expect(runsIn(synced)).toEqual(['run done']);
+    const both = withEdits(synced, [ran(withEdits(phone, earlier), 'b')]);
+    expect(runsIn(both)).toEqual(['run done']);
+  });
+
+  test('is one run when both phones rebuilt and each logged its own copy', () => {
+    const logs = [ran(withEdits(phone, toRss), 'a'), ran(withEdits(phone, toBeginner), 'b')];
+    for (const some of [logs, logs.slice(1), logs.slice(0, 1)]) {
+      const synced = withEdits(phone, [...toRss, ...toBeginner, ...some]);
+      expect(runsIn(synced)).toEqual(['run done']);
+      expect(runsIn(saved(synced, [drop('SessionLog', some[0].id)]))).toEqual(['run planned']);
+    }
+  });
+
+  test('is found by a logger that is open on either session', () => {
+    const tuesday = on(TUE);
+    const rebuilt = withEdits(tuesday, rebuild(tuesday, { planId: 'm-beginner-18' }));
+    const synced = withEdits(rebuilt, [lifted(tuesday, 'a', [0]), lifted(rebuilt, 'b', [1])]);
+    for (const { id } of [liftOn(tuesday), liftOn(rebuilt)]) {
+      const { log, session } = findLift(synced, { sessionId: id });
+      expect(log.sets).toHaveLength(2);
+      expect(session).toBe(liftOn(synced));
+    }
+  });
+
+  test('leaves two runs of one day as two', () => {
+    const thursday = on(THU);
+    const { journal, today } = thursday;
+    const saturday = sessionOn(journal, plusDays(today, 2), 'run');
+    const moved = proposeMove(journal, today, saturday.id, today).askedEdits;
+    const logs = [ran(thursday, 'a', 8), ran(thursday, 'b', 8, saturday)];
+    const edits = [...moved, ...logs];
+    const later = build({ today, liftProgram: 'RSS' }, applyEdits(journal, edits)).journal;
+    expect(logsOf(later)).toHaveLength(2);
+    expect(runsIn({ ...thursday, journal: later })).toEqual(['run done', 'run done']);
+  });
+});

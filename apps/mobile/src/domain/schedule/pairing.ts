@@ -1,0 +1,142 @@
+import type { CivilDate, LiftLog, PlannedSession, SessionLog } from '@rlt/records';
+
+import type { Saved } from '../journal/journal';
+import { byDate } from '../time/civil';
+import { joinCopies, leadFirst } from './copies';
+import { groupByDate, plannedDate, roleOf } from './placed';
+
+type Log = Saved<SessionLog>;
+type Session = Saved<PlannedSession>;
+
+export interface Pairing {
+  calendar: readonly Session[];
+  logs: readonly Log[];
+  /** The log that counts, by the id of any of its copies, or of any session that it stands for. */
+  logAt: ReadonlyMap<string, Log>;
+  /** The ids of the stored copies of a log that has several. */
+  copyIds: ReadonlyMap<Log, readonly string[]>;
+}
+
+/** The logs that name one session. A rebuild on another phone may have removed that session. */
+interface Claim {
+  logs: [Log, ...Log[]];
+  session?: Session;
+}
+
+/** One session as it was trained, and the session of the plan whose place it fills. */
+interface Trained {
+  claims: [Claim, ...Claim[]];
+  fills?: Session;
+}
+
+/** Two distances further apart than this are not two entries of one run. */
+const SAME_RUN_SHARE = 2 / 3;
+
+const exercisesIn = ({ prescribed = [], sets }: LiftLog): string[] =>
+  [...prescribed, ...sets].map(({ exercise }) => exercise);
+
+/** Whether logs of two sessions, on one day, tell of the same training. */
+function areAlike({ logs: [a], session: ofA }: Claim, { logs: [b], session: ofB }: Claim): boolean {
+  if (a.date !== b.date || (ofA && ofA.enrollmentId === ofB?.enrollmentId)) return false;
+  if (a.kind === 'lift' && b.kind === 'lift') {
+    return exercisesIn(a).some((exercise) => exercisesIn(b).includes(exercise));
+  }
+  if (a.kind !== 'run' || b.kind !== 'run') return false;
+  if (ofA && ofB && roleOf(ofA) === roleOf(ofB)) return true;
+  return Math.min(a.run.km, b.run.km) >= Math.max(a.run.km, b.run.km) * SAME_RUN_SHARE;
+}
+
+/** The day's sessions that can have taken over from a replaced one, the likeliest first. */
+function heirsOf({ logs: [log], session }: Claim, day: readonly Session[]): Session[] {
+  const rankOf = (heir: Session): string =>
+    [session && roleOf(heir) === roleOf(session) ? 0 : 1, heir.movedFrom ? 1 : 0, heir.id].join();
+  return day
+    .filter(({ kind }) => kind === log.kind)
+    .filter(({ movedFrom }) => !movedFrom || !session || movedFrom === plannedDate(session))
+    .sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : 1));
+}
+
+function claimsOf(sessions: readonly Session[], logs: readonly Log[]): Claim[] {
+  const stored = new Map(sessions.map((session) => [session.id, session]));
+  const claims = new Map<string, Claim>();
+  for (const log of [...logs].sort(leadFirst)) {
+    if (!log.plannedSessionId) continue;
+    const claim = claims.get(log.plannedSessionId);
+    if (claim) claim.logs.push(log);
+    else
+      claims.set(log.plannedSessionId, { logs: [log], session: stored.get(log.plannedSessionId) });
+  }
+  return [...claims.values()];
+}
+
+function trainedSessions(
+  claims: readonly Claim[],
+  planned: readonly Session[],
+  isReplaced: (claim: Claim) => boolean,
+): Trained[] {
+  const trained: Trained[] = claims
+    .filter((claim) => !isReplaced(claim))
+    .map((claim) => ({ claims: [claim], fills: claim.session }));
+  const days = groupByDate(planned);
+  for (const claim of claims.filter(isReplaced)) {
+    const heirs = heirsOf(claim, days.get(claim.logs[0].date) ?? []);
+    const twin = trained.find(
+      ({ claims: others, fills }) =>
+        (fills ? heirs.includes(fills) : isReplaced(others[0])) &&
+        others.every((other) => areAlike(claim, other)),
+    );
+    const free = heirs.find((heir) => !trained.some(({ fills }) => fills === heir));
+    if (twin && (!free || twin.fills === heirs[0])) twin.claims.push(claim);
+    else trained.push({ claims: [claim], fills: free });
+  }
+  return trained;
+}
+
+/**
+ * Says which logs count, and which session each belongs to. Logs of one session are one log. A log
+ * whose session a rebuild replaced fills the place of the like session of its day.
+ */
+export function pairLogs(
+  sessions: readonly Session[],
+  stored: readonly Log[],
+  buildOn: (date: CivilDate) => string | undefined,
+): Pairing {
+  const planned = sessions.filter(({ date, enrollmentId }) => buildOn(date) === enrollmentId);
+  const isReplaced = ({ logs: [log], session }: Claim): boolean =>
+    !session || ![session.date, log.date].some((date) => buildOn(date) === session.enrollmentId);
+
+  const logs = stored.filter((log) => !log.plannedSessionId);
+  const logAt = new Map(logs.map((log) => [log.id, log]));
+  const copyIds = new Map<Log, string[]>();
+  const done: Session[] = [];
+  const filled = new Set<Session | undefined>();
+  for (const { claims, fills } of trainedSessions(
+    claimsOf(sessions, stored),
+    planned,
+    isReplaced,
+  )) {
+    const copies = claims.flatMap((claim) => claim.logs).sort(leadFirst);
+    const joined = joinCopies(copies);
+    // The session that was trained shows for as long as it is stored, so that the day reads as it did.
+    const session = claims.find((claim) => claim.logs[0].id === joined.id)?.session ?? fills;
+    const isRelinked = session && session.id !== joined.plannedSessionId;
+    const log = isRelinked ? { ...joined, plannedSessionId: session.id } : joined;
+
+    logs.push(log);
+    filled.add(fills);
+    if (session) done.push(session.date === log.date ? session : { ...session, date: log.date });
+    if (copies.length > 1)
+      copyIds.set(
+        log,
+        copies.map(({ id }) => id),
+      );
+    const names = [fills?.id, ...copies.flatMap((copy) => [copy.id, copy.plannedSessionId])];
+    for (const name of names) if (name) logAt.set(name, log);
+  }
+
+  const calendar = [...done, ...planned.filter((session) => !filled.has(session))].sort(
+    (a, b) =>
+      byDate(a, b) || (a.kind === b.kind ? (a.id < b.id ? -1 : 1) : a.kind === 'run' ? -1 : 1),
+  );
+  return { calendar, logs, logAt, copyIds };
+}
