@@ -15,6 +15,7 @@ export const onboarding = {
     feet: 'Height, feet',
     inches: 'Height, inches',
     badHeight: 'Enter a height from {{min}} to {{max}}.',
+    badInches: 'Enter inches from 0 to under 12.',
     feetAndInches: '{{feet}} ft {{inches}} in',
     weight: 'Weight',
     unit: { cm: 'cm', ft: 'ft', in: 'in' },

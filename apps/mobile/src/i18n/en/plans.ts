@@ -54,6 +54,7 @@ export const plans = {
     title: 'Your running now',
     weekly: 'Weekly distance',
     longest: 'Longest run',
+    tooLong: 'Too long for that weekly distance. Enter your longest run of the last month.',
   },
   days: {
     title: 'Your days',

@@ -4,15 +4,13 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
-import { Card, Field, Labelled, Row, Segments } from '@/components/ui';
+import { Card, Labelled, Row, Segments } from '@/components/ui';
 
 import type { ProfileAnswers } from './profile';
 
 function FeetAndInches(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<ProfileAnswers>();
-  // One rule reads both fields, and its error sits under the feet.
-  const { field } = useController({ control, name: 'inches', rules: { deps: 'feet' } });
   return (
     <Row gap="snug" align="flex-start">
       <FormField
@@ -23,13 +21,14 @@ function FeetAndInches(): ReactElement {
         inputMode="numeric"
         end={t('onboarding.profile.unit.ft')}
       />
-      <Field
+      <FormField
         grow
+        control={control}
+        name="inches"
+        affects="feet"
         label={t('onboarding.profile.inches')}
         inputMode="decimal"
         end={t('onboarding.profile.unit.in')}
-        value={field.value}
-        onChangeText={field.onChange}
       />
     </Row>
   );

@@ -30,11 +30,17 @@ export function feetAndInches(cm: number): Pick<ProfileAnswers, 'feet' | 'inches
   return { feet: String(Math.floor(inches / 12)), inches: String(inches % 12) };
 }
 
-/** Null unless the feet are whole and the inches are less than a foot; blank inches are none. */
+/** Null unless they are less than a foot; blank inches are none. */
+function readInches(text: string): number | null {
+  const inches = readNumber(text.trim() || '0');
+  return inches !== null && inches >= 0 && inches < 12 ? inches : null;
+}
+
+/** Null unless the feet are whole and the inches can be read. */
 export function cmFromFeet(typed: Pick<ProfileAnswers, 'feet' | 'inches'>): number | null {
-  const [feet, inches] = [readNumber(typed.feet), readNumber(typed.inches.trim() || '0')];
+  const [feet, inches] = [readNumber(typed.feet), readInches(typed.inches)];
   if (feet === null || !Number.isInteger(feet) || inches === null) return null;
-  return inches >= 0 && inches < 12 ? (feet * 12 + inches) * CM_PER_INCH : null;
+  return (feet * 12 + inches) * CM_PER_INCH;
 }
 
 export function profileAnswersOf(units: Units, stored?: Profile): ProfileAnswers {
@@ -61,11 +67,19 @@ function feetRule(answers: ProfileAnswers, storedCm?: number): z.ZodType<number>
   });
   const filled = storedCm === undefined ? undefined : feetAndInches(storedCm);
   const isUnedited = filled?.feet === answers.feet && filled.inches === answers.inches;
+  // Bad inches have their own message, so the feet are then judged alone.
+  const inches = readInches(answers.inches) === null ? '' : answers.inches;
   return z
     .string()
-    .transform(() => (isUnedited ? storedCm : cmFromFeet(answers)))
+    .transform((feet) => (isUnedited ? storedCm : cmFromFeet({ feet, inches })))
     .pipe(z.number(message).min(min, message).max(max, message));
 }
+
+const inchesRule = (): z.ZodType<number> =>
+  z
+    .string()
+    .transform(readInches)
+    .pipe(z.number(t('onboarding.profile.badInches')));
 
 /** Pass the `stored` profile when editing one: a value that is left unedited then stays exact. */
 export function profileRules(
@@ -83,7 +97,7 @@ export function profileRules(
   return {
     birthYear: wholeRule({ min: year - AGES.max, max: year - AGES.min }),
     ...(answers.units.distance === 'mi'
-      ? { feet: feetRule(answers, stored?.heightCm) }
+      ? { feet: feetRule(answers, stored?.heightCm), inches: inchesRule() }
       : { heightCm }),
     weight: weightRule(LIMITS.weightKg, answers.units.weight, stored?.weightKg),
   };

@@ -1,4 +1,5 @@
 import { RECORD_SCHEMAS } from '@rlt/records';
+import { z } from 'zod';
 
 import { applyEdits, EMPTY_JOURNAL } from '@/domain/journal/journal';
 import { pacesFor } from '@/domain/running/paces';
@@ -7,7 +8,7 @@ import { METRIC, type Units } from '@/domain/units/units';
 
 import { profileAnswersOf, profileFrom } from './profile';
 import { firstAnswers, inUnits, type SignUpAnswers } from './signUpAnswers';
-import { firstBuild, firstUnfinishedStep, oneRepMaxOf } from './signUpRules';
+import { firstBuild, firstUnfinishedStep, oneRepMaxOf, rulesOf } from './signUpRules';
 
 const IMPERIAL: Units = { distance: 'mi', weight: 'lb' };
 const today = '2027-01-06';
@@ -36,6 +37,23 @@ describe('the five steps', () => {
     [{ reps: { ...answered.reps, press: '0' } }, 'lifting'],
   ])('with %j get as far as %s', (changes, step) => {
     expect(firstUnfinishedStep({ ...answered, ...changes }, backdrop)).toBe(step);
+  });
+
+  const inFeet = { units: IMPERIAL, weight: '140' };
+  it.each([
+    ['profile', { ...inFeet, feet: '5', inches: '12' }, ['inches']],
+    ['profile', { ...inFeet, feet: '5', inches: 'x' }, ['inches']],
+    ['profile', { ...inFeet, feet: '8', inches: '' }, ['feet']],
+    ['profile', { ...inFeet, feet: '', inches: '12' }, ['feet', 'inches']],
+    ['profile', { ...inFeet, feet: '5', inches: '11.5' }, []],
+    ['running', { weeklyDistance: '0', longestRun: '30' }, ['longestRun']],
+    ['running', { weeklyDistance: '', longestRun: '30' }, ['weeklyDistance']],
+    ['running', { weeklyDistance: '0', longestRun: '0' }, []],
+    ['running', { weeklyDistance: '5', longestRun: '21.1' }, []],
+  ])('mark the field at fault: %s %j', (step, changes, fields) => {
+    const answers = { ...answered, ...changes };
+    const { error } = z.object(rulesOf(step, answers, backdrop)).safeParse(answers);
+    expect(error?.issues.map(({ path }) => path[0]) ?? []).toEqual(fields);
   });
 
   it('go back to the race when its date has come too close since the last visit', () => {

@@ -21,7 +21,12 @@ export function RunningNowFields(): ReactElement {
   return (
     <Card title={t('plans.now.title')}>
       <Row gap="snug" align="flex-start">
-        <FormField name="weeklyDistance" label={t('plans.now.weekly')} {...shared} />
+        <FormField
+          name="weeklyDistance"
+          affects="longestRun"
+          label={t('plans.now.weekly')}
+          {...shared}
+        />
         <FormField name="longestRun" label={t('plans.now.longest')} {...shared} />
       </Row>
     </Card>

@@ -61,11 +61,20 @@ export const raceRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawSha
   resultTime: optionalRule(finishTimeRule(answers.resultDistance)),
 });
 
-export const runningRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape => ({
-  weeklyDistance: distanceRule(WEEKLY_KM, answers.units.distance),
-  longestRun: distanceRule(LONGEST_KM, answers.units.distance),
-  daysOff: unless(weekFaults(answers, backdrop).daysOff),
-});
+export function runningRules(answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape {
+  const weeklyDistance = distanceRule(WEEKLY_KM, answers.units.distance);
+  const { data: weeklyKm = Infinity } = weeklyDistance.safeParse(answers.weeklyDistance);
+  // The week is a rounded average, so one run can pass it, but not a whole month of such weeks.
+  const monthKm = 4 * (weeklyKm + 1);
+  return {
+    weeklyDistance,
+    longestRun: distanceRule(LONGEST_KM, answers.units.distance).refine(
+      (km) => km <= monthKm,
+      t('plans.now.tooLong'),
+    ),
+    daysOff: unless(weekFaults(answers, backdrop).daysOff),
+  };
+}
 
 export const liftDayRules = (answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape => ({
   liftsPerWeek: unless(weekFaults(answers, backdrop).liftsPerWeek),
