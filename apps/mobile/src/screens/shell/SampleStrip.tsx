@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Txt } from '@/components/ui';
 import { SAMPLE_ACCOUNT } from '@/config/sampleAccount';
@@ -11,6 +12,7 @@ export function SampleStrip(): ReactElement | null {
   const { t } = useTranslation();
   const backgroundColor = usePalette().amber.tint;
   const { stage, email } = useAccount();
+  const { top } = useSafeAreaInsets();
   const opened = useRef(false);
 
   useEffect(() => {
@@ -20,8 +22,10 @@ export function SampleStrip(): ReactElement | null {
   }, [stage]);
 
   if (email !== SAMPLE_ACCOUNT?.email) return null;
+  // Each page leaves its own room for the status bar, and the strip lies over that.
+  const clear = { paddingTop: top + space.hair, marginBottom: -top, zIndex: 1 };
   return (
-    <Txt as="label" ink="amber" center style={{ backgroundColor, padding: space.hair }}>
+    <Txt as="label" ink="amber" center style={{ backgroundColor, padding: space.hair, ...clear }}>
       {t('common.sample')}
     </Txt>
   );
