@@ -16,6 +16,7 @@ export function PageTurner({ unit, title, note, onTurn }: Props): ReactElement {
   return (
     <Row gap="none">
       <IconButton
+        repeats
         glyph="chevron-back"
         label={t(`calendar.previous.${unit}`)}
         onPress={() => onTurn(-1)}
@@ -31,6 +32,7 @@ export function PageTurner({ unit, title, note, onTurn }: Props): ReactElement {
         ) : null}
       </Column>
       <IconButton
+        repeats
         glyph="chevron-forward"
         label={t(`calendar.next.${unit}`)}
         onPress={() => onTurn(1)}

@@ -46,6 +46,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
           <Button
             grow
             kind="outline"
+            repeats
             label={t('lifting.rest.shorter')}
             spokenLabel={t('lifting.rest.shorterSpoken')}
             onPress={() => onResize(totalSec - NUDGE_SEC)}
@@ -53,6 +54,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
           <Button
             grow
             kind="outline"
+            repeats
             label={t('lifting.rest.longer')}
             spokenLabel={t('lifting.rest.longerSpoken')}
             onPress={() => onResize(totalSec + NUDGE_SEC)}

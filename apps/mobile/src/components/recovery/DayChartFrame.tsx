@@ -6,6 +6,8 @@ import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { dateText } from '@/i18n/phrases/dates';
 import { lettering, themedStyles, usePalette } from '@/theme';
 
+import { singleTap } from '../ui';
+
 const HEIGHT = 156;
 const EDGE = { top: 8, bottom: 24, left: 28 };
 const DAYS_PER_LABEL = 7;
@@ -90,7 +92,7 @@ export function DayChartFrame({ summary, dates, ticks, draw, onPick }: Props): R
             key={date}
             tabIndex={-1}
             testID={`chart-day-${date}`}
-            onPress={() => onPick(date)}
+            onPress={singleTap(() => onPick(date))}
             style={({ pressed }) => [styles.column, pressed && styles.pressed]}
           />
         ))}

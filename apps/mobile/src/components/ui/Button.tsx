@@ -24,6 +24,8 @@ interface Props {
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Takes quick taps one after another. */
+  repeats?: boolean;
   /** For screen readers, when the label alone does not say what it acts on. */
   spokenLabel?: string;
 }
@@ -39,6 +41,7 @@ export function Button(props: Props): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      repeats={props.repeats}
       style={[styles.button, styles[kind], big && styles.big, grow && styles.grow]}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
@@ -50,7 +53,7 @@ export function Button(props: Props): ReactElement {
   );
 }
 
-interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
+interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled' | 'repeats'> {
   glyph: Glyph;
   filled?: boolean;
 }

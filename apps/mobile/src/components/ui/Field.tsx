@@ -67,9 +67,21 @@ export function Stepper({ onStep, ...field }: StepperProps): ReactElement {
       selectTextOnFocus
       style={styles.figure}
       start={
-        <IconButton glyph="remove" label={t('common.less', { label })} onPress={() => onStep(-1)} />
+        <IconButton
+          repeats
+          glyph="remove"
+          label={t('common.less', { label })}
+          onPress={() => onStep(-1)}
+        />
       }
-      end={<IconButton glyph="add" label={t('common.more', { label })} onPress={() => onStep(1)} />}
+      end={
+        <IconButton
+          repeats
+          glyph="add"
+          label={t('common.more', { label })}
+          onPress={() => onStep(1)}
+        />
+      }
       {...field}
     />
   );

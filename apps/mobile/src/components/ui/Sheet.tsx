@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, PaletteContext, paletteFor, size, space, themedStyles } from '@/theme';
 
 import { Button, IconButton } from './Button';
+import { singleTap, TapShield } from './doubleTap';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Txt } from './Txt';
@@ -16,9 +17,11 @@ interface Props {
   children: ReactNode;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
+  /** Its action is under way and cannot be called off, so nothing closes it. */
+  busy?: boolean;
 }
 
-function Panel({ title, onClose, children, actions }: Props): ReactElement {
+function Panel({ title, onClose, children, actions, busy }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -29,7 +32,7 @@ function Panel({ title, onClose, children, actions }: Props): ReactElement {
           <Txt as="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Txt>
-          <IconButton glyph="close" label={t('common.close')} onPress={onClose} />
+          <IconButton glyph="close" label={t('common.close')} disabled={busy} onPress={onClose} />
         </Row>
         <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         {actions && (
@@ -38,7 +41,13 @@ function Panel({ title, onClose, children, actions }: Props): ReactElement {
           </Column>
         )}
       </View>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={busy}
+        onPress={singleTap(onClose)}
+        style={styles.backdrop}
+      />
     </KeyboardAvoidingView>
   );
 }
@@ -54,22 +63,22 @@ export function Sheet(props: Props): ReactElement {
       navigationBarTranslucent
       animationType="fade"
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      onRequestClose={() => props.busy || props.onClose()}
     >
       <PaletteContext value={palette}>
         <Panel {...props} />
       </PaletteContext>
+      <TapShield />
     </Modal>
   );
 }
 
-interface ConfirmProps extends Pick<Props, 'title' | 'onClose'> {
+interface ConfirmProps extends Pick<Props, 'title' | 'onClose' | 'busy'> {
   /** The consequence, in a sentence. */
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
   destructive?: boolean;
-  busy?: boolean;
   children?: ReactNode;
 }
 
@@ -80,11 +89,11 @@ export function ConfirmSheet(props: ConfirmProps): ReactElement {
   const actions = (
     <>
       <Button label={confirmLabel} kind={kind} busy={busy} onPress={onConfirm} />
-      <Button label={t('common.cancel')} kind="outline" onPress={onClose} />
+      <Button label={t('common.cancel')} kind="outline" disabled={busy} onPress={onClose} />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} actions={actions}>
+    <Sheet title={title} onClose={onClose} actions={actions} busy={busy}>
       <Txt>{message}</Txt>
       {children}
     </Sheet>

@@ -10,25 +10,33 @@ import {
 
 import { NO_LAYER, size } from '@/theme';
 
+import { singleTap } from './doubleTap';
+
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  /** It stays where it is, and is meant to be tapped again at once, as a stepper or a page arrow is. */
+  repeats?: boolean;
 }
 
-/** The base of every control: a role, a thumb-sized target, and a pressed look. */
-export function Tappable({ role = 'button', style, ...pressable }: Props): ReactElement {
+const REPEATING_ROLES = ['checkbox', 'switch', 'tab'];
+
+/** The base of every control: a role, a thumb-sized target, a pressed look, and one tap at a time. */
+export function Tappable(props: Props): ReactElement {
+  const { role = 'button', style, onPress, repeats, ...pressable } = props;
   // react-native-web lets Space press buttons only, but keyboard users expect it on choices too.
   const spaceKey = Platform.OS === 'web' &&
     role !== 'button' && {
       onKeyDown: (event: KeyboardEvent) => {
         if (event.key !== ' ') return;
         event.preventDefault();
-        pressable.onPress();
+        onPress();
       },
     };
   return (
     <Pressable
       role={role}
+      onPress={singleTap(onPress, repeats ?? REPEATING_ROLES.includes(role))}
       style={({ pressed }) => [
         styles.target,
         style,

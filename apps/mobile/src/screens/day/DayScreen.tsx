@@ -38,8 +38,18 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
   const step = (days: number) => (): void => router.setParams({ date: plusDays(date, days) });
   const arrows = (
     <Row gap="none">
-      <IconButton glyph="chevron-back" label={t('calendar.previous.day')} onPress={step(-1)} />
-      <IconButton glyph="chevron-forward" label={t('calendar.next.day')} onPress={step(1)} />
+      <IconButton
+        repeats
+        glyph="chevron-back"
+        label={t('calendar.previous.day')}
+        onPress={step(-1)}
+      />
+      <IconButton
+        repeats
+        glyph="chevron-forward"
+        label={t('calendar.next.day')}
+        onPress={step(1)}
+      />
     </Row>
   );
 

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RestPanel } from '@/components/lifting/RestPanel';
-import { Button, Row, useDoubleTapGuard } from '@/components/ui';
+import { Button, Row, Shield } from '@/components/ui';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
 import { useSecondsUntil } from '@/hooks/useWorkout';
@@ -44,54 +44,55 @@ interface Props extends Pick<SwapProps, 'drawsAhead'> {
   onFinish: () => void;
 }
 
-function Controls(props: Props & { onActed: () => void }): ReactElement {
-  const { entry, exercise = '', drawsAhead, onFinish, onActed } = props;
+function Controls(props: Props): ReactElement {
+  const { entry, exercise = '', drawsAhead, onFinish } = props;
   const { t } = useTranslation();
   const comingSec = restSecAfter(exercise, restLengthsOf(useProfile()));
-  const once = (act: () => unknown) => (): void => {
+  const closingKeyboard = (act: () => unknown) => (): void => {
     Keyboard.dismiss();
-    if (act() !== false) onActed();
+    act();
   };
 
   if (entry.index === undefined) {
     return (
-      <Button big glyph="flag" label={t('lifting.logger.finishLift')} onPress={once(onFinish)} />
+      <Button
+        big
+        glyph="flag"
+        label={t('lifting.logger.finishLift')}
+        onPress={closingKeyboard(onFinish)}
+      />
     );
   }
   return (
     <UnlessResting
       drawsAhead={drawsAhead}
-      rest={<Resting comingSec={comingSec} onSkip={once(skipRest)} />}
+      rest={<Resting comingSec={comingSec} onSkip={closingKeyboard(skipRest)} />}
     >
       <Button
         big
         kind="outline"
         label={t('lifting.logger.skip')}
         spokenLabel={t('lifting.logger.skipSet')}
-        onPress={once(entry.skip)}
+        onPress={closingKeyboard(entry.skip)}
       />
       <Button
         big
         grow
         glyph="checkmark-circle-outline"
         label={t('lifting.logger.complete')}
-        onPress={once(entry.complete)}
+        onPress={closingKeyboard(entry.complete)}
       />
     </UnlessResting>
   );
 }
 
 export function LiftDock(props: Props): ReactElement {
-  const { style, raise } = useDoubleTapGuard();
-  // A tap that was meant for Skip rest, as the rest runs out, would land on Complete set.
-  useEffect(
-    () => useRestTimer.subscribe((rest, before) => rest.over && !before.over && raise()),
-    [raise],
-  );
-
+  const isRestOver = useRestTimer((state) => state.over);
   return (
-    <View style={style}>
-      <Controls {...props} onActed={raise} />
+    <View>
+      <Controls {...props} />
+      {/* A tap that was meant for Skip rest, as the rest runs out, would land on Complete set. */}
+      {isRestOver && <Shield />}
     </View>
   );
 }

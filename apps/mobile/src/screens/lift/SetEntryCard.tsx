@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SetFields } from '@/components/lifting/SetFields';
-import { Button, Card, Notice, Row, useDoubleTapGuard } from '@/components/ui';
+import { Button, Card, Notice, Row } from '@/components/ui';
 import { skipBefore, withoutSet, withoutSkip } from '@/domain/logging/liftLog';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import type { LogTarget } from '@/domain/logging/target';
@@ -28,12 +28,10 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
   const restSec = restSecAfter(exercise, restLengthsOf(useProfile()));
   const [showRpe, setShowRpe] = useState(false);
   const [editingRest, setEditingRest] = useState(false);
-  const guard = useDoubleTapGuard();
   if (!entry.draft) return null;
   const skip = log && skipBefore(log, entry.index ?? -1);
 
   function undoSet(): void {
-    guard.raise();
     const index = skip ?? log?.sets.at(-1)?.index;
     if (index !== undefined) entry.choose(index);
     if (skip !== undefined) return void changeLift(target, (saved) => withoutSkip(saved, skip));
@@ -52,7 +50,7 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
         showRpe={showRpe}
         onChange={entry.type}
       />
-      <Row spread wrap style={guard.style}>
+      <Row spread wrap>
         <Button
           kind="link"
           glyph="timer-outline"

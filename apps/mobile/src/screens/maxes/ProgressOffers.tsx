@@ -16,17 +16,12 @@ import { liftTitle } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
 import { saveWithUndo } from '@/store/journal';
 
-interface Props {
-  onAnswer?: () => void;
-}
-
-function Offer({ reason, lifts, onAnswer }: ProgressOffer & Props): ReactElement {
+function Offer({ reason, lifts }: ProgressOffer): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const { journal, today } = useDayContext();
 
   function answer(choice: OfferAnswer): void {
-    onAnswer?.();
     const edits = lifts.map((lift) =>
       changeMax(journal, today, answeredLoad(journal, lift, choice)),
     );
@@ -61,12 +56,12 @@ function Offer({ reason, lifts, onAnswer }: ProgressOffer & Props): ReactElement
 }
 
 /** After missed reps or a layoff: hold the load, or cut it by 10%. */
-export function ProgressOffers({ onAnswer }: Props): ReactElement {
+export function ProgressOffers(): ReactElement {
   const offers = progressOffers(useStandings(), useToday());
   return (
     <>
       {offers.map((offer) => (
-        <Offer key={`${offer.reason}${offer.lifts[0]?.exercise}`} {...offer} onAnswer={onAnswer} />
+        <Offer key={`${offer.reason}${offer.lifts[0]?.exercise}`} {...offer} />
       ))}
     </>
   );

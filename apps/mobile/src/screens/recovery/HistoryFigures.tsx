@@ -21,6 +21,7 @@ export function HistoryFigures({ history, span, page, onPage }: Props): ReactEle
     <Card>
       <Row>
         <IconButton
+          repeats
           glyph="chevron-back"
           label={t('recovery.history.earlier')}
           onPress={() => onPage(page + 1)}
@@ -34,6 +35,7 @@ export function HistoryFigures({ history, span, page, onPage }: Props): ReactEle
           </Txt>
         </Column>
         <IconButton
+          repeats
           glyph="chevron-forward"
           label={t('recovery.history.later')}
           disabled={page === 0}

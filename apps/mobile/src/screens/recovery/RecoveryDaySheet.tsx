@@ -35,6 +35,7 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
   const stepper = (step: -1 | 1): ReactElement | undefined =>
     span && (
       <IconButton
+        repeats
         filled
         glyph={step < 0 ? 'chevron-back' : 'chevron-forward'}
         label={t(step < 0 ? 'recovery.history.dayBefore' : 'recovery.history.dayAfter')}

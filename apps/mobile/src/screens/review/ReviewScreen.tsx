@@ -29,12 +29,14 @@ export function ReviewScreen(): ReactElement {
   const paging = (
     <Row gap="none">
       <IconButton
+        repeats
         glyph="chevron-back"
         label={t('today.review.earlier')}
         disabled={!journal.Enrollment.some(({ startDate }) => startDate < monday)}
         onPress={() => setMonday(plusDays(monday, -7))}
       />
       <IconButton
+        repeats
         glyph="chevron-forward"
         label={t('today.review.later')}
         disabled={monday >= mondayOf(today)}

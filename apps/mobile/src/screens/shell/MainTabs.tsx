@@ -1,10 +1,9 @@
-import { useNavigation } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Tappable, Txt, useDoubleTapGuard } from '@/components/ui';
+import { Icon, Tappable, Txt } from '@/components/ui';
 import { space, themedStyles } from '@/theme';
 
 import { TabScene } from './TabScene';
@@ -64,12 +63,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const styles = useStyles();
   const shown = state.routes[state.index]?.name;
   usePreloadedTabs(navigation);
-  // A page that closes on a tap has its button where the tabs come to be.
-  const { style: guard, raise } = useDoubleTapGuard();
-  const tabsScreen = useNavigation();
-  useEffect(() => tabsScreen.addListener('focus', raise), [tabsScreen, raise]);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, guard]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (
         <Tab key={tab.route} tab={tab} active={tab.route === shown} navigation={navigation} />
       ))}

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 
+import { TapShield } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { startAccount } from '@/store/account';
 import { followClock } from '@/store/clock';
@@ -31,6 +32,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
       <PaletteContext value={palette}>
         <View style={[styles.window, { backgroundColor: palette.line }]}>
           <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
+          <TapShield />
           <StatusBar style="auto" />
         </View>
       </PaletteContext>

@@ -18,12 +18,11 @@ import { openAbsence } from './routes';
 interface Props {
   context: DayContext;
   units: Units;
-  onAnswer: () => void;
 }
 
 const ABSENCE_GLYPHS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
 
-export function CheckIn({ context, units, onAnswer }: Props): ReactElement {
+export function CheckIn({ context, units }: Props): ReactElement {
   const { t } = useTranslation();
   const { journal, today } = context;
   const sore = !!noteOn(journal, today)?.soreLegs;
@@ -43,7 +42,7 @@ export function CheckIn({ context, units, onAnswer }: Props): ReactElement {
         on={sore}
         onChange={(on) => void saveEdits(reportSoreLegs(context, on))}
       />
-      {offer && <OfferNotice context={context} offer={offer} units={units} onAnswer={onAnswer} />}
+      {offer && <OfferNotice context={context} offer={offer} units={units} />}
       {lingering && (
         <ListRow
           glyph={ABSENCE_GLYPHS.ill}

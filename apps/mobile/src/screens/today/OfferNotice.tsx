@@ -21,7 +21,6 @@ interface Props {
   context: DayContext;
   offer: Offer;
   units: Units;
-  onAnswer: () => void;
 }
 
 /** Often the session was done, and only its log is missing. */
@@ -38,7 +37,7 @@ function wayToLog(offer: Offer): { label: string; onPress: () => void } | null {
 }
 
 /** An offer with its preview in view, so that one tap takes it. */
-export function OfferNotice({ context, offer, units, onAnswer }: Props): ReactElement {
+export function OfferNotice({ context, offer, units }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = context;
   const { remedies, kind } = offer;
@@ -63,20 +62,14 @@ export function OfferNotice({ context, offer, units, onAnswer }: Props): ReactEl
               key={remedy.kind}
               kind="link"
               label={remedyLabel(remedy, today)}
-              onPress={() => {
-                onAnswer();
-                void saveWithUndo(remedy.edits, remedyDoneText(remedy, today));
-              }}
+              onPress={() => void saveWithUndo(remedy.edits, remedyDoneText(remedy, today))}
             />
           ))}
           {log && <Button kind="link" {...log} />}
           <Button
             kind="link"
             label={t(`today.offer.${decline}`)}
-            onPress={() => {
-              onAnswer();
-              void saveEdits(declineOffer(context, offer));
-            }}
+            onPress={() => void saveEdits(declineOffer(context, offer))}
           />
         </Row>
       </Column>

@@ -14,24 +14,17 @@ interface Props {
   context: DayContext;
   day: TrainingDay;
   units: Units;
-  onAnswer: () => void;
 }
 
-export function Offers({ context, day, units, onAnswer }: Props): ReactElement {
+export function Offers({ context, day, units }: Props): ReactElement {
   const offers = offersFor(context, MOST_OFFERS);
   const isTraining = day.position?.daysToRace !== null || day.sessions.length > 0;
   return (
     <>
       {offers.map((offer) => (
-        <OfferNotice
-          key={offer.key}
-          context={context}
-          offer={offer}
-          units={units}
-          onAnswer={onAnswer}
-        />
+        <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
       ))}
-      {offers.length < MOST_OFFERS && isTraining && <ProgressOffers onAnswer={onAnswer} />}
+      {offers.length < MOST_OFFERS && isTraining && <ProgressOffers />}
     </>
   );
 }

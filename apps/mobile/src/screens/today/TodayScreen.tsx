@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
 import { SPORT_LOOK } from '@/components/day/SessionMarks';
-import {
-  Card,
-  Column,
-  DrawnLater,
-  IconButton,
-  ListRow,
-  Page,
-  useDoubleTapGuard,
-} from '@/components/ui';
+import { Card, DrawnLater, IconButton, ListRow, Page } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
 import { remarksOn } from '@/domain/recovery/remarks';
 import { pacesFor } from '@/domain/running/paces';
@@ -40,8 +32,6 @@ function DayPlan(): ReactElement {
   const context = useDayContext();
   // Held here, since the sheet still has things to say after its session has left the day.
   const [movingId, setMovingId] = useState<string | null>(null);
-  // An answered offer leaves, and what was below it slides under the finger.
-  const guard = useDoubleTapGuard();
   const { journal, today } = context;
   const [user] = journal.User;
   const day = dayOf(context, today);
@@ -72,35 +62,33 @@ function DayPlan(): ReactElement {
       <DayHero {...shared} />
       <SyncNote />
       <DrawnLater>
-        <Column style={guard.style}>
-          <Offers context={context} day={day} units={units} onAnswer={guard.raise} />
-          <RaceCard journal={journal} day={day} />
-          {day.position && <Countdown position={day.position} today={today} />}
-          {hasWarning && <RecoveryDetails />}
-          {day.sessions.map((session) => (
-            <SessionCard
-              key={session.id}
-              session={session}
-              onMove={() => setMovingId(session.id)}
-              {...shared}
+        <Offers context={context} day={day} units={units} />
+        <RaceCard journal={journal} day={day} />
+        {day.position && <Countdown position={day.position} today={today} />}
+        {hasWarning && <RecoveryDetails />}
+        {day.sessions.map((session) => (
+          <SessionCard
+            key={session.id}
+            session={session}
+            onMove={() => setMovingId(session.id)}
+            {...shared}
+          />
+        ))}
+        {day.extraLogs.map((log) => (
+          <Card key={log.id}>
+            <ListRow
+              {...SPORT_LOOK[log.kind]}
+              title={extraTitle(log)}
+              note={logSummary(log, units)}
+              onPress={() => openLog(log)}
             />
-          ))}
-          {day.extraLogs.map((log) => (
-            <Card key={log.id}>
-              <ListRow
-                {...SPORT_LOOK[log.kind]}
-                title={extraTitle(log)}
-                note={logSummary(log, units)}
-                onPress={() => openLog(log)}
-              />
-            </Card>
-          ))}
-          {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
-          {!hasWarning && <RecoveryDetails />}
-          <CheckIn context={context} units={units} onAnswer={guard.raise} />
-          <Tomorrow {...shared} />
-          <WeekSoFar {...shared} />
-        </Column>
+          </Card>
+        ))}
+        {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
+        {!hasWarning && <RecoveryDetails />}
+        <CheckIn context={context} units={units} />
+        <Tomorrow {...shared} />
+        <WeekSoFar {...shared} />
         {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
       </DrawnLater>
     </Page>
