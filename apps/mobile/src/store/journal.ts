@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { markBefore } from '@/data/storage/head';
 import { EMPTY_JOURNAL, type Edit, type Journal } from '@/domain/journal/journal';
+import { undoneIn } from '@/domain/journal/merge';
 import { onEveryCopy } from '@/domain/schedule/timeline';
 import type { DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
@@ -63,10 +64,11 @@ export async function saveWithUndo(edits: readonly Edit[], message: string): Pro
   if (!undo) return false;
   const run = (): void => {
     // The toast can outlast the sign-in.
-    if (thisDevice.state.account === account) void saveEdits(undo);
+    if (thisDevice.state.account !== account) return;
+    void saveEdits(undoneIn(useJournalStore.getState().journal, edits, undo));
   };
   const ids = new Set(undo.map(({ id }) => id));
-  // Undo would wipe out whatever has been saved to those records since.
+  // After a later save to those records, it would be unclear what Undo takes back.
   raise({ message, action: { label: t('common.undo'), run } }, (later) =>
     later.some(({ id }) => ids.has(id)),
   );

@@ -7,11 +7,12 @@ import type { Entry } from '@/data/storage/shard';
 /** Less than this is the network's delay, not the clock's error, and is not worth a write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
-export const entryOf = ({ id, updatedAt, deviceId, deleted, data }: Change): Entry => ({
+export const entryOf = ({ id, updatedAt, deviceId, deleted, data, holds }: Change): Entry => ({
   id,
   updatedAt,
   deviceId,
   data: !deleted && isPlainObject(data) ? data : null,
+  ...(holds && { holds }),
 });
 
 /** The clock offset to keep, given a reply that has just arrived. */

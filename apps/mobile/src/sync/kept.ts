@@ -37,11 +37,10 @@ async function copyRecords(ports: DevicePorts, from: Identity, to: OpenAccount):
       });
       await replica.transact(async () => {
         const found = await locate(replica.store, records);
-        const writes = records.flatMap(({ entry }, index) =>
-          merged(found[index]?.entry, entry, replica.stamper) === entry
-            ? writesFor(type, requeued(entry), found[index])
-            : [],
-        );
+        const writes = records.flatMap(({ entry }, index) => {
+          const next = merged(type, found[index]?.entry, entry, replica.stamper);
+          return next ? writesFor(type, requeued(next), found[index]) : [];
+        });
         await replica.store.commit(writes);
       });
     }

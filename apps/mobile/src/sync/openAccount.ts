@@ -92,11 +92,12 @@ export class OpenAccount {
     const { replica, api, ports } = this;
     try {
       if (!this.lastSyncedAt && this.progress.rejected > 0) await requeueRejected(replica);
-      await pushQueue(replica, api, ports.now);
+      // Pulling first lets our changes be carried over the other phones' before they are sent.
       await pullChanges(replica, api, ports.now, (records) => {
         this.pulled += records;
         this.listeners.onChange();
       });
+      await pushQueue(replica, api, ports.now);
       this.lastFailure = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {

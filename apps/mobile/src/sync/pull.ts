@@ -39,9 +39,9 @@ async function absorb(replica: Replica, page: Page): Promise<boolean> {
   const found = await locate(store, incoming);
   const stamper = { ...replica.stamper, now: page.arrivedAt + clockOffsetMs };
   const writes = incoming.flatMap(({ type, entry }, index) => {
-    const next = merged(found[index]?.entry, entry, stamper);
+    const next = merged(type, found[index]?.entry, entry, stamper);
     if (!next) return [];
-    return writesFor(type, next === entry ? replica.admit(type, entry) : next, found[index]);
+    return writesFor(type, next.unsent ? next : replica.admit(type, next), found[index]);
   });
   // Meeting a damaged shard on the way sends the cursor back to the start.
   await store.commit(writes, (head) =>

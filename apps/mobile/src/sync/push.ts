@@ -7,13 +7,19 @@ import {
 } from '@rlt/records';
 
 import { writesFor } from '@/data/storage/records';
-import { isSameVersion, typeOfShard, type Entry, type ShardName } from '@/data/storage/shard';
+import {
+  isSameVersion,
+  timeOf,
+  typeOfShard,
+  type Entry,
+  type ShardName,
+} from '@/data/storage/shard';
 import type { ShardStore } from '@/data/storage/shardStore';
 import type { AccountApi } from '@/services/api/accountApi';
 
 import { clockCorrection, entryOf } from './incoming';
 import type { Replica } from './replica';
-import { acknowledged, merged, restamped, timeOf, type Stamper } from './versions';
+import { acknowledged, merged, restamped, type Stamper } from './versions';
 
 /** Well under the server's limits, and under the 1 MB that proxies allow by default. */
 const BATCH = { changes: 1000, length: 500_000 };
@@ -26,13 +32,14 @@ interface Outgoing {
   entry: Entry;
 }
 
-const changeOf = ({ type, entry: { id, updatedAt, deviceId, data } }: Outgoing): Change => ({
+const changeOf = ({ type, entry: { id, updatedAt, deviceId, data, holds } }: Outgoing): Change => ({
   type,
   id,
   updatedAt,
   deviceId,
   deleted: !data,
   data,
+  holds,
 });
 
 /** Enrollments go last, so that the server never has a plan without its sessions. */
@@ -53,13 +60,20 @@ async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
   return batch;
 }
 
-function settled(entry: Entry, result: PushResult, stamper: Stamper): Entry {
+function settled(
+  { type, entry: sent }: Outgoing,
+  entry: Entry,
+  result: PushResult,
+  stamper: Stamper,
+): Entry | undefined {
+  const winner = result.current && entryOf(result.current);
+  // An edit made while the push was out is a new version, and stays in the queue.
+  if (!isSameVersion(entry, sent)) return winner && merged(type, entry, winner, stamper);
   if (result.status === 'applied') return acknowledged(entry);
   if (result.status === 'stale') {
-    const winner = result.current && entryOf(result.current);
     // Our own stamp on other data: the version was sent before, and has been edited since.
     if (winner && isSameVersion(winner, entry)) return restamped(entry, stamper, timeOf(winner));
-    return (winner && merged(entry, winner, stamper)) ?? acknowledged(entry);
+    return (winner && merged(type, entry, winner, stamper)) ?? acknowledged(entry);
   }
   if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
   return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
@@ -72,12 +86,12 @@ async function settle(replica: Replica, batch: Outgoing[], reply: PushReply, cor
   const results = new Map(reply.results.map((result) => [`${result.type}/${result.id}`, result]));
   const shards = await store.load(batch.map(({ shard }) => shard));
   let finished = 0;
-  const writes = batch.flatMap(({ type, shard, entry: sent }, index) => {
+  const writes = batch.flatMap((outgoing, index) => {
+    const { type, shard, entry: sent } = outgoing;
     const entry = shards[index]!.get(sent.id);
     const result = results.get(`${type}/${sent.id}`);
     if (!result) return [];
-    // An edit made while the push was out is a new version, and stays in the queue.
-    const next = entry?.unsent && isSameVersion(entry, sent) && settled(entry, result, stamper);
+    const next = entry?.unsent && settled(outgoing, entry, result, stamper);
     if (!next || !next.unsent || next.unsent.rejected) finished++;
     return next ? writesFor(type, next, { shard, entry }) : [];
   });

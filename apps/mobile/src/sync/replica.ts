@@ -135,7 +135,7 @@ export class Replica {
       if (basis && shown !== basis.get(keyOf(edit))) return;
 
       const data = edit.data && old ? withNewerFields(type, id, edit.data, old) : edit.data;
-      const version = nextVersion({ id, data }, before?.entry, stamper);
+      const version = nextVersion(type, { id, data }, before?.entry, stamper);
       writes.push(...writesFor(type, { ...version, checked: SCHEMA_EDITION }, before));
       undo.push({ type, id, data: old } as Edit);
     });

@@ -1,4 +1,9 @@
-import { isSameVersion, type Entry } from '@/data/storage/shard';
+import type { RecordType } from '@rlt/records';
+
+import { isSameVersion, timeOf, type Entry } from '@/data/storage/shard';
+import { isMergeable } from '@/domain/journal/merge';
+
+import { isBuiltOn, lineageOf, marksOf, replayed, sentTrail, stepsLacking } from './trail';
 
 /**
  * A mirror is stamped 1 ms after the version that it replaces, and an edit at least this long
@@ -12,9 +17,6 @@ export interface Stamper {
   now: number;
 }
 
-export const timeOf = (entry: Entry | undefined): number =>
-  entry ? Date.parse(entry.updatedAt) : 0;
-
 const editTime = (after: number, { now }: Stamper): number =>
   Math.max(now, after + ROOM_FOR_MIRRORS_MS);
 
@@ -22,18 +24,21 @@ const isNewer = (a: Entry, b: Entry): boolean =>
   timeOf(a) === timeOf(b) ? a.deviceId > b.deviceId : timeOf(a) > timeOf(b);
 
 export function nextVersion(
+  type: RecordType,
   record: Pick<Entry, 'id' | 'data'>,
   previous: Entry | undefined,
   stamper: Stamper & { derived: boolean },
 ): Entry {
   const time = stamper.derived ? timeOf(previous) + 1 : editTime(timeOf(previous), stamper);
-  return {
+  const version = {
     ...record,
     updatedAt: new Date(time).toISOString(),
     deviceId: stamper.deviceId,
     // The floor rises with each version, so that a restamp never repeats an earlier stamp.
     unsent: { floor: previous?.unsent ? previous.unsent.floor + 1 : timeOf(previous) },
   };
+  if (!isMergeable(type)) return version;
+  return { ...version, ...lineageOf(version, previous, stamper.derived) };
 }
 
 /** Stamps an unsent version afresh, now that the server's time is known. */
@@ -42,7 +47,8 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
   return { ...entry, updatedAt, deviceId: stamper.deviceId, unsent: { floor } };
 }
 
-export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry => entry;
+export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry =>
+  entry.trail ? { ...entry, trail: sentTrail(entry.trail) } : entry;
 
 /** Unsent again, with its stamp unchanged, so that it wins only where it should. */
 export const requeued = (entry: Entry): Entry => ({
@@ -50,17 +56,37 @@ export const requeued = (entry: Entry): Entry => ({
   unsent: { floor: entry.unsent?.floor ?? timeOf(entry) },
 });
 
+/** Our version again, just after the server's, so that it keeps its place among later edits. */
+function placedAfter(entry: Entry, remote: Entry, stamper: Stamper): Entry {
+  const now = Math.min(timeOf(entry) + 1, stamper.now);
+  return restamped(entry, { ...stamper, now }, Math.max(timeOf(remote), entry.unsent?.floor ?? 0));
+}
+
 /** What to store now that the server has shown its version; undefined to leave things be. */
 export function merged(
+  type: RecordType,
   local: Entry | undefined,
   remote: Entry,
   stamper: Stamper,
 ): Entry | undefined {
   if (!local) return remote;
   if (isSameVersion(local, remote)) return local.unsent && acknowledged(local);
-  if (!isNewer(remote, local)) return undefined;
+  const isAhead = isNewer(remote, local);
+  if (!isAhead && (!local.unsent || isBuiltOn(local, remote))) return undefined;
+
+  const steps = isMergeable(type) ? stepsLacking(local, remote) : [];
   // An earlier edit of our own is ahead only because the clock was put right in between.
-  const ownEarlierEdit =
-    local.unsent && local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
-  return ownEarlierEdit ? restamped(local, stamper, timeOf(remote)) : remote;
+  const isOwn = local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
+  if (local.unsent && isOwn && (!remote.holds || isBuiltOn(local, remote))) {
+    return isAhead ? restamped(local, stamper, timeOf(remote)) : undefined;
+  }
+  const trail = remote.holds ? (local.trail ?? steps) : steps;
+  if (steps.length === 0) {
+    if (!isAhead) return undefined;
+    return trail.length > 0 ? { ...remote, trail: sentTrail(trail) } : remote;
+  }
+  const { checked: _, ...version } = local;
+  const data = replayed(type, steps, local, remote);
+  const holds = { ...remote.holds, ...marksOf(steps) };
+  return placedAfter({ ...version, data, holds, trail }, remote, stamper);
 }

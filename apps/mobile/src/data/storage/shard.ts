@@ -1,6 +1,18 @@
 import { isDailyType, isRecordType, type RecordType } from '@rlt/records';
 
+import type { Difference } from '@/domain/journal/parts';
+
 import { isPlainObject, parseStored } from './keyValue';
+
+/** One edit that this device made to a record. */
+export interface Step {
+  by: string;
+  /** In epoch ms. It rises with each step, and is never restamped. */
+  at: number;
+  /** Leads back to the version that the edit was based on. */
+  undo: Difference[];
+  sent?: true;
+}
 
 /** The newest version of one record that this device knows. */
 export interface Entry {
@@ -13,6 +25,10 @@ export interface Entry {
   checked?: number;
   /** Set until the server has this version. A restamp must stay after `floor`, in epoch ms. */
   unsent?: { floor: number; rejected?: string };
+  /** By device, the `at` of the last step that this version holds. It travels with the version. */
+  holds?: Record<string, number>;
+  /** This device's last steps, oldest first. */
+  trail?: Step[];
 }
 
 /** `User`, or `SessionLog/2027-01`: a type, or one month of a daily type. Also its storage key. */
@@ -62,6 +78,9 @@ export function parseShard(text: string | undefined): Map<string, Entry> | undef
 }
 
 export const shardText = (shard: Shard): string => JSON.stringify([...shard.values()]);
+
+export const timeOf = (entry: Entry | undefined): number =>
+  entry ? Date.parse(entry.updatedAt) : 0;
 
 export const isSameVersion = (
   a: Pick<Entry, 'updatedAt' | 'deviceId'>,

@@ -9,6 +9,7 @@ import { put, type Saved } from '@/domain/journal/journal';
 import { unitsOf } from '@/domain/units/units';
 import { useProfile, useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOpened } from '@/hooks/useOpened';
 import { saveWithUndo } from '@/store/journal';
 
 import {
@@ -21,16 +22,17 @@ import { ProfileFields } from '../onboarding/ProfileFields';
 import { resolverFor } from '../plans/form/resolver';
 import { goBack } from '../shell/goBack';
 
-function ProfileForm({ user }: { user: Saved<User> }): ReactElement {
+function ProfileForm({ now }: { now: Saved<User> }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const [user, overNow] = useOpened('User', now);
   const form = useForm<ProfileAnswers>({
     defaultValues: profileAnswersOf(unitsOf(user), user),
     resolver: resolverFor((answers) => profileRules(answers, today, user)),
   });
   const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const save = form.handleSubmit(async (answers) => {
-    const edit = put('User', { ...user, ...profileFrom(answers, today, user) });
+    const edit = put('User', overNow({ ...user, ...profileFrom(answers, today, user) }));
     if (await saveWithUndo([edit], t('settings.profileSaved'))) guard.leave(goBack);
   });
 
@@ -50,5 +52,5 @@ function ProfileForm({ user }: { user: Saved<User> }): ReactElement {
 
 export function ProfileScreen(): ReactElement | undefined {
   const user = useProfile();
-  return user && <ProfileForm user={user} />;
+  return user && <ProfileForm now={user} />;
 }

@@ -1,0 +1,109 @@
+import {
+  RECORD_SCHEMAS,
+  type Absence,
+  type LiftLog,
+  type LoggedSet,
+  type RecordType,
+} from '@rlt/records';
+
+import type { Edit, Journal } from './journal';
+import { isParts, isSame, keysOf, partsOf, recordOf, type Parts } from './parts';
+
+/** A record before and after a change. Null where there is none. */
+export interface Revision {
+  before: object | null;
+  after: object | null;
+}
+
+/** Each of these is one decision or one computed copy, so half of it means nothing. */
+const INDIVISIBLE: readonly RecordType[] = [
+  'Entitlement',
+  'TrainingMax',
+  'PlannedSession',
+  'RecoveryScore',
+  'NutritionTarget',
+];
+
+export const isMergeable = (type: RecordType): boolean => !INDIVISIBLE.includes(type);
+
+function mergedValue(before: unknown, after: unknown, other: unknown, wins: boolean): unknown {
+  if (isSame(before, after)) return other;
+  if (isSame(before, other)) return after;
+  if (!isParts(after) || !isParts(other)) return wins ? after : other;
+  const base = isParts(before) ? before : {};
+  const parts = keysOf(other, after).map((key) => [
+    key,
+    mergedValue(base[key], after[key], other[key], wins),
+  ]);
+  return Object.fromEntries(parts.filter(([, value]) => value !== undefined));
+}
+
+const kindOf = (record: object | null): unknown => (record as Parts | null)?.kind;
+const isLift = (record: object | null): record is LiftLog => kindOf(record) === 'lift';
+
+/**
+ * A planned set that was logged on both sides is one set if the figures agree, or if one was only
+ * filled in as planned. Otherwise the second stays, as an added set.
+ */
+function onePerPlace(sets: LoggedSet[]): LoggedSet[] {
+  return sets.flatMap((set) => {
+    const rivals = sets.filter(({ index }) => index !== undefined && index === set.index);
+    const holder = rivals.find(({ id }) => id) ?? rivals[0] ?? set;
+    if (holder === set) return set;
+    const { index: _, ...added } = set;
+    const agrees = set.exercise === holder.exercise && set.reps === holder.reps;
+    return !set.id || (agrees && set.kg === holder.kg) ? [] : added;
+  });
+}
+
+function tidied(log: LiftLog): LiftLog | null {
+  const sets = onePerPlace(log.sets);
+  if (sets.every(({ at }) => at)) sets.sort((a, b) => Date.parse(a.at!) - Date.parse(b.at!));
+  const skipped = log.skipped?.filter((skip) => !sets.some(({ index }) => index === skip));
+  const isEmpty = sets.length === 0 && !(log.inProgress && skipped?.length);
+  return isEmpty ? null : { ...log, sets, ...(skipped && { skipped }) };
+}
+
+function makesSense(type: RecordType, record: object): boolean {
+  if (!RECORD_SCHEMAS[type].safeParse(record).success) return false;
+  return type !== 'Absence' || (record as Absence).from <= (record as Absence).to;
+}
+
+/**
+ * Carries a change over to `other`, a version of the record that was made without it. `wins` decides
+ * only where both changed the same thing, or where the two changes make no sense together.
+ */
+export function carriedOver(
+  type: RecordType,
+  { before, after }: Revision,
+  other: object | null,
+  wins: boolean,
+): object | null {
+  if (isSame(before, after)) return other;
+  if (isSame(before, other)) return after;
+  const winner = wins ? after : other;
+  // Deleting a lift deletes the sets that were seen in it, and no others.
+  const deleted = isLift(before) ? { ...before, sets: [], skipped: [] } : null;
+  const [ours, theirs] = [after ?? deleted, other ?? deleted];
+  if (!isMergeable(type) || !ours || !theirs || kindOf(ours) !== kindOf(theirs)) return winner;
+
+  const parts = mergedValue(partsOf(before ?? {}), partsOf(ours), partsOf(theirs), wins);
+  const record = recordOf(parts as Parts);
+  // A newer app's version cannot be judged here.
+  if (!makesSense(type, theirs)) return record;
+  if (!makesSense(type, record)) return winner;
+  return isLift(record) ? tidied(record) : record;
+}
+
+/** Takes `edits` back and leaves what has changed since. `undo` holds the records from before. */
+export function undoneIn(journal: Journal, edits: readonly Edit[], undo: readonly Edit[]): Edit[] {
+  return undo.map((edit) => {
+    const { type, id } = edit;
+    const shown = journal[type].find((record) => record.id === id);
+    const done = edits.findLast((each) => each.type === type && each.id === id);
+    if (!shown || !done) return edit;
+    const { id: _, ...now } = shown;
+    const data = carriedOver(type, { before: done.data, after: edit.data }, now, true);
+    return { type, id, data } as Edit;
+  });
+}

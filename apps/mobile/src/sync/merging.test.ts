@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+
+import type { LiftLog, RecordType } from '@rlt/records';
+
+import { drop, put, type Edit } from '@/domain/journal/journal';
+
+import { newAthlete } from '../../../../tools/sample/athlete';
+import { changeFrom, daysFromNow } from './testing/edits';
+import { OFFLINE, type TestPhone } from './testing/testPhone';
+import { withServer } from './testing/withServer';
+
+const server = withServer();
+const date = daysFromNow(0);
+const profile = put('User', newAthlete({ startedOn: date }).User[0]!);
+
+const setAt = (index: number) => ({
+  id: `set ${index}`,
+  index,
+  exercise: 'squat',
+  reps: 5,
+  kg: 80,
+});
+const liftOfTwo = () =>
+  put('SessionLog', {
+    id: randomUUID(),
+    date,
+    kind: 'lift',
+    source: 'manual',
+    inProgress: true,
+    sets: [setAt(0), setAt(1)],
+  });
+
+const only = (phone: TestPhone, type: RecordType): any => phone.account.replica.journal[type][0];
+
+/** Each save is stamped clearly after the one before, on whichever phone. */
+async function save(phone: TestPhone, edit: Edit) {
+  await new Promise((resolve) => setTimeout(resolve, 55));
+  await phone.account.save([edit]);
+}
+
+const change = (phone: TestPhone, type: RecordType, part: object) =>
+  save(phone, put(type, { ...only(phone, type), ...part }));
+
+async function logSets(phone: TestPhone, ...indexes: number[]) {
+  for (const index of indexes) {
+    await change(phone, 'SessionLog', { sets: [...only(phone, 'SessionLog').sets, setAt(index)] });
+  }
+}
+
+const indexesOf = (log: LiftLog) => log.sets.map(({ index }) => index).sort();
+
+async function phonesWith(...edits: Edit[]) {
+  const { phone: a, signIn } = await server.signUp();
+  await a.account.save(edits);
+  await a.sync();
+  return { a, b: await signIn(), signIn };
+}
+
+/** Runs `meanwhile` after the phone has pulled, just before its push arrives. */
+async function syncAround(phone: TestPhone, meanwhile: () => Promise<unknown>) {
+  phone.network = async (url, init) => {
+    if (url.includes('/push')) {
+      phone.network = server.online;
+      await meanwhile();
+    }
+    return server.online(url, init);
+  };
+  await phone.sync();
+}
+
+const MEETINGS: Record<string, (a: TestPhone, b: TestPhone) => Promise<unknown>> = {
+  'A syncs first': (a, b) => a.sync().then(() => b.sync()),
+  'B syncs first': (a, b) => b.sync().then(() => a.sync()),
+  'A’s push lands between B’s pull and push': (a, b) => syncAround(b, () => a.sync()),
+  'B’s push lands between A’s pull and push': (a, b) => syncAround(a, () => b.sync()),
+};
+
+describe.each(Object.entries(MEETINGS))('when %s', (_, cross) => {
+  /** The record that both phones and the server end with. */
+  async function agreed(a: TestPhone, b: TestPhone, type: RecordType) {
+    await cross(a, b);
+    for (const phone of [a, b, a]) expect(await (await phone.launch()).sync()).toBe(true);
+    const { id, data } = (await server.direct(a).records()).find((it) => it.type === type)!;
+    for (const phone of [a, b]) {
+      expect(only(phone, type)).toEqual(data ? { ...data, id } : undefined);
+      expect(phone.account.progress).toMatchObject({ unsent: 0, rejected: 0 });
+    }
+    return only(a, type);
+  }
+
+  it('sets logged offline outlive a finish on the other phone', async () => {
+    const { a, b } = await phonesWith(liftOfTwo());
+    await logSets(a, 2, 3, 4, 5, 6, 7, 8);
+    await change(b, 'SessionLog', { inProgress: false });
+    const log = await agreed(a, b, 'SessionLog');
+    expect(indexesOf(log)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
+    expect(log.inProgress).toBe(false);
+  });
+
+  it('a new weight and a switch to miles both hold', async () => {
+    const { a, b } = await phonesWith(profile);
+    await change(a, 'User', { weightKg: 91 });
+    await change(b, 'User', { units: 'imperial' });
+    expect(await agreed(a, b, 'User')).toMatchObject({ weightKg: 91, units: 'imperial' });
+  });
+
+  it('the later edit decides only the field that both changed', async () => {
+    const { a, b } = await phonesWith(profile);
+    await change(a, 'User', { weightKg: 91, heightCm: 199 });
+    await change(b, 'User', { weightKg: 92 });
+    expect(await agreed(a, b, 'User')).toMatchObject({ weightKg: 92, heightCm: 199 });
+  });
+
+  it('deleting a lift spares the sets that the deleter never saw', async () => {
+    const lift = liftOfTwo();
+    const { a, b } = await phonesWith(lift);
+    await logSets(a, 2, 3);
+    await save(b, drop('SessionLog', lift.id));
+    expect(indexesOf(await agreed(a, b, 'SessionLog'))).toEqual([2, 3]);
+  });
+
+  it('a removed set stays removed', async () => {
+    const { a, b } = await phonesWith(liftOfTwo());
+    await change(a, 'SessionLog', { sets: [setAt(1)] });
+    await logSets(b, 2);
+    expect(indexesOf(await agreed(a, b, 'SessionLog'))).toEqual([1, 2]);
+  });
+
+  it('a record that both made holds what each put in it', async () => {
+    const { a, b } = await phonesWith();
+    const id = randomUUID();
+    await save(a, put('DayNote', { id, date, soreLegs: true, declined: ['cap'] }));
+    await save(b, put('DayNote', { id, date, declined: ['swap'] }));
+    const note = await agreed(a, b, 'DayNote');
+    expect([note.soreLegs, [...note.declined].sort()]).toEqual([true, ['cap', 'swap']]);
+  });
+});
+
+it('buries nothing of a phone that never comes back', async () => {
+  const { a, b, signIn } = await phonesWith(profile);
+  await change(a, 'User', { weightKg: 91 });
+  await a.sync();
+  await change(b, 'User', { units: 'imperial' });
+  await b.sync();
+  expect(only(await signIn(), 'User')).toMatchObject({ weightKg: 91, units: 'imperial' });
+});
+
+it('does not log a set again because the reply to its push was lost', async () => {
+  const { a, b } = await phonesWith(liftOfTwo());
+  await logSets(a, 2);
+  a.network = async (url, init) => {
+    const reply = await server.online(url, init);
+    return url.includes('/push') ? OFFLINE(url, init) : reply;
+  };
+  await a.sync();
+  await b.sync();
+  await change(b, 'SessionLog', { sets: [setAt(0), setAt(1)] });
+  await b.sync();
+  await logSets(a, 3);
+  a.network = server.online;
+  await a.sync();
+  expect(indexesOf(only(a, 'SessionLog'))).toEqual([0, 1, 3]);
+});
+
+it('carries only unsent changes over the version of an older app', async () => {
+  const { a } = await phonesWith(profile);
+  await change(a, 'User', { weightKg: 91 });
+  await a.sync();
+  await change(a, 'User', { heightCm: 199 });
+  const older = { ...profile, data: { ...profile.data, birthYear: 1971 } } as Edit;
+  await server.direct(a).push([changeFrom(older, Date.now() + 1000)]);
+  await a.sync();
+  expect(only(a, 'User')).toMatchObject({ ...older.data, heightCm: 199 });
+});
+
+it('keeps the sets of an unsent change of format 1, which has no base', async () => {
+  const { a, b } = await phonesWith(liftOfTwo());
+  await logSets(a, 2, 3);
+  for (const [key, text] of a.disk) {
+    if (!key.includes('/SessionLog/') || key.includes('/ids/')) continue;
+    const entries = JSON.parse(text).map(({ holds: _h, trail: _t, ...entry }: any) => entry);
+    a.disk.set(key, JSON.stringify(entries));
+  }
+  await logSets(b, 4);
+  await b.sync();
+  await (await a.launch()).sync();
+  await b.sync();
+  expect(indexesOf(only(b, 'SessionLog'))).toEqual([0, 1, 2, 3, 4]);
+});
