@@ -178,6 +178,26 @@ test('an eased lift is logged at 80% and moves no load', async ({ page, openAthl
   await expect(button(page, /^Squat/)).toContainText('100 kg');
 });
 
+test('a set outlasts a reload at the moment that its rest appears', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete(FIVE_BY_FIVE);
+  await press(page, 'Start lift');
+  for (let done = 1; done <= 6; done++) {
+    await expect(button(page, 'Complete set')).toBeVisible();
+    await page.evaluate(`new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role="timer"]')?.offsetParent) return;
+      observer.disconnect();
+      location.reload();
+    }).observe(document.body, { subtree: true, childList: true, attributes: true })`);
+    await Promise.all([page.waitForEvent('load'), press(page, 'Complete set')]);
+    await expect(page.getByText(`${done} / 21 sets`)).toBeVisible();
+    await button(page, 'Skip rest').or(button(page, 'Complete set')).waitFor();
+    if (await button(page, 'Skip rest').isVisible()) await press(page, 'Skip rest');
+  }
+});
+
 test('a lift in progress can finish after expiry, and stays readable', async ({
   page,
   openAthlete,
@@ -203,7 +223,11 @@ test('a working load can be edited and held, in pounds', async ({ page, openAthl
   await press(page, /^Barbell row/);
   await field(page, 'Working load (lb)').fill('2000');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a number from 0 to 1102.3 lb.')).toBeVisible();
+  const outOfRange = page.getByText('Enter a number from 4.5 to 1102.3 lb.');
+  await expect(outOfRange).toBeVisible();
+  await field(page, 'Working load (lb)').fill('0');
+  await press(page, 'Save');
+  await expect(outOfRange).toBeVisible();
   await field(page, 'Working load (lb)').fill('95');
   await page.getByRole('switch', { name: 'Hold this load' }).click();
   await press(page, 'Save');

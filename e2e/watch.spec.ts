@@ -1,16 +1,22 @@
 import type { Page } from '@playwright/test';
 import { pullReply, type LiftLog } from '@rlt/records';
 
+import { calendarOf } from '@/domain/schedule/timeline';
+
 import {
   button,
   expect,
   expectAccessible,
+  field,
+  group,
   heading,
   MONDAY,
+  morningOf,
   openTab,
   press,
   test,
   type Athlete,
+  type Scene,
 } from './support';
 
 /** The Wear OS screen, in a second tab of the phone's browser. It counts its vibrations. */
@@ -116,7 +122,7 @@ test('a lift done with the phone app closed arrives when it opens', async ({
 }) => {
   const athlete = await openAthlete({ user: { units: 'imperial' } });
   const watch = await openWatch(page);
-  await watch.shows(/^\d+ lb$/);
+  await expect(watch.page.getByRole('status', { name: /^\d+ lb$/ })).toBeVisible();
   await page.goto('about:blank');
 
   await watch.press('Complete set');
@@ -133,6 +139,86 @@ test('a lift done with the phone app closed arrives when it opens', async ({
   await expect
     .poll(() => liftsOnServer(page, athlete))
     .toMatchObject([{ source: 'watch', inProgress: false, sets: [{ index: 0 }] }]);
+});
+
+const FIVE_BY_FIVE: Scene = {
+  liftProgram: '5x5',
+  oneRepMaxKg: { squat: 200 },
+  today: (journal) => calendarOf(journal).find(({ kind }) => kind === 'lift')!.date,
+};
+
+for (const [band, hrv] of [
+  ['green', '80'],
+  ['red', '45'],
+] as const) {
+  test(`a 5×5 done out of reach counts as done when the phone then scores ${band}`, async ({
+    page,
+    openAthlete,
+  }) => {
+    test.slow();
+    const athlete = await openAthlete({
+      ...FIVE_BY_FIVE,
+      edits: (_, today) => morningOf('yellow', today),
+    });
+    const watch = await openWatch(page);
+    await watch.shows('Warm-up 1 /');
+    await watch.inReach.uncheck();
+    for (let set = 1; set <= 21; set++) {
+      await watch.press('Complete set');
+      await page.clock.fastForward(181_000);
+    }
+    await watch.press('Finish lift');
+
+    await openTab(page, 'Recovery');
+    await press(page, 'Type readings');
+    await field(page, 'HRV').fill(hrv);
+    await press(page, 'Save');
+    await expect(button(page, new RegExp(`^Recovery score .*${band}`, 'i'))).toBeVisible();
+    await watch.inReach.check();
+
+    await expect
+      .poll(() => liftsOnServer(page, athlete), { timeout: 30_000 })
+      .toMatchObject([{ inProgress: false, neutral: false, adjustment: 'none' }]);
+    const [{ sets, prescribed }] = (await liftsOnServer(page, athlete)) as [LiftLog];
+    expect(sets).toMatchObject(
+      prescribed!.map(({ exercise, reps, kg }, index) => ({ index, exercise, reps, kg })),
+    );
+    await page.goto('/maxes');
+    await expect(button(page, /^Squat/)).toContainText('105 kg');
+  });
+}
+
+test('a load typed on the phone reaches the watch, which can change it', async ({
+  page,
+  openAthlete,
+}) => {
+  const athlete = await openAthlete(FIVE_BY_FIVE);
+  await press(page, 'Start lift');
+  const watch = await openWatch(page);
+  await group(page, 'Squat')
+    .getByRole('button', { name: /^Set 1,/ })
+    .click();
+  await field(page, 'Load (kg)').fill('90');
+  await expect(watch.page.getByRole('status', { name: '90 kg' })).toBeVisible();
+  await watch.press('Complete set');
+  await watch.press('Skip rest');
+
+  await watch.inReach.uncheck();
+  await watch.press('Decrease load');
+  await watch.press('Complete set');
+  await watch.shows('5 × 87.5 kg');
+  await watch.inReach.check();
+  await expect
+    .poll(() => liftsOnServer(page, athlete), { timeout: 15_000 })
+    .toMatchObject([
+      {
+        sets: [
+          { index: 2, kg: 90 },
+          { index: 3, kg: 87.5 },
+        ],
+      },
+    ]);
+  await expect(field(page, 'Load (kg)')).toHaveValue('87.5');
 });
 
 test('the watch says when a subscription is needed, and clears on sign-out', async ({

@@ -1,17 +1,22 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { Face } from './face';
 import { RestFace } from './faces/RestFace';
 import { SetFace } from './faces/SetFace';
-import { Key, Line } from './faces/parts';
+import { Dial, Key, Line } from './faces/parts';
 import { notices, words } from './words';
-import type { Wrist, WristView } from './wrist';
+import type { Wrist } from './wrist';
 
-function CurrentFace({ wrist, face, now }: { wrist: Wrist } & WristView): ReactElement {
+interface Props {
+  wrist: Wrist;
+  face: Exclude<Face, { kind: 'set' }>;
+  now: number;
+}
+
+function BetweenSets({ wrist, face, now }: Props): ReactElement {
   switch (face.kind) {
-    case 'set':
-      return <SetFace set={face.set} onComplete={(reps) => wrist.complete(face.set, reps)} />;
     case 'rest':
       return <RestFace msLeft={face.endsAt - now} next={face.next} onSkip={wrist.skipRest} />;
     case 'finish':
@@ -36,30 +41,32 @@ function CurrentFace({ wrist, face, now }: { wrist: Wrist } & WristView): ReactE
   }
 }
 
-/** One face fills the dial. Skipping a set is rare, so it waits a scroll below. */
+/** One face fills the dial. */
 export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
   useEffect(() => wrist.start(), [wrist]);
-  const view = useStore(wrist.view);
+  const { face, now, unsentSets, settling } = useStore(wrist.view);
   const [height, setHeight] = useState(0);
-  const { face, unsentSets, settling } = view;
   return (
     <ScrollView
-      // A new set starts at the top, with its own planned reps.
-      key={face.kind === 'set' ? `${face.set.index} ${face.set.reps}` : face.kind}
+      // A new set starts at the top, with its own reps and load.
+      key={face.kind === 'set' ? `${face.set.index} ${face.set.reps} ${face.set.kg}` : face.kind}
       style={[styles.screen, settling && styles.settling]}
       showsVerticalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View style={[styles.dial, { minHeight: height }]}>
-        <CurrentFace wrist={wrist} {...view} />
-        {unsentSets > 0 && face.kind !== 'set' && (
-          <Line look="note">{words.unsent(unsentSets)}</Line>
-        )}
-      </View>
-      {face.kind === 'set' && (
-        <View style={[styles.dial, styles.below]}>
-          <Key label={words.skipSet} onPress={() => wrist.skipSet(face.set)} />
-        </View>
+      {face.kind === 'set' ? (
+        <SetFace
+          set={face.set}
+          unit={face.unit}
+          height={height}
+          onComplete={wrist.complete}
+          onSkip={wrist.skipSet}
+        />
+      ) : (
+        <Dial height={height}>
+          <BetweenSets wrist={wrist} face={face} now={now} />
+          {unsentSets > 0 && <Line look="note">{words.unsent(unsentSets)}</Line>}
+        </Dial>
       )}
     </ScrollView>
   );
@@ -68,6 +75,4 @@ export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: '#000000' },
   settling: { pointerEvents: 'none' },
-  dial: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 16 },
-  below: { paddingBottom: 40 },
 });

@@ -1,5 +1,6 @@
-import type { ShownLift, ShownSet, Tap } from '@rlt/watch';
+import type { LoadUnit, ShownLift, ShownSet, Tap } from '@rlt/watch';
 
+import { atLoad } from './load';
 import { tapsToSend, type WatchMemory } from './memory';
 
 export type NoticeName = 'openPhone' | 'signIn' | 'subscription' | 'noLift' | 'done' | 'update';
@@ -7,7 +8,7 @@ export type NoticeName = 'openPhone' | 'signIn' | 'subscription' | 'noLift' | 'd
 /** What the watch shows. `Face.swift` follows the same steps on the Apple Watch. */
 export type Face =
   | { kind: 'notice'; notice: NoticeName }
-  | { kind: 'set'; set: ShownSet }
+  | { kind: 'set'; set: ShownSet; unit?: LoadUnit }
   | { kind: 'rest'; endsAt: number; next: ShownSet }
   | { kind: 'finish'; title: string };
 
@@ -25,6 +26,15 @@ function restEnd(lift: ShownLift, taps: Tap[], phoneRestEnd = 0): number {
   return restSec === undefined ? phoneRestEnd : last.at + restSec * 1000;
 }
 
+/** A load that was changed here carries on to the like sets after it, as it does on the phone. */
+function atCarriedLoad(set: ShownSet, { sets, unit }: ShownLift, taps: Tap[]): ShownSet {
+  const last = taps
+    .flatMap((tap) => (tap.kind === 'set' && tap.set.exercise === set.exercise ? tap.set : []))
+    .pop();
+  const isLike = sets.find(({ index }) => index === last?.index)?.kg === set.kg;
+  return last && unit && isLike ? atLoad(set, last.kg, unit) : set;
+}
+
 export function faceOf(memory: WatchMemory, now: number): Face {
   const { briefing } = memory;
   if (!briefing) return notice('openPhone');
@@ -40,8 +50,11 @@ export function faceOf(memory: WatchMemory, now: number): Face {
   if (finished) return notice('done');
 
   const passed = taps.flatMap((tap) => ('set' in tap ? tap.set.index : []));
-  const next = lift.sets.find((set) => !passed.includes(set.index));
-  if (!next) return { kind: 'finish', title: lift.title };
+  const open = lift.sets.find((set) => !passed.includes(set.index));
+  if (!open) return { kind: 'finish', title: lift.title };
+  const next = atCarriedLoad(open, lift, taps);
   const endsAt = restEnd(lift, taps, briefing.restEndsAt);
-  return now < endsAt ? { kind: 'rest', endsAt, next } : { kind: 'set', set: next };
+  return now < endsAt
+    ? { kind: 'rest', endsAt, next }
+    : { kind: 'set', set: next, unit: lift.unit };
 }

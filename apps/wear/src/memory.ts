@@ -13,12 +13,17 @@ export function afterBriefing(memory: WatchMemory, briefing: Briefing, now: numb
   const lastSentAt = memory.briefing?.sentAt ?? 0;
   // One from the future means that the phone's clock was put back, so its order says nothing.
   if (briefing.sentAt < lastSentAt && lastSentAt < now + CLOCK_SLACK_MS) return memory;
-  return {
-    briefing,
-    taps: memory.taps.filter(
-      (tap) => !briefing.stored.includes(tap.id) && tap.account !== briefing.erase,
-    ),
-  };
+  const taps = memory.taps.filter(
+    (tap) => !briefing.stored.includes(tap.id) && tap.account !== briefing.erase,
+  );
+  const [shown, told] = [memory.briefing?.lift, briefing.lift];
+  // A lift that has begun here stays as it is, though a phone that has not heard so adjusts it.
+  const isAhead =
+    shown?.session === told?.session &&
+    !told?.started &&
+    !told?.finished &&
+    taps.some((tap) => tap.session === told?.session && tap.account === briefing.account);
+  return { briefing: isAhead ? { ...briefing, lift: shown } : briefing, taps };
 }
 
 /** Another account's taps wait until it signs in again. */

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Briefing, ShownSet, Tap } from '@rlt/watch';
+import { readTaps, type Briefing, type ShownSet, type Tap } from '@rlt/watch';
 import { example } from '@rlt/watch/src/testing/examples';
 
+import { stepped } from './load';
 import { createWrist } from './wrist';
 
 const RESTING: Briefing = example('briefing-resting');
@@ -172,4 +173,43 @@ test("yesterday's unfinished lift is gone by morning", async () => {
   jest.setSystemTime(READY.validUntil + 4 * HOUR);
   jest.advanceTimersByTime(250);
   expect(face()).toEqual(notice('openPhone'));
+});
+
+describe('a lift that begins out of reach', () => {
+  const briefing: Briefing = example('briefing-ready');
+  const { sets, basis, unit } = briefing.lift!;
+  const [first, second] = sets as [ShownSet, ShownSet];
+
+  test('gives each tap the basis that it showed, and sends that text once', async () => {
+    const { complete, skipRest, reports } = await watch(briefing);
+    complete(first, 5);
+    jest.advanceTimersByTime(1000);
+    skipRest();
+    expect(reports.at(-1)!.taps.map((tap) => tap.basis)).toEqual([basis, undefined]);
+    expect(readTaps(JSON.stringify(reports.at(-1)))).toMatchObject({
+      content: [{ basis }, { basis }],
+    });
+  });
+
+  test('is not changed by a phone that has yet to hear of it', async () => {
+    const { complete, hear, face } = await watch(briefing);
+    complete(first, 5);
+    const eased = sets.map((set) => ({ ...set, kg: 80, load: '80 kg' }));
+    hear({ ...briefing, lift: { ...briefing.lift, basis: '{}', sets: eased } });
+    expect(face()).toMatchObject({ next: second });
+  });
+
+  test('logs a changed load, and offers it for the next set', async () => {
+    const { complete, face, unsent } = await watch(briefing);
+    complete(stepped(first, -1, unit!)!, 4);
+    expect(face()).toMatchObject({ next: { index: 1, kg: 97.5, load: '97.5 kg' } });
+    expect(unsent()).toMatchObject([{ set: example('taps-with-basis').taps[0].set }]);
+  });
+
+  test('steps in pounds, and stays within what a log can hold', () => {
+    const pounds = { name: 'lb', kg: 0.45359237, step: 5 };
+    expect(stepped({ ...first, kg: 220 * pounds.kg }, 1, pounds)?.load).toBe('225 lb');
+    expect(stepped({ ...first, kg: 0 }, -1, pounds)).toBeUndefined();
+    expect(stepped({ ...first, kg: 500 }, 1, unit!)).toBeUndefined();
+  });
 });

@@ -1,4 +1,4 @@
-import { readBriefing, WATCH_FORMAT, type ShownSet, type Tap, type TapReport } from '@rlt/watch';
+import { readBriefing, reportOf, type ShownSet, type Tap } from '@rlt/watch';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { WatchDevice } from './device/types';
@@ -71,7 +71,7 @@ export function createWrist(device: WatchDevice): Wrist {
   function report(): void {
     reportedAt = Date.now();
     const taps = tapsToSend(memory).slice(0, TAPS_PER_MESSAGE);
-    device.link.send(JSON.stringify({ v: WATCH_FORMAT, type: 'taps', taps } satisfies TapReport));
+    device.link.send(JSON.stringify(reportOf(taps)));
   }
 
   function remember(next: WatchMemory): void {
@@ -96,10 +96,10 @@ export function createWrist(device: WatchDevice): Wrist {
 
   function tap(deed: Deed): void {
     const account = memory.briefing?.account;
-    const session = memory.briefing?.lift?.session;
+    const { session, basis } = memory.briefing?.lift ?? {};
     if (!account || !session || isSettling()) return;
     tappedAt = Date.now();
-    const made = { ...deed, id: device.newId(), account, session, at: tappedAt };
+    const made = { ...deed, id: device.newId(), account, session, basis, at: tappedAt };
     remember({ ...memory, taps: [...memory.taps, made] });
     report();
   }

@@ -11,6 +11,7 @@ import { useClock } from './clock';
 import { entitledUntil, publishOnChange } from './companionsFeed';
 import { dayContext } from './day';
 import { useRestTimer } from './restTimer';
+import { useTypedLoad } from './typedLoad';
 import { storeTaps } from './watchTaps';
 
 type Content = Omit<Briefing, 'v' | 'type' | 'sentAt'>;
@@ -51,7 +52,7 @@ function brief(evenIfSame = false): void {
       account: userId,
       entitledUntil: entitledUntil(),
       validUntil: localTime(plusDays(context.today, 1), 0).getTime(),
-      lift: lift && shownLift(lift, context.journal),
+      lift: lift && shownLift(lift, context.journal, useTypedLoad.getState().typed),
       restEndsAt,
       stored,
       erase,
@@ -81,6 +82,7 @@ export function clearWatch(deleted?: string): void {
   deletedAccount = deleted ?? deletedAccount;
   early = undefined;
   stored = [];
+  useTypedLoad.setState({ typed: undefined });
   brief();
 }
 
@@ -88,7 +90,7 @@ export function followWatch(): () => void {
   following = true;
   if (early !== undefined) hear(early);
   early = undefined;
-  const stop = publishOnChange(brief, DELAY_MS, [useRestTimer.subscribe]);
+  const stop = publishOnChange(brief, DELAY_MS, [useRestTimer.subscribe, useTypedLoad.subscribe]);
   return () => {
     following = false;
     stop();

@@ -1,46 +1,73 @@
 import { LIMITS } from '@rlt/records';
-import type { ShownSet } from '@rlt/watch';
+import type { LoadUnit, ShownSet } from '@rlt/watch';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { stepped } from '../load';
 import { words } from '../words';
-import { Key, Line } from './parts';
+import { Dial, Key, Line } from './parts';
 
 interface Props {
   set: ShownSet;
-  onComplete: (reps: number) => void;
+  /** Without it the load is changed on the phone. */
+  unit?: LoadUnit;
+  height: number;
+  onComplete: (set: ShownSet, reps: number) => void;
+  onSkip: (set: ShownSet) => void;
 }
 
-export function SetFace({ set, onComplete }: Props): ReactElement {
-  const [reps, setReps] = useState(set.reps);
+/** Changing the load and skipping are rare, so they wait a scroll below. */
+export function SetFace({ set: offered, unit, height, onComplete, onSkip }: Props): ReactElement {
+  const [set, setSet] = useState(offered);
+  const [reps, setReps] = useState(offered.reps);
+  const loadKey = (label: string, sign: string, next?: ShownSet): ReactElement => (
+    <Key label={label} sign={sign} disabled={!next} onPress={() => setSet(next ?? set)} />
+  );
   return (
     <>
-      <View>
-        <Line look="accent">{set.caption}</Line>
-        <Line look="title" role="heading">
-          {set.name}
-        </Line>
-        <Line look="load">{set.load}</Line>
-      </View>
-      <View style={styles.stepper}>
-        <Key
-          label={words.fewer}
-          sign="−"
-          disabled={reps <= LIMITS.reps.min}
-          onPress={() => setReps(reps - 1)}
-        />
-        <View accessible role="status" aria-label={`${reps} ${words.reps}`} style={styles.count}>
-          <Line look="figure">{reps}</Line>
-          <Line look="note">{words.reps}</Line>
+      <Dial height={height}>
+        <View>
+          <Line look="accent">{offered.caption}</Line>
+          <Line look="title" role="heading">
+            {offered.name}
+          </Line>
+          <Line look="load">{set.load}</Line>
         </View>
-        <Key
-          label={words.more}
-          sign="+"
-          disabled={reps >= LIMITS.reps.max}
-          onPress={() => setReps(reps + 1)}
-        />
-      </View>
-      <Key main label={words.complete} onPress={() => onComplete(reps)} />
+        <View style={styles.stepper}>
+          <Key
+            label={words.fewer}
+            sign="−"
+            disabled={reps <= LIMITS.reps.min}
+            onPress={() => setReps(reps - 1)}
+          />
+          <View accessible role="status" aria-label={`${reps} ${words.reps}`} style={styles.count}>
+            <Line look="figure">{reps}</Line>
+            <Line look="note">{words.reps}</Line>
+          </View>
+          <Key
+            label={words.more}
+            sign="+"
+            disabled={reps >= LIMITS.reps.max}
+            onPress={() => setReps(reps + 1)}
+          />
+        </View>
+        <Key main label={words.complete} onPress={() => onComplete(set, reps)} />
+      </Dial>
+      <Dial height={height}>
+        {unit && (
+          <>
+            <Line look="accent">{words.load}</Line>
+            <View style={styles.stepper}>
+              {loadKey(words.lighter, '−', stepped(set, -1, unit))}
+              <View accessible role="status" aria-label={set.load} style={styles.load}>
+                <Line look="title">{set.load}</Line>
+              </View>
+              {loadKey(words.heavier, '+', stepped(set, 1, unit))}
+            </View>
+          </>
+        )}
+        <Key label={words.skipSet} onPress={() => onSkip(set)} />
+      </Dial>
     </>
   );
 }
@@ -48,4 +75,5 @@ export function SetFace({ set, onComplete }: Props): ReactElement {
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   count: { minWidth: 60 },
+  load: { minWidth: 76 },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View, type TextProps } from 'react-native';
 
 import { size } from '../../../mobile/src/theme/metrics';
 import { DARK } from '../../../mobile/src/theme/palette';
@@ -10,6 +10,11 @@ interface LineProps extends TextProps {
 
 export function Line({ look, ...text }: LineProps): ReactElement {
   return <Text maxFontSizeMultiplier={1.3} style={[styles.line, looks[look]]} {...text} />;
+}
+
+/** One screenful of the watch. */
+export function Dial({ height, children }: { height: number; children: ReactNode }): ReactElement {
+  return <View style={[styles.dial, { minHeight: height }]}>{children}</View>;
 }
 
 interface KeyProps {
@@ -50,6 +55,7 @@ const looks = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  dial: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 16 },
   line: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   key: {
     minWidth: size.touch,

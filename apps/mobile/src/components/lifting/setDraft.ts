@@ -4,7 +4,13 @@ import { readNumber } from '@/domain/units/typed';
 import { fromKg, LOAD_STEP, roundTo, type WeightUnit } from '@/domain/units/units';
 import { weightFigure } from '@/i18n/phrases/measures';
 
-import { numberRule, optionalRule, weightRule, wholeRule } from '../forms/fieldRules';
+import {
+  numberRule,
+  optionalRule,
+  weightRule,
+  wholeRule,
+  type FieldRule,
+} from '../forms/fieldRules';
 
 export type SetValues = Pick<LoggedSet, 'kg' | 'reps' | 'rpe'>;
 
@@ -19,12 +25,15 @@ export const draftOf = ({ kg, reps, rpe }: SetValues, unit: WeightUnit): SetDraf
 });
 
 /** `filled` is what the draft began as. A load that was left alone keeps its exact value. */
+export const loadRule = (filled: SetValues, unit: WeightUnit): FieldRule =>
+  weightRule(LIMITS.loadKg, unit, filled.kg);
+
 export function readDraft(
   draft: SetDraft,
   filled: SetValues,
   unit: WeightUnit,
 ): { values: SetValues } | { errors: SetErrors } {
-  const kg = weightRule(LIMITS.loadKg, unit, filled.kg).safeParse(draft.kg);
+  const kg = loadRule(filled, unit).safeParse(draft.kg);
   const reps = wholeRule(LIMITS.reps).safeParse(draft.reps);
   const rpe = optionalRule(numberRule(LIMITS.rpe)).safeParse(draft.rpe);
   if (kg.success && reps.success && rpe.success) {

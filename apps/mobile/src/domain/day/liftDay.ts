@@ -2,6 +2,7 @@ import type { LiftLog, PlannedLift } from '@rlt/records';
 
 import type { Saved } from '../journal/journal';
 import type { LiftPrescription } from '../lifting/prescribe';
+import { inUnit } from '../logging/liftLog';
 import type { WeightUnit } from '../units/units';
 import { clearedBy, reliefOf, settleAdjustment, type Circumstances } from './circumstances';
 import { easingOf, RED_DAY, strongerOf, type Easing } from './easing';
@@ -45,7 +46,8 @@ export function liftDay(
       ? strongerOf(lighter, RED_DAY)
       : lighter;
   const eased = prescribed.flatMap((set) => easeSet(set, easingFor(set.exercise), unit) ?? []);
-  const sets = log?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
+  const frozen = log && !around.isPast ? inUnit(log, unit) : log;
+  const sets = frozen?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
   const isAbandoned = around.isPast && log?.sets.length === 0;
   const unlogged = cleared || around.isPast ? 'skipped' : 'planned';
 

@@ -46,6 +46,33 @@ function loadMade(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
   return loads[deciding.length - 1] ?? null;
 }
 
+/** As `loadMade`, for one lift of a log. A lift that was left out gives nothing. */
+function madeIn(
+  log: LiftLog,
+  program: LiftProgramId,
+  lift: string,
+  asked: PrescribedSet[],
+): { made: number | null; work: PrescribedSet[] } | undefined {
+  const counts = (set?: PrescribedSet): boolean => !set || (set.role === 'work' && !set.optional);
+  const work = asked.filter((set) => set.exercise === lift && counts(set));
+  const done = log.sets.filter(
+    (set) => set.exercise === lift && counts(log.prescribed?.[set.index ?? -1]),
+  );
+  if (work.length === 0 || done.length === 0) return undefined;
+  return { made: loadMade(program === '5x5' ? work : work.slice(-1), done), work };
+}
+
+const movesLoads = (log: LiftLog, program: LiftProgramId): boolean =>
+  !log.neutral && !taperPausesProgress(program, log.taper);
+
+/** The lifts that a log counts as missed. */
+export function missedLifts(log: LiftLog): string[] {
+  const { program, prescribed = [] } = log;
+  if (!program || !movesLoads(log, program) || isRaceNear(log.taper)) return [];
+  const lifts = new Set(prescribed.map(({ exercise }) => exercise).filter(isTracked));
+  return [...lifts].filter((lift) => madeIn(log, program, lift, prescribed)?.made === null);
+}
+
 function afterLift(
   standing: Standing,
   program: LiftProgramId,
@@ -54,14 +81,10 @@ function afterLift(
   unit: WeightUnit,
 ): Standing {
   const asked = log.prescribed ?? liftSets(program, lift, standing, unit, log.taper);
-  const counts = (set?: PrescribedSet): boolean => !set || (set.role === 'work' && !set.optional);
-  const work = asked.filter((set) => set.exercise === lift && counts(set));
-  const done = log.sets.filter(
-    (set) => set.exercise === lift && counts(log.prescribed?.[set.index ?? -1]),
-  );
-  if (work.length === 0 || done.length === 0) return standing;
+  const attempt = madeIn(log, program, lift, asked);
+  if (!attempt) return standing;
 
-  const made = loadMade(program === '5x5' ? work : work.slice(-1), done);
+  const { made, work } = attempt;
   if (program === '5/3/1') {
     const missed = made === null && !isRaceNear(log.taper);
     return nextStep({ ...standing, failures: standing.failures + Number(missed) }, lift, unit);
@@ -96,7 +119,7 @@ export function afterLog(
   unit: WeightUnit,
 ): LiftProgress {
   let progress = inProgram(from, program);
-  const counted = !log.neutral && !taperPausesProgress(program, log.taper);
+  const counted = movesLoads(log, program);
   // Of an exercise's sets, the map keeps the last.
   for (const [exercise, { kg }] of new Map(log.sets.map((set) => [set.exercise, set]))) {
     if (isTracked(exercise)) {

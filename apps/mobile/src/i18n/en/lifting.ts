@@ -101,6 +101,9 @@ export const lifting = {
     notSaved:
       'That set was not saved: this device could not store it. Free some space and try again.',
     allDone: 'All sets done',
+    noneLeft: 'No sets left, {{skipped}} skipped',
+    missed_one: '{{lifts}} counts as a miss: a work set was skipped or fell short of the plan.',
+    missed_other: '{{lifts}} count as misses: work sets were skipped or fell short of the plan.',
     allDoneNote: 'Finish the lift to set your next loads.',
     asPlanned: 'Log remaining sets as planned',
     addSet: 'Add a set',

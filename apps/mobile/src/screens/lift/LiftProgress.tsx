@@ -18,7 +18,7 @@ export function LiftProgress({ lines, storage }: Props): ReactElement {
   const done = lines.filter((line) => line.done).length;
   // Without a set, the rest that ran out was another lift's.
   const over = useRestTimer((state) => state.over) && done > 0;
-  const of = lines.filter((line) => !line.skipped).length;
+  const of = lines.filter((line) => !(line.skipped && line.planned?.optional)).length;
   const isSaved = done > 0 && storage !== 'saving' && storage !== 'failed';
   const ink = over ? 'coral' : 'green';
   return (

@@ -16,6 +16,7 @@ import { DeleteLog } from '../logging/DeleteLog';
 import { goBack } from '../shell/goBack';
 import { EditableSets } from './EditableSets';
 import { LiftFigures } from './LiftFigures';
+import { MissedLifts } from './MissedLifts';
 
 interface Props {
   target: LogTarget;
@@ -38,6 +39,7 @@ export function LiftRecord({ target, log, date }: Props): ReactElement {
         <Blank glyph="barbell-outline" message={t('lifting.logger.empty')} />
       )}
       {log?.neutral && <Notice message={t('lifting.logger.neutral')} />}
+      {log && <MissedLifts log={log} />}
       {entitled ? (
         <EditableSets target={target} sheet={sheet} />
       ) : (

@@ -5,9 +5,10 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { Lifter, START } from '@/domain/lifting/testing/lifter';
+import { withRestAsPlanned, withSkipped } from '@/domain/logging/liftLog';
 import { useClock } from '@/store/clock';
 import { useJournalStore } from '@/store/journal';
-import { endLift, saveTap } from '@/store/liftSession';
+import { changeLift, endLift, saveTap } from '@/store/liftSession';
 import { followRestTimer, useRestTimer } from '@/store/restTimer';
 import { useToast } from '@/store/toast';
 
@@ -169,6 +170,16 @@ it('lets a lift that was left open days ago be filled in, with no rest and no ru
   expect(logs()[0]?.sets.map((set) => !!set.at)).toEqual([true, false]);
   await press('Log remaining sets as planned');
   expect(logs()[0]?.sets).toHaveLength(21);
+});
+
+it('says that a skipped work set was skipped, and that it is a miss', async () => {
+  const target = { sessionId };
+  await act(() => changeLift(target, (log) => withRestAsPlanned(withSkipped(log, 4))));
+  await pass();
+  expect(screen.queryByText('All sets done')).toBeNull();
+  for (const text of ['20 / 21 sets', 'No sets left, 1 skipped', /^Squat counts as a miss/]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 describe('a set from the watch', () => {

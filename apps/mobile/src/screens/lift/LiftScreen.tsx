@@ -18,7 +18,7 @@ import { LiveLift } from './LiveLift';
 
 function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
   const { t } = useTranslation();
-  // A finished set paints its rest at once, from the timer's own store. The page follows.
+  // A stored set paints its rest at once, from the timer's own store. The page follows.
   const context = useDeferredValue(useDayContext());
   const units = useUnits();
   const freeId = useNewId();
@@ -36,7 +36,17 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
 
   function page(): ReactElement {
     if (day && (log ? log.inProgress : session && day <= context.today)) {
-      return <LiveLift context={context} target={target} session={session} log={log} date={day} />;
+      // A figure that was typed in one unit must not be read in the other.
+      return (
+        <LiveLift
+          key={units.weight}
+          context={context}
+          target={target}
+          session={session}
+          log={log}
+          date={day}
+        />
+      );
     }
     if (day && (log || isLoggable(day, context.today))) {
       return <LiftRecord target={target} log={log} date={day} />;

@@ -6,7 +6,7 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
 import type { DayContext, DayLift } from '@/domain/day/types';
 import type { Saved } from '@/domain/journal/journal';
-import { isLiveAt, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
+import { inUnit, isLiveAt, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
 import { linesOf } from '@/domain/logging/lines';
 import type { LogTarget } from '@/domain/logging/target';
 import { useUnits } from '@/hooks/useAthlete';
@@ -23,6 +23,7 @@ import { EditableSets } from './EditableSets';
 import { LiftDock } from './LiftDock';
 import { LiftFigures } from './LiftFigures';
 import { LiftProgress } from './LiftProgress';
+import { MissedLifts } from './MissedLifts';
 import { SetEntryCard } from './SetEntryCard';
 import { useSetEntry } from './useSetEntry';
 
@@ -50,7 +51,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   const hasOpened = useDeferredValue(true, false);
   useWorkoutDevice(isLive && hasOpened);
 
-  const sheet: LiftSheet = log ?? { prescribed: session?.sets, sets: [] };
+  const sheet: LiftSheet = log ? inUnit(log, unit) : { prescribed: session?.sets, sets: [] };
   const lines = linesOf(sheet);
   const scroller = useRef<ScrollView>(null);
   const entry = useSetEntry(target, sheet, unit, () =>
@@ -60,6 +61,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   const left = lines.filter(
     (line) => !line.done && !line.skipped && !line.planned?.optional,
   ).length;
+  const skipped = lines.filter((line) => line.skipped && !line.planned?.optional).length;
   const [asking, setAsking] = useState(false);
 
   async function finish(): Promise<void> {
@@ -108,11 +110,14 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
         <Card>
           <Blank
             glyph="checkmark-done"
-            title={t('lifting.logger.allDone')}
+            title={
+              skipped ? t('lifting.logger.noneLeft', { skipped }) : t('lifting.logger.allDone')
+            }
             message={t('lifting.logger.allDoneNote')}
           />
         </Card>
       )}
+      {log && <MissedLifts log={inUnit(log, unit)} />}
       {isShort && figures}
       {!isLive && left > 0 && (
         <Button

@@ -1,10 +1,17 @@
 import { startTransition, useState } from 'react';
 
-import { draftOf, readDraft, type SetDraft, type SetErrors } from '@/components/lifting/setDraft';
+import {
+  draftOf,
+  loadRule,
+  readDraft,
+  type SetDraft,
+  type SetErrors,
+} from '@/components/lifting/setDraft';
 import { nextIndex, openIndexes, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
 import type { LogTarget } from '@/domain/logging/target';
 import type { WeightUnit } from '@/domain/units/units';
 import { logTypedSet, skipSet } from '@/store/liftSession';
+import { useTypedLoad } from '@/store/typedLoad';
 
 export interface SetEntry {
   /** The prescribed set that is being entered; none once all are done or skipped. */
@@ -33,7 +40,12 @@ export function useSetEntry(
 
   const stillOpen = chosen !== undefined && !sheet.sets.some((set) => set.index === chosen);
   const index = stillOpen ? chosen : nextIndex(sheet);
-  const suggested = suggestedSet(sheet, index ?? -1);
+  const session = target.sessionId;
+  const planned = suggestedSet(sheet, index ?? -1);
+  // A load that was typed before the logger was last left is still on the watch.
+  const [left] = useState(() => useTypedLoad.getState().typed);
+  const isLeft = left && left.session === session && left.index === index;
+  const suggested = planned && isLeft ? { ...planned, kg: left.kg } : planned;
   const draft = typed[index ?? -1] ?? (suggested && draftOf(suggested, unit));
 
   function complete(): boolean {
@@ -61,14 +73,18 @@ export function useSetEntry(
       showFields();
     },
     type(next) {
-      if (index !== undefined) setTyped({ ...typed, [index]: next });
+      if (index === undefined || !suggested) return;
+      setTyped({ ...typed, [index]: next });
       setRefused(undefined);
+      const kg = loadRule(suggested, unit).safeParse(next.kg).data;
+      if (!session || next.kg === draft?.kg) return;
+      useTypedLoad.setState({ typed: kg === undefined ? undefined : { session, index, kg } });
     },
     skip() {
       if (index === undefined) return;
       // After a jump to another exercise, it goes on from there.
-      setChosen(stillOpen ? openIndexes(sheet).find((open) => open > index) : undefined);
-      void skipSet(target, index);
+      const next = stillOpen ? openIndexes(sheet).find((open) => open > index) : undefined;
+      void skipSet(target, index).then((ok) => ok && setChosen(next));
     },
   };
 }

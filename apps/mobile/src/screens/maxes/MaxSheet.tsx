@@ -13,6 +13,9 @@ import { exerciseName } from '@/i18n/phrases/lifting';
 import { weightFigure, weightText } from '@/i18n/phrases/measures';
 import { saveWithUndo } from '@/store/journal';
 
+/** Anything lighter would round to no load at all. */
+const MAX_KG = { ...LIMITS.loadKg, min: 2 };
+
 export const kindOf = (program: LiftProgramId): 'cycle' | 'linear' =>
   program === '5/3/1' ? 'cycle' : 'linear';
 
@@ -34,7 +37,7 @@ export function MaxSheet({
   const name = exerciseName(lift.exercise);
 
   async function save(): Promise<void> {
-    const read = weightRule(LIMITS.loadKg, unit, lift.kg).safeParse(text);
+    const read = weightRule(MAX_KG, unit, lift.kg).safeParse(text);
     setError(read.error?.issues[0]?.message);
     if (!read.success) return;
     const kg = keptLoad(lift.program, read.data, unit);
