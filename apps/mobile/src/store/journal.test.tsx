@@ -15,9 +15,8 @@ const logs = () => useJournalStore.getState().journal.SessionLog;
 
 it('saves to AsyncStorage, queues, and exports old months too', async () => {
   await openLocalAccount([runEdit(5, daysFromNow(-400))]);
-  const saved = saveEdits([runEdit(8)]);
+  expect(await saveEdits([runEdit(8)])).toBe(true);
   expect(logs()).toHaveLength(1);
-  expect(await saved).toBe(true);
   expect(useSyncState.getState().unsent).toBe(2);
   expect((await exportRecords()).SessionLog).toHaveLength(2);
 });
