@@ -3,6 +3,7 @@ import type { RecordType } from '@rlt/records';
 import { isSameVersion, timeOf, type Entry } from '@/data/storage/shard';
 import { isMergeable } from '@/domain/journal/merge';
 
+import { shownRecord } from './readable';
 import { isBuiltOn, lineageOf, marksOf, replayed, sentTrail, stepsLacking } from './trail';
 
 /**
@@ -82,7 +83,9 @@ export function merged(
   }
   const trail = remote.holds ? (local.trail ?? steps) : steps;
   if (steps.length === 0) {
-    if (!isAhead) return undefined;
+    // What a newer app wrote is not replaced by a phone that cannot read it.
+    const isReadable = !remote.data || !!shownRecord(type, remote);
+    if (!isAhead && isReadable) return undefined;
     return trail.length > 0 ? { ...remote, trail: sentTrail(trail) } : remote;
   }
   const { checked: _, ...version } = local;

@@ -1,7 +1,8 @@
 import { MAX_SETS, type LiftLog, type LoggedSet } from '@rlt/records';
 
+import { withoutSet, withSetChanged } from '../logging/liftLog';
 import { applyEdits, EMPTY_JOURNAL, type Edit } from './journal';
-import { carriedOver, undoneIn } from './merge';
+import { carriedOver, undoneIn, withSeenSets } from './merge';
 import { differences, rewound } from './parts';
 
 const date = '2027-02-01';
@@ -76,6 +77,24 @@ it('takes the later record whole when the two changes make no sense together', (
 
   const full = lift(Array.from({ length: MAX_SETS }, (_, n) => set({ id: `${n}` })));
   expect(merge(lift([]), lift([first]), full, false)).toEqual(full);
+});
+
+it('never replaces the record of a newer app whole', () => {
+  const swim = { ...run(), kind: 'swim' };
+  expect(merge(run(), run({ km: 9 }), swim)).toEqual(swim);
+  expect(merge(run(), null, swim)).toEqual(swim);
+  expect(merge(run(), run({ km: 9 }), { ...run(), source: 'ring' })).toEqual({
+    ...run({ km: 9 }),
+    source: 'ring',
+  });
+});
+
+it('edits the set that was opened, though another phone has shifted the rows', () => {
+  const [second, third] = [set({ id: 'second', index: 1 }), set({ id: 'third', index: 2 })];
+  const [seen, now] = [[first, second, third], lift([{ ...second, rpe: 8 }, third])];
+  const edited = withSeenSets(now, seen, (log) => withSetChanged(log, 1, { ...second, reps: 3 }));
+  expect(edited.sets).toEqual([{ ...second, rpe: 8, reps: 3 }, third]);
+  expect(withSeenSets(now, seen, (log) => withoutSet(log, 1)).sets).toEqual([third]);
 });
 
 it('undoes a save without undoing what has arrived since', () => {

@@ -81,7 +81,9 @@ export function carriedOver(
 ): object | null {
   if (isSame(before, after)) return other;
   if (isSame(before, other)) return after;
-  const winner = wins ? after : other;
+  // A newer app's version cannot be judged here, so it is never replaced whole.
+  const isForeign = !!other && !RECORD_SCHEMAS[type].safeParse(other).success;
+  const winner = wins && !isForeign ? after : other;
   // Deleting a lift deletes the sets that were seen in it, and no others.
   const deleted = isLift(before) ? { ...before, sets: [], skipped: [] } : null;
   const [ours, theirs] = [after ?? deleted, other ?? deleted];
@@ -89,10 +91,20 @@ export function carriedOver(
 
   const parts = mergedValue(partsOf(before ?? {}), partsOf(ours), partsOf(theirs), wins);
   const record = recordOf(parts as Parts);
-  // A newer app's version cannot be judged here.
-  if (!makesSense(type, theirs)) return record;
+  if (isForeign) return record;
   if (!makesSense(type, record)) return winner;
   return isLift(record) ? tidied(record) : record;
+}
+
+/** Changes the sets that the athlete was looking at, wherever they stand in the log by now. */
+export function withSeenSets<Log extends LiftLog>(
+  log: Log,
+  seen: LoggedSet[],
+  change: (log: Log) => Log,
+): Log {
+  const before = { ...log, sets: seen };
+  const changed = carriedOver('SessionLog', { before, after: change(before) }, log, true);
+  return (changed as Log | null) ?? { ...log, sets: [] };
 }
 
 /** Takes `edits` back and leaves what has changed since. `undo` holds the records from before. */

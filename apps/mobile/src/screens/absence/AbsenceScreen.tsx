@@ -18,6 +18,7 @@ import {
 import { plusDays } from '@/domain/time/civil';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useNewId';
+import { useOpened } from '@/hooks/useOpened';
 import { saveWithUndo } from '@/store/journal';
 
 import { goBack } from '../shell/goBack';
@@ -33,7 +34,10 @@ export function AbsenceScreen(): ReactElement {
   const context = useDayContext();
   const { journal, today } = context;
   const id = useNewId();
-  const [saved] = useState(() => journal.Absence.find((each) => each.id === params.id));
+  const [saved, overNow] = useOpened(
+    'Absence',
+    journal.Absence.find((each) => each.id === params.id),
+  );
   const [draft, setDraft] = useState(() => {
     if (saved) return params.longer ? lengthened(saved) : saved;
     return newAbsence(id, params.reason === 'away' ? 'away' : 'ill', today);
@@ -57,7 +61,7 @@ export function AbsenceScreen(): ReactElement {
       label={t('today.absence.save')}
       busy={saving}
       disabled={!!problem}
-      onPress={() => void finish(saveAbsence(journal, draft), t('today.absence.saved'))}
+      onPress={() => void finish(saveAbsence(journal, overNow(draft)), t('today.absence.saved'))}
     />
   );
   return (
@@ -106,7 +110,7 @@ export function AbsenceScreen(): ReactElement {
         <Button
           kind="outline"
           label={t('today.absence.endRamp')}
-          onPress={() => void finish(endAbsence(saved, today), t('today.saved.normal'))}
+          onPress={() => void finish(endAbsence(overNow(saved), today), t('today.saved.normal'))}
         />
       )}
       {saved && (

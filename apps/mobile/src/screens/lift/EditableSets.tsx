@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SetTable } from '@/components/lifting/SetTable';
 import { Button } from '@/components/ui';
+import { withSeenSets } from '@/domain/journal/merge';
 import {
   hasRoomForSet,
   withoutSet,
@@ -27,30 +28,38 @@ interface Props {
   onChoose?: (index: number) => void;
 }
 
+type Spot = Pick<SetLine, 'index' | 'place'>;
+
 const BLANK_SET: LoggedSet = { exercise: 'squat', reps: 5, kg: 0 };
 
 export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const [picked, setPicked] = useState<Pick<SetLine, 'index' | 'place'>>();
+  const [picked, setPicked] = useState<Spot & { seen: LiftSheet }>();
   const lines = linesOf(sheet);
 
-  function pick(line: Pick<SetLine, 'index' | 'place'>): void {
+  function pick(line: Spot): void {
     if (onChoose && line.place === undefined && line.index !== undefined) onChoose(line.index);
-    else setPicked(line);
+    else setPicked({ ...line, seen: sheet });
   }
 
-  function sheetFor({ index, place }: Pick<SetLine, 'index' | 'place'>): ReactElement {
-    const logged = sheet.sets[place ?? -1];
+  function sheetFor({ index, place }: Spot, seen: LiftSheet): ReactElement {
+    const logged = seen.sets[place ?? -1];
     const { exercise, reps, kg } =
       sheet.prescribed?.[index ?? -1] ?? sheet.sets.at(-1) ?? BLANK_SET;
     const save = (set: LoggedSet): Promise<boolean> =>
       changeLift(target, (log) =>
-        place === undefined ? withSet(log, set) : withSetChanged(log, place, set),
+        place === undefined
+          ? withSet(log, set)
+          : withSeenSets(log, seen.sets, (old) => withSetChanged(old, place, set)),
       );
     const remove = (at: number): Promise<boolean> =>
-      changeLift(target, (log) => withoutSet(log, at), t('lifting.logger.setDeleted'));
-    const line = lines.find((each) => each.index === index && each.place === place);
+      changeLift(
+        target,
+        (log) => withSeenSets(log, seen.sets, (old) => withoutSet(old, at)),
+        t('lifting.logger.setDeleted'),
+      );
+    const line = linesOf(seen).find((each) => each.index === index && each.place === place);
     const title = line
       ? t('lifting.logger.setTitle', { exercise: exerciseName(line.exercise), set: setName(line) })
       : t('lifting.logger.addSet');
@@ -74,10 +83,10 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
           kind="outline"
           glyph="add"
           label={t('lifting.logger.addSet')}
-          onPress={() => setPicked({})}
+          onPress={() => pick({})}
         />
       )}
-      {picked && sheetFor(picked)}
+      {picked && sheetFor(picked, picked.seen)}
     </>
   );
 }

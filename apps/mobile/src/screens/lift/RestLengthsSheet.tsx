@@ -11,6 +11,7 @@ import { Button, Sheet } from '@/components/ui';
 import { put } from '@/domain/journal/journal';
 import { restLengthsOf, restSecAfter, type RestLengths } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
+import { useOpened } from '@/hooks/useOpened';
 import { saveEdits } from '@/store/journal';
 import { resizeRest } from '@/store/restTimer';
 
@@ -22,7 +23,8 @@ interface Props {
 
 export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const now = useProfile();
+  const [profile, overNow] = useOpened('User', now && { ...now, restSec: restLengthsOf(now) });
   const { main, accessory } = restLengthsOf(profile);
   const seconds = wholeRule(LIMITS.restSec);
   const { control, handleSubmit } = useForm({
@@ -31,8 +33,9 @@ export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
   });
 
   async function save(restSec: RestLengths): Promise<void> {
-    if (!profile || !(await saveEdits([put('User', { ...profile, restSec })]))) return;
-    if (exercise) resizeRest(restSecAfter(exercise, restSec));
+    const saved = profile && overNow({ ...profile, restSec });
+    if (!saved || !(await saveEdits([put('User', saved)]))) return;
+    if (exercise) resizeRest(restSecAfter(exercise, saved.restSec));
     onClose();
   }
 
