@@ -28,15 +28,15 @@ function raise(toast: Toast, isOutdatedBy: (edits: readonly Edit[]) => boolean):
   showToast(toast);
 }
 
+const asStored = (edits: readonly Edit[]): Edit[] =>
+  onEveryCopy(useJournalStore.getState().journal, edits);
+
 async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | undefined> {
   if (!derived && raised?.toast === useToast.getState().toast && raised.isOutdatedBy(edits)) {
     hideToast();
   }
   try {
-    return await thisDevice.state.account?.save(
-      onEveryCopy(useJournalStore.getState().journal, edits),
-      derived,
-    );
+    return await thisDevice.state.account?.save(edits, derived);
   } catch (error) {
     recordError(error);
     const invalid = error instanceof InvalidEditError;
@@ -55,17 +55,18 @@ export async function saveEdits(
   edits: readonly Edit[],
   options?: { derived?: boolean },
 ): Promise<boolean> {
-  return edits.length === 0 || (await save(edits, options?.derived)) !== undefined;
+  return edits.length === 0 || (await save(asStored(edits), options?.derived)) !== undefined;
 }
 
 export async function saveWithUndo(edits: readonly Edit[], message: string): Promise<boolean> {
   const { account } = thisDevice.state;
-  const undo = await save(edits);
+  const stored = asStored(edits);
+  const undo = await save(stored);
   if (!undo) return false;
   const run = (): void => {
     // The toast can outlast the sign-in.
     if (thisDevice.state.account !== account) return;
-    void saveEdits(undoneIn(useJournalStore.getState().journal, edits, undo));
+    void save(undoneIn(useJournalStore.getState().journal, stored, undo));
   };
   const ids = new Set(undo.map(({ id }) => id));
   // After a later save to those records, it would be unclear what Undo takes back.

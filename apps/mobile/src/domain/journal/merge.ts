@@ -41,18 +41,11 @@ function mergedValue(before: unknown, after: unknown, other: unknown, wins: bool
 const kindOf = (record: object | null): unknown => (record as Parts | null)?.kind;
 const isLift = (record: object | null): record is LiftLog => kindOf(record) === 'lift';
 
-/**
- * A planned set that was logged on both sides is one set if the figures agree, or if one was only
- * filled in as planned. Otherwise the second stays, as an added set.
- */
+/** A planned set that was logged on both sides is one set. A typed one beats one that was filled in. */
 function onePerPlace(sets: LoggedSet[]): LoggedSet[] {
-  return sets.flatMap((set) => {
+  return sets.filter((set) => {
     const rivals = sets.filter(({ index }) => index !== undefined && index === set.index);
-    const holder = rivals.find(({ id }) => id) ?? rivals[0] ?? set;
-    if (holder === set) return set;
-    const { index: _, ...added } = set;
-    const agrees = set.exercise === holder.exercise && set.reps === holder.reps;
-    return !set.id || (agrees && set.kg === holder.kg) ? [] : added;
+    return set === (rivals.find(({ id }) => id) ?? rivals[0] ?? set);
   });
 }
 

@@ -84,6 +84,16 @@ describe('a lift that two phones logged', () => {
     expect(setsIn(later)).toEqual(['a0', 'x', 'b2', 'b3', 'y', 'z']);
   });
 
+  test('keeps each set in its own copy through an edit', () => {
+    const { log } = liftOn(twice);
+    const sets = log.sets.map((set) => (set.id === 'b3' ? { ...set, reps: 1 } : set));
+    const edited = saved(twice, [put('SessionLog', withSet({ ...log, sets }, curl('z')))]);
+    const stored = (id) => edited.journal.SessionLog.find((copy) => copy.id === id).sets;
+    expect(stored('a').map(({ id }) => id)).toEqual(['a0', 'a1', 'x', 'z']);
+    expect(stored('b').map(({ id }) => id)).toEqual(['b1', 'b2', 'b3', 'y']);
+    expect(stored('b')[2].reps).toBe(1);
+  });
+
   test('moves the loads as one whole session does, in the checkpoint too', () => {
     const start = startLift(phone.journal, liftOn(phone), { id: 'a', date: phone.today });
     const whole = { ...withRestAsPlanned(start), inProgress: false };

@@ -13,8 +13,8 @@ export interface Pairing {
   logs: readonly Log[];
   /** The log that counts, by the id of any of its copies, or of any session that it stands for. */
   logAt: ReadonlyMap<string, Log>;
-  /** The ids of the stored copies of a log that has several. */
-  copyIds: ReadonlyMap<Log, readonly string[]>;
+  /** The stored copies of a log that has several, in the order in which they count. */
+  copiesOf: ReadonlyMap<Log, readonly Log[]>;
 }
 
 /** The logs that name one session. A rebuild on another phone may have removed that session. */
@@ -107,7 +107,7 @@ export function pairLogs(
 
   const logs = stored.filter((log) => !log.plannedSessionId);
   const logAt = new Map(logs.map((log) => [log.id, log]));
-  const copyIds = new Map<Log, string[]>();
+  const copiesOf = new Map<Log, Log[]>();
   const done: Session[] = [];
   const filled = new Set<Session | undefined>();
   for (const { claims, fills } of trainedSessions(
@@ -125,11 +125,7 @@ export function pairLogs(
     logs.push(log);
     filled.add(fills);
     if (session) done.push(session.date === log.date ? session : { ...session, date: log.date });
-    if (copies.length > 1)
-      copyIds.set(
-        log,
-        copies.map(({ id }) => id),
-      );
+    if (copies.length > 1) copiesOf.set(log, copies);
     const names = [fills?.id, ...copies.flatMap((copy) => [copy.id, copy.plannedSessionId])];
     for (const name of names) if (name) logAt.set(name, log);
   }
@@ -138,5 +134,5 @@ export function pairLogs(
     (a, b) =>
       byDate(a, b) || (a.kind === b.kind ? (a.id < b.id ? -1 : 1) : a.kind === 'run' ? -1 : 1),
   );
-  return { calendar, logs, logAt, copyIds };
+  return { calendar, logs, logAt, copiesOf };
 }

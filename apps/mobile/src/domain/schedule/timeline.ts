@@ -1,7 +1,8 @@
 import type { CivilDate, Enrollment, PlannedSession, Race, SessionLog } from '@rlt/records';
 
-import { drop, type Edit, type Journal, type Saved } from '../journal/journal';
+import type { Edit, Journal, Saved } from '../journal/journal';
 import { memoizeLast } from '../journal/memoize';
+import { editsOnCopies } from './copies';
 import { pairLogs, type Pairing } from './pairing';
 
 const buildOrder = (enrollment: Saved<Enrollment>): string =>
@@ -55,14 +56,12 @@ export const logsOf = (journal: Journal): Journal['SessionLog'] => pairingOf(jou
 export const countedLog = (journal: Journal, id = ''): Saved<SessionLog> | undefined =>
   pairingOf(journal).logAt.get(id);
 
-/** Repeats each edit of a log on its other copies, so that none of them shows again afterwards. */
+/** Turns each edit of a log that counts into edits of its stored copies. */
 export function onEveryCopy(journal: Journal, edits: readonly Edit[]): Edit[] {
   return edits.flatMap((edit) => {
-    const log = edit.type === 'SessionLog' && countedLog(journal, edit.id);
-    const ids = (log && pairingOf(journal).copyIds.get(log)) || [];
-    const others = ids.filter((id) => !edits.some((other) => other.id === id));
-    // Copies of a run that no longer name a session would each count.
-    const isUntied = edit.type === 'SessionLog' && !edit.data?.plannedSessionId;
-    return [edit, ...others.map((id) => (isUntied ? drop('SessionLog', id) : { ...edit, id }))];
+    if (edit.type !== 'SessionLog') return edit;
+    const log = countedLog(journal, edit.id);
+    const copies = log && pairingOf(journal).copiesOf.get(log);
+    return copies ? editsOnCopies(copies, edit.data) : edit;
   });
 }

@@ -38,6 +38,10 @@ export class TrainingDiary {
     item.state = item.touches === 1 ? 'deleted' : 'doubtful';
   }
 
+  isAmong(name: string, counted: readonly string[]): boolean {
+    return counted.some((entry) => this.items.get(name)?.entries.has(entry));
+  }
+
   /** The sets and runs that a phone counts too often or not at all. */
   miscounted(counted: readonly string[]): string[] {
     return [...this.items].flatMap(([name, { entries, state }]) => {

@@ -96,7 +96,11 @@ export class TrainingSimulation {
   }
 
   miscountedOn(phone: TestPhone): string[] {
-    return this.diary.miscounted(this.logsOn(phone).flatMap(entriesIn));
+    return this.diary.miscounted(this.entriesOn(phone));
+  }
+
+  private entriesOn(phone: TestPhone): string[] {
+    return this.logsOn(phone).flatMap(entriesIn);
   }
 
   private readonly newId = (): string => derivedId('SessionLog', this.seed, this.serial++);
@@ -283,6 +287,7 @@ export class TrainingSimulation {
     const phone = this.phones[0]!;
     for (const { name, tap } of this.taps.splice(0)) {
       const { edits } = applyTap(this.contextOf(phone), tap);
+      if (edits.length === 0 && this.diary.isAmong(name, this.entriesOn(phone))) continue;
       await this.save(phone, edits);
       this.diary.entered(name, tap.id);
       this.events.watchSets++;
