@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { entitlementSchema, userSchema } from './athlete';
 import { absenceSchema, dayNoteSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
+import { fingerprintOf } from './fingerprint';
 import { healthDailySchema, recoveryScoreSchema } from './health';
 import { trainingMaxSchema } from './lifting';
 import { raceResultSchema, raceSchema } from './running';
@@ -31,8 +32,8 @@ export const RECORD_SCHEMAS = {
   ...DAILY_SCHEMAS,
 };
 
-/** Raise it when a schema changes, so that phones check their stored records again. */
-export const SCHEMA_EDITION = 1;
+/** Changes by itself with any schema, so that phones check their stored records again. */
+export const SCHEMA_EDITION = fingerprintOf(RECORD_SCHEMAS);
 
 export type RecordType = keyof typeof RECORD_SCHEMAS;
 export type DailyRecordType = keyof typeof DAILY_SCHEMAS;
