@@ -7,7 +7,7 @@ import { NewerFormatError } from '@/data/storage/head';
 import { EMPTY_JOURNAL } from '@/domain/journal/journal';
 import { stopAll } from '@/domain/stopAll';
 import { t } from '@/i18n';
-import { failureOf, type ServerFailure } from '@/services/api/request';
+import { failureOf, troubleOf, type ServerFailure } from '@/services/api/request';
 import type { EntryKind } from '@/services/api/signIns';
 import { recordError, setCrashUser } from '@/services/crash';
 import { onForeground } from '@/services/lifecycle';
@@ -23,8 +23,8 @@ export type { EntryKind };
 export type EntryProblem = ServerFailure | 'storageFailed' | 'newerFormat';
 
 export interface AccountState {
-  /** `open` once the account's records are in the journal. */
-  stage: 'starting' | 'signedOut' | 'restoring' | 'open';
+  /** `open` once the account's records are in the journal; `outdated` if only a newer app can open it. */
+  stage: 'starting' | 'signedOut' | 'restoring' | 'outdated' | 'open';
   userId: string | null;
   email: string | null;
   departure?: DeviceState['departure'];
@@ -54,18 +54,27 @@ function setIfChanged<State>(store: StoreApi<State>, state: State): void {
   if (!shallow(store.getState(), state)) store.setState(state, true);
 }
 
+/** Without one of these the app would show the wrong plan, or offer to make a new one. */
+const MUST_BE_READ = ['User', 'Enrollment', 'Race'] as const;
+
+function stageOf(account: DeviceState['account']): AccountState['stage'] {
+  if (!account) return 'signedOut';
+  const { store, unreadable } = account.replica;
+  if (MUST_BE_READ.some((type) => unreadable.has(type))) return 'outdated';
+  return store.head.restored ? 'open' : 'restoring';
+}
+
 function showDeviceState(): void {
   const { started, account, departure } = thisDevice.state;
   if (!started) return;
   const before = useAccount.getState().userId;
   const { userId = null, email = null } = account?.identity ?? {};
-  const restored = account?.replica.store.head.restored;
-  const stage = !account ? 'signedOut' : restored ? 'open' : 'restoring';
+  const stage = stageOf(account);
 
   // The journal is full before the screens that read it open, and until they have closed.
   if (stage !== 'open') setIfChanged(useAccount, { stage, userId, email, departure });
-  setIfChanged(useJournalStore, { journal: account?.replica.journal ?? EMPTY_JOURNAL });
   setIfChanged(useSyncState, account?.progress ?? NOTHING_TO_SYNC);
+  setIfChanged(useJournalStore, { journal: account?.replica.journal ?? EMPTY_JOURNAL });
   if (stage === 'open') setIfChanged(useAccount, { stage, userId, email, departure });
 
   if (before === userId) return;
@@ -138,7 +147,7 @@ export async function deleteAccount(): Promise<boolean> {
     const failure = failureOf(error);
     // The server has deleted it; the wipe that failed here is finished at the next start.
     if (!failure && !thisDevice.state.account) return true;
-    const reason = failure === 'refused' ? 'signIn' : 'connect';
+    const reason = failure === 'refused' ? 'signIn' : troubleOf(error);
     showToast({ message: t(`account.notDeleted.${reason}`), failure: true });
     return false;
   }

@@ -1,21 +1,12 @@
 import { stopAll } from '@/domain/stopAll';
-import { inForceUntil } from '@/domain/subscription/entitlement';
 import { recordError } from '@/services/crash';
 import { isForeground, onForeground } from '@/services/lifecycle';
 
 import { useAccount } from './account';
 import { onDayChange } from './day';
-import { useJournalStore } from './journal';
-
-export const entitledUntil = (): number =>
-  inForceUntil(useJournalStore.getState().journal.Entitlement[0]);
+import { onEntitlementChange } from './entitledUntil';
 
 type Subscribe = (listener: () => void) => () => void;
-
-const onEntitlementChange: Subscribe = (listener) =>
-  useJournalStore.subscribe(({ journal }, before) => {
-    if (journal.Entitlement !== before.journal.Entitlement) listener();
-  });
 
 /**
  * Runs `publish` at the start, and `delayMs` after the day, the entitlement or one of `others`

@@ -1,23 +1,25 @@
 import { derivedId, type Entitlement } from '@rlt/records';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import { put } from '@/domain/journal/journal';
 import { stopAll } from '@/domain/stopAll';
-import { isInForce } from '@/domain/subscription/entitlement';
+import type { Trouble } from '@/services/api/request';
 import { createLocalBilling, type BillingMode } from '@/services/billing/localBilling';
 import { openSubscriptionSettings } from '@/services/billing/systemSettings';
 import { BillingFailure } from '@/services/billing/types';
 import { deviceLocale } from '@/services/device';
 import { onForeground } from '@/services/lifecycle';
 
+import { entitledUntil, onEntitlementChange } from './entitledUntil';
 import { saveEdits, useJournalStore } from './journal';
-import { syncNow } from './sync';
+import { syncNow, useSyncState } from './sync';
 
 export { BILLING_MODES } from '@/services/billing/localBilling';
 export type { Offer } from '@/services/billing/types';
 
-export type BillingOutcome = 'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'];
+export type BillingOutcome =
+  'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'] | `unchecked.${Trouble}`;
 
 /** The local store's switch. Only development builds can change it. */
 export const useBillingMode = create<{ mode: BillingMode }>(() => ({ mode: 'normal' }));
@@ -32,13 +34,13 @@ export const billing = createLocalBilling({
   openManage: openSubscriptionSettings,
 });
 
-export const isEntitled = (): boolean => isInForce(lastKnown(), Date.now());
+export const isEntitled = (): boolean => Date.now() < entitledUntil();
 
 const rechecks = new Set<() => void>();
 
 function subscribe(recheck: () => void): () => void {
   rechecks.add(recheck);
-  const stop = useJournalStore.subscribe(recheck);
+  const stop = stopAll([useJournalStore.subscribe(recheck), onEntitlementChange(recheck)]);
   return () => {
     rechecks.delete(recheck);
     stop();
@@ -46,6 +48,14 @@ function subscribe(recheck: () => void): () => void {
 }
 
 export const useEntitled = (): boolean => useSyncExternalStore(subscribe, isEntitled);
+
+/** Stays true once it has been, so that an expiry never takes away a form that is being filled in. */
+export function useWasEntitled(): boolean {
+  const entitled = useEntitled();
+  const [was, setWas] = useState(entitled);
+  if (entitled && !was) setWas(true);
+  return was;
+}
 
 /** A lapse by the clock is not stored: one wrong clock would end the subscription on every phone. */
 function isNews(next: Entitlement): boolean {
@@ -72,7 +82,12 @@ export const subscribeTo = (productId: string): Promise<BillingOutcome> =>
   keep(billing.purchase(productId));
 
 /** Syncs first, since the purchase may have been made on another phone a moment ago. */
-export const restorePurchase = (): Promise<BillingOutcome> => keep(syncNow().then(billing.restore));
+export async function restorePurchase(): Promise<BillingOutcome> {
+  await syncNow();
+  const { trouble } = useSyncState.getState();
+  const outcome = await keep(billing.restore());
+  return outcome === 'nothing' && trouble ? `unchecked.${trouble}` : outcome;
+}
 
 function askStore(): void {
   rechecks.forEach((recheck) => recheck());

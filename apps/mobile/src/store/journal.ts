@@ -9,7 +9,7 @@ import type { DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
 import { journalStartOn } from '@/sync/openAccount';
-import { InvalidEditError } from '@/sync/readable';
+import { InvalidEditError, NewerRecordError } from '@/sync/readable';
 
 import { useClock } from './clock';
 import { thisDevice } from './device';
@@ -31,6 +31,11 @@ function raise(toast: Toast, isOutdatedBy: (edits: readonly Edit[]) => boolean):
 const asStored = (edits: readonly Edit[]): Edit[] =>
   onEveryCopy(useJournalStore.getState().journal, edits);
 
+function whyNotSaved(error: unknown): string {
+  if (error instanceof NewerRecordError) return t('account.update.notSaved');
+  return t(error instanceof InvalidEditError ? 'account.invalidEdit' : 'common.saveFailed');
+}
+
 async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | undefined> {
   if (!derived && raised?.toast === useToast.getState().toast && raised.isOutdatedBy(edits)) {
     hideToast();
@@ -39,8 +44,7 @@ async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | u
     return await thisDevice.state.account?.save(edits, derived);
   } catch (error) {
     recordError(error);
-    const invalid = error instanceof InvalidEditError;
-    const message = t(invalid ? 'account.invalidEdit' : 'common.saveFailed');
+    const message = whyNotSaved(error);
     // Left up after a retry that worked, it would invite a second one.
     raise({ message, failure: true }, (later) => later.some(({ type }) => type === edits[0]?.type));
     return undefined;

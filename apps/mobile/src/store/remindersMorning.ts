@@ -4,8 +4,9 @@ import { DAYS_AHEAD, glancesOf, morningsOf } from '@/domain/widgets/glances';
 import { morningWords } from '@/i18n/phrases/widgets';
 import { push, type LocalNotification } from '@/services/push';
 
-import { entitledUntil, publishOnChange } from './companionsFeed';
+import { publishOnChange } from './companionsFeed';
 import { dayContext } from './day';
+import { entitledUntil } from './entitledUntil';
 import { useReminders } from './reminders';
 
 const DELAY_MS = 500;

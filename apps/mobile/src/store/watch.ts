@@ -8,8 +8,9 @@ import { watchLink } from '@/services/watch';
 
 import { useAccount } from './account';
 import { useClock } from './clock';
-import { entitledUntil, publishOnChange } from './companionsFeed';
+import { publishOnChange } from './companionsFeed';
 import { dayContext } from './day';
+import { entitledUntil } from './entitledUntil';
 import { useRestTimer } from './restTimer';
 import { useTypedLoad } from './typedLoad';
 import { storeTaps } from './watchTaps';

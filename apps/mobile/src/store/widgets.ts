@@ -6,8 +6,9 @@ import { glancesOf, SIGNED_OUT } from '@/domain/widgets/glances';
 import { widgetTimeline } from '@/i18n/phrases/widgets';
 import { homeWidgets } from '@/services/widgets';
 
-import { entitledUntil, publishOnChange } from './companionsFeed';
+import { publishOnChange } from './companionsFeed';
 import { dayContext } from './day';
+import { entitledUntil } from './entitledUntil';
 
 const KEY = 'widgets';
 const DELAY_MS = 500;

@@ -33,6 +33,8 @@ function keepIdentities(type: RecordType, before: Shard, after: Shard): void {
 /** The journal: the shards of the open months, with the saves that are on their way laid over. */
 export class JournalView {
   journal: Journal = EMPTY_JOURNAL;
+  /** The types of which the open months hold a record that only a newer app can read. */
+  readonly unreadable = new Set<RecordType>();
   private readonly shards = new Map<ShardName, Shard>();
   private readonly saving = new Set<readonly RecordRef[]>();
   private readonly changed = new Set<RecordType>();
@@ -71,9 +73,14 @@ export class JournalView {
 
   private tableOf(type: RecordType): Shown[] {
     const table = new Map<string, Shown | undefined>();
+    this.unreadable.delete(type);
     for (const [name, shard] of this.shards) {
       if (typeOfShard(name) !== type) continue;
-      for (const entry of shard.values()) table.set(entry.id, shownRecord(type, entry));
+      for (const entry of shard.values()) {
+        const shown = shownRecord(type, entry);
+        if (entry.data && !shown) this.unreadable.add(type);
+        table.set(entry.id, shown);
+      }
     }
     for (const edit of [...this.saving].flat()) {
       if (edit.type !== type) continue;

@@ -3,7 +3,8 @@ import type { DevicePorts } from './ports';
 export const POLL_MS = 5000;
 /** Lets the saves of one action go in one push. */
 const AFTER_SAVE_MS = 200;
-const RETRY_MS = { first: 1000, longest: 30_000 };
+/** The longest, after a request that hung for its 15 s, still has a change arrive within 30 s. */
+const RETRY_MS = { first: 1000, longest: 10_000 };
 
 type Ports = Pick<DevicePorts, 'later' | 'random' | 'isForeground'>;
 

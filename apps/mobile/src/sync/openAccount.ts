@@ -1,25 +1,30 @@
-import type { CivilDate } from '@rlt/records';
+import { SCHEMA_EDITION, type CivilDate } from '@rlt/records';
 
 import { queueTotals } from '@/data/storage/head';
 import { accountFolder } from '@/data/storage/keyValue';
 import { LocalValues } from '@/data/storage/localValues';
 import type { Identity } from '@/data/storage/roster';
+import { typeOfShard } from '@/data/storage/shard';
 import { ShardStore } from '@/data/storage/shardStore';
+import { rewriteShards } from '@/data/storage/upgrade';
 import type { Edit } from '@/domain/journal/journal';
 import { civilDateOf, firstOfMonth, plusMonths } from '@/domain/time/civil';
 import type { AccountApi } from '@/services/api/accountApi';
-import { failureOf } from '@/services/api/request';
+import { DroppedError, failureOf, troubleOf, type Trouble } from '@/services/api/request';
 
 import { SyncLoop } from './loop';
 import type { DevicePorts } from './ports';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
+import { markedAsChecked } from './readable';
 import { Replica } from './replica';
 import { requeueRejected } from './requeue';
 
 export interface SyncProgress {
   /** `waiting` after a failure, until a later try succeeds. */
   state: 'synced' | 'syncing' | 'waiting';
+  /** Why it is waiting. */
+  trouble: Trouble | undefined;
   unsent: number;
   /** Refused by the server, and kept on this device. */
   rejected: number;
@@ -27,6 +32,10 @@ export interface SyncProgress {
   lastSyncedAt: string | null;
   /** Records pulled since the app started. */
   pulled: number;
+  /** The kinds of record of which the account has some that only a newer app can read. */
+  unreadable: readonly string[];
+  /** The server's clock minus this device's, at the last sync. */
+  clockOffsetMs: number;
 }
 
 export type Ending = 'refused' | 'accountGone';
@@ -49,6 +58,8 @@ export class OpenAccount {
   readonly local: LocalValues;
   readonly loop: SyncLoop;
   private lastFailure: string | undefined;
+  private trouble: Trouble | undefined;
+  private unreadable: readonly string[] = [];
   private lastSyncedAt: string | null = null;
   private pulled = 0;
 
@@ -67,17 +78,24 @@ export class OpenAccount {
   }
 
   get progress(): SyncProgress {
-    const { lastFailure, lastSyncedAt, pulled } = this;
-    const queue = queueTotals(this.replica.store.head);
+    const { trouble, lastSyncedAt, pulled } = this;
+    const { head } = this.replica.store;
+    const queue = queueTotals(head);
     const busy = queue.unsent > 0 || !lastSyncedAt;
-    const state = lastFailure ? 'waiting' : busy ? 'syncing' : 'synced';
-    return { state, ...queue, lastSyncedAt, pulled };
+    const state = trouble ? 'waiting' : busy ? 'syncing' : 'synced';
+    const kinds = [...this.replica.unreadable, ...head.unknownTypes].sort();
+    // Kept while it is the same, so that nothing is drawn again for it.
+    if (kinds.join() !== this.unreadable.join()) this.unreadable = kinds;
+    const { unreadable } = this;
+    const { clockOffsetMs } = head;
+    return { state, trouble, ...queue, lastSyncedAt, pulled, unreadable, clockOffsetMs };
   }
 
   /** A brand-new account has nothing to restore. */
   async load(brandNew: boolean): Promise<void> {
     await this.replica.transact(async () => {
       await this.local.load();
+      await this.markOpenMonths().catch(this.ports.report);
       if (brandNew) await this.replica.store.commit([], () => ({ restored: true }));
     });
   }
@@ -86,6 +104,22 @@ export class OpenAccount {
     const undo = await this.replica.save(edits, derived);
     this.loop.afterSave();
     return undo;
+  }
+
+  /** Syncs without waiting for a request that may be stuck. */
+  syncAfresh(): Promise<boolean> {
+    this.api.dropSyncRequests();
+    return this.loop.now();
+  }
+
+  /** After an update has changed the schemas, only its first start checks the records again. */
+  private markOpenMonths(): Promise<void> {
+    const { store } = this.replica;
+    return rewriteShards(store, [...store.cache.keys()], (entry, name) =>
+      entry.checked === SCHEMA_EDITION || entry.unsent
+        ? entry
+        : markedAsChecked(typeOfShard(name), entry),
+    );
   }
 
   private async round(): Promise<boolean> {
@@ -98,14 +132,16 @@ export class OpenAccount {
         this.listeners.onChange();
       });
       await pushQueue(replica, api, ports.now);
-      this.lastFailure = undefined;
+      this.lastFailure = this.trouble = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {
       if (this.loop.stopped) return false;
+      if (error instanceof DroppedError) return this.round();
       // An hour in a basement is one report, not a hundred.
       const failure = failureOf(error) ?? String(error);
       if (failure !== this.lastFailure) ports.report(error);
       this.lastFailure = failure;
+      this.trouble = troubleOf(error);
       const ending = endingOf(error);
       if (ending) this.listeners.onEnded(ending);
     }

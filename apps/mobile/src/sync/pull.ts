@@ -1,5 +1,6 @@
 import { isRecordType, type Change, type PullReply, type RecordType } from '@rlt/records';
 
+import { unknownTypesAfter } from '@/data/storage/head';
 import { locate, writesFor } from '@/data/storage/records';
 import type { AccountApi } from '@/services/api/accountApi';
 
@@ -43,10 +44,17 @@ async function absorb(replica: Replica, page: Page): Promise<boolean> {
     if (!next) return [];
     return writesFor(type, next.unsent ? next : replica.admit(type, next), found[index]);
   });
+  const unknownTypes = unknownTypesAfter(store.head, page.changes);
   // Meeting a damaged shard on the way sends the cursor back to the start.
   await store.commit(writes, (head) =>
     head.cursor === page.since
-      ? { cursor: page.cursor, held, clockOffsetMs, restored: head.restored || !page.more }
+      ? {
+          cursor: page.cursor,
+          held,
+          unknownTypes,
+          clockOffsetMs,
+          restored: head.restored || !page.more,
+        }
       : {},
   );
   if (!page.more && page.changes.length > 100) store.directory.forget();

@@ -26,6 +26,11 @@ export function shownRecord(
   return shownByData.get(data);
 }
 
+export const isUnreadable = (type: RecordType, entry: Entry | undefined): boolean =>
+  !!entry?.data && !shownRecord(type, entry);
+
+export class NewerRecordError extends Error {}
+
 export function showAs(data: object, shown: Shown | undefined): void {
   shownByData.set(data, shown);
 }

@@ -11,7 +11,9 @@ import type { DevicePorts } from './ports';
 import {
   checkedData,
   InvalidEditError,
+  isUnreadable,
   markedAsChecked,
+  NewerRecordError,
   shownRecord,
   withNewerFields,
   type Shown,
@@ -54,6 +56,10 @@ export class Replica {
 
   get journal(): Journal {
     return this.view.journal;
+  }
+
+  get unreadable(): ReadonlySet<RecordType> {
+    return this.view.unreadable;
   }
 
   get stamper(): Stamper {
@@ -129,6 +135,10 @@ export class Replica {
       const before = found[index];
       const old = before?.entry.data ?? null;
       if (!edit.data && !old) return;
+      if (isUnreadable(type, before?.entry)) {
+        if (basis) return;
+        throw new NewerRecordError(`A newer app wrote this ${type}`);
+      }
       // A mirror must not bury an edit that arrived while it was waiting its turn.
       const visible = before && this.view.covers(before.shard);
       const shown = visible ? shownRecord(type, before.entry) : undefined;

@@ -1,22 +1,32 @@
-import { changeSchema, RECORD_TYPES, type RecordType } from '@rlt/records';
+import {
+  changeSchema,
+  isRecordType,
+  RECORD_TYPES,
+  SCHEMA_EDITION,
+  type RecordType,
+} from '@rlt/records';
 import { z } from 'zod';
 
 import { parseStored } from './keyValue';
+import { MIGRATIONS } from './migrations';
 import { monthOfShard, typeOfShard, type Shard, type ShardName } from './shard';
 
-const FORMAT = 1;
+export const latestFormat = (): number => MIGRATIONS.length + 1;
+
 /** Enough for the months in the journal; older marks are folded together. */
 const MARKS_KEPT = 24;
 
 /** The one small value that describes an account's store. Writing it is what commits a change. */
 const headSchema = z.object({
-  format: z.literal(FORMAT),
+  format: z.int().min(1),
   deviceId: z.string(),
   revision: z.int(),
   /** How many parts of the redo log still have to be copied into the shards. */
   redoParts: z.int(),
   /** The record types that the app knew when it last pulled. */
   types: z.array(z.string()),
+  /** The types that pulls have passed over, since only a newer app knows them. */
+  unknownTypes: z.array(z.string()).default([]),
   cursor: z.string(),
   /** True once a pull has reached the end of the account. */
   restored: z.boolean(),
@@ -36,11 +46,12 @@ export type Head = z.infer<typeof headSchema>;
 export class NewerFormatError extends Error {}
 
 export const emptyHead = (deviceId: string): Head => ({
-  format: FORMAT,
+  format: latestFormat(),
   deviceId,
   revision: 0,
   redoParts: 0,
   types: RECORD_TYPES,
+  unknownTypes: [],
   cursor: '',
   restored: false,
   held: [],
@@ -53,12 +64,19 @@ export const emptyHead = (deviceId: string): Head => ({
 /** Undefined for a missing or damaged head. A newer app's store is refused, never rewritten. */
 export function parseHead(text: string | undefined): Head | undefined {
   const stored = parseStored(text) as { format?: number } | undefined;
-  if (Number(stored?.format) > FORMAT) throw new NewerFormatError('A newer app wrote this store');
+  if (Number(stored?.format) > latestFormat())
+    throw new NewerFormatError('A newer app wrote this store');
   const head = headSchema.safeParse(stored).data;
   if (!head) return undefined;
   // Earlier pulls passed over the types that the app has only now learnt.
   const knewAll = RECORD_TYPES.every((type) => head.types.includes(type));
-  return { ...head, types: RECORD_TYPES, cursor: knewAll ? head.cursor : '' };
+  const unknownTypes = unknownTypesAfter(head, []);
+  return { ...head, types: RECORD_TYPES, unknownTypes, cursor: knewAll ? head.cursor : '' };
+}
+
+export function unknownTypesAfter(head: Head, pulled: readonly { type: string }[]): string[] {
+  const types = new Set([...head.unknownTypes, ...pulled.map(({ type }) => type)]);
+  return [...types].filter((type) => !isRecordType(type));
 }
 
 function placeOf(name: ShardName): { type: RecordType; year: string; bit: number } {
@@ -97,10 +115,10 @@ export function withShard(head: Head, name: ShardName, shard: Shard, edited: boo
   return { ...head, queue, shards, marks: edited ? marksAfter(head, name) : head.marks };
 }
 
-/** Changes whenever a record of the type does, in a month before `month`. */
+/** Changes whenever a record of the type does, in a month before `month`, or how it is read. */
 export function markBefore(head: Head, type: RecordType, month: string): string {
   const earlier = (head.marks[type] ?? []).filter(([marked]) => marked < month);
-  return `${head.deviceId}:${earlier.at(-1)?.[1] ?? 0}`;
+  return `${head.deviceId}:${SCHEMA_EDITION}:${earlier.at(-1)?.[1] ?? 0}`;
 }
 
 export function queueTotals(head: Head): Head['queue'][string] {

@@ -12,6 +12,7 @@ import {
   type ShardName,
   type ShardWrite,
 } from './shard';
+import { upgradeStore } from './upgrade';
 
 const HEAD = 'head';
 /** Without these the app would take a returning athlete for a new one. */
@@ -55,6 +56,7 @@ export class ShardStore {
       const [text] = await this.folder.read([HEAD]);
       if (text === undefined && this.headText) throw new Error('The account has left this device');
       if (text === undefined || text !== this.headText) await this.reopen(text);
+      await upgradeStore(this);
       return work();
     });
   }
@@ -167,7 +169,8 @@ export class ShardStore {
     for (const name of keys.filter(isShardName)) {
       const [text] = await this.folder.read([name]);
       const shard = parseShard(text) ?? (await this.readSpare(name)) ?? new Map();
-      head = withShard(head, name, shard, true);
+      // Their format was lost with the head, so every migration is run again.
+      head = withShard({ ...head, format: 1 }, name, shard, true);
       if (name === 'Enrollment') head.restored = shard.size > 0;
     }
     await this.writeHead(head);

@@ -23,6 +23,7 @@ export const account = {
     title: 'Connect to sign in',
     body: 'You need it just this once. After that, the app works offline.',
   },
+  freshFor: 'Starting fresh makes a new, empty account for {{email}}',
   startFresh: 'Start fresh with these details',
   signInInstead: 'Sign in instead',
   problem: {
@@ -47,7 +48,11 @@ export const account = {
     starting: 'Fetching your plan and your history…',
     count_one: '{{records}} record so far',
     count_other: '{{records}} records so far',
-    pausedTitle: 'Waiting for a connection',
+    trouble: {
+      connection: 'Waiting for a connection',
+      server: 'The server is having trouble',
+      device: 'This device’s storage can’t be used just now',
+    },
     paused: 'The restore will carry on from where it stopped.',
     signOut: 'Sign out',
   },
@@ -56,9 +61,22 @@ export const account = {
     rejected_one: 'The server refused {{count}} change. It is kept on this device.',
     rejected_other: 'The server refused {{count}} changes. They are kept on this device.',
   },
+  update: {
+    title: 'Update the app',
+    plan: 'A newer version saved your plan or profile, and this one can’t read it. Nothing is lost: update the app to carry on.',
+    some: 'Some records were saved by a newer version. They are kept, and will show once you update.',
+    notSaved: 'Not saved: a newer version of the app made this. Update the app to change it.',
+  },
+  wrongClock: {
+    title: 'Check this phone’s date',
+    body: 'It says {{phone}}, but the server says {{server}}. Put it right first, since your plan is built from today.',
+  },
   invalidEdit: 'Not saved: a value is out of range. Check it and try again.',
   notDeleted: {
-    connect: 'We couldn’t reach the server to delete your account. Connect and try again.',
+    connection: 'We couldn’t reach the server to delete your account. Connect and try again.',
+    server:
+      'The server is having trouble, so it didn’t confirm the deletion. Try again in a moment.',
+    device: 'Your account was not deleted, because this device’s storage can’t be used. Try again.',
     signIn: 'Your account was not deleted. Sign in again, then delete it.',
   },
 };

@@ -23,6 +23,12 @@ export const paywall = {
   restore: 'Restore',
   outcome: {
     nothing: 'There is no current subscription on this account.',
+    unchecked: {
+      connection: 'We couldn’t check your subscription. Connect and try again.',
+      server:
+        'We couldn’t check your subscription: the server is having trouble. Try again in a moment.',
+      device: 'We couldn’t check your subscription. Free some space on this device and try again.',
+    },
     unsaved: 'The subscription could not be saved on this device.',
     cancelled: 'The purchase was cancelled. You were not charged.',
     unreachable: 'The store can’t be reached. Check your connection and try again.',

@@ -15,6 +15,7 @@ import { planSummaryText, planTitle } from '@/i18n/phrases/plans';
 
 import type { Backdrop } from '../plans/form/answers';
 import { choicesFrom } from '../plans/form/goalRules';
+import { WrongClockNotice } from '../plans/WrongClockNotice';
 import type { SignUpAnswers } from './signUpAnswers';
 import { oneRepMaxOf } from './signUpRules';
 
@@ -33,6 +34,7 @@ export function BuildSummary(backdrop: Backdrop): ReactElement {
   });
   return (
     <>
+      <WrongClockNotice />
       <Card title={t('onboarding.health.ready')}>
         <ListRow
           glyph="flag-outline"

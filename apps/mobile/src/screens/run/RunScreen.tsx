@@ -9,7 +9,7 @@ import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
-import { useEntitled } from '@/store/entitlement';
+import { useWasEntitled } from '@/store/entitlement';
 
 import { NotLoggable } from '../logging/NotLoggable';
 import type { LogParams } from '../logging/route';
@@ -46,7 +46,7 @@ function RunRecord({ log: { date, run } }: { log: RunLog }): ReactElement {
 function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
-  const entitled = useEntitled();
+  const entitled = useWasEntitled();
   // Read once, so that the form stays as it is while a save or a deletion goes through.
   const [{ session, log }] = useState(() => findRun(context, { sessionId, logId }));
   const day = log?.date ?? session?.date ?? (sessionId || logId ? '' : (date ?? context.today));
@@ -56,7 +56,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
     ? t('runLog.later', { date: dateText(session.date, 'long') })
     : t('runLog.missing');
   return (
-    <Gate>
+    <Gate open={entitled}>
       {log || isLoggable(day, context.today) ? (
         <RunEditor date={day} session={session} log={log} />
       ) : (

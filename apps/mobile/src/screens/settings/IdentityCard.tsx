@@ -27,9 +27,11 @@ export function IdentityCard(): ReactElement {
           <Txt as="lead">{email}</Txt>
         </Column>
       </Row>
-      <Row>
-        <Pill label={subscription} hue={entitled ? 'green' : 'amber'} />
-      </Row>
+      {(entitlement || !entitled) && (
+        <Row>
+          <Pill label={subscription} hue={entitled ? 'green' : 'amber'} />
+        </Row>
+      )}
     </Hero>
   );
 }

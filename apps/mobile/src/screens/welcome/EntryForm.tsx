@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { PASSWORD_LENGTH, type Credentials } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
@@ -26,6 +26,7 @@ export function EntryForm(): ReactElement {
     defaultValues: { email: lastEmail ?? '', password: '' },
     resolver: zodResolver(entryRules(kind)),
   });
+  const email = useWatch({ control, name: 'email' });
 
   function choose(chosen: EntryKind): void {
     setKind(chosen);
@@ -89,7 +90,7 @@ export function EntryForm(): ReactElement {
           />
         }
       />
-      <EntryProblemNotice problem={problem} online={online} onSubmitAs={submitAs} />
+      <EntryProblemNotice problem={problem} online={online} email={email} onSubmitAs={submitAs} />
       <Button label={t(`account.${kind}`)} busy={busy} onPress={() => submitAs(kind)} />
     </Card>
   );

@@ -9,10 +9,17 @@ export type FormProblem = EntryProblem | 'wrongPassword';
 interface Props {
   problem: FormProblem | undefined;
   online: boolean;
+  /** As it now stands in the form. */
+  email: string;
   onSubmitAs: (kind: EntryKind) => void;
 }
 
-export function EntryProblemNotice({ problem, online, onSubmitAs }: Props): ReactElement | null {
+export function EntryProblemNotice({
+  problem,
+  online,
+  email,
+  onSubmitAs,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   if (problem === 'unreachable' || problem === 'timeout' || (!problem && !online)) {
     return (
@@ -27,7 +34,10 @@ export function EntryProblemNotice({ problem, online, onSubmitAs }: Props): Reac
   // The server keeps nothing of a deleted account, so it cannot tell one from a wrong password.
   if (problem === 'refused' || problem === 'accountGone') {
     return (
-      <Notice tone="error" message={t('account.problem.refused')}>
+      <Notice
+        tone="error"
+        message={`${t('account.problem.refused')}\n\n${t('account.freshFor', { email: email.trim() })}`}
+      >
         <Button kind="link" label={t('account.startFresh')} onPress={() => onSubmitAs('signup')} />
       </Notice>
     );

@@ -10,7 +10,7 @@ import { usePalette } from '@/theme';
 export function RestoreProgress(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const paused = useSyncState((sync) => sync.state === 'waiting');
+  const trouble = useSyncState((sync) => sync.trouble);
   const count = useSyncState((sync) => sync.pulled);
   const progress =
     count > 0
@@ -18,12 +18,12 @@ export function RestoreProgress(): ReactElement {
       : t('account.restore.starting');
   return (
     <Card title={t('account.restore.title')}>
-      {paused ? (
+      {trouble ? (
         <>
           <Notice
             tone="warning"
-            glyph="cloud-offline-outline"
-            title={t('account.restore.pausedTitle')}
+            glyph={trouble === 'connection' ? 'cloud-offline-outline' : undefined}
+            title={t(`account.restore.trouble.${trouble}`)}
             message={t('account.restore.paused')}
           />
           <Button label={t('common.retry')} onPress={syncNow} />

@@ -8,6 +8,7 @@ import { useSyncState } from '@/store/sync';
 export function SyncNote(): ReactElement {
   const { t } = useTranslation();
   const waiting = useSyncState((sync) => sync.state === 'waiting');
+  const outdated = useSyncState((sync) => sync.unreadable.length > 0);
   const rejected = useSyncState((sync) => sync.rejected);
   return (
     <>
@@ -17,6 +18,7 @@ export function SyncNote(): ReactElement {
           <Txt as="note">{t('account.sync.later')}</Txt>
         </Row>
       )}
+      {outdated && <Notice title={t('account.update.title')} message={t('account.update.some')} />}
       {rejected > 0 && (
         <Notice tone="warning" message={t('account.sync.rejected', { count: rejected })} />
       )}

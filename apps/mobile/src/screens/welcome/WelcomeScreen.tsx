@@ -10,12 +10,15 @@ import { DepartureNotice } from './DepartureNotice';
 import { EntryForm } from './EntryForm';
 import { Pitch } from './Pitch';
 import { RestoreProgress } from './RestoreProgress';
+import { UpdateNeeded } from './UpdateNeeded';
 
 const MARK_SIZE = 84;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const signedOut = useAccount((account) => account.stage === 'signedOut');
+  const stage = useAccount((account) => account.stage);
+  const signedOut = stage === 'signedOut';
+  const Waiting = stage === 'outdated' ? UpdateNeeded : RestoreProgress;
   return (
     <Page>
       <Column gap="hair" style={styles.masthead}>
@@ -28,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
         </Txt>
       </Column>
       {signedOut && <DepartureNotice />}
-      {signedOut ? <EntryForm /> : <RestoreProgress />}
+      {signedOut ? <EntryForm /> : <Waiting />}
       {signedOut && <Pitch />}
     </Page>
   );

@@ -19,11 +19,13 @@ import {
 } from './request';
 import { renewTokens, storedTokens } from './signIns';
 
-const LONGEST_TIMEOUT_MS = 120_000;
+const LONGEST_DOWNLOAD_MS = 120_000;
 
 export interface AccountApi {
   push(changes: Change[]): Promise<PushReply>;
   pull(since: string): Promise<PullReply>;
+  /** Ends the pushes and pulls that are out, each with a `DroppedError`. */
+  dropSyncRequests(): void;
   deleteAccount(): Promise<void>;
 }
 
@@ -42,7 +44,8 @@ interface Locks {
 
 /** The calls of one account. A 401 gets one refresh; a second is thrown as `refused`. */
 export function accountApi(ports: Ports, userId: string, locks: Locks): AccountApi {
-  let timeoutMs = TIMEOUT_MS;
+  let downloadMs = TIMEOUT_MS;
+  let syncing = new AbortController();
 
   async function currentTokens(): Promise<TokenReply> {
     const tokens = await storedTokens(ports.vault, userId);
@@ -50,10 +53,10 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
     return tokens;
   }
 
-  async function refreshed(expired: TokenReply): Promise<TokenReply> {
+  async function refreshed(expired: TokenReply, drop?: AbortSignal): Promise<TokenReply> {
     const tokens = await currentTokens();
     if (tokens.refreshToken !== expired.refreshToken) return tokens;
-    const renewed = await renewTokens(ports, tokens);
+    const renewed = await renewTokens(ports, tokens, drop);
     return locks.vault(async () => {
       // The athlete may have signed out, and in again, while the reply was on its way.
       const latest = await currentTokens();
@@ -63,16 +66,15 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
     });
   }
 
+  /** On a slow link a large page would otherwise time out for ever. */
+  function onSlowDownload(): void {
+    downloadMs = Math.min(LONGEST_DOWNLOAD_MS, downloadMs * 2);
+  }
+
   async function attempt<Reply>(call: Call<Reply>, { accessToken }: TokenReply): Promise<Reply> {
-    try {
-      const reply = await callServer(ports, { ...call, accessToken, timeoutMs });
-      timeoutMs = Math.max(TIMEOUT_MS, timeoutMs * 0.9);
-      return reply;
-    } catch (error) {
-      // On a slow link a large page would otherwise time out for ever.
-      if (failureOf(error) === 'timeout') timeoutMs = Math.min(LONGEST_TIMEOUT_MS, timeoutMs * 2);
-      throw error;
-    }
+    const reply = await callServer(ports, { ...call, accessToken, downloadMs, onSlowDownload });
+    downloadMs = Math.max(TIMEOUT_MS, downloadMs * 0.9);
+    return reply;
   }
 
   async function authorised<Reply>(call: Call<Reply>): Promise<Reply> {
@@ -81,19 +83,30 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
       return await attempt(call, tokens);
     } catch (error) {
       if (failureOf(error) !== 'refused') throw error;
-      return attempt(call, await locks.refresh(() => refreshed(tokens)));
+      return attempt(call, await locks.refresh(() => refreshed(tokens, call.drop)));
     }
   }
 
   return {
     push: (changes) =>
-      authorised({ method: 'POST', path: '/sync/push', body: { changes }, reply: pushReply }),
+      authorised({
+        method: 'POST',
+        path: '/sync/push',
+        body: { changes },
+        reply: pushReply,
+        drop: syncing.signal,
+      }),
     pull: (since) =>
       authorised({
         method: 'GET',
         path: `/sync/pull?since=${encodeURIComponent(since)}`,
         reply: pullReply,
+        drop: syncing.signal,
       }),
+    dropSyncRequests() {
+      syncing.abort();
+      syncing = new AbortController();
+    },
     deleteAccount: () => authorised({ method: 'DELETE', path: '/account', reply: z.void() }),
   };
 }

@@ -25,6 +25,18 @@ export class ServerError extends Error {
 export const failureOf = (error: unknown): ServerFailure | undefined =>
   error instanceof ServerError ? error.failure : undefined;
 
+/** Its caller gave the request up, which is no fault of the connection or the server. */
+export class DroppedError extends Error {}
+
+/** Where the fault lies, as the athlete is told. */
+export type Trouble = 'connection' | 'server' | 'device';
+
+export function troubleOf(error: unknown): Trouble {
+  const failure = failureOf(error);
+  if (!failure) return 'device';
+  return failure === 'unreachable' || failure === 'timeout' ? 'connection' : 'server';
+}
+
 export interface HttpPorts {
   serverUrl: string | undefined;
   fetch(url: string, init: RequestInit): Promise<Pick<Response, 'status' | 'text'>>;
@@ -38,10 +50,17 @@ export interface Call<Reply> {
   body?: unknown;
   reply: z.ZodType<Reply>;
   accessToken?: string;
-  timeoutMs?: number;
+  /** How long a reply may take once it has begun to arrive. */
+  downloadMs?: number;
+  /** Called if it took longer. */
+  onSlowDownload?(): void;
+  drop?: AbortSignal;
 }
 
 export const TIMEOUT_MS = 15_000;
+/** The slowest link on which a large body is still given the time to go up. */
+const UPLOAD_BYTES_PER_MS = 5;
+const WIFI_LOGIN_NEEDED = 511;
 
 const FAILURES: Record<number, ServerFailure> = {
   400: 'invalid',
@@ -52,24 +71,36 @@ const FAILURES: Record<number, ServerFailure> = {
 };
 
 async function send(ports: HttpPorts, call: Call<unknown>, route: string) {
-  const { method, path, body, accessToken, timeoutMs = TIMEOUT_MS } = call;
+  const { method, path, accessToken, drop, downloadMs = TIMEOUT_MS } = call;
+  if (drop?.aborted) throw new DroppedError(route);
+  const body = call.body === undefined ? undefined : JSON.stringify(call.body);
   const abort = new AbortController();
-  const cancelTimeout = ports.later(() => abort.abort(), timeoutMs);
+  const giveUp = (): void => abort.abort();
+  drop?.addEventListener('abort', giveUp);
+  const uploadMs = (body?.length ?? 0) / UPLOAD_BYTES_PER_MS;
+  let cancelTimeout = ports.later(giveUp, Math.max(TIMEOUT_MS, uploadMs));
   try {
     const response = await ports.fetch(ports.serverUrl + path, {
       method,
       signal: abort.signal,
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body,
       headers: {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
     });
+    cancelTimeout();
+    cancelTimeout = ports.later(() => {
+      call.onSlowDownload?.();
+      giveUp();
+    }, downloadMs);
     return { status: response.status, text: await response.text() };
   } catch {
+    if (drop?.aborted) throw new DroppedError(route);
     throw new ServerError(abort.signal.aborted ? 'timeout' : 'unreachable', route);
   } finally {
     cancelTimeout();
+    drop?.removeEventListener('abort', giveUp);
   }
 }
 
@@ -84,7 +115,7 @@ export async function callServer<Reply>(ports: HttpPorts, call: Call<Reply>): Pr
     json = status === 204 ? undefined : JSON.parse(text);
   } catch {
     // A gym's Wi-Fi login page, or a proxy: not our server's word, so it signs no one out.
-    throw fail('server');
+    throw fail(status < 500 || status === WIFI_LOGIN_NEEDED ? 'unreachable' : 'server');
   }
   if (status >= 300) {
     const code = errorReply.safeParse(json).data?.error.code;

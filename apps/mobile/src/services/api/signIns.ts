@@ -19,12 +19,17 @@ export const requestTokens = (
 ): Promise<TokenReply> =>
   callServer(ports, { method: 'POST', path: `/auth/${kind}`, body, reply: tokenReply });
 
-export const renewTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Promise<TokenReply> =>
+export const renewTokens = (
+  ports: HttpPorts,
+  { refreshToken }: TokenReply,
+  drop?: AbortSignal,
+): Promise<TokenReply> =>
   callServer(ports, {
     method: 'POST',
     path: '/auth/refresh',
     body: { refreshToken },
     reply: tokenReply,
+    drop,
   });
 
 export const revokeTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Promise<void> =>

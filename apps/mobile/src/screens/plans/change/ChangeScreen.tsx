@@ -15,6 +15,7 @@ import { goBack } from '../../shell/goBack';
 import type { Backdrop, GoalAnswers } from '../form/answers';
 import { FormFault } from '../form/FormFault';
 import { resolverFor } from '../form/resolver';
+import { WrongClockNotice } from '../WrongClockNotice';
 import { answersFor, changedChoices, PARTS, rulesFor, type Part } from './changeAnswers';
 import { ChangePreview, type Proposal } from './ChangePreview';
 import { PartFields } from './PartFields';
@@ -57,6 +58,7 @@ function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
   return (
     <FormProvider {...form}>
       <Page title={t(`plans.change.${part}`)} onBack={goBack} dock={dock}>
+        <WrongClockNotice />
         <PartFields part={part} {...backdrop} />
       </Page>
       {proposal && (
