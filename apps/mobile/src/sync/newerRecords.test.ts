@@ -61,6 +61,20 @@ it('lets a mirror pass over it in silence', async () => {
   expect([...phone.disk.values()].join()).toContain('"swim"');
 });
 
+it('sends no later offline edit over such a record', async () => {
+  const { phone } = await server.signUp();
+  const [session] = planEdits([daysFromNow(0)]);
+  await phone.account.save([session]);
+  const newer = {
+    ...changeFrom(session, Date.now() - 60_000),
+    data: { ...session.data, kind: 'swim' },
+  };
+  phone.network = alsoPulling(server.online, [newer]);
+  await phone.sync();
+  expect(await server.direct(phone).records()).toEqual([]);
+  expect(phone.account.progress.unreadable).toEqual(['PlannedSession']);
+});
+
 describe('after an update', () => {
   it('a record with a newly known value is read, with no connection', async () => {
     const older = jest.spyOn(RECORD_SCHEMAS.SessionLog, 'safeParse');

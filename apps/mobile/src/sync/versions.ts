@@ -4,6 +4,7 @@ import { isSameVersion, timeOf, type Entry } from '@/data/storage/shard';
 import { isMergeable } from '@/domain/journal/merge';
 
 import { shownRecord } from './readable';
+import { isUnreadable } from './readable';
 import { isBuiltOn, lineageOf, marksOf, replayed, sentTrail, stepsLacking } from './trail';
 
 /**
@@ -74,6 +75,8 @@ export function merged(
   if (isSameVersion(local, remote)) return local.unsent && acknowledged(local);
   const isAhead = isNewer(remote, local);
   if (!isAhead && (!local.unsent || isBuiltOn(local, remote))) return undefined;
+  // A newer app's version is never replaced whole.
+  if (!isMergeable(type) && isUnreadable(type, remote)) return remote;
 
   const steps = isMergeable(type) ? stepsLacking(local, remote) : [];
   // An earlier edit of our own is ahead only because the clock was put right in between.
