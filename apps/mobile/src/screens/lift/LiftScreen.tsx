@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
@@ -18,8 +18,7 @@ import { LiveLift } from './LiveLift';
 
 function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
   const { t } = useTranslation();
-  // A stored set paints its rest at once, from the timer's own store. The page follows.
-  const context = useDeferredValue(useDayContext());
+  const context = useDayContext();
   const units = useUnits();
   const freeId = useNewId();
   // The log's session and day are kept, so that the screen outlives the removal of its last set.
