@@ -1,7 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 import type { RefCallback } from 'react';
 import type { View } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand';
@@ -80,8 +80,10 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
     const start = (x: number, y: number): void => pickUp(pick, x, y);
     const pan = atOnce ? Gesture.Pan() : Gesture.Pan().activateAfterLongPress(HOLD_MS);
     return pan
-      .onStart(({ absoluteX: x, absoluteY: y }) => {
+      .onStart(({ absoluteX: x, absoluteY: y, pointerType }) => {
         'worklet';
+        // A held Enter presses the control; it would drop wherever the focus then went.
+        if (pointerType === PointerType.KEY) return;
         finger.set({ x, y });
         scheduleOnRN(start, x, y);
       })
