@@ -1,17 +1,23 @@
 import { z } from 'zod';
 
-import { instant, openObject, shortText, within } from './fields';
+import { civilDate, instant, openObject, shortText, within } from './fields';
 import { LIMITS } from './limits';
 
 export const SEXES = ['female', 'male', 'unspecified'] as const;
 export type Sex = (typeof SEXES)[number];
 
-export const userSchema = openObject({
-  email: z.string().max(254),
+const physique = {
   sex: z.enum(SEXES),
   birthYear: within(LIMITS.birthYear).int(),
   heightCm: within(LIMITS.heightCm),
   weightKg: within(LIMITS.weightKg),
+};
+
+export const userSchema = openObject({
+  email: z.string().max(254),
+  ...physique,
+  /** By the day of each change, the values that it replaced. */
+  before: z.record(civilDate, openObject(physique).partial()).optional(),
   /** Sets distances, and weights too unless `weightUnit` says otherwise. */
   units: z.enum(['metric', 'imperial']),
   weightUnit: z.enum(['kg', 'lb']).optional(),

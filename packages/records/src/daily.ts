@@ -11,6 +11,9 @@ export const nutritionTargetSchema = openObject({
   proteinG: amount,
   carbsG: amount,
   fatG: amount,
+  /** What it was worked out from. */
+  weightKg: within(LIMITS.weightKg).optional(),
+  trainingKcal: z.number().min(0).optional(),
 });
 export type NutritionTarget = z.infer<typeof nutritionTargetSchema>;
 
@@ -34,7 +37,7 @@ export const absenceSchema = openObject({
   mode: z.enum(['clear', 'lighten']),
   /** The last day of a ramp that the athlete cut short. */
   rampEnd: civilDate.optional(),
-  /** Sessions that were already logged when this was saved, which stay as they were. */
+  /** Format 1 only: sessions that were already logged when this was saved. */
   spared: z.array(uuid).max(200).optional(),
 });
 export type Absence = z.infer<typeof absenceSchema>;

@@ -9,8 +9,12 @@ import {
   prescribedSetSchema,
   setIndex,
 } from './lifting';
-import { loggedRunSchema } from './running';
+import { loggedRunSchema, runDetailSchema } from './running';
 import { ADJUSTMENTS } from './schedule';
+
+/** Why a session is lighter than planned, apart from the recovery score. */
+const RELIEFS = ['ill', 'away', 'ramp', 'capped', 'cut', 'sore'] as const;
+export type Relief = (typeof RELIEFS)[number];
 
 const logged = {
   plannedSessionId: uuid.nullish(),
@@ -18,6 +22,7 @@ const logged = {
   source: z.enum(['manual', 'health', 'watch']),
   /** As it stood when the session started; later health data does not change it. */
   adjustment: z.enum(ADJUSTMENTS).optional(),
+  reliefs: z.array(z.enum(RELIEFS)).max(RELIEFS.length).optional(),
   startedAt: instant.optional(),
 };
 
@@ -26,6 +31,8 @@ export const sessionLogSchema = z.discriminatedUnion('kind', [
     ...logged,
     kind: z.literal('run'),
     run: loggedRunSchema,
+    /** The run that the day asked for when this was logged. */
+    asked: runDetailSchema.optional(),
     /** The health store's workout that it came from. */
     workout: openObject({ id: z.string().max(200), start: instant, end: instant }).optional(),
   }),

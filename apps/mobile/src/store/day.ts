@@ -8,7 +8,7 @@ import { useHealth } from './health';
 import { useJournalStore } from './journal';
 import { useLiftCheckpoint } from './liftCheckpoint';
 
-/** No day is worked out from these, so saving one leaves the context as it is. */
+/** Saving one of these changes no day, so it leaves the context as it is. */
 const IGNORED: RecordType[] = ['RecoveryScore', 'NutritionTarget', 'Entitlement'];
 const INPUTS = RECORD_TYPES.filter((type) => !IGNORED.includes(type));
 

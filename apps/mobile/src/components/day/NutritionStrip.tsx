@@ -2,24 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { workloadOf } from '@/domain/day/day';
 import type { TrainingDay } from '@/domain/day/types';
 import { carbLoading } from '@/domain/nutrition/carbLoading';
 import { offPlanKcal } from '@/domain/nutrition/offPlan';
-import { trainingKcal } from '@/domain/nutrition/targets';
 import { groupedText } from '@/i18n/phrases/measures';
 
 import { Card, Notice, Row, Tile, Txt } from '../ui';
 
-interface Props {
-  day: TrainingDay;
-  weightKg: number;
-}
-
-export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
+export function NutritionStrip({ day }: { day: TrainingDay }): ReactElement | null {
   const { t } = useTranslation();
   if (!day.nutrition) return null;
-  const { kcal, proteinG, carbsG, fatG } = day.nutrition;
+  const { kcal, proteinG, carbsG, fatG, weightKg, trainingKcal } = day.nutrition;
   const grams = (amount: number): string => t('today.fuel.grams', { grams: amount });
   const figures = [
     [t('today.fuel.kcal'), groupedText(kcal)],
@@ -27,7 +20,6 @@ export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
     [t('today.fuel.carbs'), grams(carbsG)],
     [t('today.fuel.fat'), grams(fatG)],
   ] as const;
-  const forTraining = trainingKcal(weightKg, workloadOf(day.sessions));
   const offPlan = offPlanKcal(day, weightKg);
   const loading = carbLoading(day.position, weightKg);
   return (
@@ -40,8 +32,8 @@ export function NutritionStrip({ day, weightKg }: Props): ReactElement | null {
         ))}
       </Row>
       <Txt as="note">
-        {t(forTraining ? 'today.fuel.training' : 'today.fuel.noTraining', {
-          kcal: groupedText(forTraining),
+        {t(trainingKcal ? 'today.fuel.training' : 'today.fuel.noTraining', {
+          kcal: groupedText(trainingKcal),
         })}
       </Txt>
       {offPlan && (

@@ -31,11 +31,11 @@ function easedParts({ prescribed, sets }: DayLift): Difference[] {
 }
 
 export function changesOf(session: DaySession): Difference[] {
+  const eased = session.adjustment === 'eased' || session.reliefs.length > 0;
   if (session.kind === 'run') {
     const [before, after] = [session.planned.detail, session.run];
-    return after === before ? [] : [{ kind: 'run', before, after }];
+    return eased && after.km !== before.km ? [{ kind: 'run', before, after }] : [];
   }
-  const eased = session.adjustment === 'eased' || session.reliefs.length > 0;
   const set = session.sets.find(({ optional }) => optional);
   return [
     ...(eased ? easedParts(session) : []),

@@ -1,6 +1,6 @@
-import type { Adjustment, Band, SessionChoice } from '@rlt/records';
+import type { Adjustment, Band, Relief, SessionChoice } from '@rlt/records';
 
-import type { DaySession, Disruption, Relief } from './types';
+import type { DaySession, Disruption } from './types';
 
 /** What bears on one session, besides its prescription and its log. */
 export interface Circumstances {

@@ -2,11 +2,13 @@ import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
 
 import type { Saved } from '../journal/journal';
 import type { LiftPrescription } from '../lifting/prescribe';
-import { nutritionFor, type Workload } from '../nutrition/targets';
+import { fuelOn } from '../nutrition/fuel';
+import type { Workload } from '../nutrition/targets';
 import { recoveryOn } from '../recovery/score';
 import { positionOn } from '../schedule/position';
 import { plusDays } from '../time/civil';
 import { unitsOf } from '../units/units';
+import { asLogged } from './asLogged';
 import { isOpen } from './choices';
 import type { Circumstances } from './circumstances';
 import { disruptionOn } from './disruption';
@@ -25,7 +27,7 @@ function countedSets({ sets, log }: DayLift): number {
 
 export function workloadOf(sessions: readonly DaySession[]): Workload {
   const work = { runKm: 0, liftSets: 0 };
-  for (const session of sessions.filter(({ cleared }) => !cleared)) {
+  for (const session of sessions) {
     if (session.kind === 'run') work.runKm += session.run.km;
     else work.liftSets += countedSets(session);
   }
@@ -59,7 +61,7 @@ function workOutDay(context: DayContext, date: CivilDate): TrainingDay {
     });
   }
 
-  const sessions = lookups.sessionsOn(date).map(sessionFor);
+  const sessions = lookups.sessionsOn(date).map(sessionFor).map(asLogged);
   return {
     date,
     position,
@@ -67,7 +69,7 @@ function workOutDay(context: DayContext, date: CivilDate): TrainingDay {
     disruption,
     sessions,
     extraLogs: logs.filter((log) => !sessions.some((session) => session.log === log)),
-    nutrition: user ? nutritionFor(user, date, workloadOf(sessions)) : null,
+    nutrition: fuelOn(context, date, workloadOf(sessions.filter(({ cleared }) => !cleared))),
   };
 }
 

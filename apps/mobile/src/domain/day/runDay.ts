@@ -1,4 +1,4 @@
-import type { PlannedRun, RunDetail, RunLog } from '@rlt/records';
+import type { PlannedRun, Relief, RunDetail, RunLog } from '@rlt/records';
 
 import type { Saved } from '../journal/journal';
 import { easyRun, shortenRun } from '../running/runs';
@@ -6,7 +6,7 @@ import { isHardRun } from '../schedule/placed';
 import { roundTo } from '../units/units';
 import { clearedBy, reliefOf, settleAdjustment, type Circumstances } from './circumstances';
 import { EARLY_RAMP, easingOf, RED_DAY, strongerOf } from './easing';
-import type { DayRun, Relief } from './types';
+import type { DayRun } from './types';
 
 /** To the metre, which only removes floating-point noise. */
 const shareOf = (run: RunDetail, share: number): number => roundTo(run.km * share, 0.001);

@@ -3,10 +3,10 @@ import type {
   Adjustment,
   CivilDate,
   LiftLog,
-  NutritionTarget,
   PlannedLift,
   PlannedRun,
   PrescribedSet,
+  Relief,
   RunDetail,
   RunLog,
   SessionLog,
@@ -15,6 +15,7 @@ import type {
 import type { Journal, Saved } from '../journal/journal';
 import type { LiftCheckpoint } from '../lifting/checkpoint';
 import type { LoadOrigin } from '../lifting/origins';
+import type { Fuel } from '../nutrition/fuel';
 import type { HealthAccess, Recovery } from '../recovery/types';
 import type { PlanPosition } from '../schedule/position';
 
@@ -26,9 +27,6 @@ export interface DayContext {
   /** Lifting progress from the logs that are older than the journal holds. */
   liftCheckpoint?: LiftCheckpoint;
 }
-
-/** Why a session is lighter than planned, apart from the recovery score. */
-export type Relief = Absence['reason'] | 'ramp' | 'capped' | 'cut' | 'sore';
 
 /** An absence as it bears on one day: under way, or over and being ramped back from. */
 export interface Disruption {
@@ -87,5 +85,5 @@ export interface TrainingDay {
   sessions: DaySession[];
   /** Logs that belong to no planned session. */
   extraLogs: Saved<SessionLog>[];
-  nutrition: NutritionTarget | null;
+  nutrition: Fuel | null;
 }

@@ -83,9 +83,9 @@ export function prescribeLifts(
   const result = new Map<string, LiftPrescription>();
   let progress = NO_PROGRESS;
   let unused = checkpoint;
-  function prescribePast(session: Saved<PlannedLift>): void {
+  function prescribePast(session: Saved<PlannedLift>, unitThen = unit): void {
     const program = programOf(session);
-    result.set(session.id, prescription(program, inProgram(progress, program), session, unit));
+    result.set(session.id, prescription(program, inProgram(progress, program), session, unitThen));
   }
   // Older months may be in the journal in part, so the checkpoint replaces what they add up to.
   function reach(date: CivilDate): void {
@@ -102,7 +102,7 @@ export function prescribeLifts(
     passMissed(event);
     reach(event.date);
     const session = 'log' in event && byId.get(event.log.plannedSessionId ?? '');
-    if (session) prescribePast(session);
+    if (session) prescribePast(session, event.log.unit);
     progress = afterEvent(progress, event, defaults);
   }
   passMissed();

@@ -32,7 +32,7 @@ export const freeLift = ({ source = 'manual', ...start }: LogStart): Saved<LiftL
 /** What a log freezes at its start, so that nothing later changes a lift that has begun. */
 export type LiftBasis = Pick<
   LiftLog,
-  'prescribed' | 'adjustment' | 'neutral' | 'program' | 'taper' | 'unit'
+  'prescribed' | 'adjustment' | 'reliefs' | 'neutral' | 'program' | 'taper' | 'unit'
 >;
 
 export function basisOf(journal: Journal, lift: DayLift): LiftBasis {
@@ -40,6 +40,7 @@ export function basisOf(journal: Journal, lift: DayLift): LiftBasis {
   return {
     prescribed: lift.sets.map(({ exactKg: _unrounded, ...set }) => set),
     adjustment: lift.adjustment,
+    reliefs: lift.reliefs,
     neutral: lift.neutral,
     program: journal.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
     taper: detail.taper,

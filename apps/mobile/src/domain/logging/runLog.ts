@@ -1,10 +1,9 @@
 import { derivedId, type CivilDate, type LoggedRun, type RunLog } from '@rlt/records';
 
-import { dayOf } from '../day/day';
-import type { DayContext, DayRun } from '../day/types';
+import { askedOf } from '../day/asLogged';
+import type { DayRun } from '../day/types';
 import type { Journal, Saved } from '../journal/journal';
 import { distinctRuns, type StoreWorkout } from '../readings/workouts';
-import { isRace } from '../schedule/placed';
 import { civilDateOf } from '../time/civil';
 
 /** Seconds a km: quicker than a 5K world record, and slower than a stroll. */
@@ -48,16 +47,14 @@ export function workoutsToOffer(
     .sort((a, b) => gap(a) - gap(b));
 }
 
-/** The day's planned run that has no log, which a run on that day most likely is. Never the race. */
-export function unloggedRunOn(context: DayContext, date: CivilDate): DayRun | undefined {
-  return dayOf(context, date)
-    .sessions.filter((session) => session.kind === 'run')
-    .find(({ log, cleared, planned }) => !log && !cleared && !isRace(planned));
-}
-
-/** The fields that tie a log to its planned run. */
-export const linkTo = (session?: DayRun): Pick<RunLog, 'plannedSessionId' | 'adjustment'> =>
-  session ? { plannedSessionId: session.id, adjustment: session.adjustment } : {};
+/** The fields that tie a log to its planned run, or with none untie it. */
+export const linkTo = (
+  session?: DayRun,
+): Pick<RunLog, 'plannedSessionId' | 'adjustment' | 'reliefs' | 'asked'> => ({
+  plannedSessionId: session?.id,
+  adjustment: session?.adjustment,
+  ...(session ? askedOf(session) : { reliefs: undefined, asked: undefined }),
+});
 
 export interface RunEntry {
   date: CivilDate;

@@ -14,7 +14,7 @@ export const MINUTES_PER_SET = 2.5;
 const SEX_TERM: Record<Sex, number> = { male: 5, female: -161, unspecified: -78 };
 const DAILY_LIVING = 1.3;
 const LIFT_KCAL_PER_MINUTE = 5;
-const PROTEIN_G_PER_KG = 1.8;
+export const PROTEIN_G_PER_KG = 1.8;
 const FAT_SHARE = 0.25;
 const KCAL_PER_G = { protein: 4, carbs: 4, fat: 9 };
 

@@ -1,12 +1,14 @@
 import { civilDate, type Absence, type CivilDate } from '@rlt/records';
 
+import { askedOf } from '../day/asLogged';
+import { daySessionOf } from '../day/day';
 import { lastRampDay, rampDays } from '../day/disruption';
 import type { DayContext } from '../day/types';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { isRace } from '../schedule/placed';
 import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays, type DateSpan } from '../time/civil';
-import { previewOf, sessionsIn, withEdits, type Shift } from './preview';
+import { differs, previewOf, sessionsIn, withEdits, type Shift } from './preview';
 
 export const ABSENCE_LIMITS = { longestDays: 60, daysBack: 28, daysAhead: 365 };
 
@@ -68,17 +70,32 @@ const reachOf = (absence: Absence): DateSpan => ({
   to: plusDays(absence.to, rampDays(absence)),
 });
 
-export function saveAbsence(journal: Journal, absence: Saved<Absence>): Edit[] {
-  const earlier = journal.Absence.find(({ id }) => id === absence.id);
-  const reach = reachOf(absence);
-  const logged = logsOf(journal)
-    .filter((log) => isWithin(log.date, reach))
-    .flatMap((log) => log.plannedSessionId ?? []);
-  const spared = earlier ? earlier.spared : logged;
-  return [put('Absence', { ...earlier, ...absence, spared, rampEnd: undefined })];
+/**
+ * A log of format 1 does not say what its session asked, so it is told before an absence changes
+ * that. No score bears on a logged session, and neither does today's date.
+ */
+function keepingLogs(journal: Journal, absence: Saved<Absence>, edit: Edit): Edit[] {
+  const context: DayContext = { journal, today: absence.from, healthAccess: 'unavailable' };
+  const edited = withEdits(context, [edit]);
+  const spans = [absence, ...journal.Absence.filter(({ id }) => id === absence.id)].map(reachOf);
+  const kept = logsOf(journal).flatMap((log) => {
+    const { plannedSessionId: id, reliefs, date } = log;
+    if (!id || reliefs || !spans.some((span) => isWithin(date, span))) return [];
+    const [before, after] = [daySessionOf(context, id), daySessionOf(edited, id)];
+    const changes = before && after && differs({ before, after });
+    return changes ? put('SessionLog', { ...log, ...askedOf(before) }) : [];
+  });
+  return [edit, ...kept];
 }
 
-export const removeAbsence = ({ id }: Saved<Absence>): Edit[] => [drop('Absence', id)];
+export function saveAbsence(journal: Journal, absence: Saved<Absence>): Edit[] {
+  const earlier = journal.Absence.find(({ id }) => id === absence.id);
+  const saved = { ...earlier, ...absence, rampEnd: undefined };
+  return keepingLogs(journal, absence, put('Absence', saved));
+}
+
+export const removeAbsence = (journal: Journal, absence: Saved<Absence>): Edit[] =>
+  keepingLogs(journal, absence, drop('Absence', absence.id));
 
 export interface AbsenceOutlook {
   during: Shift[];
@@ -89,7 +106,7 @@ export interface AbsenceOutlook {
 
 /** What an absence does, against the plan without it. */
 export function previewAbsence(context: DayContext, absence: Saved<Absence>): AbsenceOutlook {
-  const without = withEdits(context, removeAbsence(absence));
+  const without = withEdits(context, removeAbsence(context.journal, absence));
   const reach = reachOf(absence);
   const shifts = previewOf(without, saveAbsence(context.journal, absence), reach);
   return {
@@ -100,11 +117,11 @@ export function previewAbsence(context: DayContext, absence: Saved<Absence>): Ab
 }
 
 /** Back early: the ramp starts today. If it was the ramp already, today is a normal day. */
-export function endAbsence(absence: Saved<Absence>, today: CivilDate): Edit[] {
+export function endAbsence(journal: Journal, absence: Saved<Absence>, today: CivilDate): Edit[] {
   const yesterday = plusDays(today, -1);
-  if (absence.from >= today) return removeAbsence(absence);
+  if (absence.from >= today) return removeAbsence(journal, absence);
   const ending = absence.to >= today ? { to: yesterday } : { rampEnd: yesterday };
-  return [put('Absence', { ...absence, ...ending })];
+  return keepingLogs(journal, absence, put('Absence', { ...absence, ...ending }));
 }
 
 /** Those that are under way, being ramped back from, or still to come, soonest first. */

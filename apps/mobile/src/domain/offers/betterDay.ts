@@ -59,8 +59,8 @@ function weigh(context: DayContext, session: DaySession, to: CivilDate): Candida
 
   const move = proposeMove(applyEdits(journal, room), today, session.id, to);
   if (move.verdict === 'refused' || move.verdict === 'conflict') return null;
-  // A run that was left out still counts as a second one, and heavy legs only cost a key run a little.
-  const allowed = session.kind === 'run' ? ['twoRuns', 'legsBeforeKeyRun'] : [];
+  // Heavy legs on the day before only cost a key run a little.
+  const allowed = session.kind === 'run' ? ['legsBeforeKeyRun'] : [];
   if (move.advice.some((advice) => !allowed.includes(advice))) return null;
   const hasKeyRun = present.some(({ planned }) => isKeySession(planned));
   if (session.kind === 'lift' && (move.verdict !== 'clear' || hasKeyRun)) return null;

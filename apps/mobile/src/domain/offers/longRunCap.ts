@@ -22,7 +22,8 @@ const BLIND_CAP_KM = 10;
 
 export interface LongRunCap {
   session: DayRun;
-  cause: 'missedLongRun' | 'shortLongRun' | 'missedWeek';
+  /** `easedLongRun`: it was run as asked, but a ramp, a cap or a cut had asked for less. */
+  cause: 'missedLongRun' | 'shortLongRun' | 'easedLongRun' | 'missedWeek';
   /** The long run that has no log, in case it was run after all. */
   unloggedId?: string;
   /** The longest run of the last four weeks; 0 when there was none. */
@@ -68,12 +69,15 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
   }
   // It counts whichever day it was run on, and whether or not it was logged against the session.
   // So an earlier miss stands until a later run covers it, which a cutback week's may not.
-  const missed = longRuns.findLast(
-    ({ date, detail }) =>
-      longestRun(journal, { from: plusDays(date, -2), to: today }) < detail.km * ENOUGH_OF_LONG_RUN,
-  );
+  const isCovered = (date: CivilDate, km: number): boolean =>
+    longestRun(journal, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
+  const missed = longRuns.findLast(({ date, detail }) => !isCovered(date, detail.km));
   if (!missed) return null;
-  const begun = !!daySessionOf(context, missed.id)?.log;
+  const session = daySessionOf(context, missed.id);
+  if (session?.kind === 'run' && isCovered(missed.date, session.run.km)) {
+    return { cause: 'easedLongRun' };
+  }
+  const begun = !!session?.log;
   return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId: unlogged(missed.id) };
 }
 

@@ -21,11 +21,13 @@ export const sessionsIn = (context: DayContext, span: DateSpan): DaySession[] =>
 const outline = (session: DaySession): string =>
   [session.date, session.cleared, session.reliefs, session.kind === 'run' && session.run.km].join();
 
+export const differs = ({ before, after }: Shift): boolean => outline(before) !== outline(after);
+
 /** The sessions in a span that the edits would move, clear or lighten, in their new order. */
 export function previewOf(context: DayContext, edits: readonly Edit[], span: DateSpan): Shift[] {
   const present = new Map(sessionsIn(context, span).map((session) => [session.id, session]));
   return sessionsIn(withEdits(context, edits), span).flatMap((after) => {
     const before = present.get(after.id);
-    return before && outline(before) !== outline(after) ? { before, after } : [];
+    return before && differs({ before, after }) ? { before, after } : [];
   });
 }

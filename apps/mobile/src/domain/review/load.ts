@@ -1,4 +1,4 @@
-import type { CivilDate, SessionLog } from '@rlt/records';
+import type { CivilDate, LiftLog, SessionLog } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { MINUTES_PER_SET } from '../nutrition/targets';
@@ -10,13 +10,16 @@ const EARLIER_WEEKS = 4;
 const USUAL_LIFT_EFFORT = { normal: 7, eased: 5 };
 const STEADY = { from: -0.2, to: 0.3 };
 
+/** An extra lift is neutral too, but only because it has no loads to raise. */
+export const wasEased = (log: LiftLog): boolean => !!log.neutral && !!log.plannedSessionId;
+
 /** Effort from 1 to 10, times minutes: one scale for both sports. */
 export function loadOf(log: SessionLog): number {
   if (log.kind === 'run') return (log.run.effort * log.run.durationSec) / 60;
   const rated = log.sets.flatMap((set) => set.rpe ?? []);
   const effort = rated.length
     ? rated.reduce((sum, rpe) => sum + rpe) / rated.length
-    : USUAL_LIFT_EFFORT[log.neutral ? 'eased' : 'normal'];
+    : USUAL_LIFT_EFFORT[wasEased(log) ? 'eased' : 'normal'];
   return effort * log.sets.length * MINUTES_PER_SET;
 }
 

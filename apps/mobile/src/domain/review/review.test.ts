@@ -26,7 +26,16 @@ const { journal: fresh } = athleteOn(dayIn(1, MON));
 
 function lifted(date: string, sets: LoggedSet[], neutral = false): Edit {
   const id = derivedId('SessionLog', 'lift', date);
-  return put('SessionLog', { id, date, kind: 'lift', source: 'manual', sets, neutral });
+  const plannedSessionId = derivedId('PlannedSession', date);
+  return put('SessionLog', {
+    id,
+    plannedSessionId,
+    date,
+    kind: 'lift',
+    source: 'manual',
+    sets,
+    neutral,
+  });
 }
 
 const squat = (kg: number, rpe?: number): LoggedSet => ({ exercise: 'squat', reps: 6, kg, rpe });
@@ -58,7 +67,7 @@ it('sets planned against done, counting an extra run and leaving out a cleared d
     sessions: { planned: 6, done: 4 },
     skipped: 1,
     left: 1,
-    runs: { planned: 3, done: 2 },
+    runs: { planned: 3, done: 1, extra: 1 },
     km: { planned: km(TUE) + km(THU) + km(SUN), done: km(TUE) + 3 },
     lifts: { planned: 3, done: 3 },
   });

@@ -1,14 +1,23 @@
-import { MAIN_LIFTS, type CivilDate, type LiftLog, type MainLift } from '@rlt/records';
+import {
+  MAIN_LIFTS,
+  type CivilDate,
+  type LiftLog,
+  type MainLift,
+  type TrainingMax,
+} from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { estimateOneRepMax } from '../lifting/maxes';
 import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
+import { wasEased } from './load';
 
 export const TREND_WEEKS = 12;
 /** One cycle of 5/3/1, so that its light and heavy weeks are never compared with each other. */
 const RECENT_WEEKS = 4;
 const NOISE = 0.025;
+/** Of the known 1RM. */
+const WARM_UP_SHARE = 0.7;
 
 export interface StrengthTrend {
   exercise: MainLift;
@@ -20,11 +29,33 @@ export interface StrengthTrend {
   change: { kg: number; verdict: 'rising' | 'holding' | 'slipping' } | null;
 }
 
-/** A session that was light on purpose says nothing about strength. */
-function showsStrength(log: LiftLog, exercise: MainLift): boolean {
-  if (log.neutral || log.taper === 'raceWeek') return false;
-  if (log.program !== '5/3/1' || !log.prescribed) return true;
-  return log.prescribed.some((set) => set.exercise === exercise && set.allOut);
+/** The lowest estimate that a set outside the plan must give to be more than a warm-up. */
+function warmUpLimit(journal: Journal, exercise: MainLift, date: CivilDate): number {
+  const maxes = journal.TrainingMax.filter(
+    (max) => max.exercise === exercise && (max.since ?? '') <= date,
+  );
+  const place = ({ since = '', order = 0 }: TrainingMax): string =>
+    since + String(order).padStart(5, '0');
+  const latest = maxes.sort((a, b) => (place(a) < place(b) ? -1 : 1)).at(-1);
+  return (latest?.oneRepMaxKg ?? latest?.kg ?? 0) * WARM_UP_SHARE;
+}
+
+/** The 1RMs that a log shows. Warm-ups, and sessions that were light on purpose, show none. */
+function estimatesIn(journal: Journal, log: LiftLog, exercise: MainLift): number[] {
+  if (wasEased(log) || log.taper === 'raceWeek') return [];
+  const sets = log.sets
+    .filter((set) => set.exercise === exercise)
+    .map(({ kg, reps, index = -1 }) => ({
+      estimate: estimateOneRepMax(kg, reps),
+      asked: log.prescribed?.[index],
+    }));
+  const isWave = log.program === '5/3/1' && log.prescribed?.some((s) => s.exercise === exercise);
+  if (isWave && !sets.some(({ asked }) => asked?.allOut)) return [];
+  return sets
+    .filter(({ asked, estimate }) =>
+      asked ? asked.role !== 'warmup' : estimate >= warmUpLimit(journal, exercise, log.date),
+    )
+    .map(({ estimate }) => estimate);
 }
 
 const bestOf = (weeks: (number | null)[]): number | null =>
@@ -47,11 +78,8 @@ export function strengthTrends(journal: Journal, monday: CivilDate): StrengthTre
 
   return MAIN_LIFTS.map((exercise) => {
     const weeks = Array<number | null>(TREND_WEEKS).fill(null);
-    for (const { log, week } of logs.filter((each) => showsStrength(each.log, exercise))) {
-      const estimates = log.sets
-        .filter((set) => set.exercise === exercise)
-        .map((set) => estimateOneRepMax(set.kg, set.reps));
-      weeks[week] = bestOf([weeks[week] ?? null, ...estimates]);
+    for (const { log, week } of logs) {
+      weeks[week] = bestOf([weeks[week] ?? null, ...estimatesIn(journal, log, exercise)]);
     }
     const recentKg = bestOf(weeks.slice(-RECENT_WEEKS));
     const change = changeOf(recentKg, bestOf(weeks.slice(0, -RECENT_WEEKS)));

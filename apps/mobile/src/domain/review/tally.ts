@@ -11,7 +11,13 @@ export interface Amount {
   done: number;
 }
 
-/** A week's plan, as adjusted and less what was cleared, against its logs, extra ones included. */
+/** `done` counts planned sessions alone, so it never passes `planned`. */
+export type Count = Amount & { extra: number };
+
+/**
+ * A week's plan, as adjusted and less what an absence cleared, against its logs. Distance and sets
+ * include extra logs.
+ */
 export interface WeekTally {
   days: TrainingDay[];
   /** Planned sessions alone, and how many of them went each way. */
@@ -19,9 +25,11 @@ export interface WeekTally {
   skipped: number;
   left: number;
   eased: number;
-  runs: Amount;
+  /** Taken out of the plan by an absence. */
+  excused: number;
+  runs: Count;
   km: Amount;
-  lifts: Amount;
+  lifts: Count;
   sets: Amount;
 }
 
@@ -32,15 +40,25 @@ const logsOf = (day: TrainingDay): SessionLog[] => [
 
 export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
   const days = daysOfWeek(context, date);
-  const sessions = days.flatMap((day) => day.sessions).filter(({ cleared }) => !cleared);
+  const listed = days.flatMap((day) => day.sessions);
+  const sessions = listed.filter(({ cleared }) => !cleared || cleared === 'rest');
   const logs = days.flatMap(logsOf);
   const runLogs = logs.filter((log) => log.kind === 'run');
   const liftLogs = logs.filter((log) => log.kind === 'lift');
-  const plannedRuns = sessions.filter(({ kind }) => kind === 'run').length;
   const { runKm, liftSets } = workloadOf(sessions);
   const isOver = (log: SessionLog): boolean =>
     log.kind === 'run' || (log.sets.length > 0 && !isUnderWay(log, context.today));
-  const done = sessions.filter(({ log }) => log && isOver(log)).length;
+  const count = (sport: SessionLog['kind']): Count => {
+    const planned = sessions.filter(({ kind }) => kind === sport);
+    const extra = days.flatMap((day) => day.extraLogs).filter(({ kind }) => kind === sport);
+    return {
+      planned: planned.length,
+      done: planned.filter(({ log }) => log && isOver(log)).length,
+      extra: extra.filter(isOver).length,
+    };
+  };
+  const [runs, lifts] = [count('run'), count('lift')];
+  const done = runs.done + lifts.done;
   const skipped = sessions.filter(({ status }) => status === 'skipped').length;
   return {
     days,
@@ -48,9 +66,10 @@ export function tallyWeek(context: DayContext, date: CivilDate): WeekTally {
     skipped,
     left: sessions.length - done - skipped,
     eased: sessions.filter(({ log }) => log?.adjustment === 'eased').length,
-    runs: { planned: plannedRuns, done: runLogs.length },
+    excused: listed.length - sessions.length,
+    runs,
     km: { planned: runKm, done: runLogs.reduce((km, log) => km + log.run.km, 0) },
-    lifts: { planned: sessions.length - plannedRuns, done: liftLogs.filter(isOver).length },
+    lifts,
     sets: { planned: liftSets, done: liftLogs.reduce((sets, log) => sets + log.sets.length, 0) },
   };
 }

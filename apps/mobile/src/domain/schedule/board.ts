@@ -1,5 +1,7 @@
 import { civilDate, type CivilDate, type PlannedSession } from '@rlt/records';
 
+import { clearedBy } from '../day/circumstances';
+import { disruptionOn } from '../day/disruption';
 import type { Journal, Saved } from '../journal/journal';
 import { memoizeLast } from '../journal/memoize';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
@@ -19,6 +21,7 @@ export interface Board {
   /** The sessions that were planned for the current race. */
   season: readonly Session[];
   byId: (id: string) => Session | undefined;
+  /** A day's sessions, without those that were missed, skipped or cleared. */
   on: (date: CivilDate) => readonly Session[];
   isLogged: (id: string) => boolean;
   hasLog: (date: CivilDate) => boolean;
@@ -35,9 +38,18 @@ export const boardOf = memoizeLast((journal: Journal, today: CivilDate): Board |
 
   const calendar = calendarOf(journal);
   const byId = new Map(calendar.map((session) => [session.id, session]));
-  const byDay = groupByDate(calendar);
   const logged = new Set(logsOf(journal).map((log) => log.plannedSessionId));
   const logDays = new Set(logsOf(journal).map((log) => log.date));
+  const byDay = groupByDate(calendar);
+  const takesPlace = (session: Session): boolean => {
+    const { id, date } = session;
+    if (logged.has(id)) return true;
+    if (date < today) return false;
+    const choice = journal.SessionChoice.find((c) => c.plannedSessionId === id && c.date === date);
+    return (
+      isRace(session) || !clearedBy({ disruption: disruptionOn(journal.Absence, date), choice })
+    );
+  };
   const builds = new Map(journal.Enrollment.map((one) => [one.id, one]));
   const isForRace = (session: Session): boolean =>
     builds.get(session.enrollmentId)?.raceId === race.id;
@@ -49,7 +61,7 @@ export const boardOf = memoizeLast((journal: Journal, today: CivilDate): Board |
     lastDay: weekOf(calendar.at(-1)?.date ?? race.date).to,
     season: calendar.filter(isForRace),
     byId: (id) => byId.get(id),
-    on: (date) => byDay.get(date) ?? [],
+    on: (date) => byDay.get(date)?.filter(takesPlace) ?? [],
     isLogged: (id) => logged.has(id),
     hasLog: (date) => logDays.has(date),
     isOff: (date) =>

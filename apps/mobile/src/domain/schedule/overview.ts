@@ -35,7 +35,7 @@ export function runInTheWay(context: DayContext, session: DaySession): DayRun | 
   if (!session.planned.lowerBody || session.status !== 'planned') return undefined;
   return dayOf(context, plusDays(session.date, -1))
     .sessions.filter((other) => other.kind === 'run')
-    .find(({ run, cleared }) => isKeyRun(run) && !cleared);
+    .find(({ run, status }) => isKeyRun(run) && status !== 'skipped');
 }
 
 /** The Mondays of the weeks that a span touches. */

@@ -7,8 +7,9 @@ import type { Journal } from '../journal/journal';
 import { basisOf, inUnit, type LiftBasis } from '../logging/liftLog';
 import { unitsOf } from '../units/units';
 
-const { prescribed, adjustment, neutral, program, taper, unit } = sessionLogSchema.options[1].shape;
-const basisSchema = z.object({ prescribed, adjustment, neutral, program, taper, unit });
+const { prescribed, adjustment, reliefs, neutral, program, taper, unit } =
+  sessionLogSchema.options[1].shape;
+const basisSchema = z.object({ prescribed, adjustment, reliefs, neutral, program, taper, unit });
 
 const frozenIn = (log: LiftLog, journal: Journal): LiftBasis | undefined =>
   basisSchema.safeParse(inUnit(log, unitsOf(journal.User[0]).weight)).data;

@@ -3,6 +3,7 @@ export const runLog = {
   editTitle: 'Your run',
   planned: 'Planned: {{run}}',
   isPlanned: 'This is the day’s planned run',
+  isPlannedFor: 'This is the run planned for {{date}}',
   fromStore: 'From your health store',
   workout: '{{distance}} in {{time}}',
   noDistance: '{{time}}, no distance recorded',

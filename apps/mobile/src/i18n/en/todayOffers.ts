@@ -65,6 +65,7 @@ export const todayOffers = {
     title: 'Shorten {{day}}’s long run?',
     missedLongRun: 'A recent long run did not happen.',
     shortLongRun: 'A recent long run was shorter than planned.',
+    easedLongRun: 'You are building back from an eased long run.',
     missedWeek: 'You ran little this past week.',
     longest: 'Your longest in four weeks is {{distance}}.',
     noRuns: 'No run is logged in the last four weeks.',

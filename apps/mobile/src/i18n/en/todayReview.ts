@@ -13,6 +13,8 @@ export const todayReview = {
   allDone: 'Everything done.',
   left: '{{count}} still to come.',
   skipped: '{{count}} skipped.',
+  excused: '{{count}} left out while you were ill or away.',
+  extra: '{{count}} extra',
   eased: '{{count}} eased for recovery.',
   nothingPlanned: 'Nothing was planned this week.',
   allCleared: 'Every session of this week was left out.',

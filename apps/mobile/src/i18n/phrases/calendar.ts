@@ -11,6 +11,7 @@ import { t } from '@/i18n';
 import { dateText, weekdayText } from './dates';
 import { dotted, logSummary, sessionTitle } from './day';
 import { distanceFigure, distanceText } from './measures';
+import { extraText } from './review';
 
 export function buildProblemText(problem: BuildProblem): string {
   switch (problem.code) {
@@ -59,6 +60,7 @@ export function totalsText({ km, lifts }: WeekTally, begun: boolean, { distance 
       ? part(distanceFigure(km.done, distance, 1), planned)
       : km.done > 0 && distanceText(km.done, distance, 1),
     lifts.planned > 0 && part(lifts.done, t('calendar.lifts', { count: lifts.planned })),
+    extraText(lifts),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LoadReview } from '@/domain/review/load';
 import type { StrengthTrend } from '@/domain/review/strength';
-import type { WeekTally } from '@/domain/review/tally';
+import type { Count, WeekTally } from '@/domain/review/tally';
 import { fromKg, toKg, type WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -8,15 +8,18 @@ import { dateText } from './dates';
 import { exerciseName, liftTitle } from './lifting';
 import { groupedText, weightText } from './measures';
 
-export function weekVerdict({ days, sessions, skipped, left, eased }: WeekTally): string {
+export const extraText = ({ extra }: Count): string | false =>
+  extra > 0 && t('today.review.extra', { count: extra });
+
+export function weekVerdict({ sessions, skipped, left, eased, excused }: WeekTally): string {
   if (sessions.planned === 0) {
-    const wasCleared = days.some((day) => day.sessions.length > 0);
-    return t(wasCleared ? 'today.review.allCleared' : 'today.review.nothingPlanned');
+    return t(excused > 0 ? 'today.review.allCleared' : 'today.review.nothingPlanned');
   }
   return [
-    skipped === 0 && left === 0 && t('today.review.allDone'),
+    skipped + left + excused === 0 && t('today.review.allDone'),
     left > 0 && t('today.review.left', { count: left }),
     skipped > 0 && t('today.review.skipped', { count: skipped }),
+    excused > 0 && t('today.review.excused', { count: excused }),
     eased > 0 && t('today.review.eased', { count: eased }),
   ]
     .filter(Boolean)

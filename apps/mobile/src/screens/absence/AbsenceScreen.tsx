@@ -110,14 +110,16 @@ export function AbsenceScreen(): ReactElement {
         <Button
           kind="outline"
           label={t('today.absence.endRamp')}
-          onPress={() => void finish(endAbsence(overNow(saved), today), t('today.saved.normal'))}
+          onPress={() =>
+            void finish(endAbsence(journal, overNow(saved), today), t('today.saved.normal'))
+          }
         />
       )}
       {saved && (
         <Button
           kind="destructive"
           label={t('today.absence.remove')}
-          onPress={() => void finish(removeAbsence(saved), t('today.absence.removed'))}
+          onPress={() => void finish(removeAbsence(journal, saved), t('today.absence.removed'))}
         />
       )}
     </Page>

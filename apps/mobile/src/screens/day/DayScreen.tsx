@@ -10,7 +10,6 @@ import { dayOf } from '@/domain/day/day';
 import { isLoggable } from '@/domain/logging/target';
 import { planSpan } from '@/domain/schedule/overview';
 import { plusDays } from '@/domain/time/civil';
-import { useProfile } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useSpan } from '@/hooks/useSpan';
 import { positionText } from '@/i18n/phrases/calendar';
@@ -27,7 +26,6 @@ const BASELINE_DAYS = 14;
 function DayPage({ date }: { date: CivilDate }): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
-  const profile = useProfile();
   const [moving, setMoving] = useState<string | null>(null);
   useSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
 
@@ -94,7 +92,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
           ))}
         </Row>
       )}
-      {position && profile && <NutritionStrip day={day} weightKg={profile.weightKg} />}
+      {position && <NutritionStrip day={day} />}
       {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
     </Page>
   );

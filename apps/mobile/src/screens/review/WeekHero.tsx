@@ -6,7 +6,7 @@ import type { Amount, WeekTally } from '@/domain/review/tally';
 import type { Units } from '@/domain/units/units';
 import { dotted } from '@/i18n/phrases/day';
 import { distanceFigure, distanceText } from '@/i18n/phrases/measures';
-import { weekVerdict } from '@/i18n/phrases/review';
+import { extraText, weekVerdict } from '@/i18n/phrases/review';
 import type { HueName } from '@/theme';
 
 interface SportProps {
@@ -47,13 +47,13 @@ export function WeekHero({ tally, units }: { tally: WeekTally; units: Units }): 
       </Column>
       <Sport
         label={t('today.review.running')}
-        figures={dotted(counted('runs', runs), distance)}
+        figures={dotted(counted('runs', runs), extraText(runs), distance)}
         amount={km}
         hue="blue"
       />
       <Sport
         label={t('today.review.lifting')}
-        figures={dotted(counted('lifts', lifts), counted('sets', sets))}
+        figures={dotted(counted('lifts', lifts), extraText(lifts), counted('sets', sets))}
         amount={sets}
         hue="coral"
       />

@@ -8,10 +8,13 @@ import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Card, ConfirmSheet, Page, ToggleRow, Txt } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
 import { put, type Saved } from '@/domain/journal/journal';
-import { linkTo, newRunLog, paceDoubt, unloggedRunOn, workoutDate } from '@/domain/logging/runLog';
+import { linkTo, newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
+import { tiesFor } from '@/domain/logging/runTies';
 import { isLoggable } from '@/domain/logging/target';
 import type { StoreWorkout } from '@/domain/readings/workouts';
 import { resultAfterEdit } from '@/domain/running/results';
+import { readNumber } from '@/domain/units/typed';
+import { toKm } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -54,11 +57,14 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   const typedDate = useWatch({ control, name: 'date' });
   // A run on another day is not that workout, and must leave it to be imported.
   const workout = picked && workoutDate(picked) === typedDate ? picked : undefined;
-  const isUnplanned = !session && !log?.plannedSessionId && isLoggable(typedDate, today);
-  const candidate = isUnplanned ? unloggedRunOn(context, typedDate) : undefined;
-  const [isCandidate, setIsCandidate] = useState(!log);
-  const planned = isCandidate ? candidate : undefined;
-  const guard = useLeaveGuard(formState.isDirty);
+  const km = toKm(readNumber(useWatch({ control, name: 'km' })) ?? 0, unit);
+  const ties = tiesFor(context, { date: typedDate, km }, { session, log });
+  // A choice holds for the day that it was made for.
+  const [choice, setChoice] = useState<{ date: CivilDate; id?: string }>();
+  const isChosen = choice?.date === typedDate;
+  const planned = isChosen ? ties.options.find((run) => run.id === choice.id) : ties.likely;
+  const isRetied = planned?.id !== session?.id;
+  const guard = useLeaveGuard(formState.isDirty || (!!log && isRetied));
 
   function choose(next?: StoreWorkout): void {
     if (next?.id === workout?.id) return;
@@ -70,8 +76,8 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
   async function save({ date: day, ...run }: RunValues): Promise<void> {
     setDoubted(undefined);
     const saved = log
-      ? { ...log, ...linkTo(planned), date: day, run: { ...log.run, ...run } }
-      : newRunLog(id, { date: day, run, session: session ?? planned, workout });
+      ? { ...log, ...(isRetied && linkTo(planned)), date: day, run: { ...log.run, ...run } }
+      : newRunLog(id, { date: day, run, session: planned, workout });
     const edits = [put('SessionLog', saved), ...(log ? resultAfterEdit(journal, log, saved) : [])];
     if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
@@ -86,9 +92,9 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
     <Page
       title={t(log ? 'runLog.editTitle' : 'runLog.title')}
       subtitle={
-        session
-          ? t('runLog.planned', { run: runTitle(session.run, units) })
-          : dateText(date, 'long')
+        planned
+          ? t('runLog.planned', { run: runTitle(planned.run, units) })
+          : dateText(isLoggable(typedDate, today) ? typedDate : date, 'long')
       }
       onBack={goBack}
       dock={
@@ -107,20 +113,25 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
         </>
       }
     >
-      {candidate && (
+      {ties.options.length > 0 && (
         <Card>
-          <ToggleRow
-            title={t('runLog.isPlanned')}
-            note={runTitle(candidate.run, units)}
-            on={isCandidate}
-            onChange={setIsCandidate}
-          />
+          {ties.options.map((run) => (
+            <ToggleRow
+              key={run.id}
+              title={t(run.date === typedDate ? 'runLog.isPlanned' : 'runLog.isPlannedFor', {
+                date: dateText(run.date),
+              })}
+              note={runTitle(run.run, units)}
+              on={run === planned}
+              onChange={(on) => setChoice({ date: typedDate, id: on ? run.id : undefined })}
+            />
+          ))}
         </Card>
       )}
       {!log && hasStore && isLoggable(typedDate, today) && (
         <WorkoutOffers
           date={typedDate}
-          plannedKm={(session ?? planned)?.run.km}
+          plannedKm={(planned ?? ties.options[0])?.run.km}
           chosen={workout}
           onChoose={choose}
         />

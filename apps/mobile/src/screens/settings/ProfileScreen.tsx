@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Page } from '@/components/ui';
 import { put, type Saved } from '@/domain/journal/journal';
+import { withProfile } from '@/domain/nutrition/physique';
 import { unitsOf } from '@/domain/units/units';
 import { useProfile, useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -32,7 +33,8 @@ function ProfileForm({ now }: { now: Saved<User> }): ReactElement {
   });
   const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const save = form.handleSubmit(async (answers) => {
-    const edit = put('User', overNow({ ...user, ...profileFrom(answers, today, user) }));
+    const profile = overNow({ ...user, ...profileFrom(answers, today, user) });
+    const edit = put('User', withProfile(now, profile, today));
     if (await saveWithUndo([edit], t('settings.profileSaved'))) guard.leave(goBack);
   });
 

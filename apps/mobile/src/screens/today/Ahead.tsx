@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { SPORT_LOOK } from '@/components/day/SessionMarks';
 import { Button, Card, Heading, ListRow, Row, Tile } from '@/components/ui';
 import { dayOf } from '@/domain/day/day';
-import { tallyWeek, type Amount } from '@/domain/review/tally';
+import { tallyWeek, type Amount, type Count } from '@/domain/review/tally';
 import { plusDays } from '@/domain/time/civil';
-import { sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { dotted, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { distanceText } from '@/i18n/phrases/measures';
+import { extraText } from '@/i18n/phrases/review';
 
 import type { DayProps } from './DayHero';
 import { openDay } from './routes';
@@ -43,13 +44,20 @@ export function Tomorrow({ context, paces, units }: DayProps): ReactElement {
 export function WeekSoFar({ context, units }: DayProps): ReactElement {
   const { t } = useTranslation();
   const { runs, km, lifts, sets } = tallyWeek(context, context.today);
-  const tile = (label: string, amount: Amount, text: (value: number) => string = String) => (
+  const tile = (
+    label: string,
+    amount: Amount | Count,
+    text: (value: number) => string = String,
+  ) => (
     <Tile
       label={label}
       value={text(amount.done)}
-      note={t(amount.planned ? 'today.week.of' : 'today.week.none', {
-        planned: text(amount.planned),
-      })}
+      note={dotted(
+        t(amount.planned ? 'today.week.of' : 'today.week.none', {
+          planned: text(amount.planned),
+        }),
+        'extra' in amount && extraText(amount),
+      )}
     />
   );
   const review = (

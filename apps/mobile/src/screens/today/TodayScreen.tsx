@@ -84,7 +84,7 @@ function DayPlan(): ReactElement {
             />
           </Card>
         ))}
-        {user && <NutritionStrip day={day} weightKg={user.weightKg} />}
+        <NutritionStrip day={day} />
         {!hasWarning && <RecoveryDetails />}
         <CheckIn context={context} units={units} />
         <Tomorrow {...shared} />

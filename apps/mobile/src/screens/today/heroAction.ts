@@ -8,6 +8,7 @@ import { endAbsence } from '@/domain/offers/absence';
 import { isRace } from '@/domain/schedule/placed';
 import { plusDays, weekOf } from '@/domain/time/civil';
 import { t } from '@/i18n';
+import { dayContext } from '@/store/day';
 import { saveWithUndo } from '@/store/journal';
 
 import { openDay, openSession } from './routes';
@@ -39,7 +40,8 @@ export function heroAction(day: TrainingDay, state: DayState, comingOn?: CivilDa
     const message = t(state === 'ill' ? better : 'today.saved.back');
     return {
       label: t(state === 'ill' ? 'today.action.feelBetter' : 'today.action.back'),
-      onPress: () => void saveWithUndo(endAbsence(absence, day.date), message),
+      onPress: () =>
+        void saveWithUndo(endAbsence(dayContext().journal, absence, day.date), message),
     };
   }
   const endsWeek = state === 'finished' && (!comingOn || comingOn > weekOf(day.date).to);
