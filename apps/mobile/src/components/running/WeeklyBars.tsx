@@ -11,8 +11,8 @@ import { Column, Row, Txt } from '../ui';
 interface Props {
   summary: string;
   unit: DistanceUnit;
-  /** Each week's whole distance, and the part of it that is drawn in blue. */
-  weeks: readonly { km: number; blueKm: number }[];
+  /** Each week's whole distance, and the part of it that is drawn in blue. Weeks count from 1 unless labelled. */
+  weeks: readonly { km: number; blueKm: number; label?: string }[];
   labels: Record<(typeof HUES)[number], string>;
 }
 
@@ -21,8 +21,8 @@ const HUES = ['blue', 'grey'] as const;
 export function WeeklyBars({ summary, unit, weeks, labels }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const bars = weeks.map(({ km, blueKm }, index): Bar => ({
-    label: String(index + 1),
+  const bars = weeks.map(({ km, blueKm, label }, index): Bar => ({
+    label: label ?? String(index + 1),
     value: fromKm(blueKm, unit),
     top: { value: fromKm(Math.max(0, km - blueKm), unit), hue: 'grey' },
   }));

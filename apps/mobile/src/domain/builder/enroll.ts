@@ -38,7 +38,7 @@ export interface BuildRequest {
 
 function requestProblem(journal: Journal, request: BuildRequest): BuildProblem | null {
   const { today, race, plan, liftProgram, preferences: { liftsPerWeek } = {} } = request;
-  const current = raceOf(journal, currentEnrollment(journal));
+  const current = raceOf(journal, currentEnrollment(journal, today));
   const isNewDate = current?.date !== race.date;
   const problem = isNewDate ? raceDateProblem(today, race.date) : null;
   if (problem) return { code: 'raceDate', problem };
@@ -74,7 +74,7 @@ export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
   if ('code' in routine) return { ok: false, problem: routine };
 
   const preferences = { ...asked, longRunDay: routine.longRunDay };
-  const old = currentEnrollment(journal);
+  const old = currentEnrollment(journal, today);
   const race = raceToSave(journal, request.race);
   const weekOne = weekOneOf(race.date, plan.weeks);
   const choices = { runPlanId: plan.id, liftProgramId, preferences, weekOne };
@@ -95,7 +95,7 @@ export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
   const all = [...inherited.standing, ...built].sort(byDate);
   const sessions = [...inherited.carried, ...built.map(taperFor(all, race.date))];
 
-  const builtAt = buildStamp(request.builtAt, old);
+  const builtAt = buildStamp(request.builtAt, currentEnrollment(journal));
   const enrollment: Saved<Enrollment> = {
     id: derivedId('Enrollment', race.id, JSON.stringify(choices), today, builtAt),
     ...choices,
@@ -110,7 +110,7 @@ export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
   const kept = sessions.filter((session) => session.movedFrom).length;
   return {
     ok: true,
-    edits: buildEdits(journal, race, enrollment, records),
+    edits: buildEdits(journal, race, enrollment, records, inherited.givenUp),
     warnings: warningsFor(all, today),
     moves: { kept, dropped: inherited.moveCount - kept },
   };

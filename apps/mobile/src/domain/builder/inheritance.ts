@@ -1,11 +1,18 @@
-import { MAIN_LIFTS, type CivilDate, type Enrollment, type SessionLog } from '@rlt/records';
+import {
+  MAIN_LIFTS,
+  type CivilDate,
+  type Enrollment,
+  type PlannedSession,
+  type SessionLog,
+} from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
+import type { Journal, Saved } from '../journal/journal';
 import { isLowerBody } from '../lifting/exercises';
 import { weeklyLifts } from '../lifting/rotation';
 import { restedOn } from '../running/fit';
 import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
+import { dayProblem } from '../schedule/dayProblem';
 import { plannedDate, runWork, type Placed } from '../schedule/placed';
 import { calendarOf, currentEnrollment, logsOf, raceOf } from '../schedule/timeline';
 import { plusDays, weekdayOf } from '../time/civil';
@@ -21,6 +28,8 @@ export interface Inheritance extends Surroundings {
   carried: Placed[];
   /** Moves to make again, where they still make sense. */
   moved: Placed[];
+  /** Missed sessions that were moved up, and that the new build has no place for. */
+  givenUp: Saved<PlannedSession>[];
   /** How many sessions from today on the athlete had moved. */
   moveCount: number;
 }
@@ -62,7 +71,7 @@ export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild
   const ahead = unlogged.filter((session) => session.date >= today);
   const moved = ahead.filter((session) => session.movedFrom);
 
-  const old = currentEnrollment(journal);
+  const old = currentEnrollment(journal, today);
   const oldRace = raceOf(journal, old);
   const isSameRace = oldRace?.date === next.raceDate;
 
@@ -75,10 +84,11 @@ export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild
 
   const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): number =>
     weeklyLifts(liftProgramId, preferences.liftsPerWeek).length;
-  const stillFits = ({ kind }: Placed): boolean =>
+  const stillFits = (session: Placed): boolean =>
     old !== undefined &&
-    isSameRace &&
-    (kind === 'run'
+    !dayProblem(session, session.date, next.raceDate) &&
+    (isSameRace || from === today) &&
+    (session.kind === 'run'
       ? old.runPlanId === next.runPlanId
       : old.liftProgramId === next.liftProgramId && liftsAWeek(old) === liftsAWeek(next));
 
@@ -94,6 +104,7 @@ export function inheritanceOf(journal: Journal, today: CivilDate, next: NewBuild
     recoveryEnd: from > today ? plusDays(from, -1) : undefined,
     carried,
     moved: movedLater.filter((session) => !madeUp.includes(session)),
+    givenUp: moved.filter((session) => plannedDate(session) < today && !carried.includes(session)),
     moveCount: moved.length,
     counted: [...done, ...carried],
     standing: [...unlogged.filter((session) => session.date < today), ...done, ...carried],

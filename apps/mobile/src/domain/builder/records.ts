@@ -1,8 +1,16 @@
-import { derivedId, idsUnder, type Enrollment, type PlannedSession, type Race } from '@rlt/records';
+import {
+  derivedId,
+  idsUnder,
+  type CivilDate,
+  type Enrollment,
+  type PlannedSession,
+  type Race,
+} from '@rlt/records';
 
 import { choose } from '../day/choices';
 import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
 import { isHardRun, plannedDate, roleOf, type Placed } from '../schedule/placed';
+import { calendarOf, countedLog, enrollmentOn } from '../schedule/timeline';
 
 /** A race that changes its day or distance is a new record: the old plan still counts down to its own. */
 export function raceToSave(journal: Journal, race: Saved<Race>): Saved<Race> {
@@ -55,27 +63,63 @@ function carriedChoices(
   });
 }
 
+/** Leaves a session on a day that is past, under the build that governs that day. */
+function leftOn(journal: Journal, session: Saved<PlannedSession>, date: CivilDate): Edit {
+  const enrollmentId = enrollmentOn(journal.Enrollment, date)?.id ?? session.enrollmentId;
+  const movedFrom = plannedDate(session) === date ? undefined : plannedDate(session);
+  return put('PlannedSession', { ...session, enrollmentId, date, movedFrom });
+}
+
+/**
+ * A build plans nothing that is already done, so it keeps a place for each such session in case its
+ * log is deleted: a copy of its own, or for one that was done early, the day on which it was done.
+ */
+function placesOfDone(journal: Journal, { id, startDate }: Saved<Enrollment>): Edit[] {
+  const idOf = idsUnder(id);
+  return journal.PlannedSession.flatMap((session) => {
+    const log = session.date >= startDate && countedLog(journal, session.id);
+    if (!log || log.plannedSessionId !== session.id) return [];
+    if (log.date < startDate) {
+      const isInPlan = enrollmentOn(journal.Enrollment, session.date)?.id === session.enrollmentId;
+      return isInPlan ? leftOn(journal, session, log.date) : [];
+    }
+    const movedFrom = plannedDate(session) === log.date ? undefined : plannedDate(session);
+    const placed = { ...session, date: log.date, movedFrom };
+    return put('PlannedSession', sessionRecord(placed, idOf(`done|${session.id}`), id));
+  });
+}
+
 /**
  * The edits of a build, in an order that can stop anywhere. New sessions show only once their
- * enrollment is there, and the old ones go only after that.
+ * enrollment is there, and the old ones go only after that. Today's old ones stay stored, out of
+ * sight, since another phone or the watch may be logging them.
  */
 export function buildEdits(
   journal: Journal,
   race: Saved<Race>,
   enrollment: Saved<Enrollment>,
   sessions: readonly Saved<PlannedSession>[],
+  givenUp: readonly Saved<PlannedSession>[],
 ): Edit[] {
-  const logged = new Set(journal.SessionLog.map((log) => log.plannedSessionId));
+  const { startDate } = enrollment;
   const replaced = journal.PlannedSession.filter(
-    ({ id, date }) => date >= enrollment.startDate && !logged.has(id),
+    ({ id, date }) => date >= startDate && !countedLog(journal, id),
   );
+  const shown = new Set(calendarOf(journal));
+  const gone = replaced.filter((session) => session.date > startDate && !givenUp.includes(session));
   const active = journal.Enrollment.filter(({ status }) => status === 'active');
   return [
     put('Race', race),
     ...sessions.map((session) => put('PlannedSession', session)),
-    ...carriedChoices(journal, replaced, sessions),
+    ...placesOfDone(journal, enrollment),
+    ...carriedChoices(
+      journal,
+      replaced.filter((session) => shown.has(session)),
+      sessions,
+    ),
     put('Enrollment', enrollment),
     ...active.map((old) => put('Enrollment', { ...old, status: 'ended' })),
-    ...replaced.map(({ id }) => drop('PlannedSession', id)),
+    ...givenUp.map((session) => leftOn(journal, session, plannedDate(session))),
+    ...gone.map(({ id }) => drop('PlannedSession', id)),
   ];
 }

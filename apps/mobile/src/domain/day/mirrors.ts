@@ -1,6 +1,7 @@
 import { derivedId, type CivilDate, type PlannedSession } from '@rlt/records';
 
 import { drop, put, type Edit, type Journal } from '../journal/journal';
+import { currentEnrollment } from '../schedule/timeline';
 import { datesIn, plusDays, type DateSpan } from '../time/civil';
 import { dayOf } from './day';
 import type { DayContext, DaySession, TrainingDay } from './types';
@@ -86,6 +87,15 @@ function sessionMirrors(days: TrainingDay[], stored: Journal): Mirror[] {
   );
 }
 
+/** Two phones that both rebuilt each left their own build active. */
+function enrollmentMirrors(stored: Journal): Mirror[] {
+  const current = currentEnrollment(stored);
+  return stored.Enrollment.map((old) => {
+    const wanted = { status: old === current ? ('active' as const) : ('ended' as const) };
+    return mirror(old.id, wanted, old, () => put('Enrollment', { ...old, ...wanted }));
+  });
+}
+
 /** During a lift every set is a change, and none of them touches another day. */
 function spanToMirror(context: DayContext): DateSpan {
   const { today } = context;
@@ -104,5 +114,6 @@ export function mirrorsOf(context: DayContext, stored: Journal = context.journal
     ...scoreMirrors(days, stored),
     ...nutritionMirrors(days, stored, context),
     ...sessionMirrors(days, stored),
+    ...enrollmentMirrors(stored),
   ];
 }

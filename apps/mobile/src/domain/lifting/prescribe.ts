@@ -66,7 +66,7 @@ export function prescribeLifts(
   const unit = unitsOf(journal.User[0]).weight;
   const defaults = { enrollments: journal.Enrollment, unit };
   const programs = new Map(journal.Enrollment.map((plan) => [plan.id, plan.liftProgramId]));
-  const usual = currentEnrollment(journal)?.liftProgramId ?? '5/3/1';
+  const usual = currentEnrollment(journal, today)?.liftProgramId ?? '5/3/1';
   const programOf = (session: PlannedLift): LiftProgramId =>
     programs.get(session.enrollmentId) ?? usual;
 

@@ -17,7 +17,7 @@ export function standingsOf(
   today: CivilDate,
   checkpoint?: LiftCheckpoint,
 ): LoadOrigin[] {
-  const program = currentEnrollment(journal)?.liftProgramId;
+  const program = currentEnrollment(journal, today)?.liftProgramId;
   if (!program) return [];
   const unit = unitsOf(journal.User[0]).weight;
   const defaults = { enrollments: journal.Enrollment, unit };

@@ -17,8 +17,9 @@ export const longRunDayOf = ({ longRunDay = SUNDAY }: WeekPreferences): number =
 export function currentChoices(
   journal: Journal,
   planById: (id: string) => RunPlanTemplate | undefined,
+  today?: CivilDate,
 ): Choices | null {
-  const enrollment = currentEnrollment(journal);
+  const enrollment = currentEnrollment(journal, today);
   const race = raceOf(journal, enrollment);
   const plan = enrollment && planById(enrollment.runPlanId);
   if (!plan || !race) return null;
@@ -38,8 +39,13 @@ export function enrollAsBefore(before: Journal, now: Journal, request: BuildRequ
   if (!built.ok || !undone) return built;
 
   const logged = new Set(now.SessionLog.map((log) => log.plannedSessionId));
+  // A move that the change sent back to a past day is made again by the new build.
+  const ahead = new Set(
+    PlannedSession.flatMap(({ id, date }) => (date >= request.today ? id : [])),
+  );
   const unwanted = now.PlannedSession.filter(
-    ({ id, enrollmentId }) => enrollmentId === undone.id && !logged.has(id),
+    ({ id, enrollmentId, date }) =>
+      !logged.has(id) && (enrollmentId === undone.id || (date < request.today && ahead.has(id))),
   );
   const edits = [
     ...built.edits,

@@ -33,7 +33,7 @@ export const planFits = (
 
 /** Part-way through a plan for this distance or a longer one, the athlete can join a plan late. */
 export function isUnderWayFor(journal: Journal, today: CivilDate, distance: RaceDistance): boolean {
-  const enrollment = currentEnrollment(journal);
+  const enrollment = currentEnrollment(journal, today);
   const race = raceOf(journal, enrollment);
   return (
     race !== undefined &&
@@ -45,7 +45,7 @@ export function isUnderWayFor(journal: Journal, today: CivilDate, distance: Race
 
 /** The first day on which a new plan should start: today, or the day after a race's recovery. */
 export function restedOn(journal: Journal, today: CivilDate): CivilDate {
-  const enrollment = currentEnrollment(journal);
+  const enrollment = currentEnrollment(journal, today);
   const race = raceOf(journal, enrollment);
   const recoveryEnd =
     race && hasRaced(journal, race, today)

@@ -2,8 +2,9 @@ import type { CivilDate } from '@rlt/records';
 
 import type { Journal } from '../journal/journal';
 import { isRace } from '../schedule/placed';
-import { calendarOf, logsOf } from '../schedule/timeline';
-import { daysBetween } from '../time/civil';
+import { positionOn } from '../schedule/position';
+import { calendarOf, logsOf, raceOf, seasonBuilds } from '../schedule/timeline';
+import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
 
 export interface WeekVolume {
   plannedKm: number;
@@ -14,7 +15,8 @@ export interface WeekVolume {
 export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number): WeekVolume[] {
   const volumes = Array.from({ length: weeks }, () => ({ plannedKm: 0, runKm: 0 }));
   const calendar = calendarOf(journal);
-  const raceDate = calendar.findLast(isRace)?.date;
+  const end = plusDays(weekOne, weeks * 7);
+  const raceDate = calendar.findLast((session) => isRace(session) && session.date < end)?.date;
   function add(date: CivilDate, key: keyof WeekVolume, km: number): void {
     if (date < weekOne || (raceDate && date > raceDate)) return;
     const week = volumes[Math.floor(daysBetween(weekOne, date) / 7)];
@@ -31,4 +33,31 @@ export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number
     if (log.kind === 'run' && !races.has(log.plannedSessionId)) add(log.date, 'runKm', log.run.km);
   }
   return volumes;
+}
+
+/** From the first numbered week that the athlete trained in to race week, across changes of plan. */
+export function seasonSpan(journal: Journal, today: CivilDate): DateSpan | null {
+  const builds = seasonBuilds(journal, today);
+  const race = raceOf(journal, builds[0]);
+  const starts = builds.flatMap(({ startDate, weekOne = startDate }, index) => {
+    const replacedOn = builds[index - 1]?.startDate;
+    if (replacedOn && replacedOn <= weekOne) return [];
+    return weekOne > startDate ? weekOne : mondayOf(startDate);
+  });
+  const [from] = starts.sort();
+  return race && from && from <= race.date ? { from, to: race.date } : null;
+}
+
+/** The season's weeks, each under the number that the calendar gives it. */
+export function seasonWeeks(
+  journal: Journal,
+  today: CivilDate,
+): (WeekVolume & { week: number | null })[] {
+  const span = seasonSpan(journal, today);
+  if (!span) return [];
+  const weeks = Math.floor(daysBetween(span.from, span.to) / 7) + 1;
+  return seasonVolume(journal, span.from, weeks).map((volume, index) => {
+    const lastDay = index === weeks - 1 ? span.to : plusDays(span.from, index * 7 + 6);
+    return { ...volume, week: positionOn(journal, lastDay)?.week ?? null };
+  });
 }

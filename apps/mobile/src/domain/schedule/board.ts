@@ -32,7 +32,7 @@ export interface Board {
 }
 
 export const boardOf = memoizeLast((journal: Journal, today: CivilDate): Board | null => {
-  const enrollment = currentEnrollment(journal);
+  const enrollment = currentEnrollment(journal, today);
   const race = raceOf(journal, enrollment);
   if (!enrollment || !race) return null;
 

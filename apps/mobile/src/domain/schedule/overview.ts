@@ -6,19 +6,16 @@ import type { Journal } from '../journal/journal';
 import { datesIn, mondayOf, plusDays, weekOf, type DateSpan } from '../time/civil';
 import { isKeyRun } from './conflicts';
 import type { PlanPosition } from './position';
-import { calendarOf, currentEnrollment, raceOf } from './timeline';
+import { calendarOf, raceOf, seasonBuilds } from './timeline';
 
 /** From the day on which training for the current race began, to its last session. */
-export function planSpan(journal: Journal): DateSpan | null {
-  const current = currentEnrollment(journal);
+export function planSpan(journal: Journal, today?: CivilDate): DateSpan | null {
+  const builds = seasonBuilds(journal, today);
+  const [current, first] = [builds[0], builds.at(-1)];
   const race = raceOf(journal, current);
-  if (!current || !race) return null;
-  const starts = journal.Enrollment.filter(({ raceId }) => raceId === race.id);
-  const lastSession = calendarOf(journal).at(-1)?.date ?? race.date;
-  return {
-    from: starts.map(({ startDate }) => startDate).sort()[0] ?? current.startDate,
-    to: lastSession > race.date ? lastSession : race.date,
-  };
+  if (!current || !first || !race) return null;
+  const last = calendarOf(journal).findLast(({ enrollmentId }) => enrollmentId === current.id);
+  return { from: first.startDate, to: last && last.date > race.date ? last.date : race.date };
 }
 
 export const daysOfWeek = (context: DayContext, date: CivilDate): TrainingDay[] =>

@@ -2,6 +2,7 @@ import type { CivilDate, Enrollment, PlannedSession, Race, SessionLog } from '@r
 
 import type { Edit, Journal, Saved } from '../journal/journal';
 import { memoizeLast } from '../journal/memoize';
+import { plusDays } from '../time/civil';
 import { editsOnCopies } from './copies';
 import { pairLogs, type Pairing } from './pairing';
 
@@ -12,9 +13,16 @@ const newestFirst = memoizeLast((enrollments: Journal['Enrollment']) =>
   [...enrollments].sort((a, b) => (buildOrder(a) < buildOrder(b) ? 1 : -1)),
 );
 
-/** The plan that the athlete is on. Two phones that both rebuilt agree on it. */
-export function currentEnrollment(journal: Journal): Saved<Enrollment> | undefined {
-  return newestFirst(journal.Enrollment)[0];
+/**
+ * The plan that the athlete is on: the one built last, so two phones that both rebuilt agree on it.
+ * Given the day, it passes over a build from a clock that was ahead by more than a time zone can be.
+ */
+export function currentEnrollment(
+  journal: Journal,
+  today?: CivilDate,
+): Saved<Enrollment> | undefined {
+  const begun = today ? enrollmentOn(journal.Enrollment, plusDays(today, 1)) : undefined;
+  return begun ?? newestFirst(journal.Enrollment)[0];
 }
 
 export function enrollmentOn(
@@ -26,6 +34,19 @@ export function enrollmentOn(
 
 export function raceOf(journal: Journal, enrollment?: Enrollment): Saved<Race> | undefined {
   return journal.Race.find((race) => race.id === enrollment?.raceId);
+}
+
+/** The builds that have governed the training for the current race, wherever it lay then. Newest first. */
+export function seasonBuilds(journal: Journal, today?: CivilDate): Saved<Enrollment>[] {
+  const builds: Saved<Enrollment>[] = [];
+  for (let build = currentEnrollment(journal, today); build;) {
+    builds.push(build);
+    const { raceId, startDate } = build;
+    const before = enrollmentOn(journal.Enrollment, plusDays(startDate, -1));
+    const race = raceOf(journal, before);
+    build = race && (race.id === raceId || race.date > startDate) ? before : undefined;
+  }
+  return builds;
 }
 
 const paired = memoizeLast(

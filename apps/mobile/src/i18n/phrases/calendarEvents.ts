@@ -33,9 +33,12 @@ function linesOf(session: DaySession, paces: Paces | null, units: Units): string
 /** The sessions from today to the end of the plan. */
 export function calendarEvents(context: DayContext): CalendarEvent[] {
   const { journal, today } = context;
-  const span = planSpan(journal);
+  const span = planSpan(journal, today);
   if (!span || span.to < today) return [];
-  const [paces, units] = [pacesFor(journal), unitsOf(journal.User[0])];
+  const [paces, units] = [
+    pacesFor(journal, dayOf(context, today).position?.race),
+    unitsOf(journal.User[0]),
+  ];
   return datesIn({ from: today, to: span.to }).flatMap((date) => {
     const { sessions, position } = dayOf(context, date);
     return sessions

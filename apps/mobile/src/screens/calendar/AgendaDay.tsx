@@ -11,6 +11,7 @@ import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { pacesFor } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/board';
 import { runInTheWay } from '@/domain/schedule/overview';
+import { positionOn } from '@/domain/schedule/position';
 import { dateText } from '@/i18n/phrases/dates';
 import { dotted, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { size, space, usePalette } from '@/theme';
@@ -63,7 +64,11 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
         title={title}
         note={dotted(
           session.status === 'done' && t('today.tag.done'),
-          sessionSummary(session, units, pacesFor(context.journal)),
+          sessionSummary(
+            session,
+            units,
+            pacesFor(context.journal, positionOn(context.journal, session.date)?.race),
+          ),
         )}
         tag={
           <>

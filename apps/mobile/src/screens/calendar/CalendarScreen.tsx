@@ -42,7 +42,7 @@ export function CalendarScreen(): ReactElement {
 
   const paging = view === 'month' ? BY_MONTH : BY_WEEK;
   const page = paging.pageOf(focus ?? today);
-  const wholePlan = planSpan(journal) ?? { from: today, to: today };
+  const wholePlan = planSpan(journal, today) ?? { from: today, to: today };
   // Two pages back: the one that a swipe shows, and the week that it shares with the one before.
   const nearby = { from: paging.spanOf(page - 2).from, to: paging.spanOf(page + 2).to };
   useSpan(view === 'plan' ? wholePlan : nearby);

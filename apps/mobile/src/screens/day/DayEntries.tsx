@@ -10,6 +10,7 @@ import { byExercise } from '@/domain/lifting/sets';
 import { pacesFor } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/board';
 import { runInTheWay } from '@/domain/schedule/overview';
+import { positionOn } from '@/domain/schedule/position';
 import { useUnits } from '@/hooks/useAthlete';
 import { dotted, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
@@ -67,7 +68,11 @@ export function PlannedEntry({ context, session, onMove }: PlannedProps): ReactE
   const step = status === 'started' ? 'resume' : kind === 'lift' && date === today ? 'start' : kind;
 
   return (
-    <SessionDetail session={session} paces={pacesFor(journal)} units={units}>
+    <SessionDetail
+      session={session}
+      paces={pacesFor(journal, positionOn(journal, session.date)?.race)}
+      units={units}
+    >
       {run && (
         <Notice
           tone="warning"

@@ -32,7 +32,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
   const { today, journal } = context;
   const day = dayOf(context, date);
   const { sessions, extraLogs, recovery } = day;
-  const position = date <= (planSpan(journal)?.to ?? date) ? day.position : null;
+  const position = date <= (planSpan(journal, context.today)?.to ?? date) ? day.position : null;
   const step = (days: number) => (): void => router.setParams({ date: plusDays(date, days) });
   const arrows = (
     <Row gap="none">

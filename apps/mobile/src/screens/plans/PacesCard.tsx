@@ -22,7 +22,7 @@ export function PacesCard({ journal, race }: { journal: Journal; race: Race }): 
   const units = useUnits();
   const today = useToday();
   const [adding, setAdding] = useState(false);
-  const paces = pacesFor(journal);
+  const paces = pacesFor(journal, race);
   const result = latestResult(journal.RaceResult);
   const source = result
     ? t('plans.paces.fromResult', {

@@ -54,7 +54,7 @@ export function PlansScreen(): ReactElement {
   const units = useUnits();
   const context = useDayContext();
   const { journal, today } = context;
-  const choices = currentChoices(journal, runPlanById);
+  const choices = currentChoices(journal, runPlanById, today);
   const title = t('common.tabs.plans');
   if (!choices) {
     return (
@@ -76,7 +76,7 @@ export function PlansScreen(): ReactElement {
       )}
       <ChangeRows choices={choices} isOver={isOver} />
       <DrawnLater>
-        <SeasonCard journal={journal} weekOne={weekOne} weeks={plan.weeks} />
+        <SeasonCard journal={journal} today={today} />
         <Card title={t('plans.overview.thisWeek')}>
           <DayLines
             days={days.filter((day) => day.position)}

@@ -5,27 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { WeeklyBars } from '@/components/running/WeeklyBars';
 import { Card } from '@/components/ui';
 import type { Journal } from '@/domain/journal/journal';
-import { seasonVolume } from '@/domain/running/seasonVolume';
-import { plusDays } from '@/domain/time/civil';
+import { seasonSpan, seasonWeeks } from '@/domain/running/seasonVolume';
 import { useUnits } from '@/hooks/useAthlete';
 import { useSpan } from '@/hooks/useSpan';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
 
 interface Props {
   journal: Journal;
-  weekOne: CivilDate;
-  weeks: number;
+  today: CivilDate;
 }
 
-export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
+export function SeasonCard({ journal, today }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
   // A marathon block is longer than the months that are loaded at start.
-  useSpan({ from: weekOne, to: plusDays(weekOne, weeks * 7 - 1) });
+  useSpan(seasonSpan(journal, today) ?? { from: today, to: today });
 
-  const volumes = seasonVolume(journal, weekOne, weeks);
+  const volumes = seasonWeeks(journal, today);
   const summary = t('plans.overview.weeksSummary', {
-    weeks: weeksText(weeks),
+    weeks: weeksText(volumes.length),
     peak: volumeText(Math.max(0, ...volumes.map((week) => week.plannedKm)), unit),
     run: volumeText(
       volumes.reduce((sum, week) => sum + week.runKm, 0),
@@ -37,7 +35,11 @@ export function SeasonCard({ journal, weekOne, weeks }: Props): ReactElement {
       <WeeklyBars
         summary={summary}
         unit={unit}
-        weeks={volumes.map(({ plannedKm, runKm }) => ({ km: plannedKm, blueKm: runKm }))}
+        weeks={volumes.map(({ week, plannedKm, runKm }) => ({
+          label: String(week ?? ''),
+          km: plannedKm,
+          blueKm: runKm,
+        }))}
         labels={{ blue: t('plans.overview.run'), grey: t('plans.overview.planned') }}
       />
     </Card>

@@ -36,7 +36,7 @@ function DayPlan(): ReactElement {
   const [user] = journal.User;
   const day = dayOf(context, today);
   const units = unitsOf(user);
-  const shared = { context, day, units, paces: pacesFor(journal) };
+  const shared = { context, day, units, paces: pacesFor(journal, day.position?.race) };
   // A warning that the score hides has to be read before the sessions, not after them.
   const hasWarning = remarksOn(journal.HealthDaily, today, context.healthAccess).some(
     ({ kind }) => kind === 'slump' || kind === 'shortSleep',

@@ -42,7 +42,7 @@ export const USUAL: Wish = {
 export function attempt(wish: Partial<Wish> = {}, journal = EMPTY_JOURNAL): BuildOutcome {
   const { today, raceDate, planId, ...rest } = { ...USUAL, ...wish };
   const plan = runPlanById(planId)!;
-  const id = currentEnrollment(journal)?.raceId ?? derivedId('Race');
+  const id = currentEnrollment(journal, today)?.raceId ?? derivedId('Race');
   const race = { id, distance: plan.distance, date: raceDate };
   return enroll(journal, { today, builtAt: `${today}T08:00:00.000Z`, race, plan, ...rest });
 }

@@ -78,7 +78,7 @@ export function ChangeScreen(): ReactElement {
   const { part } = useLocalSearchParams<{ part: string }>();
   const backdrop = { journal: useJournal(), today: useToday() };
   const asked = PARTS.find((name) => name === part);
-  const current = currentChoices(backdrop.journal, runPlanById);
+  const current = currentChoices(backdrop.journal, runPlanById, backdrop.today);
   if (!asked || !current) return <Redirect href="/plans" />;
   return <ChangeForm key={asked} asked={asked} current={current} {...backdrop} />;
 }

@@ -76,7 +76,7 @@ export function changedChoices(
 ): Choices {
   const choices = choicesFrom(answers, backdrop, current.race.id);
   const isSameRunning =
-    isSameRace(answers, backdrop.journal) &&
+    isSameRace(answers, backdrop) &&
     choices.plan === current.plan &&
     answers.weeklyDistance === filled.weeklyDistance &&
     answers.longestRun === filled.longestRun;

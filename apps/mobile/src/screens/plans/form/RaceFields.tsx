@@ -34,7 +34,7 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
   function pickDistance(picked: RaceDistance): void {
     // A date that the athlete has not set follows the distance.
     const isSuggested = raceDate === suggestedRaceDate(distance, backdrop);
-    if (isSuggested && !isSameRace(answers, backdrop.journal)) {
+    if (isSuggested && !isSameRace(answers, backdrop)) {
       field.onChange(suggestedRaceDate(picked, backdrop));
     }
     setValue('distance', picked, { shouldDirty: true });

@@ -56,13 +56,13 @@ export function suggestedRaceDate(distance: RaceDistance, { journal, today }: Ba
 }
 
 /** Whether the answers still name the race that the athlete is enrolled for. */
-export function isSameRace(answers: GoalAnswers, journal: Journal): boolean {
-  const race = raceOf(journal, currentEnrollment(journal));
+export function isSameRace(answers: GoalAnswers, { journal, today }: Backdrop): boolean {
+  const race = raceOf(journal, currentEnrollment(journal, today));
   return race?.date === answers.raceDate && race.distance === answers.distance;
 }
 
-export const hasUsableDate = (answers: GoalAnswers, { journal, today }: Backdrop): boolean =>
-  isSameRace(answers, journal) || !raceDateProblem(today, answers.raceDate);
+export const hasUsableDate = (answers: GoalAnswers, backdrop: Backdrop): boolean =>
+  isSameRace(answers, backdrop) || !raceDateProblem(backdrop.today, answers.raceDate);
 
 export const targetSecOf = (answers: GoalAnswers): number | null =>
   readFinishTime(answers.targetTime, answers.distance);
@@ -100,7 +100,7 @@ export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu 
     longRunDay: answers.longRunDay,
     daysOff: answers.daysOff,
     restedOn: restedOn(journal, today),
-    underWay: underWay ? currentEnrollment(journal) : undefined,
+    underWay: underWay ? currentEnrollment(journal, today) : undefined,
   };
   const plans = hasUsableDate(answers, backdrop) ? runPlansFor(answers.distance) : [];
   const offers = offersFor(plans, situation);

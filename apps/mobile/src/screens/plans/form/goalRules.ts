@@ -33,7 +33,9 @@ function noPlanText({ distance, raceDate }: GoalAnswers, today: CivilDate): stri
 /** What to change about the race date, or nothing when a plan can be built for it. */
 export function raceDateFault(answers: GoalAnswers, backdrop: Backdrop): string | undefined {
   const { journal, today } = backdrop;
-  const problem = isSameRace(answers, journal) ? null : raceDateProblem(today, answers.raceDate);
+  const problem = isSameRace(answers, { journal, today })
+    ? null
+    : raceDateProblem(today, answers.raceDate);
   if (problem) return raceDateProblemText(problem, today);
   return planMenuFor(answers, backdrop).chosen ? undefined : noPlanText(answers, today);
 }
