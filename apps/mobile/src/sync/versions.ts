@@ -61,7 +61,11 @@ export const requeued = (entry: Entry): Entry => ({
 /** Our version again, just after the server's, so that it keeps its place among later edits. */
 function placedAfter(entry: Entry, remote: Entry, stamper: Stamper): Entry {
   const now = Math.min(timeOf(entry) + 1, stamper.now);
-  return restamped(entry, { ...stamper, now }, Math.max(timeOf(remote), entry.unsent?.floor ?? 0));
+  const floor = Math.max(timeOf(remote), entry.unsent?.floor ?? 0);
+  const placed = restamped(entry, { ...stamper, now }, floor);
+  // One stamp must never name two sets of data.
+  const isTaken = timeOf(placed) === timeOf(entry);
+  return isTaken ? restamped(entry, { ...stamper, now: timeOf(entry) + 1 }, floor) : placed;
 }
 
 /** What to store now that the server has shown its version; undefined to leave things be. */

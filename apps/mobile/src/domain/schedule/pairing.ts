@@ -1,4 +1,4 @@
-import type { CivilDate, LiftLog, PlannedSession, SessionLog } from '@rlt/records';
+import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
 
 import type { Saved } from '../journal/journal';
 import { byDate } from '../time/civil';
@@ -32,16 +32,10 @@ interface Trained {
 /** Two distances further apart than this are not two entries of one run. */
 const SAME_RUN_SHARE = 2 / 3;
 
-const exercisesIn = ({ prescribed = [], sets }: LiftLog): string[] =>
-  [...prescribed, ...sets].map(({ exercise }) => exercise);
-
 /** Whether logs of two sessions, on one day, tell of the same training. */
 function areAlike({ logs: [a], session: ofA }: Claim, { logs: [b], session: ofB }: Claim): boolean {
   if (a.date !== b.date || (ofA && ofA.enrollmentId === ofB?.enrollmentId)) return false;
-  if (a.kind === 'lift' && b.kind === 'lift') {
-    return exercisesIn(a).some((exercise) => exercisesIn(b).includes(exercise));
-  }
-  if (a.kind !== 'run' || b.kind !== 'run') return false;
+  if (a.kind !== 'run' || b.kind !== 'run') return a.kind === b.kind;
   if (ofA && ofB && roleOf(ofA) === roleOf(ofB)) return true;
   return Math.min(a.run.km, b.run.km) >= Math.max(a.run.km, b.run.km) * SAME_RUN_SHARE;
 }

@@ -1,4 +1,4 @@
-import type { LiftLog, PrescribedSet } from '@rlt/records';
+import { MAX_SETS, type LiftLog, type PrescribedSet } from '@rlt/records';
 import type { Tap } from '@rlt/watch';
 
 import type { DayContext, DayLift } from '../day/types';
@@ -18,6 +18,7 @@ import { findLift, liftLogAt } from '../logging/target';
 import { civilDateOf } from '../time/civil';
 import { readBasis } from './basis';
 
+type Log = Saved<LiftLog>;
 type SetTap = Extract<Tap, { set: unknown }>;
 
 /** For a tap with no basis: a load from before the day was eased shows that it began before. */
@@ -29,7 +30,7 @@ function likelyLift(lift: DayLift, { index, kg }: SetTap['set']): DayLift {
 }
 
 /** A lift begins as the watch showed it, whatever the phone has learnt since. */
-function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Saved<LiftLog> {
+function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Log {
   const moment = new Date(tap.at);
   const start = {
     id: tap.id,
@@ -43,18 +44,19 @@ function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Saved<L
   return { ...freeLift(start), plannedSessionId: tap.session };
 }
 
-/** The log may have begun from another basis, in which the second work set is on another row. */
-function sameRow(
-  { prescribed = [] }: LiftLog,
-  shown: PrescribedSet[],
-  index: number,
-): number | undefined {
+/**
+ * The log may have begun from another basis, in which the second work set is on another row, or on
+ * none. Then it gains the rows that the watch showed.
+ */
+function linedUp(log: Log, shown: PrescribedSet[], index: number): { log: Log; index?: number } {
   const set = shown[index];
-  const likeRows = (sets: PrescribedSet[]): number[] =>
-    sets.flatMap(({ exercise, role, optional }, row) =>
-      exercise === set?.exercise && role === set.role && !optional === !set.optional ? row : [],
-    );
-  return likeRows(prescribed)[likeRows(shown).indexOf(index)];
+  const isLike = ({ exercise, role, optional }: PrescribedSet): boolean =>
+    exercise === set?.exercise && role === set.role && !optional === !set.optional;
+  const upToIt = shown.slice(0, index + 1).filter(isLike);
+  const known = log.prescribed ?? [];
+  const prescribed = [...known, ...upToIt.slice(known.filter(isLike).length)].slice(0, MAX_SETS);
+  const rows = prescribed.flatMap((one, row) => (isLike(one) ? row : []));
+  return { log: { ...log, prescribed }, index: rows[upToIt.length - 1] };
 }
 
 /** For a tap with no basis: a green day's extra set may have moved its row by one. */
@@ -79,10 +81,10 @@ export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
   }
   const shown = readBasis(tap.basis);
   const found = begun ?? startedBy(context, tap, shown);
-  const log = shown?.unit ? inUnit(found, shown.unit) : found;
-  const index = shown?.prescribed
-    ? sameRow(log, shown.prescribed, tap.set.index)
-    : likelyRow(log, tap.set);
+  const inItsUnit = shown?.unit ? inUnit(found, shown.unit) : found;
+  const { log, index } = shown?.prescribed
+    ? linedUp(inItsUnit, shown.prescribed, tap.set.index)
+    : { log: inItsUnit, index: likelyRow(inItsUnit, tap.set) };
   if (tap.kind === 'set') {
     return addSet(context, log, { ...tap.set, index, id: tap.id, source: 'watch' }, tap.at);
   }

@@ -3,6 +3,7 @@ import { derivedId, type Credentials, type RunLog } from '@rlt/records';
 import { drop, put, type Saved } from '@/domain/journal/journal';
 
 import type { OpenAccount } from '../openAccount';
+import { Dice } from './dice';
 import { daysFromNow, planEdits, runEdit } from './edits';
 import { Ledger } from './ledger';
 import { settle, TestPhone, type Network } from './testPhone';
@@ -17,16 +18,6 @@ const CONTESTED_IDS = [1, 2, 3, 4].map((n) => derivedId('SessionLog', 'contested
 
 export const serialOf = (log: RunLog): number => Math.round(log.run.km * 10);
 
-function seededRandom(seed: number): () => number {
-  let state = Math.imul(seed, 0x9e3779b1) | 1;
-  return () => {
-    state ^= state << 13;
-    state ^= state >>> 17;
-    state ^= state << 5;
-    return (state >>> 0) / 2 ** 32;
-  };
-}
-
 /** One random history of three phones on one account. It needs Jest's fake `Date`. */
 export class Simulation {
   readonly ledger = new Ledger();
@@ -34,7 +25,7 @@ export class Simulation {
   readonly phones: TestPhone[];
   readonly savedPlans: string[] = [];
   readonly events = { launches: 0, signIns: 0, damaged: 0, failedSaves: 0 };
-  private readonly random: () => number;
+  private readonly dice: Dice;
   private ids = 0;
 
   constructor(
@@ -42,23 +33,23 @@ export class Simulation {
     private readonly server: Network,
     private readonly credentials: Credentials,
   ) {
-    this.random = seededRandom(seed);
-    this.network = new UnreliableNetwork(server, this.random);
-    this.phones = [0, 1, 2].map(() => new TestPhone(server, this.random, this.newId));
+    this.dice = new Dice(seed);
+    this.network = new UnreliableNetwork(server, this.dice.random);
+    this.phones = [0, 1, 2].map(() => new TestPhone(server, this.dice.random, this.newId));
   }
 
   async run(steps: number): Promise<void> {
     for (const [index, phone] of this.phones.entries()) {
-      phone.clockErrorMs = this.pick(CLOCK_ERRORS);
+      phone.clockErrorMs = this.dice.pick(CLOCK_ERRORS);
       await phone.enter(index === 0 ? 'signup' : 'signin', this.credentials);
       phone.network = this.network.send;
     }
     for (let step = 0; step < steps; step++) {
-      const phone = this.pick(this.phones);
+      const phone = this.dice.pick(this.phones);
       if (await this.revive(phone)) await this.act(phone, phone.account);
       // Left unsettled, the next action lands in the middle of this one's writes.
-      if (this.random() < 0.7) await settle();
-      jest.setSystemTime(Date.now() + Math.floor(this.random() ** 4 * 3000));
+      if (this.dice.random() < 0.7) await settle();
+      jest.setSystemTime(Date.now() + Math.floor(this.dice.random() ** 4 * 3000));
       this.phones.forEach((each) => this.expectWholePlans(each));
     }
     await this.calmDown();
@@ -66,30 +57,24 @@ export class Simulation {
 
   private readonly newId = (): string => derivedId('SessionLog', this.seed, this.ids++);
 
-  private pick<Item>(items: readonly Item[]): Item {
-    return items[Math.floor(this.random() * items.length)]!;
-  }
-
   private async act(phone: TestPhone, account: OpenAccount): Promise<void> {
-    const soon = Math.floor(this.random() * 12);
-    const actions: [weight: number, action: () => unknown][] = [
+    const soon = Math.floor(this.dice.random() * 12);
+    await this.dice.doOneOf([
       [50, () => this.network.step()],
       [12, () => void account.loop.now()],
       [2, () => phone.fireTimers()],
       [4, () => this.write(phone, this.newId())],
-      [14, () => this.write(phone, this.pick(CONTESTED_IDS))],
+      [14, () => this.write(phone, this.dice.pick(CONTESTED_IDS))],
       [6, () => this.mirror(account)],
       [2, () => this.plan(account)],
       [4, () => (phone.writesUntilKill = soon)],
       [1, () => (phone.writesUntilFull = soon)],
       [3, () => (phone.writesUntilFull = Infinity)],
-      [2, () => (phone.clockErrorMs = this.pick(CLOCK_ERRORS))],
+      [2, () => (phone.clockErrorMs = this.dice.pick(CLOCK_ERRORS))],
       [0.5, () => jest.setSystemTime(Date.now() + 20 * MINUTE)],
       [0.5, () => this.damage(phone)],
       [0.3, () => void phone.device.signOut().catch(() => {})],
-    ];
-    let roll = this.random() * actions.reduce((sum, [weight]) => sum + weight, 0);
-    await actions.find(([weight]) => (roll -= weight) < 0)![1]();
+    ]);
   }
 
   /** Restarts a killed app and signs in again where needed. False if it cannot be used yet. */
@@ -116,9 +101,9 @@ export class Simulation {
     const logs = await Promise.race([read, phone.killed]);
     if (!logs || phone.device.state.account !== account) return;
     const seen = logs.find((log) => log.id === id) as RunLog | undefined;
-    const deletes = !!seen && this.random() < 0.25;
+    const deletes = !!seen && this.dice.random() < 0.25;
     const attempt = this.ledger.begin(phone, id, deletes, seen && serialOf(seen));
-    const date = daysFromNow(this.pick(DATES));
+    const date = daysFromNow(this.dice.pick(DATES));
     account.save([deletes ? drop('SessionLog', id) : runEdit(attempt.serial / 10, date, id)]).then(
       () => (attempt.outcome = 'saved'),
       () => {
@@ -131,7 +116,7 @@ export class Simulation {
   /** Rewrites a record with the distance that this phone sees, which may be out of date. */
   private mirror(account: OpenAccount): void {
     const logs = account.replica.journal.SessionLog as Saved<RunLog>[];
-    const log = this.pick(logs.filter(({ id }) => CONTESTED_IDS.includes(id)));
+    const log = this.dice.pick(logs.filter(({ id }) => CONTESTED_IDS.includes(id)));
     if (!log) return;
     const run = { ...log.run, effort: (log.run.effort % 10) + 1 };
     account.save([put('SessionLog', { ...log, run })], true).catch(() => {});
@@ -152,9 +137,9 @@ export class Simulation {
     const keys = [...phone.disk.keys()];
     if (keys.some((key) => key.includes('/redo/'))) return;
     const spare = keys.filter((key) => /\/(SessionLog|head)/.test(key));
-    const key = this.pick(spare.filter((it) => !phone.disk.get(it)!.includes('"floor"')));
+    const key = this.dice.pick(spare.filter((it) => !phone.disk.get(it)!.includes('"floor"')));
     if (!key) return;
-    if (this.random() < 0.3) phone.disk.delete(key);
+    if (this.dice.random() < 0.3) phone.disk.delete(key);
     else phone.disk.set(key, phone.disk.get(key)!.slice(0, -1));
     this.ledger.forget(phone);
     this.events.damaged++;
