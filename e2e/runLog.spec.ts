@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Journal } from '@/domain/journal/journal';
 import { calendarOf } from '@/domain/schedule/timeline';
+import { plusDays } from '@/domain/time/civil';
 
 import {
   button,
@@ -10,6 +11,7 @@ import {
   field,
   group,
   heading,
+  MONDAY,
   press,
   radio,
   test,
@@ -121,4 +123,50 @@ test('a run added on a running day is that day’s run, unless it is marked as e
   await press(page, 'Save run');
   await expect(runCard(page)).toContainText('41:00');
   await expect(button(page, /^Extra run/)).toBeHidden();
+});
+
+async function fillRun(page: Page, km: string, minutes: string) {
+  await field(page, 'Distance').fill(km);
+  await field(page, 'Duration').fill(minutes);
+  await radio(page, 'Effort 4').click();
+}
+
+test('a short jog leaves the planned run open, and Edit run ties and unties it', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ today: firstRunDay });
+  const isPlanned = page.getByRole('switch', { name: 'This is the day’s planned run' });
+  await press(page, 'Add a run');
+  await fillRun(page, '2', '12');
+  await expect(isPlanned).not.toBeChecked();
+  await press(page, 'Save run');
+  await expect(button(page, 'Log run')).toBeVisible();
+
+  await press(page, /^Extra run/);
+  await isPlanned.click();
+  await press(page, 'Save run');
+  await expect(runCard(page)).toContainText('12:00');
+
+  await press(page, 'Dismiss');
+  await press(page, 'Edit run');
+  await isPlanned.click();
+  await press(page, 'Save run');
+  await expect(button(page, /^Extra run/)).toBeVisible();
+  await expect(button(page, 'Log run')).toBeVisible();
+});
+
+test('today’s form, dated to Tuesday, logs Tuesday’s run', async ({ page, openAthlete }) => {
+  const tuesday = plusDays(MONDAY, 1);
+  await openAthlete({ today: plusDays(MONDAY, 3) });
+  await press(page, 'Log run');
+  await page.getByLabel('Date', { exact: true }).fill(tuesday);
+  await fillRun(page, '8', '44');
+  await expect(page.getByRole('switch', { name: 'This is the day’s planned run' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: /^This is the run planned/ })).not.toBeChecked();
+  await expectAccessible(page);
+  await press(page, 'Save run');
+  await expect(button(page, 'Log run')).toBeVisible();
+  await page.goto(`/day/${tuesday}`);
+  await expect(runCard(page)).toContainText('44:00');
 });
