@@ -52,8 +52,8 @@ async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | u
 }
 
 /**
- * The one place where a change is saved and queued. It shows in the journal at once, and is stored
- * whole or not at all. `derived` is for mirrors of computed values, which any real edit beats.
+ * The one place where a change is saved and queued. It is stored whole or not at all, and shows
+ * at once unless it holds a log. `derived` is for mirrors of computed values, which any real edit beats.
  */
 export async function saveEdits(
   edits: readonly Edit[],

@@ -83,7 +83,7 @@ export class Replica {
     return this.transact(async () => {});
   }
 
-  /** Shows the edits at once, and stores all of them or none. Gives the edits that undo them. */
+  /** Stores all the edits or none, and gives those that undo them. All but logs show at once. */
   async save(edits: readonly Edit[], derived = false): Promise<Edit[]> {
     const checked = checkedEdits(edits);
     const basis = derived ? recordsByKey(this.journal, checked) : undefined;

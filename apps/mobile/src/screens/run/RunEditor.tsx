@@ -10,7 +10,7 @@ import type { DayRun } from '@/domain/day/types';
 import { put, type Saved } from '@/domain/journal/journal';
 import { linkTo, newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
 import { tiesFor } from '@/domain/logging/runTies';
-import { isLoggable } from '@/domain/logging/target';
+import { findRun, isLoggable } from '@/domain/logging/target';
 import type { StoreWorkout } from '@/domain/readings/workouts';
 import { resultAfterEdit } from '@/domain/running/results';
 import { readNumber } from '@/domain/units/typed';
@@ -19,6 +19,7 @@ import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
+import { useOpened } from '@/hooks/useOpened';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { runTitle } from '@/i18n/phrases/running';
@@ -38,11 +39,13 @@ interface Props {
   log?: Saved<RunLog>;
 }
 
-export function RunEditor({ date, session, log }: Props): ReactElement {
+export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const context = useDayContext();
   const { journal, today } = context;
+  const now = found && (findRun(context, { logId: found.id }).log ?? found);
+  const [log, overNow] = useOpened('SessionLog', now);
   const id = useNewId();
   const hasStore = useHealth((state) => state.access === 'granted');
   const [picked, setPicked] = useState<StoreWorkout>();
@@ -75,10 +78,11 @@ export function RunEditor({ date, session, log }: Props): ReactElement {
 
   async function save({ date: day, ...run }: RunValues): Promise<void> {
     setDoubted(undefined);
-    const saved = log
+    const typed = log
       ? { ...log, ...(isRetied && linkTo(planned)), date: day, run: { ...log.run, ...run } }
       : newRunLog(id, { date: day, run, session: planned, workout });
-    const edits = [put('SessionLog', saved), ...(log ? resultAfterEdit(journal, log, saved) : [])];
+    const saved = overNow(typed);
+    const edits = [put('SessionLog', saved), ...(now ? resultAfterEdit(journal, now, saved) : [])];
     if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
   }
