@@ -7,7 +7,7 @@ import {
   field,
   group,
   heading,
-  morningOf,
+  readingsForBand,
   radio,
   test,
   type Scene,
@@ -16,7 +16,7 @@ import {
 const RED_TUESDAY: Scene = {
   today: '2027-03-30',
   lived: true,
-  edits: (_, today) => morningOf('red', today),
+  edits: (_, today) => readingsForBand('red', today),
 };
 
 const PAGES = [
@@ -54,8 +54,8 @@ for (const [width, colorScheme] of [
     test.slow();
     await page.setViewportSize({ width, height: 844 });
     await page.emulateMedia({ colorScheme });
-    const { journal, today } = await openAthlete(RED_TUESDAY);
-    const lift = journal.PlannedSession.find(
+    const { records, today } = await openAthlete(RED_TUESDAY);
+    const lift = records.PlannedSession.find(
       ({ kind, date }) => kind === 'lift' && date === today,
     )!;
     for (const path of [...PAGES, `/lift?session=${lift.id}`]) {

@@ -9,7 +9,7 @@ import {
   expectAccessible,
   middleOf,
   MONDAY,
-  morningOf,
+  readingsForBand,
   openTab,
   press,
   test,
@@ -54,7 +54,7 @@ async function fingerOn(page: Page) {
 }
 
 const weekOf = (...days: string[]) => ({
-  edits: (journal: Parameters<typeof weekEdits>[0]) => weekEdits(journal, MONDAY, days),
+  edits: (records: Parameters<typeof weekEdits>[0]) => weekEdits(records, MONDAY, days),
 });
 
 test('check 5: the squat dragged to Wednesday lands on a free Thursday', async ({
@@ -142,7 +142,7 @@ test('the month shows how each day went, and takes swipes and drags', async ({
   page,
   openAthlete,
 }) => {
-  await openAthlete({ today: '2027-02-09', edits: (_, today) => morningOf('red', today) });
+  await openAthlete({ today: '2027-02-09', edits: (_, today) => readingsForBand('red', today) });
   await openTab(page, 'Calendar');
   await expect(page.getByRole('heading', { name: 'Week 2 of 18 · Base' })).toBeVisible();
   await expectAccessible(page);

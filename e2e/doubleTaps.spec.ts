@@ -9,7 +9,7 @@ import {
   heading,
   middleOf,
   MONDAY,
-  morningOf,
+  readingsForBand,
   openTab,
   press,
   signUp,
@@ -87,7 +87,10 @@ test('nothing closes a deletion that is under way', async ({ page, openAthlete }
 });
 
 test('a double tap on Undo does not reapply', async ({ page, openAthlete }) => {
-  await openAthlete({ today: plusDays(MONDAY, 1), edits: (_, today) => morningOf('red', today) });
+  await openAthlete({
+    today: plusDays(MONDAY, 1),
+    edits: (_, today) => readingsForBand('red', today),
+  });
   await doubleTap(button(page, 'Undo').first());
   await button(page, 'Reapply').click({ trial: true });
   await expect(page.getByText('Adjustment undone')).toBeVisible();
@@ -97,7 +100,10 @@ test('quick taps count on a stepper, elsewhere, and from the keyboard', async ({
   page,
   openAthlete,
 }) => {
-  await openAthlete({ today: plusDays(MONDAY, 1), edits: (_, today) => morningOf('red', today) });
+  await openAthlete({
+    today: plusDays(MONDAY, 1),
+    edits: (_, today) => readingsForBand('red', today),
+  });
   await button(page, 'Undo').first().press('Enter');
   await button(page, 'Reapply').press('Enter');
   await expect(page.getByText('Adjustment undone')).toBeHidden();

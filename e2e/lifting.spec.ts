@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { calendarOf } from '@/domain/schedule/timeline';
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 
 import {
   button,
@@ -11,14 +11,14 @@ import {
   group,
   heading,
   press,
-  morningOf,
+  readingsForBand,
   test,
   type Scene,
 } from './support';
 import { submitRun } from './support/runs';
 
-const liftsIn = (journal: Journal) => calendarOf(journal).filter(({ kind }) => kind === 'lift');
-const liftDay = (index: number) => (journal: Journal) => liftsIn(journal)[index]!.date;
+const liftsIn = (records: RecordSet) => calendarOf(records).filter(({ kind }) => kind === 'lift');
+const liftDay = (index: number) => (records: RecordSet) => liftsIn(records)[index]!.date;
 
 const FIVE_BY_FIVE: Scene = { liftProgram: '5x5', oneRepMaxKg: { squat: 200 }, today: liftDay(0) };
 
@@ -45,7 +45,7 @@ async function wakeOn(page: Page, date: string) {
 
 test('check 6: 5×5 at 100 kg makes the next squat 105 kg', async ({ page, openAthlete }) => {
   let next = '';
-  await openAthlete({ ...FIVE_BY_FIVE, edits: (journal) => ((next = liftDay(1)(journal)), []) });
+  await openAthlete({ ...FIVE_BY_FIVE, edits: (records) => ((next = liftDay(1)(records)), []) });
   await expect(squats(page)).toContainText('5 × 5 × 100 kg');
   await press(page, 'Start lift');
   await completeSets(page, 2);
@@ -144,7 +144,7 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
   openAthlete,
 }) => {
   let missed = '';
-  const edits = (journal: Journal) => ((missed = liftsIn(journal)[0]!.id), []);
+  const edits = (records: RecordSet) => ((missed = liftsIn(records)[0]!.id), []);
   await openAthlete({ ...FIVE_BY_FIVE, today: liftDay(1), edits });
   await page.goto(`/lift?session=${missed}`);
   await press(page, 'Log remaining sets as planned');
@@ -168,7 +168,7 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
 });
 
 test('an eased lift is logged at 80% and moves no load', async ({ page, openAthlete }) => {
-  await openAthlete({ ...FIVE_BY_FIVE, edits: (_, today) => morningOf('red', today) });
+  await openAthlete({ ...FIVE_BY_FIVE, edits: (_, today) => readingsForBand('red', today) });
   await press(page, 'Start lift');
   await completeSets(page, 2);
   await expect(current(page)).toContainText(/Eased.*Planned: 5 × 80 kg/);

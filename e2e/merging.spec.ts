@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
-import { put, type Journal } from '@/domain/journal/journal';
+import { putRecord, type RecordSet } from '@/domain/records/recordSet';
 import { calendarOf } from '@/domain/schedule/timeline';
 
 import {
@@ -56,7 +56,8 @@ test('sets logged offline outlive a finish on the other phone', async ({
   openAthlete,
   anotherPhone,
 }) => {
-  const today = (journal: Journal) => calendarOf(journal).find(({ kind }) => kind === 'lift')!.date;
+  const today = (records: RecordSet) =>
+    calendarOf(records).find(({ kind }) => kind === 'lift')!.date;
   const athlete = await openAthlete({ liftProgram: '5x5', today });
   const other = await anotherPhone(athlete);
   const logs = () => onServer(other, athlete, 'SessionLog');
@@ -125,7 +126,7 @@ test('an open Edit run saves only what was typed in it', async ({
   const run = { km: 8, durationSec: 2400, effort: 5 };
   const athlete = await openAthlete({
     edits: () => [
-      put('SessionLog', { id: RUN_ID, date: MONDAY, kind: 'run', source: 'manual', run }),
+      putRecord('SessionLog', { id: RUN_ID, date: MONDAY, kind: 'run', source: 'manual', run }),
     ],
   });
   const other = await anotherPhone(athlete);

@@ -176,9 +176,9 @@ test('a missed run moved to today stays when the race moves a day', async ({
 }) => {
   await openAthlete({
     today: WEDNESDAY,
-    edits(journal, today) {
-      const { id } = calendarOf(journal).find(({ date }) => date === TUESDAY)!;
-      const move = proposeMove(journal, today, id, today);
+    edits(records, today) {
+      const { id } = calendarOf(records).find(({ date }) => date === TUESDAY)!;
+      const move = proposeMove(records, today, id, today);
       return move.verdict === 'refused' ? [] : move.askedEdits;
     },
   });
@@ -211,8 +211,8 @@ test('a plan built a year ahead stays out of Plans, and the next build wins', as
 }) => {
   await openAthlete({
     today: THURSDAY,
-    edits: (journal) =>
-      build({ today: '2028-03-04', raceDate: '2028-06-04', planId: 'hm-intermediate-12' }, journal)
+    edits: (records) =>
+      build({ today: '2028-03-04', raceDate: '2028-06-04', planId: 'hm-intermediate-12' }, records)
         .edits,
   });
   await openTab(page, 'Plans');

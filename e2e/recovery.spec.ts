@@ -9,7 +9,7 @@ import {
   expectAccessible,
   group,
   MONDAY,
-  morningOf,
+  readingsForBand,
   openTab,
   test,
 } from './support';
@@ -45,7 +45,7 @@ test('check 4: baseline still building', async ({ page, openAthlete }) => {
 });
 
 test('the card adds up to the score, and says how it works', async ({ page, openAthlete }) => {
-  await openAthlete({ edits: (_, today) => morningOf('red', today) });
+  await openAthlete({ edits: (_, today) => readingsForBand('red', today) });
   await expect(ring(page, 30)).toBeVisible();
   await expect(group(page, 'Recovery')).toContainText(/Red.*HRV is 19% below your average/);
   await expect(group(page, 'Every day starts at')).toContainText('50');
@@ -65,7 +65,7 @@ test('a typed reading is checked, wins over the file, and can be removed', async
   page,
   openAthlete,
 }) => {
-  await openAthlete({ edits: (_, today) => morningOf('yellow', today) });
+  await openAthlete({ edits: (_, today) => readingsForBand('yellow', today) });
   await openTab(page, 'Recovery');
   await button(page, 'Type readings').click();
   const hrv = page.getByRole('textbox', { name: 'HRV' });
@@ -125,7 +125,7 @@ test('the history words its charts, and a tapped day shows what was adjusted', a
   const longAgo = [{ date: '2026-10-20', hrvMs: 77 }];
   await openAthlete({
     today: plusDays(TUESDAY, 1),
-    edits: () => [...morningOf('red', TUESDAY), ...addReadings([], longAgo, 'file')],
+    edits: () => [...readingsForBand('red', TUESDAY), ...addReadings([], longAgo, 'file')],
   });
   await openTab(page, 'Recovery');
   await expect(page.getByRole('img', { name: / chart\. / })).toHaveCount(5);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { plusDays } from '@/domain/time/civil';
 
@@ -17,8 +17,8 @@ import {
   test,
 } from './support';
 
-const firstRunDay = (journal: Journal) =>
-  calendarOf(journal).find(({ kind }) => kind === 'run')!.date;
+const firstRunDay = (records: RecordSet) =>
+  calendarOf(records).find(({ kind }) => kind === 'run')!.date;
 
 const runCard = (page: Page) => group(page, 'Run');
 

@@ -42,15 +42,15 @@ test('the export holds every record, also months that are not loaded', async ({
   page,
   openAthlete,
 }) => {
-  const { journal } = await openAthlete({ today: '2027-06-01', lived: true });
+  const { records: recordSet } = await openAthlete({ today: '2027-06-01', lived: true });
   await page.clock.setSystemTime(new Date('2027-09-01T08:00Z'));
   await page.goto('/settings');
   const download = page.waitForEvent('download');
   await press(page, /^Export my data/);
   const { records } = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
   const ids = (logs: readonly { id: string }[]) => logs.map(({ id }) => id).sort();
-  expect(ids(records.SessionLog)).toEqual(ids(journal.SessionLog));
-  expect(records.User).toEqual(journal.User);
+  expect(ids(records.SessionLog)).toEqual(ids(recordSet.SessionLog));
+  expect(records.User).toEqual(recordSet.User);
 });
 
 test('a refused notification permission shows as off', async ({ page, openAthlete }) => {

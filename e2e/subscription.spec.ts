@@ -16,7 +16,7 @@ test('check 10: an expired trial shows the Paywall, and history stays readable',
   page,
   openAthlete,
 }) => {
-  const { journal } = await openAthlete({
+  const { records } = await openAthlete({
     today: '2027-02-15',
     lived: true,
     subscribedUntil: null,
@@ -40,13 +40,13 @@ test('check 10: an expired trial shows the Paywall, and history stays readable',
   await page.clock.setSystemTime(new Date('2027-02-22T10:00Z'));
 
   const planned = (kind: string) =>
-    journal.PlannedSession.find((each) => each.kind === kind && each.date >= '2027-02-22')!;
+    records.PlannedSession.find((each) => each.kind === kind && each.date >= '2027-02-22')!;
   for (const kind of ['lift', 'run']) {
     await page.goto(`/${kind}?session=${planned(kind).id}`);
     await expect(heading(page, LAPSED)).toBeVisible();
   }
 
-  await page.goto(`/lift?log=${journal.SessionLog.find(({ kind }) => kind === 'lift')!.id}`);
+  await page.goto(`/lift?log=${records.SessionLog.find(({ kind }) => kind === 'lift')!.id}`);
   await expect(page.getByText(/5 × \d+(\.5)? kg/).first()).toBeVisible();
   await press(page, 'Back');
   await openTab(page, 'Recovery');

@@ -69,7 +69,7 @@ test('check 11: a deleted account leaves nothing, and starts afresh', async ({
   await expect(syncNote(other)).toBeVisible();
   expect(await storedText(page)).toContain('SessionLog');
 
-  // Every tab is mounted when the journal empties.
+  // Every tab is mounted when the record set empties.
   for (const name of ['Calendar', 'Recovery', 'Plans']) await openTab(page, name);
   await confirmInSettings(page, 'Delete account');
   await expect(page.getByText('Your account and all of its records have been')).toBeVisible();

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { pullReply } from '@rlt/records';
 
 import { runLogged } from '@/domain/day/testing/scenes';
-import { drop } from '@/domain/journal/journal';
+import { deleteRecord } from '@/domain/records/recordSet';
 import { plusDays } from '@/domain/time/civil';
 
 import {
@@ -11,7 +11,7 @@ import {
   expectAccessible,
   group,
   MONDAY,
-  morningOf,
+  readingsForBand,
   test,
   type Athlete,
 } from './support';
@@ -36,7 +36,7 @@ async function storedAdjustments(page: Page, { accessToken, today }: Athlete): P
 test('check 2: red day eases training', async ({ page, openAthlete }) => {
   const athlete = await openAthlete({
     today: plusDays(MONDAY, 1),
-    edits: (_, today) => morningOf('red', today),
+    edits: (_, today) => readingsForBand('red', today),
   });
   await expect(hero(page).getByRole('img', { name: 'Recovery score 30 of 100' })).toBeVisible();
   await expect(hero(page).getByText('Red', { exact: true })).toBeVisible();
@@ -57,7 +57,7 @@ test('check 2: red day eases training', async ({ page, openAthlete }) => {
 test('check 3: adjustment undone', async ({ page, openAthlete, anotherPhone }) => {
   const athlete = await openAthlete({
     today: plusDays(MONDAY, 1),
-    edits: (_, today) => morningOf('red', today),
+    edits: (_, today) => readingsForBand('red', today),
   });
   await expect.poll(() => storedAdjustments(page, athlete)).toEqual(['eased', 'eased']);
   await button(hero(page), 'Undo').click();
@@ -76,7 +76,10 @@ test('check 3: adjustment undone', async ({ page, openAthlete, anotherPhone }) =
 });
 
 test('a green day offers one more top set', async ({ page, openAthlete }) => {
-  await openAthlete({ today: plusDays(MONDAY, 1), edits: (_, today) => morningOf('green', today) });
+  await openAthlete({
+    today: plusDays(MONDAY, 1),
+    edits: (_, today) => readingsForBand('green', today),
+  });
   await expect(hero(page)).toContainText('Pushed: an optional top set');
   await expect(hero(page)).toContainText('Tempo run · 7 km');
   const topSet = page.getByRole('img', { name: 'Optional top set: from None to 5 × 107.5 kg' });
@@ -113,9 +116,9 @@ test('a double tap takes one offer, though the next slides under the finger', as
   await openAthlete({
     today: plusDays(HARD_DAY, 1),
     lived: true,
-    edits: (journal) =>
-      journal.SessionLog.filter(({ date }) => date === HARD_DAY).map(({ id }) =>
-        drop('SessionLog', id),
+    edits: (records) =>
+      records.SessionLog.filter(({ date }) => date === HARD_DAY).map(({ id }) =>
+        deleteRecord('SessionLog', id),
       ),
   });
   await button(page, 'Move to Friday').dblclick({ delay: 60 });
@@ -136,7 +139,11 @@ test('an extra run brings advice to eat more, and leaves the targets', async ({
 });
 
 test('one tap moves a red day’s workout, and one takes it back', async ({ page, openAthlete }) => {
-  await openAthlete({ today: HARD_DAY, lived: true, edits: (_, today) => morningOf('red', today) });
+  await openAthlete({
+    today: HARD_DAY,
+    lived: true,
+    edits: (_, today) => readingsForBand('red', today),
+  });
   await expect(page.getByRole('img', { name: /from Today to Friday$/ })).toBeVisible();
   await button(page, 'Move to Friday').click();
   await expect(group(page, 'Run')).toBeHidden();
@@ -169,7 +176,7 @@ test('a session can be skipped, put back and moved from its card', async ({
 });
 
 test('sore legs ease the leg work, and leave the score', async ({ page, openAthlete }) => {
-  await openAthlete({ today: HARD_DAY, edits: (_, today) => morningOf('yellow', today) });
+  await openAthlete({ today: HARD_DAY, edits: (_, today) => readingsForBand('yellow', today) });
   await page.getByRole('switch', { name: 'Sore legs' }).click();
   await button(page, 'Ease the leg work').click();
   await expect(group(page, 'Lift').getByRole('img').first()).toHaveAccessibleName(

@@ -11,7 +11,7 @@ import {
   group,
   heading,
   MONDAY,
-  morningOf,
+  readingsForBand,
   openTab,
   press,
   test,
@@ -144,7 +144,7 @@ test('a lift done with the phone app closed arrives when it opens', async ({
 const FIVE_BY_FIVE: Scene = {
   liftProgram: '5x5',
   oneRepMaxKg: { squat: 200 },
-  today: (journal) => calendarOf(journal).find(({ kind }) => kind === 'lift')!.date,
+  today: (records) => calendarOf(records).find(({ kind }) => kind === 'lift')!.date,
 };
 
 for (const [band, hrv] of [
@@ -158,7 +158,7 @@ for (const [band, hrv] of [
     test.slow();
     const athlete = await openAthlete({
       ...FIVE_BY_FIVE,
-      edits: (_, today) => morningOf('yellow', today),
+      edits: (_, today) => readingsForBand('yellow', today),
     });
     const watch = await openWatch(page);
     await watch.shows('Warm-up 1 /');

@@ -3,8 +3,8 @@ import { createElement } from 'react';
 
 import { WatchApp } from './src/WatchApp';
 import { wearDevice } from './src/device/wear';
-import { createWrist } from './src/wrist';
+import { createWatchController } from './src/controller';
 
-const wrist = createWrist(wearDevice);
+const controller = createWatchController(wearDevice);
 
-registerRootComponent(() => createElement(WatchApp, { wrist }));
+registerRootComponent(() => createElement(WatchApp, { controller }));

@@ -3,16 +3,16 @@ import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { applyEdits, type Edit, type Journal } from '@/domain/journal/journal';
+import { applyEdits, type Edit, type RecordSet } from '@/domain/records/recordSet';
 import { plusDays } from '@/domain/time/civil';
 
 import { startStandIn, type StandIn } from '../../apps/api/src/testing/standIn';
 import { newAthlete, type AthleteChoices } from '../../tools/sample/athlete';
-import { liveThrough } from '../../tools/sample/living';
+import { simulateTraining } from '../../tools/sample/simulateTraining';
 import { uploadAccount, type UploadedAccount } from '../../tools/sample/upload';
 import { PHONE, signIn, WEB_ROOT } from './browser';
 
-export { morningOf } from '../../tools/sample/readings';
+export { readingsForBand } from '../../tools/sample/readings';
 export { signIn, signUp } from './browser';
 export * from './controls';
 export { expect };
@@ -22,12 +22,12 @@ export const MONDAY = '2027-02-01';
 
 export interface Scene extends Partial<AthleteChoices> {
   /** The phone's day, or a function that picks it from the calendar. By default `startedOn`. */
-  today?: string | ((journal: Journal) => string);
+  today?: string | ((records: RecordSet) => string);
   time?: string;
   /** Gives every day before today its readings and logs. */
   lived?: boolean;
-  /** Further records, such as `morningOf('red', today)`. */
-  edits?: (journal: Journal, today: string) => Edit[];
+  /** Further records, such as `readingsForBand('red', today)`. */
+  edits?: (records: RecordSet, today: string) => Edit[];
 }
 
 export interface Athlete extends UploadedAccount {
@@ -77,11 +77,11 @@ export const test = base.extend<Fixtures>({
       let today = '';
       const account = await uploadAccount(server.url, credentials, (userId) => {
         const user = { email: credentials.email, ...scene.user };
-        let journal = newAthlete({ ...scene, startedOn, userId, user });
-        today = typeof day === 'string' ? day : day(journal);
+        let records = newAthlete({ ...scene, startedOn, userId, user });
+        today = typeof day === 'string' ? day : day(records);
         if (scene.lived)
-          journal = liveThrough(journal, { from: startedOn, to: plusDays(today, -1) });
-        return applyEdits(journal, scene.edits?.(journal, today) ?? []);
+          records = simulateTraining(records, { from: startedOn, to: plusDays(today, -1) });
+        return applyEdits(records, scene.edits?.(records, today) ?? []);
       });
       const athlete = { ...account, today, now: new Date(`${today}T${scene.time ?? '08:00'}Z`) };
       await arrive(page, athlete);

@@ -16,7 +16,7 @@ import { z } from 'zod';
 
 import { runPlanById } from '@/data/runPlans';
 import { enroll } from '@/domain/builder/enroll';
-import { applyEdits, EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { applyEdits, EMPTY_RECORDS } from '@/domain/records/recordSet';
 import { startingMaxes } from '@/domain/lifting/maxes';
 import { prescribeLifts } from '@/domain/lifting/prescribe';
 import { calendarOf } from '@/domain/schedule/timeline';
@@ -73,7 +73,7 @@ const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): S
 function answerOf(request: Request | { error: string }): Answer {
   if ('error' in request) return request;
   const { today, race, liftProgram, longRunDay, daysOff, liftsPerWeek } = request;
-  const outcome = enroll(EMPTY_JOURNAL, {
+  const outcome = enroll(EMPTY_RECORDS, {
     today,
     builtAt: `${today}T12:00:00.000Z`,
     race: { ...race, id: derivedId('Race', race.distance, race.date) },
@@ -88,10 +88,10 @@ function answerOf(request: Request | { error: string }): Answer {
   if (!outcome.ok) return { error: buildProblemText(outcome.problem) };
 
   const maxes = startingMaxes(liftProgram, request.oneRepMaxKg, today, 'kg');
-  const journal = applyEdits(EMPTY_JOURNAL, [...maxes, ...outcome.edits]);
-  const lifts = prescribeLifts(journal, today);
+  const records = applyEdits(EMPTY_RECORDS, [...maxes, ...outcome.edits]);
+  const lifts = prescribeLifts(records, today);
   return {
-    sessions: calendarOf(journal).map((session) =>
+    sessions: calendarOf(records).map((session) =>
       session.kind === 'lift'
         ? {
             ...session,

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { sizeProblem, understandFile } from '@/domain/readings/csv/file';
+import { sizeProblem, parseReadingsFile } from '@/domain/readings/csv/file';
 import {
   DATE_ORDERS,
   isQuestion,
@@ -57,7 +57,7 @@ export function inspect(args: string[]): void {
   const { path, answers } = readArguments(args);
   const bytes = bytesAt(path);
   if ('kind' in bytes) throw refusal(bytes);
-  const outcome = understandFile(bytes, answers);
+  const outcome = parseReadingsFile(bytes, answers);
   if (!outcome.ok) throw refusal(outcome.problem);
 
   const { days, notes, headings } = outcome.file;

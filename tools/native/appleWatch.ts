@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 
 import { WATCH_FORMAT } from '@rlt/watch';
 
-import { notices } from '../../apps/wear/src/words';
+import { notices } from '../../apps/wear/src/strings';
 import { filesIn, ROOT, textOf } from './expo';
 import { hasAll, noneOf, type Finding } from './findings';
 import { mismatches } from './swiftMessages';

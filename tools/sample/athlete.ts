@@ -10,7 +10,7 @@ import {
 
 import { runPlanById } from '@/data/runPlans';
 import { enroll } from '@/domain/builder/enroll';
-import { applyEdits, EMPTY_JOURNAL, put, type Journal } from '@/domain/journal/journal';
+import { applyEdits, EMPTY_RECORDS, putRecord, type RecordSet } from '@/domain/records/recordSet';
 import { startingMaxes } from '@/domain/lifting/maxes';
 import { mondayOf, plusDays } from '@/domain/time/civil';
 import { unitsOf } from '@/domain/units/units';
@@ -33,7 +33,7 @@ export interface AthleteChoices {
 const ONE_REP_MAX_KG = { squat: 140, bench: 100, deadlift: 180, press: 60 };
 
 /** An invented athlete straight after onboarding, enrolled by the app's own engine. */
-export function newAthlete(choices: AthleteChoices): Journal {
+export function newAthlete(choices: AthleteChoices): RecordSet {
   const { startedOn: today, planId = 'm-intermediate-18', liftProgram = '5/3/1' } = choices;
   const { subscribedUntil = `${plusDays(today, 730)}T00:00:00.000Z`, preferences = {} } = choices;
   const plan = runPlanById(planId);
@@ -51,14 +51,14 @@ export function newAthlete(choices: AthleteChoices): Journal {
     ...choices.user,
   };
   const oneRepMaxKg = { ...ONE_REP_MAX_KG, ...choices.oneRepMaxKg };
-  const journal = applyEdits(EMPTY_JOURNAL, [
-    put('User', { ...user, id: choices.userId ?? derivedId('User') }),
+  const records = applyEdits(EMPTY_RECORDS, [
+    putRecord('User', { ...user, id: choices.userId ?? derivedId('User') }),
     ...startingMaxes(liftProgram, oneRepMaxKg, today, unitsOf(user).weight),
   ]);
 
   const date = plusDays(mondayOf(plusDays(today, 6)), plan.weeks * 7 - 1);
   const race = { id: derivedId('Race', today), distance: plan.distance, date, ...choices.race };
-  const built = enroll(journal, { today, builtAt, race, plan, liftProgram, preferences });
+  const built = enroll(records, { today, builtAt, race, plan, liftProgram, preferences });
   if (!built.ok) throw new Error(`The plan was refused: ${JSON.stringify(built.problem)}`);
 
   const subscription = subscribedUntil && {
@@ -67,8 +67,8 @@ export function newAthlete(choices: AthleteChoices): Journal {
     productId: 'annual',
     expiresAt: subscribedUntil,
   };
-  return applyEdits(journal, [
+  return applyEdits(records, [
     ...built.edits,
-    ...(subscription ? [put('Entitlement', subscription)] : []),
+    ...(subscription ? [putRecord('Entitlement', subscription)] : []),
   ]);
 }

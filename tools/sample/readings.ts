@@ -1,6 +1,6 @@
 import type { Band, CivilDate } from '@rlt/records';
 
-import type { Edit } from '@/domain/journal/journal';
+import type { Edit } from '@/domain/records/recordSet';
 import { addReadings } from '@/domain/readings/edits';
 import { datesIn, plusDays } from '@/domain/time/civil';
 
@@ -10,7 +10,7 @@ const DEVIATIONS: Record<Band, number> = { red: -2, yellow: 0, green: 2 };
  * Fourteen steady days, then a morning whose HRV lies 2 SD below the baseline, on it, or 2 SD above
  * it. Resting HR is at its mean and sleep is 480 minutes, so the scores are 30, 50 and 70.
  */
-export function morningOf(band: Band, date: CivilDate): Edit[] {
+export function readingsForBand(band: Band, date: CivilDate): Edit[] {
   const baseline = datesIn({ from: plusDays(date, -14), to: plusDays(date, -1) });
   const swing = 0.1;
   const deviation = swing * Math.sqrt(14 / 13);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PUSH_LIMITS, pushReply, RECORD_TYPES, tokenReply, type Credentials } from '@rlt/records';
 
-import { put, type Journal } from '@/domain/journal/journal';
+import { putRecord, type RecordSet } from '@/domain/records/recordSet';
 
 async function post(url: string, body: unknown, token?: string): Promise<unknown> {
   const authorization = token && { authorization: `Bearer ${token}` };
@@ -18,22 +18,22 @@ async function post(url: string, body: unknown, token?: string): Promise<unknown
 export interface UploadedAccount extends Credentials {
   userId: string;
   accessToken: string;
-  journal: Journal;
+  records: RecordSet;
 }
 
 /** Signs up through the API and pushes the records, as another phone would have. */
 export async function uploadAccount(
   server: string,
   credentials: Credentials,
-  recordsFor: (userId: string) => Journal,
+  recordsFor: (userId: string) => RecordSet,
 ): Promise<UploadedAccount> {
   const { userId, accessToken } = tokenReply.parse(
     await post(`${server}/auth/signup`, credentials),
   );
-  const journal = recordsFor(userId);
+  const records = recordsFor(userId);
   const stamp = { updatedAt: new Date(Date.now() - 60_000).toISOString(), deviceId: randomUUID() };
   const changes = RECORD_TYPES.flatMap((type) =>
-    journal[type].map((record) => ({ ...put(type, record), ...stamp })),
+    records[type].map((record) => ({ ...putRecord(type, record), ...stamp })),
   );
   while (changes.length > 0) {
     const body = { changes: changes.splice(0, PUSH_LIMITS.changes) };
@@ -41,5 +41,5 @@ export async function uploadAccount(
     const refused = results.find((result) => result.status !== 'applied');
     if (refused) throw new Error(`The server refused a record: ${JSON.stringify(refused)}`);
   }
-  return { ...credentials, userId, accessToken, journal };
+  return { ...credentials, userId, accessToken, records };
 }

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { RECORD_TYPES } from '@rlt/records';
 
-import { ask, Member, refusalIn } from './testing/caller';
+import { sendRequest, TestClient, errorOf } from './testing/caller';
 import { aChange, manyChanges, runOf } from './testing/changes';
 import { POSTGRES_URL, runOnPostgres } from './testing/scratch';
 import { startOn, suiteServer } from './testing/suiteServer';
@@ -11,7 +11,9 @@ const APP_ORIGIN = 'https://app.example.com';
 const server = suiteServer({ LOG_LEVEL: 'info', CORS_ORIGINS: APP_ORIGIN });
 
 test('the OpenAPI description has every route and every record', async () => {
-  const { paths, components } = JSON.parse((await ask(server.url, 'GET /openapi.json')).text);
+  const { paths, components } = JSON.parse(
+    (await sendRequest(server.url, 'GET /openapi.json')).text,
+  );
   expect(Object.keys(paths).sort()).toEqual([
     '/account',
     '/auth/deleted',
@@ -32,7 +34,7 @@ test('the OpenAPI description has every route and every record', async () => {
 test.each(['GET /health', 'GET /sync/pull'])(
   '%s has security headers, and is never cached',
   async (route) => {
-    expect(Object.fromEntries((await ask(server.url, route)).headers)).toMatchObject({
+    expect(Object.fromEntries((await sendRequest(server.url, route)).headers)).toMatchObject({
       'cache-control': 'no-store',
       'content-security-policy': expect.stringContaining("default-src 'none'"),
       'strict-transport-security': expect.stringContaining('max-age='),
@@ -44,7 +46,7 @@ test.each(['GET /health', 'GET /sync/pull'])(
 test('only the listed origins may call from another site', async () => {
   const allowedFor = async (origin: string) => {
     const headers = { origin, 'access-control-request-method': 'DELETE' };
-    const preflight = await ask(server.url, 'OPTIONS /account', { headers });
+    const preflight = await sendRequest(server.url, 'OPTIONS /account', { headers });
     return preflight.headers.get('access-control-allow-origin');
   };
   expect(await allowedFor(APP_ORIGIN)).toBe(APP_ORIGIN);
@@ -52,7 +54,7 @@ test('only the listed origins may call from another site', async () => {
 });
 
 test('a failing database gives a bare 500, and the log holds nothing private', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   const { credentials, tokens } = member;
   const reading = aChange({ type: 'HealthDaily', data: { date: '2024-01-01', hrvMs: 61.2345678 } });
   await member.push(reading);
@@ -65,7 +67,7 @@ test('a failing database gives a bare 500, and the log holds nothing private', a
     await member.ask('POST /auth/signin', credentials),
   ];
   await server.db.schema.renameTable('mislaid', 'accounts');
-  expect(failed.map(refusalIn)).toEqual(['500 internal', '500 internal']);
+  expect(failed.map(errorOf)).toEqual(['500 internal', '500 internal']);
   expect(failed.map(({ text }) => text).join()).not.toContain('accounts');
 
   const log = server.logLines.join('');
@@ -82,23 +84,23 @@ test('a failing database gives a bare 500, and the log holds nothing private', a
 });
 
 test('a pull that fails after its first query is an error, not a short page', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   await member.push(aChange());
   await server.db.raw('alter table records rename column body to mislaid');
-  const plain = await ask(server.url, 'GET /sync/pull', {
+  const plain = await sendRequest(server.url, 'GET /sync/pull', {
     token: member.tokens.accessToken,
     headers: { 'accept-encoding': 'identity' },
   });
   const compressed = await member.ask('GET /sync/pull');
   await server.db.raw('alter table records rename column mislaid to body');
-  expect([plain, compressed].map(refusalIn)).toEqual(['500 internal', '500 internal']);
+  expect([plain, compressed].map(errorOf)).toEqual(['500 internal', '500 internal']);
   expect(await member.everything()).toHaveLength(1);
 });
 
 test.each(['GET /sync/pull', 'POST /sync/push'])(
   'a phone that leaves during %s is no error',
   async (route) => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const changes = manyChanges(2000);
     await member.push(...changes);
     const logged = server.logLines.length;
@@ -128,18 +130,20 @@ test.each(['GET /sync/pull', 'POST /sync/push'])(
 
 test('/health says whether the database answers', async () => {
   const copy = await startOn(server.scratch);
-  expect((await ask(copy.url, 'GET /health')).status).toBe(200);
+  expect((await sendRequest(copy.url, 'GET /health')).status).toBe(200);
   await copy.db.destroy();
-  expect(refusalIn(await ask(copy.url, 'GET /health').finally(copy.close))).toBe('503 unavailable');
+  expect(errorOf(await sendRequest(copy.url, 'GET /health').finally(copy.close))).toBe(
+    '503 unavailable',
+  );
 });
 
 (POSTGRES_URL ? test.skip : test)(
   'a full disk fails the whole push, and a retry works',
   async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const changes = [aChange(), aChange({ data: { ...runOf(1), note: 'x'.repeat(100_000) } })];
     await server.db.raw('pragma max_page_count = 1');
-    expect(refusalIn(await member.ask('POST /sync/push', { changes }))).toBe('500 internal');
+    expect(errorOf(await member.ask('POST /sync/push', { changes }))).toBe('500 internal');
     expect(await member.everything()).toEqual([]);
     await server.db.raw('pragma max_page_count = 1000000');
     await member.push(...changes);
@@ -150,7 +154,7 @@ test('/health says whether the database answers', async () => {
 (POSTGRES_URL ? test : test.skip)(
   'it carries on after PostgreSQL drops its connections',
   async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const change = aChange();
     await member.push(change);
     await runOnPostgres(

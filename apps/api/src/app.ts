@@ -5,21 +5,21 @@ import type { Knex } from 'knex';
 
 import type { Settings } from './config/settings';
 import { requireBearer } from './middlewares/bearer';
-import { describeRoutes, withSchemas } from './middlewares/describe';
-import { limitFloods } from './middlewares/floods';
+import { serveOpenApi, withSchemas } from './middlewares/openApi';
+import { addRateLimit } from './middlewares/rateLimit';
 import { addApiHeaders, allowOrigins } from './middlewares/headers';
 import { acceptJsonOnly } from './middlewares/jsonBody';
 import { loggingOptions, type LogSink } from './middlewares/logging';
-import { answerError } from './middlewares/refusals';
-import { sharedAttempts, UNLIMITED_ATTEMPTS } from './modules/accounts/attempts';
+import { sendError } from './middlewares/errors';
+import { createAttemptLimiter, UNLIMITED_ATTEMPTS } from './modules/accounts/attempts';
 import { addErasureRoute, addSignInRoutes } from './modules/accounts/routes';
 import { createSigner } from './modules/accounts/signer';
-import { keepSweeping } from './modules/accounts/sweep';
+import { scheduleCleanup } from './modules/accounts/cleanup';
 import { addStatusRoute } from './modules/status/routes';
 import { addSyncRoutes } from './modules/sync/routes';
 import { addWebRoutes } from './modules/web/routes';
 
-export interface AppParts {
+export interface ServerParts {
   /** Closed with the app. */
   db: Knex;
   settings: Settings;
@@ -29,12 +29,12 @@ export interface AppParts {
   logTo?: LogSink;
 }
 
-async function addApi(api: FastifyInstance, { db, settings }: AppParts): Promise<void> {
+async function addApi(api: FastifyInstance, { db, settings }: ServerParts): Promise<void> {
   const signer = await createSigner(db, settings.TOKEN_SECRET);
-  const attempts = settings.RATE_LIMIT ? sharedAttempts(db, signer) : UNLIMITED_ATTEMPTS;
+  const attempts = settings.RATE_LIMIT ? createAttemptLimiter(db, signer) : UNLIMITED_ATTEMPTS;
   addApiHeaders(api);
-  await limitFloods(api, settings);
-  await describeRoutes(api);
+  await addRateLimit(api, settings);
+  await serveOpenApi(api);
   addStatusRoute(withSchemas(api), db);
   addSignInRoutes(withSchemas(api), db, signer, attempts);
   await api.register(async (signedIn) => {
@@ -45,7 +45,7 @@ async function addApi(api: FastifyInstance, { db, settings }: AppParts): Promise
 }
 
 /** The whole server, not yet listening. */
-export async function assembleServer(parts: AppParts): Promise<FastifyInstance> {
+export async function assembleServer(parts: ServerParts): Promise<FastifyInstance> {
   const { db, settings, webRoot, logTo } = parts;
   const app = fastify({
     ...loggingOptions(settings.LOG_LEVEL, logTo),
@@ -55,14 +55,14 @@ export async function assembleServer(parts: AppParts): Promise<FastifyInstance> 
     requestTimeout: 120_000,
     // A request that arrives during a shutdown is served, and its connection then closed.
     return503OnClosing: false,
-    frameworkErrors: answerError,
+    frameworkErrors: sendError,
   });
   app.addHook('onClose', () => db.destroy());
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(sendError);
   acceptJsonOnly(app);
-  keepSweeping(app, db);
+  scheduleCleanup(app, db);
   await allowOrigins(app, settings);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register((api) => addApi(api, parts));

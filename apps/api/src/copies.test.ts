@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Change } from '@rlt/records';
 
 import { readSettings } from './config/settings';
-import { openStorage } from './db/database';
-import { Member, refusalIn } from './testing/caller';
+import { openDatabase } from './db/database';
+import { TestClient, errorOf } from './testing/caller';
 import { aChange, manyChanges, stampAt } from './testing/changes';
 import { POSTGRES_URL, type Scratch, scratchDatabase } from './testing/scratch';
 import { type ServerProcess, spawnServer } from './testing/serverProcess';
@@ -27,17 +27,17 @@ afterAll(async () => {
 const idsOf = (changes: Change[]) => changes.map(({ id }) => id).sort();
 
 test('tokens from one copy work on the other, and stop on both at once', async () => {
-  const member = await Member.signUp(one.url);
+  const member = await TestClient.signUp(one.url);
   const change = aChange();
   await member.via(two.url).push(change);
   expect(await member.everything()).toEqual([change]);
   expect((await member.via(two.url).refresh()).status).toBe(200);
   await member.via(two.url).ask('DELETE /account');
-  expect(refusalIn(await member.ask('GET /sync/pull'))).toBe('401 account_gone');
+  expect(errorOf(await member.ask('GET /sync/pull'))).toBe('401 account_gone');
 });
 
 test('of two simultaneous edits on two copies, the newer wins 200 times in 200', async () => {
-  const member = await Member.signUp(one.url);
+  const member = await TestClient.signUp(one.url);
   for (const older of manyChanges(200)) {
     const newer = { ...older, updatedAt: stampAt(1) };
     await Promise.all([member.push(newer), member.via(two.url).push(older)]);
@@ -47,7 +47,7 @@ test('of two simultaneous edits on two copies, the newer wins 200 times in 200',
 });
 
 test('pulls that overlap pushes on both copies see each of 10,000 records once', async () => {
-  const member = await Member.signUp(one.url);
+  const member = await TestClient.signUp(one.url);
   const changes = manyChanges(10_000);
   const queue = [...changes];
   const write = async ({ url }: ServerProcess, size: number) => {
@@ -71,7 +71,7 @@ test('pulls that overlap pushes on both copies see each of 10,000 records once',
 
 test('a copy killed among pushes keeps each one whole, and all that it acknowledged', async () => {
   const doomed = await spawnServer(scratch.env);
-  const member = await Member.signUp(one.url);
+  const member = await TestClient.signUp(one.url);
   const batches = Array.from({ length: 12 }, () => manyChanges(500));
   const pushes = batches.map((batch) => member.via(doomed.url).push(...batch));
   const settled = Promise.allSettled(pushes);
@@ -92,8 +92,8 @@ test('a copy killed among pushes keeps each one whole, and all that it acknowled
   'a copy killed with half a push written shows none of it',
   async () => {
     const doomed = await spawnServer(scratch.env);
-    const db = await openStorage(readSettings(scratch.env));
-    const member = await Member.signUp(one.url);
+    const db = await openDatabase(readSettings(scratch.env));
+    const member = await TestClient.signUp(one.url);
     const middle = aChange();
     await member.push(middle);
     const { cursor } = await member.pull();

@@ -8,7 +8,7 @@ import { buildSync } from 'esbuild';
 
 import type { Environment } from './config/settings';
 import { serve } from './server';
-import { Member } from './testing/caller';
+import { TestClient } from './testing/caller';
 import { aChange } from './testing/changes';
 import { POSTGRES_URL, runOnPostgres } from './testing/scratch';
 import { spawnServer } from './testing/serverProcess';
@@ -20,7 +20,7 @@ const start = (env?: Environment) => serve({ env: { PORT: '0', ...scratch.env, .
 test('with no settings it listens on loopback, and keeps records and tokens over a restart', async () => {
   const first = await start();
   expect(first.url).toMatch(/^http:\/\/127\.0\.0\.1:\d+$/);
-  const member = await Member.signUp(first.url);
+  const member = await TestClient.signUp(first.url);
   const change = aChange();
   await member.push(change);
   await first.close();
@@ -31,7 +31,7 @@ test('with no settings it listens on loopback, and keeps records and tokens over
 
 test('a new TOKEN_SECRET signs everyone out, and loses nothing', async () => {
   const first = await start();
-  const member = await Member.signUp(first.url);
+  const member = await TestClient.signUp(first.url);
   await member.push(aChange());
   await first.close();
 
@@ -52,7 +52,7 @@ test('a new TOKEN_SECRET signs everyone out, and loses nothing', async () => {
 
 test('SIGTERM lets a push that is under way finish, then exits cleanly', async () => {
   const server = await spawnServer(scratch.env);
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   const push = request(`${server.url}/sync/push`, {
     method: 'POST',
     headers: {

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { assembleServer } from './app';
 import { type Environment, readSettings } from './config/settings';
-import { openStorage } from './db/database';
+import { openDatabase } from './db/database';
 
 export interface RunningServer {
   url: string;
@@ -49,7 +49,7 @@ export async function serve({
   env = process.env,
 }: { webRoot?: string; env?: Environment } = {}): Promise<RunningServer> {
   const settings = readSettings(env);
-  const app = await assembleServer({ db: await openStorage(settings), settings, webRoot });
+  const app = await assembleServer({ db: await openDatabase(settings), settings, webRoot });
   const url = await listen(app, settings.HOST, settings.PORT);
 
   let closing: Promise<void> | undefined;

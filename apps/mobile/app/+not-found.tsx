@@ -1,1 +1,1 @@
-export { ToToday as default } from '@/screens/shell/ToToday';
+export { RedirectToToday as default } from '@/screens/shell/RedirectToToday';

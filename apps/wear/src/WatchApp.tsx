@@ -5,28 +5,28 @@ import { useStore } from 'zustand';
 import type { Face } from './face';
 import { RestFace } from './faces/RestFace';
 import { SetFace } from './faces/SetFace';
-import { Dial, Key, Line } from './faces/parts';
-import { notices, words } from './words';
-import type { Wrist } from './wrist';
+import { Dial, WatchButton, Line } from './faces/parts';
+import { notices, strings } from './strings';
+import type { WatchController } from './controller';
 
 interface Props {
-  wrist: Wrist;
+  controller: WatchController;
   face: Exclude<Face, { kind: 'set' }>;
   now: number;
 }
 
-function BetweenSets({ wrist, face, now }: Props): ReactElement {
+function BetweenSets({ controller, face, now }: Props): ReactElement {
   switch (face.kind) {
     case 'rest':
-      return <RestFace msLeft={face.endsAt - now} next={face.next} onSkip={wrist.skipRest} />;
+      return <RestFace msLeft={face.endsAt - now} next={face.next} onSkip={controller.skipRest} />;
     case 'finish':
       return (
         <>
-          <Line look="accent">{words.allSets}</Line>
+          <Line look="accent">{strings.allSets}</Line>
           <Line look="title" role="heading">
             {face.title}
           </Line>
-          <Key main label={words.finish} onPress={wrist.finish} />
+          <WatchButton main label={strings.finish} onPress={controller.finish} />
         </>
       );
     case 'notice':
@@ -42,9 +42,9 @@ function BetweenSets({ wrist, face, now }: Props): ReactElement {
 }
 
 /** One face fills the dial. */
-export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
-  useEffect(() => wrist.start(), [wrist]);
-  const { face, now, unsentSets, settling } = useStore(wrist.view);
+export function WatchApp({ controller }: { controller: WatchController }): ReactElement {
+  useEffect(() => controller.start(), [controller]);
+  const { face, now, unsentSets, settling } = useStore(controller.view);
   const [height, setHeight] = useState(0);
   return (
     <ScrollView
@@ -59,13 +59,13 @@ export function WatchApp({ wrist }: { wrist: Wrist }): ReactElement {
           set={face.set}
           unit={face.unit}
           height={height}
-          onComplete={wrist.complete}
-          onSkip={wrist.skipSet}
+          onComplete={controller.complete}
+          onSkip={controller.skipSet}
         />
       ) : (
         <Dial height={height}>
-          <BetweenSets wrist={wrist} face={face} now={now} />
-          {unsentSets > 0 && <Line look="note">{words.unsent(unsentSets)}</Line>}
+          <BetweenSets controller={controller} face={face} now={now} />
+          {unsentSets > 0 && <Line look="note">{strings.unsent(unsentSets)}</Line>}
         </Dial>
       )}
     </ScrollView>

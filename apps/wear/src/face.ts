@@ -1,7 +1,7 @@
 import type { LoadUnit, ShownLift, ShownSet, Tap } from '@rlt/watch';
 
 import { atLoad } from './load';
-import { tapsToSend, type WatchMemory } from './memory';
+import { tapsToSend, type WatchState } from './watchState';
 
 export type NoticeName = 'openPhone' | 'signIn' | 'subscription' | 'noLift' | 'done' | 'update';
 
@@ -17,7 +17,7 @@ const OVERTIME_MS = 4 * 60 * 60 * 1000;
 
 const notice = (name: NoticeName): Face => ({ kind: 'notice', notice: name });
 
-/** The watch's own last word on the rest wins over the phone's, which has not heard it yet. */
+/** The watch's latest change to the rest wins over the phone's, which has not received it yet. */
 function restEnd(lift: ShownLift, taps: Tap[], phoneRestEnd = 0): number {
   const last = taps.filter((tap) => tap.kind !== 'skipSet').pop();
   if (!last) return phoneRestEnd;
@@ -35,7 +35,7 @@ function atCarriedLoad(set: ShownSet, { sets, unit }: ShownLift, taps: Tap[]): S
   return last && unit && isLike ? atLoad(set, last.kg, unit) : set;
 }
 
-export function faceOf(memory: WatchMemory, now: number): Face {
+export function faceOf(memory: WatchState, now: number): Face {
   const { briefing } = memory;
   if (!briefing) return notice('openPhone');
   if (!briefing.account) return notice('signIn');

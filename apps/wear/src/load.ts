@@ -7,8 +7,8 @@ const figureOf = (kg: number, unit: LoadUnit): number => Math.round((kg / unit.k
 export const atLoad = (set: ShownSet, kg: number, unit: LoadUnit): ShownSet =>
   kg === set.kg ? set : { ...set, kg, load: `${figureOf(kg, unit)} ${unit.name}` };
 
-/** One step lighter or heavier. Gives nothing past the loads that a log can hold. */
-export function stepped(set: ShownSet, direction: 1 | -1, unit: LoadUnit): ShownSet | undefined {
+/** One step lighter or heavier. Returns nothing past the loads that a log can hold. */
+export function stepLoad(set: ShownSet, direction: 1 | -1, unit: LoadUnit): ShownSet | undefined {
   const kg = Math.max(0, figureOf(set.kg, unit) + direction * unit.step) * unit.kg;
   return kg === set.kg || kg > LIMITS.loadKg.max ? undefined : atLoad(set, kg, unit);
 }

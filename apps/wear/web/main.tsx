@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native';
 
 import { WatchApp } from '../src/WatchApp';
 import { MEMORY_KEY, REST_OVER_PATTERN, type WatchDevice } from '../src/device/types';
-import { createWrist } from '../src/wrist';
+import { createWatchController } from '../src/controller';
 
 const dial = document.getElementById('dial') as HTMLElement;
 const inReach = document.getElementById('in-reach') as HTMLInputElement;
@@ -25,11 +25,11 @@ const device: WatchDevice = {
     if (!matchMedia('(prefers-reduced-motion)').matches) dial.animate(SHAKE, 400);
   },
   // A tab's timers keep running, so a rest needs no guard.
-  guardRest() {},
+  keepAwakeUntil() {},
 };
 
 AppRegistry.registerComponent('watch', () => WatchApp);
 AppRegistry.runApplication('watch', {
   rootTag: dial,
-  initialProps: { wrist: createWrist(device) },
+  initialProps: { controller: createWatchController(device) },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, instant, openObject, shortText, within } from './fields';
+import { civilDate, instant, extensibleObject, shortText, within } from './fields';
 import { LIMITS } from './limits';
 
 export const SEXES = ['female', 'male', 'unspecified'] as const;
@@ -13,15 +13,15 @@ const physique = {
   weightKg: within(LIMITS.weightKg),
 };
 
-export const userSchema = openObject({
+export const userSchema = extensibleObject({
   email: z.string().max(254),
   ...physique,
   /** By the day of each change, the values that it replaced. */
-  before: z.record(civilDate, openObject(physique).partial()).optional(),
+  before: z.record(civilDate, extensibleObject(physique).partial()).optional(),
   /** Sets distances, and weights too unless `weightUnit` says otherwise. */
   units: z.enum(['metric', 'imperial']),
   weightUnit: z.enum(['kg', 'lb']).optional(),
-  restSec: openObject({
+  restSec: extensibleObject({
     main: within(LIMITS.restSec).int(),
     accessory: within(LIMITS.restSec).int(),
   }).optional(),
@@ -29,7 +29,7 @@ export const userSchema = openObject({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const entitlementSchema = openObject({
+export const entitlementSchema = extensibleObject({
   status: z.enum(['trial', 'active', 'expired']),
   productId: shortText,
   expiresAt: instant,

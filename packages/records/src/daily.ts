@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { civilDate, openObject, shortText, uuid, within } from './fields';
+import { civilDate, extensibleObject, shortText, uuid, within } from './fields';
 import { LIMITS } from './limits';
 
 const amount = z.int().min(0).max(100_000);
 
-export const nutritionTargetSchema = openObject({
+export const nutritionTargetSchema = extensibleObject({
   date: civilDate,
   kcal: amount,
   proteinG: amount,
@@ -18,7 +18,7 @@ export const nutritionTargetSchema = openObject({
 export type NutritionTarget = z.infer<typeof nutritionTargetSchema>;
 
 /** What the athlete decided about one session on one day. It lapses if the session moves. */
-export const sessionChoiceSchema = openObject({
+export const sessionChoiceSchema = extensibleObject({
   date: civilDate,
   plannedSessionId: uuid,
   /** The recovery adjustment was taken back. */
@@ -30,7 +30,7 @@ export const sessionChoiceSchema = openObject({
 });
 export type SessionChoice = z.infer<typeof sessionChoiceSchema>;
 
-export const absenceSchema = openObject({
+export const absenceSchema = extensibleObject({
   reason: z.enum(['ill', 'away']),
   from: civilDate,
   to: civilDate,
@@ -43,7 +43,7 @@ export const absenceSchema = openObject({
 export type Absence = z.infer<typeof absenceSchema>;
 
 /** The day's check-in, and the offers that were turned down on it. */
-export const dayNoteSchema = openObject({
+export const dayNoteSchema = extensibleObject({
   date: civilDate,
   soreLegs: z.boolean().optional(),
   declined: z.array(shortText).max(100).optional(),

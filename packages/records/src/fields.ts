@@ -6,7 +6,7 @@ import type { Limit } from './limits';
  * An object that keeps fields it does not know, so an older phone never drops a newer one's data.
  * It is typed as a closed object, so that a misspelt field is still a compile error.
  */
-export function openObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
+export function extensibleObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
   return z.looseObject(shape) as unknown as z.ZodObject<Shape>;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, openObject, within } from './fields';
+import { civilDate, extensibleObject, within } from './fields';
 import { LIMITS } from './limits';
 
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
@@ -10,7 +10,7 @@ export type HrvMethod = (typeof HRV_METHODS)[number];
 export const READING_SOURCES = ['typed', 'file', 'ios', 'android'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];
 
-export const healthDailySchema = openObject({
+export const healthDailySchema = extensibleObject({
   date: civilDate,
   hrvMs: within(LIMITS.hrvMs).nullish(),
   restingHr: within(LIMITS.restingHr).int().nullish(),
@@ -23,7 +23,7 @@ export type HealthDaily = z.infer<typeof healthDailySchema>;
 export const BANDS = ['red', 'yellow', 'green'] as const;
 export type Band = (typeof BANDS)[number];
 
-export const recoveryScoreSchema = openObject({
+export const recoveryScoreSchema = extensibleObject({
   date: civilDate,
   score: z.int().min(0).max(100),
   band: z.enum(BANDS),

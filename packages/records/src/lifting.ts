@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, instant, openObject, shortText, uuid, within } from './fields';
+import { civilDate, instant, extensibleObject, shortText, uuid, within } from './fields';
 import { LIMITS } from './limits';
 
 export const MAIN_LIFTS = ['squat', 'bench', 'deadlift', 'press'] as const;
@@ -30,7 +30,7 @@ export const setIndex = z.int().min(0).max(MAX_SETS);
  * A load that the athlete set: at the start, or by an edit or a hold. Each is a record of its own,
  * and the logs after it move the load on.
  */
-export const trainingMaxSchema = openObject({
+export const trainingMaxSchema = extensibleObject({
   exercise: z.enum(TRACKED_LIFTS),
   /** The training max of 5/3/1, or the working load of the other programs. */
   kg,
@@ -47,7 +47,7 @@ export const trainingMaxSchema = openObject({
 });
 export type TrainingMax = z.infer<typeof trainingMaxSchema>;
 
-export const prescribedSetSchema = openObject({
+export const prescribedSetSchema = extensibleObject({
   exercise: shortText,
   reps,
   kg,
@@ -61,14 +61,14 @@ export const prescribedSetSchema = openObject({
 export type PrescribedSet = z.infer<typeof prescribedSetSchema>;
 
 /** A lift's place in the calendar. Its sets follow from the logs, so they are not stored here. */
-export const liftDetailSchema = openObject({
+export const liftDetailSchema = extensibleObject({
   /** The lifts that the day is for; a program that alternates workouts decides from the logs. */
   lifts: z.array(z.enum(MAIN_LIFTS)).max(4).default([]),
   taper: z.enum(LIFT_TAPERS).optional(),
 });
 export type LiftDetail = z.infer<typeof liftDetailSchema>;
 
-export const loggedSetSchema = openObject({
+export const loggedSetSchema = extensibleObject({
   exercise: shortText,
   reps,
   kg,

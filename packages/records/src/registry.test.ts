@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { openObject } from './fields';
+import { extensibleObject } from './fields';
 import { fingerprintOf, rulesOf } from './fingerprint';
 import { RECORD_SCHEMAS, SCHEMA_EDITION } from './registry';
 
@@ -16,13 +16,13 @@ it('has another edition after any change of a kind, field, value, limit or defau
     z.number().max(6),
     z.string().regex(/a/),
     z.string().regex(/b/),
-    z.array(openObject({ a: z.int() })),
-    z.array(openObject({ a: z.int(), b: z.int() })),
-    z.discriminatedUnion('kind', [openObject({ kind: z.literal('a') })]),
-    z.discriminatedUnion('kind', [openObject({ kind: z.literal('b') })]),
+    z.array(extensibleObject({ a: z.int() })),
+    z.array(extensibleObject({ a: z.int(), b: z.int() })),
+    z.discriminatedUnion('kind', [extensibleObject({ kind: z.literal('a') })]),
+    z.discriminatedUnion('kind', [extensibleObject({ kind: z.literal('b') })]),
   ];
   const editions = variants.map((field) =>
-    fingerprintOf({ ...RECORD_SCHEMAS, Added: openObject({ field }) }),
+    fingerprintOf({ ...RECORD_SCHEMAS, Added: extensibleObject({ field }) }),
   );
   expect(new Set([SCHEMA_EDITION, ...editions]).size).toBe(variants.length + 1);
 });

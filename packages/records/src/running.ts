@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, openObject, shortText, uuid, weekday, within } from './fields';
+import { civilDate, extensibleObject, shortText, uuid, weekday, within } from './fields';
 import { LIMITS } from './limits';
 
 export const RACE_DISTANCES = ['5K', '10K', 'HM', 'M'] as const;
@@ -21,7 +21,7 @@ export type Zone = z.infer<typeof zone>;
 const km = within(LIMITS.runKm);
 const seconds = within(LIMITS.durationSec).int();
 
-export const raceSchema = openObject({
+export const raceSchema = extensibleObject({
   distance: z.enum(RACE_DISTANCES),
   date: civilDate,
   targetTimeSec: seconds.positive().nullish(),
@@ -29,7 +29,7 @@ export const raceSchema = openObject({
 export type Race = z.infer<typeof raceSchema>;
 
 /** A race or time trial that was really run; the newest one sets the paces. */
-export const raceResultSchema = openObject({
+export const raceResultSchema = extensibleObject({
   date: civilDate,
   km: km.positive(),
   timeSec: seconds.positive(),
@@ -38,13 +38,19 @@ export const raceResultSchema = openObject({
 export type RaceResult = z.infer<typeof raceResultSchema>;
 
 const runStepSchema = z.discriminatedUnion('kind', [
-  openObject({ kind: z.literal('steady'), km, zone }),
-  openObject({ kind: z.literal('repeats'), count: z.int().positive(), km, zone, jogSec: seconds }),
-  openObject({ kind: z.literal('runWalk'), km, runSec: seconds, walkSec: seconds }),
+  extensibleObject({ kind: z.literal('steady'), km, zone }),
+  extensibleObject({
+    kind: z.literal('repeats'),
+    count: z.int().positive(),
+    km,
+    zone,
+    jogSec: seconds,
+  }),
+  extensibleObject({ kind: z.literal('runWalk'), km, runSec: seconds, walkSec: seconds }),
 ]);
 export type RunStep = z.infer<typeof runStepSchema>;
 
-export const runDetailSchema = openObject({
+export const runDetailSchema = extensibleObject({
   type: z.enum(RUN_TYPES),
   /** Warm-up and cool-down included. */
   km,
@@ -66,7 +72,7 @@ export const runPlanTemplateSchema = z.object({
 });
 export type RunPlanTemplate = z.infer<typeof runPlanTemplateSchema>;
 
-export const loggedRunSchema = openObject({
+export const loggedRunSchema = extensibleObject({
   km,
   durationSec: seconds,
   avgHr: within(LIMITS.avgHr).int().nullish(),

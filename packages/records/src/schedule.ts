@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { civilDate, instant, openObject, shortText, uuid, weekday } from './fields';
+import { civilDate, instant, extensibleObject, shortText, uuid, weekday } from './fields';
 import { LIFT_PROGRAM_IDS, liftDetailSchema } from './lifting';
 import { PHASES, runDetailSchema } from './running';
 
 export const ADJUSTMENTS = ['none', 'eased', 'pushed'] as const;
 export type Adjustment = (typeof ADJUSTMENTS)[number];
 
-const weekPreferencesSchema = openObject({
+const weekPreferencesSchema = extensibleObject({
   longRunDay: weekday.optional(),
   daysOff: z.array(weekday).max(7).optional(),
   liftsPerWeek: z.int().min(2).max(4).optional(),
@@ -21,7 +21,7 @@ export type WeekPreferences = z.infer<typeof weekPreferencesSchema>;
  * One build of the calendar. Every rebuild is a new enrollment, which governs the days from its
  * `startDate` on. Of two that cover a day, the one built later wins.
  */
-export const enrollmentSchema = openObject({
+export const enrollmentSchema = extensibleObject({
   raceId: uuid,
   runPlanId: shortText,
   liftProgramId: z.enum(LIFT_PROGRAM_IDS),
@@ -51,8 +51,8 @@ const placement = {
 };
 
 export const plannedSessionSchema = z.discriminatedUnion('kind', [
-  openObject({ ...placement, kind: z.literal('run'), detail: runDetailSchema }),
-  openObject({ ...placement, kind: z.literal('lift'), detail: liftDetailSchema }),
+  extensibleObject({ ...placement, kind: z.literal('run'), detail: runDetailSchema }),
+  extensibleObject({ ...placement, kind: z.literal('lift'), detail: liftDetailSchema }),
 ]);
 export type PlannedSession = z.infer<typeof plannedSessionSchema>;
 export type PlannedRun = Extract<PlannedSession, { kind: 'run' }>;

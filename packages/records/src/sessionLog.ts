@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, instant, openObject, uuid } from './fields';
+import { civilDate, instant, extensibleObject, uuid } from './fields';
 import {
   LIFT_PROGRAM_IDS,
   LIFT_TAPERS,
@@ -27,16 +27,16 @@ const logged = {
 };
 
 export const sessionLogSchema = z.discriminatedUnion('kind', [
-  openObject({
+  extensibleObject({
     ...logged,
     kind: z.literal('run'),
     run: loggedRunSchema,
     /** The run that the day asked for when this was logged. */
     asked: runDetailSchema.optional(),
     /** The health store's workout that it came from. */
-    workout: openObject({ id: z.string().max(200), start: instant, end: instant }).optional(),
+    workout: extensibleObject({ id: z.string().max(200), start: instant, end: instant }).optional(),
   }),
-  openObject({
+  extensibleObject({
     ...logged,
     kind: z.literal('lift'),
     sets: z.array(loggedSetSchema).max(MAX_SETS),

@@ -85,7 +85,7 @@ type KnownChange = Change & { type: RecordType };
 export type CheckedChange = { ok: true; change: KnownChange } | { ok: false; reason: string };
 
 /** Only one flaw is reported, and listing all those of a large, bad push would take seconds. */
-const FIRST_FLAW: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+const FIRST_ISSUE_ONLY: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
 
 function refusal({ issues: [issue] }: z.ZodError, ...prefix: string[]): CheckedChange {
   const path = [...prefix, ...(issue?.path ?? [])].map(String).join('.');
@@ -108,7 +108,9 @@ export function changeChecker(
     if (error) return refusal(error);
     const dataSchema = dataSchemas.get(change.type);
     if (!dataSchema) return { ok: false, reason: 'type: not a known record type' };
-    const flaw = change.deleted ? undefined : dataSchema.safeParse(change.data, FIRST_FLAW).error;
+    const flaw = change.deleted
+      ? undefined
+      : dataSchema.safeParse(change.data, FIRST_ISSUE_ONLY).error;
     return flaw ? refusal(flaw, 'data') : { ok: true, change: change as KnownChange };
   };
 }

@@ -1,7 +1,7 @@
 /** One end of the link between phone and watch. It promises nothing about delivery. */
 export interface WatchLink {
   send(text: string): void;
-  /** Returns the way to stop. What arrives has not been checked. */
+  /** Returns a function that stops it. What arrives has not been checked. */
   listen(onMessage: (text: unknown) => void): () => void;
 }
 

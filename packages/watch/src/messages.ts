@@ -9,7 +9,7 @@ export const WATCH_FORMAT = 1;
 const YEAR_2100 = Date.UTC(2100, 0);
 
 /** In ms since the epoch. */
-const moment = z.number().min(0).max(YEAR_2100);
+const epochMs = z.number().min(0).max(YEAR_2100);
 
 const liftedSetSchema = z.object({
   /** The set's place in the session. */
@@ -55,15 +55,15 @@ export type ShownLift = z.infer<typeof shownLiftSchema>;
 export const briefingSchema = z.object({
   v: z.literal(WATCH_FORMAT),
   type: z.literal('briefing'),
-  sentAt: moment,
+  sentAt: epochMs,
   /** Left out when nobody is signed in. */
   account: uuid.optional(),
   /** A lift cannot be started from this moment on. */
-  entitledUntil: moment,
+  entitledUntil: epochMs,
   /** The end of the day that it describes. */
-  validUntil: moment,
+  validUntil: epochMs,
   lift: shownLiftSchema.optional(),
-  restEndsAt: moment.optional(),
+  restEndsAt: epochMs.optional(),
   /** The taps that the phone has stored, which the watch may now forget. */
   stored: z.array(uuid),
   /** A deleted account, whose taps the watch must forget. */
@@ -71,7 +71,7 @@ export const briefingSchema = z.object({
 });
 export type Briefing = z.infer<typeof briefingSchema>;
 
-const tapped = { id: uuid, account: uuid, session: uuid, at: moment, basis };
+const tapped = { id: uuid, account: uuid, session: uuid, at: epochMs, basis };
 
 /** One thing that the athlete did on the watch, with the basis of the lift that it showed. */
 export const tapSchema = z.discriminatedUnion('kind', [

@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { briefingSchema, tapSchema, WATCH_FORMAT, type Briefing, type Tap } from './messages';
 
 export type Unreadable = 'malformed' | 'newer';
-export type Reading<Content> = { ok: true; content: Content } | { ok: false; problem: Unreadable };
+export type ReadResult<Content> =
+  { ok: true; content: Content } | { ok: false; problem: Unreadable };
 
 const versioned = z.object({ v: z.number() });
 
-function read<Content>(text: unknown, schema: z.ZodType<Content>): Reading<Content> {
+function read<Content>(text: unknown, schema: z.ZodType<Content>): ReadResult<Content> {
   let message: unknown;
   try {
     message = JSON.parse(String(text));
@@ -20,7 +21,7 @@ function read<Content>(text: unknown, schema: z.ZodType<Content>): Reading<Conte
   return { ok: false, problem: version > WATCH_FORMAT ? 'newer' : 'malformed' };
 }
 
-export const readBriefing = (text: unknown): Reading<Briefing> => read(text, briefingSchema);
+export const readBriefing = (text: unknown): ReadResult<Briefing> => read(text, briefingSchema);
 
 /** Leaves out what it cannot read, so that one bad tap does not hold up the others. */
 export const readableTaps = z
@@ -41,4 +42,4 @@ const reportedTaps = z
   .object({ v: z.literal(WATCH_FORMAT), type: z.literal('taps'), taps: readableTaps })
   .transform((report) => withBases(report.taps));
 
-export const readTaps = (text: unknown): Reading<Tap[]> => read(text, reportedTaps);
+export const readTaps = (text: unknown): ReadResult<Tap[]> => read(text, reportedTaps);

@@ -5,7 +5,7 @@ import type BetterSqlite3 from 'better-sqlite3';
 import { knex, type Knex } from 'knex';
 
 import type { Settings } from '../config/settings';
-import { bringUpToDate } from './migrations';
+import { migrateToLatest } from './migrations';
 import { isPostgres } from './sql';
 
 export const SQLITE_FILE = 'training.sqlite';
@@ -66,7 +66,7 @@ async function connect(config: Knex.Config): Promise<Knex> {
   const db = knex({ ...COMMON, ...config });
   try {
     if (isPostgres(db)) await requireUtf8(db);
-    await bringUpToDate(db);
+    await migrateToLatest(db);
     return db;
   } catch (cause) {
     await db.destroy();
@@ -75,7 +75,7 @@ async function connect(config: Knex.Config): Promise<Knex> {
   }
 }
 
-export async function openStorage(
+export async function openDatabase(
   settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
 ): Promise<Knex> {
   if (settings.DATABASE_URL) return connect(postgres(settings.DATABASE_URL));
@@ -92,4 +92,4 @@ export async function openStorage(
   return connect(sqlite(file));
 }
 
-export const openMemoryStorage = (): Promise<Knex> => connect(sqlite(':memory:'));
+export const openMemoryDatabase = (): Promise<Knex> => connect(sqlite(':memory:'));

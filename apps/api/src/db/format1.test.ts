@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { type Change, checkChange, type Credentials } from '@rlt/records';
 
-import { Member } from '../testing/caller';
+import { TestClient } from '../testing/caller';
 import { aChange } from '../testing/changes';
 import { runOnPostgres } from '../testing/scratch';
 import { scratchForEach, startOn } from '../testing/suiteServer';
@@ -29,7 +29,7 @@ test('a format 1 database opens whole, and carries on from its cursors', async (
   try {
     expect(accounts).toHaveLength(2);
     for (const { credentials, cursor, changes } of accounts) {
-      const member = await Member.enter(server.url, 'signin', credentials);
+      const member = await TestClient.enter(server.url, 'signin', credentials);
       expect(await member.everything()).toEqual(changes);
       const next = aChange();
       await member.push(...changes, next);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { tokenReply } from '@rlt/records';
 
-import { ask, Member, refusalIn } from '../testing/caller';
+import { sendRequest, TestClient, errorOf } from '../testing/caller';
 import { aChange, manyChanges } from '../testing/changes';
 import { scratchForEach, startOn, suiteServer } from '../testing/suiteServer';
 import { SQLITE_FILE } from './database';
@@ -23,7 +23,7 @@ async function copyToTarget(): Promise<void> {
 }
 
 test('after a restore a phone stays signed in, misses nothing, and is asked for what was lost', async () => {
-  const member = await Member.signUp(original.url);
+  const member = await TestClient.signUp(original.url);
   const [backedUp, lost] = [aChange(), aChange()];
   await member.push(backedUp);
   await copyToTarget();
@@ -53,26 +53,26 @@ test('after a restore a phone stays signed in, misses nothing, and is asked for 
 });
 
 test('a restored server tells a deleted account from one that its backup never had', async () => {
-  const deletedBefore = await Member.signUp(original.url);
+  const deletedBefore = await TestClient.signUp(original.url);
   await deletedBefore.ask('DELETE /account');
-  const deletedAfter = await Member.signUp(original.url);
-  const present = await Member.signUp(original.url);
+  const deletedAfter = await TestClient.signUp(original.url);
+  const present = await TestClient.signUp(original.url);
   await copyToTarget();
-  const newer = await Member.signUp(original.url);
+  const newer = await TestClient.signUp(original.url);
 
   const restored = await startOn(target);
   try {
     await deletedAfter.via(restored.url).ask('DELETE /account');
-    for (let more = 0; more < 6; more++) await Member.signUp(restored.url);
-    const deleted = async ({ tokens }: Member) =>
-      (await ask(restored.url, 'POST /auth/deleted', { body: tokens })).json;
+    for (let more = 0; more < 6; more++) await TestClient.signUp(restored.url);
+    const deleted = async ({ tokens }: TestClient) =>
+      (await sendRequest(restored.url, 'POST /auth/deleted', { body: tokens })).json;
     expect(await Promise.all([deletedBefore, deletedAfter, present, newer].map(deleted))).toEqual(
       [true, true, false, false].map((it) => ({ deleted: it })),
     );
-    expect(refusalIn(await deletedBefore.via(restored.url).refresh())).toBe('401 account_gone');
+    expect(errorOf(await deletedBefore.via(restored.url).refresh())).toBe('401 account_gone');
     const phone = newer.via(restored.url);
     const answers = [await phone.ask('GET /sync/pull'), await phone.refresh()];
-    expect(answers.map(refusalIn)).toEqual(['401 unauthorized', '401 unauthorized']);
+    expect(answers.map(errorOf)).toEqual(['401 unauthorized', '401 unauthorized']);
   } finally {
     await restored.close();
   }

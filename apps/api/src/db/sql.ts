@@ -7,11 +7,11 @@ import type Sqlite from 'better-sqlite3';
 import type { Knex } from 'knex';
 import { type Client, Query } from 'pg';
 
-import { remembering } from '../support/remembering';
+import { memoize } from '../support/memoize';
 
 export type SqlValue = string | number | null;
 
-export interface Outcome<Row> {
+export interface SqlResult<Row> {
   rows: Row[];
   /** The number of rows read or written. */
   count: number;
@@ -19,34 +19,38 @@ export interface Outcome<Row> {
 
 export const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
 
-const postgresForm = remembering((sql: string) => {
+const postgresStatement = memoize((sql: string) => {
   let number = 0;
   const text = sql.replaceAll('?', () => `$${++number}`);
   // Named by its text, so that copies behind one connection pooler agree on what a name means.
   return { name: createHash('sha256').update(text).digest('base64url'), text };
 });
 
-async function onPostgres<Row>(
+async function runOnPostgres<Row>(
   client: Client,
   sql: string,
   values: SqlValue[],
-): Promise<Outcome<Row>> {
-  const { name, text } = postgresForm(sql);
+): Promise<SqlResult<Row>> {
+  const { name, text } = postgresStatement(sql);
   const { rows, rowCount } = await client.query({ name, text, values });
   return { rows, count: rowCount ?? 0 };
 }
 
-const sqliteForms = new WeakMap<Sqlite.Database, (sql: string) => Sqlite.Statement>();
+const sqliteStatements = new WeakMap<Sqlite.Database, (sql: string) => Sqlite.Statement>();
 
-function sqliteForm(connection: Sqlite.Database, sql: string): Sqlite.Statement {
+function sqliteStatement(connection: Sqlite.Database, sql: string): Sqlite.Statement {
   const prepare =
-    sqliteForms.get(connection) ?? remembering((text: string) => connection.prepare(text));
-  sqliteForms.set(connection, prepare);
+    sqliteStatements.get(connection) ?? memoize((text: string) => connection.prepare(text));
+  sqliteStatements.set(connection, prepare);
   return prepare(sql);
 }
 
-function onSqlite<Row>(connection: Sqlite.Database, sql: string, values: SqlValue[]): Outcome<Row> {
-  const statement = sqliteForm(connection, sql);
+function runOnSqlite<Row>(
+  connection: Sqlite.Database,
+  sql: string,
+  values: SqlValue[],
+): SqlResult<Row> {
+  const statement = sqliteStatement(connection, sql);
   if (!statement.reader) return { rows: [], count: statement.run(values).changes };
   const rows = statement.all(values) as Row[];
   return { rows, count: rows.length };
@@ -68,13 +72,13 @@ async function withConnection<Result>(
  * `sql` stays prepared on each connection, so it must be one of a small, fixed set of texts.
  * PostgreSQL gives a bigint as text and SQLite as a number: read such columns with `Number`.
  */
-export function runSql<Row>(db: Knex, sql: string, values: SqlValue[]): Promise<Outcome<Row>> {
-  const run = isPostgres(db) ? onPostgres<Row> : onSqlite<Row>;
+export function runSql<Row>(db: Knex, sql: string, values: SqlValue[]): Promise<SqlResult<Row>> {
+  const run = isPostgres(db) ? runOnPostgres<Row> : runOnSqlite<Row>;
   return withConnection(db, (connection) => run(connection, sql, values));
 }
 
 /** Like `runSql`, for a query of one text column, whose values are handed over as they arrive. */
-export function eachText(
+export function streamTextColumn(
   db: Knex,
   sql: string,
   values: SqlValue[],
@@ -82,17 +86,17 @@ export function eachText(
 ): Promise<void> {
   return withConnection(db, async (connection) => {
     if (isPostgres(db)) {
-      const config = { ...postgresForm(sql), values, rowMode: 'array' };
+      const config = { ...postgresStatement(sql), values, rowMode: 'array' };
       const query = new Query<[string]>(config).on('row', (row) => take(row[0]));
       await once(connection.query(query), 'end');
     } else {
-      for (const text of sqliteForm(connection, sql).pluck().all(values)) take(text as string);
+      for (const text of sqliteStatement(connection, sql).pluck().all(values)) take(text as string);
     }
   });
 }
 
-/** Gives the number of rows that the second statement wrote. */
-export type Chain = (
+/** Returns the number of rows that the second statement wrote. */
+export type ChainedWrites = (
   db: Knex,
   firstValues: SqlValue[],
   secondValues: SqlValue[],
@@ -102,7 +106,7 @@ export type Chain = (
  * Two writes as one transaction. The second reads the row that the first returns, if there is
  * one, from the table `previous`.
  */
-export function chain(first: string, second: string): Chain {
+export function chainWrites(first: string, second: string): ChainedWrites {
   const secondAfter = (previous: string): string => `with previous as (${previous}) ${second}`;
   const together = secondAfter(first);
 
@@ -113,11 +117,11 @@ export function chain(first: string, second: string): Chain {
     // SQLite allows no write inside `with`.
     return withConnection(db, (connection) =>
       connection.transaction(() => {
-        const [row] = onSqlite<Record<string, SqlValue>>(connection, first, firstValues).rows;
+        const [row] = runOnSqlite<Record<string, SqlValue>>(connection, first, firstValues).rows;
         if (!row) return 0;
         const columns = Object.keys(row).map((column) => `? as ${column}`);
         const values = Object.values(row).concat(secondValues);
-        return onSqlite(connection, secondAfter(`select ${columns.join()}`), values).count;
+        return runOnSqlite(connection, secondAfter(`select ${columns.join()}`), values).count;
       })(),
     );
   };

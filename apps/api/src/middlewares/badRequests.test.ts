@@ -1,13 +1,13 @@
 import { PUSH_LIMITS } from '@rlt/records';
 
-import { ask, Member, refusalIn } from '../testing/caller';
+import { sendRequest, TestClient, errorOf } from '../testing/caller';
 import { suiteServer } from '../testing/suiteServer';
 import { MAX_DEPTH, MAX_VALUES } from './jsonBody';
 
 const server = suiteServer();
-let member: Member;
+let member: TestClient;
 beforeAll(async () => {
-  member = await Member.signUp(server.url);
+  member = await TestClient.signUp(server.url);
 });
 
 const POSTS = [
@@ -22,14 +22,17 @@ const nested = (depth: number) => `{"changes":${'['.repeat(depth - 1)}${']'.repe
 
 test.each(POSTS)('%s answers a body that it cannot use with 400', async (path) => {
   for (const body of ['', '{"cut off', 'null', '[]', '"text"', '{}', '{"changes":{}}', '\u0000']) {
-    expect(refusalIn(await member.ask(`POST ${path}`, body))).toBe('400 bad_request');
+    expect(errorOf(await member.ask(`POST ${path}`, body))).toBe('400 bad_request');
   }
 });
 
 test('a body that is not JSON gets 400, with the remedy', async () => {
   const headers = { 'content-type': 'text/plain' };
-  const answer = await ask(server.url, 'POST /auth/signin', { body: member.credentials, headers });
-  expect(refusalIn(answer)).toBe('400 bad_request');
+  const answer = await sendRequest(server.url, 'POST /auth/signin', {
+    body: member.credentials,
+    headers,
+  });
+  expect(errorOf(answer)).toBe('400 bad_request');
   expect(answer.text).toContain('application/json');
 });
 
@@ -39,7 +42,7 @@ test('nesting is limited, and brackets inside text do not count', async () => {
   expect((await push({ changes: ['\\', `\\"${'[{'.repeat(100)}`] })).status).toBe(200);
   for (const depth of [MAX_DEPTH + 1, 3_000_000]) {
     const answer = await push(nested(depth));
-    expect(refusalIn(answer)).toBe('400 bad_request');
+    expect(errorOf(answer)).toBe('400 bad_request');
     expect(answer.text).toContain('levels deep');
   }
 });
@@ -50,7 +53,7 @@ test('an oversized body gets 413, on a connection left open so that the sender s
   for (const path of ['/sync/push', '/auth/signin']) {
     for (const body of [long, crowded]) {
       const answer = await member.ask(`POST ${path}`, body);
-      expect(refusalIn(answer)).toBe('413 too_large');
+      expect(errorOf(answer)).toBe('413 too_large');
       expect(answer.headers.get('connection')).not.toBe('close');
     }
   }
@@ -62,12 +65,12 @@ test('a change with too many values gets 413, however they are grouped', async (
   const full = { data: fields(MAX_VALUES) };
   expect((await push(full, full)).status).toBe(200);
   for (const data of [fields(MAX_VALUES + 1), Array(300).fill(fields(300))]) {
-    expect(refusalIn(await push({ data }))).toBe('413 too_large');
+    expect(errorOf(await push({ data }))).toBe('413 too_large');
   }
 });
 
 test('unknown routes and broken addresses get the same error shape', async () => {
-  expect(refusalIn(await member.ask('GET /sync/push'))).toBe('404 not_found');
-  expect(refusalIn(await member.ask('GET /'))).toBe('404 not_found');
-  expect(refusalIn(await member.ask('GET /%E0%A4%A'))).toBe('400 bad_request');
+  expect(errorOf(await member.ask('GET /sync/push'))).toBe('404 not_found');
+  expect(errorOf(await member.ask('GET /'))).toBe('404 not_found');
+  expect(errorOf(await member.ask('GET /%E0%A4%A'))).toBe('400 bad_request');
 });

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { badRequest, tooLarge } from './refusals';
+import { badRequest, tooLarge } from './errors';
 
 export const MAX_DEPTH = 32;
 

@@ -12,14 +12,14 @@ import {
   type TokenReply,
 } from '@rlt/records';
 
-export interface Answer {
+export interface TestResponse {
   status: number;
   headers: Headers;
   text: string;
   json: unknown;
 }
 
-export interface Asking {
+export interface RequestOptions {
   token?: string;
   /** Sent as it is if it is text, and otherwise as JSON. */
   body?: unknown;
@@ -27,7 +27,11 @@ export interface Asking {
 }
 
 /** `route` is like `POST /auth/signin`. */
-export async function ask(origin: string, route: string, asking: Asking = {}): Promise<Answer> {
+export async function sendRequest(
+  origin: string,
+  route: string,
+  asking: RequestOptions = {},
+): Promise<TestResponse> {
   const { token, body } = asking;
   const [method, path] = route.split(' ');
   const response = await fetch(origin + path, {
@@ -46,7 +50,7 @@ export async function ask(origin: string, route: string, asking: Asking = {}): P
 }
 
 /** Like `401 unauthorized`. Fails unless the body has the one error shape. */
-export const refusalIn = ({ status, json }: Answer): string =>
+export const errorOf = ({ status, json }: TestResponse): string =>
   `${status} ${errorReply.parse(json).error.code}`;
 
 export const newCredentials = (): Credentials => ({
@@ -55,7 +59,7 @@ export const newCredentials = (): Credentials => ({
 });
 
 /** One sign-in, talking to one server. Every answer is checked against the wire schemas. */
-export class Member {
+export class TestClient {
   constructor(
     readonly origin: string,
     readonly credentials: Credentials,
@@ -63,21 +67,21 @@ export class Member {
   ) {}
 
   static async enter(origin: string, route: 'signup' | 'signin', body: Credentials) {
-    const { json } = await ask(origin, `POST /auth/${route}`, { body });
-    return new Member(origin, body, tokenReply.parse(json));
+    const { json } = await sendRequest(origin, `POST /auth/${route}`, { body });
+    return new TestClient(origin, body, tokenReply.parse(json));
   }
 
-  static signUp = (origin: string) => Member.enter(origin, 'signup', newCredentials());
+  static signUp = (origin: string) => TestClient.enter(origin, 'signup', newCredentials());
 
-  secondPhone = () => Member.enter(this.origin, 'signin', this.credentials);
+  secondPhone = () => TestClient.enter(this.origin, 'signin', this.credentials);
 
-  via = (origin: string) => new Member(origin, this.credentials, this.tokens);
+  via = (origin: string) => new TestClient(origin, this.credentials, this.tokens);
 
   ask = (route: string, body?: unknown) =>
-    ask(this.origin, route, { token: this.tokens.accessToken, body });
+    sendRequest(this.origin, route, { token: this.tokens.accessToken, body });
 
   refresh = (refreshToken = this.tokens.refreshToken) =>
-    ask(this.origin, 'POST /auth/refresh', { body: { refreshToken } });
+    sendRequest(this.origin, 'POST /auth/refresh', { body: { refreshToken } });
 
   async push(...changes: unknown[]): Promise<PushResult[]> {
     return pushReply.parse((await this.ask('POST /sync/push', { changes })).json).results;

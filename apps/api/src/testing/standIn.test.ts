@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 
-import { ask, Member, refusalIn } from './caller';
+import { sendRequest, TestClient, errorOf } from './caller';
 import { aChange } from './changes';
 import { type StandIn, startStandIn } from './standIn';
 
@@ -12,11 +12,9 @@ beforeEach(async () => {
 afterEach(() => standIn.close());
 
 test('while it is set to fail, a push does nothing', async () => {
-  const member = await Member.signUp(standIn.url);
+  const member = await TestClient.signUp(standIn.url);
   standIn.faults.failWith = 503;
-  expect(refusalIn(await member.ask('POST /sync/push', { changes: [aChange()] }))).toBe(
-    '503 fault',
-  );
+  expect(errorOf(await member.ask('POST /sync/push', { changes: [aChange()] }))).toBe('503 fault');
   standIn.faults.failWith = null;
   expect(await member.everything()).toEqual([]);
 });
@@ -24,11 +22,11 @@ test('while it is set to fail, a push does nothing', async () => {
 test('latency holds a request back, so a later one overtakes it', async () => {
   const arrived: string[] = [];
   standIn.faults.latencyMs = 1000;
-  const slow = ask(standIn.url, 'GET /health').then(() => arrived.push('slow'));
+  const slow = sendRequest(standIn.url, 'GET /health').then(() => arrived.push('slow'));
   await once(standIn.app.server, 'request');
   await setImmediate();
   standIn.faults.latencyMs = 0;
-  await ask(standIn.url, 'GET /health').then(() => arrived.push('quick'));
+  await sendRequest(standIn.url, 'GET /health').then(() => arrived.push('quick'));
   await slow;
   expect(arrived).toEqual(['quick', 'slow']);
 });

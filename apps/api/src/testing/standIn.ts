@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { assembleServer } from '../app';
 import { readSettings } from '../config/settings';
-import { openMemoryStorage } from '../db/database';
-import { Refusal } from '../middlewares/refusals';
+import { openMemoryDatabase } from '../db/database';
+import { HttpError } from '../middlewares/errors';
 import { API_PATH } from '../modules/web/routes';
 import type { RunningServer } from '../server';
 
@@ -31,11 +31,11 @@ export async function startStandIn({
 }: { webRoot?: string; listen?: boolean } = {}): Promise<StandIn> {
   const faults: Faults = { latencyMs: 0 };
   const settings = readSettings({ RATE_LIMIT: '0', LOG_LEVEL: 'error' });
-  const app = await assembleServer({ db: await openMemoryStorage(), settings, webRoot });
+  const app = await assembleServer({ db: await openMemoryDatabase(), settings, webRoot });
   app.addHook('onRequest', async ({ url }) => {
     if (!API_PATH.test(url)) return;
     if (faults.latencyMs) await sleep(faults.latencyMs);
-    if (faults.failWith) throw new Refusal(faults.failWith, 'fault', 'The test asked for this.');
+    if (faults.failWith) throw new HttpError(faults.failWith, 'fault', 'The test asked for this.');
   });
   await app.ready();
   return {

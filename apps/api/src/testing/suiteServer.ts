@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 
 import { assembleServer } from '../app';
 import { type Environment, readSettings } from '../config/settings';
-import { openStorage } from '../db/database';
+import { openDatabase } from '../db/database';
 import { type Scratch, scratchDatabase } from './scratch';
 
 export interface SuiteServer {
@@ -19,7 +19,7 @@ export async function startOn(
   webRoot?: string,
 ): Promise<SuiteServer> {
   const settings = readSettings({ RATE_LIMIT: '0', ...scratch.env, ...env });
-  const db = await openStorage(settings);
+  const db = await openDatabase(settings);
   const logLines: string[] = [];
   const logTo = { write: (line: string) => void logLines.push(line) };
   const app = await assembleServer({ db, settings, webRoot, logTo });

@@ -1,7 +1,12 @@
 import { LIFT_PROGRAM_IDS, type LiftProgramId, type LiftProgramTemplate } from '@rlt/records';
 
 import { ACCESSORIES, isTracked, type Exercise } from '@/domain/lifting/exercises';
-import { CYCLE_ACCESSORY, CYCLE_WEEKS, schemeOf, workoutOf } from '@/domain/lifting/programs';
+import {
+  CYCLE_ACCESSORY,
+  CYCLE_WEEKS,
+  schemeOf,
+  workoutExercises,
+} from '@/domain/lifting/programs';
 import { weeklyLifts } from '@/domain/lifting/rotation';
 
 type Slot = LiftProgramTemplate['slots'][number];
@@ -43,7 +48,7 @@ export function liftProgramById(id: LiftProgramId): LiftProgramTemplate {
   if (id === '5/3/1')
     return { id, name: NAMES[id], cycleDays: CYCLE_WEEKS * 7, slots: cycleSlots() };
   const slots = ALTERNATE_DAYS.flatMap((dayIndex, done) =>
-    workoutOf(id, done % 2 ? 'B' : 'A', done).flatMap((exercise) =>
+    workoutExercises(id, done % 2 ? 'B' : 'A', done).flatMap((exercise) =>
       slotsOf(id, dayIndex, exercise),
     ),
   );

@@ -2,17 +2,17 @@ import type { CivilDate } from '@rlt/records';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useState, useSyncExternalStore, type ContextType } from 'react';
 
-import { dayOf } from '@/domain/day/day';
+import { trainingDayOn } from '@/domain/day/day';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
 import { stopAll } from '@/domain/stopAll';
 import { dayContext, onDayChange } from '@/store/day';
 
-interface Feed {
+interface ContextSource {
   subscribe: (refresh: () => void) => () => void;
   read: () => DayContext;
 }
 
-function feedFor(screen: ContextType<typeof NavigationContext>): Feed {
+function contextSourceFor(screen: ContextType<typeof NavigationContext>): ContextSource {
   let seen = dayContext();
   return {
     subscribe(refresh) {
@@ -31,8 +31,8 @@ function feedFor(screen: ContextType<typeof NavigationContext>): Feed {
  */
 export function useDayContext(): DayContext {
   const screen = use(NavigationContext);
-  const [{ subscribe, read }] = useState(() => feedFor(screen));
+  const [{ subscribe, read }] = useState(() => contextSourceFor(screen));
   return useSyncExternalStore(subscribe, read);
 }
 
-export const useDay = (date: CivilDate): TrainingDay => dayOf(useDayContext(), date);
+export const useDay = (date: CivilDate): TrainingDay => trainingDayOn(useDayContext(), date);

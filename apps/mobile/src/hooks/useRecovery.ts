@@ -1,23 +1,23 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { readingDaysOf, readingsOn } from '@/domain/readings/merge';
 import type { DayReadings } from '@/domain/readings/types';
-import { remarksOn, type Remark } from '@/domain/recovery/remarks';
+import { insightsOn, type Insight } from '@/domain/recovery/insights';
 import { recoveryOn } from '@/domain/recovery/score';
 import type { HealthAccess, Recovery } from '@/domain/recovery/types';
 import { useHealth } from '@/store/health';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 
-export const useHealthDays = (): Journal['HealthDaily'] =>
-  useJournalStore((state) => state.journal.HealthDaily);
+export const useHealthDays = (): RecordSet['HealthDaily'] =>
+  useRecordStore((state) => state.records.HealthDaily);
 
 export const useHealthAccess = (): HealthAccess => useHealth((state) => state.access);
 
 export interface ExplainedRecovery {
   recovery: Recovery;
   readings: DayReadings | undefined;
-  remarks: Remark[];
+  insights: Insight[];
 }
 
 export function useRecovery(date: CivilDate): ExplainedRecovery {
@@ -26,6 +26,6 @@ export function useRecovery(date: CivilDate): ExplainedRecovery {
   return {
     recovery: recoveryOn(healthDays, date, access),
     readings: readingsOn(readingDaysOf(healthDays), date),
-    remarks: remarksOn(healthDays, date, access),
+    insights: insightsOn(healthDays, date, access),
   };
 }

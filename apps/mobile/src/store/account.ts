@@ -3,31 +3,34 @@ import { create, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { deviceStorage } from '@/data/storage/deviceStorage';
-import { NewerFormatError } from '@/data/storage/head';
-import { EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { NewerFormatError } from '@/data/storage/manifest';
+import { EMPTY_RECORDS } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
 import { t } from '@/i18n';
 import { failureOf, troubleOf, type ServerFailure } from '@/services/api/request';
-import type { EntryKind } from '@/services/api/signIns';
+import type { SignInKind } from '@/services/api/signIns';
 import { recordError, setCrashUser } from '@/services/crash';
 import { onForeground } from '@/services/lifecycle';
 import { onConnection } from '@/services/network';
 import { isDeletion, type DeviceState } from '@/sync/device';
 
 import { thisDevice } from './device';
-import { useJournalStore } from './journal';
+import { useRecordStore } from './records';
 import { NOTHING_TO_SYNC, syncNow, useConnection, useSyncState } from './sync';
 import { hideToast, showToast } from './toast';
 
-export type { EntryKind };
-export type EntryProblem = ServerFailure | 'storageFailed' | 'newerFormat';
+export type { SignInKind };
+export type SignInProblem = ServerFailure | 'storageFailed' | 'newerFormat';
 
 export interface AccountState {
-  /** `open` once the account's records are in the journal; `outdated` if only a newer app can open it. */
+  /**
+   * `open` once the account's records are in the record set; `outdated` if only a newer app can
+   * open it.
+   */
   stage: 'starting' | 'signedOut' | 'restoring' | 'outdated' | 'open';
   userId: string | null;
   email: string | null;
-  departure?: DeviceState['departure'];
+  lastSignOut?: DeviceState['lastSignOut'];
 }
 
 export const useAccount = create<AccountState>(() => ({
@@ -36,18 +39,18 @@ export const useAccount = create<AccountState>(() => ({
   email: null,
 }));
 
-export interface Closing {
+export interface SignOutEvent {
   userId: string;
   /** `deleted` also when that was done on another phone. */
   reason: 'signedOut' | 'deleted';
 }
 
-const closeListeners = new Set<(closing: Closing) => void>();
+const signOutListeners = new Set<(event: SignOutEvent) => void>();
 
 /** Calls back on sign-out, forced or not, and on deletion: the time to clear what was shown. */
-export function onAccountClosed(listener: (closing: Closing) => void): () => void {
-  closeListeners.add(listener);
-  return () => closeListeners.delete(listener);
+export function onSignOut(listener: (event: SignOutEvent) => void): () => void {
+  signOutListeners.add(listener);
+  return () => signOutListeners.delete(listener);
 }
 
 function setIfChanged<State>(store: StoreApi<State>, state: State): void {
@@ -61,28 +64,28 @@ function stageOf(account: DeviceState['account']): AccountState['stage'] {
   if (!account) return 'signedOut';
   const { store, unreadable } = account.replica;
   if (MUST_BE_READ.some((type) => unreadable.has(type))) return 'outdated';
-  return store.head.restored ? 'open' : 'restoring';
+  return store.manifest.restored ? 'open' : 'restoring';
 }
 
 function showDeviceState(): void {
-  const { started, account, departure } = thisDevice.state;
+  const { started, account, lastSignOut } = thisDevice.state;
   if (!started) return;
   const before = useAccount.getState().userId;
   const { userId = null, email = null } = account?.identity ?? {};
   const stage = stageOf(account);
 
-  // The journal is full before the screens that read it open, and until they have closed.
-  if (stage !== 'open') setIfChanged(useAccount, { stage, userId, email, departure });
+  // The record set is full before the screens that read it open, and until they have closed.
+  if (stage !== 'open') setIfChanged(useAccount, { stage, userId, email, lastSignOut });
   setIfChanged(useSyncState, account?.progress ?? NOTHING_TO_SYNC);
-  setIfChanged(useJournalStore, { journal: account?.replica.journal ?? EMPTY_JOURNAL });
-  if (stage === 'open') setIfChanged(useAccount, { stage, userId, email, departure });
+  setIfChanged(useRecordStore, { records: account?.replica.records ?? EMPTY_RECORDS });
+  if (stage === 'open') setIfChanged(useAccount, { stage, userId, email, lastSignOut });
 
   if (before === userId) return;
   setCrashUser(userId);
   if (!before) return;
   hideToast();
-  const reason = isDeletion(departure?.reason) ? 'deleted' : 'signedOut';
-  closeListeners.forEach((listener) => listener({ userId: before, reason }));
+  const reason = isDeletion(lastSignOut?.reason) ? 'deleted' : 'signedOut';
+  signOutListeners.forEach((listener) => listener({ userId: before, reason }));
 }
 
 thisDevice.subscribe(showDeviceState);
@@ -93,7 +96,7 @@ export const resumeAccount = (): Promise<void> => thisDevice.resume();
 /** Another tab writes several times for one save; a single look covers all that are waiting. */
 function followOtherTabs(): (() => void) | undefined {
   let looks = 0;
-  return deviceStorage.onOutsideWrite?.(() => {
+  return deviceStorage.onOtherTabWrite?.(() => {
     if (looks >= 2) return;
     looks++;
     void resumeAccount().finally(() => looks--);
@@ -118,13 +121,13 @@ export function startAccount(): () => void {
   ]);
 }
 
-/** Signs in or up. Gives what went wrong, if anything did. */
-export async function enterAccount(
-  kind: EntryKind,
+/** Signs in or up. Returns what went wrong, if anything did. */
+export async function signInOrUp(
+  kind: SignInKind,
   credentials: Credentials,
-): Promise<EntryProblem | undefined> {
+): Promise<SignInProblem | undefined> {
   try {
-    await thisDevice.enter(kind, credentials);
+    await thisDevice.signInOrUp(kind, credentials);
     return undefined;
   } catch (error) {
     if (error instanceof NewerFormatError) return 'newerFormat';

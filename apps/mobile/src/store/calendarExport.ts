@@ -10,7 +10,7 @@ import { showToast } from './toast';
 /** Hands the rest of the plan to the system as an .ics file. */
 export async function exportCalendar(): Promise<void> {
   const context = dayContext();
-  const race = raceOf(context.journal, currentEnrollment(context.journal, context.today));
+  const race = raceOf(context.records, currentEnrollment(context.records, context.today));
   const events = calendarEvents(context);
   if (!race || events.length === 0) return showToast({ message: t('calendar.export.nothing') });
   try {

@@ -7,7 +7,7 @@ import { onForeground } from '@/services/lifecycle';
 export const useClock = create<{ today: CivilDate }>(() => ({ today: civilDateOf(new Date()) }));
 
 /** Turns the day over at midnight, and on return to the foreground, where timers had stopped. */
-export function followClock(): () => void {
+export function startClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function tick(): void {
     const today = civilDateOf(new Date());

@@ -6,20 +6,20 @@ import { readBriefing, type Briefing, type Tap } from '@rlt/watch';
 import fc from 'fast-check';
 
 import type { KeyValue } from '@/data/storage/keyValue';
-import { drop, put } from '@/domain/journal/journal';
+import { deleteRecord, putRecord } from '@/domain/records/recordSet';
 import { withoutSet } from '@/domain/logging/liftLog';
 import { localTime } from '@/domain/time/civil';
 import type { WidgetEntry } from '@/domain/widgets/content';
 import { push } from '@/services/push';
 
 import { newAthlete } from '../../../../tools/sample/athlete';
-import { morningOf } from '../../../../tools/sample/readings';
+import { readingsForBand } from '../../../../tools/sample/readings';
 import { uploadAccount } from '../../../../tools/sample/upload';
 import { startStandIn, type StandIn } from '../../../api/src/testing/standIn';
-import { deleteAccount, enterAccount, resumeAccount, signOut, useAccount } from './account';
+import { deleteAccount, signInOrUp, resumeAccount, signOut, useAccount } from './account';
 import { useClock } from './clock';
-import { followCompanions, startCompanions } from './companions';
-import { saveEdits, useJournalStore } from './journal';
+import { startUpdatingCompanions, startCompanions } from './companions';
+import { saveEdits, useRecordStore } from './records';
 import { changeLift, endLift, logTypedSet } from './liftSession';
 import { scheduleRestAlert, setReminder, useReminders } from './reminders';
 import { skipRest, useRestTimer } from './restTimer';
@@ -92,9 +92,9 @@ let stopFollowing = (): void => {};
 const settle = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
 
 async function signIn(credentials: { email: string; password: string }) {
-  await enterAccount('signin', credentials);
+  await signInOrUp('signin', credentials);
   await syncNow();
-  stopFollowing = followCompanions();
+  stopFollowing = startUpdatingCompanions();
   await settle();
   return credentials;
 }
@@ -166,8 +166,8 @@ async function deliver(message: unknown): Promise<string[]> {
 
 const report = (taps: Tap[], v = 1) => deliver(JSON.stringify({ v, type: 'taps', taps }));
 const idsOf = (items: { id?: string }[]) => items.map(({ id }) => id);
-const journal = () => useJournalStore.getState().journal;
-const logs = () => journal().SessionLog as (LiftLog & { id: string })[];
+const records = () => useRecordStore.getState().records;
+const logs = () => records().SessionLog as (LiftLog & { id: string })[];
 
 describe('the watch', () => {
   test('a set is stored as the watch’s, starts the rest, and leaves the next briefing', async () => {
@@ -193,7 +193,7 @@ describe('the watch', () => {
           for (const picked of arrivals) void report(picked.map((place) => taps[place]!));
           expect(await report(taps)).toEqual(idsOf(taps));
           expect(logs().map(({ sets }) => idsOf(sets).sort())).toEqual([idsOf(taps).sort()]);
-          await saveEdits([drop('SessionLog', logs()[0]!.id)]);
+          await saveEdits([deleteRecord('SessionLog', logs()[0]!.id)]);
           await settle();
         },
       ),
@@ -267,7 +267,7 @@ describe('the watch', () => {
 
   test('a set is kept when its session has left the calendar', async () => {
     const taps = tapsFor(2);
-    await saveEdits([drop('PlannedSession', taps[0]!.session)]);
+    await saveEdits([deleteRecord('PlannedSession', taps[0]!.session)]);
     await report(taps);
     expect(logs().map(({ sets }) => idsOf(sets))).toEqual([idsOf(taps)]);
   });
@@ -288,7 +288,7 @@ describe('the watch', () => {
     const taps = tapsFor(1);
     stopFollowing();
     await report(taps);
-    stopFollowing = followCompanions();
+    stopFollowing = startUpdatingCompanions();
     await settle();
     expect(briefing().stored).toEqual(idsOf(taps));
   });
@@ -315,7 +315,7 @@ describe('the watch', () => {
   test('a red morning eases the loads on the watch', async () => {
     const topKg = () => Math.max(...briefing().lift!.sets.map(({ kg }) => kg));
     const planned = topKg();
-    await saveEdits(morningOf('red', MONDAY));
+    await saveEdits(readingsForBand('red', MONDAY));
     expect(Math.abs(topKg() - 0.8 * planned)).toBeLessThanOrEqual(2.5);
   });
 });
@@ -332,8 +332,8 @@ describe('reminders', () => {
       at: +localTime('2027-02-02', 7),
     });
 
-    const tuesday = journal().PlannedSession.filter(({ date }) => date === '2027-02-02');
-    await saveEdits(tuesday.map(({ id }) => drop('PlannedSession', id)));
+    const tuesday = records().PlannedSession.filter(({ date }) => date === '2027-02-02');
+    await saveEdits(tuesday.map(({ id }) => deleteRecord('PlannedSession', id)));
     await settle();
     expect(idsOf(mornings())).not.toContain('morning-2027-02-02');
     expect(mornings().length).toBeGreaterThan(5);
@@ -367,14 +367,14 @@ test('a change that shows nowhere is sent nowhere', async () => {
   await settle();
   const outputs = () => [mockPhone.toWatch.length, mockPhone.timelines.length];
   const [before, sent] = [outputs(), push.sent()];
-  await saveEdits([put('User', { ...journal().User[0]!, heightCm: 180 })]);
+  await saveEdits([putRecord('User', { ...records().User[0]!, heightCm: 180 })]);
   await settle();
   expect(outputs()).toEqual(before);
   expect(push.sent()).toBe(sent);
 });
 
 test('expiry reaches the watch and the widgets', async () => {
-  await saveEdits([put('Entitlement', { ...journal().Entitlement[0]!, status: 'expired' })]);
+  await saveEdits([putRecord('Entitlement', { ...records().Entitlement[0]!, status: 'expired' })]);
   await settle();
   expect(briefing().entitledUntil).toBe(0);
   expect(await mockPhone.loadTimeline()).toMatchObject([

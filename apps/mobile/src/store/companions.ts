@@ -2,11 +2,11 @@ import { stopAll } from '@/domain/stopAll';
 import { recordError } from '@/services/crash';
 import { push } from '@/services/push';
 
-import { onAccountClosed, useAccount } from './account';
-import { followNotificationPermission } from './reminders';
-import { followMorningReminders } from './remindersMorning';
-import { clearWatch, followWatch, listenToWatch } from './watch';
-import { answerWidgetRequests, clearWidgets, followWidgets } from './widgets';
+import { onSignOut, useAccount } from './account';
+import { startPermissionChecks } from './reminders';
+import { startMorningReminders } from './morningReminders';
+import { clearWatch, startWatchUpdates, listenToWatch } from './watch';
+import { answerWidgetRequests, clearWidgets, startWidgetUpdates } from './widgets';
 
 function clearAll(deletedAccount?: string): void {
   void push.cancelAll();
@@ -19,7 +19,7 @@ export function startCompanions(): () => void {
   answerWidgetRequests();
   return stopAll([
     listenToWatch(),
-    onAccountClosed(({ userId, reason }) => clearAll(reason === 'deleted' ? userId : undefined)),
+    onSignOut(({ userId, reason }) => clearAll(reason === 'deleted' ? userId : undefined)),
     // A first launch, or the one after a sign-out that a kill cut short.
     useAccount.subscribe(({ stage }, before) => {
       if (stage === 'signedOut' && before.stage === 'starting') clearAll();
@@ -28,11 +28,11 @@ export function startCompanions(): () => void {
 }
 
 /** Keeps the watch, the widgets and the reminders in step with the plan. */
-export function followCompanions(): () => void {
+export function startUpdatingCompanions(): () => void {
   return stopAll([
-    followNotificationPermission(),
-    followMorningReminders(),
-    followWatch(),
-    followWidgets(),
+    startPermissionChecks(),
+    startMorningReminders(),
+    startWatchUpdates(),
+    startWidgetUpdates(),
   ]);
 }

@@ -3,7 +3,7 @@ import { recordError } from '@/services/crash';
 import { shareFile } from '@/services/files';
 
 import { useClock } from './clock';
-import { exportRecords } from './journal';
+import { exportRecords } from './records';
 import { showToast } from './toast';
 
 export async function exportMyData(): Promise<void> {

@@ -5,7 +5,7 @@ import { stopAll } from '@/domain/stopAll';
 
 import { useClock } from './clock';
 import { useHealth } from './health';
-import { useJournalStore } from './journal';
+import { useRecordStore } from './records';
 import { useLiftCheckpoint } from './liftCheckpoint';
 
 /** Saving one of these changes no day, so it leaves the context as it is. */
@@ -16,14 +16,17 @@ const sameInputs = (a: DayContext, b: DayContext): boolean =>
   a.today === b.today &&
   a.healthAccess === b.healthAccess &&
   a.liftCheckpoint === b.liftCheckpoint &&
-  INPUTS.every((type) => a.journal[type] === b.journal[type]);
+  INPUTS.every((type) => a.records[type] === b.records[type]);
 
 let current: DayContext | undefined;
 
-/** What `dayOf` needs, now. It stays the same object until something that a day reads changes. */
+/**
+ * What `trainingDayOn` needs, now. It stays the same object until something that a day reads
+ * changes.
+ */
 export function dayContext(): DayContext {
   const latest: DayContext = {
-    journal: useJournalStore.getState().journal,
+    records: useRecordStore.getState().records,
     today: useClock.getState().today,
     healthAccess: useHealth.getState().access,
     liftCheckpoint: useLiftCheckpoint.getState().checkpoint,
@@ -32,7 +35,7 @@ export function dayContext(): DayContext {
   return current;
 }
 
-/** Calls back whenever `dayContext()` changes. Returns the way to stop. */
+/** Calls back whenever `dayContext()` changes. Returns a function that stops it. */
 export function onDayChange(listener: () => void): () => void {
   let seen = dayContext();
   function check(): void {
@@ -41,7 +44,7 @@ export function onDayChange(listener: () => void): () => void {
     listener();
   }
   return stopAll([
-    useJournalStore.subscribe(check),
+    useRecordStore.subscribe(check),
     useClock.subscribe(check),
     useHealth.subscribe(check),
     useLiftCheckpoint.subscribe(check),

@@ -6,7 +6,10 @@ import { isForeground } from '@/services/lifecycle';
 import { tokenVault } from '@/services/tokens';
 import { Device } from '@/sync/device';
 
-/** The storage and sync engine, on this phone's own parts. The stores beside it are its face. */
+/**
+ * The storage and sync engine, wired to this phone's storage, keychain and network. Screens reach
+ * it through the other stores.
+ */
 export const thisDevice = new Device({
   storage: deviceStorage,
   vault: tokenVault,

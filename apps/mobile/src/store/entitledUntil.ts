@@ -1,7 +1,7 @@
 import { stopAll } from '@/domain/stopAll';
-import { inForceUntil } from '@/domain/subscription/entitlement';
+import { activeUntil } from '@/domain/subscription/entitlement';
 
-import { useJournalStore } from './journal';
+import { useRecordStore } from './records';
 import { useSyncState } from './sync';
 
 const NO_KNOWN_END = Date.parse('9999-12-31');
@@ -10,7 +10,7 @@ const NO_KNOWN_END = Date.parse('9999-12-31');
 export const entitledUntil = (): number =>
   useSyncState.getState().unreadable.includes('Entitlement')
     ? NO_KNOWN_END
-    : inForceUntil(useJournalStore.getState().journal.Entitlement[0]);
+    : activeUntil(useRecordStore.getState().records.Entitlement[0]);
 
 export function onEntitlementChange(listener: () => void): () => void {
   let seen = entitledUntil();
@@ -19,5 +19,5 @@ export function onEntitlementChange(listener: () => void): () => void {
     seen = entitledUntil();
     listener();
   }
-  return stopAll([useJournalStore.subscribe(look), useSyncState.subscribe(look)]);
+  return stopAll([useRecordStore.subscribe(look), useSyncState.subscribe(look)]);
 }

@@ -2,7 +2,7 @@ import { derivedId, type Entitlement } from '@rlt/records';
 import { useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import { put } from '@/domain/journal/journal';
+import { putRecord } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
 import type { Trouble } from '@/services/api/request';
 import { createLocalBilling, type BillingMode } from '@/services/billing/localBilling';
@@ -12,11 +12,11 @@ import { deviceLocale } from '@/services/device';
 import { onForeground } from '@/services/lifecycle';
 
 import { entitledUntil, onEntitlementChange } from './entitledUntil';
-import { saveEdits, useJournalStore } from './journal';
+import { saveEdits, useRecordStore } from './records';
 import { syncNow, useSyncState } from './sync';
 
 export { BILLING_MODES } from '@/services/billing/localBilling';
-export type { Offer } from '@/services/billing/types';
+export type { SubscriptionOffer } from '@/services/billing/types';
 
 export type BillingOutcome =
   'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'] | `unchecked.${Trouble}`;
@@ -24,7 +24,7 @@ export type BillingOutcome =
 /** The local store's switch. Only development builds can change it. */
 export const useBillingMode = create<{ mode: BillingMode }>(() => ({ mode: 'normal' }));
 
-const lastKnown = (): Entitlement | undefined => useJournalStore.getState().journal.Entitlement[0];
+const lastKnown = (): Entitlement | undefined => useRecordStore.getState().records.Entitlement[0];
 
 export const billing = createLocalBilling({
   stored: lastKnown,
@@ -40,7 +40,7 @@ const rechecks = new Set<() => void>();
 
 function subscribe(recheck: () => void): () => void {
   rechecks.add(recheck);
-  const stop = stopAll([useJournalStore.subscribe(recheck), onEntitlementChange(recheck)]);
+  const stop = stopAll([useRecordStore.subscribe(recheck), onEntitlementChange(recheck)]);
   return () => {
     rechecks.delete(recheck);
     stop();
@@ -57,19 +57,27 @@ export function useWasEntitled(): boolean {
   return was;
 }
 
-/** A lapse by the clock is not stored: one wrong clock would end the subscription on every phone. */
-function isNews(next: Entitlement): boolean {
+/**
+ * An expiry seen only by this phone's clock is not stored: one wrong clock would end the
+ * subscription on every phone.
+ */
+function shouldStore(next: Entitlement): boolean {
   const known = lastKnown();
   if (next.expiresAt !== known?.expiresAt) return true;
   return next.status !== known.status && Date.now() < Date.parse(next.expiresAt);
 }
 
 /** Keeps the store's answer as the last known entitlement. A failure leaves that as it was. */
-async function keep(answer: Promise<Entitlement | null>, derived = false): Promise<BillingOutcome> {
+async function storeEntitlement(
+  answer: Promise<Entitlement | null>,
+  derived = false,
+): Promise<BillingOutcome> {
   try {
     const next = await answer;
-    const isNew = next && isNews(next);
-    const edits = isNew ? [put('Entitlement', { ...next, id: derivedId('Entitlement') })] : [];
+    const isNew = next && shouldStore(next);
+    const edits = isNew
+      ? [putRecord('Entitlement', { ...next, id: derivedId('Entitlement') })]
+      : [];
     if (!(await saveEdits(edits, { derived }))) return 'unsaved';
     return isEntitled() ? 'entitled' : 'nothing';
   } catch (error) {
@@ -79,28 +87,31 @@ async function keep(answer: Promise<Entitlement | null>, derived = false): Promi
 }
 
 export const subscribeTo = (productId: string): Promise<BillingOutcome> =>
-  keep(billing.purchase(productId));
+  storeEntitlement(billing.purchase(productId));
 
 /** Syncs first, since the purchase may have been made on another phone a moment ago. */
 export async function restorePurchase(): Promise<BillingOutcome> {
   await syncNow();
   const { trouble } = useSyncState.getState();
-  const outcome = await keep(billing.restore());
+  const outcome = await storeEntitlement(billing.restore());
   return outcome === 'nothing' && trouble ? `unchecked.${trouble}` : outcome;
 }
 
-function askStore(): void {
+function refreshEntitlement(): void {
   rechecks.forEach((recheck) => recheck());
   // Saved as derived, so that it never overwrites a purchase made on another phone.
-  void keep(billing.getEntitlement(), true);
+  void storeEntitlement(billing.getEntitlement(), true);
 }
 
 const RECHECK_MS = 60_000;
 
-export function followEntitlement(): () => void {
-  askStore();
-  const timer = setInterval(askStore, RECHECK_MS);
-  const stopListening = stopAll([onForeground(askStore), useBillingMode.subscribe(askStore)]);
+export function startEntitlementChecks(): () => void {
+  refreshEntitlement();
+  const timer = setInterval(refreshEntitlement, RECHECK_MS);
+  const stopListening = stopAll([
+    onForeground(refreshEntitlement),
+    useBillingMode.subscribe(refreshEntitlement),
+  ]);
   return () => {
     clearInterval(timer);
     stopListening();

@@ -6,7 +6,7 @@ import { openNewAccount, storedReadings } from '@/services/health/testing/phoneA
 
 import { signOut } from './account';
 import {
-  followHealthStore,
+  startHealthReads,
   readWorkouts,
   refreshHealth,
   requestHealthAccess,
@@ -71,7 +71,7 @@ it('backfills on the first permission, also when data appears only later', async
 
 it('reads again on each return to the foreground', async () => {
   await requestHealthAccess();
-  const stop = followHealthStore();
+  const stop = startHealthReads();
   await refreshHealth();
   kit.restingHr = [{ ...during('09T07:00'), value: 48 }];
   const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { addReadings } from '@/domain/readings/edits';
 import { readingsFromSamples, sampleWindow, spanToRead } from '@/domain/readings/samples';
-import { distinctRuns, type StoreWorkout } from '@/domain/readings/workouts';
+import { distinctRuns, type HealthWorkout } from '@/domain/readings/workouts';
 import type { HealthAccess } from '@/domain/recovery/types';
 import { stopAll } from '@/domain/stopAll';
 import { localTime, plusDays, type DateSpan } from '@/domain/time/civil';
@@ -15,7 +15,7 @@ import { onForeground } from '@/services/lifecycle';
 
 import { useAccount } from './account';
 import { useClock } from './clock';
-import { saveEdits, useJournalStore } from './journal';
+import { saveEdits, useRecordStore } from './records';
 import { readLocal, writeLocal } from './local';
 import { showToast } from './toast';
 
@@ -28,28 +28,29 @@ export interface HealthState {
 }
 
 /** Kept from the first prompt on. Until then an account reads nothing, whatever the system allows. */
-interface Remembered {
+interface StoredHealthState {
   access: HealthAccess;
   /** The last day on which a read found HRV. Without it, the next read goes all the way back. */
   caughtUpOn?: CivilDate;
 }
 
-const MEMORY_KEY = 'health';
+const STATE_KEY = 'health';
 
-const remembered = (): Remembered | undefined => readLocal<Remembered>(MEMORY_KEY);
+const readStoredState = (): StoredHealthState | undefined =>
+  readLocal<StoredHealthState>(STATE_KEY);
 
-async function remember(memory: Remembered): Promise<void> {
+async function writeStoredState(memory: StoredHealthState): Promise<void> {
   useHealth.setState({ access: memory.access });
-  const before = remembered();
+  const before = readStoredState();
   const same = before?.access === memory.access && before.caughtUpOn === memory.caughtUpOn;
-  if (!same) await writeLocal(MEMORY_KEY, memory);
+  if (!same) await writeLocal(STATE_KEY, memory);
 }
 
 const openAccount = ({ stage, userId } = useAccount.getState()): string | null =>
   stage === 'open' ? userId : null;
 
 function startingState(): HealthState {
-  const known = openAccount() ? remembered()?.access : undefined;
+  const known = openAccount() ? readStoredState()?.access : undefined;
   return {
     access: healthReader ? (known ?? 'notAsked') : 'unavailable',
     platform: healthReader?.platform ?? null,
@@ -66,28 +67,28 @@ useAccount.subscribe((account, before) => {
 
 async function accessNow(reader: HealthReader): Promise<HealthAccess> {
   if (!(await reader.isAvailable())) return 'unavailable';
-  if (!remembered()) return 'notAsked';
+  if (!readStoredState()) return 'notAsked';
   return (await reader.isAllowed()) ? 'granted' : 'denied';
 }
 
 async function readStore(reader: HealthReader, stillOpen: () => boolean): Promise<void> {
   const access = await accessNow(reader);
   if (!stillOpen()) return;
-  const memory = remembered();
+  const memory = readStoredState();
   if (!memory) return useHealth.setState({ access });
-  if (access !== 'granted') return remember({ access });
-  await remember({ ...memory, access });
+  if (access !== 'granted') return writeStoredState({ access });
+  await writeStoredState({ ...memory, access });
 
   const { today } = useClock.getState();
   const span = spanToRead(today, reader.reachDays, memory.caughtUpOn);
   const days = readingsFromSamples(await reader.readSamples(sampleWindow(span)), span);
   if (!stillOpen()) return;
-  const edits = addReadings(useJournalStore.getState().journal.HealthDaily, days, reader.platform);
+  const edits = addReadings(useRecordStore.getState().records.HealthDaily, days, reader.platform);
   const saved = edits.length === 0 || (await saveEdits(edits));
   if (!stillOpen()) return;
   const hasHrv = days.some((day) => day.hrvMs);
   useHealth.setState({ found: hasHrv ? 'hrv' : days.length ? 'noHrv' : 'nothing' });
-  if (saved && hasHrv) await remember({ access, caughtUpOn: today });
+  if (saved && hasHrv) await writeStoredState({ access, caughtUpOn: today });
 }
 
 let reads = Promise.resolve();
@@ -117,7 +118,7 @@ export async function requestHealthAccess(): Promise<void> {
   try {
     if (await healthReader?.isAvailable()) {
       await healthReader?.prompt();
-      await remember({ access: (await healthReader?.isAllowed()) ? 'granted' : 'denied' });
+      await writeStoredState({ access: (await healthReader?.isAllowed()) ? 'granted' : 'denied' });
     }
     await refreshHealth();
   } catch (error) {
@@ -127,20 +128,20 @@ export async function requestHealthAccess(): Promise<void> {
 
 export async function openHealthSettings(): Promise<void> {
   // The athlete may allow more there, and its past days should then arrive too.
-  const memory = remembered();
-  if (memory) await remember({ access: memory.access });
+  const memory = readStoredState();
+  if (memory) await writeStoredState({ access: memory.access });
   await healthReader?.openSettings().catch(showFailure);
 }
 
 /** Runs that started within the days, one copy of each. Empty without access; rejects on failure. */
-export async function readWorkouts({ from, to }: DateSpan): Promise<StoreWorkout[]> {
+export async function readWorkouts({ from, to }: DateSpan): Promise<HealthWorkout[]> {
   if (!healthReader || (await accessNow(healthReader)) !== 'granted') return [];
   const window = { start: +localTime(from, 0), end: +localTime(plusDays(to, 1), 0) };
   const runs = distinctRuns(await healthReader.readRuns(window));
   return runs.filter(({ start }) => Date.parse(start) >= window.start);
 }
 
-export function followHealthStore(): () => void {
+export function startHealthReads(): () => void {
   const refresh = (): void => void refreshHealth();
   refresh();
   return stopAll([onForeground(refresh), useClock.subscribe(refresh)]);

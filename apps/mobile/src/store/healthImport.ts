@@ -1,14 +1,14 @@
 import type { HrvMethod } from '@rlt/records';
 
-import { sizeProblem, understandFile } from '@/domain/readings/csv/file';
-import type { FileAnswers, FileProblem, UnderstoodFile } from '@/domain/readings/csv/types';
+import { sizeProblem, parseReadingsFile } from '@/domain/readings/csv/file';
+import type { FileAnswers, FileProblem, ParsedFile } from '@/domain/readings/csv/types';
 import { planImport, type ImportPlan } from '@/domain/readings/edits';
 import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
 import { pickFile } from '@/services/files';
 
 import { useClock } from './clock';
-import { readHistory, saveWithUndo } from './journal';
+import { readHistory, saveWithUndo } from './records';
 
 /** A chosen file, with the answers given about it so far. */
 export interface ChosenFile {
@@ -19,7 +19,7 @@ export interface ChosenFile {
 
 export interface ImportPreview {
   name: string;
-  file: UnderstoodFile;
+  file: ParsedFile;
   plan: ImportPlan;
   /** For a file that does not say how its HRV was measured. */
   method?: HrvMethod;
@@ -32,7 +32,9 @@ function unreadable(error: unknown): ImportStep {
   return { problem: { kind: 'unreadable' } };
 }
 
-/** Compares with storage, not the journal, since a file can reach back further than that does. */
+/**
+ * Compares with storage, not the record set, since a file can reach back further than that does.
+ */
 export async function previewImport(draft: Omit<ImportPreview, 'plan'>): Promise<ImportStep> {
   const days = draft.file.days.map((day) => ({ ...day, hrvMethod: day.hrvMethod ?? draft.method }));
   const [first, last] = [days[0], days[days.length - 1]];
@@ -48,7 +50,7 @@ export async function previewImport(draft: Omit<ImportPreview, 'plan'>): Promise
 }
 
 export async function readChosenFile(chosen: ChosenFile): Promise<ImportStep> {
-  const outcome = understandFile(chosen.bytes, chosen.answers, useClock.getState().today);
+  const outcome = parseReadingsFile(chosen.bytes, chosen.answers, useClock.getState().today);
   return outcome.ok
     ? previewImport({ name: chosen.name, file: outcome.file })
     : { problem: outcome.problem, chosen };

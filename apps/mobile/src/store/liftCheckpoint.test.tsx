@@ -1,16 +1,16 @@
-import { drop } from '@/domain/journal/journal';
-import { standingsOf } from '@/domain/lifting/standings';
+import { deleteRecord } from '@/domain/records/recordSet';
+import { currentLoadsOf } from '@/domain/lifting/currentLoads';
 import { Lifter } from '@/domain/lifting/testing/lifter';
-import { openAt, pass, restart } from '@/screens/lift/testing/gym';
+import { openAt, advanceTime, restart } from '@/screens/lift/testing/liftSetup';
 
-import { saveEdits, useJournalStore } from './journal';
-import { followLiftCheckpoint, useLiftCheckpoint } from './liftCheckpoint';
+import { saveEdits, useRecordStore } from './records';
+import { startLiftCheckpoint, useLiftCheckpoint } from './liftCheckpoint';
 
 const TODAY = '2027-09-01';
 
 function squatKg() {
-  const { journal } = useJournalStore.getState();
-  return standingsOf(journal, TODAY, useLiftCheckpoint.getState().checkpoint)[0]?.kg;
+  const { records } = useRecordStore.getState();
+  return currentLoadsOf(records, TODAY, useLiftCheckpoint.getState().checkpoint)[0]?.kg;
 }
 
 it('folds old logs once, is ready at once after a restart, and follows a change to them', async () => {
@@ -18,21 +18,21 @@ it('folds old logs once, is ready at once after a restart, and follows a change 
   const athlete = new Lifter('5x5', { weeks: 1 });
   athlete.repeat(2);
   const last = athlete.lift();
-  await openAt(TODAY, athlete.journal);
-  expect(useJournalStore.getState().journal.SessionLog).toEqual([]);
+  await openAt(TODAY, athlete.records);
+  expect(useRecordStore.getState().records.SessionLog).toEqual([]);
 
-  let stop = followLiftCheckpoint();
+  let stop = startLiftCheckpoint();
   expect(useLiftCheckpoint.getState().ready).toBe(false);
-  await pass();
+  await advanceTime();
   expect([useLiftCheckpoint.getState().ready, squatKg()]).toEqual([true, 115]);
 
   stop();
   await restart();
-  stop = followLiftCheckpoint();
+  stop = startLiftCheckpoint();
   expect([useLiftCheckpoint.getState().ready, squatKg()]).toEqual([true, 115]);
 
-  await saveEdits([drop('SessionLog', last.id)]);
-  await pass();
+  await saveEdits([deleteRecord('SessionLog', last.id)]);
+  await advanceTime();
   expect(squatKg()).toBe(110);
   stop();
 });

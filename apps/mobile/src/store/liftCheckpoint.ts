@@ -6,12 +6,12 @@ import { plusDays } from '@/domain/time/civil';
 import { recordError } from '@/services/crash';
 
 import {
-  historyMark,
-  journalStart,
+  historyRevision,
+  firstLoadedDay,
   onHistoryChange,
   readHistory,
-  useJournalStore,
-} from './journal';
+  useRecordStore,
+} from './records';
 import { readLocal, writeLocal } from './local';
 
 interface CheckpointState {
@@ -32,21 +32,24 @@ const VERSION = 3;
 export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
 
 /** Changes when anything that the checkpoint was folded from does. */
-function markOf(before: string): string {
-  const maxes = useJournalStore
+function cacheKeyOf(before: string): string {
+  const maxes = useRecordStore
     .getState()
-    .journal.TrainingMax.filter(({ since = '' }) => since < before)
+    .records.TrainingMax.filter(({ since = '' }) => since < before)
     .map(({ id, kg, hold = '' }) => `${id.slice(0, 8)}${kg}${hold}`);
-  return [VERSION, before, historyMark('SessionLog', before), ...maxes.sort()].join('|');
+  return [VERSION, before, historyRevision('SessionLog', before), ...maxes.sort()].join('|');
 }
 
-/** Keeps the fold of the logs that are older than the journal. It reads them only when they change. */
-export function followLiftCheckpoint(): () => void {
+/**
+ * Keeps the fold of the logs that are older than the record set. It reads them only when they
+ * change.
+ */
+export function startLiftCheckpoint(): () => void {
   let wanted: string | undefined;
 
   async function refresh(): Promise<void> {
-    const before = journalStart();
-    const mark = markOf(before);
+    const before = firstLoadedDay();
+    const mark = cacheKeyOf(before);
     if (mark === wanted) return;
     wanted = mark;
     const cached = readLocal<Cached>(KEY);
@@ -60,8 +63,8 @@ export function followLiftCheckpoint(): () => void {
         readHistory('PlannedSession', span),
       ]);
       if (mark !== wanted) return;
-      const journal = { ...useJournalStore.getState().journal, PlannedSession };
-      const checkpoint = checkpointOf(journal, logs, before);
+      const records = { ...useRecordStore.getState().records, PlannedSession };
+      const checkpoint = checkpointOf(records, logs, before);
       useLiftCheckpoint.setState({ checkpoint, ready: true });
       await writeLocal(KEY, { mark, checkpoint } satisfies Cached);
     } catch (error) {
@@ -76,8 +79,8 @@ export function followLiftCheckpoint(): () => void {
   void refresh();
   const stopListening = stopAll([
     onHistoryChange(() => void refresh()),
-    useJournalStore.subscribe(({ journal }, previous) => {
-      if (journal.TrainingMax !== previous.journal.TrainingMax) void refresh();
+    useRecordStore.subscribe(({ records }, previous) => {
+      if (records.TrainingMax !== previous.records.TrainingMax) void refresh();
     }),
   ]);
   return () => {

@@ -2,31 +2,31 @@ import type { LiftLog } from '@rlt/records';
 import type { Tap } from '@rlt/watch';
 
 import type { DayContext } from '@/domain/day/types';
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 import {
   applyChange,
   applySet,
-  type Act,
+  type UserAction,
   type LiftOutcome,
   type SetReport,
 } from '@/domain/logging/applySet';
 import { finishLift, withSkipped } from '@/domain/logging/liftLog';
-import type { LogTarget } from '@/domain/logging/target';
+import type { LogTarget } from '@/domain/logging/logTarget';
 import { applyTap } from '@/domain/watch/applyTap';
 import { newId } from '@/services/device';
 
 import { dayContext } from './day';
-import { saveEdits, saveWithUndo } from './journal';
+import { saveEdits, saveWithUndo } from './records';
 import { endRestBegunBy, skipRest, startRest } from './restTimer';
 
 type Log = Saved<LiftLog>;
 type Rule = (context: DayContext) => LiftOutcome | undefined;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+let queue: Promise<unknown> = Promise.resolve();
 
 /** One at a time, so that each rule reads the log that the one before it stored. */
-function carryOut(rule: Rule, at: number, message?: string): Promise<boolean> {
-  const turn = lastTurn.then(async () => {
+function runInOrder(rule: Rule, at: number, message?: string): Promise<boolean> {
+  const turn = queue.then(async () => {
     const outcome = rule(dayContext());
     if (!outcome) return false;
     const { edits, restSec } = outcome;
@@ -35,11 +35,11 @@ function carryOut(rule: Rule, at: number, message?: string): Promise<boolean> {
     else if (restSec === 0) endRestBegunBy(at);
     return true;
   });
-  lastTurn = turn.catch(() => {});
+  queue = turn.catch(() => {});
   return turn;
 }
 
-const actNow = (): Act => ({ id: newId(), at: Date.now() });
+const newUserAction = (): UserAction => ({ id: newId(), at: Date.now() });
 
 /** Saves a change to a lift's log, and starts the log if there is none. A message offers Undo. */
 export function changeLift(
@@ -47,8 +47,8 @@ export function changeLift(
   change: (log: Log) => Log,
   message?: string,
 ): Promise<boolean> {
-  const act = actNow();
-  return carryOut((context) => applyChange(context, target, act, change), act.at, message);
+  const act = newUserAction();
+  return runInOrder((context) => applyChange(context, target, act, change), act.at, message);
 }
 
 /** Stores one planned set, and then starts the rest. */
@@ -57,12 +57,12 @@ export function logTypedSet(
   index: number,
   { reps, kg, rpe }: Pick<SetReport, 'reps' | 'kg' | 'rpe'>,
 ): Promise<boolean> {
-  const report = { ...actNow(), index, reps, kg, rpe };
-  return carryOut((context) => applySet(context, target, report), report.at);
+  const report = { ...newUserAction(), index, reps, kg, rpe };
+  return runInOrder((context) => applySet(context, target, report), report.at);
 }
 
 export const saveTap = (tap: Tap): Promise<boolean> =>
-  carryOut((context) => applyTap(context, tap), tap.at);
+  runInOrder((context) => applyTap(context, tap), tap.at);
 
 export const skipSet = (target: LogTarget, index: number): Promise<boolean> =>
   changeLift(target, (log) => withSkipped(log, index));

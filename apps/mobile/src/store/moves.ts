@@ -1,27 +1,27 @@
 import type { CivilDate } from '@rlt/records';
 
 import { daySessionOf } from '@/domain/day/day';
-import { invertEdits, type Edit } from '@/domain/journal/journal';
+import { invertEdits, type Edit } from '@/domain/records/recordSet';
 import { proposeMove, type AllowedMove } from '@/domain/schedule/moves';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/phrases/dates';
 import { sessionName } from '@/i18n/phrases/day';
-import { adviceText } from '@/i18n/phrases/moves';
+import { moveAdviceText } from '@/i18n/phrases/moves';
 
 import { dayContext } from './day';
-import { saveEdits, saveWithUndo } from './journal';
+import { saveEdits, saveWithUndo } from './records';
 import { hideToast, showToast } from './toast';
 
-/** A move that needs a word from the athlete: it is saved with a lift relocated, or not saved yet. */
-export interface MoveQuestion {
+/** A move that the athlete must confirm: it is saved with a lift relocated, or not saved yet. */
+export interface MovePrompt {
   move: AllowedMove;
   /** Empty while nothing is saved. */
   undo: Edit[];
 }
 
 function propose(sessionId: string, to: CivilDate): AllowedMove | null {
-  const { journal, today } = dayContext();
-  const outcome = proposeMove(journal, today, sessionId, to);
+  const { records, today } = dayContext();
+  const outcome = proposeMove(records, today, sessionId, to);
   if (outcome.verdict !== 'refused') return outcome;
   if (outcome.reason !== 'sameDay') showToast({ message: t(`calendar.refused.${outcome.reason}`) });
   return null;
@@ -33,12 +33,12 @@ async function saveAsAsked(move: AllowedMove): Promise<void> {
     session: session ? sessionName(session) : '',
     date: dateText(move.to, 'long'),
   });
-  const advice = move.verdict === 'clear' ? adviceText(move) : '';
+  const advice = move.verdict === 'clear' ? moveAdviceText(move) : '';
   await saveWithUndo(move.askedEdits, `${moved} ${advice}`.trim());
 }
 
 /** Checks a move against the conflict rule, and saves it unless the athlete must be asked first. */
-export async function requestMove(sessionId: string, to: CivilDate): Promise<MoveQuestion | null> {
+export async function requestMove(sessionId: string, to: CivilDate): Promise<MovePrompt | null> {
   const move = propose(sessionId, to);
   if (!move) return null;
   if (move.verdict === 'clear') {
@@ -48,16 +48,16 @@ export async function requestMove(sessionId: string, to: CivilDate): Promise<Mov
   // An earlier move's Undo would no longer mean what it says.
   hideToast();
   if (move.verdict === 'conflict') return { move, undo: [] };
-  const undo = invertEdits(dayContext().journal, move.edits);
+  const undo = invertEdits(dayContext().records, move.edits);
   return (await saveEdits(move.edits)) ? { move, undo } : null;
 }
 
-export async function undoMove({ undo }: MoveQuestion): Promise<void> {
+export async function undoMove({ undo }: MovePrompt): Promise<void> {
   if (await saveEdits(undo)) showToast({ message: t('calendar.move.undone') });
 }
 
 /** Puts the session on the day that was asked for, conflict and all. */
-export async function keepAskedDay({ move, undo }: MoveQuestion): Promise<void> {
+export async function moveDespiteConflict({ move, undo }: MovePrompt): Promise<void> {
   if (!(await saveEdits(undo))) return;
   // The calendar may have changed while the question was open.
   const again = propose(move.session.id, move.to);

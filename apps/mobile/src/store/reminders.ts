@@ -41,7 +41,7 @@ function show(permission: PushPermission): void {
   });
 }
 
-/** Turning one on asks for permission if need be. Gives whether the reminder is now on. */
+/** Turning one on asks for permission if need be. Returns whether the reminder is now on. */
 export async function setReminder(kind: ReminderKind, on: boolean): Promise<boolean> {
   await writeLocal(CHOICES_KEY, { ...choices(), [kind]: on });
   if (kind === 'restAlert' && !on) await push.cancel(REST_ALERT_ID);
@@ -75,7 +75,7 @@ export const openNotificationSettings = opener(systemPages.notifications);
 export const openExactAlarmSettings = opener(systemPages.exactAlarms);
 
 /** Reads the permission again on each return, since it is changed in the system's settings. */
-export function followNotificationPermission(): () => void {
+export function startPermissionChecks(): () => void {
   const refresh = (): void => void push.permission().then(show);
   void push.register();
   refresh();

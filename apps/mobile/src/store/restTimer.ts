@@ -25,26 +25,26 @@ export const useRestTimer = create<RestState>(() => IDLE);
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function runOut(): void {
+function finishRest(): void {
   useRestTimer.setState({ ...IDLE, over: true });
   void writeLocal(KEY, undefined);
   // Android may deliver it minutes late, in the middle of the next set.
   if (isForeground()) scheduleRestAlert(null).catch(recordError);
 }
 
-function watchClock(): void {
+function scheduleRestEnd(): void {
   clearTimeout(timer);
   const { endsAt } = useRestTimer.getState();
   if (endsAt === null) return;
-  if (endsAt <= Date.now()) return runOut();
+  if (endsAt <= Date.now()) return finishRest();
   timer = setTimeout(() => {
     if (isForeground() || Date.now() - endsAt < ON_TIME_MS) soundRestOver().catch(recordError);
-    runOut();
+    finishRest();
   }, endsAt - Date.now());
 }
 
 /** Makes the rest outlast the app: it is stored, and the system is given its alert. */
-function keepRest(): Promise<void> {
+function persistRest(): Promise<void> {
   const rest = useRestTimer.getState();
   void writeLocal(KEY, rest.endsAt === null ? undefined : rest);
   return scheduleRestAlert(rest.endsAt);
@@ -52,8 +52,8 @@ function keepRest(): Promise<void> {
 
 function setRest(rest: RestState): void {
   useRestTimer.setState(rest);
-  keepRest().catch(recordError);
-  watchClock();
+  persistRest().catch(recordError);
+  scheduleRestEnd();
 }
 
 export function skipRest(): void {
@@ -74,7 +74,7 @@ export function startRest(totalSec: number, from: number): void {
 }
 
 /** Gives the rest that is under way another length. */
-export function resizeRest(seconds: number): void {
+export function setRestLength(seconds: number): void {
   const { endsAt, totalSec } = useRestTimer.getState();
   if (endsAt === null) return;
   const length = allowedRestSec(seconds);
@@ -83,11 +83,11 @@ export function resizeRest(seconds: number): void {
 }
 
 /** Picks up a rest that a restart or the background interrupted. */
-export function followRestTimer(): () => void {
+export function resumeRestTimer(): () => void {
   const saved = readLocal<RestState>(KEY);
   useRestTimer.setState(saved?.endsAt && saved.endsAt > Date.now() ? saved : IDLE);
-  watchClock();
-  const stopListening = onForeground(watchClock);
+  scheduleRestEnd();
+  const stopListening = onForeground(scheduleRestEnd);
   return () => {
     stopListening();
     clearTimeout(timer);

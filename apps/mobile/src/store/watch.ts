@@ -2,13 +2,13 @@ import { readTaps, WATCH_FORMAT, type Briefing } from '@rlt/watch';
 
 import { civilDateOf, localTime, plusDays } from '@/domain/time/civil';
 import { liftForWatch } from '@/domain/watch/watchLift';
-import { shownLift } from '@/i18n/phrases/watch';
+import { toShownLift } from '@/i18n/phrases/watch';
 import { recordError } from '@/services/crash';
 import { watchLink } from '@/services/watch';
 
 import { useAccount } from './account';
 import { useClock } from './clock';
-import { publishOnChange } from './companionsFeed';
+import { publishOnChange } from './publishOnChange';
 import { dayContext } from './day';
 import { entitledUntil } from './entitledUntil';
 import { useRestTimer } from './restTimer';
@@ -19,9 +19,9 @@ type Content = Omit<Briefing, 'v' | 'type' | 'sentAt'>;
 
 const DELAY_MS = 100;
 
-let following = false;
+let isUpdating = false;
 /** A message that came while the account was still opening, as one that wakes the app does. */
-let early: unknown;
+let earlyMessage: unknown;
 let answering = Promise.resolve();
 let last = { text: '', sentAt: 0 };
 let stored: string[] = [];
@@ -36,12 +36,12 @@ function send(content: Content, evenIfSame: boolean): void {
   watchLink.send(JSON.stringify(briefing));
 }
 
-function brief(evenIfSame = false): void {
+function sendBriefing(evenIfSame = false): void {
   const { stage, userId } = useAccount.getState();
   const erase = deletedAccount;
   if (stage === 'signedOut')
     send({ entitledUntil: 0, validUntil: 0, stored: [], erase }, evenIfSame);
-  if (stage !== 'open' || !userId || !following) return;
+  if (stage !== 'open' || !userId || !isUpdating) return;
 
   const context = dayContext();
   const lift = liftForWatch(context, Date.now());
@@ -53,7 +53,7 @@ function brief(evenIfSame = false): void {
       account: userId,
       entitledUntil: entitledUntil(),
       validUntil: localTime(plusDays(context.today, 1), 0).getTime(),
-      lift: lift && shownLift(lift, context.journal, useTypedLoad.getState().typed),
+      lift: lift && toShownLift(lift, context.records, useTypedLoad.getState().typed),
       restEndsAt,
       stored,
       erase,
@@ -67,33 +67,36 @@ async function answer(message: unknown): Promise<void> {
   // The watch can wake an app whose midnight timer slept.
   useClock.setState({ today: civilDateOf(new Date()) });
   const reading = readTaps(message);
-  if (!following) early = message;
+  if (!isUpdating) earlyMessage = message;
   else if (reading.ok && reading.content.length > 0) stored = await storeTaps(reading.content);
-  brief(true);
+  sendBriefing(true);
 }
 
-function hear(message: unknown): void {
+function receiveMessage(message: unknown): void {
   answering = answering.then(() => answer(message)).catch(recordError);
 }
 
 /** For the life of the app, so that a watch is answered also when nobody is signed in. */
-export const listenToWatch = (): (() => void) => watchLink.listen(hear);
+export const listenToWatch = (): (() => void) => watchLink.listen(receiveMessage);
 
 export function clearWatch(deleted?: string): void {
   deletedAccount = deleted ?? deletedAccount;
-  early = undefined;
+  earlyMessage = undefined;
   stored = [];
   useTypedLoad.setState({ typed: undefined });
-  brief();
+  sendBriefing();
 }
 
-export function followWatch(): () => void {
-  following = true;
-  if (early !== undefined) hear(early);
-  early = undefined;
-  const stop = publishOnChange(brief, DELAY_MS, [useRestTimer.subscribe, useTypedLoad.subscribe]);
+export function startWatchUpdates(): () => void {
+  isUpdating = true;
+  if (earlyMessage !== undefined) receiveMessage(earlyMessage);
+  earlyMessage = undefined;
+  const stop = publishOnChange(sendBriefing, DELAY_MS, [
+    useRestTimer.subscribe,
+    useTypedLoad.subscribe,
+  ]);
   return () => {
-    following = false;
+    isUpdating = false;
     stop();
   };
 }

@@ -2,11 +2,11 @@ import { deviceStorage } from '@/data/storage/deviceStorage';
 import { parseStored } from '@/data/storage/keyValue';
 import { METRIC, unitsOf } from '@/domain/units/units';
 import type { WidgetEntry } from '@/domain/widgets/content';
-import { glancesOf, SIGNED_OUT } from '@/domain/widgets/glances';
+import { daySnapshotsOf, SIGNED_OUT } from '@/domain/widgets/snapshots';
 import { widgetTimeline } from '@/i18n/phrases/widgets';
 import { homeWidgets } from '@/services/widgets';
 
-import { publishOnChange } from './companionsFeed';
+import { publishOnChange } from './publishOnChange';
 import { dayContext } from './day';
 import { entitledUntil } from './entitledUntil';
 
@@ -36,11 +36,11 @@ export function answerWidgetRequests(): void {
   });
 }
 
-export function followWidgets(): () => void {
+export function startWidgetUpdates(): () => void {
   if (!homeWidgets) return () => {};
   return publishOnChange(() => {
     const context = dayContext();
-    const units = unitsOf(context.journal.User[0]);
-    return show(widgetTimeline(glancesOf(context, entitledUntil()), units));
+    const units = unitsOf(context.records.User[0]);
+    return show(widgetTimeline(daySnapshotsOf(context, entitledUntil()), units));
   }, DELAY_MS);
 }

@@ -43,17 +43,17 @@ describe('a 401', () => {
     server.faults().failWith = 401;
     await syncUntilSignedOut(phone);
     expect(paths).toEqual(['/sync/pull', '/auth/refresh']);
-    expect(phone.device.state.departure).toEqual({ reason: 'refused', email: credentials.email });
+    expect(phone.device.state.lastSignOut).toEqual({ reason: 'refused', email: credentials.email });
     expect(phone.keychain).toBeNull();
     server.faults().failWith = null;
 
-    await (await phone.launch()).enter('signup', newCredentials());
+    await (await phone.launch()).signInOrUp('signup', newCredentials());
     expect(await phone.account.replica.history('SessionLog')).toEqual([]);
     expect(await server.direct(phone).records()).toEqual([]);
     await phone.device.signOut();
 
     paths.length = 0;
-    await phone.enter('signin', credentials);
+    await phone.signInOrUp('signin', credentials);
     await phone.sync();
     expect(paths.filter((path) => path === '/sync/push')).toHaveLength(1);
     expect(await server.direct(phone).records()).toMatchObject([{ id: run.id, data: run.data }]);
@@ -67,8 +67,8 @@ describe('a 401', () => {
     await syncUntilSignedOut(phone);
     server.faults().failWith = null;
     watched(phone, (path) => (path.startsWith('/sync') ? OFFLINE('', {}) : undefined));
-    await phone.enter('signin', credentials);
-    expect(phone.account.replica.journal.SessionLog).toHaveLength(1);
+    await phone.signInOrUp('signin', credentials);
+    expect(phone.account.replica.records.SessionLog).toHaveLength(1);
   });
 
   it('is mended by one refresh when the access token has expired', async () => {
@@ -110,7 +110,7 @@ describe('signing out', () => {
     await Promise.all([phone.account.save([runEdit(8)]), phone.device.signOut()]);
     expect((await phone.launch()).device.state.account).toBeUndefined();
     phone.network = server.online;
-    await phone.enter('signin', credentials);
+    await phone.signInOrUp('signin', credentials);
     expect(await server.direct(phone).records()).toHaveLength(1);
   });
 
@@ -135,9 +135,9 @@ describe('deleting the account', () => {
       expect([...each.disk.values()].join()).not.toContain(credentials.email);
       expect(each.keychain).toBeNull();
     }
-    expect(second.device.state.departure?.reason).toBe('accountGone');
-    expect(await second.enter('signin', credentials).catch(failureOf)).toBe('refused');
-    await second.enter('signup', credentials);
+    expect(second.device.state.lastSignOut?.reason).toBe('accountGone');
+    expect(await second.signInOrUp('signin', credentials).catch(failureOf)).toBe('refused');
+    await second.signInOrUp('signup', credentials);
     expect(await server.direct(second).records()).toEqual([]);
   });
 
@@ -160,7 +160,7 @@ describe('deleting the account', () => {
     await logOffline(second);
     await second.device.signOut();
     await phone.device.deleteAccount();
-    await second.enter('signup', credentials);
+    await second.signInOrUp('signup', credentials);
     expect(accountKeys(second).join()).not.toContain(userId);
     expect(await server.direct(second).records()).toEqual([]);
   });
@@ -170,7 +170,7 @@ describe('deleting the account', () => {
     await phone.account.save([runEdit(8)]);
     phone.network = OFFLINE;
     expect(await phone.device.deleteAccount().catch(failureOf)).toBe('unreachable');
-    expect((await phone.launch()).account.replica.journal.SessionLog).toHaveLength(1);
+    expect((await phone.launch()).account.replica.records.SessionLog).toHaveLength(1);
   });
 
   it.each([0, 1, 2, 3])('finishes the wipe after a kill at write %i', async (writes) => {

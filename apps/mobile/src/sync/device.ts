@@ -1,42 +1,45 @@
 import type { Credentials } from '@rlt/records';
 
-import { NewerFormatError } from '@/data/storage/head';
+import { NewerFormatError } from '@/data/storage/manifest';
 import {
-  discardKept,
+  wipeKeptAccounts,
   finishWiping,
-  readRoster,
-  writeRoster,
+  readKnownAccounts,
+  writeKnownAccounts,
   type Identity,
-} from '@/data/storage/roster';
+} from '@/data/storage/knownAccounts';
 import { accountApi, type VaultLock } from '@/services/api/accountApi';
-import { requestTokens, revokeTokens, storedTokens, type EntryKind } from '@/services/api/signIns';
+import { requestTokens, revokeTokens, storedTokens, type SignInKind } from '@/services/api/signIns';
 
-import { deletedAmongKept, inheritLostAccounts } from './kept';
-import { endingOf, OpenAccount, type Ending } from './openAccount';
+import { findDeletedAccounts, mergeLostAccounts } from './keptAccounts';
+import { forcedSignOutReason, OpenAccount, type ForcedSignOutReason } from './openAccount';
 import type { DevicePorts } from './ports';
 
-/** Why Welcome is showing, when the athlete did not simply sign out. */
-export type Departure = Ending | 'deleted' | 'storageFailed' | 'newerFormat';
+/** Why the app signed the athlete out; absent when they signed out themselves. */
+export type SignOutReason = ForcedSignOutReason | 'deleted' | 'storageFailed' | 'newerFormat';
 
-export const isDeletion = (reason: Departure | undefined): boolean =>
+export const isDeletion = (reason: SignOutReason | undefined): boolean =>
   reason === 'deleted' || reason === 'accountGone';
 
 export interface DeviceState {
   started: boolean;
   account: OpenAccount | undefined;
   /** `email` is that of a sign-in that the server ended. */
-  departure?: { reason: Departure; email?: string };
+  lastSignOut?: { reason: SignOutReason; email?: string };
 }
 
-/** Who is signed in on this device. Each change of that is done alone, even across browser tabs. */
+/**
+ * Who is signed in on this device. Sign-in and sign-out run under a lock, shared across browser
+ * tabs.
+ */
 export class Device {
   state: DeviceState = { started: false, account: undefined };
   private readonly listeners = new Set<() => void>();
-  private readonly alone: VaultLock = (work) => this.ports.storage.exclusive('roster', work);
+  private readonly withLock: VaultLock = (work) => this.ports.storage.exclusive('roster', work);
 
   constructor(private readonly ports: DevicePorts) {}
 
-  /** Calls back after any change to the account, its journal or its sync. */
+  /** Calls back after any change to the account, its record set or its sync. */
   subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -46,46 +49,47 @@ export class Device {
   async resume(): Promise<void> {
     const { storage, vault, report } = this.ports;
     try {
-      await this.alone(async () => {
-        const roster = await readRoster(storage);
-        const { account, started, departure } = this.state;
-        if (account && account.identity.userId === roster.signedIn?.userId) {
+      await this.withLock(async () => {
+        const accounts = await readKnownAccounts(storage);
+        const { account, started, lastSignOut } = this.state;
+        if (account && account.identity.userId === accounts.signedIn?.userId) {
           return account.replica.catchUp().catch(report);
         }
         if (account) this.show({ account: undefined });
-        await finishWiping(storage, roster).catch(report);
-        if (roster.signedIn) return this.open(roster.signedIn, roster.kept, false);
+        await finishWiping(storage, accounts).catch(report);
+        if (accounts.signedIn) return this.open(accounts.signedIn, accounts.kept, false);
         // The keychain outlives an uninstall on iOS.
         if (!started) await vault.clear().catch(report);
-        this.show({ account: undefined, departure: account ? undefined : departure });
+        this.show({ account: undefined, lastSignOut: account ? undefined : lastSignOut });
       });
     } catch (error) {
       report(error);
       const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageFailed';
-      if (!this.state.account) this.show({ account: undefined, departure: { reason } });
+      if (!this.state.account) this.show({ account: undefined, lastSignOut: { reason } });
     }
   }
 
-  async enter(kind: EntryKind, credentials: Credentials): Promise<void> {
+  async signInOrUp(kind: SignInKind, credentials: Credentials): Promise<void> {
     const { storage, vault } = this.ports;
     const email = credentials.email.trim().toLowerCase();
     // First, or the records of a deleted account would be taken for those of a lost one.
     await this.forgetDeleted(email);
     const tokens = await requestTokens(this.ports, kind, credentials);
     const identity = { userId: tokens.userId, email, signInId: tokens.signInId };
-    await this.alone(async () => {
-      const { kept, signedIn } = await finishWiping(storage, await readRoster(storage));
+    await this.withLock(async () => {
+      const { kept, signedIn } = await finishWiping(storage, await readKnownAccounts(storage));
       const others = [...kept, signedIn ?? identity].filter((it) => it.userId !== identity.userId);
       await vault.write(JSON.stringify(tokens));
-      await writeRoster(storage, { signedIn: identity, kept: others, wiping: [] });
+      await writeKnownAccounts(storage, { signedIn: identity, kept: others, wiping: [] });
       await this.open(identity, others, kind === 'signup');
     });
   }
 
   /** Wipes what was kept for signed-out accounts that the server says have been deleted. */
   async forgetDeleted(email?: string): Promise<void> {
-    const deleted = await deletedAmongKept(this.ports, email);
-    if (deleted.length > 0) await this.alone(() => discardKept(this.ports.storage, deleted));
+    const deleted = await findDeletedAccounts(this.ports, email);
+    if (deleted.length > 0)
+      await this.withLock(() => wipeKeptAccounts(this.ports.storage, deleted));
   }
 
   /** Needs no connection. */
@@ -100,10 +104,10 @@ export class Device {
     try {
       await account.api.deleteAccount();
     } catch (error) {
-      const ending = endingOf(error);
-      if (ending === 'refused') await this.leave(account, ending);
+      const reason = forcedSignOutReason(error);
+      if (reason === 'refused') await this.leave(account, reason);
       // Already gone means that the reply to an earlier try was lost.
-      if (ending !== 'accountGone') throw error;
+      if (reason !== 'accountGone') throw error;
     }
     await this.leave(account, 'deleted');
   }
@@ -111,32 +115,32 @@ export class Device {
   private async open(identity: Identity, kept: Identity[], brandNew: boolean): Promise<void> {
     const { ports } = this;
     const api = accountApi(ports, identity.userId, {
-      vault: this.alone,
+      vault: this.withLock,
       refresh: (work) => ports.storage.exclusive('refresh', work),
     });
     const account: OpenAccount = new OpenAccount(identity, api, ports, {
-      onChange: () => this.tell(),
-      onEnded: (ending) => void this.leave(account, ending).catch(ports.report),
+      onChange: () => this.notify(),
+      onForcedSignOut: (reason) => void this.leave(account, reason).catch(ports.report),
     });
     await account.load(brandNew);
-    await inheritLostAccounts(ports, account, kept).catch(ports.report);
+    await mergeLostAccounts(ports, account, kept).catch(ports.report);
     this.show({ account });
     void account.loop.now();
   }
 
   /** The account's records stay on the device only while some of them may exist nowhere else. */
-  private leave(account: OpenAccount, reason?: Departure): Promise<void> {
+  private leave(account: OpenAccount, reason?: SignOutReason): Promise<void> {
     const { storage, vault, report } = this.ports;
     const { identity } = account;
-    return this.alone(async () => {
+    return this.withLock(async () => {
       if (this.state.account !== account) return;
-      const roster = await readRoster(storage);
+      const accounts = await readKnownAccounts(storage);
       // Another tab has already signed this account out.
-      if (roster.signedIn?.userId !== identity.userId) return this.show({ account: undefined });
+      if (accounts.signedIn?.userId !== identity.userId) return this.show({ account: undefined });
 
       // Closed first, so that no save can slip in between the count and the wipe.
       const email = reason === 'refused' ? identity.email : undefined;
-      this.show({ account: undefined, departure: reason && { reason, email } });
+      this.show({ account: undefined, lastSignOut: reason && { reason, email } });
       const counted = await account.replica.catchUp().then(
         () => true,
         () => false,
@@ -146,11 +150,11 @@ export class Device {
       const keep = !isDeletion(reason) && (reason === 'refused' || unsent > 0 || !counted);
       const next = {
         signedIn: null,
-        kept: keep ? [...roster.kept, identity] : roster.kept,
-        wiping: keep ? roster.wiping : [...roster.wiping, identity.userId],
+        kept: keep ? [...accounts.kept, identity] : accounts.kept,
+        wiping: keep ? accounts.wiping : [...accounts.wiping, identity.userId],
       };
       // On a full disk this fails, and the wipe below makes room to write it again.
-      await writeRoster(storage, next).catch(report);
+      await writeKnownAccounts(storage, next).catch(report);
 
       const tokens = await storedTokens(vault, identity.userId).catch(report);
       await vault.clear().catch(report);
@@ -162,10 +166,10 @@ export class Device {
   private show(state: Omit<DeviceState, 'started'>): void {
     if (this.state.account !== state.account) this.state.account?.loop.stop();
     this.state = { started: true, ...state };
-    this.tell();
+    this.notify();
   }
 
-  private tell(): void {
+  private notify(): void {
     for (const listener of this.listeners) {
       try {
         listener();

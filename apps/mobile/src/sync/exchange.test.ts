@@ -1,6 +1,6 @@
 import { pullReply, type RunLog } from '@rlt/records';
 
-import { drop, type Edit } from '@/domain/journal/journal';
+import { deleteRecord, type Edit } from '@/domain/records/recordSet';
 import { failureOf } from '@/services/api/request';
 
 import { PAGE_POSITIONS } from '../../../api/src/modules/sync/pull';
@@ -143,10 +143,10 @@ describe('two phones', () => {
     const { phone, other, syncBoth } = await twoPhonesWith(run);
     await phone.account.save([runEdit(9, daysFromNow(-700), run.id)]);
     await syncBoth();
-    expect(other.account.replica.journal.SessionLog).toEqual([]);
+    expect(other.account.replica.records.SessionLog).toEqual([]);
     expect(await distances(await other.launch())).toEqual([9]);
 
-    await phone.account.save([drop('SessionLog', run.id)]);
+    await phone.account.save([deleteRecord('SessionLog', run.id)]);
     await syncBoth();
     expect(await distances(other)).toEqual([]);
   });
@@ -161,12 +161,13 @@ describe('two phones', () => {
     expect(phone.account.progress.rejected).toBe(0);
   });
 
-  it('let an edit from a slow clock beat later mirrors', async () => {
+  it('let an edit from a slow clock beat later derived records', async () => {
     const run = runEdit(8);
     const { phone, other, syncBoth } = await twoPhonesWith(run);
     other.clockErrorMs = -DAY_MS;
     await other.account.save([runEdit(9, daysFromNow(0), run.id)]);
-    for (let mirror = 0; mirror < 5; mirror++) await phone.account.save([run], true);
+    for (let derivedRecord = 0; derivedRecord < 5; derivedRecord++)
+      await phone.account.save([run], true);
     await syncBoth();
     expect([await distances(phone), await distances(other)]).toEqual([[9], [9]]);
   });
@@ -206,12 +207,12 @@ describe('two phones', () => {
       return reply;
     });
     await phone.sync();
-    expect(phone.account.replica.journal.SessionLog).not.toEqual([]);
-    expect(phone.account.replica.journal.Enrollment).toEqual([]);
+    expect(phone.account.replica.records.SessionLog).not.toEqual([]);
+    expect(phone.account.replica.records.Enrollment).toEqual([]);
 
     phone.network = server.online;
     await (await phone.launch()).sync();
-    const { Enrollment, PlannedSession } = phone.account.replica.journal;
+    const { Enrollment, PlannedSession } = phone.account.replica.records;
     expect([Enrollment.length, PlannedSession.length]).toEqual([1, 1]);
   });
 
@@ -237,13 +238,13 @@ it('resumes a restore that was cut off, and opens only at its end', async () => 
     }),
   );
   const { network } = fresh;
-  await fresh.enter('signin', credentials);
+  await fresh.signInOrUp('signin', credentials);
   expect(fresh.account.progress).toMatchObject({ state: 'waiting', pulled: PAGE_POSITIONS });
-  expect((await fresh.launch()).account.replica.store.head.restored).toBe(false);
+  expect((await fresh.launch()).account.replica.store.manifest.restored).toBe(false);
 
   fresh.network = network;
   await fresh.sync();
-  expect(fresh.account.replica.store.head.restored).toBe(true);
+  expect(fresh.account.replica.store.manifest.restored).toBe(true);
   expect(pageSizes.filter(Boolean)).toEqual([PAGE_POSITIONS, 100]);
   expect(await distances(fresh)).toHaveLength(days);
 });

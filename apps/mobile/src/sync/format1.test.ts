@@ -47,9 +47,9 @@ it('opens a phone’s state of format 1 whole', async () => {
   for (const [type, count] of Object.entries(COUNTS)) {
     expect([type, (await replica.history(type as 'User')).length]).toEqual([type, count]);
   }
-  expect(replica.store.head.restored).toBe(true);
-  expect(replica.journal.User).toMatchObject([{ weightKg: 75 }]);
-  expect(replica.journal.SessionLog).toContainEqual(
+  expect(replica.store.manifest.restored).toBe(true);
+  expect(replica.records.User).toMatchObject([{ weightKg: 75 }]);
+  expect(replica.records.SessionLog).toContainEqual(
     expect.objectContaining({ date: '2026-12-07', run: expect.objectContaining({ km: 12.5 }) }),
   );
   expect(local.get('example')).toEqual({ kept: true });

@@ -56,7 +56,7 @@ it('never drops a deletion', async () => {
     return init.signal.aborted ? Promise.reject(new Error()) : server.online(url, init);
   };
   await phone.device.deleteAccount();
-  expect(phone.device.state.departure.reason).toBe('deleted');
+  expect(phone.device.state.lastSignOut.reason).toBe('deleted');
 });
 
 it('gives a reply that has begun to arrive longer each time, as a slow link needs', async () => {

@@ -1,13 +1,20 @@
 import type { Change } from '@rlt/records';
 
-import type { Head } from '@/data/storage/head';
+import type { Manifest } from '@/data/storage/manifest';
 import { isPlainObject } from '@/data/storage/keyValue';
 import type { Entry } from '@/data/storage/shard';
 
 /** Less than this is the network's delay, not the clock's error, and is not worth a write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
-export const entryOf = ({ id, updatedAt, deviceId, deleted, data, holds }: Change): Entry => ({
+export const entryFromChange = ({
+  id,
+  updatedAt,
+  deviceId,
+  deleted,
+  data,
+  holds,
+}: Change): Entry => ({
   id,
   updatedAt,
   deviceId,
@@ -16,7 +23,13 @@ export const entryOf = ({ id, updatedAt, deviceId, deleted, data, holds }: Chang
 });
 
 /** The clock offset to keep, given a reply that has just arrived. */
-export function clockCorrection(head: Head, serverTime: string | undefined, now: number): number {
-  const offset = serverTime ? Date.parse(serverTime) - now : head.clockOffsetMs;
-  return Math.abs(offset - head.clockOffsetMs) < CLOCK_TOLERANCE_MS ? head.clockOffsetMs : offset;
+export function clockCorrection(
+  manifest: Manifest,
+  serverTime: string | undefined,
+  now: number,
+): number {
+  const offset = serverTime ? Date.parse(serverTime) - now : manifest.clockOffsetMs;
+  return Math.abs(offset - manifest.clockOffsetMs) < CLOCK_TOLERANCE_MS
+    ? manifest.clockOffsetMs
+    : offset;
 }

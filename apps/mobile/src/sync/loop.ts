@@ -22,7 +22,7 @@ export class SyncLoop {
     private readonly round: () => Promise<boolean>,
   ) {}
 
-  /** Gives the outcome of a round that starts after this call. Rounds never overlap. */
+  /** Returns the outcome of a round that starts after this call. Rounds never overlap. */
   now(): Promise<boolean> {
     if (this.stopped) return Promise.resolve(false);
     if (this.running) {

@@ -1,4 +1,4 @@
-import { put } from '@/domain/journal/journal';
+import { putRecord } from '@/domain/records/recordSet';
 import { failureOf } from '@/services/api/request';
 
 import { daysFromNow, planEdits, runEdit } from './testing/edits';
@@ -14,7 +14,7 @@ async function loseServer(phone: TestPhone): Promise<void> {
   phone.network = restored.online;
   expect(await phone.sync()).toBe(false);
   await settle();
-  expect(phone.device.state.departure?.reason).toBe('refused');
+  expect(phone.device.state.lastSignOut?.reason).toBe('refused');
 }
 
 async function syncedAccount() {
@@ -24,7 +24,7 @@ async function syncedAccount() {
   const createdAt = new Date().toISOString();
   const run = runEdit(8, daysFromNow(-400));
   await account.phone.account.save([
-    put('User', { id, email, ...body, units: 'metric', createdAt }),
+    putRecord('User', { id, email, ...body, units: 'metric', createdAt }),
     run,
     ...planEdits([daysFromNow(0)]),
   ]);
@@ -36,13 +36,13 @@ it('gives an account that the server lost to the next one with that email, and t
   const { phone, credentials, lostId } = await syncedAccount();
   await loseServer(phone);
   await phone.device.forgetDeleted();
-  await phone.enter('signup', newCredentials());
+  await phone.signInOrUp('signup', newCredentials());
   expect(await restored.direct(phone).records()).toEqual([]);
   await phone.device.signOut();
 
-  expect(await phone.enter('signin', credentials).catch(failureOf)).toBe('refused');
-  await phone.enter('signup', credentials);
-  expect(phone.account.replica.journal.User).toMatchObject([{ id: phone.account.identity.userId }]);
+  expect(await phone.signInOrUp('signin', credentials).catch(failureOf)).toBe('refused');
+  await phone.signInOrUp('signup', credentials);
+  expect(phone.account.replica.records.User).toMatchObject([{ id: phone.account.identity.userId }]);
   expect(await restored.direct(phone).records()).toHaveLength(4);
   expect([...phone.disk].join()).not.toContain(lostId);
 });
@@ -53,13 +53,13 @@ it('keeps the newer version when two phones bring their copies', async () => {
   await phone.account.save([runEdit(9, daysFromNow(0), run.id)]);
   await second.account.save([runEdit(5)]);
   await Promise.all([phone, second].map(loseServer));
-  await phone.enter('signup', credentials);
-  await second.enter('signin', credentials);
+  await phone.signInOrUp('signup', credentials);
+  await second.signInOrUp('signin', credentials);
   await phone.sync();
   for (const { account } of [phone, second]) {
     const logs = await account.replica.history('SessionLog');
     expect(logs.map((log) => log.kind === 'run' && log.run.km).sort()).toEqual([5, 9]);
-    expect(account.replica.journal.User).toHaveLength(1);
+    expect(account.replica.records.User).toHaveLength(1);
   }
 });
 
@@ -67,7 +67,7 @@ it.each([2, 5, 9, 14, 19, 23, 24, 25])('loses nothing to a kill at write %i', as
   const { phone, credentials } = await syncedAccount();
   await loseServer(phone);
   phone.writesUntilKill = writes;
-  await Promise.race([phone.device.enter('signup', credentials), phone.killed]);
+  await Promise.race([phone.device.signInOrUp('signup', credentials), phone.killed]);
   expect(phone.alive).toBe(false);
   await (await phone.launch()).sync();
   expect(await restored.direct(phone).records()).toHaveLength(4);

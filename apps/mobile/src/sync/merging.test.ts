@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { LiftLog, RecordType } from '@rlt/records';
 
-import { drop, put, type Edit } from '@/domain/journal/journal';
+import { deleteRecord, putRecord, type Edit } from '@/domain/records/recordSet';
 
 import { newAthlete } from '../../../../tools/sample/athlete';
 import { changeFrom, daysFromNow } from './testing/edits';
@@ -11,7 +11,7 @@ import { withServer } from './testing/withServer';
 
 const server = withServer();
 const date = daysFromNow(0);
-const profile = put('User', newAthlete({ startedOn: date }).User[0]!);
+const profile = putRecord('User', newAthlete({ startedOn: date }).User[0]!);
 
 const setAt = (index: number) => ({
   id: `set ${index}`,
@@ -21,7 +21,7 @@ const setAt = (index: number) => ({
   kg: 80,
 });
 const liftOfTwo = () =>
-  put('SessionLog', {
+  putRecord('SessionLog', {
     id: randomUUID(),
     date,
     kind: 'lift',
@@ -30,7 +30,7 @@ const liftOfTwo = () =>
     sets: [setAt(0), setAt(1)],
   });
 
-const only = (phone: TestPhone, type: RecordType): any => phone.account.replica.journal[type][0];
+const only = (phone: TestPhone, type: RecordType): any => phone.account.replica.records[type][0];
 
 /** Each save is stamped clearly after the one before, on whichever phone. */
 async function save(phone: TestPhone, edit: Edit) {
@@ -39,7 +39,7 @@ async function save(phone: TestPhone, edit: Edit) {
 }
 
 const change = (phone: TestPhone, type: RecordType, part: object) =>
-  save(phone, put(type, { ...only(phone, type), ...part }));
+  save(phone, putRecord(type, { ...only(phone, type), ...part }));
 
 async function logSets(phone: TestPhone, ...indexes: number[]) {
   for (const index of indexes) {
@@ -115,7 +115,7 @@ describe.each(Object.entries(MEETINGS))('when %s', (_, cross) => {
     const lift = liftOfTwo();
     const { a, b } = await phonesWith(lift);
     await logSets(a, 2, 3);
-    await save(b, drop('SessionLog', lift.id));
+    await save(b, deleteRecord('SessionLog', lift.id));
     expect(indexesOf(await agreed(a, b, 'SessionLog'))).toEqual([2, 3]);
   });
 
@@ -129,8 +129,8 @@ describe.each(Object.entries(MEETINGS))('when %s', (_, cross) => {
   it('a record that both made holds what each put in it', async () => {
     const { a, b } = await phonesWith();
     const id = randomUUID();
-    await save(a, put('DayNote', { id, date, soreLegs: true, declined: ['cap'] }));
-    await save(b, put('DayNote', { id, date, declined: ['swap'] }));
+    await save(a, putRecord('DayNote', { id, date, soreLegs: true, declined: ['cap'] }));
+    await save(b, putRecord('DayNote', { id, date, declined: ['swap'] }));
     const note = await agreed(a, b, 'DayNote');
     expect([note.soreLegs, [...note.declined].sort()]).toEqual([true, ['cap', 'swap']]);
   });

@@ -1,8 +1,8 @@
 import { RECORD_SCHEMAS, SCHEMA_EDITION } from '@rlt/records';
 
-import { drop } from '@/domain/journal/journal';
+import { deleteRecord } from '@/domain/records/recordSet';
 
-import { NewerRecordError } from './readable';
+import { NewerRecordError } from './parsedRecords';
 import { changeFrom, daysFromNow, planEdits, runEdit } from './testing/edits';
 import { alsoPulling } from './testing/newerApp';
 import { OFFLINE } from './testing/testPhone';
@@ -39,7 +39,9 @@ it('names the kinds that it cannot read, also after a restart', async () => {
 
 it('stops asking for an update once the record is deleted elsewhere', async () => {
   const phone = await phoneThatPulled(swim);
-  await server.direct(phone).push([changeFrom(drop('SessionLog', run.id), Date.now() + 1000)]);
+  await server
+    .direct(phone)
+    .push([changeFrom(deleteRecord('SessionLog', run.id), Date.now() + 1000)]);
   phone.network = server.online;
   await (await phone.launch()).sync();
   expect(phone.account.progress.unreadable).toEqual([]);
@@ -47,17 +49,17 @@ it('stops asking for an update once the record is deleted elsewhere', async () =
 
 it('refuses a whole save that would replace or delete such a record', async () => {
   const phone = await phoneThatPulled(swim);
-  for (const edit of [run, drop('SessionLog', run.id)]) {
+  for (const edit of [run, deleteRecord('SessionLog', run.id)]) {
     await expect(phone.account.save([runEdit(5), edit])).rejects.toThrow(NewerRecordError);
   }
-  expect(phone.account.replica.journal.SessionLog).toEqual([]);
+  expect(phone.account.replica.records.SessionLog).toEqual([]);
   expect(phone.account.progress.unsent).toBe(0);
 });
 
-it('lets a mirror pass over it in silence', async () => {
+it('lets a derived record pass over it in silence', async () => {
   const phone = await phoneThatPulled(swim);
   await phone.account.save([run, runEdit(5)], true);
-  expect(phone.account.replica.journal.SessionLog).toMatchObject([{ run: { km: 5 } }]);
+  expect(phone.account.replica.records.SessionLog).toMatchObject([{ run: { km: 5 } }]);
   expect([...phone.disk.values()].join()).toContain('"swim"');
 });
 
@@ -84,7 +86,7 @@ describe('after an update', () => {
     older.mockRestore();
 
     const { account } = await phone.launch();
-    expect(account.replica.journal.SessionLog).toMatchObject([{ run: { km: 2 } }]);
+    expect(account.replica.records.SessionLog).toMatchObject([{ run: { km: 2 } }]);
     expect(account.progress.unreadable).toEqual([]);
   });
 
@@ -97,13 +99,13 @@ describe('after an update', () => {
       return { status: 200, text: async () => text.replace('"DayNote"', '"Mood"') };
     };
     await phone.sync();
-    // The head as an app that knew no day notes would have left it.
+    // The manifest as an app that knew no day notes would have left it.
     onDisk(phone, ',"DayNote"', '');
     onDisk(phone, '"Mood"', '"DayNote"');
 
     phone.network = server.online;
     await (await phone.launch()).sync();
-    expect(phone.account.replica.journal.DayNote).toHaveLength(1);
+    expect(phone.account.replica.records.DayNote).toHaveLength(1);
     expect(phone.account.progress.unreadable).toEqual([]);
   });
 
@@ -114,6 +116,6 @@ describe('after an update', () => {
     const check = jest.spyOn(RECORD_SCHEMAS.SessionLog, 'safeParse');
     const { account } = await phone.launch();
     expect(check).not.toHaveBeenCalled();
-    expect([account.replica.journal.SessionLog.length, account.progress.unsent]).toEqual([1, 0]);
+    expect([account.replica.records.SessionLog.length, account.progress.unsent]).toEqual([1, 0]);
   });
 });

@@ -1,13 +1,13 @@
 import { SCHEMA_EDITION, type CivilDate } from '@rlt/records';
 
-import { queueTotals } from '@/data/storage/head';
+import { queueTotals } from '@/data/storage/manifest';
 import { accountFolder } from '@/data/storage/keyValue';
 import { LocalValues } from '@/data/storage/localValues';
-import type { Identity } from '@/data/storage/roster';
+import type { Identity } from '@/data/storage/knownAccounts';
 import { typeOfShard } from '@/data/storage/shard';
 import { ShardStore } from '@/data/storage/shardStore';
 import { rewriteShards } from '@/data/storage/upgrade';
-import type { Edit } from '@/domain/journal/journal';
+import type { Edit } from '@/domain/records/recordSet';
 import { civilDateOf, firstOfMonth, plusMonths } from '@/domain/time/civil';
 import type { AccountApi } from '@/services/api/accountApi';
 import { DroppedError, failureOf, troubleOf, type Trouble } from '@/services/api/request';
@@ -16,7 +16,7 @@ import { SyncLoop } from './loop';
 import type { DevicePorts } from './ports';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
-import { markedAsChecked } from './readable';
+import { markedAsChecked } from './parsedRecords';
 import { Replica } from './replica';
 import { requeueRejected } from './requeue';
 
@@ -38,19 +38,20 @@ export interface SyncProgress {
   clockOffsetMs: number;
 }
 
-export type Ending = 'refused' | 'accountGone';
+export type ForcedSignOutReason = 'refused' | 'accountGone';
 
 interface Listeners {
   onChange(): void;
-  onEnded(ending: Ending): void;
+  onForcedSignOut(reason: ForcedSignOutReason): void;
 }
 
-export function endingOf(error: unknown): Ending | undefined {
+export function forcedSignOutReason(error: unknown): ForcedSignOutReason | undefined {
   const failure = failureOf(error);
   return failure === 'refused' || failure === 'accountGone' ? failure : undefined;
 }
 
-export const journalStartOn = (today: CivilDate): CivilDate => plusMonths(firstOfMonth(today), -3);
+export const firstLoadedDayOn = (today: CivilDate): CivilDate =>
+  plusMonths(firstOfMonth(today), -3);
 
 /** One signed-in account on this device, kept in step with the server. */
 export class OpenAccount {
@@ -71,23 +72,23 @@ export class OpenAccount {
   ) {
     const folder = accountFolder(ports.storage, identity.userId);
     const store = new ShardStore(folder, ports);
-    const journalFrom = journalStartOn(civilDateOf(new Date(ports.now())));
-    this.replica = new Replica(store, ports, journalFrom, listeners.onChange);
+    const loadedFrom = firstLoadedDayOn(civilDateOf(new Date(ports.now())));
+    this.replica = new Replica(store, ports, loadedFrom, listeners.onChange);
     this.local = new LocalValues(folder, store);
     this.loop = new SyncLoop(ports, () => this.round());
   }
 
   get progress(): SyncProgress {
     const { trouble, lastSyncedAt, pulled } = this;
-    const { head } = this.replica.store;
-    const queue = queueTotals(head);
+    const { manifest } = this.replica.store;
+    const queue = queueTotals(manifest);
     const busy = queue.unsent > 0 || !lastSyncedAt;
     const state = trouble ? 'waiting' : busy ? 'syncing' : 'synced';
-    const kinds = [...this.replica.unreadable, ...head.unknownTypes].sort();
+    const kinds = [...this.replica.unreadable, ...manifest.unknownTypes].sort();
     // Kept while it is the same, so that nothing is drawn again for it.
     if (kinds.join() !== this.unreadable.join()) this.unreadable = kinds;
     const { unreadable } = this;
-    const { clockOffsetMs } = head;
+    const { clockOffsetMs } = manifest;
     return { state, trouble, ...queue, lastSyncedAt, pulled, unreadable, clockOffsetMs };
   }
 
@@ -142,8 +143,8 @@ export class OpenAccount {
       if (failure !== this.lastFailure) ports.report(error);
       this.lastFailure = failure;
       this.trouble = troubleOf(error);
-      const ending = endingOf(error);
-      if (ending) this.listeners.onEnded(ending);
+      const reason = forcedSignOutReason(error);
+      if (reason) this.listeners.onForcedSignOut(reason);
     }
     this.listeners.onChange();
     return !this.lastFailure;

@@ -1,13 +1,13 @@
 import { isRecordType, type Change, type PullReply, type RecordType } from '@rlt/records';
 
-import { unknownTypesAfter } from '@/data/storage/head';
-import { locate, writesFor } from '@/data/storage/records';
+import { unknownTypesAfter } from '@/data/storage/manifest';
+import { locateRecords, writesFor } from '@/data/storage/records';
 import type { AccountApi } from '@/services/api/accountApi';
 
-import { clockCorrection, entryOf } from './incoming';
+import { clockCorrection, entryFromChange } from './incoming';
 import type { Replica } from './replica';
 import { requeueAll } from './requeue';
-import { merged } from './versions';
+import { mergeRemote } from './versions';
 
 interface Page extends PullReply {
   since: string;
@@ -15,50 +15,50 @@ interface Page extends PullReply {
 }
 
 /** A plan is held back until the last page, so that it never shows before its sessions. */
-const waitsForLastPage = (change: Change): boolean => change.type === 'Enrollment';
+const isDeferred = (change: Change): boolean => change.type === 'Enrollment';
 
 /** Stores a page together with its cursor. False if the cursor is no longer the one it follows. */
-async function absorb(replica: Replica, page: Page): Promise<boolean> {
+async function storePage(replica: Replica, page: Page): Promise<boolean> {
   const { store } = replica;
-  const clockOffsetMs = clockCorrection(store.head, page.serverTime, page.arrivedAt);
-  const { cursor, restored, held: heldBefore } = store.head;
+  const clockOffsetMs = clockCorrection(store.manifest, page.serverTime, page.arrivedAt);
+  const { cursor, restored, held: heldBefore } = store.manifest;
   if (cursor !== page.since) return false;
   const nothingNew = page.cursor === cursor && restored && heldBefore.length === 0;
-  if (nothingNew && clockOffsetMs === store.head.clockOffsetMs) return true;
+  if (nothingNew && clockOffsetMs === store.manifest.clockOffsetMs) return true;
 
   // A type from a newer app stays on the server, and is pulled once the app knows it.
   const known = [...heldBefore, ...page.changes].filter((change) => isRecordType(change.type));
   const changes = [...new Map(known.map((it) => [`${it.type}/${it.id}`, it])).values()];
-  const held = page.more ? changes.filter(waitsForLastPage) : [];
+  const held = page.more ? changes.filter(isDeferred) : [];
   const incoming = changes
-    .filter((change) => !(page.more && waitsForLastPage(change)))
+    .filter((change) => !(page.more && isDeferred(change)))
     .map((change) => {
-      const entry = entryOf(change);
+      const entry = entryFromChange(change);
       return { type: change.type as RecordType, id: entry.id, data: entry.data, entry };
     });
 
-  const found = await locate(store, incoming);
+  const found = await locateRecords(store, incoming);
   const stamper = { ...replica.stamper, now: page.arrivedAt + clockOffsetMs };
   const writes = incoming.flatMap(({ type, entry }, index) => {
-    const next = merged(type, found[index]?.entry, entry, stamper);
+    const next = mergeRemote(type, found[index]?.entry, entry, stamper);
     if (!next) return [];
-    return writesFor(type, next.unsent ? next : replica.admit(type, next), found[index]);
+    return writesFor(type, next.unsent ? next : replica.preparePulled(type, next), found[index]);
   });
-  const unknownTypes = unknownTypesAfter(store.head, page.changes);
+  const unknownTypes = unknownTypesAfter(store.manifest, page.changes);
   // Meeting a damaged shard on the way sends the cursor back to the start.
-  await store.commit(writes, (head) =>
-    head.cursor === page.since
+  await store.commit(writes, (manifest) =>
+    manifest.cursor === page.since
       ? {
           cursor: page.cursor,
           held,
           unknownTypes,
           clockOffsetMs,
-          restored: head.restored || !page.more,
+          restored: manifest.restored || !page.more,
         }
       : {},
   );
-  if (!page.more && page.changes.length > 100) store.directory.forget();
-  return store.head.cursor === page.cursor;
+  if (!page.more && page.changes.length > 100) store.shardIndex.forget();
+  return store.manifest.cursor === page.cursor;
 }
 
 /** Pulls until the server has no more. The next page is fetched while this one is stored. */
@@ -75,12 +75,12 @@ export async function pullChanges(
     return page;
   }
 
-  let next: Promise<Page> | undefined = fetchPage(replica.store.head.cursor);
+  let next: Promise<Page> | undefined = fetchPage(replica.store.manifest.cursor);
   while (next) {
     const page: Page = await next;
     if (page.restarted) await requeueAll(replica);
     next = page.more ? fetchPage(page.cursor) : undefined;
-    if (await replica.transact(() => absorb(replica, page))) onPage(page.changes.length);
-    else next = fetchPage(replica.store.head.cursor);
+    if (await replica.transact(() => storePage(replica, page))) onPage(page.changes.length);
+    else next = fetchPage(replica.store.manifest.cursor);
   }
 }

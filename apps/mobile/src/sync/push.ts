@@ -17,14 +17,14 @@ import {
 import type { ShardStore } from '@/data/storage/shardStore';
 import type { AccountApi } from '@/services/api/accountApi';
 
-import { clockCorrection, entryOf } from './incoming';
+import { clockCorrection, entryFromChange } from './incoming';
 import type { Replica } from './replica';
-import { acknowledged, merged, restamped, type Stamper } from './versions';
+import { acknowledged, mergeRemote, restamped, type Stamper } from './versions';
 
 /** Well under the server's limits, and under the 1 MB that proxies allow by default. */
 const BATCH = { changes: 1000, length: 500_000 };
 /** A version is sent again after a restamp, but a server that keeps refusing must not spin us. */
-const MAX_FRUITLESS_PUSHES = 4;
+const MAX_STALLED_PUSHES = 4;
 
 interface Outgoing {
   type: RecordType;
@@ -44,8 +44,8 @@ const changeOf = ({ type, entry: { id, updatedAt, deviceId, data, holds } }: Out
 
 /** Enrollments go last, so that the server never has a plan without its sessions. */
 async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
-  const shards = Object.keys(store.head.queue)
-    .filter((name) => store.head.queue[name]!.unsent > 0)
+  const shards = Object.keys(store.manifest.queue)
+    .filter((name) => store.manifest.queue[name]!.unsent > 0)
     .sort((a, b) => Number(a === 'Enrollment') - Number(b === 'Enrollment'));
   const batch: Outgoing[] = [];
   let length = 0;
@@ -60,27 +60,32 @@ async function nextBatch(store: ShardStore): Promise<Outgoing[]> {
   return batch;
 }
 
-function settled(
+function entryAfterPush(
   { type, entry: sent }: Outgoing,
   entry: Entry,
   result: PushResult,
   stamper: Stamper,
 ): Entry | undefined {
-  const winner = result.current && entryOf(result.current);
+  const winner = result.current && entryFromChange(result.current);
   // An edit made while the push was out is a new version, and stays in the queue.
-  if (!isSameVersion(entry, sent)) return winner && merged(type, entry, winner, stamper);
+  if (!isSameVersion(entry, sent)) return winner && mergeRemote(type, entry, winner, stamper);
   if (result.status === 'applied') return acknowledged(entry);
   if (result.status === 'stale') {
     // Our own stamp on other data: the version was sent before, and has been edited since.
     if (winner && isSameVersion(winner, entry)) return restamped(entry, stamper, timeOf(winner));
-    return (winner && merged(type, entry, winner, stamper)) ?? acknowledged(entry);
+    return (winner && mergeRemote(type, entry, winner, stamper)) ?? acknowledged(entry);
   }
   if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
   return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
 }
 
-/** Stores the server's answers. Gives how many changes it has finished with. */
-async function settle(replica: Replica, batch: Outgoing[], reply: PushReply, correction: number) {
+/** Stores the server's answers. Returns how many changes it has finished with. */
+async function storePushResults(
+  replica: Replica,
+  batch: Outgoing[],
+  reply: PushReply,
+  correction: number,
+) {
   const { store } = replica;
   const stamper = { ...replica.stamper, now: Date.parse(reply.serverTime) };
   const results = new Map(reply.results.map((result) => [`${result.type}/${result.id}`, result]));
@@ -91,7 +96,7 @@ async function settle(replica: Replica, batch: Outgoing[], reply: PushReply, cor
     const entry = shards[index]!.get(sent.id);
     const result = results.get(`${type}/${sent.id}`);
     if (!result) return [];
-    const next = entry?.unsent && settled(outgoing, entry, result, stamper);
+    const next = entry?.unsent && entryAfterPush(outgoing, entry, result, stamper);
     if (!next || !next.unsent || next.unsent.rejected) finished++;
     return next ? writesFor(type, next, { shard, entry }) : [];
   });
@@ -105,13 +110,15 @@ export async function pushQueue(
   api: AccountApi,
   now: () => number,
 ): Promise<void> {
-  for (let fruitless = 0; fruitless < MAX_FRUITLESS_PUSHES;) {
+  for (let stalled = 0; stalled < MAX_STALLED_PUSHES;) {
     const batch = await replica.transact(() => nextBatch(replica.store));
     if (batch.length === 0) return;
     const reply = await api.push(batch.map(changeOf));
-    const correction = clockCorrection(replica.store.head, reply.serverTime, now());
-    const finished = await replica.transact(() => settle(replica, batch, reply, correction));
-    fruitless = finished > 0 ? 0 : fruitless + 1;
+    const correction = clockCorrection(replica.store.manifest, reply.serverTime, now());
+    const finished = await replica.transact(() =>
+      storePushResults(replica, batch, reply, correction),
+    );
+    stalled = finished > 0 ? 0 : stalled + 1;
   }
   throw new Error('The server neither takes nor rejects the queued changes');
 }

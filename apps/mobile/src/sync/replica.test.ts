@@ -1,9 +1,9 @@
 import { RECORD_SCHEMAS, SCHEMA_EDITION } from '@rlt/records';
 
-import { markBefore } from '@/data/storage/head';
-import { drop, type Edit } from '@/domain/journal/journal';
+import { revisionBefore } from '@/data/storage/manifest';
+import { deleteRecord, type Edit } from '@/domain/records/recordSet';
 
-import { InvalidEditError } from './readable';
+import { InvalidEditError } from './parsedRecords';
 import { changeFrom, dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
 import { OFFLINE, type TestPhone } from './testing/testPhone';
 import { withServer } from './testing/withServer';
@@ -21,19 +21,19 @@ async function offlinePhone(edits: Edit[] = []): Promise<TestPhone> {
 const keyEnding = (phone: TestPhone, name: string): string =>
   `account/${phone.account.identity.userId}/${name}`;
 
-const logs = (phone: TestPhone) => phone.account.replica.journal.SessionLog;
+const logs = (phone: TestPhone) => phone.account.replica.records.SessionLog;
 const thisMonth = (): string => daysFromNow(0).slice(0, 7);
 
 describe('a save', () => {
   it('of a log shows only once it is stored, and changes no object once it is synced', async () => {
     const { phone } = await server.signUp();
     const saved = phone.account.save([runEdit(8)]);
-    expect(phone.account.replica.journal.SessionLog).toEqual([]);
+    expect(phone.account.replica.records.SessionLog).toEqual([]);
     await saved;
-    const { journal } = phone.account.replica;
-    expect(journal.SessionLog).toMatchObject([{ run: { km: 8 } }]);
+    const { records } = phone.account.replica;
+    expect(records.SessionLog).toMatchObject([{ run: { km: 8 } }]);
     await phone.sync();
-    expect(phone.account.replica.journal).toBe(journal);
+    expect(phone.account.replica.records).toBe(records);
   });
 
   it('is refused whole if one edit is out of range', async () => {
@@ -57,9 +57,9 @@ describe('a save', () => {
       await phone.launch();
       phone.writesUntilKill = round % 5;
       await Promise.race([phone.account.save(edits), phone.killed]);
-      const { journal } = (await phone.launch()).account.replica;
-      const dates = journal.SessionLog.map(({ date }) => date);
-      const counts = [journal.PlannedSession.length, journal.Enrollment.length];
+      const { records } = (await phone.launch()).account.replica;
+      const dates = records.SessionLog.map(({ date }) => date);
+      const counts = [records.PlannedSession.length, records.Enrollment.length];
       outcomes.add([dates, counts, phone.account.progress.unsent].join());
     }
     expect(outcomes).toEqual(new Set([`${daysFromNow(0)},0,0,0`, `${daysFromNow(40)},3,1,5`]));
@@ -79,10 +79,10 @@ describe('a save', () => {
     expect(logs(await phone.launch())).toHaveLength(Number(saved) + 1);
   });
 
-  it('gives an undo that restores a record from outside the journal', async () => {
+  it('gives an undo that restores a record from outside the record set', async () => {
     const old = runEdit(8, daysFromNow(-400));
     const { account } = await offlinePhone([old]);
-    await account.save(await account.save([drop('SessionLog', old.id), runEdit(9)]));
+    await account.save(await account.save([deleteRecord('SessionLog', old.id), runEdit(9)]));
     expect(await account.replica.history('SessionLog')).toEqual([{ ...old.data, id: old.id }]);
   });
 
@@ -96,7 +96,7 @@ describe('a save', () => {
 });
 
 describe('old months', () => {
-  it('join the journal only when asked for', async () => {
+  it('join the record set only when asked for', async () => {
     const phone = await offlinePhone([runEdit(8, daysFromNow(-400)), runEdit(9)]);
     const span = { from: daysFromNow(-401), to: daysFromNow(-400) };
     expect(await phone.account.replica.history('SessionLog', span)).toHaveLength(1);
@@ -108,7 +108,11 @@ describe('old months', () => {
   it('have a mark that only their own changes move', async () => {
     const { phone } = await server.signUp();
     const mark = () =>
-      markBefore(phone.account.replica.store.head, 'SessionLog', daysFromNow(-90).slice(0, 7));
+      revisionBefore(
+        phone.account.replica.store.manifest,
+        'SessionLog',
+        daysFromNow(-90).slice(0, 7),
+      );
     await phone.account.save(dailyHistory(1000));
     const marks = [mark()];
     await phone.sync();
@@ -131,7 +135,7 @@ describe('old months', () => {
       return phone.traffic;
     }
     const [short, long] = [await traffic(400), await traffic(4000)];
-    // Only the head grows, by a few characters a year; the history itself is over a megabyte.
+    // Only the manifest grows, by a few characters a year; the history itself is over a megabyte.
     expect(long.read - short.read).toBeLessThan(4000);
     expect(long.written - short.written).toBeLessThan(2000);
   });
@@ -147,12 +151,12 @@ describe('a stored record', () => {
     await server.direct(phone).push([runEdit(9), bare].map((edit) => changeFrom(edit)));
     await phone.sync();
     phone.network = OFFLINE;
-    const { journal } = phone.account.replica;
-    expect(journal.HealthDaily).toMatchObject([{ source: 'typed' }]);
-    expect(journal.SessionLog).toHaveLength(2);
+    const { records } = phone.account.replica;
+    expect(records.HealthDaily).toMatchObject([{ source: 'typed' }]);
+    expect(records.SessionLog).toHaveLength(2);
 
     const checks = Object.values(RECORD_SCHEMAS).map((schema) => jest.spyOn(schema, 'safeParse'));
-    expect((await phone.launch()).account.replica.journal).toEqual(journal);
+    expect((await phone.launch()).account.replica.records).toEqual(records);
     expect(checks.flatMap((check) => check.mock.calls)).toEqual([]);
   });
 
@@ -176,7 +180,7 @@ describe('damage', () => {
     else phone.disk.delete(key);
 
     expect(logs(await phone.launch())).toHaveLength(1);
-    expect(phone.account.replica.store.head.restored).toBe(true);
+    expect(phone.account.replica.store.manifest.restored).toBe(true);
     expect(phone.disk.get(keyEnding(phone, `damaged/SessionLog/${thisMonth()}`))).toBe(text ?? '');
     phone.network = server.online;
     await (await phone.launch()).sync();
@@ -190,7 +194,10 @@ describe('damage', () => {
       await phone.account.save(planEdits([daysFromNow(1)]));
       for (const key of keys.split(' ')) phone.disk.set(keyEnding(phone, key), '{"torn');
       const { replica } = (await phone.launch()).account;
-      expect([replica.store.head.restored, replica.journal.Enrollment.length]).toEqual([true, 2]);
+      expect([replica.store.manifest.restored, replica.records.Enrollment.length]).toEqual([
+        true,
+        2,
+      ]);
       await phone.sync();
       phone.network = server.online;
       await phone.sync();
@@ -202,17 +209,17 @@ describe('damage', () => {
     const phone = await offlinePhone(planEdits([daysFromNow(0)]));
     phone.disk.set(keyEnding(phone, 'Enrollment'), '');
     phone.disk.set(keyEnding(phone, 'spare/Enrollment'), '');
-    expect((await phone.launch()).account.replica.store.head.restored).toBe(false);
+    expect((await phone.launch()).account.replica.store.manifest.restored).toBe(false);
     phone.network = server.online;
     await phone.sync();
-    expect(phone.account.replica.journal.Enrollment).toHaveLength(1);
+    expect(phone.account.replica.records.Enrollment).toHaveLength(1);
   });
 
-  it('to the head loses no unsent change', async () => {
+  it('to the manifest loses no unsent change', async () => {
     const phone = await offlinePhone(planEdits([daysFromNow(0)]));
     await phone.account.save([runEdit(8, daysFromNow(-400))]);
     phone.disk.set(keyEnding(phone, 'head'), '{');
-    expect((await phone.launch()).account.replica.store.head.restored).toBe(true);
+    expect((await phone.launch()).account.replica.store.manifest.restored).toBe(true);
     phone.network = server.online;
     await phone.sync();
     expect(await server.direct(phone).records()).toHaveLength(3);
@@ -222,7 +229,7 @@ describe('damage', () => {
     const phone = await offlinePhone([runEdit(8)]);
     phone.disk.set(keyEnding(phone, 'head'), '{"format":2}');
     const before = new Map(phone.disk);
-    expect((await phone.launch()).device.state.departure?.reason).toBe('newerFormat');
+    expect((await phone.launch()).device.state.lastSignOut?.reason).toBe('newerFormat');
     expect(phone.disk).toEqual(before);
   });
 });
@@ -245,7 +252,7 @@ describe('two tabs on one store', () => {
     expect([local.get('key 0'), local.get('key 1')]).toEqual([0, 1]);
   });
 
-  it('drop a mirror of a record that the other tab has just edited', async () => {
+  it('drop a derived record of a record that the other tab has just edited', async () => {
     const run = runEdit(8);
     const phone = await offlinePhone([run]);
     const tab = phone.openTab();

@@ -1,12 +1,12 @@
 import { RECORD_TYPES, SCHEMA_EDITION, uuid, type CivilDate, type RecordType } from '@rlt/records';
 
-import { locate, shardsOf, writesFor, type RecordRef } from '@/data/storage/records';
-import { homeShard, type Entry, type ShardWrite } from '@/data/storage/shard';
+import { locateRecords, shardsOf, writesFor, type RecordRef } from '@/data/storage/records';
+import { shardFor, type Entry, type ShardWrite } from '@/data/storage/shard';
 import type { ShardStore } from '@/data/storage/shardStore';
-import type { Edit, Journal } from '@/domain/journal/journal';
+import type { Edit, RecordSet } from '@/domain/records/recordSet';
 import { isWithin, type DateSpan } from '@/domain/time/civil';
 
-import { JournalView } from './journalView';
+import { RecordView } from './recordView';
 import type { DevicePorts } from './ports';
 import {
   checkedData,
@@ -14,10 +14,10 @@ import {
   isUnreadable,
   markedAsChecked,
   NewerRecordError,
-  shownRecord,
+  parseRecord,
   withNewerFields,
-  type Shown,
-} from './readable';
+  type ParsedRecord,
+} from './parsedRecords';
 import { nextVersion, type Stamper } from './versions';
 
 const END_OF_TIME = '9999-12-31';
@@ -34,28 +34,30 @@ function checkedEdits(edits: readonly Edit[]): RecordRef[] {
   return [...last.values()];
 }
 
-function recordsByKey(journal: Journal, edits: RecordRef[]): Map<string, Shown> {
+function recordsByKey(records: RecordSet, edits: RecordRef[]): Map<string, ParsedRecord> {
   const types = [...new Set(edits.map((edit) => edit.type))];
   return new Map(
-    types.flatMap((type) => journal[type].map((shown) => [keyOf({ type, id: shown.id }), shown])),
+    types.flatMap((type) =>
+      records[type].map((parsed) => [keyOf({ type, id: parsed.id }), parsed]),
+    ),
   );
 }
 
-/** This device's copy of one account: its store, and the journal that shows the recent part. */
+/** This device's copy of one account: its store, and the record set that shows the recent part. */
 export class Replica {
-  private readonly view: JournalView;
+  private readonly view: RecordView;
 
   constructor(
     readonly store: ShardStore,
     private readonly clock: Pick<DevicePorts, 'now'>,
-    journalFrom: CivilDate,
+    loadedFrom: CivilDate,
     private readonly onChange: () => void,
   ) {
-    this.view = new JournalView([{ from: journalFrom, to: END_OF_TIME }]);
+    this.view = new RecordView([{ from: loadedFrom, to: END_OF_TIME }]);
   }
 
-  get journal(): Journal {
-    return this.view.journal;
+  get records(): RecordSet {
+    return this.view.records;
   }
 
   get unreadable(): ReadonlySet<RecordType> {
@@ -63,11 +65,11 @@ export class Replica {
   }
 
   get stamper(): Stamper {
-    const { deviceId, clockOffsetMs } = this.store.head;
+    const { deviceId, clockOffsetMs } = this.store.manifest;
     return { deviceId, now: this.clock.now() + clockOffsetMs };
   }
 
-  /** Runs `work` alone on the store, then shows what it, or another tab, has changed. */
+  /** Runs `work` under the store's lock, then shows what it, or another tab, has changed. */
   transact<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.store.transact(async () => {
       await this.showOpenMonths();
@@ -86,9 +88,9 @@ export class Replica {
   /** Stores all the edits or none, and gives those that undo them. All but logs show at once. */
   async save(edits: readonly Edit[], derived = false): Promise<Edit[]> {
     const checked = checkedEdits(edits);
-    const basis = derived ? recordsByKey(this.journal, checked) : undefined;
+    const basis = derived ? recordsByKey(this.records, checked) : undefined;
     this.view.setSaving(checked, true);
-    // Queued before anyone is told, so that a listener's own save goes after this one.
+    // Queued before listeners are called, so that a listener's own save goes after this one.
     const saved = this.transact(() => this.write(checked, basis));
     this.publish();
     try {
@@ -106,27 +108,27 @@ export class Replica {
     await this.catchUp();
   }
 
-  history<Type extends RecordType>(type: Type, span?: DateSpan): Promise<Journal[Type]> {
+  history<Type extends RecordType>(type: Type, span?: DateSpan): Promise<RecordSet[Type]> {
     return this.transact(async () => {
-      const shards = await this.store.load(shardsOf(this.store.head, type, span));
+      const shards = await this.store.load(shardsOf(this.store.manifest, type, span));
       const records = shards.flatMap((shard) =>
-        [...shard.values()].flatMap((entry) => shownRecord(type, entry) ?? []),
+        [...shard.values()].flatMap((entry) => parseRecord(type, entry) ?? []),
       );
-      const wanted = (record: Shown): boolean =>
+      const wanted = (record: ParsedRecord): boolean =>
         !span || !('date' in record) || isWithin(record.date as CivilDate, span);
-      return records.filter(wanted) as unknown as Journal[Type];
+      return records.filter(wanted) as unknown as RecordSet[Type];
     });
   }
 
   /** Readies a pulled record. An older one is checked only if it is ever read, to keep a restore quick. */
-  admit(type: RecordType, entry: Entry): Entry {
-    const home = homeShard(type, entry.data);
+  preparePulled(type: RecordType, entry: Entry): Entry {
+    const home = shardFor(type, entry.data);
     return home && this.view.covers(home) ? markedAsChecked(type, entry) : entry;
   }
 
-  /** `basis` holds the records that a mirror was worked out from. */
-  private async write(edits: RecordRef[], basis?: Map<string, Shown>): Promise<Edit[]> {
-    const found = await locate(this.store, edits);
+  /** `basis` holds the records that a derived record was worked out from. */
+  private async write(edits: RecordRef[], basis?: Map<string, ParsedRecord>): Promise<Edit[]> {
+    const found = await locateRecords(this.store, edits);
     const stamper = { ...this.stamper, derived: !!basis };
     const writes: ShardWrite[] = [];
     const undo: Edit[] = [];
@@ -139,10 +141,10 @@ export class Replica {
         if (basis) return;
         throw new NewerRecordError(`A newer app wrote this ${type}`);
       }
-      // A mirror must not bury an edit that arrived while it was waiting its turn.
+      // A derived record must not overwrite an edit that arrived while it was queued.
       const visible = before && this.view.covers(before.shard);
-      const shown = visible ? shownRecord(type, before.entry) : undefined;
-      if (basis && shown !== basis.get(keyOf(edit))) return;
+      const parsed = visible ? parseRecord(type, before.entry) : undefined;
+      if (basis && parsed !== basis.get(keyOf(edit))) return;
 
       const data = edit.data && old ? withNewerFields(type, id, edit.data, old) : edit.data;
       const version = nextVersion(type, { id, data }, before?.entry, stamper);
@@ -156,7 +158,7 @@ export class Replica {
   private async showOpenMonths(): Promise<void> {
     const { store, view } = this;
     const names = RECORD_TYPES.flatMap((type) =>
-      view.spans.flatMap((span) => shardsOf(store.head, type, span)),
+      view.spans.flatMap((span) => shardsOf(store.manifest, type, span)),
     );
     const shards = await store.load(names);
     names.forEach((name, index) => view.setShard(name, shards[index]!));

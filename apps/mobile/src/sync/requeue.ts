@@ -26,10 +26,10 @@ async function requeue(replica: Replica, names: ShardName[], wanted: (entry: Ent
 
 /** Tried once a launch, in case the server has been updated since it refused them. */
 export const requeueRejected = (replica: Replica): Promise<void> =>
-  requeue(replica, Object.keys(replica.store.head.queue), (entry) => !!entry.unsent?.rejected);
+  requeue(replica, Object.keys(replica.store.manifest.queue), (entry) => !!entry.unsent?.rejected);
 
 /** For a server that was restored from a backup, and may lack what it once acknowledged. */
 export function requeueAll(replica: Replica): Promise<void> {
-  const names = RECORD_TYPES.flatMap((type) => shardsOf(replica.store.head, type));
+  const names = RECORD_TYPES.flatMap((type) => shardsOf(replica.store.manifest, type));
   return requeue(replica, names, (entry) => !entry.unsent);
 }

@@ -1,6 +1,6 @@
 import { RECORD_TYPES, type RunLog } from '@rlt/records';
 
-import { journalStartOn } from './openAccount';
+import { firstLoadedDayOn } from './openAccount';
 import { daysFromNow } from './testing/edits';
 import { serialOf, Simulation } from './testing/simulation';
 import { newCredentials } from './testing/testServer';
@@ -44,8 +44,8 @@ it.each(Array.from({ length: HISTORIES }, (_, index) => index + 1))(
       for (const type of RECORD_TYPES) {
         expect(byId<{ id: string }>(await account.replica.history(type))).toEqual(onServer(type));
       }
-      const recent = logs.filter(({ date }) => date >= journalStartOn(daysFromNow(0)));
-      expect(byId(account.replica.journal.SessionLog)).toEqual(recent);
+      const recent = logs.filter(({ date }) => date >= firstLoadedDayOn(daysFromNow(0)));
+      expect(byId(account.replica.records.SessionLog)).toEqual(recent);
       expect(account.progress).toMatchObject({ state: 'synced', unsent: 0, rejected: 0 });
     }
 

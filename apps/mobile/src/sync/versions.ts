@@ -1,17 +1,24 @@
 import type { RecordType } from '@rlt/records';
 
 import { isSameVersion, timeOf, type Entry } from '@/data/storage/shard';
-import { isMergeable } from '@/domain/journal/merge';
+import { isMergeable } from '@/domain/records/merge';
 
-import { shownRecord } from './readable';
-import { isUnreadable } from './readable';
-import { isBuiltOn, lineageOf, marksOf, replayed, sentTrail, stepsLacking } from './trail';
+import { parseRecord } from './parsedRecords';
+import { isUnreadable } from './parsedRecords';
+import {
+  isBuiltOn,
+  editHistoryOf,
+  lastEditByDevice,
+  replayEdits,
+  markAsSent,
+  editsMissingFrom,
+} from './editHistory';
 
 /**
- * A mirror is stamped 1 ms after the version that it replaces, and an edit at least this long
- * after. So an edit beats another phone's mirrors even when its own clock is behind.
+ * A derived record is stamped 1 ms after the version that it replaces, and an edit at least this
+ * long after. So an edit beats another phone's derived records even when its own clock is behind.
  */
-const ROOM_FOR_MIRRORS_MS = 50;
+const EDIT_LEAD_MS = 50;
 
 export interface Stamper {
   deviceId: string;
@@ -19,8 +26,7 @@ export interface Stamper {
   now: number;
 }
 
-const editTime = (after: number, { now }: Stamper): number =>
-  Math.max(now, after + ROOM_FOR_MIRRORS_MS);
+const editTime = (after: number, { now }: Stamper): number => Math.max(now, after + EDIT_LEAD_MS);
 
 const isNewer = (a: Entry, b: Entry): boolean =>
   timeOf(a) === timeOf(b) ? a.deviceId > b.deviceId : timeOf(a) > timeOf(b);
@@ -40,7 +46,7 @@ export function nextVersion(
     unsent: { floor: previous?.unsent ? previous.unsent.floor + 1 : timeOf(previous) },
   };
   if (!isMergeable(type)) return version;
-  return { ...version, ...lineageOf(version, previous, stamper.derived) };
+  return { ...version, ...editHistoryOf(version, previous, stamper.derived) };
 }
 
 /** Stamps an unsent version afresh, now that the server's time is known. */
@@ -50,7 +56,7 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 }
 
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry =>
-  entry.trail ? { ...entry, trail: sentTrail(entry.trail) } : entry;
+  entry.trail ? { ...entry, trail: markAsSent(entry.trail) } : entry;
 
 /** Unsent again, with its stamp unchanged, so that it wins only where it should. */
 export const requeued = (entry: Entry): Entry => ({
@@ -69,7 +75,7 @@ function placedAfter(entry: Entry, remote: Entry, stamper: Stamper): Entry {
 }
 
 /** What to store now that the server has shown its version; undefined to leave things be. */
-export function merged(
+export function mergeRemote(
   type: RecordType,
   local: Entry | undefined,
   remote: Entry,
@@ -82,7 +88,7 @@ export function merged(
   // A newer app's version is never replaced whole.
   if (!isMergeable(type) && isUnreadable(type, remote)) return remote;
 
-  const steps = isMergeable(type) ? stepsLacking(local, remote) : [];
+  const steps = isMergeable(type) ? editsMissingFrom(local, remote) : [];
   // An earlier edit of our own is ahead only because the clock was put right in between.
   const isOwn = local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
   if (local.unsent && isOwn && (!remote.holds || isBuiltOn(local, remote))) {
@@ -91,12 +97,12 @@ export function merged(
   const trail = remote.holds ? (local.trail ?? steps) : steps;
   if (steps.length === 0) {
     // What a newer app wrote is not replaced by a phone that cannot read it.
-    const isReadable = !remote.data || !!shownRecord(type, remote);
+    const isReadable = !remote.data || !!parseRecord(type, remote);
     if (!isAhead && isReadable) return undefined;
-    return trail.length > 0 ? { ...remote, trail: sentTrail(trail) } : remote;
+    return trail.length > 0 ? { ...remote, trail: markAsSent(trail) } : remote;
   }
   const { checked: _, ...version } = local;
-  const data = replayed(type, steps, local, remote);
-  const holds = { ...remote.holds, ...marksOf(steps) };
+  const data = replayEdits(type, steps, local, remote);
+  const holds = { ...remote.holds, ...lastEditByDevice(steps) };
   return placedAfter({ ...version, data, holds, trail }, remote, stamper);
 }

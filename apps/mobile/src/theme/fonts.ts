@@ -3,11 +3,11 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { face } from './lettering';
+import { fonts } from './typography';
 
 export const FONT_FILES = {
   ...Ionicons.font,
-  [face.plain]: Inter_400Regular,
-  [face.firm]: Inter_600SemiBold,
-  [face.heavy]: Inter_800ExtraBold,
+  [fonts.regular]: Inter_400Regular,
+  [fonts.semiBold]: Inter_600SemiBold,
+  [fonts.extraBold]: Inter_800ExtraBold,
 };

@@ -1,5 +1,5 @@
 export * from './layers';
-export * from './lettering';
+export * from './typography';
 export * from './metrics';
 export * from './palette';
 export * from './usePalette';

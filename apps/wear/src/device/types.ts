@@ -8,7 +8,7 @@ export interface WatchDevice {
   newId(): string;
   buzz(): void;
   /** Told when a rest starts, changes or ends, to cover a screen that goes dark meanwhile. */
-  guardRest(endsAt: number | null): void;
+  keepAwakeUntil(endsAt: number | null): void;
 }
 
 export const MEMORY_KEY = 'run-lift-watch';

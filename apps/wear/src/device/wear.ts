@@ -6,7 +6,7 @@ import * as Notifications from 'expo-notifications';
 import { Vibration } from 'react-native';
 import { sendMessage, watchEvents } from 'react-native-wear-connectivity';
 
-import { words } from '../words';
+import { strings } from '../strings';
 import { MEMORY_KEY, REST_OVER_PATTERN, type WatchDevice } from './types';
 
 const REST = 'rest';
@@ -14,12 +14,12 @@ const REST = 'rest';
 const PATTERN = [0, ...REST_OVER_PATTERN];
 
 /** Timers stop when the app leaves the screen, so keep it on, and leave a notification in case. */
-async function guardRest(endsAt: number | null): Promise<void> {
+async function keepAwakeUntil(endsAt: number | null): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(REST);
   if (endsAt === null) return deactivateKeepAwake(REST);
   await activateKeepAwakeAsync(REST);
   await Notifications.setNotificationChannelAsync(REST, {
-    name: words.rest,
+    name: strings.rest,
     importance: Notifications.AndroidImportance.HIGH,
     vibrationPattern: PATTERN,
   });
@@ -27,7 +27,7 @@ async function guardRest(endsAt: number | null): Promise<void> {
   // With no handler set, it stays silent while the app is in front and buzzes for itself.
   await Notifications.scheduleNotificationAsync({
     identifier: REST,
-    content: { title: words.restOver },
+    content: { title: strings.restOver },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: endsAt,
@@ -44,7 +44,7 @@ export const wearDevice: WatchDevice = {
   save: (text) => AsyncStorage.setItem(MEMORY_KEY, text),
   newId: randomUUID,
   buzz: () => Vibration.vibrate(PATTERN),
-  guardRest(endsAt) {
-    guarding = guarding.then(() => guardRest(endsAt)).catch(console.warn);
+  keepAwakeUntil(endsAt) {
+    guarding = guarding.then(() => keepAwakeUntil(endsAt)).catch(console.warn);
   },
 };

@@ -2,8 +2,8 @@ import type { ShownSet } from '@rlt/watch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { words } from '../words';
-import { Key, Line } from './parts';
+import { strings } from '../strings';
+import { WatchButton, Line } from './parts';
 
 interface Props {
   msLeft: number;
@@ -17,15 +17,15 @@ export function RestFace({ msLeft, next, onSkip }: Props): ReactElement {
     <>
       <View>
         <Line look="accent" role="heading">
-          {words.rest}
+          {strings.rest}
         </Line>
         <View role="timer">
           <Line look="clock">{`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}</Line>
         </View>
-        <Line look="note">{words.next(next.name)}</Line>
+        <Line look="note">{strings.next(next.name)}</Line>
         <Line look="note">{`${next.reps} × ${next.load}`}</Line>
       </View>
-      <Key label={words.skipRest} onPress={onSkip} />
+      <WatchButton label={strings.skipRest} onPress={onSkip} />
     </>
   );
 }

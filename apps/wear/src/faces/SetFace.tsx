@@ -3,9 +3,9 @@ import type { LoadUnit, ShownSet } from '@rlt/watch';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { stepped } from '../load';
-import { words } from '../words';
-import { Dial, Key, Line } from './parts';
+import { stepLoad } from '../load';
+import { strings } from '../strings';
+import { Dial, WatchButton, Line } from './parts';
 
 interface Props {
   set: ShownSet;
@@ -21,7 +21,7 @@ export function SetFace({ set: offered, unit, height, onComplete, onSkip }: Prop
   const [set, setSet] = useState(offered);
   const [reps, setReps] = useState(offered.reps);
   const loadKey = (label: string, sign: string, next?: ShownSet): ReactElement => (
-    <Key label={label} sign={sign} disabled={!next} onPress={() => setSet(next ?? set)} />
+    <WatchButton label={label} sign={sign} disabled={!next} onPress={() => setSet(next ?? set)} />
   );
   return (
     <>
@@ -34,39 +34,44 @@ export function SetFace({ set: offered, unit, height, onComplete, onSkip }: Prop
           <Line look="load">{set.load}</Line>
         </View>
         <View style={styles.stepper}>
-          <Key
-            label={words.fewer}
+          <WatchButton
+            label={strings.fewer}
             sign="−"
             disabled={reps <= LIMITS.reps.min}
             onPress={() => setReps(reps - 1)}
           />
-          <View accessible role="status" aria-label={`${reps} ${words.reps}`} style={styles.count}>
+          <View
+            accessible
+            role="status"
+            aria-label={`${reps} ${strings.reps}`}
+            style={styles.count}
+          >
             <Line look="figure">{reps}</Line>
-            <Line look="note">{words.reps}</Line>
+            <Line look="note">{strings.reps}</Line>
           </View>
-          <Key
-            label={words.more}
+          <WatchButton
+            label={strings.more}
             sign="+"
             disabled={reps >= LIMITS.reps.max}
             onPress={() => setReps(reps + 1)}
           />
         </View>
-        <Key main label={words.complete} onPress={() => onComplete(set, reps)} />
+        <WatchButton main label={strings.complete} onPress={() => onComplete(set, reps)} />
       </Dial>
       <Dial height={height}>
         {unit && (
           <>
-            <Line look="accent">{words.load}</Line>
+            <Line look="accent">{strings.load}</Line>
             <View style={styles.stepper}>
-              {loadKey(words.lighter, '−', stepped(set, -1, unit))}
+              {loadKey(strings.lighter, '−', stepLoad(set, -1, unit))}
               <View accessible role="status" aria-label={set.load} style={styles.load}>
                 <Line look="title">{set.load}</Line>
               </View>
-              {loadKey(words.heavier, '+', stepped(set, 1, unit))}
+              {loadKey(strings.heavier, '+', stepLoad(set, 1, unit))}
             </View>
           </>
         )}
-        <Key label={words.skipSet} onPress={() => onSkip(set)} />
+        <WatchButton label={strings.skipSet} onPress={() => onSkip(set)} />
       </Dial>
     </>
   );

@@ -17,7 +17,7 @@ export function Dial({ height, children }: { height: number; children: ReactNode
   return <View style={[styles.dial, { minHeight: height }]}>{children}</View>;
 }
 
-interface KeyProps {
+interface WatchButtonProps {
   label: string;
   /** Drawn in place of the label, on a round key. */
   sign?: string;
@@ -26,7 +26,13 @@ interface KeyProps {
   onPress: () => void;
 }
 
-export function Key({ label, sign, main, disabled, onPress }: KeyProps): ReactElement {
+export function WatchButton({
+  label,
+  sign,
+  main,
+  disabled,
+  onPress,
+}: WatchButtonProps): ReactElement {
   return (
     <Pressable
       role="button"

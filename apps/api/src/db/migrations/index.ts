@@ -4,35 +4,35 @@ import { isPostgres } from '../sql';
 import { accountsAndRecords } from './001-accountsAndRecords';
 
 /** Append only. They are listed in code because the server ships as one bundled file. */
-const STEPS = { '001-accountsAndRecords': accountsAndRecords };
-type StepName = keyof typeof STEPS;
+const MIGRATIONS = { '001-accountsAndRecords': accountsAndRecords };
+type MigrationName = keyof typeof MIGRATIONS;
 
-const LEDGER = 'applied_migrations';
+const MIGRATIONS_TABLE = 'applied_migrations';
 const MIGRATION_LOCK = 0x726c74;
 
-const migrationSource: Knex.MigrationSource<StepName> = {
-  getMigrations: async () => Object.keys(STEPS) as StepName[],
+const migrationSource: Knex.MigrationSource<MigrationName> = {
+  getMigrations: async () => Object.keys(MIGRATIONS) as MigrationName[],
   getMigrationName: (name) => name,
   getMigration: async (name) => ({
-    up: STEPS[name],
+    up: MIGRATIONS[name],
     down: () => Promise.reject(new Error('To go back, restore a backup.')),
   }),
 };
 
 async function refuseNewerFormat(db: Knex): Promise<void> {
-  if (!(await db.schema.hasTable(LEDGER))) return;
-  const applied: string[] = await db(LEDGER).pluck('name');
-  const unknown = applied.find((name) => !(name in STEPS));
+  if (!(await db.schema.hasTable(MIGRATIONS_TABLE))) return;
+  const applied: string[] = await db(MIGRATIONS_TABLE).pluck('name');
+  const unknown = applied.find((name) => !(name in MIGRATIONS));
   if (unknown) throw new Error(`a newer version of the server has changed it (${unknown}).`);
 }
 
 /** One transaction, so a kill leaves no half-made table, and copies starting together take turns. */
-export async function bringUpToDate(db: Knex): Promise<void> {
+export async function migrateToLatest(db: Knex): Promise<void> {
   await db.transaction(async (trx) => {
     if (isPostgres(trx)) await trx.raw(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     // A write that changes nothing, to take SQLite's lock before the first read.
     else await trx.raw('pragma user_version = 0');
     await refuseNewerFormat(trx);
-    await trx.migrate.latest({ migrationSource, tableName: LEDGER });
+    await trx.migrate.latest({ migrationSource, tableName: MIGRATIONS_TABLE });
   });
 }

@@ -9,7 +9,7 @@ import { digestPassword, passwordMatches } from './passwords';
 import type { Caller, Signer } from './signer';
 import { CALLERS_ACCOUNT, callerValues } from './signIns';
 
-/** Gives the new account's id, or nothing if the email is taken. */
+/** Returns the new account's id, or nothing if the email is taken. */
 export async function addAccount(
   db: Knex,
   { email, password }: Credentials,
@@ -23,7 +23,7 @@ export async function addAccount(
   return count ? id : undefined;
 }
 
-export async function accountMatching(
+export async function findAccountByCredentials(
   db: Knex,
   { email, password }: Credentials,
 ): Promise<string | undefined> {
@@ -46,7 +46,7 @@ export async function eraseAccount(db: Knex, signer: Signer, caller: Caller): Pr
     const [account] = rows;
     if (account)
       await trx('attempts')
-        .where({ subject: signer.disguise(account.email) })
+        .where({ subject: signer.hmac(account.email) })
         .delete();
     return account !== undefined;
   });

@@ -1,10 +1,10 @@
 import type { Credentials } from '@rlt/records';
 
-import { REQUESTS_A_MINUTE } from '../../middlewares/floods';
-import { ask, Member, newCredentials, refusalIn } from '../../testing/caller';
+import { REQUESTS_PER_MINUTE } from '../../middlewares/rateLimit';
+import { sendRequest, TestClient, newCredentials, errorOf } from '../../testing/caller';
 import { passTime, startOn, suiteServer } from '../../testing/suiteServer';
 import { ATTEMPT_LIMITS, ATTEMPT_WINDOW_MS } from './attempts';
-import { sweepExpired } from './sweep';
+import { deleteExpiredRows } from './cleanup';
 
 const BEHIND_PROXY = { RATE_LIMIT: '1', TRUST_PROXY: 'loopback' };
 const server = suiteServer(BEHIND_PROXY);
@@ -14,7 +14,7 @@ beforeEach(() => server.db('attempts').delete());
 const from = (address: string) => ({ 'x-forwarded-for': address });
 
 const signIn = (body: Credentials, address: string, origin = server.url) =>
-  ask(origin, 'POST /auth/signin', { body, headers: from(address) });
+  sendRequest(origin, 'POST /auth/signin', { body, headers: from(address) });
 
 const wrong = ({ email }: Credentials) => ({ email, password: 'a wrong guess' });
 
@@ -26,24 +26,24 @@ async function statuses(count: number, call: (index: number) => Promise<{ status
 }
 
 test('five failures stop one address trying one email, until the window has passed', async () => {
-  const { credentials } = await Member.signUp(server.url);
+  const { credentials } = await TestClient.signUp(server.url);
   const guesses = await statuses(60, () => signIn(wrong(credentials), '192.0.2.1'));
   expect(guesses).toEqual({ 401: 5, 429: 55 });
 
   const stopped = await signIn(credentials, '192.0.2.1');
-  expect(refusalIn(stopped)).toBe('429 rate_limited');
+  expect(errorOf(stopped)).toBe('429 rate_limited');
   expect(Number(stopped.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await signIn(credentials, '192.0.2.2')).status).toBe(200);
 
   passTime(ATTEMPT_WINDOW_MS);
   expect((await signIn(credentials, '192.0.2.1')).status).toBe(200);
   passTime(ATTEMPT_WINDOW_MS);
-  await sweepExpired(server.db);
+  await deleteExpiredRows(server.db);
   expect(await server.db('attempts')).toEqual([]);
 });
 
 test('signing in is not counted, and forgives earlier slips', async () => {
-  const { credentials } = await Member.signUp(server.url);
+  const { credentials } = await TestClient.signUp(server.url);
   for (let round = 0; round < 3; round++) {
     expect(await statuses(4, () => signIn(wrong(credentials), '192.0.2.1'))).toEqual({ 401: 4 });
     expect((await signIn(credentials, '192.0.2.1')).status).toBe(200);
@@ -64,9 +64,9 @@ test('many emails from one address, or one email from many, are limited too', as
 });
 
 test('sign-ups from one address are limited', async () => {
-  await Member.signUp(server.url);
+  await TestClient.signUp(server.url);
   await server.db('attempts').update({ tally: ATTEMPT_LIMITS.signUps - 1 });
-  const signUp = () => ask(server.url, 'POST /auth/signup', { body: newCredentials() });
+  const signUp = () => sendRequest(server.url, 'POST /auth/signup', { body: newCredentials() });
   expect(await statuses(2, signUp)).toEqual({ 201: 1, 429: 1 });
 });
 
@@ -91,11 +91,12 @@ test('a forwarded address is believed only from a trusted proxy, and only its ow
 
 test('a flood from one address is stopped, and others are still served', async () => {
   passTime(0);
-  const health = (address: string) => ask(server.url, 'GET /health', { headers: from(address) });
-  for (let sent = 0; sent < REQUESTS_A_MINUTE; sent += 20) {
+  const health = (address: string) =>
+    sendRequest(server.url, 'GET /health', { headers: from(address) });
+  for (let sent = 0; sent < REQUESTS_PER_MINUTE; sent += 20) {
     expect(await statuses(20, () => health('203.0.113.9'))).toEqual({ 200: 20 });
   }
-  expect(refusalIn(await health('203.0.113.9'))).toBe('429 rate_limited');
+  expect(errorOf(await health('203.0.113.9'))).toBe('429 rate_limited');
   expect((await health('203.0.113.10')).status).toBe(200);
 });
 

@@ -2,7 +2,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { Knex } from 'knex';
 
 import { runSql } from '../../db/sql';
-import { tooManyRequests } from '../../middlewares/refusals';
+import { tooManyRequests } from '../../middlewares/errors';
 import type { Signer } from './signer';
 
 export const ATTEMPT_WINDOW_MS = 15 * 60_000;
@@ -11,17 +11,17 @@ export const ATTEMPT_WINDOW_MS = 15 * 60_000;
 export const ATTEMPT_LIMITS = { emailAtAddress: 5, address: 50, email: 50, signUps: 100 } as const;
 
 /** Counted in the database, so that more copies of the server allow no more guesses. */
-export interface Attempts {
+export interface AttemptLimiter {
   countSignUp(ip: string): Promise<void>;
   /** Counts a try as failed before the password is checked, so parallel guesses gain nothing. */
   countSignIn(email: string, ip: string): Promise<void>;
-  forgiveSignIn(email: string, ip: string): Promise<void>;
+  clearFailedSignIn(email: string, ip: string): Promise<void>;
 }
 
-export const UNLIMITED_ATTEMPTS: Attempts = {
+export const UNLIMITED_ATTEMPTS: AttemptLimiter = {
   countSignUp: async () => {},
   countSignIn: async () => {},
-  forgiveSignIn: async () => {},
+  clearFailedSignIn: async () => {},
 };
 
 const ANY = '*';
@@ -34,9 +34,9 @@ const COUNT_ONE = `
       then attempts.expires_at else excluded.expires_at end
   returning tally, expires_at`;
 
-export function sharedAttempts(db: Knex, { disguise }: Signer): Attempts {
+export function createAttemptLimiter(db: Knex, { hmac }: Signer): AttemptLimiter {
   // One IPv6 customer has a whole /64 of addresses.
-  const addressOf = (ip: string): string => disguise(normalizeIP(ip));
+  const addressOf = (ip: string): string => hmac(normalizeIP(ip));
 
   async function count(subject: string, address: string, limit: number): Promise<void> {
     const now = Date.now();
@@ -54,16 +54,16 @@ export function sharedAttempts(db: Knex, { disguise }: Signer): Attempts {
     countSignUp: (ip) => count('sign-up', addressOf(ip), ATTEMPT_LIMITS.signUps),
     // Narrowest first: a try that one limit stops does not use up the wider ones.
     async countSignIn(email, ip) {
-      await count(disguise(email), addressOf(ip), ATTEMPT_LIMITS.emailAtAddress);
+      await count(hmac(email), addressOf(ip), ATTEMPT_LIMITS.emailAtAddress);
       await count(ANY, addressOf(ip), ATTEMPT_LIMITS.address);
-      await count(disguise(email), ANY, ATTEMPT_LIMITS.email);
+      await count(hmac(email), ANY, ATTEMPT_LIMITS.email);
     },
-    async forgiveSignIn(email, ip) {
+    async clearFailedSignIn(email, ip) {
       await db('attempts')
-        .where({ subject: disguise(email), address: addressOf(ip) })
+        .where({ subject: hmac(email), address: addressOf(ip) })
         .delete();
       await takeBack(ANY, addressOf(ip));
-      await takeBack(disguise(email), ANY);
+      await takeBack(hmac(email), ANY);
     },
   };
 }

@@ -1,22 +1,24 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ask, Member, refusalIn } from '../../testing/caller';
+import { sendRequest, TestClient, errorOf } from '../../testing/caller';
 import { aChange, manyChanges, runOf } from '../../testing/changes';
 import { POSTGRES_URL, scratchDatabase } from '../../testing/scratch';
 import { passTime, startOn, suiteServer } from '../../testing/suiteServer';
-import { ACCESS_LIFE_SEC } from './signer';
+import { ACCESS_TOKEN_TTL_SEC } from './signer';
 
 const TOKEN_SECRET = 'a secret that only these tests use';
 const server = suiteServer({ RATE_LIMIT: '1', TOKEN_SECRET });
 
-const rowsOf = (table: string, { tokens }: Member) =>
+const rowsOf = (table: string, { tokens }: TestClient) =>
   server.db(table).where(table === 'accounts' ? 'id' : 'account_id', tokens.userId);
 
 test('deletion leaves no row, and the same details start an empty account', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   await member.push(...manyChanges(3));
-  await ask(server.url, 'POST /auth/signin', { body: { ...member.credentials, password: 'no' } });
+  await sendRequest(server.url, 'POST /auth/signin', {
+    body: { ...member.credentials, password: 'no' },
+  });
   const aboutAnEmail = () => server.db('attempts').whereNotIn('subject', ['*', 'sign-up']);
   expect(await aboutAnEmail()).not.toEqual([]);
 
@@ -25,20 +27,20 @@ test('deletion leaves no row, and the same details start an empty account', asyn
     expect(await rowsOf(table, member)).toEqual([]);
   }
   expect(await aboutAnEmail()).toEqual([]);
-  const signIn = await ask(server.url, 'POST /auth/signin', { body: member.credentials });
-  expect(refusalIn(signIn)).toBe('401 wrong_credentials');
+  const signIn = await sendRequest(server.url, 'POST /auth/signin', { body: member.credentials });
+  expect(errorOf(signIn)).toBe('401 wrong_credentials');
 
-  const fresh = await Member.enter(server.url, 'signup', member.credentials);
+  const fresh = await TestClient.enter(server.url, 'signup', member.credentials);
   expect(fresh.tokens.userId).not.toBe(member.tokens.userId);
   expect(await fresh.everything()).toEqual([]);
 });
 
 test('a second phone is told that the account is gone, and cannot bring data back', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   const second = await member.secondPhone();
   await second.pull();
   await member.ask('DELETE /account');
-  const fresh = await Member.enter(server.url, 'signup', member.credentials);
+  const fresh = await TestClient.enter(server.url, 'signup', member.credentials);
 
   const answers = [
     await second.ask('POST /sync/push', { changes: [aChange()] }),
@@ -48,13 +50,13 @@ test('a second phone is told that the account is gone, and cannot bring data bac
     await second.refresh(),
   ];
   expect(await fresh.everything()).toEqual([]);
-  passTime(ACCESS_LIFE_SEC * 1000);
+  passTime(ACCESS_TOKEN_TTL_SEC * 1000);
   answers.push(await second.ask('GET /sync/pull'));
-  expect(answers.map(refusalIn)).toEqual(Array(6).fill('401 account_gone'));
+  expect(answers.map(errorOf)).toEqual(Array(6).fill('401 account_gone'));
 });
 
 test('pushes that race with the deletion leave nothing behind', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   const push = () => member.ask('POST /sync/push', { changes: manyChanges(20) });
   const answers = await Promise.all([
     push(),
@@ -69,17 +71,17 @@ test('pushes that race with the deletion leave nothing behind', async () => {
 });
 
 test('a server on the wrong database does not claim that the account is gone', async () => {
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   const wrong = await startOn(await scratchDatabase(), { TOKEN_SECRET });
   const lost = member.via(wrong.url);
   const answers = [await lost.ask('GET /sync/pull'), await lost.refresh()];
   await wrong.close().then(wrong.scratch.remove);
-  expect(answers.map(refusalIn)).toEqual(['401 unauthorized', '401 unauthorized']);
+  expect(answers.map(errorOf)).toEqual(['401 unauthorized', '401 unauthorized']);
 });
 
 (POSTGRES_URL ? test.skip : test)("SQLite's files keep no trace of the account", async () => {
   const { DATA_DIR } = server.scratch.env;
-  const member = await Member.signUp(server.url);
+  const member = await TestClient.signUp(server.url);
   await member.push(aChange({ data: { ...runOf(5), note: 'sore left knee' } }));
   const traces = () => {
     const files = readdirSync(DATA_DIR).map((name) => readFileSync(join(DATA_DIR, name)));

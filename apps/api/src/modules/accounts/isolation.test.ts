@@ -1,13 +1,13 @@
 import jwt from 'jsonwebtoken';
 
-import { ask, Member } from '../../testing/caller';
+import { sendRequest, TestClient } from '../../testing/caller';
 import { aChange, manyChanges, runOf, stampAt } from '../../testing/changes';
 import { suiteServer } from '../../testing/suiteServer';
 
 const server = suiteServer();
 
 test("no route lets one account read, change or remove another's records", async () => {
-  const [owner, other] = [await Member.signUp(server.url), await Member.signUp(server.url)];
+  const [owner, other] = [await TestClient.signUp(server.url), await TestClient.signUp(server.url)];
   const owned = manyChanges(3);
   await owner.push(...owned);
   const before = await owner.pull();
@@ -40,7 +40,7 @@ test("no route lets one account read, change or remove another's records", async
     '.',
   );
   for (const route of ['GET /sync/pull', 'POST /sync/push', 'DELETE /account']) {
-    expect((await ask(server.url, route, { token })).status).toBe(401);
+    expect((await sendRequest(server.url, route, { token })).status).toBe(401);
   }
 
   const spare = await other.secondPhone();

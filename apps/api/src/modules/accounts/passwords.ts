@@ -4,14 +4,14 @@ import { hash, verify } from '@node-rs/argon2';
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 /** Keyboards differ in how they compose an accented letter. */
-const canonical = (password: string): string => password.normalize('NFKC');
+const normalizePassword = (password: string): string => password.normalize('NFKC');
 
 export const digestPassword = (password: string): Promise<string> =>
-  hash(canonical(password), COST);
+  hash(normalizePassword(password), COST);
 
 /** Does the same work for an unknown account, so that the time taken does not give it away. */
 export async function passwordMatches(password: string, digest?: string): Promise<boolean> {
-  if (digest) return verify(digest, canonical(password));
+  if (digest) return verify(digest, normalizePassword(password));
   await digestPassword(password);
   return false;
 }

@@ -2,15 +2,16 @@ import jwt from 'jsonwebtoken';
 
 import { tokenReply } from '@rlt/records';
 
-import { ask, Member, newCredentials, refusalIn } from '../../testing/caller';
+import { sendRequest, TestClient, newCredentials, errorOf } from '../../testing/caller';
 import { aChange } from '../../testing/changes';
 import { passTime, suiteServer } from '../../testing/suiteServer';
-import { ACCESS_LIFE_SEC } from './signer';
-import { IDLE_LIFE_MS } from './signIns';
-import { sweepExpired } from './sweep';
+import { ACCESS_TOKEN_TTL_SEC } from './signer';
+import { IDLE_EXPIRY_MS } from './signIns';
+import { deleteExpiredRows } from './cleanup';
 
 const server = suiteServer();
-const post = (route: string, body: unknown) => ask(server.url, `POST /auth/${route}`, { body });
+const post = (route: string, body: unknown) =>
+  sendRequest(server.url, `POST /auth/${route}`, { body });
 
 describe('signing up and in', () => {
   test('an email is trimmed and compared without case', async () => {
@@ -18,7 +19,7 @@ describe('signing up and in', () => {
     const created = await post('signup', { email: ' Ada@Example.com ', password });
     expect(created.status).toBe(201);
     const again = await post('signup', { email: 'ADA@example.com', password });
-    expect(refusalIn(again)).toBe('409 email_taken');
+    expect(errorOf(again)).toBe('409 email_taken');
 
     const { json } = await post('signin', { email: 'ada@EXAMPLE.com\n', password });
     const { userId, accessToken } = tokenReply.parse(json);
@@ -33,9 +34,9 @@ describe('signing up and in', () => {
   });
 
   test('a wrong password, an unknown email and an impossible email get the same answer', async () => {
-    const { credentials } = await Member.signUp(server.url);
+    const { credentials } = await TestClient.signUp(server.url);
     const wrong = await post('signin', { ...credentials, password: 'not the password' });
-    expect(refusalIn(wrong)).toBe('401 wrong_credentials');
+    expect(errorOf(wrong)).toBe('401 wrong_credentials');
     for (const email of ['nobody@example.com', 'a\u0000@example.com', '\ud800', '']) {
       const { status, text } = await post('signin', { ...credentials, email });
       expect([status, text]).toEqual([401, wrong.text]);
@@ -50,7 +51,7 @@ describe('signing up and in', () => {
     [null, /object/],
   ])('sign-up refuses %j, and says why', async (body, reason) => {
     const answer = await post('signup', body);
-    expect(refusalIn(answer)).toBe('400 bad_request');
+    expect(errorOf(answer)).toBe('400 bad_request');
     expect(answer.text).toMatch(reason);
   });
 
@@ -68,34 +69,34 @@ describe('signing up and in', () => {
 
 describe('access tokens', () => {
   test('an expired one gets 401, and a refresh mends it', async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     await member.pull();
-    passTime(ACCESS_LIFE_SEC * 1000);
-    expect(refusalIn(await member.ask('GET /sync/pull'))).toBe('401 unauthorized');
+    passTime(ACCESS_TOKEN_TTL_SEC * 1000);
+    expect(errorOf(await member.ask('GET /sync/pull'))).toBe('401 unauthorized');
     const { accessToken: token } = tokenReply.parse((await member.refresh()).json);
-    expect((await ask(server.url, 'GET /sync/pull', { token })).status).toBe(200);
+    expect((await sendRequest(server.url, 'GET /sync/pull', { token })).status).toBe(200);
   });
 
   test('nothing else passes for one, and one does not pass for a refresh token', async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const { accessToken, refreshToken } = member.tokens;
     const claims = jwt.decode(accessToken) as object;
     const unsigned = jwt.sign(claims, '', { algorithm: 'none' });
     for (const token of ['', 'x.y.z', refreshToken, unsigned, jwt.sign(claims, 'another secret')]) {
-      expect(refusalIn(await ask(server.url, 'GET /sync/pull', { token }))).toBe(
+      expect(errorOf(await sendRequest(server.url, 'GET /sync/pull', { token }))).toBe(
         '401 unauthorized',
       );
     }
-    expect(refusalIn(await member.refresh(accessToken))).toBe('401 unauthorized');
+    expect(errorOf(await member.refresh(accessToken))).toBe('401 unauthorized');
   });
 });
 
 describe('refresh tokens', () => {
-  const successor = async (member: Member, token?: string) =>
+  const successor = async (member: TestClient, token?: string) =>
     tokenReply.parse((await member.refresh(token)).json).refreshToken;
 
   test('a lost reply, or two refreshes at once, signs no one out', async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const lost = await successor(member);
     const repeats = await Promise.all([successor(member), successor(member)]);
     expect(lost).not.toBe(member.tokens.refreshToken);
@@ -104,17 +105,17 @@ describe('refresh tokens', () => {
   });
 
   test('one whose successor was used ends that sign-in, and no other', async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const other = await member.secondPhone();
     const newest = await successor(member, await successor(member));
-    expect(refusalIn(await member.refresh())).toBe('401 unauthorized');
+    expect(errorOf(await member.refresh())).toBe('401 unauthorized');
     expect((await member.refresh(newest)).status).toBe(401);
     expect((await member.ask('GET /sync/pull')).status).toBe(401);
     expect((await other.refresh()).status).toBe(200);
   });
 
   test('signing out ends both tokens, and can be repeated', async () => {
-    const member = await Member.signUp(server.url);
+    const member = await TestClient.signUp(server.url);
     const other = await member.secondPhone();
     for (const body of [member.tokens, member.tokens, { refreshToken: 'junk\u0000' }]) {
       expect((await post('signout', body)).status).toBe(204);
@@ -126,13 +127,13 @@ describe('refresh tokens', () => {
   });
 
   test('use keeps a sign-in alive; idle ones lapse and are swept', async () => {
-    const active = await Member.signUp(server.url);
+    const active = await TestClient.signUp(server.url);
     const [idle] = [await active.secondPhone(), await active.secondPhone()];
-    passTime(IDLE_LIFE_MS - 60_000);
+    passTime(IDLE_EXPIRY_MS - 60_000);
     const token = await successor(active);
     passTime(120_000);
     expect((await idle.refresh()).status).toBe(401);
-    await sweepExpired(server.db);
+    await deleteExpiredRows(server.db);
     expect(await server.db('sign_ins').where({ account_id: active.tokens.userId })).toHaveLength(1);
     expect((await active.refresh(token)).status).toBe(200);
   });

@@ -3,12 +3,12 @@ import type { Knex } from 'knex';
 import { ACCOUNT_GONE } from '@rlt/records';
 
 import { runSql } from '../../db/sql';
-import { notSignedIn, type Refusal } from '../../middlewares/refusals';
-import type { Caller, Grant } from './signer';
+import { notSignedIn, type HttpError } from '../../middlewares/errors';
+import type { Caller, RefreshClaims } from './signer';
 import { nextSignInId, wasIssuedHere } from './signInIds';
 
 /** A phone that has not been opened for this long must sign in again. */
-export const IDLE_LIFE_MS = 180 * 86_400_000;
+export const IDLE_EXPIRY_MS = 180 * 86_400_000;
 
 /** Picks the caller's row in `accounts`, and none once the sign-in has ended. */
 export const CALLERS_ACCOUNT =
@@ -24,20 +24,20 @@ export const wasDeleted = async (db: Knex, { accountId, signInId }: Caller): Pro
   !(await accountExists(db, accountId)) && wasIssuedHere(db, signInId);
 
 /** The 401 for a token that we signed, and that is no longer good. */
-export async function lapsedToken(db: Knex, caller: Caller): Promise<Refusal> {
+export async function expiredTokenError(db: Knex, caller: Caller): Promise<HttpError> {
   if (!(await wasDeleted(db, caller))) return notSignedIn();
   return notSignedIn(ACCOUNT_GONE, 'The account has been deleted.');
 }
 
-/** Gives nothing if the account has just been deleted. */
-export async function beginSignIn(db: Knex, accountId: string): Promise<Grant | undefined> {
+/** Returns nothing if the account has just been deleted. */
+export async function beginSignIn(db: Knex, accountId: string): Promise<RefreshClaims | undefined> {
   const signInId = await nextSignInId(db);
   try {
     await db('sign_ins').insert({
       id: signInId,
       account_id: accountId,
       generation: 0,
-      expires_at: Date.now() + IDLE_LIFE_MS,
+      expires_at: Date.now() + IDLE_EXPIRY_MS,
     });
   } catch (error) {
     if (await accountExists(db, accountId)) throw error;
@@ -54,15 +54,15 @@ export async function endSignIn(db: Knex, { signInId }: Caller): Promise<void> {
  * The row holds the newest generation that has been used. That one stays good, so a lost reply
  * signs no one out. An older one means that two parties hold the chain, and ends the sign-in.
  */
-export async function rotateSignIn(db: Knex, grant: Grant): Promise<Grant> {
+export async function rotateSignIn(db: Knex, claims: RefreshClaims): Promise<RefreshClaims> {
   const now = Date.now();
   const { count } = await runSql(
     db,
     `update sign_ins set generation = ?, expires_at = ?
      where id = ? and account_id = ? and generation <= ? and expires_at > ?`,
-    [grant.generation, now + IDLE_LIFE_MS, ...callerValues(grant), grant.generation, now],
+    [claims.generation, now + IDLE_EXPIRY_MS, ...callerValues(claims), claims.generation, now],
   );
-  if (count) return { ...grant, generation: grant.generation + 1 };
-  await endSignIn(db, grant);
-  throw await lapsedToken(db, grant);
+  if (count) return { ...claims, generation: claims.generation + 1 };
+  await endSignIn(db, claims);
+  throw await expiredTokenError(db, claims);
 }

@@ -6,32 +6,32 @@ import { z } from 'zod';
 
 import { type TokenReply, uuid } from '@rlt/records';
 
-import { lastingRandom } from '../../db/generated';
-import { remembering } from '../../support/remembering';
+import { storedSecret } from '../../db/storedSecrets';
+import { memoize } from '../../support/memoize';
 
-export const ACCESS_LIFE_SEC = 15 * 60;
+export const ACCESS_TOKEN_TTL_SEC = 15 * 60;
 
 export interface Caller {
   accountId: string;
   signInId: string;
 }
 
-/** One link in a sign-in's chain of refresh tokens. */
-export interface Grant extends Caller {
+/** What a refresh token holds. Each refresh raises the generation. */
+export interface RefreshClaims extends Caller {
   generation: number;
 }
 
-export interface Access extends Caller {
+export interface AccessClaims extends Caller {
   expiresAt: number;
 }
 
 export interface Signer {
-  issue(grant: Grant): TokenReply;
+  issue(claims: RefreshClaims): TokenReply;
   /** Checks the signature, and leaves the expiry to the caller. */
-  readAccess(token: string): Access | undefined;
-  readRefresh(token: string): Grant | undefined;
+  readAccess(token: string): AccessClaims | undefined;
+  readRefresh(token: string): RefreshClaims | undefined;
   /** A keyed hash, for counting tries by email or address without storing either. */
-  disguise(text: string): string;
+  hmac(text: string): string;
 }
 
 const claimsSchema = z.object({
@@ -42,11 +42,11 @@ const claimsSchema = z.object({
 });
 
 export async function createSigner(db: Knex, givenSecret?: string): Promise<Signer> {
-  const secret = givenSecret ?? (await lastingRandom(db, 'signing secret', 32));
+  const secret = givenSecret ?? (await storedSecret(db, 'signing secret', 32));
   // Given a string, jsonwebtoken would first try it as a public key, on every call.
   const key = createSecretKey(Buffer.from(secret));
 
-  function read(token: string, audience: string): (Grant & Access) | undefined {
+  function read(token: string, audience: string): (RefreshClaims & AccessClaims) | undefined {
     try {
       const { sub, sid, gen, exp } = claimsSchema.parse(
         jwt.verify(token, key, { audience, algorithms: ['HS256'], ignoreExpiration: true }),
@@ -61,12 +61,15 @@ export async function createSigner(db: Knex, givenSecret?: string): Promise<Sign
     issue: ({ accountId: sub, signInId: sid, generation: gen }) => ({
       userId: sub,
       signInId: sid,
-      accessToken: jwt.sign({ sub, sid }, key, { audience: 'access', expiresIn: ACCESS_LIFE_SEC }),
+      accessToken: jwt.sign({ sub, sid }, key, {
+        audience: 'access',
+        expiresIn: ACCESS_TOKEN_TTL_SEC,
+      }),
       // With no timestamp, a repeated refresh gives the very same successor.
       refreshToken: jwt.sign({ sub, sid, gen }, key, { audience: 'refresh', noTimestamp: true }),
     }),
-    readAccess: remembering((token: string) => read(token, 'access')),
+    readAccess: memoize((token: string) => read(token, 'access')),
     readRefresh: (token) => read(token, 'refresh'),
-    disguise: (text) => createHmac('sha256', key).update(`attempt:${text}`).digest('hex'),
+    hmac: (text) => createHmac('sha256', key).update(`attempt:${text}`).digest('hex'),
   };
 }

@@ -1,20 +1,20 @@
 import type { Knex } from 'knex';
 import { z } from 'zod';
 
-import { refusedWith, type Routes } from '../../middlewares/describe';
-import { Refusal } from '../../middlewares/refusals';
+import { errorResponses, type Routes } from '../../middlewares/openApi';
+import { HttpError } from '../../middlewares/errors';
 
 export function addStatusRoute(app: Routes, db: Knex): void {
   const schema = {
     summary: 'Whether the database answers',
-    response: { 200: z.object({ status: z.literal('ok') }), ...refusedWith(503) },
+    response: { 200: z.object({ status: z.literal('ok') }), ...errorResponses(503) },
   };
   app.get('/health', { schema }, async (request) => {
     try {
       await db.raw('select 1').timeout(5000);
     } catch (err) {
       request.log.error({ err }, 'the database does not answer');
-      throw new Refusal(503, 'unavailable', 'The database does not answer.');
+      throw new HttpError(503, 'unavailable', 'The database does not answer.');
     }
     return { status: 'ok' as const };
   });

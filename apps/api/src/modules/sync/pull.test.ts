@@ -1,14 +1,14 @@
 import { pullReply } from '@rlt/records';
 
-import { ask, Member, refusalIn } from '../../testing/caller';
+import { sendRequest, TestClient, errorOf } from '../../testing/caller';
 import { aChange, manyChanges, runOf, stampAt } from '../../testing/changes';
 import { suiteServer } from '../../testing/suiteServer';
 import { PAGE_POSITIONS } from './pull';
 
 const server = suiteServer();
-let member: Member;
+let member: TestClient;
 beforeEach(async () => {
-  member = await Member.signUp(server.url);
+  member = await TestClient.signUp(server.url);
 });
 
 const idsOf = (changes: { id: string }[]) => changes.map(({ id }) => id);
@@ -54,7 +54,7 @@ test('large records make shorter pages', async () => {
 test.each(['gzip', 'br'])('a page is compressed with %s', async (encoding) => {
   const changes = manyChanges(1000);
   await member.push(...changes);
-  const { headers, json } = await ask(server.url, 'GET /sync/pull', {
+  const { headers, json } = await sendRequest(server.url, 'GET /sync/pull', {
     token: member.tokens.accessToken,
     headers: { 'accept-encoding': encoding },
   });
@@ -73,7 +73,7 @@ test.each([
   '9'.repeat(20),
   '1&since=2',
 ])('the cursor %s gets 400', async (since) => {
-  expect(refusalIn(await member.ask(`GET /sync/pull?since=${since}`))).toBe('400 bad_request');
+  expect(errorOf(await member.ask(`GET /sync/pull?since=${since}`))).toBe('400 bad_request');
 });
 
 test('a cursor that this database never gave out starts again, and says so', async () => {

@@ -2,9 +2,9 @@ import { Readable } from 'node:stream';
 
 import type { Knex } from 'knex';
 
-import { eachText, runSql } from '../../db/sql';
+import { streamTextColumn, runSql } from '../../db/sql';
 import type { Caller } from '../accounts/signer';
-import { CALLERS_ACCOUNT, callerValues, lapsedToken } from '../accounts/signIns';
+import { CALLERS_ACCOUNT, callerValues, expiredTokenError } from '../accounts/signIns';
 
 /** A page is a range of this many positions. */
 export const PAGE_POSITIONS = 5000;
@@ -35,13 +35,13 @@ type Bounds = Record<'era' | 'next' | 'newest', number>;
 async function boundsAfter(db: Knex, caller: Caller, after: number): Promise<Bounds> {
   const values = [after, ...callerValues(caller)];
   const [row] = (await runSql<Record<keyof Bounds, unknown>>(db, READ_BOUNDS, values)).rows;
-  if (!row) throw await lapsedToken(db, caller);
+  if (!row) throw await expiredTokenError(db, caller);
   return { era: Number(row.era), next: Number(row.next), newest: Number(row.newest) };
 }
 
-const OPENING = '{"changes":[';
+const PAGE_PREFIX = '{"changes":[';
 
-function closing(reached: number, { era, next }: Bounds, restarted: boolean): string {
+function pageSuffix(reached: number, { era, next }: Bounds, restarted: boolean): string {
   const rest = JSON.stringify({
     cursor: era ? `${reached}.${era}` : String(reached),
     more: next > 0,
@@ -64,9 +64,9 @@ async function fillPage(
 ): Promise<void> {
   // Every position up to `newest` is committed, so none can appear in this range later.
   const reached = Math.min(next + PAGE_POSITIONS - 1, newest);
-  let chunk = OPENING;
+  let chunk = PAGE_PREFIX;
   let separator = '';
-  await eachText(db, READ_BODIES, [caller.accountId, next, reached], (body) => {
+  await streamTextColumn(db, READ_BODIES, [caller.accountId, next, reached], (body) => {
     chunk += separator + body;
     separator = ',';
     if (chunk.length < CHUNK_CHARACTERS) return;
@@ -74,7 +74,7 @@ async function fillPage(
     chunk = '';
   });
   // Read again, because a record that was edited just now has moved out of the range.
-  page.push(chunk + closing(reached, await boundsAfter(db, caller, reached), restarted));
+  page.push(chunk + pageSuffix(reached, await boundsAfter(db, caller, reached), restarted));
   page.push(null);
 }
 
@@ -89,7 +89,7 @@ export async function pullPage(
   // This database never gave out that cursor: it has been restored from a backup since.
   const restarted = since !== '' && (era !== asked.era || after > asked.newest);
   const bounds = restarted ? await boundsAfter(db, caller, 0) : asked;
-  if (!bounds.next) return OPENING + closing(bounds.newest, bounds, restarted);
+  if (!bounds.next) return PAGE_PREFIX + pageSuffix(bounds.newest, bounds, restarted);
 
   const page = new Readable({ read() {} });
   fillPage(page, db, caller, bounds, restarted).catch((error: Error) => page.destroy(error));

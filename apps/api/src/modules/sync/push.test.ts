@@ -2,15 +2,15 @@ import fc from 'fast-check';
 
 import { type Change, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS, PUSH_LIMITS } from '@rlt/records';
 
-import { Member, refusalIn } from '../../testing/caller';
+import { TestClient, errorOf } from '../../testing/caller';
 import { aChange, manyChanges, PHONE_A, PHONE_B, runOf, stampAt } from '../../testing/changes';
 import { passTime, suiteServer } from '../../testing/suiteServer';
-import { MAX_RECORD_BYTES } from './admit';
+import { MAX_RECORD_BYTES } from './validateChange';
 
 const server = suiteServer();
-let member: Member;
+let member: TestClient;
 beforeEach(async () => {
-  member = await Member.signUp(server.url);
+  member = await TestClient.signUp(server.url);
 });
 
 const statusesOf = async (...changes: unknown[]) =>
@@ -180,7 +180,7 @@ describe('size', () => {
 
   test('one change more gets 413, and nothing is stored', async () => {
     const changes = manyChanges(PUSH_LIMITS.changes + 1);
-    expect(refusalIn(await member.ask('POST /sync/push', { changes }))).toBe('413 too_large');
+    expect(errorOf(await member.ask('POST /sync/push', { changes }))).toBe('413 too_large');
     expect(await member.everything()).toEqual([]);
   });
 });

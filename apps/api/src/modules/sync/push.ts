@@ -1,7 +1,7 @@
 import type { Knex } from 'knex';
 
 import type { Caller } from '../accounts/signer';
-import { admit, type StoredChange } from './admit';
+import { validateChange, type StoredChange } from './validateChange';
 import { storeChanges } from './store';
 
 const echo = (field: unknown): string =>
@@ -10,11 +10,11 @@ const echo = (field: unknown): string =>
 /** Applies a push, and gives the answer as JSON, with results in the order of the changes. */
 export async function applyPush(db: Knex, caller: Caller, changes: unknown[]): Promise<string> {
   const now = Date.now();
-  const admitted = changes.map((raw) => admit(raw, now));
+  const validated = changes.map((raw) => validateChange(raw, now));
   const held = await storeChanges(
     db,
     caller,
-    admitted.filter((change) => typeof change !== 'string'),
+    validated.filter((change) => typeof change !== 'string'),
   );
 
   function outcome(change: StoredChange | string): string {
@@ -24,7 +24,7 @@ export async function applyPush(db: Knex, caller: Caller, changes: unknown[]): P
     return current === change.body ? '"applied"' : `"stale","current":${current}`;
   }
 
-  const results = admitted.map((change, index) => {
+  const results = validated.map((change, index) => {
     const { type, id } = (changes[index] ?? {}) as Record<string, unknown>;
     return `{"type":${echo(type)},"id":${echo(id)},"status":${outcome(change)}}`;
   });

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { pullReply, PUSH_LIMITS, pushBody, pushReply } from '@rlt/records';
 
 import { BEARER_SECURITY } from '../../middlewares/bearer';
-import { refusedWith, type Routes } from '../../middlewares/describe';
-import { tooLarge } from '../../middlewares/refusals';
+import { errorResponses, type Routes } from '../../middlewares/openApi';
+import { tooLarge } from '../../middlewares/errors';
 import { CURSOR_FORMAT, pullPage } from './pull';
 import { applyPush } from './push';
 
@@ -22,7 +22,7 @@ export function addSyncRoutes(app: Routes, db: Knex): void {
     description: 'Each item is a `Change`, whose `data` follows the schema that its `type` names.',
     security: BEARER_SECURITY,
     body: pushBody,
-    response: { 200: pushReply, ...refusedWith(400, 401, 413) },
+    response: { 200: pushReply, ...errorResponses(400, 401, 413) },
   };
   app.post(
     '/sync/push',
@@ -39,7 +39,7 @@ export function addSyncRoutes(app: Routes, db: Knex): void {
     querystring: z.object({
       since: z.string().regex(CURSOR_FORMAT, 'is not a cursor from an earlier pull').default(''),
     }),
-    response: { 200: pullReply, ...refusedWith(400, 401) },
+    response: { 200: pullReply, ...errorResponses(400, 401) },
   };
   app.get('/sync/pull', { schema: pullContract }, async ({ caller, query }, reply) => {
     return sendJson(reply, await pullPage(db, caller, query.since));

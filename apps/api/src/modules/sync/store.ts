@@ -1,10 +1,10 @@
 import type { Knex } from 'knex';
 
-import { chain, type SqlValue } from '../../db/sql';
-import { remembering } from '../../support/remembering';
+import { chainWrites, type SqlValue } from '../../db/sql';
+import { memoize } from '../../support/memoize';
 import type { Caller } from '../accounts/signer';
-import { CALLERS_ACCOUNT, callerValues, lapsedToken } from '../accounts/signIns';
-import type { StoredChange } from './admit';
+import { CALLERS_ACCOUNT, callerValues, expiredTokenError } from '../accounts/signIns';
+import type { StoredChange } from './validateChange';
 
 /**
  * Also locks the account's row until the commit. So one account's pushes commit in the order of
@@ -25,13 +25,13 @@ const upsertOf = (rows: number): string => `
     set version = excluded.version, position = excluded.position, body = excluded.body
     where excluded.version > records.version`;
 
-const pushOf = remembering((rows: number) => chain(TAKE_POSITIONS, upsertOf(rows)));
+const pushOf = memoize((rows: number) => chainWrites(TAKE_POSITIONS, upsertOf(rows)));
 
 /** A push is padded with empty rows to a power of two, so a dozen prepared statements serve all. */
 const paddedSize = (rows: number): number => 2 ** Math.ceil(Math.log2(rows));
 
 /** One statement may not touch a row twice, so only a record's greatest version goes in. */
-function greatestOfEach(changes: StoredChange[]): Map<string, StoredChange> {
+function newestOfEach(changes: StoredChange[]): Map<string, StoredChange> {
   const greatest = new Map<string, StoredChange>();
   for (const change of changes) {
     const rival = greatest.get(change.name);
@@ -53,12 +53,16 @@ function upsert(db: Knex, caller: Caller, changes: StoredChange[]): Promise<numb
 }
 
 /** The left join gives a row for as long as the caller is signed in, even with no record. */
-async function heldBodies(db: Knex, caller: Caller, names: string[]): Promise<Map<string, string>> {
+async function storedBodies(
+  db: Knex,
+  caller: Caller,
+  names: string[],
+): Promise<Map<string, string>> {
   const rows: { name: string; body: string }[] = await db('accounts')
     .leftJoin('records', (join) => join.on('account_id', 'accounts.id').onIn('name', names))
     .whereRaw(CALLERS_ACCOUNT, callerValues(caller))
     .select('name', 'body');
-  if (!rows.length) throw await lapsedToken(db, caller);
+  if (!rows.length) throw await expiredTokenError(db, caller);
   return new Map(rows.map(({ name, body }) => [name, body]));
 }
 
@@ -68,11 +72,11 @@ export async function storeChanges(
   caller: Caller,
   changes: StoredChange[],
 ): Promise<Map<string, string>> {
-  const winners = [...greatestOfEach(changes).values()];
+  const winners = [...newestOfEach(changes).values()];
   if (winners.length && (await upsert(db, caller, winners)) === winners.length) {
     return new Map(winners.map(({ name, body }) => [name, body]));
   }
-  return heldBodies(
+  return storedBodies(
     db,
     caller,
     winners.map(({ name }) => name),

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import { ask, refusalIn } from '../../testing/caller';
+import { sendRequest, errorOf } from '../../testing/caller';
 import { suiteServer } from '../../testing/suiteServer';
 
 const HASH = '0123456789abcdef0123456789abcdef';
@@ -26,7 +26,7 @@ const server = suiteServer({}, join(folder, 'web'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const visit = (path: string) =>
-  ask(server.url, `GET ${path}`, { headers: { accept: 'text/html' } });
+  sendRequest(server.url, `GET ${path}`, { headers: { accept: 'text/html' } });
 
 test.each(['/', '/calendar', '/day/2027-01-06', '/run?km=8.5'])(
   '%s is the app, revalidated each time',
@@ -48,20 +48,20 @@ test('hashed files are immutable, and scripts are compressed', async () => {
 test.each(['/sync/nothing', '/auth/signin', '/account', '/_expo/static/js/web/old.js', '/.hidden'])(
   '%s is a JSON 404 and not the app',
   async (path) => {
-    expect(refusalIn(await visit(path))).toBe('404 not_found');
+    expect(errorOf(await visit(path))).toBe('404 not_found');
   },
 );
 
 test('only a request for a page gets the app', async () => {
   const headers = { accept: 'application/json' };
-  expect((await ask(server.url, 'GET /calendar', { headers })).status).toBe(404);
-  expect((await ask(server.url, 'POST /calendar', { body: {} })).status).toBe(404);
+  expect((await sendRequest(server.url, 'GET /calendar', { headers })).status).toBe(404);
+  expect((await sendRequest(server.url, 'POST /calendar', { body: {} })).status).toBe(404);
 });
 
 test.each(['/..%2foutside.txt', '/%2e%2e%5coutside.txt', '/a%00.js', `/${'a'.repeat(5000)}.js`])(
   'an odd path is refused (%#)',
   async (path) => {
-    expect(refusalIn(await visit(path))).toMatch(/^40[04] /);
+    expect(errorOf(await visit(path))).toMatch(/^40[04] /);
   },
 );
 

@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { addPageHeaders } from '../../middlewares/headers';
 import { pathOf } from '../../middlewares/logging';
-import { notFound } from '../../middlewares/refusals';
+import { notFound } from '../../middlewares/errors';
 
 export const API_PATH = /^\/(auth|sync|account|health)([/?]|$)/;
 const FILE_PATH = /^\/(_expo|assets)\/|\.\w+$/;

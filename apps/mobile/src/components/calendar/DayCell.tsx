@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrainingDay } from '@/domain/day/types';
 import type { Units } from '@/domain/units/units';
-import { dayText } from '@/i18n/phrases/calendar';
-import { corner, usePalette } from '@/theme';
+import { dayAccessibilityLabel } from '@/i18n/phrases/calendar';
+import { radius, usePalette } from '@/theme';
 
 import { Tappable, Txt } from '../ui';
-import { CHIP_HEIGHT, MarkChip } from './MarkChip';
-import { marksOf } from './marks';
+import { CHIP_HEIGHT, SessionChip } from './SessionChip';
+import { chipsOf } from './sessionChips';
 
 const DATE_HEIGHT = 22;
 const GAP = 2;
@@ -32,11 +32,11 @@ interface Props {
 export function DayCell(props: Props): ReactElement {
   const { day, units, isToday, isOutside, compact, onOpen } = props;
   const palette = usePalette();
-  const marks = marksOf(day, units.distance);
+  const marks = chipsOf(day, units.distance);
 
   return (
     <Tappable
-      aria-label={dayText(day, units)}
+      aria-label={dayAccessibilityLabel(day, units)}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => onOpen(day.date)}
       style={[styles.cell, !compact && styles.tall]}
@@ -57,17 +57,17 @@ export function DayCell(props: Props): ReactElement {
           ))}
         </View>
       ) : (
-        marks.map((mark, index) => <MarkChip key={index} {...mark} />)
+        marks.map((mark, index) => <SessionChip key={index} {...mark} />)
       )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: corner.tag },
+  cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: radius.tag },
   tall: { minHeight: DATE_HEIGHT + 2 * CHIP_HEIGHT + 4 * GAP },
   date: { height: DATE_HEIGHT, lineHeight: DATE_HEIGHT, alignSelf: 'center' },
   today: { minWidth: DATE_HEIGHT, borderRadius: 6 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
-  dot: { width: 7, height: 7, borderRadius: corner.pill },
+  dot: { width: 7, height: 7, borderRadius: radius.pill },
 });

@@ -5,16 +5,16 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { OWN_LAYER } from '@/theme';
 
-import type { Paging, Track } from './usePaging';
+import type { Paging, PagerPosition } from './usePaging';
 
-interface LeafProps extends Track {
+interface LeafProps extends PagerPosition {
   page: number;
   isAside: boolean;
   isInert: boolean;
   children: ReactNode;
 }
 
-function Leaf({ page, isAside, isInert, position, width, children }: LeafProps): ReactElement {
+function PagerPage({ page, isAside, isInert, position, width, children }: LeafProps): ReactElement {
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (page - position.get()) * width.get() }],
   }));
@@ -51,7 +51,7 @@ export function Pager({ paging, children }: Props): ReactElement {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && width.set(layout.width)}
       >
         {pages.map((one) => (
-          <Leaf
+          <PagerPage
             key={one}
             page={one}
             isAside={one !== page}
@@ -60,7 +60,7 @@ export function Pager({ paging, children }: Props): ReactElement {
             width={width}
           >
             {children(one)}
-          </Leaf>
+          </PagerPage>
         ))}
       </View>
     </GestureDetector>

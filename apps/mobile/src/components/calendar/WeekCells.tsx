@@ -17,16 +17,16 @@ interface Props {
   month?: string;
   compact?: boolean;
   /** Drawn behind the days, which need not be drawn again when it changes. */
-  backdrop?: ReactNode;
+  background?: ReactNode;
   onOpen: (date: CivilDate) => void;
   ref?: Ref<View>;
 }
 
 /** Seven days side by side. */
-export function WeekCells({ days, today, month, backdrop, ref, ...cell }: Props): ReactElement {
+export function WeekCells({ days, today, month, background, ref, ...cell }: Props): ReactElement {
   return (
     <View ref={ref} collapsable={false} style={styles.row}>
-      {backdrop}
+      {background}
       {days.map((day, weekday) => (
         <DayCell
           key={weekday}

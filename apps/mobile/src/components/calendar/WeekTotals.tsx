@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Amount, WeekTally } from '@/domain/review/tally';
+import type { PlannedVsDone, WeekTotalsData } from '@/domain/review/weekTotals';
 import type { Units } from '@/domain/units/units';
 import { distanceFigure } from '@/i18n/phrases/measures';
-import { space } from '@/theme';
+import { spacing } from '@/theme';
 
-import { Card, Column, Progress, Txt } from '../ui';
+import { Card, Column, ProgressBar, Txt } from '../ui';
 
 interface TotalProps {
   label: string;
-  amount: Amount;
+  amount: PlannedVsDone;
   begun: boolean;
   hue: 'blue' | 'coral';
   figure?: (value: number) => string;
@@ -29,43 +29,43 @@ function Total({
   const { done, planned } = amount;
   const rest = `${begun ? ` / ${figure(planned)}` : ''} ${unit}`.trimEnd();
   return (
-    <Column gap="hair" role="group" aria-label={label} style={styles.total}>
+    <Column gap="xs" role="group" aria-label={label} style={styles.total}>
       <Txt as="label">{label}</Txt>
       <Txt as="heading">
         {figure(begun ? done : planned)}
         <Txt as="label">{rest}</Txt>
       </Txt>
-      {begun && <Progress label={label} hue={hue} share={planned ? done / planned : 0} />}
+      {begun && <ProgressBar label={label} hue={hue} share={planned ? done / planned : 0} />}
     </Column>
   );
 }
 
 interface Props {
-  tally: WeekTally;
+  totals: WeekTotalsData;
   /** A week that has begun shows what is done against what is planned. */
   begun: boolean;
   units: Units;
 }
 
-export function WeekTotals({ tally, begun, units }: Props): ReactElement {
+export function WeekTotals({ totals, begun, units }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card style={styles.totals}>
       <Total
         label={t('calendar.totals.distance')}
-        amount={tally.km}
+        amount={totals.km}
         begun={begun}
         hue="blue"
         figure={(km) => distanceFigure(km, units.distance, 1)}
         unit={t(`common.unit.${units.distance}`)}
       />
-      <Total label={t('calendar.totals.runs')} amount={tally.runs} begun={begun} hue="blue" />
-      <Total label={t('calendar.totals.lifts')} amount={tally.lifts} begun={begun} hue="coral" />
+      <Total label={t('calendar.totals.runs')} amount={totals.runs} begun={begun} hue="blue" />
+      <Total label={t('calendar.totals.lifts')} amount={totals.lifts} begun={begun} hue="coral" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.snug },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.md },
   total: { flexGrow: 1, minWidth: 64 },
 });

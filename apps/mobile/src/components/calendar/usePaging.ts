@@ -5,27 +5,27 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { size } from '@/theme';
 
-import { useTouchHold } from './useTouchHold';
+import { useBlockBrowserScroll } from './useBlockBrowserScroll';
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SWIPE_SLOP = 12;
 /** A swipe turns the page when it would carry this share of the width. */
-const TURNING_SHARE = 0.25;
-const CARRY_SECONDS = 0.15;
+const SWIPE_THRESHOLD = 0.25;
+const MOMENTUM_SECONDS = 0.15;
 
-export interface Track {
+export interface PagerPosition {
   /** The page in view; a fraction while it slides. */
   position: SharedValue<number>;
   width: SharedValue<number>;
 }
 
-interface Motion extends Track {
+interface PagerMotion extends PagerPosition {
   /** The page that is in view or sliding into it, which React learns of afterwards. */
   goal: SharedValue<number>;
   isSwiping: SharedValue<boolean>;
 }
 
-interface Turning {
+interface PagingOptions {
   page: number;
   /** Gives the page that has been turned to, which may be the same one. */
   onPage: (page: number) => void;
@@ -33,7 +33,7 @@ interface Turning {
   onRelease: () => void;
 }
 
-function swipeOn(motion: Motion, { page, onPage, onRelease }: Turning): PanGesture {
+function swipeGesture(motion: PagerMotion, { page, onPage, onRelease }: PagingOptions): PanGesture {
   const { position, width, goal, isSwiping } = motion;
   return Gesture.Pan()
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
@@ -50,8 +50,8 @@ function swipeOn(motion: Motion, { page, onPage, onRelease }: Turning): PanGestu
     })
     .onEnd(({ translationX, velocityX }, completed) => {
       'worklet';
-      const carried = (translationX + velocityX * CARRY_SECONDS) / width.get();
-      const turns = completed && Math.abs(carried) > TURNING_SHARE;
+      const carried = (translationX + velocityX * MOMENTUM_SECONDS) / width.get();
+      const turns = completed && Math.abs(carried) > SWIPE_THRESHOLD;
       const next = goal.get() - (turns ? Math.sign(carried) : 0);
       isSwiping.set(false);
       goal.set(next);
@@ -65,12 +65,12 @@ function swipeOn(motion: Motion, { page, onPage, onRelease }: Turning): PanGestu
     });
 }
 
-function slideTo(page: number, { goal, position }: Pick<Motion, 'goal' | 'position'>): void {
+function slideTo(page: number, { goal, position }: Pick<PagerMotion, 'goal' | 'position'>): void {
   goal.set(page);
   position.set(Math.abs(position.get() - page) > 1 ? page : withTiming(page, SLIDE));
 }
 
-export interface Paging extends Track {
+export interface Paging extends PagerPosition {
   page: number;
   swipe: PanGesture;
   /** Counts from the page that is sliding in, if one is. */
@@ -78,13 +78,13 @@ export interface Paging extends Track {
 }
 
 /** The motion of a `Pager`. React renders nothing while a swipe or its slide goes on. */
-export function usePaging(turning: Turning): Paging {
+export function usePaging(turning: PagingOptions): Paging {
   const { page, onPage } = turning;
   const position = useSharedValue(page);
   const goal = useSharedValue(page);
   const width = useSharedValue<number>(size.column);
   const isSwiping = useSharedValue(false);
-  useTouchHold(() => isSwiping.get());
+  useBlockBrowserScroll(() => isSwiping.get());
 
   useEffect(() => {
     if (goal.get() !== page) slideTo(page, { goal, position });
@@ -96,6 +96,6 @@ export function usePaging(turning: Turning): Paging {
     onPage(next);
   }
 
-  const swipe = swipeOn({ position, width, goal, isSwiping }, turning);
+  const swipe = swipeGesture({ position, width, goal, isSwiping }, turning);
   return { page, position, width, swipe, turn };
 }

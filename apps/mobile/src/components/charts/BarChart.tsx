@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { space, themedStyles, usePalette, type HueName } from '@/theme';
+import { spacing, themedStyles, usePalette, type HueName } from '@/theme';
 
 import { Txt } from '../ui';
 
@@ -25,7 +25,7 @@ interface Props {
   height?: number;
 }
 
-const MOST_LABELS = 7;
+const MAX_LABELS = 7;
 
 /** The smallest round figure, with a round half, that is at least `peak`. */
 function axisTop(peak: number): number {
@@ -39,7 +39,7 @@ export function BarChart({ summary, unit, bars, height = 110 }: Props): ReactEle
   const palette = usePalette();
   const top = axisTop(Math.max(0, ...bars.map((bar) => bar.value + (bar.top?.value ?? 0))));
   const ticks = [top, top / 2, 0];
-  const labelEvery = Math.ceil(bars.length / MOST_LABELS);
+  const labelEvery = Math.ceil(bars.length / MAX_LABELS);
   const block = (value: number, hue: HueName): ReactElement => (
     <View style={{ height: (value / top) * height, backgroundColor: palette[hue].mark }} />
   );
@@ -79,8 +79,8 @@ export function BarChart({ summary, unit, bars, height = 110 }: Props): ReactEle
 }
 
 const useStyles = themedStyles((palette) => ({
-  chart: { gap: space.snug, paddingBottom: space.roomy },
-  frame: { flexDirection: 'row', gap: space.tight },
+  chart: { gap: spacing.md, paddingBottom: spacing.xl },
+  frame: { flexDirection: 'row', gap: spacing.sm },
   axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
   tick: { marginVertical: -8.5 },
   plot: { flex: 1, flexDirection: 'row' },
@@ -94,5 +94,5 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: 3,
   },
   faint: { opacity: 0.4 },
-  label: { position: 'absolute', bottom: -space.roomy, width: 52 },
+  label: { position: 'absolute', bottom: -spacing.xl, width: 52 },
 }));

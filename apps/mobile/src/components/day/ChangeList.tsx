@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ChangeLine } from '@/i18n/phrases/day';
-import { space } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Column, Icon, Row, Txt } from '../ui';
 
@@ -11,7 +11,7 @@ import { Column, Icon, Row, Txt } from '../ui';
 export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="hair">
+    <Column gap="xs">
       {lines.map((line, index) => (
         <Row
           key={index}
@@ -27,7 +27,7 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
             <Txt ink="grey" style={styles.before}>
               {line.before}
             </Txt>
-            <Icon glyph="arrow-forward" size={14} ink="grey" />
+            <Icon icon="arrow-forward" size={14} ink="grey" />
             <Txt as="strong">{line.after}</Txt>
           </Row>
         </Row>
@@ -38,8 +38,8 @@ export function ChangeList({ lines }: { lines: readonly ChangeLine[] }): ReactEl
 
 const styles = StyleSheet.create({
   // Figures that do not fit beside their label go under it.
-  line: { columnGap: space.tight },
+  line: { columnGap: spacing.sm },
   label: { flexShrink: 1 },
-  figures: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', columnGap: space.hair },
+  figures: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', columnGap: spacing.xs },
   before: { textDecorationLine: 'line-through' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TrainingDay } from '@/domain/day/types';
 import { carbLoading } from '@/domain/nutrition/carbLoading';
 import { offPlanKcal } from '@/domain/nutrition/offPlan';
-import { groupedText } from '@/i18n/phrases/measures';
+import { thousandsText } from '@/i18n/phrases/measures';
 
 import { Card, Notice, Row, Tile, Txt } from '../ui';
 
@@ -15,7 +15,7 @@ export function NutritionStrip({ day }: { day: TrainingDay }): ReactElement | nu
   const { kcal, proteinG, carbsG, fatG, weightKg, trainingKcal } = day.nutrition;
   const grams = (amount: number): string => t('today.fuel.grams', { grams: amount });
   const figures = [
-    [t('today.fuel.kcal'), groupedText(kcal)],
+    [t('today.fuel.kcal'), thousandsText(kcal)],
     [t('today.fuel.protein'), grams(proteinG)],
     [t('today.fuel.carbs'), grams(carbsG)],
     [t('today.fuel.fat'), grams(fatG)],
@@ -33,20 +33,20 @@ export function NutritionStrip({ day }: { day: TrainingDay }): ReactElement | nu
       </Row>
       <Txt as="note">
         {t(trainingKcal ? 'today.fuel.training' : 'today.fuel.noTraining', {
-          kcal: groupedText(trainingKcal),
+          kcal: thousandsText(trainingKcal),
         })}
       </Txt>
       {offPlan && (
         <Notice
-          glyph="restaurant-outline"
+          icon="restaurant-outline"
           message={t(offPlan > 0 ? 'today.fuel.didMore' : 'today.fuel.didLess', {
-            kcal: groupedText(Math.abs(offPlan)),
+            kcal: thousandsText(Math.abs(offPlan)),
           })}
         />
       )}
       {loading && (
         <Notice
-          glyph="restaurant-outline"
+          icon="restaurant-outline"
           title={t('today.fuel.loadingTitle')}
           message={t('today.fuel.loading', { from: loading.fromG, to: loading.toG })}
         />

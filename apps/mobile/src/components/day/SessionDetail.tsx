@@ -9,13 +9,13 @@ import { dateText } from '@/i18n/phrases/dates';
 import { changeLines, reasonsText, sessionSummary } from '@/i18n/phrases/day';
 import { liftTitle } from '@/i18n/phrases/lifting';
 import { runName } from '@/i18n/phrases/running';
-import { corner, space, themedStyles } from '@/theme';
+import { radius, spacing, themedStyles } from '@/theme';
 
 import { ExerciseList } from '../lifting/ExerciseList';
 import { RunBreakdown } from '../running/RunBreakdown';
 import { Card, Column, Notice, Txt } from '../ui';
 import { ChangeList } from './ChangeList';
-import { SessionHeading } from './SessionMarks';
+import { SessionHeading } from './SessionHeading';
 
 interface Props {
   session: DaySession;
@@ -31,7 +31,7 @@ function Differences({ session, units }: Pick<Props, 'session' | 'units'>): Reac
   if (!reasons) return null;
   const lines = changeLines(session, units);
   return (
-    <Column gap="tight" style={styles.differences}>
+    <Column gap="sm" style={styles.differences}>
       {lines.length > 0 && <ChangeList lines={lines} />}
       <Txt as="note" ink="grey">
         {reasons}
@@ -82,8 +82,8 @@ export function SessionDetail({ session, paces, units, children }: Props): React
 
 const useStyles = themedStyles((palette) => ({
   differences: {
-    padding: space.snug,
-    borderRadius: corner.control,
+    padding: spacing.md,
+    borderRadius: radius.control,
     backgroundColor: palette.inset,
   },
 }));

@@ -13,13 +13,13 @@ interface Props {
 
 const [WIDTH, HEIGHT, INSET] = [112, 40, 4];
 /** The height spans at least this share of the value, so that noise does not look like a trend. */
-const LEAST_RANGE = 0.15;
+const MIN_RANGE = 0.15;
 
 export function Sparkline({ values, summary }: Props): ReactElement {
   const palette = usePalette();
   const known = values.filter((value) => value !== null);
   const [low, high] = [Math.min(...known), Math.max(...known)];
-  const range = Math.max(high - low, high * LEAST_RANGE);
+  const range = Math.max(high - low, high * MIN_RANGE);
   const points = values.flatMap((value, index) => {
     if (value === null) return [];
     const x = INSET + (index / (values.length - 1)) * (WIDTH - 2 * INSET);

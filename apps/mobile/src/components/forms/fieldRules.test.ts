@@ -2,7 +2,7 @@ import { LIMITS } from '@rlt/records';
 
 import { weightFigure } from '@/i18n/phrases/measures';
 
-import { optionalRule, weightRule, wholeRule } from './fieldRules';
+import { optionalRule, weightRule, integerRule } from './fieldRules';
 
 const messageOf = (rule, text) => rule.safeParse(text).error?.issues[0].message;
 
@@ -20,7 +20,7 @@ test('185 lb saved unedited in kg is still 185 lb', () => {
 });
 
 test('a blank is an error, not 0, unless the field is optional', () => {
-  const reps = wholeRule(LIMITS.reps);
+  const reps = integerRule(LIMITS.reps);
   expect(messageOf(reps, '')).toBe('Enter a whole number from 0 to 50.');
   expect(messageOf(optionalRule(reps), '2.5')).toBe('Enter a whole number from 0 to 50.');
   expect(optionalRule(reps).parse(' ')).toBeUndefined();

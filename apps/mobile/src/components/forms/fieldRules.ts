@@ -1,7 +1,7 @@
 import type { Limit } from '@rlt/records';
 import { z } from 'zod';
 
-import { readDuration, readNumber } from '@/domain/units/typed';
+import { readDuration, readNumber } from '@/domain/units/parseInput';
 import {
   fromKg,
   fromKm,
@@ -33,7 +33,7 @@ const rangeText = ({ min, max }: Limit, unit?: string): { min: string; max: stri
 export const numberRule = (limit: Limit, unit?: string): FieldRule =>
   rule(readNumber, limit, t('common.field.number', rangeText(limit, unit)));
 
-export function wholeRule(limit: Limit, unit?: string): FieldRule {
+export function integerRule(limit: Limit, unit?: string): FieldRule {
   const readWhole = (text: string): number | null => {
     const value = readNumber(text);
     return Number.isInteger(value) ? value : null;
@@ -67,7 +67,7 @@ export function convertedRule(limit: Limit, conversion: Conversion): FieldRule {
   return rule(read, limit, t('common.field.number', rangeText(shownLimit, unit)));
 }
 
-/** Gives kg. */
+/** Returns kg. */
 export const weightRule = (limit: Limit, unit: WeightUnit, storedKg?: number): FieldRule =>
   convertedRule(limit, {
     unit: t(`common.unit.${unit}`),
@@ -77,7 +77,7 @@ export const weightRule = (limit: Limit, unit: WeightUnit, storedKg?: number): F
       storedKg === undefined ? undefined : { text: weightFigure(storedKg, unit), stored: storedKg },
   });
 
-/** Gives km. A stored distance is expected in the field to two decimals. */
+/** Returns km. A stored distance is expected in the field to two decimals. */
 export const distanceRule = (limit: Limit, unit: DistanceUnit, storedKm?: number): FieldRule =>
   convertedRule(limit, {
     unit: t(`common.unit.${unit}`),

@@ -3,12 +3,12 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBelowBar } from '@/domain/lifting/exercises';
-import type { LoadOrigin } from '@/domain/lifting/origins';
+import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import { byExercise } from '@/domain/lifting/sets';
 import type { Units, WeightUnit } from '@/domain/units/units';
 import { exerciseName, originText, setLines, setText, taperText } from '@/i18n/phrases/lifting';
 
-import { Column, Disc, Divider, Notice, Pill, Row, Txt } from '../ui';
+import { Column, IconBadge, Divider, Notice, Pill, Row, Txt } from '../ui';
 
 interface RowProps {
   exercise: string;
@@ -36,8 +36,8 @@ function PrescribedExercise({
   const optional = sets.filter((set) => set.optional);
   const main = sets.filter((set) => set.role !== 'warmup' && !set.optional);
   return (
-    <Row gap="snug" align="flex-start" role="group" aria-label={name}>
-      <Disc label={letter} hue={sets[0]?.role === 'accessory' ? 'grey' : 'coral'} />
+    <Row gap="md" align="flex-start" role="group" aria-label={name}>
+      <IconBadge label={letter} hue={sets[0]?.role === 'accessory' ? 'grey' : 'coral'} />
       <Column grow gap="none">
         <Row spread wrap>
           <Txt as="lead">{name}</Txt>
@@ -80,7 +80,7 @@ export function ExerciseList({ sets, origins, easedFrom, units }: Props): ReactE
   ].filter(Boolean);
   return (
     <Column>
-      {taper && <Notice glyph="trending-down-outline" message={taperText(taper)} />}
+      {taper && <Notice icon="trending-down-outline" message={taperText(taper)} />}
       {byExercise(sets).map(([exercise, own], index) => (
         <Fragment key={exercise}>
           {index > 0 && <Divider />}

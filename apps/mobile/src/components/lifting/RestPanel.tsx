@@ -8,7 +8,7 @@ import { usePalette } from '@/theme';
 
 import { Button, Column, Row, Txt } from '../ui';
 
-const NUDGE_SEC = 15;
+const STEP_SEC = 15;
 
 interface Props {
   leftSec: number;
@@ -22,7 +22,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
   const palette = usePalette();
   const time = clockText(leftSec);
   return (
-    <Row gap="page" role="group" aria-label={t('lifting.rest.title')}>
+    <Row gap="lg" role="group" aria-label={t('lifting.rest.title')}>
       <View accessible role="timer" aria-label={t('lifting.rest.left', { time })}>
         {/* The ring's own clock stops in the background, so it is set from ours each second. */}
         <CountdownCircleTimer
@@ -41,7 +41,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
           )}
         </CountdownCircleTimer>
       </View>
-      <Column grow gap="tight">
+      <Column grow gap="sm">
         <Row>
           <Button
             grow
@@ -49,7 +49,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
             repeats
             label={t('lifting.rest.shorter')}
             spokenLabel={t('lifting.rest.shorterSpoken')}
-            onPress={() => onResize(totalSec - NUDGE_SEC)}
+            onPress={() => onResize(totalSec - STEP_SEC)}
           />
           <Button
             grow
@@ -57,7 +57,7 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
             repeats
             label={t('lifting.rest.longer')}
             spokenLabel={t('lifting.rest.longerSpoken')}
-            onPress={() => onResize(totalSec + NUDGE_SEC)}
+            onPress={() => onResize(totalSec + STEP_SEC)}
           />
         </Row>
         <Button big label={t('lifting.rest.skip')} onPress={onSkip} />

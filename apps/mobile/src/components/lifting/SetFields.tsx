@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { WeightUnit } from '@/domain/units/units';
 
 import { Field, Row, Stepper } from '../ui';
-import { nudged, nudgedLoad, type SetDraft, type SetErrors } from './setDraft';
+import { stepValue, stepLoad, type SetDraft, type SetErrors } from './setDraft';
 
 interface Props {
   draft: SetDraft;
@@ -29,7 +29,7 @@ export function SetFields({ draft, errors, unit, showRpe, onChange }: Props): Re
             value={draft.kg}
             error={errors?.kg}
             onChangeText={(kg) => change({ kg })}
-            onStep={(direction) => change({ kg: nudgedLoad(draft.kg, direction, unit) })}
+            onStep={(direction) => change({ kg: stepLoad(draft.kg, direction, unit) })}
           />
         </Row>
         <Row align="flex-start" style={styles.reps}>
@@ -40,7 +40,9 @@ export function SetFields({ draft, errors, unit, showRpe, onChange }: Props): Re
             value={draft.reps}
             error={errors?.reps}
             onChangeText={(reps) => change({ reps })}
-            onStep={(direction) => change({ reps: nudged(draft.reps, direction, LIMITS.reps.max) })}
+            onStep={(direction) =>
+              change({ reps: stepValue(draft.reps, direction, LIMITS.reps.max) })
+            }
           />
         </Row>
       </Row>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBelowBar } from '@/domain/lifting/exercises';
-import type { SetLine } from '@/domain/logging/lines';
+import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
 import { exerciseName, repsAtLoad, setText } from '@/i18n/phrases/lifting';
 
@@ -33,7 +33,7 @@ export function SetHero({ line, lastTime, eased, skipAdvised, unit }: Props): Re
         {planned.optional && <Pill hue="green" label={t('lifting.logger.topSet')} />}
         {skipAdvised && <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />}
       </Row>
-      <Column gap="hair">
+      <Column gap="xs">
         <Txt as="banner">{exerciseName(exercise)}</Txt>
         <Txt as="lead">{t('lifting.logger.planned', { set: setText(planned, unit) })}</Txt>
         {lastTime.length > 0 && (

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { byExercise } from '@/domain/lifting/sets';
-import type { SetLine } from '@/domain/logging/lines';
+import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t as phrase } from '@/i18n';
 import { exerciseName, setName, setText } from '@/i18n/phrases/lifting';
-import { corner, size, space, themedStyles } from '@/theme';
+import { radius, size, spacing, themedStyles } from '@/theme';
 
 import { Card, Icon, Tappable, Txt } from '../ui';
 
 const MARKS = {
-  done: { glyph: 'checkmark-circle', ink: 'green' },
-  current: { glyph: 'radio-button-on', ink: 'coral' },
-  open: { glyph: 'ellipse-outline', ink: 'muted' },
-  skipped: { glyph: 'remove-circle-outline', ink: 'muted' },
+  done: { icon: 'checkmark-circle', ink: 'green' },
+  current: { icon: 'radio-button-on', ink: 'coral' },
+  open: { icon: 'ellipse-outline', ink: 'muted' },
+  skipped: { icon: 'remove-circle-outline', ink: 'muted' },
 } as const;
 
 /** Plain values only, so that a line is drawn again only when it changes. */
@@ -110,10 +110,10 @@ const useStyles = themedStyles((palette) => ({
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.tight,
-    marginHorizontal: -space.tight,
-    paddingHorizontal: space.tight,
-    borderRadius: corner.tag,
+    gap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.tag,
   },
   current: { backgroundColor: palette.coral.tint },
   name: { flex: 1 },

@@ -1,6 +1,6 @@
 import { toKg } from '@/domain/units/units';
 
-import { draftOf, nudged, nudgedLoad, readDraft } from './setDraft';
+import { draftOf, stepValue, stepLoad, readDraft } from './setDraft';
 
 const PLANNED = { kg: 100, reps: 5 };
 const read = (typed: object) => readDraft({ ...draftOf(PLANNED, 'kg'), ...typed }, PLANNED, 'kg');
@@ -27,6 +27,10 @@ it.each(['51', '-1', '2.5', ''])('refuses "%s" reps', (reps) => {
 });
 
 it('steps within the limits', () => {
-  expect([nudgedLoad('42,5', 1, 'kg'), nudgedLoad('135', -1, 'lb')]).toEqual(['45', '130']);
-  expect([nudged('50', 1, 50), nudged('0', -1, 50), nudged('x', 1, 50)]).toEqual(['50', '0', 'x']);
+  expect([stepLoad('42,5', 1, 'kg'), stepLoad('135', -1, 'lb')]).toEqual(['45', '130']);
+  expect([stepValue('50', 1, 50), stepValue('0', -1, 50), stepValue('x', 1, 50)]).toEqual([
+    '50',
+    '0',
+    'x',
+  ]);
 });

@@ -1,6 +1,6 @@
 import { LIMITS, type LoggedSet } from '@rlt/records';
 
-import { readNumber } from '@/domain/units/typed';
+import { readNumber } from '@/domain/units/parseInput';
 import { fromKg, LOAD_STEP, roundTo, type WeightUnit } from '@/domain/units/units';
 import { weightFigure } from '@/i18n/phrases/measures';
 
@@ -8,7 +8,7 @@ import {
   numberRule,
   optionalRule,
   weightRule,
-  wholeRule,
+  integerRule,
   type FieldRule,
 } from '../forms/fieldRules';
 
@@ -34,7 +34,7 @@ export function readDraft(
   unit: WeightUnit,
 ): { values: SetValues } | { errors: SetErrors } {
   const kg = loadRule(filled, unit).safeParse(draft.kg);
-  const reps = wholeRule(LIMITS.reps).safeParse(draft.reps);
+  const reps = integerRule(LIMITS.reps).safeParse(draft.reps);
   const rpe = optionalRule(numberRule(LIMITS.rpe)).safeParse(draft.rpe);
   if (kg.success && reps.success && rpe.success) {
     return { values: { kg: kg.data, reps: reps.data, rpe: rpe.data } };
@@ -46,11 +46,11 @@ export function readDraft(
 }
 
 /** One step up or down, kept from 0 to `max`. Text that is no number is left for its error. */
-export function nudged(text: string, by: number, max: number): string {
+export function stepValue(text: string, by: number, max: number): string {
   const value = text.trim() === '' ? 0 : readNumber(text);
   if (value === null) return text;
   return String(roundTo(Math.min(Math.floor(max), Math.max(0, value + by)), 0.01));
 }
 
-export const nudgedLoad = (text: string, direction: number, unit: WeightUnit): string =>
-  nudged(text, direction * LOAD_STEP[unit], fromKg(LIMITS.loadKg.max, unit));
+export const stepLoad = (text: string, direction: number, unit: WeightUnit): string =>
+  stepValue(text, direction * LOAD_STEP[unit], fromKg(LIMITS.loadKg.max, unit));

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '../ui';
-import { BAND_LOOK } from './looks';
+import { BAND_STYLE } from './recoveryStyle';
 
 export function BandPill({ band }: { band: Band }): ReactElement {
   const { t } = useTranslation();
-  return <Pill label={t(`common.band.${band}`)} {...BAND_LOOK[band]} />;
+  return <Pill label={t(`common.band.${band}`)} {...BAND_STYLE[band]} />;
 }

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { dateText } from '@/i18n/phrases/dates';
-import { lettering, themedStyles, usePalette } from '@/theme';
+import { typography, themedStyles, usePalette } from '@/theme';
 
 import { singleTap } from '../ui';
 
@@ -44,7 +44,7 @@ export function DayChartFrame({ summary, dates, ticks, draw, onPick }: Props): R
   const dayWidth = (width - EDGE.left) / dates.length;
   const x = (index: number): number => EDGE.left + (index + 0.5) * dayWidth;
   const y = (value: number): number => floor - ((value - low) / (high - low)) * (floor - EDGE.top);
-  const { fontFamily, fontSize } = lettering.note;
+  const { fontFamily, fontSize } = typography.note;
   const font = { fontFamily, fontSize, fill: palette.muted };
   const labelEvery = DAYS_PER_LABEL * (dayWidth * DAYS_PER_LABEL < LABEL_WIDTH ? 2 : 1);
 

@@ -6,7 +6,7 @@ import { READING_FIELDS } from '@/domain/readings/types';
 import { BAND_SCORES } from '@/domain/recovery/score';
 
 import { Button, Card, ListRow, Sheet, Txt } from '../ui';
-import { BAND_LOOK, FIELD_GLYPH } from './looks';
+import { BAND_STYLE, FIELD_ICON } from './recoveryStyle';
 
 export function ExplainerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ExplainerSheet({ onClose }: { onClose: () => void }): ReactEleme
           <ListRow
             key={part}
             hue="grey"
-            glyph={part === 'start' ? 'flag-outline' : FIELD_GLYPH[part]}
+            icon={part === 'start' ? 'flag-outline' : FIELD_ICON[part]}
             title={t(`recovery.explainer.${part}.title`)}
             note={t(`recovery.explainer.${part}.text`)}
           />
@@ -28,7 +28,7 @@ export function ExplainerSheet({ onClose }: { onClose: () => void }): ReactEleme
         {BANDS.map((band) => (
           <ListRow
             key={band}
-            {...BAND_LOOK[band]}
+            {...BAND_STYLE[band]}
             title={t('recovery.explainer.bandTitle', {
               band: t(`common.band.${band}`),
               ...BAND_SCORES[band],

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingField } from '@/domain/readings/types';
-import { standingOf } from '@/domain/recovery/trend';
+import { rangePositionOf } from '@/domain/recovery/trend';
 import type { ScoreInput } from '@/domain/recovery/types';
 import { t as phrase } from '@/i18n';
 import { normalRangeText, readingText, signedText } from '@/i18n/phrases/recovery';
 import type { HueName } from '@/theme';
 
-import { Column, Disc, Row, Txt } from '../ui';
-import { FIELD_GLYPH } from './looks';
+import { Column, IconBadge, Row, Txt } from '../ui';
+import { FIELD_ICON } from './recoveryStyle';
 import { RangeGauge } from './RangeGauge';
 
 interface Props {
@@ -25,8 +25,8 @@ interface Props {
 
 function noteOf({ field, value, input, scored }: Props): string | null {
   if (input) {
-    const yardstick = field === 'sleepMin' ? 'sleepGoal' : 'normal';
-    return phrase(`recovery.details.${yardstick}.${standingOf(input.value, input.range)}`, {
+    const baseline = field === 'sleepMin' ? 'sleepGoal' : 'normal';
+    return phrase(`recovery.details.${baseline}.${rangePositionOf(input.value, input.range)}`, {
       range: normalRangeText(field, input.range),
     });
   }
@@ -41,9 +41,9 @@ export function InputRow(props: Props): ReactElement {
   const name = t(`recovery.field.${field}`);
   const note = [noteOf(props), source && t(`recovery.source.${source}`)].filter(Boolean);
   return (
-    <Row gap="snug" align="flex-start" role="group" aria-label={name}>
-      <Disc glyph={FIELD_GLYPH[field]} hue="grey" />
-      <Column grow gap="hair">
+    <Row gap="md" align="flex-start" role="group" aria-label={name}>
+      <IconBadge icon={FIELD_ICON[field]} hue="grey" />
+      <Column grow gap="xs">
         <Row spread align="flex-start">
           <Row grow wrap align="baseline">
             <Txt as="strong" ink="muted">

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
-import { liesOn, type DayPoint } from '@/domain/recovery/history';
-import { corner, themedStyles, usePalette } from '@/theme';
+import { isOnSide, type DayPoint } from '@/domain/recovery/history';
+import { radius, themedStyles, usePalette } from '@/theme';
 
 import { Row, Txt } from '../ui';
-import { pathThrough, ticksAround, unbrokenRuns } from './chartGeometry';
+import { pathThrough, ticksAround, splitAtGaps } from './chartGeometry';
 import { DayChartFrame, type ChartProps, type ChartScale } from './DayChartFrame';
 
 const BAND_OPACITY = 0.18;
@@ -32,10 +32,10 @@ export function RangeChart(props: Props): ReactElement {
 
   function draw({ x, y: yOfUnit, dayWidth }: ChartScale): ReactElement {
     const y = (value: number): number => yOfUnit(value / perUnit);
-    const lines = unbrokenRuns(
+    const lines = splitAtGaps(
       points.map(({ value }, i) => (value === undefined ? value : ([x(i), y(value)] as const))),
     );
-    const bands = unbrokenRuns(points.map(({ range }, i) => range && { ...range, at: x(i) })).map(
+    const bands = splitAtGaps(points.map(({ range }, i) => range && { ...range, at: x(i) })).map(
       (run) => {
         const edge = (side: 'low' | 'high'): [number, number][] =>
           run.flatMap((day, i): [number, number][] => [
@@ -56,7 +56,7 @@ export function RangeChart(props: Props): ReactElement {
           strokeLinejoin="round"
         />
         {points.map((point, index) => {
-          const isWorse = liesOn(worseSide, point);
+          const isWorse = isOnSide(worseSide, point);
           return point.value === undefined ? null : (
             <Circle
               key={point.date}
@@ -79,17 +79,17 @@ export function RangeChart(props: Props): ReactElement {
         ticks={ticksAround(drawn.flatMap((value) => (value ? value / perUnit : [])))}
         draw={draw}
       />
-      <Row wrap gap="snug">
-        <Row gap="hair">
+      <Row wrap gap="md">
+        <Row gap="xs">
           <View style={styles.lineKey} />
           <Txt as="note">{lineLabel}</Txt>
         </Row>
-        <Row gap="hair">
+        <Row gap="xs">
           <View style={styles.bandKey} />
           <Txt as="note">{bandLabel}</Txt>
         </Row>
-        {points.some((point) => liesOn(worseSide, point)) && (
-          <Row gap="hair">
+        {points.some((point) => isOnSide(worseSide, point)) && (
+          <Row gap="xs">
             <View style={styles.markKey} />
             <Txt as="note">{t(`recovery.history.marked.${worseSide}`)}</Txt>
           </Row>
@@ -100,7 +100,7 @@ export function RangeChart(props: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  lineKey: { width: 14, height: 3, borderRadius: corner.pill, backgroundColor: palette.blue.mark },
-  markKey: { width: 8, height: 8, borderRadius: corner.pill, backgroundColor: palette.red.mark },
+  lineKey: { width: 14, height: 3, borderRadius: radius.pill, backgroundColor: palette.blue.mark },
+  markKey: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: palette.red.mark },
   bandKey: { width: 14, height: 10, opacity: BAND_OPACITY, backgroundColor: palette.blue.mark },
 }));

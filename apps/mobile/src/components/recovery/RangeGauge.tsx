@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { corner, themedStyles, usePalette, type HueName } from '@/theme';
+import { radius, themedStyles, usePalette, type HueName } from '@/theme';
 
 /** The track shows this many deviations each way; the normal range is the middle one of them. */
 const REACH = 3;
@@ -36,20 +36,20 @@ const useStyles = themedStyles((palette) => ({
     height: 6,
     alignItems: 'center',
     paddingHorizontal: MARKER / 2,
-    borderRadius: corner.pill,
+    borderRadius: radius.pill,
     backgroundColor: palette.line,
   },
   normal: {
     height: 6,
     width: `${100 / REACH}%`,
-    borderRadius: corner.pill,
+    borderRadius: radius.pill,
     backgroundColor: palette.grey.mark,
   },
   travel: { position: 'absolute', top: 0, left: 0, right: MARKER },
   marker: {
     width: MARKER,
     height: MARKER,
-    borderRadius: corner.pill,
+    borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: palette.card,
   },

@@ -18,7 +18,7 @@ const WIDTHS = [3, 3, 4, 4.4];
 export function ReadingsTable({ label, days }: Props): ReactElement {
   const { t } = useTranslation();
   const line = (key: string, texts: string[], isHead = false): ReactElement => (
-    <Row key={key} role="row" gap="hair">
+    <Row key={key} role="row" gap="xs">
       {texts.map((text, index) => (
         <View key={index} role={isHead ? 'columnheader' : 'cell'} style={{ flex: WIDTHS[index] }}>
           <Txt
@@ -33,7 +33,7 @@ export function ReadingsTable({ label, days }: Props): ReactElement {
     </Row>
   );
   return (
-    <Column role="table" aria-label={label} gap="tight">
+    <Column role="table" aria-label={label} gap="sm">
       {line(
         'head',
         [t('recovery.file.date'), ...READING_FIELDS.map((field) => t(`recovery.field.${field}`))],

@@ -17,9 +17,9 @@ interface Props {
 export function RecoverySummary({ recovery, isPast }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="page" role="group" aria-label={t('recovery.title')}>
+    <Row gap="lg" role="group" aria-label={t('recovery.title')}>
       <ScoreRing recovery={recovery} />
-      <Column grow gap="hair">
+      <Column grow gap="xs">
         <Row wrap>
           {recovery.state === 'scored' && <BandPill band={recovery.band} />}
           <Txt as={recovery.state === 'building' ? 'strong' : 'lead'}>

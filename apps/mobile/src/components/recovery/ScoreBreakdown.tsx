@@ -36,7 +36,7 @@ interface Props {
   showSources?: boolean;
 }
 
-/** Reads like a receipt: the right-hand column adds up to the score. */
+/** The right-hand column adds up to the score. */
 export function ScoreBreakdown({ recovery, readings, showSources }: Props): ReactElement {
   const { t } = useTranslation();
   const scored = recovery.state === 'scored' ? recovery : null;

@@ -6,7 +6,7 @@ import { BAND_SCORES, bandOf } from '@/domain/recovery/score';
 import { usePalette } from '@/theme';
 
 import { DayChartFrame, type ChartProps } from './DayChartFrame';
-import { BAND_LOOK } from './looks';
+import { BAND_STYLE } from './recoveryStyle';
 
 /** The grid lines are the edges of the bands, so a bar's height tells its band without colour. */
 const TICKS = [0, BAND_SCORES.red.max, BAND_SCORES.green.min, 100];
@@ -33,7 +33,7 @@ export function ScoreChart(props: ChartProps & { points: readonly DayPoint[] }):
               width={dayWidth * 0.7}
               height={height}
               rx={2}
-              fill={palette[BAND_LOOK[bandOf(value)].hue].mark}
+              fill={palette[BAND_STYLE[bandOf(value)].hue].mark}
             />
           );
         })

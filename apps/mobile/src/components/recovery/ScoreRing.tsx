@@ -8,12 +8,12 @@ import type { Recovery } from '@/domain/recovery/types';
 import { usePalette } from '@/theme';
 
 import { Icon, Txt } from '../ui';
-import { BAND_LOOK } from './looks';
+import { BAND_STYLE } from './recoveryStyle';
 
 const SIZE = 88;
 const STROKE = 9;
 const RADIUS = (SIZE - STROKE) / 2;
-const AROUND = 2 * Math.PI * RADIUS;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
 
 function shareOf(recovery: Recovery): number {
@@ -43,9 +43,9 @@ export function ScoreRing({ recovery }: { recovery: Recovery }): ReactElement {
           {share > 0 && (
             <Circle
               {...CIRCLE}
-              stroke={palette[scored ? BAND_LOOK[scored.band].hue : 'grey'].mark}
+              stroke={palette[scored ? BAND_STYLE[scored.band].hue : 'grey'].mark}
               strokeLinecap="round"
-              strokeDasharray={[share * AROUND, AROUND]}
+              strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
             />
           )}
         </Svg>
@@ -56,7 +56,7 @@ export function ScoreRing({ recovery }: { recovery: Recovery }): ReactElement {
         </Txt>
       ) : (
         <Icon
-          glyph={recovery.state === 'denied' ? 'lock-closed-outline' : 'hourglass-outline'}
+          icon={recovery.state === 'denied' ? 'lock-closed-outline' : 'hourglass-outline'}
           size={28}
           ink="muted"
         />

@@ -1,11 +1,11 @@
 const TICK_STEPS = [1, 2, 5, 10, 20, 25, 50, 100, 200];
-const MOST_INTERVALS = 4;
+const MAX_INTERVALS = 4;
 
 /** Round, evenly spaced ticks that enclose the values, lowest first. */
 export function ticksAround(values: readonly number[]): number[] {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const step =
-    TICK_STEPS.find((size) => Math.ceil(high / size) - Math.floor(low / size) <= MOST_INTERVALS) ??
+    TICK_STEPS.find((size) => Math.ceil(high / size) - Math.floor(low / size) <= MAX_INTERVALS) ??
     high;
   const [first, last] = [Math.floor(low / step), Math.ceil(high / step)];
   // Steady readings get a tick on each side, to sit in the middle.
@@ -15,7 +15,7 @@ export function ticksAround(values: readonly number[]): number[] {
 }
 
 /** Splits a series at its gaps, so that nothing is drawn across a missing day. */
-export function unbrokenRuns<Item>(items: readonly (Item | undefined)[]): Item[][] {
+export function splitAtGaps<Item>(items: readonly (Item | undefined)[]): Item[][] {
   const runs: Item[][] = [[]];
   for (const item of items) {
     if (item === undefined) runs.push([]);

@@ -8,7 +8,7 @@ import type { Units } from '@/domain/units/units';
 import { dateText } from '@/i18n/phrases/dates';
 import { sessionTitle } from '@/i18n/phrases/day';
 
-import { SessionTag, SPORT_LOOK } from '../day/SessionMarks';
+import { SessionTag, SPORT_STYLE } from '../day/SessionHeading';
 import { Column, Divider, Icon, Row, Tappable, Txt } from '../ui';
 
 interface Props {
@@ -26,13 +26,13 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
       <Txt as="strong" ink={date === today ? 'coral' : 'muted'} style={styles.day}>
         {date === today ? t('common.today') : dateText(date, 'weekdayShort')}
       </Txt>
-      <Column grow gap="hair">
+      <Column grow gap="xs">
         {sessions.length === 0 && <Txt ink="muted">{t('plans.overview.rest')}</Txt>}
         {sessions.map((session) => (
           <Row key={session.id}>
             <Icon
-              glyph={SPORT_LOOK[session.kind].glyph}
-              ink={SPORT_LOOK[session.kind].hue}
+              icon={SPORT_STYLE[session.kind].icon}
+              ink={SPORT_STYLE[session.kind].hue}
               size={16}
             />
             <Txt style={styles.title}>{sessionTitle(session, units)}</Txt>
@@ -40,7 +40,7 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
           </Row>
         ))}
       </Column>
-      {onOpen && <Icon glyph="chevron-forward" size={16} ink="muted" />}
+      {onOpen && <Icon icon="chevron-forward" size={16} ink="muted" />}
     </Row>
   );
   return (

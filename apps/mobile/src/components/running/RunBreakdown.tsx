@@ -13,7 +13,7 @@ import {
   runStepLines,
   type StepLine,
 } from '@/i18n/phrases/running';
-import { corner, space, themedStyles } from '@/theme';
+import { radius, spacing, themedStyles } from '@/theme';
 
 import { Column, Pill, Row, Tile, Txt } from '../ui';
 
@@ -28,9 +28,9 @@ const FUEL_AFTER_MINUTES = 90;
 function Steps({ lines }: { lines: StepLine[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="tight" style={styles.steps}>
+    <Column gap="sm" style={styles.steps}>
       {lines.length > 1 && (
-        <Row aria-hidden gap="hair" align="flex-end">
+        <Row aria-hidden gap="xs" align="flex-end">
           {lines.flatMap(({ zone, share, repeats }, index) =>
             Array.from({ length: repeats }, (_, repeat) => (
               <View
@@ -88,7 +88,7 @@ export function RunBreakdown({ run, paces, units }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  steps: { padding: space.snug, borderRadius: corner.control, backgroundColor: palette.inset },
+  steps: { padding: spacing.md, borderRadius: radius.control, backgroundColor: palette.inset },
   block: { borderRadius: 3, backgroundColor: palette.blue.mark, opacity: 0.35 },
   fast: { opacity: 1 },
   label: { minWidth: 68 },

@@ -17,9 +17,9 @@ interface Props {
 export function SplitTable({ distance, secPerKm, unit }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="tight" role="list">
+    <Column gap="sm" role="list">
       {splitsFor(distance, secPerKm, unit).map(({ kind, km, seconds }) => (
-        <Column key={km} gap="tight" role="listitem" accessible>
+        <Column key={km} gap="sm" role="listitem" accessible>
           <Divider />
           <Row spread>
             <Txt as={kind === 'marker' ? 'plain' : 'strong'}>

@@ -28,11 +28,11 @@ export function WeeklyBars({ summary, unit, weeks, labels }: Props): ReactElemen
   }));
   const axis = t('plans.chart.unit', { unit: t(`common.unit.${unit}`) });
   return (
-    <Column gap="tight">
+    <Column gap="sm">
       <BarChart summary={summary} unit={axis} bars={bars} />
-      <Row aria-hidden wrap gap="page">
+      <Row aria-hidden wrap gap="lg">
         {HUES.map((hue) => (
-          <Row key={hue} gap="hair">
+          <Row key={hue} gap="xs">
             <View style={[styles.swatch, { backgroundColor: palette[hue].mark }]} />
             <Txt as="note">{labels[hue]}</Txt>
           </Row>

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, space, usePalette, type HueName } from '@/theme';
+import { radius, spacing, usePalette, type HueName } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconId } from './Icon';
 import { Txt } from './Txt';
 
 interface PillProps {
   label: string;
   hue?: HueName;
-  glyph?: Glyph;
+  icon?: IconId;
 }
 
-export function Pill({ label, hue = 'grey', glyph }: PillProps): ReactElement {
+export function Pill({ label, hue = 'grey', icon }: PillProps): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: usePalette()[hue].tint }]}>
-      {glyph && <Icon glyph={glyph} size={13} ink={hue} />}
+      {icon && <Icon icon={icon} size={13} ink={hue} />}
       <Txt as="label" ink={hue} style={styles.words}>
         {label}
       </Txt>
@@ -24,11 +24,11 @@ export function Pill({ label, hue = 'grey', glyph }: PillProps): ReactElement {
 }
 
 /** The tinted square that leads a row; it holds an icon, or a letter or two. */
-export function Disc({ label, hue = 'coral', glyph }: Partial<PillProps>): ReactElement {
+export function IconBadge({ label, hue = 'coral', icon }: Partial<PillProps>): ReactElement {
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: usePalette()[hue].tint }]}>
-      {glyph ? (
-        <Icon glyph={glyph} ink={hue} />
+      {icon ? (
+        <Icon icon={icon} ink={hue} />
       ) : (
         <Txt as="strong" ink={hue} maxFontSizeMultiplier={1.3}>
           {label}
@@ -43,10 +43,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: space.hair,
-    paddingHorizontal: space.tight,
-    paddingVertical: space.hair,
-    borderRadius: corner.tag,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.tag,
   },
   words: { flexShrink: 1 },
   disc: {
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     height: 38,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.control,
+    borderRadius: radius.control,
   },
 });

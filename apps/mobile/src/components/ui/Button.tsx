@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { corner, size, space, themedStyles } from '@/theme';
+import { radius, size, spacing, themedStyles } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconId } from './Icon';
 import { Tappable } from './Tappable';
 import { Txt, useInks, type Ink } from './Txt';
 
@@ -18,7 +18,7 @@ interface Props {
   label: string;
   onPress: () => void;
   kind?: keyof typeof INKS;
-  glyph?: Glyph;
+  icon?: IconId;
   /** The taller button of a workout. */
   big?: boolean;
   grow?: boolean;
@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, onPress, kind = 'main', glyph, big, grow, busy, disabled, spokenLabel } = props;
+  const { label, onPress, kind = 'main', icon, big, grow, busy, disabled, spokenLabel } = props;
   const styles = useStyles();
   const ink = INKS[kind];
   const { color } = useInks()[ink];
@@ -45,7 +45,7 @@ export function Button(props: Props): ReactElement {
       style={[styles.button, styles[kind], big && styles.big, grow && styles.grow]}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
-      {!busy && glyph && <Icon glyph={glyph} size={18} ink={ink} />}
+      {!busy && icon && <Icon icon={icon} size={18} ink={ink} />}
       <Txt as={kind === 'main' ? 'lead' : 'strong'} ink={ink} center style={styles.label}>
         {label}
       </Txt>
@@ -54,15 +54,15 @@ export function Button(props: Props): ReactElement {
 }
 
 interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled' | 'repeats'> {
-  glyph: Glyph;
+  icon: IconId;
   filled?: boolean;
 }
 
-export function IconButton({ label, glyph, filled, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, filled, ...rest }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} style={[styles.round, filled && styles.filled]} {...rest}>
-      <Icon glyph={glyph} size={22} ink="ink" />
+      <Icon icon={icon} size={22} ink="ink" />
     </Tappable>
   );
 }
@@ -73,18 +73,18 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.tight,
-    paddingHorizontal: space.page,
-    paddingVertical: space.tight,
-    borderRadius: corner.control,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
   },
   main: { backgroundColor: palette.action },
   outline: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.line },
-  link: { minHeight: size.touch, minWidth: size.touch, paddingHorizontal: 0, gap: space.hair },
+  link: { minHeight: size.touch, minWidth: size.touch, paddingHorizontal: 0, gap: spacing.xs },
   destructive: { backgroundColor: palette.red.tint },
   big: { minHeight: size.workoutButton },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
-  round: { width: size.touch, alignItems: 'center', borderRadius: corner.pill },
+  round: { width: size.touch, alignItems: 'center', borderRadius: radius.pill },
   filled: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.line },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { corner, space, themedStyles } from '@/theme';
+import { radius, spacing, themedStyles } from '@/theme';
 
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -62,8 +62,8 @@ export function Tile({ label, value, note, bare }: TileProps): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   card: {
-    padding: space.page,
-    borderRadius: corner.card,
+    padding: spacing.lg,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { corner, size, space, themedStyles } from '@/theme';
+import { radius, size, spacing, themedStyles } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconId } from './Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -21,7 +21,7 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
+export function SegmentedButtons<Value>(props: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.segments}>
@@ -53,12 +53,12 @@ interface ChoiceProps {
 
 interface ChipProps extends ChoiceProps {
   role?: 'radio' | 'checkbox';
-  glyph?: Glyph;
+  icon?: IconId;
   spokenLabel?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, chosen, onPress, role = 'checkbox', glyph, spokenLabel } = props;
+  const { label, chosen, onPress, role = 'checkbox', icon, spokenLabel } = props;
   const styles = useStyles();
   const ink = chosen ? 'coral' : 'body';
   return (
@@ -69,7 +69,7 @@ export function Chip(props: ChipProps): ReactElement {
       onPress={onPress}
       style={[styles.option, styles.chip, chosen && styles.chosen]}
     >
-      {glyph && <Icon glyph={glyph} size={16} ink={ink} />}
+      {icon && <Icon icon={icon} size={16} ink={ink} />}
       <Txt as="strong" ink={ink}>
         {label}
       </Txt>
@@ -93,9 +93,9 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
       onPress={onPress}
       style={[styles.option, styles.card, chosen && styles.chosen]}
     >
-      <Row gap="snug">
+      <Row gap="md">
         <Icon
-          glyph={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+          icon={chosen ? 'checkmark-circle' : 'ellipse-outline'}
           size={24}
           ink={chosen ? 'coral' : 'muted'}
         />
@@ -119,14 +119,14 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: 2,
-    borderRadius: corner.control,
+    borderRadius: radius.control,
     backgroundColor: palette.grey.tint,
   },
   segment: {
     flexGrow: 1,
     minWidth: size.touch,
-    paddingHorizontal: space.hair,
-    borderRadius: corner.control - 2,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control - 2,
     borderWidth: 1,
     borderColor: 'transparent',
   },
@@ -137,11 +137,11 @@ const useStyles = themedStyles((palette) => ({
     minWidth: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.hair,
-    paddingHorizontal: space.hair,
-    borderRadius: corner.control,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
   },
-  card: { gap: space.tight, padding: space.page, borderRadius: corner.card },
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
   name: { flexShrink: 1 },
   chosen: { borderColor: palette.coral.mark, backgroundColor: palette.coral.tint },
 }));

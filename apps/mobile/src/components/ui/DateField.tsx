@@ -36,7 +36,7 @@ export function DateField({ value, onChange, min, max, ...label }: DateFieldProp
         <Txt as="lead" style={{ flex: 1 }}>
           {shown}
         </Txt>
-        <Icon glyph="calendar-outline" ink="muted" />
+        <Icon icon="calendar-outline" ink="muted" />
       </Tappable>
       {open && (
         <DateTimePicker

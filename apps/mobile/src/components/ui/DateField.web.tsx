@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { face, space, usePalette } from '@/theme';
+import { fonts, spacing, usePalette } from '@/theme';
 
 import type { DateFieldProps } from './DateField';
 import { Labelled, useInputStyles } from './Labelled';
@@ -31,9 +31,9 @@ const INPUT = {
   flex: 1,
   minWidth: 0,
   alignSelf: 'stretch',
-  padding: `0 ${space.snug}px`,
+  padding: `0 ${spacing.md}px`,
   border: 0,
   background: 'none',
   colorScheme: 'light dark',
-  font: `16px ${face.firm}`,
+  font: `16px ${fonts.semiBold}`,
 };

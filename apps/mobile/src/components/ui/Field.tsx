@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { lettering, usePalette } from '@/theme';
+import { typography, usePalette } from '@/theme';
 
 import { IconButton } from './Button';
 import { Labelled, useInputStyles, type LabelProps } from './Labelled';
@@ -69,7 +69,7 @@ export function Stepper({ onStep, ...field }: StepperProps): ReactElement {
       start={
         <IconButton
           repeats
-          glyph="remove"
+          icon="remove"
           label={t('common.less', { label })}
           onPress={() => onStep(-1)}
         />
@@ -77,7 +77,7 @@ export function Stepper({ onStep, ...field }: StepperProps): ReactElement {
       end={
         <IconButton
           repeats
-          glyph="add"
+          icon="add"
           label={t('common.more', { label })}
           onPress={() => onStep(1)}
         />
@@ -89,8 +89,8 @@ export function Stepper({ onStep, ...field }: StepperProps): ReactElement {
 
 const styles = StyleSheet.create({
   figure: {
-    fontFamily: lettering.heading.fontFamily,
-    fontSize: lettering.heading.fontSize,
+    fontFamily: typography.heading.fontFamily,
+    fontSize: typography.heading.fontSize,
     paddingHorizontal: 0,
     textAlign: 'center',
   },

@@ -2,16 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { corner, DARK, PaletteContext, size, space, usePalette } from '@/theme';
+import { radius, DARK, PaletteContext, size, spacing, usePalette } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon, type IconId } from './Icon';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 export interface HeroAction {
   label: string;
-  glyph?: Glyph;
+  icon?: IconId;
   onPress: () => void;
 }
 
@@ -19,7 +19,7 @@ interface Props {
   /** Names the hero for assistive tools. */
   label: string;
   children: ReactNode;
-  /** The coral bar along the bottom edge. */
+  /** The main button, along the bottom edge. */
   action?: HeroAction;
 }
 
@@ -52,7 +52,7 @@ export function Hero({ label, children, action }: Props): ReactElement {
             <Txt as="lead" ink="onAction">
               {action.label}
             </Txt>
-            {action.glyph && <Icon glyph={action.glyph} ink="onAction" size={18} />}
+            {action.icon && <Icon icon={action.icon} ink="onAction" size={18} />}
           </Tappable>
         )}
       </PaletteContext>
@@ -61,15 +61,15 @@ export function Hero({ label, children, action }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { borderRadius: corner.hero, overflow: 'hidden' },
+  hero: { borderRadius: radius.hero, overflow: 'hidden' },
   art: { position: 'absolute', zIndex: -1, top: 0, right: 0 },
-  content: { padding: space.roomy },
+  content: { padding: spacing.xl },
   bar: {
     minHeight: size.workoutButton,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.tight,
-    padding: space.snug,
+    gap: spacing.sm,
+    padding: spacing.md,
     backgroundColor: DARK.action,
   },
 });

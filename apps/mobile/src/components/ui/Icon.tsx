@@ -2,17 +2,17 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { ICON_FACE, NO_LAYER } from '@/theme';
+import { ICON_FONT, NO_LAYER } from '@/theme';
 
 import { useInks, type Ink } from './Txt';
 
-export type Glyph = keyof typeof Ionicons.glyphMap;
+export type IconId = keyof typeof Ionicons.glyphMap;
 
-export const glyphText = (glyph: Glyph): string =>
-  String.fromCodePoint(Number(Ionicons.glyphMap[glyph]));
+export const iconCharacter = (icon: IconId): string =>
+  String.fromCodePoint(Number(Ionicons.glyphMap[icon]));
 
 interface Props {
-  glyph: Glyph;
+  icon: IconId;
   size?: number;
   ink?: Ink;
 }
@@ -21,7 +21,7 @@ interface Props {
  * Decoration only: the words beside it, or its control's label, carry the meaning. It is plain text
  * in a font that the root loads, as the library's component would wait for that font once per icon.
  */
-export function Icon({ glyph, size = 20, ink = 'body' }: Props): ReactElement {
+export function Icon({ icon, size = 20, ink = 'body' }: Props): ReactElement {
   const color = useInks()[ink];
   return (
     <Text
@@ -30,9 +30,9 @@ export function Icon({ glyph, size = 20, ink = 'body' }: Props): ReactElement {
       allowFontScaling={false}
       style={[styles.icon, color, { fontSize: size }]}
     >
-      {glyphText(glyph)}
+      {iconCharacter(icon)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ icon: { ...NO_LAYER, fontFamily: ICON_FACE } });
+const styles = StyleSheet.create({ icon: { ...NO_LAYER, fontFamily: ICON_FONT } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { corner, lettering, size, space, themedStyles } from '@/theme';
+import { radius, typography, size, spacing, themedStyles } from '@/theme';
 
 import { Column } from './Layout';
 import { Txt } from './Txt';
@@ -16,7 +16,7 @@ export interface LabelProps {
 export function Labelled(props: LabelProps & { children: ReactNode }): ReactElement {
   const { label, hint, error, grow, children } = props;
   return (
-    <Column gap="hair" grow={grow}>
+    <Column gap="xs" grow={grow}>
       <Txt as="label">{label}</Txt>
       {children}
       {error ? (
@@ -36,14 +36,14 @@ export const useInputStyles = themedStyles((palette) => ({
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: corner.control,
+    borderRadius: radius.control,
     borderWidth: 1,
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
   invalid: { borderColor: palette.red.mark },
   focused: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: palette.blue.mark },
-  padded: { paddingHorizontal: space.snug },
-  text: { fontFamily: lettering.lead.fontFamily, fontSize: 16, color: palette.ink },
+  padded: { paddingHorizontal: spacing.md },
+  text: { fontFamily: typography.lead.fontFamily, fontSize: 16, color: palette.ink },
   typed: { flex: 1, width: 0, alignSelf: 'stretch', outlineStyle: 'solid', outlineWidth: 0 },
 }));

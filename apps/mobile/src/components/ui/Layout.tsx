@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { NO_LAYER, space, stylesFor, themedStyles } from '@/theme';
+import { NO_LAYER, spacing, stylesFor, themedStyles } from '@/theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof gaps;
@@ -15,14 +15,14 @@ interface RowProps extends ColumnProps {
   wrap?: boolean;
 }
 
-export function Column({ gap = 'snug', grow, style, ...view }: ColumnProps): ReactElement {
+export function Column({ gap = 'md', grow, style, ...view }: ColumnProps): ReactElement {
   return <View style={[styles.column, gaps[gap], grow && styles.grow, style]} {...view} />;
 }
 
 export function Row({ align = 'center', spread, wrap, style, ...rest }: RowProps): ReactElement {
   return (
     <Column
-      gap="tight"
+      gap="sm"
       style={[styles.row, alignments[align], spread && styles.spread, wrap && styles.wrap, style]}
       {...rest}
     />
@@ -33,7 +33,7 @@ export function Divider(): ReactElement {
   return <View style={useThemed().divider} />;
 }
 
-const gaps = StyleSheet.create({ none: {}, ...stylesFor(space, (gap) => ({ gap })) });
+const gaps = StyleSheet.create({ none: {}, ...stylesFor(spacing, (gap) => ({ gap })) });
 
 const alignments = StyleSheet.create({
   center: { alignItems: 'center' },

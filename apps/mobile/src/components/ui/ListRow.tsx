@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, size, usePalette, type HueName } from '@/theme';
+import { radius, size, usePalette, type HueName } from '@/theme';
 
-import { Disc } from './Badges';
-import { Icon, type Glyph } from './Icon';
+import { IconBadge } from './Badges';
+import { Icon, type IconId } from './Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -12,7 +12,7 @@ import { Txt } from './Txt';
 interface Props {
   title: string;
   note?: string;
-  glyph?: Glyph;
+  icon?: IconId;
   /** Shown in the disc in place of an icon. */
   letter?: string;
   hue?: HueName;
@@ -23,13 +23,13 @@ interface Props {
 }
 
 export function ListRow(props: Props): ReactElement {
-  const { title, note, glyph, letter, hue, end, destructive, onPress } = props;
+  const { title, note, icon, letter, hue, end, destructive, onPress } = props;
   const row = (
-    <Row gap="snug" style={styles.row}>
-      {glyph || letter ? (
-        <Disc glyph={glyph} label={letter} hue={destructive ? 'red' : hue} />
+    <Row gap="md" style={styles.row}>
+      {icon || letter ? (
+        <IconBadge icon={icon} label={letter} hue={destructive ? 'red' : hue} />
       ) : null}
-      <Row grow wrap gap="hair">
+      <Row grow wrap gap="xs">
         <Column gap="none" style={styles.words}>
           <Txt as="strong" ink={destructive ? 'red' : 'ink'}>
             {title}
@@ -38,13 +38,13 @@ export function ListRow(props: Props): ReactElement {
         </Column>
         {typeof end === 'string' ? <Txt ink="muted">{end}</Txt> : end}
       </Row>
-      {onPress && <Icon glyph="chevron-forward" size={16} ink="muted" />}
+      {onPress && <Icon icon="chevron-forward" size={16} ink="muted" />}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
 }
 
-interface ToggleProps extends Pick<Props, 'title' | 'note' | 'glyph' | 'hue'> {
+interface ToggleProps extends Pick<Props, 'title' | 'note' | 'icon' | 'hue'> {
   on: boolean;
   onChange: (on: boolean) => void;
 }
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   row: { minHeight: size.touch },
   // With large text, what sits at the end drops below rather than squeezing the words.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  track: { width: 46, padding: 3, borderRadius: corner.pill },
-  thumb: { width: 22, height: 22, borderRadius: corner.pill },
+  track: { width: 46, padding: 3, borderRadius: radius.pill },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill },
   thumbOn: { alignSelf: 'flex-end' },
 });

@@ -1,39 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, space, usePalette } from '@/theme';
+import { radius, spacing, usePalette } from '@/theme';
 
-import { Disc } from './Badges';
-import { Icon, type Glyph } from './Icon';
+import { IconBadge } from './Badges';
+import { Icon, type IconId } from './Icon';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
 
 const TONES = {
-  info: { hue: 'blue', glyph: 'information-circle-outline' },
-  good: { hue: 'green', glyph: 'checkmark-circle-outline' },
-  warning: { hue: 'amber', glyph: 'warning-outline' },
-  error: { hue: 'red', glyph: 'alert-circle-outline' },
+  info: { hue: 'blue', icon: 'information-circle-outline' },
+  good: { hue: 'green', icon: 'checkmark-circle-outline' },
+  warning: { hue: 'amber', icon: 'warning-outline' },
+  error: { hue: 'red', icon: 'alert-circle-outline' },
 } as const;
 
 interface Props {
   message: string;
   title?: string;
   tone?: keyof typeof TONES;
-  glyph?: Glyph;
+  icon?: IconId;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Notice({ message, title, tone = 'info', glyph, children }: Props): ReactElement {
-  const { hue, glyph: usual } = TONES[tone];
+export function Notice({ message, title, tone = 'info', icon, children }: Props): ReactElement {
+  const { hue, icon: usual } = TONES[tone];
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       align="flex-start"
       style={[styles.notice, { backgroundColor: usePalette()[hue].tint }]}
     >
-      <Icon glyph={glyph ?? usual} ink={hue} />
-      <Column grow gap="hair">
+      <Icon icon={icon ?? usual} ink={hue} />
+      <Column grow gap="xs">
         {title ? <Txt as="strong">{title}</Txt> : null}
         <Txt>{message}</Txt>
         {children && (
@@ -47,10 +47,10 @@ export function Notice({ message, title, tone = 'info', glyph, children }: Props
 }
 
 /** An empty state. Its message, or its button, names the next step. */
-export function Blank({ glyph, title, message, children }: Omit<Props, 'tone'>): ReactElement {
+export function EmptyNotice({ icon, title, message, children }: Omit<Props, 'tone'>): ReactElement {
   return (
-    <Column gap="tight" style={styles.blank}>
-      {glyph && <Disc glyph={glyph} hue="grey" />}
+    <Column gap="sm" style={styles.blank}>
+      {icon && <IconBadge icon={icon} hue="grey" />}
       {title ? (
         <Txt as="lead" center>
           {title}
@@ -64,7 +64,7 @@ export function Blank({ glyph, title, message, children }: Omit<Props, 'tone'>):
   );
 }
 
-export function Waiting({ message }: Pick<Props, 'message'>): ReactElement {
+export function LoadingNotice({ message }: Pick<Props, 'message'>): ReactElement {
   return (
     <Column grow role="status" style={styles.blank}>
       <ActivityIndicator aria-hidden size="large" color={usePalette().coral.mark} />
@@ -76,7 +76,7 @@ export function Waiting({ message }: Pick<Props, 'message'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.snug, borderRadius: corner.card },
-  buttons: { columnGap: space.wide },
-  blank: { alignItems: 'center', justifyContent: 'center', padding: space.roomy },
+  notice: { padding: spacing.md, borderRadius: radius.card },
+  buttons: { columnGap: spacing.xxl },
+  blank: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
 });

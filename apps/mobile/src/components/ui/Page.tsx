@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space, themedStyles } from '@/theme';
+import { spacing, themedStyles } from '@/theme';
 
 import { IconButton } from './Button';
-import { Dock } from './Dock';
+import { BottomBar } from './BottomBar';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Txt } from './Txt';
@@ -18,7 +18,7 @@ interface Props {
   onBack?: () => void;
   aside?: ReactNode;
   /** Stays above the keyboard and the home bar. */
-  dock?: ReactNode;
+  bottomBar?: ReactNode;
   /** For content that scrolls itself, such as a FlashList. */
   fixed?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -26,14 +26,14 @@ interface Props {
 }
 
 export function Page(props: Props): ReactElement {
-  const { title, subtitle, onBack, aside, dock, fixed, scrollRef, children } = props;
+  const { title, subtitle, onBack, aside, bottomBar, fixed, scrollRef, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   const header = title ? (
     <Row style={onBack && styles.pinned}>
-      {onBack && <IconButton glyph="arrow-back" label={t('common.back')} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <Column grow gap="none">
         <Txt as={onBack ? 'heading' : 'banner'} role="heading" aria-level={1}>
           {title}
@@ -51,7 +51,10 @@ export function Page(props: Props): ReactElement {
   );
   const padding = [
     styles.content,
-    onBack && { paddingTop: space.hair, paddingBottom: space.wide + (dock ? 0 : insets.bottom) },
+    onBack && {
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.xxl + (bottomBar ? 0 : insets.bottom),
+    },
   ];
 
   return (
@@ -64,14 +67,14 @@ export function Page(props: Props): ReactElement {
           {content}
         </Scroller>
       )}
-      {dock && <Dock>{dock}</Dock>}
+      {bottomBar && <BottomBar>{bottomBar}</BottomBar>}
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  pinned: { paddingVertical: space.tight, paddingLeft: space.hair, paddingRight: space.page },
-  content: { flexGrow: 1, gap: space.snug, padding: space.page, paddingBottom: space.wide },
+  pinned: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
   fixed: { flex: 1, paddingBottom: 0 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Dropdown } from 'react-native-element-dropdown';
 
-import { corner, size, space, themedStyles, usePalette } from '@/theme';
+import { radius, size, spacing, themedStyles, usePalette } from '@/theme';
 
 import type { Option } from './Choices';
 import { Icon } from './Icon';
@@ -36,11 +36,11 @@ export function Picker<Value extends string>(props: PickerProps<Value>): ReactEl
         style={[box.box, box.padded, styles.closed, !!label.error && box.invalid]}
         selectedTextStyle={box.text}
         containerStyle={styles.list}
-        renderRightIcon={() => <Icon glyph="chevron-down" ink="muted" />}
+        renderRightIcon={() => <Icon icon="chevron-down" ink="muted" />}
         renderItem={(option: Option<Value>, selected) => (
           <Row spread style={styles.item}>
             <Txt as="strong">{option.label}</Txt>
-            {selected && <Icon glyph="checkmark" ink="coral" />}
+            {selected && <Icon icon="checkmark" ink="coral" />}
           </Row>
         )}
       />
@@ -52,9 +52,9 @@ const useStyles = themedStyles((palette) => ({
   closed: { flexDirection: 'column', alignItems: 'stretch' },
   list: {
     overflow: 'hidden',
-    borderRadius: corner.control,
+    borderRadius: radius.control,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  item: { minHeight: size.button, paddingHorizontal: space.snug },
+  item: { minHeight: size.button, paddingHorizontal: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { corner, face, space, usePalette } from '@/theme';
+import { radius, fonts, spacing, usePalette } from '@/theme';
 
 import { Icon } from './Icon';
 import { Labelled, useInputStyles } from './Labelled';
@@ -27,8 +27,8 @@ export function Picker<Value extends string>(props: PickerProps<Value>): ReactEl
             </option>
           ))}
         </select>
-        <View style={{ position: 'absolute', right: space.snug, pointerEvents: 'none' }}>
-          <Icon glyph="chevron-down" ink="muted" />
+        <View style={{ position: 'absolute', right: spacing.md, pointerEvents: 'none' }}>
+          <Icon icon="chevron-down" ink="muted" />
         </View>
       </View>
     </Labelled>
@@ -40,9 +40,9 @@ const SELECT = {
   minWidth: 0,
   alignSelf: 'stretch',
   appearance: 'none',
-  padding: `0 40px 0 ${space.snug}px`,
+  padding: `0 40px 0 ${spacing.md}px`,
   border: 0,
-  borderRadius: corner.control,
-  font: `16px ${face.firm}`,
+  borderRadius: radius.control,
+  font: `16px ${fonts.semiBold}`,
   textOverflow: 'ellipsis',
 } as const;

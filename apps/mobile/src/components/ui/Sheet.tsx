@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, PaletteContext, paletteFor, size, space, themedStyles } from '@/theme';
+import { radius, PaletteContext, paletteFor, size, spacing, themedStyles } from '@/theme';
 
 import { Button, IconButton } from './Button';
-import { singleTap, TapShield } from './doubleTap';
+import { singleTap, DoubleTapBlocker } from './doubleTap';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Txt } from './Txt';
@@ -27,16 +27,16 @@ function Panel({ title, onClose, children, actions, busy }: Props): ReactElement
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top }]}>
-      <View style={[styles.panel, { paddingBottom: space.page + bottom }]}>
+      <View style={[styles.panel, { paddingBottom: spacing.lg + bottom }]}>
         <Row style={styles.header}>
           <Txt as="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Txt>
-          <IconButton glyph="close" label={t('common.close')} disabled={busy} onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} disabled={busy} onPress={onClose} />
         </Row>
         <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         {actions && (
-          <Column gap="tight" style={styles.actions}>
+          <Column gap="sm" style={styles.actions}>
             {actions}
           </Column>
         )}
@@ -68,7 +68,7 @@ export function Sheet(props: Props): ReactElement {
       <PaletteContext value={palette}>
         <Panel {...props} />
       </PaletteContext>
-      <TapShield />
+      <DoubleTapBlocker />
     </Modal>
   );
 }
@@ -108,12 +108,12 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.column,
-    borderTopLeftRadius: corner.hero,
-    borderTopRightRadius: corner.hero,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
     backgroundColor: palette.page,
   },
-  header: { padding: space.tight, paddingLeft: space.page },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
   title: { flex: 1 },
-  content: { gap: space.snug, paddingHorizontal: space.page, paddingBottom: space.hair },
-  actions: { paddingHorizontal: space.page, paddingTop: space.snug },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { lettering, NO_LAYER, stylesFor, themedStyles, type HueName } from '@/theme';
+import { typography, NO_LAYER, stylesFor, themedStyles, type HueName } from '@/theme';
 
 export type Ink = 'ink' | 'body' | 'muted' | 'onAction' | HueName;
 
@@ -12,12 +12,12 @@ export const useInks = themedStyles((palette) => {
 });
 
 interface Props extends TextProps {
-  as?: keyof typeof lettering;
+  as?: keyof typeof typography;
   ink?: Ink;
   center?: boolean;
 }
 
-const DEFAULT_INK: Partial<Record<keyof typeof lettering, Ink>> = {
+const DEFAULT_INK: Partial<Record<keyof typeof typography, Ink>> = {
   plain: 'body',
   label: 'muted',
   note: 'muted',
@@ -35,6 +35,6 @@ export function Txt({ as = 'plain', ink, center, style, ...text }: Props): React
 }
 
 const styles = StyleSheet.create({
-  ...stylesFor(lettering, (style) => ({ ...NO_LAYER, ...style })),
+  ...stylesFor(typography, (style) => ({ ...NO_LAYER, ...style })),
   center: { textAlign: 'center' },
 });

@@ -7,7 +7,7 @@ import {
 } from '@rlt/records';
 
 import { stepKm, stepZone, totalKm } from '@/domain/running/runs';
-import { figuresOf, longestKmOf, runsInWeek, weeklyKmOf } from '@/domain/running/volume';
+import { planStats, longestKmOf, runsInWeek, weeklyKmOf } from '@/domain/running/volume';
 
 import { allRunPlans, runPlanById, runPlansFor } from '.';
 
@@ -63,7 +63,7 @@ describe('the catalogue', () => {
       expectWithin(longest!.weeks, NORMS[`${distance} ${level}`]![0]);
       expect(shorter.length).toBeGreaterThan(0);
       for (const plan of shorter) {
-        expect(figuresOf(plan).firstWeekKm).toBeGreaterThan(figuresOf(longest!).firstWeekKm);
+        expect(planStats(plan).firstWeekKm).toBeGreaterThan(planStats(longest!).firstWeekKm);
         expect(weeklyKmOf(plan)).toEqual(weeklyKmOf(longest!).slice(-plan.weeks));
       }
     },

@@ -16,7 +16,7 @@ export const deviceStorage: KeyValue = {
   remove: (unwanted) => delMany(unwanted, database).then(tellOtherTabs),
   keys: () => keys<string>(database),
   exclusive: tabLocks(NAME),
-  onOutsideWrite(listener) {
+  onOtherTabWrite(listener) {
     otherTabs.addEventListener('message', listener);
     return () => otherTabs.removeEventListener('message', listener);
   },

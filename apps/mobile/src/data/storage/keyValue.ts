@@ -8,8 +8,8 @@ export interface KeyValue {
   keys(): Promise<readonly string[]>;
   /** Runs work of the same name one at a time, in order, across everything that shares the storage. */
   exclusive<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
-  /** Calls back when another browser tab has written. Returns the way to stop. */
-  onOutsideWrite?(listener: () => void): () => void;
+  /** Calls back when another browser tab has written. Returns a function that stops it. */
+  onOtherTabWrite?(listener: () => void): () => void;
 }
 
 /** `exclusive` for storage that only one process uses. */

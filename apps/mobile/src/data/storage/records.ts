@@ -2,9 +2,9 @@ import { isDailyType, type RecordType } from '@rlt/records';
 
 import type { DateSpan } from '@/domain/time/civil';
 
-import { hasShard, yearsOf, type Head } from './head';
+import { hasShard, yearsOf, type Manifest } from './manifest';
 import {
-  homeShard,
+  shardFor,
   monthOfShard,
   shardsOfYear,
   type Entry,
@@ -19,21 +19,21 @@ export interface RecordRef {
   data: object | null;
 }
 
-export interface Found {
+export interface LocatedRecord {
   shard: ShardName;
   entry: Entry;
 }
 
 /** Finds the stored version of each record, wherever its date last put it. */
-export async function locate(
+export async function locateRecords(
   store: ShardStore,
   refs: readonly RecordRef[],
-): Promise<(Found | undefined)[]> {
-  const lookIn = (shard: ShardName | undefined, id: string): Found | undefined => {
+): Promise<(LocatedRecord | undefined)[]> {
+  const lookIn = (shard: ShardName | undefined, id: string): LocatedRecord | undefined => {
     const entry = shard === undefined ? undefined : store.cache.get(shard)?.get(id);
     return entry && { shard: shard!, entry };
   };
-  const homes = refs.map(({ type, data }) => homeShard(type, data));
+  const homes = refs.map(({ type, data }) => shardFor(type, data));
   await store.load(homes.filter((home) => home !== undefined));
   const found = refs.map(({ id }, index) => lookIn(homes[index], id));
 
@@ -41,7 +41,7 @@ export async function locate(
     const missed = [...refs.keys()].filter((index) => !found[index] && refs[index]!.type === type);
     if (missed.length === 0) continue;
     const ids = missed.map((index) => refs[index]!.id);
-    const candidates = await store.directory.candidates(type, yearsOf(store.head, type), ids);
+    const candidates = await store.shardIndex.candidates(type, yearsOf(store.manifest, type), ids);
     await store.load(candidates.flat());
     missed.forEach((index, at) => {
       found[index] = candidates[at]!.map((shard) => lookIn(shard, ids[at]!)).find(Boolean);
@@ -51,10 +51,14 @@ export async function locate(
 }
 
 /** A tombstone stays where its record was, or else goes in the month of its stamp. */
-export function writesFor(type: RecordType, entry: Entry, before: Found | undefined): ShardWrite[] {
+export function writesFor(
+  type: RecordType,
+  entry: Entry,
+  before: LocatedRecord | undefined,
+): ShardWrite[] {
   const { id } = entry;
   const shard =
-    homeShard(type, entry.data) ?? before?.shard ?? `${type}/${entry.updatedAt.slice(0, 7)}`;
+    shardFor(type, entry.data) ?? before?.shard ?? `${type}/${entry.updatedAt.slice(0, 7)}`;
   const left = before && before.shard !== shard ? [{ shard: before.shard, id, entry: null }] : [];
   return [{ shard, id, entry }, ...left];
 }
@@ -63,10 +67,10 @@ export const touchesSpan = (name: ShardName, { from, to }: DateSpan): boolean =>
   monthOfShard(name) >= from.slice(0, 7) && monthOfShard(name) <= to.slice(0, 7);
 
 /** The shards that may hold records of a type, oldest first. */
-export function shardsOf(head: Head, type: RecordType, span?: DateSpan): ShardName[] {
+export function shardsOf(manifest: Manifest, type: RecordType, span?: DateSpan): ShardName[] {
   if (!isDailyType(type)) return [type];
-  return yearsOf(head, type)
+  return yearsOf(manifest, type)
     .filter((year) => !span || (year >= span.from.slice(0, 4) && year <= span.to.slice(0, 4)))
     .flatMap((year) => shardsOfYear(type, year))
-    .filter((name) => hasShard(head, name) && (!span || touchesSpan(name, span)));
+    .filter((name) => hasShard(manifest, name) && (!span || touchesSpan(name, span)));
 }

@@ -7,7 +7,7 @@ const PART_LENGTH = 500_000;
 export const redoKeys = (parts: number): string[] =>
   Array.from({ length: parts }, (_, part) => `redo/${part}`);
 
-/** Stores a change whole, before any shard is touched. Gives the number of parts. */
+/** Stores a change whole, before any shard is touched. Returns the number of parts. */
 export async function writeRedoLog(folder: KeyValue, writes: ShardWrite[]): Promise<number> {
   if (writes.length === 0) return 0;
   const parts: string[][] = [];

@@ -1,16 +1,16 @@
 import { isDailyType, isRecordType, type RecordType } from '@rlt/records';
 
-import type { Difference } from '@/domain/journal/parts';
+import type { FieldDiff } from '@/domain/records/diff';
 
 import { isPlainObject, parseStored } from './keyValue';
 
 /** One edit that this device made to a record. */
-export interface Step {
+export interface LocalEdit {
   by: string;
   /** In epoch ms. It rises with each step, and is never restamped. */
   at: number;
   /** Leads back to the version that the edit was based on. */
-  undo: Difference[];
+  undo: FieldDiff[];
   sent?: true;
 }
 
@@ -28,7 +28,7 @@ export interface Entry {
   /** By device, the `at` of the last step that this version holds. It travels with the version. */
   holds?: Record<string, number>;
   /** This device's last steps, oldest first. */
-  trail?: Step[];
+  trail?: LocalEdit[];
 }
 
 /** `User`, or `SessionLog/2027-01`: a type, or one month of a daily type. Also its storage key. */
@@ -57,7 +57,7 @@ export const isShardName = (key: string): boolean =>
   isRecordType(typeOfShard(key)) && /^\w+(\/\d{4}-\d\d)?$/.test(key);
 
 /** Where a record belongs. A daily record's tombstone has no date, and so no shard of its own. */
-export function homeShard(type: RecordType, data: object | null): ShardName | undefined {
+export function shardFor(type: RecordType, data: object | null): ShardName | undefined {
   if (!isDailyType(type)) return type;
   const month = data && 'date' in data && STARTS_WITH_MONTH.exec(String(data.date));
   return month ? `${type}/${month[0]}` : undefined;
@@ -77,7 +77,7 @@ export function parseShard(text: string | undefined): Map<string, Entry> | undef
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
-export const shardText = (shard: Shard): string => JSON.stringify([...shard.values()]);
+export const serializeShard = (shard: Shard): string => JSON.stringify([...shard.values()]);
 
 export const timeOf = (entry: Entry | undefined): number =>
   entry ? Date.parse(entry.updatedAt) : 0;

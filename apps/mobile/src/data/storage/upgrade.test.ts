@@ -41,7 +41,7 @@ function format1Phone() {
 async function contentOf(phone) {
   const { replica, progress } = (await phone.launch()).account;
   const records = await Promise.all(RECORD_TYPES.map((type) => replica.history(type)));
-  return { records, unsent: progress.unsent, format: replica.store.head.format };
+  return { records, unsent: progress.unsent, format: replica.store.manifest.format };
 }
 
 it('runs the migrations in order over every month, and changes nothing else', async () => {
@@ -78,11 +78,11 @@ it.each(['writesUntilKill', 'writesUntilFull'])('ends the same at any %s', async
   expect(writes).toBeGreaterThan(30);
 });
 
-it('upgrades shards whose head was lost', async () => {
+it('upgrades shards whose manifest was lost', async () => {
   addTwo();
   const phone = format1Phone();
   phone.disk.set(HEAD, '{"torn');
-  expect((await phone.launch()).account.replica.journal.User).toMatchObject([{ second: 2 }]);
+  expect((await phone.launch()).account.replica.records.User).toMatchObject([{ second: 2 }]);
 });
 
 it('leaves an upgraded store untouched by an older app', async () => {
@@ -91,6 +91,6 @@ it('leaves an upgraded store untouched by an older app', async () => {
   phone.kill();
   migrations.splice(released);
   const disk = new Map(phone.disk);
-  expect((await phone.launch()).device.state.departure).toEqual({ reason: 'newerFormat' });
+  expect((await phone.launch()).device.state.lastSignOut).toEqual({ reason: 'newerFormat' });
   expect(phone.disk).toEqual(disk);
 });

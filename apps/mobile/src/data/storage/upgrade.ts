@@ -1,4 +1,4 @@
-import { latestFormat } from './head';
+import { latestFormat } from './manifest';
 import { MIGRATIONS } from './migrations';
 import { shardsOf, writesFor } from './records';
 import { typeOfShard, type Entry, type ShardName } from './shard';
@@ -22,11 +22,11 @@ export async function rewriteShards(
 
 /** Runs the migrations that a store has not had. One that is cut short is run again. */
 export async function upgradeStore(store: ShardStore): Promise<void> {
-  while (store.head.format < latestFormat()) {
-    const { format } = store.head;
+  while (store.manifest.format < latestFormat()) {
+    const { format } = store.manifest;
     const { types, change } = MIGRATIONS[format - 1]!;
     for (const type of types) {
-      for (const name of shardsOf(store.head, type)) {
+      for (const name of shardsOf(store.manifest, type)) {
         await rewriteShards(store, [name], (entry) => {
           const next = change(entry, type);
           return next === entry ? entry : { ...next, checked: undefined };

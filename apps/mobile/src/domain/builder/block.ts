@@ -2,75 +2,96 @@ import type { CivilDate, RunDetail } from '@rlt/records';
 
 import { easyRun } from '../running/runs';
 import { isKeySession } from '../schedule/conflicts';
-import { runWork, type Placed, type Work } from '../schedule/placed';
+import { runSpec, type DatedSession, type SessionSpec } from '../schedule/sessionSpec';
 import { byDate, plusDays } from '../time/civil';
 import { roundTo } from '../units/units';
-import { daysOf, only, WEEK } from './daySets';
-import type { ByKind, Layout, Shape } from './search';
+import { daysInSet, singleDay, DAYS_IN_WEEK } from './daySets';
+import type { ByKind, Layout, BlockConstraints } from './search';
 
 /** Up to seven consecutive days, and the sessions that they should hold. */
-export interface Block extends Pick<Shape, 'length' | 'open' | 'liked' | 'whole'> {
+export interface Block extends Pick<
+  BlockConstraints,
+  'length' | 'allowedDays' | 'preferredDays' | 'isFullWeek'
+> {
   start: CivilDate;
   /** The long run or the race, which has its day already. */
-  anchor?: { day: number; work: Work };
+  anchor?: { day: number; spec: SessionSpec };
   /** The other sessions, each kind in the order in which to do it. */
-  works: readonly Work[];
+  specs: readonly SessionSpec[];
   /** Runs follow their order from this day on, around the end of the block. */
   firstRunDay?: number;
   fixed?: ByKind;
   needed?: number;
 }
 
-export const byKind = (value: (kind: keyof ByKind) => number): ByKind => ({
+export const perKind = (value: (kind: keyof ByKind) => number): ByKind => ({
   key: value('key'),
   easy: value('easy'),
   legs: value('legs'),
   upper: value('upper'),
 });
 
-export function kindOf(work: Work): keyof ByKind {
-  if (work.kind === 'lift') return work.lowerBody ? 'legs' : 'upper';
-  return isKeySession(work) ? 'key' : 'easy';
+export function kindOf(spec: SessionSpec): keyof ByKind {
+  if (spec.kind === 'lift') return spec.lowerBody ? 'legs' : 'upper';
+  return isKeySession(spec) ? 'key' : 'easy';
 }
 
-const NOTHING = byKind(() => 0);
+const NOTHING = perKind(() => 0);
 
-export function shapeOf(block: Block): Shape {
-  const { length, open, liked, whole, anchor, fixed = NOTHING, needed = 0 } = block;
+export function constraintsOf(block: Block): BlockConstraints {
+  const {
+    length,
+    allowedDays,
+    preferredDays,
+    isFullWeek,
+    anchor,
+    fixed = NOTHING,
+    needed = 0,
+  } = block;
   const count = { ...NOTHING };
-  for (const work of block.works) count[kindOf(work)]++;
-  return { length, count, open, liked, fixed, anchor: only(anchor?.day ?? -1), needed, whole };
+  for (const spec of block.specs) count[kindOf(spec)]++;
+  return {
+    length,
+    count,
+    allowedDays,
+    preferredDays,
+    fixed,
+    anchor: singleDay(anchor?.day ?? -1),
+    needed,
+    isFullWeek,
+  };
 }
 
 const EASED_SHARE = 0.7;
-const EASED_MOST_KM = 10;
+const EASED_MAX_KM = 10;
 
 /** What a key run becomes when it cannot have a day of its own. */
-export const runEasy = ({ km }: RunDetail): RunDetail =>
-  easyRun(Math.min(EASED_MOST_KM, roundTo(km * EASED_SHARE, 0.5)));
+export const toEasyRun = ({ km }: RunDetail): RunDetail =>
+  easyRun(Math.min(EASED_MAX_KM, roundTo(km * EASED_SHARE, 0.5)));
 
 /** The block's sessions on the days of a layout, oldest first. */
-export function fill(block: Block, { days }: Layout): Placed[] {
-  const { start, anchor, works, firstRunDay = 0 } = block;
-  const turn = (day: number): number => (day + WEEK - firstRunDay) % WEEK;
-  const ofKind = (kind: keyof ByKind): Work[] => works.filter((work) => kindOf(work) === kind);
-  const keyDays = daysOf(days.key).sort((a, b) => turn(a) - turn(b));
-  const easyDays = daysOf(days.easy).sort((a, b) => turn(a) - turn(b));
+export function fillBlock(block: Block, { days }: Layout): DatedSession[] {
+  const { start, anchor, specs, firstRunDay = 0 } = block;
+  const turn = (day: number): number => (day + DAYS_IN_WEEK - firstRunDay) % DAYS_IN_WEEK;
+  const ofKind = (kind: keyof ByKind): SessionSpec[] =>
+    specs.filter((spec) => kindOf(spec) === kind);
+  const keyDays = daysInSet(days.key).sort((a, b) => turn(a) - turn(b));
+  const easyDays = daysInSet(days.easy).sort((a, b) => turn(a) - turn(b));
 
   const keyRuns = ofKind('key');
   const eased = keyRuns
     .slice(keyDays.length)
-    .flatMap((work) => (work.kind === 'run' ? runWork(runEasy(work.detail)) : []));
+    .flatMap((spec) => (spec.kind === 'run' ? runSpec(toEasyRun(spec.detail)) : []));
   // With too few days, the last runs stay: before a race they are the short ones.
   const easyRuns = [...eased, ...ofKind('easy')].slice(-easyDays.length);
 
-  const on = (onDays: number[], inOrder: Work[]): Placed[] =>
+  const on = (onDays: number[], inOrder: SessionSpec[]): DatedSession[] =>
     onDays.map((day, index) => ({ ...inOrder[index]!, date: plusDays(start, day) }));
   return [
-    ...(anchor ? on([anchor.day], [anchor.work]) : []),
+    ...(anchor ? on([anchor.day], [anchor.spec]) : []),
     ...on(keyDays, keyRuns),
     ...on(easyDays, easyRuns),
-    ...on(daysOf(days.legs), ofKind('legs')),
-    ...on(daysOf(days.upper), ofKind('upper')),
+    ...on(daysInSet(days.legs), ofKind('legs')),
+    ...on(daysInSet(days.upper), ofKind('upper')),
   ].sort(byDate);
 }

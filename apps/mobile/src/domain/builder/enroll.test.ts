@@ -1,42 +1,51 @@
 import { runPlanById } from '@/data/runPlans';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 
-import { EMPTY_JOURNAL, type Journal } from '../journal/journal';
+import { EMPTY_RECORDS, type RecordSet } from '../records/recordSet';
 import { seasonVolume } from '../running/seasonVolume';
 import { weeklyKmOf } from '../running/volume';
 import { positionOn } from '../schedule/position';
 import { calendarOf, currentEnrollment } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays, weekOf } from '../time/civil';
 import { enroll } from './enroll';
-import { planAsPlaced } from './preview';
-import { attempt, build, nameOf, USUAL, weekIn, type Wish } from './testing/athletes';
+import { planAsScheduled } from './preview';
+import {
+  tryBuild,
+  build,
+  nameOf,
+  DEFAULT_BUILD,
+  weekIn,
+  type BuildOptions,
+} from './testing/athletes';
 
-const runsIn = (journal: Journal) => calendarOf(journal).filter((one) => one.kind === 'run');
+const runsIn = (records: RecordSet) => calendarOf(records).filter((one) => one.kind === 'run');
 
 test('a Sunday race gets the plan week for week, then its recovery', () => {
-  const { journal, edits } = build();
+  const { records, edits } = build();
   const weekKm = (week: number): number =>
-    runsIn(journal)
-      .filter((run) => isWithin(run.date, weekOf(plusDays(USUAL.today, 7 * week))))
+    runsIn(records)
+      .filter((run) => isWithin(run.date, weekOf(plusDays(DEFAULT_BUILD.today, 7 * week))))
       .reduce((km, { detail }) => km + (detail.type === 'race' ? 0 : detail.km), 0);
-  const planned = weeklyKmOf(runPlanById(USUAL.planId)!);
+  const planned = weeklyKmOf(runPlanById(DEFAULT_BUILD.planId)!);
   expect(planned.map((_, week) => weekKm(week))).toEqual(planned);
-  expect(positionOn(journal, USUAL.raceDate)).toMatchObject({ week: 18, phase: 'taper' });
-  expect(daysBetween(USUAL.raceDate, calendarOf(journal).at(-1)!.date)).toBe(14);
+  expect(positionOn(records, DEFAULT_BUILD.raceDate)).toMatchObject({ week: 18, phase: 'taper' });
+  expect(daysBetween(DEFAULT_BUILD.raceDate, calendarOf(records).at(-1)!.date)).toBe(14);
   expect(edits.at(-1)?.type).toBe('Enrollment');
 });
 
 test('lifts keep their weekdays from week to week', () => {
-  const lifts = calendarOf(build().journal).filter(
+  const lifts = calendarOf(build().records).filter(
     ({ kind, date }) => kind === 'lift' && date < '2027-05-31',
   );
-  const slots = lifts.map((lift) => `${nameOf(lift)} ${daysBetween(USUAL.today, lift.date) % 7}`);
+  const slots = lifts.map(
+    (lift) => `${nameOf(lift)} ${daysBetween(DEFAULT_BUILD.today, lift.date) % 7}`,
+  );
   expect(new Set(slots).size).toBe(3);
 });
 
 test('with Tuesday, Thursday and Sunday key runs, 5×5 goes on those days', () => {
-  const { journal } = build({ planId: 'm-advanced-18', liftProgram: '5x5' });
-  const week = weekIn(journal, '2027-04-19');
+  const { records } = build({ planId: 'm-advanced-18', liftProgram: '5x5' });
+  const week = weekIn(records, '2027-04-19');
   expect(week.map((day) => /^(tempo|interval|long)/.test(day))).toEqual(
     week.map((day) => day.includes('squat')),
   );
@@ -44,17 +53,17 @@ test('with Tuesday, Thursday and Sunday key runs, 5×5 goes on those days', () =
 });
 
 test('a far race starts with a lead-in of easy running and lifts', () => {
-  const { journal } = build({ today: '2026-12-16', preferences: { weeklyKm: 15 } });
-  const leadIn = calendarOf(journal).filter(({ date }) => date < USUAL.today);
+  const { records } = build({ today: '2026-12-16', preferences: { weeklyKm: 15 } });
+  const leadIn = calendarOf(records).filter(({ date }) => date < DEFAULT_BUILD.today);
   expect(leadIn[0]?.date).toBe('2026-12-16');
   expect(leadIn.filter((one) => one.isHard)).toEqual([]);
   expect(leadIn.filter((one) => one.kind === 'lift').length).toBeGreaterThan(17);
-  expect(positionOn(journal, '2027-01-31')).toMatchObject({ week: null, phase: 'leadIn' });
+  expect(positionOn(records, '2027-01-31')).toMatchObject({ week: null, phase: 'leadIn' });
 });
 
 test('a short first week holds only what usually falls in it, and one run to open on', () => {
-  const { journal } = build({ today: '2027-01-27' });
-  expect(weekIn(journal, '2027-01-27')).toEqual([
+  const { records } = build({ today: '2027-01-27' });
+  expect(weekIn(records, '2027-01-27')).toEqual([
     '',
     '',
     'easy',
@@ -70,13 +79,13 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   (weekday) => {
     function lastDays(raceDate: string) {
       const out = ({ date }: { date: string }): number => daysBetween(date, raceDate);
-      const runs = runsIn(build({ raceDate }).journal).filter(
+      const runs = runsIn(build({ raceDate }).records).filter(
         (run) => out(run) >= 0 && out(run) <= 5,
       );
       // The workout may trade days with an easy run, to stay clear of the last long run.
       return { days: runs.map(out), km: runs.map((run) => run.detail.km).sort() };
     }
-    const usual = lastDays(USUAL.raceDate);
+    const usual = lastDays(DEFAULT_BUILD.raceDate);
     expect(usual.days).toEqual([5, 3, 1, 0]);
     expect(lastDays(plusDays('2027-06-07', weekday))).toEqual(usual);
   },
@@ -93,7 +102,7 @@ test('a forced conflict is warned of once, on the first such lift', () => {
   );
 });
 
-test.each<[Partial<Wish>, RegExp]>([
+test.each<[Partial<BuildOptions>, RegExp]>([
   [{ raceDate: '2027-02-21', planId: '5k-beginner-3' }, /at least 3 weeks away/],
   [{ raceDate: '2028-02-01' }, /at most 52 weeks away/],
   [{ raceDate: '2027-02-30' }, /not a date/],
@@ -112,48 +121,48 @@ test.each<[Partial<Wish>, RegExp]>([
     /no easy day between/,
   ],
 ])('%j is refused with what to change', (wish, message) => {
-  const outcome = attempt(wish);
+  const outcome = tryBuild(wish);
   expect(outcome.ok ? 'built' : buildProblemText(outcome.problem)).toMatch(message);
 });
 
 test('a plan for another distance is refused', () => {
-  const outcome = enroll(EMPTY_JOURNAL, {
-    today: USUAL.today,
+  const outcome = enroll(EMPTY_RECORDS, {
+    today: DEFAULT_BUILD.today,
     builtAt: '2027-02-01T08:00:00.000Z',
-    race: { id: 'race', distance: 'HM', date: USUAL.raceDate },
-    plan: runPlanById(USUAL.planId)!,
+    race: { id: 'race', distance: 'HM', date: DEFAULT_BUILD.raceDate },
+    plan: runPlanById(DEFAULT_BUILD.planId)!,
     liftProgram: '5x5',
   });
   expect(outcome).toEqual({ ok: false, problem: { code: 'wrongDistance', distance: 'HM' } });
 });
 
 test('with Sunday off and no long-run day, the long run is on Saturday', () => {
-  const week = weekIn(build({ preferences: { daysOff: [6] } }).journal, '2027-02-08');
+  const week = weekIn(build({ preferences: { daysOff: [6] } }).records, '2027-02-08');
   expect(week.slice(5)).toEqual(['long', '']);
 });
 
 test('a long run with no chosen day gives up Sunday to avoid a conflict', () => {
-  const { journal, warnings } = build({ liftProgram: '5x5', preferences: { daysOff: [1, 2] } });
+  const { records, warnings } = build({ liftProgram: '5x5', preferences: { daysOff: [1, 2] } });
   expect(warnings).toEqual([]);
-  expect(currentEnrollment(journal)?.preferences.longRunDay).toBe(5);
-  expect(weekIn(journal, '2027-02-08')[5]).toMatch(/^long/);
+  expect(currentEnrollment(records)?.preferences.longRunDay).toBe(5);
+  expect(weekIn(records, '2027-02-08')[5]).toMatch(/^long/);
 });
 
 test('race-week runs that fall in the week before do not swell it', () => {
-  const { journal } = build({
+  const { records } = build({
     planId: '10k-intermediate-4',
     raceDate: '2027-02-26',
     preferences: { longRunDay: 5, daysOff: [3] },
   });
-  const [, , closing] = seasonVolume(journal, USUAL.today, 4);
-  expect(weekIn(journal, '2027-02-15').at(-1)).not.toBe('');
+  const [, , closing] = seasonVolume(records, DEFAULT_BUILD.today, 4);
+  expect(weekIn(records, '2027-02-15').at(-1)).not.toBe('');
   expect(closing?.plannedKm).toBeLessThanOrEqual(38);
   expect(closing?.plannedKm).toBeGreaterThan(35);
 });
 
 test('the light lift goes later, not next to the last leg day, when its usual days are off', () => {
   const preferences = { daysOff: [2, 3], longRunDay: 4, liftsPerWeek: 2 };
-  const week = weekIn(build({ liftProgram: '5x5', preferences }).journal, USUAL.raceDate);
+  const week = weekIn(build({ liftProgram: '5x5', preferences }).records, DEFAULT_BUILD.raceDate);
   expect(week.findIndex((day) => day.includes('bench/press'))).toBe(4);
 });
 
@@ -161,9 +170,14 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   'the preview of a plan has the weeks of its calendar, for a race on weekday %i',
   (weekday) => {
     const race = { distance: 'M' as const, date: plusDays('2027-05-31', weekday) };
-    const { journal } = build({ raceDate: race.date });
-    const preview = planAsPlaced(runPlanById(USUAL.planId)!, race, USUAL.liftProgram, {});
-    const built = seasonVolume(journal, USUAL.today, 18).map((week) => week.plannedKm);
+    const { records } = build({ raceDate: race.date });
+    const preview = planAsScheduled(
+      runPlanById(DEFAULT_BUILD.planId)!,
+      race,
+      DEFAULT_BUILD.liftProgram,
+      {},
+    );
+    const built = seasonVolume(records, DEFAULT_BUILD.today, 18).map((week) => week.plannedKm);
     expect(weeklyKmOf(preview)).toEqual(built);
     expect(built[0]).toBe(weekday < 5 ? 35 : 32);
   },

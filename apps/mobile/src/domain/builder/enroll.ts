@@ -8,23 +8,29 @@ import {
   type WeekPreferences,
 } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import type { RecordSet, Saved } from '../records/recordSet';
 import { liftsPerWeekOptions } from '../lifting/rotation';
-import { isUnderWayFor, planFits, raceDateProblem, weekOneOf, weeksLeftFor } from '../running/fit';
+import {
+  isUnderWayFor,
+  planFits,
+  raceDateProblem,
+  weekOneOf,
+  weeksLeftFor,
+} from '../running/planDates';
 import { conflictsIn } from '../schedule/conflicts';
 import { taperFor } from '../schedule/liftTaper';
-import type { Placed } from '../schedule/placed';
+import type { DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { byDate, weekdayOf } from '../time/civil';
-import { inheritanceOf, isNewDayOff } from './inheritance';
+import { carryOverOf, isNewDayOff } from './carryOver';
 import type { BuildOutcome, BuildProblem, BuildWarning } from './outcome';
-import { placeBlocks } from './place';
-import { buildEdits, buildStamp, raceToSave, sessionRecords } from './records';
+import { placeBlocks } from './placeBlocks';
+import { buildEdits, buildStamp, raceToSave, sessionRecords } from './buildEdits';
 import { replayMoves } from './replayMoves';
 import { findRoutine } from './routine';
 import { seasonOf } from './season';
 
-export type { BuildOutcome, BuildProblem, BuildWarning, Built } from './outcome';
+export type { BuildOutcome, BuildProblem, BuildWarning, BuildSuccess } from './outcome';
 
 export interface BuildRequest {
   today: CivilDate;
@@ -36,9 +42,9 @@ export interface BuildRequest {
   preferences?: WeekPreferences;
 }
 
-function requestProblem(journal: Journal, request: BuildRequest): BuildProblem | null {
+function requestProblem(records: RecordSet, request: BuildRequest): BuildProblem | null {
   const { today, race, plan, liftProgram, preferences: { liftsPerWeek } = {} } = request;
-  const current = raceOf(journal, currentEnrollment(journal, today));
+  const current = raceOf(records, currentEnrollment(records, today));
   const isNewDate = current?.date !== race.date;
   const problem = isNewDate ? raceDateProblem(today, race.date) : null;
   if (problem) return { code: 'raceDate', problem };
@@ -46,7 +52,7 @@ function requestProblem(journal: Journal, request: BuildRequest): BuildProblem |
 
   // An athlete who is already in training for the distance, or a longer one, joins a plan part-way.
   const isSameRace = !isNewDate && current?.distance === race.distance;
-  const joins = isSameRace || isUnderWayFor(journal, today, race.distance);
+  const joins = isSameRace || isUnderWayFor(records, today, race.distance);
   if (!joins && !planFits(plan, race.date, today)) {
     return { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
   }
@@ -56,7 +62,7 @@ function requestProblem(journal: Journal, request: BuildRequest): BuildProblem |
 }
 
 /** One warning for each weekday on which the builder had to leave a conflict. */
-function warningsFor(sessions: readonly Placed[], today: CivilDate): BuildWarning[] {
+function warningsFor(sessions: readonly DatedSession[], today: CivilDate): BuildWarning[] {
   const byWeekday = new Map<number, BuildWarning>();
   for (const { run, lift } of conflictsIn(sessions)) {
     if (lift.date < today || run.movedFrom || lift.movedFrom) continue;
@@ -68,34 +74,34 @@ function warningsFor(sessions: readonly Placed[], today: CivilDate): BuildWarnin
 }
 
 /** Builds the calendar from today on: the first time, and after every change of plan. */
-export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
+export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcome {
   const { today, plan, liftProgram: liftProgramId, preferences: asked = {} } = request;
-  const routine = requestProblem(journal, request) ?? findRoutine(plan, liftProgramId, asked);
+  const routine = requestProblem(recordSet, request) ?? findRoutine(plan, liftProgramId, asked);
   if ('code' in routine) return { ok: false, problem: routine };
 
   const preferences = { ...asked, longRunDay: routine.longRunDay };
-  const old = currentEnrollment(journal, today);
-  const race = raceToSave(journal, request.race);
+  const old = currentEnrollment(recordSet, today);
+  const race = raceToSave(recordSet, request.race);
   const weekOne = weekOneOf(race.date, plan.weeks);
   const choices = { runPlanId: plan.id, liftProgramId, preferences, weekOne };
-  const inherited = inheritanceOf(journal, today, { ...choices, raceDate: race.date });
+  const carryOver = carryOverOf(recordSet, today, { ...choices, raceDate: race.date });
 
   // A lead-in that is under way carries on, where a new one would start from the bottom again.
-  const since = journal.Enrollment.filter((one) => one.runPlanId === plan.id)
+  const since = recordSet.Enrollment.filter((one) => one.runPlanId === plan.id)
     .filter((one) => one.weekOne === weekOne)
-    .reduce((first, { startDate }) => (startDate < first ? startDate : first), inherited.from);
+    .reduce((first, { startDate }) => (startDate < first ? startDate : first), carryOver.from);
   const { phases, blocks } = seasonOf({ race, plan, preferences, routine, since });
 
-  const built = replayMoves(placeBlocks(blocks, { ...inherited, isFirstDay: !old }), {
-    ...inherited,
-    before: calendarOf(journal),
+  const built = replayMoves(placeBlocks(blocks, { ...carryOver, isFirstDay: !old }), {
+    ...carryOver,
+    before: calendarOf(recordSet),
     raceDate: race.date,
     isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
   });
-  const all = [...inherited.standing, ...built].sort(byDate);
-  const sessions = [...inherited.carried, ...built.map(taperFor(all, race.date))];
+  const all = [...carryOver.keptSessions, ...built].sort(byDate);
+  const sessions = [...carryOver.carried, ...built.map(taperFor(all, race.date))];
 
-  const builtAt = buildStamp(request.builtAt, currentEnrollment(journal));
+  const builtAt = buildStamp(request.builtAt, currentEnrollment(recordSet));
   const enrollment: Saved<Enrollment> = {
     id: derivedId('Enrollment', race.id, JSON.stringify(choices), today, builtAt),
     ...choices,
@@ -104,14 +110,14 @@ export function enroll(journal: Journal, request: BuildRequest): BuildOutcome {
     status: 'active',
     builtAt,
     phases,
-    ...(inherited.recoveryEnd && { recoveryEnd: inherited.recoveryEnd }),
+    ...(carryOver.recoveryEnd && { recoveryEnd: carryOver.recoveryEnd }),
   };
   const records = sessionRecords(sessions, enrollment.id);
   const kept = sessions.filter((session) => session.movedFrom).length;
   return {
     ok: true,
-    edits: buildEdits(journal, race, enrollment, records, inherited.givenUp),
+    edits: buildEdits(recordSet, race, enrollment, records, carryOver.givenUp),
     warnings: warningsFor(all, today),
-    moves: { kept, dropped: inherited.moveCount - kept },
+    moves: { kept, dropped: carryOver.moveCount - kept },
   };
 }

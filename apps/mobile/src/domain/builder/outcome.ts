@@ -1,7 +1,7 @@
 import type { CivilDate, RaceDistance } from '@rlt/records';
 
-import type { Edit } from '../journal/journal';
-import type { RaceDateProblem } from '../running/fit';
+import type { Edit } from '../records/recordSet';
+import type { RaceDateProblem } from '../running/planDates';
 
 export type BuildProblem =
   | { code: 'raceDate'; problem: RaceDateProblem }
@@ -20,7 +20,7 @@ export interface BuildWarning {
   weeks: number;
 }
 
-export interface Built {
+export interface BuildSuccess {
   ok: true;
   edits: Edit[];
   warnings: BuildWarning[];
@@ -28,4 +28,4 @@ export interface Built {
   moves: { kept: number; dropped: number };
 }
 
-export type BuildOutcome = Built | { ok: false; problem: BuildProblem };
+export type BuildOutcome = BuildSuccess | { ok: false; problem: BuildProblem };

@@ -1,14 +1,14 @@
 import type { LiftProgramId, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
-import { weekOneOf } from '../running/fit';
+import { weekOneOf } from '../running/planDates';
 import { daysBetween, plusDays, weekdayOf } from '../time/civil';
-import { WEEK } from './daySets';
-import { placeBlocks } from './place';
+import { DAYS_IN_WEEK } from './daySets';
+import { placeBlocks } from './placeBlocks';
 import { findRoutine } from './routine';
 import { seasonOf } from './season';
 
 /** A plan with its numbered weeks as the calendar will hold them; as written if the days leave no room. */
-export function planAsPlaced(
+export function planAsScheduled(
   plan: RunPlanTemplate,
   race: Race,
   liftProgram: LiftProgramId,
@@ -22,12 +22,12 @@ export function planAsPlaced(
   const placed = placeBlocks(blocks, {
     from: plusDays(weekOne, -1),
     isFirstDay: false,
-    standing: [],
+    keptSessions: [],
     counted: [],
   });
   const sessions = placed.flatMap(({ kind, detail, date }) => {
     if (kind !== 'run' || date >= race.date) return [];
-    const week = Math.floor(daysBetween(weekOne, date) / WEEK) + 1;
+    const week = Math.floor(daysBetween(weekOne, date) / DAYS_IN_WEEK) + 1;
     return { ...detail, week, dayIndex: weekdayOf(date) };
   });
   return { ...plan, phases, sessions };

@@ -1,59 +1,60 @@
 import type { CivilDate, LiftTaper, Race } from '@rlt/records';
 
 import { raceRun, type WeekRun } from '../running/runs';
-import { LAST_WORKOUT } from '../schedule/advice';
+import { MIN_DAYS_WORKOUT_TO_RACE } from '../schedule/moveAdvice';
 import { isKeyRun } from '../schedule/conflicts';
-import { runWork, type LiftWork } from '../schedule/placed';
+import { runSpec, type LiftSpec } from '../schedule/sessionSpec';
 import { daysBetween, plusDays, weekdayOf } from '../time/civil';
-import { byKind, type Block } from './block';
-import { daysOf, only, setOf, startingOn, stretch, WEEK } from './daySets';
-import { workOf, type Routine } from './routine';
+import { perKind, type Block } from './block';
+import { daysInSet, singleDay, daySetOf, startingOn, dayRange, DAYS_IN_WEEK } from './daySets';
+import { toRunSpec, type Routine } from './routine';
 
 /** Days before the race, at the least. */
-const LAST_LIFT = 2;
+const MIN_DAYS_LIFT_TO_RACE = 2;
 /** Days after the race, at the least. */
-const FIRST_LIFT = 3;
+const MIN_DAYS_RACE_TO_LIFT = 3;
 const FIRST_WEEK_LIFTS = 2;
 
-const upperBodyLift = (taper: LiftTaper): LiftWork => ({
+const upperBodyLift = (taper: LiftTaper): LiftSpec => ({
   kind: 'lift',
   detail: { lifts: ['bench', 'press'], taper },
   lowerBody: false,
 });
 
 /** From `start` to the race: the plan's last week, counted in days back from race day. */
-export function runInBlock(
+export function raceWeekBlock(
   routine: Routine,
   race: Race,
   start: CivilDate,
   lastWeek: readonly WeekRun[],
 ): Block {
   const raceDay = daysBetween(start, race.date);
-  const open = startingOn(routine.open, weekdayOf(start));
-  const dayOf = (run: WeekRun): number => raceDay - (WEEK - 1 - run.dayIndex);
-  const runs = lastWeek.filter((run) => dayOf(run) >= 0);
+  const allowedDays = startingOn(routine.allowedDays, weekdayOf(start));
+  const dayInBlock = (run: WeekRun): number => raceDay - (DAYS_IN_WEEK - 1 - run.dayIndex);
+  const runs = lastWeek.filter((run) => dayInBlock(run) >= 0);
 
-  const liftDays = open & stretch(0, raceDay - LAST_LIFT);
+  const liftDays = allowedDays & dayRange(0, raceDay - MIN_DAYS_LIFT_TO_RACE);
   // The block's first day may follow a full lift, so outside race week it is not worth using.
-  const upper = liftDays & stretch(raceDay - weekdayOf(race.date)) || liftDays & stretch(1);
-  const lastLift = raceDay - LAST_LIFT;
+  const upper = liftDays & dayRange(raceDay - weekdayOf(race.date)) || liftDays & dayRange(1);
+  const lastLift = raceDay - MIN_DAYS_LIFT_TO_RACE;
   return {
     start,
     length: raceDay + 1,
-    whole: false,
-    anchor: { day: raceDay, work: runWork(raceRun(race.distance)) },
-    works: [...runs.map(workOf), upperBodyLift('raceWeek')],
-    open: {
-      key: open & stretch(0, raceDay - LAST_WORKOUT),
-      easy: open & stretch(0, raceDay - 1),
+    isFullWeek: false,
+    anchor: { day: raceDay, spec: runSpec(raceRun(race.distance)) },
+    specs: [...runs.map(toRunSpec), upperBodyLift('raceWeek')],
+    allowedDays: {
+      key: allowedDays & dayRange(0, raceDay - MIN_DAYS_WORKOUT_TO_RACE),
+      easy: allowedDays & dayRange(0, raceDay - 1),
       legs: 0,
       upper,
     },
-    liked: {
-      key: setOf(runs.filter(isKeyRun).map(dayOf)),
-      easy: setOf(runs.map(dayOf)),
+    preferredDays: {
+      key: daySetOf(runs.filter(isKeyRun).map(dayInBlock)),
+      easy: daySetOf(runs.map(dayInBlock)),
       legs: 0,
-      upper: upper & stretch(lastLift - 2, lastLift - 1) || upper & only(lastLift) || stretch(1),
+      upper:
+        upper & dayRange(lastLift - 2, lastLift - 1) || upper & singleDay(lastLift) || dayRange(1),
     },
   };
 }
@@ -65,26 +66,38 @@ export function recoveryBlocks(
   weeks: readonly (readonly WeekRun[])[],
 ): Block[] {
   const firstWeekday = weekdayOf(plusDays(raceDate, 1));
-  const open = startingOn(routine.open, firstWeekday);
-  const usualLifts = routine.lifts.map((lift): LiftWork => ({
+  const allowedDays = startingOn(routine.allowedDays, firstWeekday);
+  const usualLifts = routine.lifts.map((lift): LiftSpec => ({
     ...lift,
     detail: { ...lift.detail, taper: 'noMax' },
   }));
 
   return weeks.map((runs, index) => {
-    const runDays = setOf(runs.map((run) => run.dayIndex));
-    const openToRuns = index > 0 ? open : open & stretch(daysOf(runDays)[0] ?? 0);
-    const openToLifts = index > 0 ? open : open & stretch(FIRST_LIFT - 1);
+    const runDays = daySetOf(runs.map((run) => run.dayIndex));
+    const allowedRunDays =
+      index > 0 ? allowedDays : allowedDays & dayRange(daysInSet(runDays)[0] ?? 0);
+    const allowedLiftDays =
+      index > 0 ? allowedDays : allowedDays & dayRange(MIN_DAYS_RACE_TO_LIFT - 1);
     const lifts = index === weeks.length - 1 ? usualLifts : [upperBodyLift('upperOnly')];
     const most = index > 0 ? lifts.length : FIRST_WEEK_LIFTS;
-    const usual = byKind((kind) => startingOn(routine.liked[kind], firstWeekday));
+    const usual = perKind((kind) => startingOn(routine.preferredDays[kind], firstWeekday));
     return {
-      start: plusDays(raceDate, 1 + index * WEEK),
-      length: WEEK,
-      whole: false,
-      works: [...runs.map(workOf), ...lifts.slice(0, most)],
-      open: { key: openToRuns, easy: openToRuns, legs: openToLifts, upper: openToLifts },
-      liked: { ...usual, key: runDays, easy: runDays, upper: usual.upper || only(FIRST_LIFT) },
+      start: plusDays(raceDate, 1 + index * DAYS_IN_WEEK),
+      length: DAYS_IN_WEEK,
+      isFullWeek: false,
+      specs: [...runs.map(toRunSpec), ...lifts.slice(0, most)],
+      allowedDays: {
+        key: allowedRunDays,
+        easy: allowedRunDays,
+        legs: allowedLiftDays,
+        upper: allowedLiftDays,
+      },
+      preferredDays: {
+        ...usual,
+        key: runDays,
+        easy: runDays,
+        upper: usual.upper || singleDay(MIN_DAYS_RACE_TO_LIFT),
+      },
     };
   });
 }

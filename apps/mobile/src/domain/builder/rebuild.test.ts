@@ -1,38 +1,46 @@
 import { LIFT_PROGRAM_IDS } from '@rlt/records';
 import fc from 'fast-check';
 
-import { choose } from '../day/choices';
-import { applyEdits, invertEdits, type Journal } from '../journal/journal';
+import { setSessionChoice } from '../day/choices';
+import { applyEdits, invertEdits, type RecordSet } from '../records/recordSet';
 import { conflictsIn } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
-import type { Work } from '../schedule/placed';
+import type { SessionSpec } from '../schedule/sessionSpec';
 import { positionOn } from '../schedule/position';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { plusDays } from '../time/civil';
-import { attempt, build, nameOf, sessionOn, USUAL, weekIn, withLogs } from './testing/athletes';
+import {
+  tryBuild,
+  build,
+  nameOf,
+  sessionOn,
+  DEFAULT_BUILD,
+  weekIn,
+  withLogs,
+} from './testing/athletes';
 
 // Week 5 runs from Monday 1 March: press; a hard run with squat and bench; rest; easy; deadlift; easy; long.
-const first = build().journal;
-const doneBefore = (today: string, journal = first): Journal =>
-  withLogs(journal, ({ date }) => date < today);
+const first = build().records;
+const doneBefore = (today: string, records = first): RecordSet =>
+  withLogs(records, ({ date }) => date < today);
 
-const outline = (journal: Journal): string[] =>
-  calendarOf(journal).map((one) => `${one.date} ${JSON.stringify(one.detail)}`);
+const outline = (records: RecordSet): string[] =>
+  calendarOf(records).map((one) => `${one.date} ${JSON.stringify(one.detail)}`);
 
 function moved(
-  journal: Journal,
+  records: RecordSet,
   today: string,
   from: string,
-  kind: Work['kind'],
+  kind: SessionSpec['kind'],
   to: string,
-): Journal {
-  const outcome = proposeMove(journal, today, sessionOn(journal, from, kind).id, to);
+): RecordSet {
+  const outcome = proposeMove(records, today, sessionOn(records, from, kind).id, to);
   if (outcome.verdict === 'refused') throw new Error(outcome.reason);
-  return applyEdits(journal, outcome.askedEdits);
+  return applyEdits(records, outcome.askedEdits);
 }
 
 test('the same choices on any later day give the same calendar, logged or not', () => {
-  const started = { ...USUAL, today: '2027-01-13' };
+  const started = { ...DEFAULT_BUILD, today: '2027-01-13' };
   fc.assert(
     fc.property(
       fc.constantFrom(...LIFT_PROGRAM_IDS),
@@ -40,10 +48,10 @@ test('the same choices on any later day give the same calendar, logged or not', 
       fc.integer({ min: 1, max: 160 }),
       fc.boolean(),
       (liftProgram, later, days, isLogged) => {
-        const wish = { ...started, liftProgram, raceDate: plusDays(USUAL.raceDate, later) };
+        const wish = { ...started, liftProgram, raceDate: plusDays(DEFAULT_BUILD.raceDate, later) };
         const today = plusDays(wish.today, days);
-        const before = withLogs(build(wish).journal, ({ date }) => isLogged && date <= today);
-        expect(outline(build({ ...wish, today }, before).journal)).toEqual(outline(before));
+        const before = withLogs(build(wish).records, ({ date }) => isLogged && date <= today);
+        expect(outline(build({ ...wish, today }, before).records)).toEqual(outline(before));
       },
     ),
     { seed: 5, numRuns: 120 },
@@ -53,33 +61,33 @@ test('the same choices on any later day give the same calendar, logged or not', 
 test('a new plan joins at the current week, and keeps every log and past day', () => {
   const today = '2027-03-04';
   const before = doneBefore(today);
-  const { journal } = build({ today, planId: 'm-advanced-18', liftProgram: '5x5' }, before);
-  const past = (one: Journal) => calendarOf(one).filter(({ date }) => date < today);
-  expect(past(journal)).toEqual(past(before));
-  expect(journal.SessionLog).toBe(before.SessionLog);
-  expect(positionOn(journal, today)?.week).toBe(5);
-  expect(journal.Enrollment.map(({ status }) => status)).toEqual(['ended', 'active']);
-  const unseen = journal.PlannedSession.filter((one) => !calendarOf(journal).includes(one));
+  const { records } = build({ today, planId: 'm-advanced-18', liftProgram: '5x5' }, before);
+  const past = (one: RecordSet) => calendarOf(one).filter(({ date }) => date < today);
+  expect(past(records)).toEqual(past(before));
+  expect(records.SessionLog).toBe(before.SessionLog);
+  expect(positionOn(records, today)?.week).toBe(5);
+  expect(records.Enrollment.map(({ status }) => status)).toEqual(['ended', 'active']);
+  const unseen = records.PlannedSession.filter((one) => !calendarOf(records).includes(one));
   expect(unseen.map(({ date }) => date)).toEqual([today]);
 });
 
 test('stopped after any edit, a rebuild shows the old plan whole or the new one', () => {
   const today = '2027-03-04';
-  const { edits, journal } = build({ today, raceDate: '2027-06-13' }, first);
-  const seen = (one: Journal): string =>
+  const { edits, records } = build({ today, raceDate: '2027-06-13' }, first);
+  const seen = (one: RecordSet): string =>
     JSON.stringify([calendarOf(one), raceOf(one, currentEnrollment(one))]);
   const switchAt = edits.findIndex(({ type }) => type === 'Enrollment');
-  const [old, rebuilt] = [seen(first), seen(journal)];
+  const [old, rebuilt] = [seen(first), seen(records)];
   edits.forEach((_, last) => {
     expect(seen(applyEdits(first, edits.slice(0, last + 1)))).toBe(last < switchAt ? old : rebuilt);
   });
-  expect(seen(applyEdits(journal, invertEdits(first, edits)))).toBe(old);
+  expect(seen(applyEdits(records, invertEdits(first, edits)))).toBe(old);
 });
 
 test('a rebuild governs even when the clock has gone back', () => {
-  const later = build({ today: '2027-03-04' }, first).journal;
-  const { journal } = build({ today: '2027-03-03', liftProgram: 'RSS' }, later);
-  expect(currentEnrollment(journal)?.liftProgramId).toBe('RSS');
+  const later = build({ today: '2027-03-04' }, first).records;
+  const { records } = build({ today: '2027-03-03', liftProgram: 'RSS' }, later);
+  expect(currentEnrollment(records)?.liftProgramId).toBe('RSS');
 });
 
 test('a long run that was done early is not planned again', () => {
@@ -87,25 +95,25 @@ test('a long run that was done early is not planned again', () => {
     '2027-03-05',
     moved(first, '2027-03-01', '2027-03-07', 'run', '2027-03-04'),
   );
-  const { journal } = build({ today: '2027-03-05', preferences: { longRunDay: 5 } }, early);
-  expect(weekIn(journal, '2027-03-05').join(' ').match(/long/g)).toHaveLength(1);
+  const { records } = build({ today: '2027-03-05', preferences: { longRunDay: 5 } }, early);
+  expect(weekIn(records, '2027-03-05').join(' ').match(/long/g)).toHaveLength(1);
 });
 
 test("yesterday's long run keeps legs and hard runs off today, across Sunday to Monday", () => {
   const today = '2027-03-08';
   for (const longRunDay of [0, 1, 2, 3, 4, 5]) {
     const wish = { today, liftProgram: '5x5' as const, preferences: { longRunDay } };
-    const { journal } = build(wish, doneBefore(today));
-    expect(weekIn(journal, today)[0]).not.toMatch(/squat|long|tempo|interval/);
-    expect(conflictsIn(calendarOf(journal))).toEqual([]);
+    const { records } = build(wish, doneBefore(today));
+    expect(weekIn(records, today)[0]).not.toMatch(/squat|long|tempo|interval/);
+    expect(conflictsIn(calendarOf(records))).toEqual([]);
   }
 });
 
 test('the 3 to 52 week limit applies only to a new race date', () => {
   const today = '2027-05-27';
-  expect(attempt({ today, liftProgram: 'RSS' }, first).ok).toBe(true);
-  expect(attempt({ today: '2027-06-09', liftProgram: 'RSS' }, first).ok).toBe(true);
-  expect(attempt({ today, raceDate: '2027-06-13' }, first)).toEqual({
+  expect(tryBuild({ today, liftProgram: 'RSS' }, first).ok).toBe(true);
+  expect(tryBuild({ today: '2027-06-09', liftProgram: 'RSS' }, first).ok).toBe(true);
+  expect(tryBuild({ today, raceDate: '2027-06-13' }, first)).toEqual({
     ok: false,
     problem: { code: 'raceDate', problem: 'tooSoon' },
   });
@@ -115,35 +123,35 @@ test.each(['2027-06-06', '2027-06-08'])(
   "the next race's lead-in, set on %s, waits for the recovery",
   (today) => {
     const wish = { today, raceDate: '2027-10-17', planId: 'hm-intermediate-12' };
-    const { journal } = build(
+    const { records } = build(
       wish,
-      withLogs(first, ({ date }) => date === USUAL.raceDate),
+      withLogs(first, ({ date }) => date === DEFAULT_BUILD.raceDate),
     );
-    const recovery = (one: Journal) => outline(one).filter((line) => line < '2027-06-21');
-    expect(recovery(journal)).toEqual(recovery(first));
-    expect(weekIn(journal, '2027-06-21').at(-1)).toBe('long');
+    const recovery = (one: RecordSet) => outline(one).filter((line) => line < '2027-06-21');
+    expect(recovery(records)).toEqual(recovery(first));
+    expect(weekIn(records, '2027-06-21').at(-1)).toBe('long');
   },
 );
 
 test('the recovery keeps its name and its lifts through further changes to the next plan', () => {
   const next = { today: '2027-06-07', raceDate: '2027-10-17', planId: 'hm-intermediate-12' };
-  const picked = build({ ...next, liftProgram: 'RSS' }, first).journal;
-  const { journal } = build({ ...next, today: '2027-06-08', planId: 'hm-beginner-12' }, picked);
-  const recovery = (one: Journal) => outline(one).filter((line) => line < '2027-06-21');
+  const picked = build({ ...next, liftProgram: 'RSS' }, first).records;
+  const { records } = build({ ...next, today: '2027-06-08', planId: 'hm-beginner-12' }, picked);
+  const recovery = (one: RecordSet) => outline(one).filter((line) => line < '2027-06-21');
   expect(recovery(picked)).toEqual(recovery(first));
-  expect(recovery(journal)).toEqual(recovery(first));
-  expect(positionOn(journal, '2027-06-20')).toMatchObject({ phase: 'recovery', daysToRace: 119 });
-  expect(positionOn(journal, '2027-06-21')?.phase).toBe('leadIn');
+  expect(recovery(records)).toEqual(recovery(first));
+  expect(positionOn(records, '2027-06-20')).toMatchObject({ phase: 'recovery', daysToRace: 119 });
+  expect(positionOn(records, '2027-06-21')?.phase).toBe('leadIn');
 });
 
 test("today's undone adjustment stays undone", () => {
   const today = '2027-03-02';
   const before = applyEdits(first, [
-    choose(first, sessionOn(first, today, 'run'), { undone: true }),
+    setSessionChoice(first, sessionOn(first, today, 'run'), { undone: true }),
   ]);
-  const { journal } = build({ today, preferences: { daysOff: [2] } }, before);
-  const { id } = sessionOn(journal, today, 'run');
-  expect(journal.SessionChoice.find((one) => one.plannedSessionId === id)?.undone).toBe(true);
+  const { records } = build({ today, preferences: { daysOff: [2] } }, before);
+  const { id } = sessionOn(records, today, 'run');
+  expect(records.SessionChoice.find((one) => one.plannedSessionId === id)?.undone).toBe(true);
 });
 
 describe('manual moves', () => {
@@ -157,9 +165,9 @@ describe('manual moves', () => {
   );
 
   test('are made again on another plan', () => {
-    const { journal, moves } = build({ today, planId: 'm-beginner-18' }, longOnSaturday);
-    expect(weekIn(journal, '2027-03-13').slice(5)).toEqual(['long', '']);
-    expect(sessionOn(journal, '2027-03-13', 'run')).toMatchObject({
+    const { records, moves } = build({ today, planId: 'm-beginner-18' }, longOnSaturday);
+    expect(weekIn(records, '2027-03-13').slice(5)).toEqual(['long', '']);
+    expect(sessionOn(records, '2027-03-13', 'run')).toMatchObject({
       status: 'moved',
       movedFrom: '2027-03-14',
     });
@@ -167,27 +175,27 @@ describe('manual moves', () => {
   });
 
   test('are given up on a day that is now a day off', () => {
-    const { journal, moves } = build({ today, preferences: { daysOff: [5] } }, longOnSaturday);
-    expect(weekIn(journal, '2027-03-13').slice(5)).toEqual(['', 'long']);
+    const { records, moves } = build({ today, preferences: { daysOff: [5] } }, longOnSaturday);
+    expect(weekIn(records, '2027-03-13').slice(5)).toEqual(['', 'long']);
     expect(moves.dropped).toBeGreaterThan(0);
   });
 
   test('are given up when they would now make a conflict', () => {
-    const { journal } = build({ today, liftProgram: '5x5' }, longOnSaturday);
-    expect(conflictsIn(calendarOf(journal))).toEqual([]);
+    const { records } = build({ today, liftProgram: '5x5' }, longOnSaturday);
+    expect(conflictsIn(calendarOf(records))).toEqual([]);
   });
 
   test('keep a conflict that the athlete chose, without a warning', () => {
     const before = moved(first, today, '2027-03-12', 'lift', '2027-03-10');
-    const { journal, warnings } = build({ today }, before);
-    expect(conflictsIn(calendarOf(journal)).map(({ lift }) => lift.date)).toEqual(['2027-03-10']);
+    const { records, warnings } = build({ today }, before);
+    expect(conflictsIn(calendarOf(records)).map(({ lift }) => lift.date)).toEqual(['2027-03-10']);
     expect(warnings).toEqual([]);
   });
 
   test('keep a missed session that was moved up from a day now past', () => {
     const before = moved(first, today, '2027-03-01', 'lift', '2027-03-04');
-    const { journal } = build({ today, planId: 'm-beginner-18' }, before);
-    expect(nameOf(sessionOn(journal, '2027-03-04', 'lift'))).toBe('press');
-    expect(weekIn(journal, today).join(' ').match(/press/g)).toHaveLength(1);
+    const { records } = build({ today, planId: 'm-beginner-18' }, before);
+    expect(nameOf(sessionOn(records, '2027-03-04', 'lift'))).toBe('press');
+    expect(weekIn(records, today).join(' ').match(/press/g)).toHaveLength(1);
   });
 });

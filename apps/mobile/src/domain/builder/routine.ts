@@ -3,27 +3,36 @@ import type { CivilDate, LiftProgramId, RunPlanTemplate, WeekPreferences } from 
 import { weeklyLifts } from '../lifting/rotation';
 import type { WeekRun } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
-import { runWork, type LiftWork, type RunWork } from '../schedule/placed';
-import { byKind, shapeOf, type Block } from './block';
-import { usualLayout } from './chain';
-import { daysOf, only, setOf, sizeOf, startingOn, stretch, WEEK, type DaySet } from './daySets';
+import { runSpec, type LiftSpec, type RunSpec } from '../schedule/sessionSpec';
+import { perKind, constraintsOf, type Block } from './block';
+import { usualLayout } from './chooseLayouts';
+import {
+  daysInSet,
+  singleDay,
+  daySetOf,
+  dayCount,
+  startingOn,
+  dayRange,
+  DAYS_IN_WEEK,
+  type DaySet,
+} from './daySets';
 import type { BuildProblem } from './outcome';
 import type { ByKind } from './search';
 
 /** The athlete's usual week. Every week of the plan stays as close to it as it can. */
 export interface Routine {
   /** The weekdays that are not days off. */
-  open: DaySet;
+  allowedDays: DaySet;
   longRunDay: number;
-  liked: ByKind;
-  lifts: LiftWork[];
+  preferredDays: ByKind;
+  lifts: LiftSpec[];
 }
 
 /** The routine is the same for any dates, so its week needs none in particular. */
 const ANY_MONDAY = '2024-01-01';
 
-export function workOf({ dayIndex, ...run }: WeekRun): RunWork {
-  return runWork(run);
+export function toRunSpec({ dayIndex, ...run }: WeekRun): RunSpec {
+  return runSpec(run);
 }
 
 /** The plan's runs, week by week. */
@@ -37,49 +46,55 @@ export function weeksOf(plan: RunPlanTemplate): WeekRun[][] {
 
 /** A whole week of training, from a Monday. */
 export function trainingWeek(routine: Routine, monday: CivilDate, runs: readonly WeekRun[]): Block {
-  const { open, longRunDay, liked, lifts } = routine;
+  const { allowedDays, longRunDay, preferredDays, lifts } = routine;
   const long = runs.findLast((run) => run.type === 'long');
   return {
     start: monday,
-    length: WEEK,
-    whole: true,
-    open: byKind(() => open),
-    liked,
-    anchor: long && { day: longRunDay, work: workOf(long) },
-    works: [...runs.filter((run) => run !== long).map(workOf), ...lifts],
-    firstRunDay: (longRunDay + 1) % WEEK,
+    length: DAYS_IN_WEEK,
+    isFullWeek: true,
+    allowedDays: perKind(() => allowedDays),
+    preferredDays,
+    anchor: long && { day: longRunDay, spec: toRunSpec(long) },
+    specs: [...runs.filter((run) => run !== long).map(toRunSpec), ...lifts],
+    firstRunDay: (longRunDay + 1) % DAYS_IN_WEEK,
   };
 }
 
 const demandOf = (runs: readonly WeekRun[]): number =>
-  runs.filter(isKeyRun).length * WEEK + runs.length;
+  runs.filter(isKeyRun).length * DAYS_IN_WEEK + runs.length;
 
 function routineAround(
   longRunDay: number,
-  { open, lifts }: Pick<Routine, 'open' | 'lifts'>,
+  { allowedDays, lifts }: Pick<Routine, 'allowedDays' | 'lifts'>,
   runs: readonly WeekRun[],
 ): Routine | BuildProblem {
-  if (!(open & only(longRunDay))) return { code: 'longRunOnDayOff', weekday: longRunDay };
+  if (!(allowedDays & singleDay(longRunDay)))
+    return { code: 'longRunOnDayOff', weekday: longRunDay };
 
   // The plan is written around a Sunday long run, and turns with it.
   const turned = (some: readonly WeekRun[]): DaySet =>
-    setOf(some.map((run) => (run.dayIndex + longRunDay + 1) % WEEK));
-  const liked = { key: turned(runs.filter(isKeyRun)), easy: turned(runs), legs: open, upper: open };
-  const draft = { open, longRunDay, lifts, liked };
-  const shape = shapeOf(trainingWeek(draft, ANY_MONDAY, runs));
-  const { days } = usualLayout(shape);
+    daySetOf(some.map((run) => (run.dayIndex + longRunDay + 1) % DAYS_IN_WEEK));
+  const preferredDays = {
+    key: turned(runs.filter(isKeyRun)),
+    easy: turned(runs),
+    legs: allowedDays,
+    upper: allowedDays,
+  };
+  const draft = { allowedDays, longRunDay, lifts, preferredDays };
+  const constraints = constraintsOf(trainingWeek(draft, ANY_MONDAY, runs));
+  const { days } = usualLayout(constraints);
 
-  if (sizeOf(days.key) < shape.count.key) return { code: 'keyRunsTooClose' };
-  if (sizeOf(days.legs) < shape.count.legs) {
-    return { code: 'legDaysTooClose', needed: shape.count.legs };
+  if (dayCount(days.key) < constraints.count.key) return { code: 'keyRunsTooClose' };
+  if (dayCount(days.legs) < constraints.count.legs) {
+    return { code: 'legDaysTooClose', needed: constraints.count.legs };
   }
-  return { ...draft, liked: { ...days, easy: days.easy | days.key | shape.anchor } };
+  return { ...draft, preferredDays: { ...days, easy: days.easy | days.key | constraints.anchor } };
 }
 
 function conflictCount(routine: Routine | BuildProblem): number {
   if ('code' in routine) return Infinity;
-  const { liked, longRunDay } = routine;
-  return sizeOf((liked.key | only(longRunDay)) & startingOn(liked.legs, 1));
+  const { preferredDays, longRunDay } = routine;
+  return dayCount((preferredDays.key | singleDay(longRunDay)) & startingOn(preferredDays.legs, 1));
 }
 
 /**
@@ -91,22 +106,22 @@ export function findRoutine(
   program: LiftProgramId,
   preferences: WeekPreferences,
 ): Routine | BuildProblem {
-  const open = stretch(0) & ~setOf(preferences.daysOff ?? []);
+  const allowedDays = dayRange(0) & ~daySetOf(preferences.daysOff ?? []);
   const lifts = weeklyLifts(program, preferences.liftsPerWeek).map(
-    ({ lifts, lowerBody }): LiftWork => ({ kind: 'lift', detail: { lifts }, lowerBody }),
+    ({ lifts, lowerBody }): LiftSpec => ({ kind: 'lift', detail: { lifts }, lowerBody }),
   );
   const weeks = weeksOf(plan);
   const runDays = Math.max(...weeks.map((runs) => runs.length));
-  const left = sizeOf(open);
+  const left = dayCount(allowedDays);
   if (left < runDays) return { code: 'tooFewRunDays', needed: runDays, left };
   if (left < lifts.length) return { code: 'tooFewLiftDays', needed: lifts.length, left };
 
   const busiest = weeks.reduce((most, runs) => (demandOf(runs) > demandOf(most) ? runs : most));
   const around = (day: number): Routine | BuildProblem =>
-    routineAround(day, { open, lifts }, busiest);
+    routineAround(day, { allowedDays, lifts }, busiest);
   if (preferences.longRunDay !== undefined) return around(preferences.longRunDay);
 
-  const [latest, ...earlier] = daysOf(open).reverse();
+  const [latest, ...earlier] = daysInSet(allowedDays).reverse();
   let best = around(latest!);
   for (const day of earlier) {
     if (conflictCount(best) === 0) break;

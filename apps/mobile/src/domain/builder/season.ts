@@ -1,15 +1,15 @@
 import type { CivilDate, Phase, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
 import { leadInWeeks, SHORTEST_RUN_KM, weeksAfterRace } from '../running/extraWeeks';
-import { weekOneOf, weeksAheadFor } from '../running/fit';
+import { weekOneOf, weeksAheadFor } from '../running/planDates';
 import { easyRun, shortenRun, totalKm, type WeekRun } from '../running/runs';
-import { isHardRun, isRace, runWork, type Work } from '../schedule/placed';
+import { isHardRun, isRace, runSpec, type SessionSpec } from '../schedule/sessionSpec';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
-import { fill, shapeOf, type Block } from './block';
-import { usualLayout } from './chain';
-import { WEEK } from './daySets';
-import { recoveryBlocks, runInBlock } from './raceBlocks';
-import { partOf } from './remainder';
+import { fillBlock, constraintsOf, type Block } from './block';
+import { usualLayout } from './chooseLayouts';
+import { DAYS_IN_WEEK } from './daySets';
+import { recoveryBlocks, raceWeekBlock } from './raceBlocks';
+import { partialBlock } from './partialBlock';
 import { trainingWeek, weeksOf, type Routine } from './routine';
 
 export interface Season {
@@ -34,29 +34,29 @@ const SATURDAY = 5;
 const withoutWorkouts = (runs: readonly WeekRun[]): WeekRun[] =>
   runs.map((run) => (isHardRun(run) ? { ...easyRun(run.km), dayIndex: run.dayIndex } : run));
 
-const kmOf = (works: readonly Work[]): number =>
-  totalKm(works.flatMap((work) => (work.kind === 'run' && !isRace(work) ? work.detail : [])));
+const kmOf = (specs: readonly SessionSpec[]): number =>
+  totalKm(specs.flatMap((spec) => (spec.kind === 'run' && !isRace(spec) ? spec.detail : [])));
 
-const blockKm = ({ anchor, works }: Block): number =>
-  kmOf(anchor ? [anchor.work, ...works] : works);
+const blockKm = ({ anchor, specs }: Block): number =>
+  kmOf(anchor ? [anchor.spec, ...specs] : specs);
 
 /** The last training week up to its weekday `last`, shortened by the race-week runs that share it. */
-function closingBlock(week: Block, last: number, runIn: Block): Block {
-  if (last === WEEK - 1) return week;
-  const part = partOf(week, { first: 0, last });
-  const shared = fill(runIn, usualLayout(shapeOf(runIn))).filter(
+function lastTrainingBlock(week: Block, last: number, raceWeek: Block): Block {
+  if (last === DAYS_IN_WEEK - 1) return week;
+  const part = partialBlock(week, { first: 0, last });
+  const shared = fillBlock(raceWeek, usualLayout(constraintsOf(raceWeek))).filter(
     ({ date }) => mondayOf(date) === week.start,
   );
   const share = (blockKm(week) - kmOf(shared)) / blockKm(part);
   if (share >= 1) return part;
 
-  const shortened = (work: Work): Work => {
-    if (work.kind !== 'run') return work;
-    const km = Math.max(SHORTEST_RUN_KM, Math.floor(work.detail.km * share * 2) / 2);
-    return runWork(shortenRun(work.detail, km));
+  const shortened = (spec: SessionSpec): SessionSpec => {
+    if (spec.kind !== 'run') return spec;
+    const km = Math.max(SHORTEST_RUN_KM, Math.floor(spec.detail.km * share * 2) / 2);
+    return runSpec(shortenRun(spec.detail, km));
   };
-  const anchor = part.anchor && { ...part.anchor, work: shortened(part.anchor.work) };
-  return { ...part, anchor, works: part.works.map(shortened) };
+  const anchor = part.anchor && { ...part.anchor, spec: shortened(part.anchor.spec) };
+  return { ...part, anchor, specs: part.specs.map(shortened) };
 }
 
 /** Lays the plan along the calendar. When it runs a week ahead, its first week joins the lead-in. */
@@ -67,7 +67,7 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
   const planWeeks = weeksOf(plan);
   const lastWeek = planWeeks.pop() ?? [];
 
-  const leadIn = Math.max(0, daysBetween(mondayOf(since), weekOne) / WEEK);
+  const leadIn = Math.max(0, daysBetween(mondayOf(since), weekOne) / DAYS_IN_WEEK);
   const weeks = [
     ...leadInWeeks(plan, Math.max(0, leadIn - ahead), preferences),
     ...(ahead && leadIn ? planWeeks.slice(0, 1).map(withoutWorkouts) : []),
@@ -76,19 +76,24 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
     ...(ahead ? planWeeks.slice(-1) : []),
   ];
   const blocks = weeks.map((runs, index) =>
-    trainingWeek(routine, plusDays(weekOne, (index - leadIn) * WEEK), runs),
+    trainingWeek(routine, plusDays(weekOne, (index - leadIn) * DAYS_IN_WEEK), runs),
   );
 
   // The last training week ends seven days out; six, to take in its long run or its Sunday.
   const runsOver = raceWeekday === SATURDAY || routine.longRunDay === raceWeekday + 1;
   const last = raceWeekday + (runsOver ? 1 : 0);
-  const runIn = runInBlock(routine, race, plusDays(mondayOf(race.date), last + 1 - WEEK), lastWeek);
+  const raceWeek = raceWeekBlock(
+    routine,
+    race,
+    plusDays(mondayOf(race.date), last + 1 - DAYS_IN_WEEK),
+    lastWeek,
+  );
   const closing = blocks.pop();
-  if (closing) blocks.push(closingBlock(closing, last, runIn));
+  if (closing) blocks.push(lastTrainingBlock(closing, last, raceWeek));
 
   return {
     weekOne,
     phases: [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])],
-    blocks: [...blocks, runIn, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
+    blocks: [...blocks, raceWeek, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
   };
 }

@@ -3,15 +3,15 @@ import fc from 'fast-check';
 
 import { allRunPlans, runPlanById } from '@/data/runPlans';
 
-import { applyEdits, EMPTY_JOURNAL, type Journal } from '../journal/journal';
+import { applyEdits, EMPTY_RECORDS, type RecordSet } from '../records/recordSet';
 import { liftsPerWeekOptions, weeklyLifts } from '../lifting/rotation';
-import { earliestRaceFor, raceDateSpan } from '../running/fit';
+import { earliestRaceFor, raceDateSpan } from '../running/planDates';
 import { conflictsIn, isKeyRun, isKeySession } from '../schedule/conflicts';
-import { isHardRun, isRace, type Placed } from '../schedule/placed';
+import { isHardRun, isRace, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
 import { weeksOf } from './routine';
-import { attempt, build, USUAL, type Wish } from './testing/athletes';
+import { tryBuild, build, DEFAULT_BUILD, type BuildOptions } from './testing/athletes';
 import { fewestConflicts } from './testing/exhaustive';
 
 const SEED = 20270201;
@@ -24,7 +24,7 @@ const plainWish = fc
     day: fc.nat(365),
     spare: fc.oneof({ arbitrary: fc.nat(20), weight: 5 }, { arbitrary: fc.nat(365), weight: 1 }),
   })
-  .map(({ plan, liftProgram, day, spare }): Wish => {
+  .map(({ plan, liftProgram, day, spare }): BuildOptions => {
     const today = plusDays('2027-01-01', day);
     const { from, to } = raceDateSpan(today);
     const earliest = [earliestRaceFor(plan.weeks, today), from].sort()[1]!;
@@ -34,32 +34,35 @@ const plainWish = fc
 
 const anyWish = fc
   .tuple(plainWish, fc.subarray(WEEKDAYS, { minLength: 1, maxLength: 3 }), fc.nat(6), fc.nat(5))
-  .map(([wish, daysOff, longRun, lifts]): Wish => {
-    const open = WEEKDAYS.filter((day) => !daysOff.includes(day));
+  .map(([wish, daysOff, longRun, lifts]): BuildOptions => {
+    const allowedDays = WEEKDAYS.filter((day) => !daysOff.includes(day));
     const options = liftsPerWeekOptions(wish.liftProgram);
     const preferences = {
       daysOff,
-      longRunDay: open[longRun % open.length],
+      longRunDay: allowedDays[longRun % allowedDays.length],
       liftsPerWeek: options[lifts % options.length],
     };
     return { ...wish, preferences };
   });
 
-const inARow = (sessions: readonly Placed[]): Placed[] =>
+const inARow = (sessions: readonly DatedSession[]): DatedSession[] =>
   sessions.filter(
     ({ date }, index) => index > 0 && daysBetween(sessions[index - 1]!.date, date) < 2,
   );
 
 /** Every way in which a first build breaks a rule that holds for any preferences. */
-function faultsIn(journal: Journal, { today, raceDate, preferences, ...wish }: Wish): string[] {
-  const sessions = calendarOf(journal);
+function faultsIn(
+  records: RecordSet,
+  { today, raceDate, preferences, ...wish }: BuildOptions,
+): string[] {
+  const sessions = calendarOf(records);
   const faults: string[] = [];
-  const rule = (name: string, broken: readonly Placed[] | boolean): void => {
+  const rule = (name: string, broken: readonly DatedSession[] | boolean): void => {
     if (broken === true || (broken && broken.length > 0))
       faults.push(`${name} ${JSON.stringify(broken)}`);
   };
   const isOff = (date: string): boolean => !!preferences.daysOff?.includes(weekdayOf(date));
-  const out = ({ date }: Placed): number => daysBetween(date, raceDate);
+  const out = ({ date }: DatedSession): number => daysBetween(date, raceDate);
   const runs = sessions.filter((one) => one.kind === 'run').filter((one) => !isRace(one));
   const lifts = sessions.filter((one) => one.kind === 'lift');
 
@@ -144,7 +147,7 @@ function faultsIn(journal: Journal, { today, raceDate, preferences, ...wish }: W
   return faults;
 }
 
-function fewestFor(plan: RunPlanTemplate, { liftProgram, preferences }: Wish): number[] {
+function fewestFor(plan: RunPlanTemplate, { liftProgram, preferences }: BuildOptions): number[] {
   const { daysOff = [], longRunDay = 6, liftsPerWeek } = preferences;
   const days = WEEKDAYS.filter((day) => !daysOff.includes(day));
   const slots = weeklyLifts(liftProgram, liftsPerWeek);
@@ -165,10 +168,10 @@ function fewestFor(plan: RunPlanTemplate, { liftProgram, preferences }: Wish): n
 test('with default preferences, any plan, program and dates give no conflict and break no rule', () => {
   fc.assert(
     fc.property(plainWish, (wish) => {
-      const { journal, warnings } = build(wish);
-      expect(conflictsIn(calendarOf(journal))).toEqual([]);
+      const { records, warnings } = build(wish);
+      expect(conflictsIn(calendarOf(records))).toEqual([]);
       expect(warnings).toEqual([]);
-      expect(faultsIn(journal, wish)).toEqual([]);
+      expect(faultsIn(records, wish)).toEqual([]);
     }),
     { seed: SEED, numRuns: 300 },
   );
@@ -179,13 +182,13 @@ test('with any preferences, the rules hold and a conflict stays only where no le
   fc.assert(
     fc.property(anyWish, (wish) => {
       const fewest = Math.max(...fewestFor(runPlanById(wish.planId)!, wish));
-      const outcome = attempt(wish);
+      const outcome = tryBuild(wish);
       expect(outcome.ok).toBe(fewest < Infinity);
       if (!outcome.ok) return void seen.refused++;
 
-      const journal = applyEdits(EMPTY_JOURNAL, outcome.edits);
-      expect(faultsIn(journal, wish)).toEqual([]);
-      const liftDays = conflictsIn(calendarOf(journal)).map(({ lift }) => lift.date);
+      const records = applyEdits(EMPTY_RECORDS, outcome.edits);
+      expect(faultsIn(records, wish)).toEqual([]);
+      const liftDays = conflictsIn(calendarOf(records)).map(({ lift }) => lift.date);
       if (fewest === 0) expect(liftDays).toEqual([]);
       expect(outcome.warnings).toHaveLength(new Set(liftDays.map(weekdayOf)).size);
       for (const { date } of outcome.warnings) expect(liftDays).toContain(date);
@@ -211,20 +214,20 @@ describe.each(['m-intermediate-18', 'm-advanced-18'])('every choice of days for 
       for (const daysOff of everyDaysOff) {
         for (const longRunDay of WEEKDAYS.filter((day) => !daysOff.includes(day))) {
           const wish = {
-            ...USUAL,
+            ...DEFAULT_BUILD,
             planId,
             liftProgram,
             preferences: { daysOff, longRunDay, liftsPerWeek },
           };
           const fewest = fewestFor(plan, wish);
-          const outcome = attempt(wish);
+          const outcome = tryBuild(wish);
           expect([wish, outcome.ok]).toEqual([wish, !fewest.includes(Infinity)]);
           if (!outcome.ok) continue;
 
-          const calendar = calendarOf(applyEdits(EMPTY_JOURNAL, outcome.edits));
+          const calendar = calendarOf(applyEdits(EMPTY_RECORDS, outcome.edits));
           const found = fewest.map(() => 0);
           for (const { run } of conflictsIn(calendar)) {
-            found[Math.floor(daysBetween(USUAL.today, run.date) / 7)]!++;
+            found[Math.floor(daysBetween(DEFAULT_BUILD.today, run.date) / 7)]!++;
           }
           // A Sunday run's conflict depends on the week after it, so that week's limits count too.
           const over = found.filter(
@@ -240,10 +243,10 @@ describe.each(['m-intermediate-18', 'm-advanced-18'])('every choice of days for 
 test('every record of a build is valid, and the same input gives the same records', () => {
   fc.assert(
     fc.property(plainWish, (wish) => {
-      const { edits, journal } = build(wish);
+      const { edits, records } = build(wish);
       expect(build(wish).edits).toEqual(edits);
-      expect(journal.PlannedSession).toHaveLength(edits.length - 2);
-      for (const session of journal.PlannedSession) plannedSessionSchema.parse(session);
+      expect(records.PlannedSession).toHaveLength(edits.length - 2);
+      for (const session of records.PlannedSession) plannedSessionSchema.parse(session);
     }),
     { seed: SEED, numRuns: 20 },
   );

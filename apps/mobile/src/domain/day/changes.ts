@@ -3,7 +3,7 @@ import type { PrescribedSet, RunDetail } from '@rlt/records';
 import type { DayLift, DaySession } from './types';
 
 /** One way in which what is to be done differs from what was prescribed. */
-export type Difference =
+export type SessionChange =
   | { kind: 'run'; before: RunDetail; after: RunDetail }
   | { kind: 'load'; exercise: string; beforeKg: number; afterKg: number }
   | { kind: 'accessories'; before: number; after: number }
@@ -20,9 +20,9 @@ function topLoads(sets: readonly PrescribedSet[]): Map<string, number> {
 const accessoryCount = (sets: readonly PrescribedSet[]): number =>
   sets.filter((set) => set.role === 'accessory').length;
 
-function easedParts({ prescribed, sets }: DayLift): Difference[] {
+function easedParts({ prescribed, sets }: DayLift): SessionChange[] {
   const loads = topLoads(sets);
-  const lighter = [...topLoads(prescribed)].flatMap(([exercise, beforeKg]): Difference[] => {
+  const lighter = [...topLoads(prescribed)].flatMap(([exercise, beforeKg]): SessionChange[] => {
     const afterKg = loads.get(exercise) ?? beforeKg;
     return afterKg < beforeKg ? [{ kind: 'load', exercise, beforeKg, afterKg }] : [];
   });
@@ -30,7 +30,7 @@ function easedParts({ prescribed, sets }: DayLift): Difference[] {
   return after < before ? [...lighter, { kind: 'accessories', before, after }] : lighter;
 }
 
-export function changesOf(session: DaySession): Difference[] {
+export function changesOf(session: DaySession): SessionChange[] {
   const eased = session.adjustment === 'eased' || session.reliefs.length > 0;
   if (session.kind === 'run') {
     const [before, after] = [session.planned.detail, session.run];

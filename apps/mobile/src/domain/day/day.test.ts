@@ -1,14 +1,14 @@
 import { BANDS, derivedId, LIFT_PROGRAM_IDS } from '@rlt/records';
 import fc from 'fast-check';
 
-import { put } from '../journal/journal';
+import { putRecord } from '../records/recordSet';
 import { startLift, withSet } from '../logging/liftLog';
 import { withEdits } from '../offers/preview';
 import { proposeMove } from '../schedule/moves';
 import { changesOf } from './changes';
-import { choose, restoreSession, setAdjustmentUndone } from './choices';
-import { dayOf } from './day';
-import { stateOf, stretchOf } from './state';
+import { setSessionChoice, restoreSession, setAdjustmentUndone } from './choices';
+import { trainingDayOn } from './day';
+import { dayStateOf, dayNoticeOf } from './state';
 import {
   athleteOn,
   dayIn,
@@ -22,7 +22,7 @@ import {
   SUN,
   THU,
   TUE,
-  waking,
+  withRecovery,
   WED,
 } from './testing/scenes';
 import type { DayContext, DaySession } from './types';
@@ -32,20 +32,21 @@ const on = (today: string): DayContext => ({ ...marathoner, today });
 const hardDay = on(dayIn(5, TUE));
 const raceDay = dayIn(18, SUN);
 
-const todays = (context: DayContext): DaySession[] => dayOf(context, context.today).sessions;
+const todays = (context: DayContext): DaySession[] =>
+  trainingDayOn(context, context.today).sessions;
 const workOf = (session: DaySession) => (session.kind === 'run' ? session.run : session.sets);
 const undo = (context: DayContext, undone = true, sessions = todays(context)): DayContext =>
-  withEdits(context, setAdjustmentUndone(context.journal, sessions, undone));
+  withEdits(context, setAdjustmentUndone(context.records, sessions, undone));
 
 function begun(context: DayContext, index = 0): DayContext {
   const lift = liftOn(context);
-  const log = startLift(context.journal, lift, { id: derivedId('SessionLog'), date: lift.date });
+  const log = startLift(context.records, lift, { id: derivedId('SessionLog'), date: lift.date });
   const set = { exercise: 'squat', reps: 5, kg: 40, index };
-  return withEdits(context, [put('SessionLog', withSet(log, set))]);
+  return withEdits(context, [putRecord('SessionLog', withSet(log, set))]);
 }
 
 describe('a red day', () => {
-  const red = waking('red', hardDay);
+  const red = withRecovery('red', hardDay);
 
   it('turns a hard run into an easy one at 70% of the distance', () => {
     const { planned, run, adjustment } = runOn(red);
@@ -73,7 +74,7 @@ describe('a red day', () => {
   });
 
   it.each([dayIn(5, THU), dayIn(5, SUN), raceDay])('leaves the run of %s alone', (date) => {
-    const { run, planned, suggested } = runOn(waking('red', on(date)));
+    const { run, planned, suggested } = runOn(withRecovery('red', on(date)));
     expect(run).toBe(planned.detail);
     expect(suggested).toBe('none');
   });
@@ -85,15 +86,15 @@ describe('a red day', () => {
 
   it('stays behind when a session moves, and so does its undo', () => {
     const undone = undo(red);
-    const move = proposeMove(undone.journal, red.today, runOn(red).id, dayIn(5, WED));
+    const move = proposeMove(undone.records, red.today, runOn(red).id, dayIn(5, WED));
     const moved = withEdits(undone, move.verdict === 'refused' ? [] : move.edits);
     expect(runOn(moved, dayIn(5, WED)).suggested).toBe('none');
-    expect(runOn(waking('red', { ...moved, today: dayIn(5, WED) })).adjustment).toBe('eased');
+    expect(runOn(withRecovery('red', { ...moved, today: dayIn(5, WED) })).adjustment).toBe('eased');
   });
 });
 
 describe('a green day', () => {
-  const green = waking('green', hardDay);
+  const green = withRecovery('green', hardDay);
 
   it('adds one optional set after the last of the first lift, and changes no run', () => {
     const { sets, prescribed, adjustment, neutral, skipAdvised } = liftOn(green);
@@ -110,13 +111,14 @@ describe('a green day', () => {
       const day = { ...context, today: dayIn(week, MON) };
       return withEdits(day, [doneAsAsked(day, liftOn(day))]);
     }, marathoner);
-    const deload = waking('green', { ...threeWeeksOn, today: dayIn(4, MON) });
+    const deload = withRecovery('green', { ...threeWeeksOn, today: dayIn(4, MON) });
     expect(liftOn(deload).skipAdvised).toBe('deload');
-    expect(liftOn(waking('green', on(dayIn(17, MON)))).skipAdvised).toBe('taper');
+    expect(liftOn(withRecovery('green', on(dayIn(17, MON)))).skipAdvised).toBe('taper');
   });
 
   it('feeds the optional set only once it is done', () => {
-    const kcal = (context: DayContext) => dayOf(context, context.today).nutrition?.kcal ?? NaN;
+    const kcal = (context: DayContext) =>
+      trainingDayOn(context, context.today).nutrition?.kcal ?? NaN;
     const top = liftOn(green).sets.findIndex((set) => set.optional);
     expect(kcal(green)).toBe(kcal(hardDay));
     expect(kcal(begun(green))).toBe(kcal(hardDay));
@@ -126,7 +128,7 @@ describe('a green day', () => {
 
 describe('undo', () => {
   it('can take one session back and leave the other', () => {
-    const red = waking('red', hardDay);
+    const red = withRecovery('red', hardDay);
     const sessions = todays(undo(red, true, [runOn(red)]));
     expect(sessions.map(({ adjustment }) => adjustment)).toEqual(['none', 'eased']);
     expect(sessions.map(({ suggested }) => suggested)).toEqual(['eased', 'eased']);
@@ -143,14 +145,16 @@ describe('undo', () => {
     fc.assert(
       fc.property(scene, ([athlete, day, band]) => {
         const plain = { ...athlete, today: dayIn(1, day) };
-        const adjusted = waking(band, plain);
+        const adjusted = withRecovery(band, plain);
         const undone = undo(adjusted);
         if (todays(adjusted).some(({ adjustment }) => adjustment !== 'none')) adjustedDays += 1;
 
         expect(todays(undone).map(workOf)).toEqual(todays(plain).map(workOf));
         expect(todays(undone).every(({ adjustment }) => adjustment === 'none')).toBe(true);
-        expect(dayOf(undone, plain.today).nutrition).toEqual(dayOf(plain, plain.today).nutrition);
-        expect(undone.journal.PlannedSession).toBe(plain.journal.PlannedSession);
+        expect(trainingDayOn(undone, plain.today).nutrition).toEqual(
+          trainingDayOn(plain, plain.today).nutrition,
+        );
+        expect(undone.records.PlannedSession).toBe(plain.records.PlannedSession);
         expect(todays(undo(undone, false))).toEqual(todays(adjusted));
       }),
       { seed: 3, numRuns: 200 },
@@ -160,10 +164,10 @@ describe('undo', () => {
 
   it('puts back a session that was left out', () => {
     const rested = withEdits(hardDay, [
-      choose(hardDay.journal, runOn(hardDay), { relief: 'rest' }),
+      setSessionChoice(hardDay.records, runOn(hardDay), { relief: 'rest' }),
     ]);
     expect(runOn(rested)).toMatchObject({ status: 'skipped', cleared: 'rest' });
-    const restored = withEdits(rested, restoreSession(rested.journal, runOn(rested)));
+    const restored = withEdits(rested, restoreSession(rested.records, runOn(rested)));
     expect(runOn(restored)).toEqual(runOn(hardDay));
   });
 });
@@ -172,17 +176,17 @@ describe('a session with a log', () => {
   it('is not changed by later health data', () => {
     const started = begun(withEdits(hardDay, [doneAsAsked(hardDay, runOn(hardDay))]));
     expect(todays(started).map(({ status }) => status)).toEqual(['done', 'started']);
-    expect(todays(waking('red', started))).toEqual(todays(started));
+    expect(todays(withRecovery('red', started))).toEqual(todays(started));
 
-    const eased = begun(waking('red', hardDay));
-    expect(liftOn(waking('green', eased))).toEqual(liftOn(eased));
+    const eased = begun(withRecovery('red', hardDay));
+    expect(liftOn(withRecovery('green', eased))).toEqual(liftOn(eased));
     expect(liftOn(undo(eased)).adjustment).toBe('eased');
   });
 
   it('is done, where one without a log is skipped and is not piled onto the next day', () => {
     const ran = withEdits(hardDay, [doneAsAsked(hardDay, runOn(hardDay))]);
     const next = { ...ran, today: dayIn(5, WED) };
-    const statuses = dayOf(next, hardDay.today).sessions.map(({ status }) => status);
+    const statuses = trainingDayOn(next, hardDay.today).sessions.map(({ status }) => status);
     expect(statuses).toEqual(['done', 'skipped']);
     expect(todays(next)).toEqual([]);
   });
@@ -197,14 +201,14 @@ it.each([
   [raceDay, 'raceDay', null],
   [dayIn(19, MON), 'afterRace', 'afterRace'],
   [dayIn(30, MON), 'planEnded', 'afterRace'],
-])('says what kind of day %s is', (date, state, stretch) => {
-  const day = dayOf(on(date), date);
-  expect([stateOf(marathoner.journal, day), stretchOf(day)]).toEqual([state, stretch]);
+])('says what kind of day %s is', (date, state, notice) => {
+  const day = trainingDayOn(on(date), date);
+  expect([dayStateOf(marathoner.records, day), dayNoticeOf(day)]).toEqual([state, notice]);
 });
 
 it('counts an extra run on a rest day as a finished day', () => {
   const date = dayIn(5, WED);
   const context = withEdits(on(date), [runLogged(date, { km: 4 })]);
-  expect(dayOf(context, date).extraLogs).toHaveLength(1);
-  expect(stateOf(context.journal, dayOf(context, date))).toBe('finished');
+  expect(trainingDayOn(context, date).extraLogs).toHaveLength(1);
+  expect(dayStateOf(context.records, trainingDayOn(context, date))).toBe('finished');
 });

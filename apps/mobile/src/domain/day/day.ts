@@ -1,20 +1,20 @@
 import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
 
-import type { Saved } from '../journal/journal';
+import type { Saved } from '../records/recordSet';
 import type { LiftPrescription } from '../lifting/prescribe';
-import { fuelOn } from '../nutrition/fuel';
+import { dayTargetsOn } from '../nutrition/dayTargets';
 import type { Workload } from '../nutrition/targets';
 import { recoveryOn } from '../recovery/score';
 import { positionOn } from '../schedule/position';
 import { plusDays } from '../time/civil';
 import { unitsOf } from '../units/units';
 import { asLogged } from './asLogged';
-import { isOpen } from './choices';
-import type { Circumstances } from './circumstances';
-import { disruptionOn } from './disruption';
-import { liftDay } from './liftDay';
+import { isChangeable } from './choices';
+import type { SessionConditions } from './conditions';
+import { absenceEffectOn } from './absenceEffect';
+import { adjustLift } from './liftDay';
 import { lookupsFor } from './lookups';
-import { runDay } from './runDay';
+import { adjustRun } from './runDay';
 import type { DayContext, DayLift, DaySession, TrainingDay } from './types';
 
 const NO_SETS: LiftPrescription = { sets: [], origins: [] };
@@ -34,28 +34,28 @@ export function workloadOf(sessions: readonly DaySession[]): Workload {
   return work;
 }
 
-function workOutDay(context: DayContext, date: CivilDate): TrainingDay {
-  const { journal, today, healthAccess } = context;
+function computeDay(context: DayContext, date: CivilDate): TrainingDay {
+  const { records, today, healthAccess } = context;
   const lookups = lookupsFor(context);
-  const [user] = journal.User;
-  const position = positionOn(journal, date);
-  const recovery = date > today ? null : recoveryOn(journal.HealthDaily, date, healthAccess);
-  const disruption = disruptionOn(journal.Absence, date);
+  const [user] = records.User;
+  const position = positionOn(records, date);
+  const recovery = date > today ? null : recoveryOn(records.HealthDaily, date, healthAccess);
+  const absenceEffect = absenceEffectOn(records.Absence, date);
   const logs = lookups.logsOn(date);
 
   function sessionFor(planned: Saved<PlannedSession>): DaySession {
     const isOwn = (log: SessionLog): boolean => log.plannedSessionId === planned.id;
-    const around: Circumstances = {
+    const conditions: SessionConditions = {
       isPast: date < today,
       band: recovery?.state === 'scored' ? recovery.band : null,
-      disruption: disruption?.absence.spared?.includes(planned.id) ? null : disruption,
+      absenceEffect: absenceEffect?.absence.spared?.includes(planned.id) ? null : absenceEffect,
       choice: lookups.choiceFor(planned),
     };
     if (planned.kind === 'run') {
-      return runDay(planned, logs.filter((log) => log.kind === 'run').find(isOwn), around);
+      return adjustRun(planned, logs.filter((log) => log.kind === 'run').find(isOwn), conditions);
     }
     const log = logs.filter((each) => each.kind === 'lift').find(isOwn);
-    return liftDay(planned, log, around, lookups.lifts().get(planned.id) ?? NO_SETS, {
+    return adjustLift(planned, log, conditions, lookups.lifts().get(planned.id) ?? NO_SETS, {
       unit: unitsOf(user).weight,
       inTaper: position?.phase === 'taper',
     });
@@ -66,20 +66,20 @@ function workOutDay(context: DayContext, date: CivilDate): TrainingDay {
     date,
     position,
     recovery,
-    disruption,
+    absenceEffect,
     sessions,
     extraLogs: logs.filter((log) => !sessions.some((session) => session.log === log)),
-    nutrition: fuelOn(context, date, workloadOf(sessions.filter(({ cleared }) => !cleared))),
+    nutrition: dayTargetsOn(context, date, workloadOf(sessions.filter(({ cleared }) => !cleared))),
   };
 }
 
 /**
- * One day of the plan, as the athlete should live it. Everything that shows a day reads it from
+ * One day of the plan, with all its adjustments applied. Everything that shows a day reads it from
  * here. The same context gives the same object back.
  */
-export function dayOf(context: DayContext, date: CivilDate): TrainingDay {
+export function trainingDayOn(context: DayContext, date: CivilDate): TrainingDay {
   const { days } = lookupsFor(context);
-  const day = days.get(date) ?? workOutDay(context, date);
+  const day = days.get(date) ?? computeDay(context, date);
   days.set(date, day);
   return day;
 }
@@ -87,9 +87,11 @@ export function dayOf(context: DayContext, date: CivilDate): TrainingDay {
 const LOOK_AHEAD_DAYS = 14;
 
 /** The sessions of the next day after today that has any to do. */
-export function comingSessions(context: DayContext): DaySession[] {
+export function upcomingSessions(context: DayContext): DaySession[] {
   for (let ahead = 1; ahead <= LOOK_AHEAD_DAYS; ahead++) {
-    const open = dayOf(context, plusDays(context.today, ahead)).sessions.filter(isOpen);
+    const open = trainingDayOn(context, plusDays(context.today, ahead)).sessions.filter(
+      isChangeable,
+    );
     if (open.length > 0) return open;
   }
   return [];
@@ -98,5 +100,7 @@ export function comingSessions(context: DayContext): DaySession[] {
 /** A session of the calendar, on whichever day it now lies. */
 export function daySessionOf(context: DayContext, id: string): DaySession | undefined {
   const date = lookupsFor(context).dateOf(id);
-  return date ? dayOf(context, date).sessions.find((session) => session.id === id) : undefined;
+  return date
+    ? trainingDayOn(context, date).sessions.find((session) => session.id === id)
+    : undefined;
 }

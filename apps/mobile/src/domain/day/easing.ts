@@ -1,4 +1,4 @@
-import type { Disruption } from './types';
+import type { AbsenceEffect } from './types';
 
 /** One way to make a day lighter. Where several apply, the strongest counts: they never multiply. */
 export interface Easing {
@@ -20,7 +20,7 @@ export const strongerOf = (a: Easing | null, b: Easing): Easing => ({
   keepsAccessories: (a?.keepsAccessories ?? true) && b.keepsAccessories,
 });
 
-export function easingOf({ ramp }: Disruption): Easing {
+export function easingOf({ ramp }: AbsenceEffect): Easing {
   if (!ramp) return LIGHTENED;
   return ramp.day <= Math.ceil(ramp.days / 2) ? EARLY_RAMP : LATE_RAMP;
 }

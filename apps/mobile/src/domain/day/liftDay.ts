@@ -1,55 +1,55 @@
 import type { LiftLog, PlannedLift } from '@rlt/records';
 
-import type { Saved } from '../journal/journal';
+import type { Saved } from '../records/recordSet';
 import type { LiftPrescription } from '../lifting/prescribe';
 import { inUnit } from '../logging/liftLog';
 import type { WeightUnit } from '../units/units';
-import { clearedBy, reliefOf, settleAdjustment, type Circumstances } from './circumstances';
+import { clearedBy, easeReasonOf, resolveAdjustment, type SessionConditions } from './conditions';
 import { easingOf, RED_DAY, strongerOf, type Easing } from './easing';
 import { easeSet, withTopSet, worksLegs } from './liftSets';
 import type { DayLift } from './types';
 
 function reasonToSkip(
   lift: Pick<DayLift, 'planned' | 'origins' | 'sets'>,
-  { disruption, choice }: Circumstances,
+  { absenceEffect, choice }: SessionConditions,
   inTaper: boolean,
 ): DayLift['skipAdvised'] {
   const exercise = lift.sets.find((set) => set.optional)?.exercise;
   if (!exercise) return undefined;
   const { taper } = lift.planned.detail;
-  if (disruption?.absence.reason === 'ill') return 'illness';
+  if (absenceEffect?.absence.reason === 'ill') return 'illness';
   if (inTaper || (taper && (taper !== 'noLegMax' || worksLegs(exercise)))) return 'taper';
   if (lift.origins.some((origin) => origin.exercise === exercise && origin.deload)) return 'deload';
   return choice?.relief === 'sore' && worksLegs(exercise) ? 'sore' : undefined;
 }
 
-export function liftDay(
+export function adjustLift(
   planned: Saved<PlannedLift>,
   log: Saved<LiftLog> | undefined,
-  around: Circumstances,
+  conditions: SessionConditions,
   { sets: prescribed, origins }: LiftPrescription,
   { unit, inTaper }: { unit: WeightUnit; inTaper: boolean },
 ): DayLift {
-  const cleared = log ? undefined : clearedBy(around);
-  const disruption = cleared ? null : around.disruption;
-  const lighter = disruption && easingOf(disruption);
-  const sore = !cleared && around.choice?.relief === 'sore';
+  const cleared = log ? undefined : clearedBy(conditions);
+  const absenceEffect = cleared ? null : conditions.absenceEffect;
+  const lighter = absenceEffect && easingOf(absenceEffect);
+  const sore = !cleared && conditions.choice?.relief === 'sore';
 
-  const band = cleared ? null : around.band;
+  const band = cleared ? null : conditions.band;
   const eases = band === 'red' && RED_DAY.load < (lighter?.load ?? 1);
   const pushes = band === 'green' && prescribed.some((set) => set.role === 'work');
   const asked = eases ? 'eased' : pushes ? 'pushed' : 'none';
-  const { adjustment, suggested } = settleAdjustment(asked, around.choice, log);
+  const { adjustment, suggested } = resolveAdjustment(asked, conditions.choice, log);
 
   const easingFor = (exercise: string): Easing | null =>
     adjustment === 'eased' || (sore && worksLegs(exercise))
       ? strongerOf(lighter, RED_DAY)
       : lighter;
   const eased = prescribed.flatMap((set) => easeSet(set, easingFor(set.exercise), unit) ?? []);
-  const frozen = log && !around.isPast ? inUnit(log, unit) : log;
+  const frozen = log && !conditions.isPast ? inUnit(log, unit) : log;
   const sets = frozen?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
-  const isAbandoned = around.isPast && log?.sets.length === 0;
-  const unlogged = cleared || around.isPast ? 'skipped' : 'planned';
+  const isAbandoned = conditions.isPast && log?.sets.length === 0;
+  const unlogged = cleared || conditions.isPast ? 'skipped' : 'planned';
 
   return {
     kind: 'lift',
@@ -60,12 +60,15 @@ export function liftDay(
     status: log && !isAbandoned ? (log.inProgress ? 'started' : 'done') : unlogged,
     adjustment,
     suggested,
-    reliefs: [...(disruption ? [reliefOf(disruption)] : []), ...(sore ? ['sore' as const] : [])],
+    reliefs: [
+      ...(absenceEffect ? [easeReasonOf(absenceEffect)] : []),
+      ...(sore ? ['sore' as const] : []),
+    ],
     cleared,
     prescribed,
     origins,
     sets,
-    neutral: log ? !!log.neutral : adjustment === 'eased' || !!disruption || sore,
-    skipAdvised: reasonToSkip({ planned, origins, sets }, around, inTaper),
+    neutral: log ? !!log.neutral : adjustment === 'eased' || !!absenceEffect || sore,
+    skipAdvised: reasonToSkip({ planned, origins, sets }, conditions, inTaper),
   };
 }

@@ -1,15 +1,15 @@
 import type { CivilDate, PlannedSession, SessionChoice, SessionLog } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
-import { memoizeLast } from '../journal/memoize';
+import type { RecordSet, Saved } from '../records/recordSet';
+import { memoizeLast } from '../records/memoize';
 import { prescribeLifts, type LiftPrescription } from '../lifting/prescribe';
-import { groupByDate } from '../schedule/placed';
+import { groupByDate } from '../schedule/sessionSpec';
 import { calendarOf, logsOf } from '../schedule/timeline';
-import { clearedBy } from './circumstances';
-import { disruptionOn } from './disruption';
+import { clearedBy } from './conditions';
+import { absenceEffectOn } from './absenceEffect';
 import type { DayContext, TrainingDay } from './types';
 
-/** The journal arranged by day, so that working out one day scans no table. */
+/** The record set arranged by day, so that working out one day scans no table. */
 interface Lookups {
   days: Map<CivilDate, TrainingDay>;
   sessionsOn: (date: CivilDate) => Saved<PlannedSession>[];
@@ -23,22 +23,22 @@ const sessionsByDate = memoizeLast(groupByDate<Saved<PlannedSession>>);
 const choicesByDate = memoizeLast(groupByDate<SessionChoice>);
 
 // Sorted, so that every phone lists a day's logs in the same order.
-const logsByDate = memoizeLast((logs: Journal['SessionLog']) =>
+const logsByDate = memoizeLast((logs: RecordSet['SessionLog']) =>
   groupByDate([...logs].sort((a, b) => (a.id < b.id ? -1 : 1))),
 );
 
-function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
-  const calendar = calendarOf(journal);
+function buildLookups({ records, today, liftCheckpoint }: DayContext): Lookups {
+  const calendar = calendarOf(records);
   const sessions = sessionsByDate(calendar);
-  const logs = logsByDate(logsOf(journal));
-  const choices = choicesByDate(journal.SessionChoice);
+  const logs = logsByDate(logsOf(records));
+  const choices = choicesByDate(records.SessionChoice);
   const choiceFor: Lookups['choiceFor'] = ({ id, date }) =>
     choices.get(date)?.find((choice) => choice.plannedSessionId === id);
   const isNeutral = (session: Saved<PlannedSession>): boolean =>
-    !!disruptionOn(journal.Absence, session.date) || !!choiceFor(session)?.relief;
+    !!absenceEffectOn(records.Absence, session.date) || !!choiceFor(session)?.relief;
   const isCleared = (session: Saved<PlannedSession>): boolean =>
     !!clearedBy({
-      disruption: disruptionOn(journal.Absence, session.date),
+      absenceEffect: absenceEffectOn(records.Absence, session.date),
       choice: choiceFor(session),
     });
 
@@ -50,7 +50,7 @@ function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
     dateOf: (id) => calendar.find((session) => session.id === id)?.date,
     choiceFor,
     lifts: () =>
-      (lifts ??= prescribeLifts(journal, today, {
+      (lifts ??= prescribeLifts(records, today, {
         checkpoint: liftCheckpoint,
         isNeutral,
         isCleared,
@@ -59,10 +59,10 @@ function arrange({ journal, today, liftCheckpoint }: DayContext): Lookups {
 }
 
 // Held for each context, so that a preview does not push out the day that is on screen.
-const known = new WeakMap<DayContext, Lookups>();
+const lookupCache = new WeakMap<DayContext, Lookups>();
 
 export function lookupsFor(context: DayContext): Lookups {
-  const lookups = known.get(context) ?? arrange(context);
-  known.set(context, lookups);
+  const lookups = lookupCache.get(context) ?? buildLookups(context);
+  lookupCache.set(context, lookups);
   return lookups;
 }

@@ -1,10 +1,10 @@
 import type { PlannedRun, Relief, RunDetail, RunLog } from '@rlt/records';
 
-import type { Saved } from '../journal/journal';
+import type { Saved } from '../records/recordSet';
 import { easyRun, shortenRun } from '../running/runs';
-import { isHardRun } from '../schedule/placed';
+import { isHardRun } from '../schedule/sessionSpec';
 import { roundTo } from '../units/units';
-import { clearedBy, reliefOf, settleAdjustment, type Circumstances } from './circumstances';
+import { clearedBy, easeReasonOf, resolveAdjustment, type SessionConditions } from './conditions';
 import { EARLY_RAMP, easingOf, RED_DAY, strongerOf } from './easing';
 import type { DayRun } from './types';
 
@@ -12,13 +12,18 @@ import type { DayRun } from './types';
 const shareOf = (run: RunDetail, share: number): number => roundTo(run.km * share, 0.001);
 
 /** Each reason to run less, with the distance that it allows. */
-function limitsOn(run: RunDetail, { disruption, choice }: Circumstances): [Relief, number][] {
+function limitsOn(
+  run: RunDetail,
+  { absenceEffect, choice }: SessionConditions,
+): [Relief, number][] {
   const limits: [Relief, number][] = [];
-  if (disruption) {
+  if (absenceEffect) {
     // A long run is the last thing to come back after an illness.
-    const waits = run.type === 'long' && disruption.absence.reason === 'ill';
-    const easing = waits ? strongerOf(EARLY_RAMP, easingOf(disruption)) : easingOf(disruption);
-    limits.push([reliefOf(disruption), shareOf(run, easing.run)]);
+    const waits = run.type === 'long' && absenceEffect.absence.reason === 'ill';
+    const easing = waits
+      ? strongerOf(EARLY_RAMP, easingOf(absenceEffect))
+      : easingOf(absenceEffect);
+    limits.push([easeReasonOf(absenceEffect), shareOf(run, easing.run)]);
   }
   if (choice?.capKm !== undefined) limits.push(['capped', choice.capKm]);
   if (choice?.relief === 'cut' || choice?.relief === 'sore') {
@@ -27,22 +32,23 @@ function limitsOn(run: RunDetail, { disruption, choice }: Circumstances): [Relie
   return limits.filter(([, km]) => km < run.km);
 }
 
-export function runDay(
+export function adjustRun(
   planned: Saved<PlannedRun>,
   log: Saved<RunLog> | undefined,
-  given: Circumstances,
+  given: SessionConditions,
 ): DayRun {
   const { id, date, detail } = planned;
   // Nothing eases, lightens or clears the race.
-  const around = detail.type === 'race' ? { ...given, disruption: null, choice: undefined } : given;
-  const cleared = log ? undefined : clearedBy(around);
-  const limits = cleared ? [] : limitsOn(detail, around);
+  const conditions =
+    detail.type === 'race' ? { ...given, absenceEffect: null, choice: undefined } : given;
+  const cleared = log ? undefined : clearedBy(conditions);
+  const limits = cleared ? [] : limitsOn(detail, conditions);
   const allowedKm = Math.min(detail.km, ...limits.map(([, km]) => km));
 
   const hard = isHardRun(detail);
   const redKm = shareOf(detail, RED_DAY.run);
-  const eases = around.band === 'red' && hard && !cleared && redKm < allowedKm;
-  const settled = settleAdjustment(eases ? 'eased' : 'none', around.choice, log);
+  const eases = conditions.band === 'red' && hard && !cleared && redKm < allowedKm;
+  const settled = resolveAdjustment(eases ? 'eased' : 'none', conditions.choice, log);
   const km = settled.adjustment === 'eased' && hard ? Math.min(redKm, allowedKm) : allowedKm;
 
   return {
@@ -51,7 +57,7 @@ export function runDay(
     date,
     planned,
     log,
-    status: log ? 'done' : cleared || around.isPast ? 'skipped' : 'planned',
+    status: log ? 'done' : cleared || conditions.isPast ? 'skipped' : 'planned',
     ...settled,
     reliefs: limits.map(([relief]) => relief),
     cleared,

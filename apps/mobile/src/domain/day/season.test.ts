@@ -5,9 +5,9 @@ import { conflictsIn } from '../schedule/conflicts';
 import { calendarOf } from '../schedule/timeline';
 import { plusDays } from '../time/civil';
 import { fromKg, LOAD_STEP, unitsOf } from '../units/units';
-import { isOpen } from './choices';
-import { dayOf } from './day';
-import { stateOf } from './state';
+import { isChangeable } from './choices';
+import { trainingDayOn } from './day';
+import { dayStateOf } from './state';
 import { Season } from './testing/season';
 import type { DayContext } from './types';
 
@@ -17,8 +17,8 @@ const DAYS_AFTER_RACE = 3;
 const LONGEST_REST = 6;
 
 function loadFaults(context: DayContext): string[] {
-  const unit = unitsOf(context.journal.User[0]).weight;
-  return dayOf(context, context.today).sessions.flatMap((lift) => {
+  const unit = unitsOf(context.records.User[0]).weight;
+  return trainingDayOn(context, context.today).sessions.flatMap((lift) => {
     if (lift.kind !== 'lift') return [];
     const offStep = lift.sets.filter(({ kg }) => {
       const steps = fromKg(kg, unit) / LOAD_STEP[unit];
@@ -31,7 +31,7 @@ function loadFaults(context: DayContext): string[] {
 
 function conflictFaults({ context, warned }: Season): string[] {
   const [from, to] = [-1, 1].map((days) => plusDays(context.today, days)) as [string, string];
-  const near = calendarOf(context.journal).filter(({ date }) => date >= from && date <= to);
+  const near = calendarOf(context.records).filter(({ date }) => date >= from && date <= to);
   return conflictsIn(near)
     .filter(({ run }) => run.date === context.today)
     .filter(({ lift }) => !warned.has(lift.date))
@@ -39,15 +39,19 @@ function conflictFaults({ context, warned }: Season): string[] {
 }
 
 function surpriseFaults(context: DayContext): string[] {
-  const { sessions } = dayOf(context, plusDays(context.today, 1));
-  const legs = sessions.some((each) => each.planned.lowerBody && isOpen(each) && !each.reliefs[0]);
+  const { sessions } = trainingDayOn(context, plusDays(context.today, 1));
+  const legs = sessions.some(
+    (each) => each.planned.lowerBody && isChangeable(each) && !each.reliefs[0],
+  );
   return legs && conflictOffers(context).length === 0
     ? ['an unplanned hard run had no warning']
     : [];
 }
 
 function raceFaults({ context, raceDate }: Season): string[] {
-  const [race, ...others] = dayOf(context, raceDate).sessions.filter(({ kind }) => kind === 'run');
+  const [race, ...others] = trainingDayOn(context, raceDate).sessions.filter(
+    ({ kind }) => kind === 'run',
+  );
   const isIntact =
     race?.kind === 'run' && race.run.type === 'race' && race.run === race.planned.detail;
   return isIntact && !race.cleared && others.length === 0 ? [] : ['the race was changed'];
@@ -55,16 +59,16 @@ function raceFaults({ context, raceDate }: Season): string[] {
 
 function logFaults({ context, logged }: Season): string[] {
   return [...logged].flatMap(([id, date]) => {
-    const { sessions, extraLogs } = dayOf(context, date);
+    const { sessions, extraLogs } = trainingDayOn(context, date);
     const unplanned = extraLogs.filter((log) => !log.plannedSessionId);
     const shown = [...sessions.map(({ log }) => log), ...unplanned].filter((log) => log?.id === id);
     return shown.length === 1 ? [] : `the log of ${date} shows ${shown.length} times`;
   });
 }
 
-const recordFaults = ({ journal }: DayContext): string[] =>
+const recordFaults = ({ records }: DayContext): string[] =>
   RECORD_TYPES.filter((type) =>
-    journal[type].some((record) => !RECORD_SCHEMAS[type].safeParse(record).success),
+    records[type].some((record) => !RECORD_SCHEMAS[type].safeParse(record).success),
   ).map((type) => `the server would refuse a ${type}`);
 
 function faultsOf(season: Season): string[] {
@@ -75,8 +79,8 @@ function faultsOf(season: Season): string[] {
   while (season.context.today <= plusDays(season.raceDate, DAYS_AFTER_RACE)) {
     season.wake();
     const { context } = season;
-    const day = dayOf(context, context.today);
-    const state = stateOf(context.journal, day);
+    const day = trainingDayOn(context, context.today);
+    const state = dayStateOf(context.records, day);
     restDays = state === 'rest' ? restDays + 1 : 0;
     const isBlank = restDays > LONGEST_REST || state === 'beforePlan' || state === 'planEnded';
     if (isBlank || !day.nutrition) note([`the day is blank (${state})`]);

@@ -1,7 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
-import { isRace } from '../schedule/placed';
+import type { RecordSet } from '../records/recordSet';
+import { isRace } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import type { DaySession, TrainingDay } from './types';
 
@@ -19,32 +19,33 @@ export type DayState =
   | 'planEnded'
   | 'beforePlan';
 
-/** The stretch of the plan that colours a day, where that is worth a word. */
-export type Stretch = 'lightened' | 'ramp' | 'raceEve' | 'raceWeek' | 'leadIn' | 'afterRace';
+/** A special period that a day falls in, which Today shows as a notice. */
+export type DayNotice = 'lightened' | 'ramp' | 'raceEve' | 'raceWeek' | 'leadIn' | 'afterRace';
 
 /** A lift that is under way comes before anything else. */
 export const nextSession = ({ sessions }: TrainingDay): DaySession | undefined =>
   sessions.find(({ status }) => status === 'started') ??
   sessions.find(({ status }) => status === 'planned');
 
-const calendarEnd = (journal: Journal): CivilDate | undefined => calendarOf(journal).at(-1)?.date;
+const calendarEnd = (records: RecordSet): CivilDate | undefined => calendarOf(records).at(-1)?.date;
 
-export function stateOf(journal: Journal, day: TrainingDay): DayState {
-  const { sessions, position, disruption } = day;
+export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
+  const { sessions, position, absenceEffect } = day;
   const race = sessions.find(({ planned }) => isRace(planned));
   if (race) return race.log ? 'raced' : 'raceDay';
   if (nextSession(day)) return 'training';
   if (day.extraLogs.length > 0 || sessions.some(({ log }) => log)) return 'finished';
-  if (disruption?.absence.mode === 'clear' && !disruption.ramp) return disruption.absence.reason;
+  if (absenceEffect?.absence.mode === 'clear' && !absenceEffect.ramp)
+    return absenceEffect.absence.reason;
   if (sessions.some(({ cleared }) => cleared)) return 'restChosen';
   if (!position) return 'beforePlan';
   if (position.daysToRace !== null) return 'rest';
-  return day.date > (calendarEnd(journal) ?? '') ? 'planEnded' : 'afterRace';
+  return day.date > (calendarEnd(records) ?? '') ? 'planEnded' : 'afterRace';
 }
 
-export function stretchOf({ position, disruption }: TrainingDay): Stretch | null {
+export function dayNoticeOf({ position, absenceEffect }: TrainingDay): DayNotice | null {
   if (position?.daysToRace === 0) return null;
-  if (disruption) return disruption.ramp ? 'ramp' : 'lightened';
+  if (absenceEffect) return absenceEffect.ramp ? 'ramp' : 'lightened';
   if (!position) return null;
   if (position.daysToRace === null) return 'afterRace';
   if (position.daysToRace === 1) return 'raceEve';

@@ -12,24 +12,24 @@ import type {
   SessionLog,
 } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import type { RecordSet, Saved } from '../records/recordSet';
 import type { LiftCheckpoint } from '../lifting/checkpoint';
-import type { LoadOrigin } from '../lifting/origins';
-import type { Fuel } from '../nutrition/fuel';
+import type { LoadOrigin } from '../lifting/loadOrigins';
+import type { DayTargets } from '../nutrition/dayTargets';
 import type { HealthAccess, Recovery } from '../recovery/types';
 import type { PlanPosition } from '../schedule/position';
 
 /** All that a day depends on. */
 export interface DayContext {
-  journal: Journal;
+  records: RecordSet;
   today: CivilDate;
   healthAccess: HealthAccess;
-  /** Lifting progress from the logs that are older than the journal holds. */
+  /** Lifting progress from the logs that are older than the record set holds. */
   liftCheckpoint?: LiftCheckpoint;
 }
 
-/** An absence as it bears on one day: under way, or over and being ramped back from. */
-export interface Disruption {
+/** How an absence affects one day: under way, or over and being ramped back from. */
+export interface AbsenceEffect {
   absence: Saved<Absence>;
   /** Null during the absence itself. `day` counts from 1. */
   ramp: { day: number; days: number } | null;
@@ -80,10 +80,10 @@ export interface TrainingDay {
   position: PlanPosition | null;
   /** Null for a day that is still to come. */
   recovery: Recovery | null;
-  disruption: Disruption | null;
+  absenceEffect: AbsenceEffect | null;
   /** In the order in which to do them. */
   sessions: DaySession[];
   /** Logs that belong to no planned session. */
   extraLogs: Saved<SessionLog>[];
-  nutrition: Fuel | null;
+  nutrition: DayTargets | null;
 }

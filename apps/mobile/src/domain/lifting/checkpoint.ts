@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
+import type { RecordSet } from '../records/recordSet';
 import { logsOf } from '../schedule/timeline';
 import { unitsOf } from '../units/units';
 import { afterEvent, eventsOf, liftLogsOf } from './history';
@@ -12,16 +12,19 @@ export interface LiftCheckpoint {
   progress: LiftProgress;
 }
 
-/** `logs` must hold every log before that day, and the journal their sessions. Its own logs are not read. */
+/**
+ * `logs` must hold every log before that day, and the record set their sessions. Its own logs are
+ * not read.
+ */
 export function checkpointOf(
-  journal: Journal,
-  logs: Journal['SessionLog'],
+  records: RecordSet,
+  logs: RecordSet['SessionLog'],
   before: CivilDate,
 ): LiftCheckpoint {
-  const defaults = { enrollments: journal.Enrollment, unit: unitsOf(journal.User[0]).weight };
+  const defaults = { enrollments: records.Enrollment, unit: unitsOf(records.User[0]).weight };
   const progress = eventsOf(
-    liftLogsOf(logsOf({ ...journal, SessionLog: logs })),
-    journal.TrainingMax,
+    liftLogsOf(logsOf({ ...records, SessionLog: logs })),
+    records.TrainingMax,
   )
     .filter((event) => event.date < before)
     .reduce((sofar, event) => afterEvent(sofar, event, defaults), NO_PROGRESS);

@@ -1,13 +1,14 @@
-import { drop } from '../journal/journal';
+import { deleteRecord } from '../records/recordSet';
 import { plusDays } from '../time/civil';
 import { toKg } from '../units/units';
 import { prescribeLifts } from './prescribe';
-import { answeredLoad, progressOffers, standingsOf, type OfferAnswer } from './standings';
+import { answeredLoad, progressOffers, currentLoadsOf, type OfferAnswer } from './currentLoads';
 import { Lifter, short } from './testing/lifter';
 
 const lifter = (options = {}) =>
   new Lifter('5/3/1', { days: 2, oneRepMaxKg: { squat: 140 }, ...options });
-const offersOf = ({ journal, today }: Lifter) => progressOffers(standingsOf(journal, today), today);
+const offersOf = ({ records, today }: Lifter) =>
+  progressOffers(currentLoadsOf(records, today), today);
 
 const FIRST_CYCLE = [
   '5×82.5 5×95 5+×107.5',
@@ -69,7 +70,7 @@ describe('5/3/1', () => {
     athlete.lift();
     const log = athlete.lift();
     expect(athlete.plan('squat')[0]).toBe(FIRST_CYCLE[1]);
-    athlete.apply(drop('SessionLog', log.id));
+    athlete.apply(deleteRecord('SessionLog', log.id));
     expect(athlete.plan('squat')[0]).toBe(FIRST_CYCLE[0]);
   });
 
@@ -77,7 +78,7 @@ describe('5/3/1', () => {
     const athlete = lifter();
     const [first, , second] = athlete.ahead();
     const isNeutral = ({ id }: { id: string }) => id === first?.slot.id;
-    const sets = prescribeLifts(athlete.journal, athlete.today, { isNeutral });
+    const sets = prescribeLifts(athlete.records, athlete.today, { isNeutral });
     expect(sets.get(second!.slot.id)?.sets).toEqual(first?.sets);
   });
 
@@ -98,7 +99,7 @@ describe('5/3/1', () => {
     expect(offersOf(athlete)).toMatchObject([
       { reason: 'missedReps', lifts: [{ exercise: 'squat' }] },
     ]);
-    athlete.set('squat', answeredLoad(athlete.journal, athlete.standing('squat'), answer));
+    athlete.set('squat', answeredLoad(athlete.records, athlete.liftState('squat'), answer));
     expect(offersOf(athlete)).toEqual([]);
     athlete.repeat(7);
     expect(athlete.load('squat')).toBe(kg);

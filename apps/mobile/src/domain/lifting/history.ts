@@ -1,6 +1,6 @@
 import type { CivilDate, LiftLog, LiftProgramId, TrainingMax } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import type { RecordSet, Saved } from '../records/recordSet';
 import { enrollmentOn } from '../schedule/timeline';
 import { byDate } from '../time/civil';
 import type { WeightUnit } from '../units/units';
@@ -13,14 +13,14 @@ export type LiftEvent = { date: CivilDate } & ({ log: Saved<LiftLog> } | { max: 
 const startOrder = (log: Saved<LiftLog>): string => `${log.date}|${log.startedAt ?? ''}|${log.id}`;
 
 /** The lifts among the logs that count, oldest first. */
-export const liftLogsOf = (logs: Journal['SessionLog']): Saved<LiftLog>[] =>
+export const liftLogsOf = (logs: RecordSet['SessionLog']): Saved<LiftLog>[] =>
   logs
     .filter((log) => log.kind === 'lift')
     .filter((log) => log.sets.length > 0)
     .sort((a, b) => (startOrder(a) < startOrder(b) ? -1 : 1));
 
 /** Logs and edits in the order in which they happened. */
-export function eventsOf(logs: Saved<LiftLog>[], maxes: Journal['TrainingMax']): LiftEvent[] {
+export function eventsOf(logs: Saved<LiftLog>[], maxes: RecordSet['TrainingMax']): LiftEvent[] {
   const places = new Map(logs.map((log, index) => [log.id, index]));
   const edits = maxes
     .map((max) => ({ date: max.since ?? '', max, place: places.get(max.afterLogId ?? '') ?? -1 }))
@@ -37,7 +37,7 @@ export function eventsOf(logs: Saved<LiftLog>[], maxes: Journal['TrainingMax']):
 
 /** For records that do not name their own program or unit. */
 export interface FoldDefaults {
-  enrollments: Journal['Enrollment'];
+  enrollments: RecordSet['Enrollment'];
   unit: WeightUnit;
 }
 

@@ -1,6 +1,6 @@
 import { derivedId } from '@rlt/records';
 
-import { drop, put } from '../journal/journal';
+import { deleteRecord, putRecord } from '../records/recordSet';
 import { toKg } from '../units/units';
 import { Lifter, short, START } from './testing/lifter';
 
@@ -60,15 +60,15 @@ describe('5×5', () => {
     athlete.lift((set) =>
       set.exercise === 'row' ? null : { kg: set.exercise === 'squat' ? 97.5 : 60 },
     );
-    expect(athlete.standing('squat')).toMatchObject({ kg: 100, failures: 1 });
-    expect(athlete.standing('bench')).toMatchObject({ kg: 62.5, failures: 0 });
-    expect(athlete.standing('row')).toMatchObject({ kg: 35, failures: 0 });
+    expect(athlete.liftState('squat')).toMatchObject({ kg: 100, failures: 1 });
+    expect(athlete.liftState('bench')).toMatchObject({ kg: 62.5, failures: 0 });
+    expect(athlete.liftState('row')).toMatchObject({ kg: 35, failures: 0 });
   });
 
   it('gives no rise and no failure for an eased session, which still takes its turn', () => {
     const athlete = new Lifter('5x5');
     athlete.lift(short('squat'), { neutral: true });
-    expect(athlete.standing('squat')).toMatchObject({ kg: 100, failures: 0 });
+    expect(athlete.liftState('squat')).toMatchObject({ kg: 100, failures: 0 });
     expect(athlete.load('bench')).toBe(50);
     expect(exercisesAhead(athlete)[0]).toBe('squat press deadlift');
   });
@@ -80,7 +80,7 @@ describe('5×5', () => {
       const prescribed = [...log.prescribed!, { ...log.prescribed![6]!, optional: true }];
       const top = { exercise: 'squat', kg: 100, reps: topReps, index: prescribed.length - 1 };
       const sets = [...log.sets.map((set, i) => (i === 6 ? { ...set, reps: lastReps } : set)), top];
-      athlete.apply(put('SessionLog', { ...log, prescribed, sets }));
+      athlete.apply(putRecord('SessionLog', { ...log, prescribed, sets }));
       return athlete.load('squat');
     };
     expect([outcome(4, 5), outcome(5, 2)]).toEqual([100, 105]);
@@ -92,11 +92,11 @@ describe('5×5', () => {
     const log = athlete.lift();
     expect(athlete.load('squat')).toBe(110);
     athlete.apply(
-      put('SessionLog', { ...log, sets: log.sets.map((set) => ({ ...set, reps: 4 })) }),
+      putRecord('SessionLog', { ...log, sets: log.sets.map((set) => ({ ...set, reps: 4 })) }),
     );
-    expect(athlete.standing('squat')).toMatchObject({ kg: 105, failures: 1 });
-    athlete.apply(drop('SessionLog', log.id));
-    expect(athlete.standing('squat')).toMatchObject({ kg: 105, failures: 0 });
+    expect(athlete.liftState('squat')).toMatchObject({ kg: 105, failures: 1 });
+    athlete.apply(deleteRecord('SessionLog', log.id));
+    expect(athlete.liftState('squat')).toMatchObject({ kg: 105, failures: 0 });
   });
 
   it('never follows a miss with more weight, when an earlier log is mended into a success', () => {
@@ -104,9 +104,9 @@ describe('5×5', () => {
     const first = athlete.lift(short('squat'));
     athlete.lift(short('squat'));
     athlete.apply(
-      put('SessionLog', { ...first, sets: first.sets.map((set) => ({ ...set, reps: 5 })) }),
+      putRecord('SessionLog', { ...first, sets: first.sets.map((set) => ({ ...set, reps: 5 })) }),
     );
-    expect(athlete.standing('squat')).toMatchObject({ kg: 100, failures: 1 });
+    expect(athlete.liftState('squat')).toMatchObject({ kg: 100, failures: 1 });
   });
 
   it('counts a lift that was left unfinished once its day is over', () => {
@@ -120,8 +120,8 @@ describe('5×5', () => {
   it('counts a session once when two phones logged it', () => {
     const athlete = new Lifter('5x5');
     const log = athlete.lift(short('squat'));
-    athlete.apply(put('SessionLog', { ...log, id: derivedId('SessionLog', 'other phone') }));
-    expect(athlete.standing('squat').failures).toBe(1);
+    athlete.apply(putRecord('SessionLog', { ...log, id: derivedId('SessionLog', 'other phone') }));
+    expect(athlete.liftState('squat').failures).toBe(1);
   });
 
   it('judges a log that carries no prescription against the load of its day', () => {
@@ -139,7 +139,7 @@ describe('5×5', () => {
     expect(athlete.load('squat')).toBe(85);
     const edit = athlete.set('squat', { kg: 120 });
     expect(athlete.load('squat')).toBe(120);
-    athlete.apply(drop('TrainingMax', edit.id));
+    athlete.apply(deleteRecord('TrainingMax', edit.id));
     expect(athlete.load('squat')).toBe(85);
   });
 

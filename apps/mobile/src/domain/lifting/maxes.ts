@@ -8,21 +8,21 @@ import {
   type TrainingMax,
 } from '@rlt/records';
 
-import { put, type Edit } from '../journal/journal';
+import { putRecord, type Edit } from '../records/recordSet';
 import type { WeightUnit } from '../units/units';
 import { plateLoad } from './exercises';
-import { ROW_OF_BENCH, START_SHARE } from './programs';
+import { ROW_SHARE_OF_BENCH, START_SHARE } from './programs';
 
 /** Epley's formula. One rep is its own 1RM, and no reps show nothing. */
 export const estimateOneRepMax = (kg: number, reps: number): number =>
   reps < 1 ? 0 : reps === 1 ? kg : kg * (1 + reps / 30);
 
 /** A training max stays unrounded; a working load is one that plates can make. */
-export const keptLoad = (program: LiftProgramId, kg: number, unit: WeightUnit): number =>
+export const loadToStore = (program: LiftProgramId, kg: number, unit: WeightUnit): number =>
   program === '5/3/1' ? Math.min(kg, LIMITS.loadKg.max) : plateLoad(kg, unit);
 
 export const putMax = (max: TrainingMax): Edit =>
-  put('TrainingMax', {
+  putRecord('TrainingMax', {
     ...max,
     id: derivedId('TrainingMax', max.exercise, max.since ?? '', max.order ?? 0),
   });
@@ -35,7 +35,7 @@ export function startingMaxes(
 ): Edit[] {
   const start = { since: today, program };
   const loadOf = (lift: MainLift): number =>
-    keptLoad(program, oneRepMaxKg[lift] * START_SHARE[program], unit);
+    loadToStore(program, oneRepMaxKg[lift] * START_SHARE[program], unit);
   const maxes: TrainingMax[] = MAIN_LIFTS.map((exercise) => ({
     ...start,
     exercise,
@@ -43,7 +43,11 @@ export function startingMaxes(
     oneRepMaxKg: oneRepMaxKg[exercise],
   }));
   if (program === '5x5') {
-    maxes.push({ ...start, exercise: 'row', kg: plateLoad(loadOf('bench') * ROW_OF_BENCH, unit) });
+    maxes.push({
+      ...start,
+      exercise: 'row',
+      kg: plateLoad(loadOf('bench') * ROW_SHARE_OF_BENCH, unit),
+    });
   }
   return maxes.map(putMax);
 }

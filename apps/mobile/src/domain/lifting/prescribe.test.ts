@@ -1,14 +1,14 @@
 import { LIFT_PROGRAM_IDS, LIFT_TAPERS, prescribedSetSchema } from '@rlt/records';
 import fc from 'fast-check';
 
-import { put } from '../journal/journal';
+import { putRecord } from '../records/recordSet';
 import { plusDays } from '../time/civil';
 import { fromKg, LOAD_STEP } from '../units/units';
 import { checkpointOf } from './checkpoint';
 import { isBelowBar, isLowerBody } from './exercises';
 import { estimateOneRepMax } from './maxes';
 import { prescribeLifts } from './prescribe';
-import { standingsOf } from './standings';
+import { currentLoadsOf } from './currentLoads';
 import { Lifter, short, START } from './testing/lifter';
 
 const allOutLifts = (athlete: Lifter) => [
@@ -43,9 +43,9 @@ describe('the taper', () => {
 
   it.each(LIFT_PROGRAM_IDS)('counts no tapered session as a failure in %s', (program) => {
     const athlete = new Lifter(program, { taper: 'noMax' });
-    const { kg } = athlete.standing('squat');
+    const { kg } = athlete.liftState('squat');
     athlete.repeat(4, short('squat'));
-    expect(athlete.standing('squat')).toMatchObject({ kg, failures: 0 });
+    expect(athlete.liftState('squat')).toMatchObject({ kg, failures: 0 });
   });
 });
 
@@ -80,7 +80,7 @@ describe('over any history', () => {
         if (deed === 'hold') athlete.set('bench', { hold: 'always' });
         if (deed === 'enrol') athlete.enrol(next, taper);
         if (deed === 'unit')
-          athlete.apply(put('User', { ...athlete.journal.User[0]!, weightUnit: 'lb' }));
+          athlete.apply(putRecord('User', { ...athlete.records.User[0]!, weightUnit: 'lb' }));
       }
       return athlete;
     });
@@ -88,7 +88,7 @@ describe('over any history', () => {
 
   it('gives loggable sets on the rounding step, with legs exactly on lower-body days', () => {
     const property = fc.property(lives, (athlete) => {
-      const unit = athlete.journal.User[0]!.weightUnit!;
+      const unit = athlete.records.User[0]!.weightUnit!;
       for (const { slot, sets } of athlete.ahead()) {
         const steps = sets.map((set) => fromKg(set.kg, unit) / LOAD_STEP[unit]);
         expect(steps.filter((step) => Math.abs(step - Math.round(step)) > 1e-6)).toEqual([]);
@@ -101,15 +101,15 @@ describe('over any history', () => {
 
   it('gives the same from a stored checkpoint as from every log', () => {
     const property = fc.property(lives, fc.nat(40), fc.nat(10), (athlete, days, extra) => {
-      const { journal, today } = athlete;
+      const { records, today } = athlete;
       const before = [plusDays(START, days), today].sort()[0]!;
       const checkpoint = JSON.parse(
-        JSON.stringify(checkpointOf(journal, journal.SessionLog, before)),
+        JSON.stringify(checkpointOf(records, records.SessionLog, before)),
       );
-      // Some of the older logs are in the journal too, as after a look back in the calendar.
-      const SessionLog = journal.SessionLog.filter((log) => log.date >= plusDays(before, -extra));
-      const recent = { ...journal, SessionLog };
-      expect(standingsOf(recent, today, checkpoint)).toEqual(standingsOf(journal, today));
+      // Some of the older logs are in the record set too, as after a look back in the calendar.
+      const SessionLog = records.SessionLog.filter((log) => log.date >= plusDays(before, -extra));
+      const recent = { ...records, SessionLog };
+      expect(currentLoadsOf(recent, today, checkpoint)).toEqual(currentLoadsOf(records, today));
       const folded = prescribeLifts(recent, today, { checkpoint });
       for (const { slot, sets } of athlete.ahead()) expect(folded.get(slot.id)?.sets).toEqual(sets);
     });

@@ -1,14 +1,14 @@
 import type { CivilDate, LiftProgramId, PlannedLift, PrescribedSet } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import type { RecordSet, Saved } from '../records/recordSet';
 import { calendarOf, currentEnrollment, logsOf } from '../schedule/timeline';
 import { unitsOf, type WeightUnit } from '../units/units';
 import type { LiftCheckpoint } from './checkpoint';
 import { isTracked } from './exercises';
 import { afterEvent, eventsOf, isUnderWay, liftLogsOf, type LiftEvent } from './history';
-import { originOf, type LoadOrigin } from './origins';
+import { loadOriginOf, type LoadOrigin } from './loadOrigins';
 import { taperPausesProgress } from './programs';
-import { inProgram, NO_PROGRESS, standingIn, withStanding, type LiftProgress } from './progress';
+import { inProgram, NO_PROGRESS, liftStateIn, withLiftState, type LiftProgress } from './progress';
 import { afterWorkout, nextStep } from './progression';
 import { accessorySets, exercisesOf, liftSets } from './sets';
 
@@ -41,7 +41,7 @@ function prescription(
     get sets() {
       return (sets ??= exercisesOf(program, progress, session).flatMap((exercise) =>
         isTracked(exercise)
-          ? liftSets(program, exercise, standingIn(progress, exercise), unit, taper)
+          ? liftSets(program, exercise, liftStateIn(progress, exercise), unit, taper)
           : accessorySets(exercise, progress, unit, taper),
       ));
     },
@@ -49,7 +49,7 @@ function prescription(
       return (origins ??= exercisesOf(program, progress, session)
         .filter(isTracked)
         .map((lift) => ({
-          ...originOf(program, progress, lift, unit),
+          ...loadOriginOf(program, progress, lift, unit),
           taper,
           provisional: assumed.includes(lift),
         })));
@@ -59,23 +59,23 @@ function prescription(
 
 /** The sets of every lift in the calendar, by session id. */
 export function prescribeLifts(
-  journal: Journal,
+  records: RecordSet,
   today: CivilDate,
   { checkpoint, isNeutral, isCleared }: PrescribeOptions = {},
 ): Map<string, LiftPrescription> {
-  const unit = unitsOf(journal.User[0]).weight;
-  const defaults = { enrollments: journal.Enrollment, unit };
-  const programs = new Map(journal.Enrollment.map((plan) => [plan.id, plan.liftProgramId]));
-  const usual = currentEnrollment(journal, today)?.liftProgramId ?? '5/3/1';
+  const unit = unitsOf(records.User[0]).weight;
+  const defaults = { enrollments: records.Enrollment, unit };
+  const programs = new Map(records.Enrollment.map((plan) => [plan.id, plan.liftProgramId]));
+  const usual = currentEnrollment(records, today)?.liftProgramId ?? '5/3/1';
   const programOf = (session: PlannedLift): LiftProgramId =>
     programs.get(session.enrollmentId) ?? usual;
 
-  const logs = liftLogsOf(logsOf(journal));
-  const events = eventsOf(logs, journal.TrainingMax).filter(
+  const logs = liftLogsOf(logsOf(records));
+  const events = eventsOf(logs, records.TrainingMax).filter(
     (event) => !('log' in event && isUnderWay(event.log, today)),
   );
   const logged = new Set(events.map((event) => 'log' in event && event.log.plannedSessionId));
-  const sessions = calendarOf(journal).filter((session) => session.kind === 'lift');
+  const sessions = calendarOf(records).filter((session) => session.kind === 'lift');
   const byId = new Map(sessions.map((session) => [session.id, session]));
   const open = sessions.filter((session) => !logged.has(session.id));
   const missed = open.filter((session) => session.date < today);
@@ -87,7 +87,7 @@ export function prescribeLifts(
     const program = programOf(session);
     result.set(session.id, prescription(program, inProgram(progress, program), session, unitThen));
   }
-  // Older months may be in the journal in part, so the checkpoint replaces what they add up to.
+  // Older months may be in the record set in part, so the checkpoint replaces what they add up to.
   function reach(date: CivilDate): void {
     if (unused && date >= unused.before) [progress, unused] = [unused.progress, undefined];
   }
@@ -119,11 +119,11 @@ export function prescribeLifts(
     progress = afterWorkout(progress, exercises);
     if (isNeutral?.(session) || taperPausesProgress(program, session.detail.taper)) continue;
     for (const lift of exercises.filter(isTracked)) {
-      const before = standingIn(progress, lift);
+      const before = liftStateIn(progress, lift);
       const after = program === '5/3/1' ? nextStep(before, lift, unit) : before;
       const known = program === '5/3/1' ? after.kg === before.kg : !!before.hold;
       if (!known && !assumed.includes(lift)) assumed = [...assumed, lift];
-      if (after !== before) progress = withStanding(progress, lift, after);
+      if (after !== before) progress = withLiftState(progress, lift, after);
     }
   }
   return result;

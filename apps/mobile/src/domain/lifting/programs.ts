@@ -36,15 +36,15 @@ export const CYCLE_ACCESSORY: Record<MainLift, Accessory> = {
 };
 
 export const RACE_WEEK_PERCENT = 60;
-export const CUT = 0.9;
-export const ROW_OF_BENCH = 0.7;
+export const LOAD_CUT_SHARE = 0.9;
+export const ROW_SHARE_OF_BENCH = 0.7;
 
 /** The first training max or working load, as a share of the 1RM. */
 export const START_SHARE: Record<LiftProgramId, number> = { '5/3/1': 0.9, '5x5': 0.5, RSS: 0.7 };
 
 export const FAILURES_BEFORE_CUT = { '5x5': 3, RSS: 2 } as const;
 
-export function riseKg(program: LiftProgramId, lift: TrackedLift, unit: WeightUnit): number {
+export function incrementKg(program: LiftProgramId, lift: TrackedLift, unit: WeightUnit): number {
   const steps = program !== 'RSS' && isLowerBody(lift) ? 2 : 1;
   return toKg(steps * LOAD_STEP[unit], unit);
 }
@@ -76,10 +76,14 @@ export function schemeOf(
   return [...ramp.map((reps, i) => warmUp(60 + 10 * i, reps)), ...fives(1)];
 }
 
-export type Workout = 'A' | 'B';
+export type WorkoutLetter = 'A' | 'B';
 
 /** The exercises of an alternating program, after `done` workouts of it. */
-export function workoutOf(program: '5x5' | 'RSS', workout: Workout, done: number): Exercise[] {
+export function workoutExercises(
+  program: '5x5' | 'RSS',
+  workout: WorkoutLetter,
+  done: number,
+): Exercise[] {
   if (workout === 'A') {
     return ['squat', 'bench', program === '5x5' ? 'row' : done < 12 ? 'deadlift' : 'chinUp'];
   }

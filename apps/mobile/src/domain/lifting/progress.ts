@@ -8,10 +8,10 @@ import {
 
 import { SAME_LOAD_KG, type Accessory } from './exercises';
 import { estimateOneRepMax } from './maxes';
-import { ROW_OF_BENCH, START_SHARE, type Workout } from './programs';
+import { ROW_SHARE_OF_BENCH, START_SHARE, type WorkoutLetter } from './programs';
 
-/** Where one lift stands in one program. */
-export interface Standing {
+/** One lift's progress in one program. */
+export interface LiftState {
   /** The training max, or the working load, before rounding. */
   kg: number;
   /** What last set the load, and the figure that it was worked out from. */
@@ -29,9 +29,9 @@ export interface Standing {
 }
 
 export interface ProgramProgress {
-  lifts: Partial<Record<TrackedLift, Standing>>;
+  lifts: Partial<Record<TrackedLift, LiftState>>;
   workoutsDone: number;
-  next: Workout;
+  next: WorkoutLetter;
 }
 
 /** All that the logs so far add up to. Never changed in place, and plain enough to be cached. */
@@ -45,22 +45,22 @@ export interface LiftProgress extends ProgramProgress {
 const UNSTARTED: ProgramProgress = { lifts: {}, workoutsDone: 0, next: 'A' };
 export const NO_PROGRESS: LiftProgress = { ...UNSTARTED, parked: {}, accessoryKg: {} };
 
-const UNSET: Standing = { kg: 0, cause: 'start', fromKg: 0, oneRepMaxKg: 0, step: 0, failures: 0 };
+const UNSET: LiftState = { kg: 0, cause: 'start', fromKg: 0, oneRepMaxKg: 0, step: 0, failures: 0 };
 
-export const standingIn = (progress: ProgramProgress, lift: TrackedLift): Standing =>
+export const liftStateIn = (progress: ProgramProgress, lift: TrackedLift): LiftState =>
   progress.lifts[lift] ?? UNSET;
 
-export const withStanding = (
+export const withLiftState = (
   progress: LiftProgress,
   lift: TrackedLift,
-  standing: Standing,
-): LiftProgress => ({ ...progress, lifts: { ...progress.lifts, [lift]: standing } });
+  liftState: LiftState,
+): LiftProgress => ({ ...progress, lifts: { ...progress.lifts, [lift]: liftState } });
 
 /** The 1RM that a training max, or a set of five at a working load, stands for. */
 export const impliedOneRepMax = (program: LiftProgramId, kg: number): number =>
   program === '5/3/1' ? kg / START_SHARE[program] : estimateOneRepMax(kg, 5);
 
-function carriedOver(program: LiftProgramId, reached: Standing, left?: Standing): Standing {
+function carriedOver(program: LiftProgramId, reached: LiftState, left?: LiftState): LiftState {
   const { oneRepMaxKg, touchedOn } = reached;
   const kg = oneRepMaxKg * START_SHARE[program];
   // A working load that was earned before is picked up again, unless strength has fallen since.
@@ -79,11 +79,11 @@ export function inProgram(progress: LiftProgress, program: LiftProgramId): LiftP
   const resumed = progress.parked[program] ?? UNSTARTED;
   const lifts: ProgramProgress['lifts'] = {};
   for (const lift of MAIN_LIFTS) {
-    lifts[lift] = carriedOver(program, standingIn(progress, lift), resumed.lifts[lift]);
+    lifts[lift] = carriedOver(program, liftStateIn(progress, lift), resumed.lifts[lift]);
   }
   if (program === '5x5' && lifts.bench) {
     const { kg, touchedOn } = lifts.bench;
-    const row = resumed.lifts.row ?? { ...UNSET, kg: kg * ROW_OF_BENCH, fromKg: kg };
+    const row = resumed.lifts.row ?? { ...UNSET, kg: kg * ROW_SHARE_OF_BENCH, fromKg: kg };
     lifts.row = { ...row, touchedOn };
   }
   const left = { lifts: progress.lifts, workoutsDone: progress.workoutsDone, next: progress.next };
@@ -91,7 +91,7 @@ export function inProgram(progress: LiftProgress, program: LiftProgramId): LiftP
   return { ...progress, ...resumed, lifts, program, parked };
 }
 
-function strengthAfterEdit(program: LiftProgramId, before: Standing, kg: number): number {
+function strengthAfterEdit(program: LiftProgramId, before: LiftState, kg: number): number {
   const implied = impliedOneRepMax(program, kg);
   if (program === '5/3/1') return implied;
   // A working load starts far below the 1RM, so only a cut in it says that strength has fallen.
@@ -108,9 +108,9 @@ export function afterMax(
 ): LiftProgress {
   const progress = inProgram(from, program);
   const { exercise, kg, hold, since: touchedOn } = max;
-  const before = standingIn(progress, exercise);
-  const set = (change: Partial<Standing>): LiftProgress =>
-    withStanding(progress, exercise, { ...before, failures: 0, kg, hold, touchedOn, ...change });
+  const before = liftStateIn(progress, exercise);
+  const set = (change: Partial<LiftState>): LiftProgress =>
+    withLiftState(progress, exercise, { ...before, failures: 0, kg, hold, touchedOn, ...change });
 
   if (before === UNSET || max.oneRepMaxKg !== undefined) {
     const oneRepMaxKg = max.oneRepMaxKg ?? impliedOneRepMax(program, kg);

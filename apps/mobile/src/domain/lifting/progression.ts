@@ -2,39 +2,39 @@ import type { LiftLog, LiftProgramId, LoggedSet, PrescribedSet, TrackedLift } fr
 
 import type { WeightUnit } from '../units/units';
 import { isAccessory, isTracked, plateLoad, SAME_LOAD_KG } from './exercises';
-import { estimateOneRepMax, keptLoad } from './maxes';
+import { estimateOneRepMax, loadToStore } from './maxes';
 import {
-  CUT,
+  LOAD_CUT_SHARE,
   FAILURES_BEFORE_CUT,
   isDeload,
   isRaceNear,
-  riseKg,
+  incrementKg,
   taperPausesProgress,
 } from './programs';
 import {
   impliedOneRepMax,
   inProgram,
-  standingIn,
-  withStanding,
+  liftStateIn,
+  withLiftState,
   type LiftProgress,
-  type Standing,
+  type LiftState,
 } from './progress';
 import { liftSets } from './sets';
 
 /** One 5/3/1 session on; the training max rises once the deload is done. */
-export function nextStep(standing: Standing, lift: TrackedLift, unit: WeightUnit): Standing {
-  const stepped = { ...standing, step: standing.step + 1 };
-  if (!isDeload(standing.step)) return stepped;
-  if (standing.hold) {
-    return { ...stepped, failures: 0, hold: standing.hold === 'always' ? 'always' : undefined };
+export function nextStep(liftState: LiftState, lift: TrackedLift, unit: WeightUnit): LiftState {
+  const stepped = { ...liftState, step: liftState.step + 1 };
+  if (!isDeload(liftState.step)) return stepped;
+  if (liftState.hold) {
+    return { ...stepped, failures: 0, hold: liftState.hold === 'always' ? 'always' : undefined };
   }
-  const kg = keptLoad('5/3/1', standing.kg + riseKg('5/3/1', lift, unit), unit);
+  const kg = loadToStore('5/3/1', liftState.kg + incrementKg('5/3/1', lift, unit), unit);
   const oneRepMaxKg = impliedOneRepMax('5/3/1', kg);
-  return { ...stepped, kg, cause: 'rise', fromKg: standing.kg, oneRepMaxKg, failures: 0 };
+  return { ...stepped, kg, cause: 'rise', fromKg: liftState.kg, oneRepMaxKg, failures: 0 };
 }
 
 /** The load at which the deciding sets were all made, or null if they were not. */
-function loadMade(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
+function completedLoad(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
   const [target] = deciding;
   if (!target) return null;
   // They differ only where a change of unit in mid-lift rounded the later ones anew.
@@ -46,8 +46,8 @@ function loadMade(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
   return loads[deciding.length - 1] ?? null;
 }
 
-/** As `loadMade`, for one lift of a log. A lift that was left out gives nothing. */
-function madeIn(
+/** As `completedLoad`, for one lift of a log. A lift that was left out gives nothing. */
+function completedLoadIn(
   log: LiftLog,
   program: LiftProgramId,
   lift: string,
@@ -59,7 +59,7 @@ function madeIn(
     (set) => set.exercise === lift && counts(log.prescribed?.[set.index ?? -1]),
   );
   if (work.length === 0 || done.length === 0) return undefined;
-  return { made: loadMade(program === '5x5' ? work : work.slice(-1), done), work };
+  return { made: completedLoad(program === '5x5' ? work : work.slice(-1), done), work };
 }
 
 const movesLoads = (log: LiftLog, program: LiftProgramId): boolean =>
@@ -70,39 +70,42 @@ export function missedLifts(log: LiftLog): string[] {
   const { program, prescribed = [] } = log;
   if (!program || !movesLoads(log, program) || isRaceNear(log.taper)) return [];
   const lifts = new Set(prescribed.map(({ exercise }) => exercise).filter(isTracked));
-  return [...lifts].filter((lift) => madeIn(log, program, lift, prescribed)?.made === null);
+  return [...lifts].filter(
+    (lift) => completedLoadIn(log, program, lift, prescribed)?.made === null,
+  );
 }
 
 function afterLift(
-  standing: Standing,
+  liftState: LiftState,
   program: LiftProgramId,
   lift: TrackedLift,
   log: LiftLog,
   unit: WeightUnit,
-): Standing {
-  const asked = log.prescribed ?? liftSets(program, lift, standing, unit, log.taper);
-  const attempt = madeIn(log, program, lift, asked);
-  if (!attempt) return standing;
+): LiftState {
+  const asked = log.prescribed ?? liftSets(program, lift, liftState, unit, log.taper);
+  const attempt = completedLoadIn(log, program, lift, asked);
+  if (!attempt) return liftState;
 
   const { made, work } = attempt;
   if (program === '5/3/1') {
     const missed = made === null && !isRaceNear(log.taper);
-    return nextStep({ ...standing, failures: standing.failures + Number(missed) }, lift, unit);
+    return nextStep({ ...liftState, failures: liftState.failures + Number(missed) }, lift, unit);
   }
   if (made !== null) {
-    const oneRepMaxKg = Math.max(standing.oneRepMaxKg, estimateOneRepMax(made, 5));
-    const kept = { ...standing, oneRepMaxKg, failures: 0 };
-    if (standing.hold) return kept;
-    const kg = plateLoad(made + riseKg(program, lift, unit), unit);
+    const oneRepMaxKg = Math.max(liftState.oneRepMaxKg, estimateOneRepMax(made, 5));
+    const kept = { ...liftState, oneRepMaxKg, failures: 0 };
+    if (liftState.hold) return kept;
+    const kg = plateLoad(made + incrementKg(program, lift, unit), unit);
     return { ...kept, kg, cause: 'rise', fromKg: made };
   }
-  // Mending an earlier log can raise the load after the fact. A miss must not lead to more weight.
-  const fromKg = Math.min(plateLoad(standing.kg, unit), work.at(-1)?.kg ?? Infinity);
-  const failures = standing.failures + 1;
-  if (failures < FAILURES_BEFORE_CUT[program]) return { ...standing, kg: fromKg, failures };
-  const kg = plateLoad(fromKg * CUT, unit);
-  const oneRepMaxKg = Math.min(standing.oneRepMaxKg, estimateOneRepMax(fromKg, 5));
-  return { ...standing, kg, cause: 'cut', fromKg, oneRepMaxKg, failures: 0 };
+  // Correcting an earlier log can raise the load after the fact. A miss must not lead to more
+  // weight.
+  const fromKg = Math.min(plateLoad(liftState.kg, unit), work.at(-1)?.kg ?? Infinity);
+  const failures = liftState.failures + 1;
+  if (failures < FAILURES_BEFORE_CUT[program]) return { ...liftState, kg: fromKg, failures };
+  const kg = plateLoad(fromKg * LOAD_CUT_SHARE, unit);
+  const oneRepMaxKg = Math.min(liftState.oneRepMaxKg, estimateOneRepMax(fromKg, 5));
+  return { ...liftState, kg, cause: 'cut', fromKg, oneRepMaxKg, failures: 0 };
 }
 
 /** A and B take turns. B is the one with the press. */
@@ -123,9 +126,9 @@ export function afterLog(
   // Of an exercise's sets, the map keeps the last.
   for (const [exercise, { kg }] of new Map(log.sets.map((set) => [set.exercise, set]))) {
     if (isTracked(exercise)) {
-      const before = standingIn(progress, exercise);
+      const before = liftStateIn(progress, exercise);
       const after = counted ? afterLift(before, program, exercise, log, unit) : before;
-      progress = withStanding(progress, exercise, { ...after, touchedOn: log.date });
+      progress = withLiftState(progress, exercise, { ...after, touchedOn: log.date });
     } else if (isAccessory(exercise) && !log.neutral) {
       progress = { ...progress, accessoryKg: { ...progress.accessoryKg, [exercise]: kg } };
     }

@@ -9,9 +9,9 @@ import type {
 
 import type { WeightUnit } from '../units/units';
 import { ACCESSORIES, isLowerBody, plateLoad, type Accessory, type Exercise } from './exercises';
-import { keptLoad } from './maxes';
-import { CYCLE_ACCESSORY, isRaceNear, schemeOf, workoutOf } from './programs';
-import { standingIn, type LiftProgress, type Standing } from './progress';
+import { loadToStore } from './maxes';
+import { CYCLE_ACCESSORY, isRaceNear, schemeOf, workoutExercises } from './programs';
+import { liftStateIn, type LiftProgress, type LiftState } from './progress';
 
 const TAPERED_ACCESSORY_SETS = 2;
 
@@ -32,7 +32,7 @@ export function exercisesOf(
     const lifts = cycleLifts(slot);
     return [...lifts, ...lifts.map((lift) => CYCLE_ACCESSORY[lift])];
   }
-  const workout = workoutOf(program, progress.next, progress.workoutsDone).filter(
+  const workout = workoutExercises(program, progress.next, progress.workoutsDone).filter(
     (exercise) => slot.lowerBody || !isLowerBody(exercise),
   );
   // Without its leg work a workout can be a single lift, which is no session.
@@ -42,12 +42,12 @@ export function exercisesOf(
 export function liftSets(
   program: LiftProgramId,
   exercise: TrackedLift,
-  standing: Standing,
+  liftState: LiftState,
   unit: WeightUnit,
   taper?: LiftTaper,
 ): PrescribedSet[] {
-  const baseKg = keptLoad(program, standing.kg, unit);
-  return schemeOf(program, exercise, standing.step, taper).map(
+  const baseKg = loadToStore(program, liftState.kg, unit);
+  return schemeOf(program, exercise, liftState.step, taper).map(
     ({ percent, reps, role, allOut }) => ({
       exercise,
       reps,
@@ -66,7 +66,7 @@ export function accessorySets(
   taper?: LiftTaper,
 ): PrescribedSet[] {
   const { sets, reps, ofPress } = ACCESSORIES[exercise];
-  const kg = progress.accessoryKg[exercise] ?? standingIn(progress, 'press').oneRepMaxKg * ofPress;
+  const kg = progress.accessoryKg[exercise] ?? liftStateIn(progress, 'press').oneRepMaxKg * ofPress;
   const set: PrescribedSet = { exercise, reps, kg: plateLoad(kg, unit), role: 'accessory' };
   return Array(isRaceNear(taper) ? TAPERED_ACCESSORY_SETS : sets).fill(set);
 }

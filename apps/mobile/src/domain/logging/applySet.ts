@@ -1,17 +1,25 @@
 import type { LiftLog, LoggedSet } from '@rlt/records';
 
 import type { DayContext } from '../day/types';
-import type { Edit, Saved } from '../journal/journal';
+import type { Edit, Saved } from '../records/recordSet';
 import { civilDateOf } from '../time/civil';
 import { unitsOf } from '../units/units';
-import { freeLift, inUnit, isLiveAt, liftEdit, nextIndex, startLift, withSet } from './liftLog';
+import {
+  unplannedLiftLog,
+  inUnit,
+  isLiveAt,
+  liftLogEdit,
+  nextIndex,
+  startLift,
+  withSet,
+} from './liftLog';
 import { restLengthsOf, restSecAfter } from './rest';
-import { findLift, liftLogAt, type LogTarget } from './target';
+import { findLift, liftLogAt, type LogTarget } from './logTarget';
 
 type Log = Saved<LiftLog>;
 
 /** When the athlete acted, in ms, and a new UUID. A log that the act starts takes that id too. */
-export interface Act {
+export interface UserAction {
   id: string;
   at: number;
 }
@@ -23,9 +31,9 @@ export interface LiftOutcome {
 }
 
 /** The log that is there, or a new one. Only a lift that is logged as it happens has a start time. */
-function logFor(context: DayContext, target: LogTarget, { id, at }: Act): Log {
-  const log = liftLogAt(context.journal, target);
-  if (log) return inUnit(log, unitsOf(context.journal.User[0]).weight);
+function logFor(context: DayContext, target: LogTarget, { id, at }: UserAction): Log {
+  const log = liftLogAt(context.records, target);
+  if (log) return inUnit(log, unitsOf(context.records.User[0]).weight);
   const { session } = findLift(context, target);
   const doneOn = civilDateOf(new Date(at));
   const plannedOn = session?.date ?? target.date ?? doneOn;
@@ -35,17 +43,17 @@ function logFor(context: DayContext, target: LogTarget, { id, at }: Act): Log {
     date: isLive ? doneOn : plannedOn,
     startedAt: isLive ? new Date(at).toISOString() : undefined,
   };
-  if (session) return startLift(context.journal, session, start);
-  return { ...freeLift(start), plannedSessionId: target.sessionId };
+  if (session) return startLift(context.records, session, start);
+  return { ...unplannedLiftLog(start), plannedSessionId: target.sessionId };
 }
 
 /** Changes a lift's log, and starts the log if there is none. */
 export const applyChange = (
   context: DayContext,
   target: LogTarget,
-  act: Act,
+  act: UserAction,
   change: (log: Log) => Log,
-): LiftOutcome => ({ edits: [liftEdit(change(logFor(context, target, act)))] });
+): LiftOutcome => ({ edits: [liftLogEdit(change(logFor(context, target, act)))] });
 
 /** Adds a set to a log. A lift that is filled in afterwards has no times and no rests. */
 export function addSet(context: DayContext, before: Log, set: LoggedSet, at: number): LiftOutcome {
@@ -53,15 +61,15 @@ export function addSet(context: DayContext, before: Log, set: LoggedSet, at: num
   const isLive = isLiveAt(before, moment);
   const log = withSet(before, { ...set, at: isLive ? moment.toISOString() : undefined });
   if (log === before) return { edits: [] };
-  const edits = [liftEdit(log)];
+  const edits = [liftLogEdit(log)];
   if (!log.inProgress || !isLive) return { edits };
-  const restSec = restSecAfter(set.exercise, restLengthsOf(context.journal.User[0]));
+  const restSec = restSecAfter(set.exercise, restLengthsOf(context.records.User[0]));
   return { edits, restSec: nextIndex(log) === undefined ? 0 : restSec };
 }
 
-export type SetReport = Act & Pick<LoggedSet, 'reps' | 'kg' | 'rpe'> & { index: number };
+export type SetReport = UserAction & Pick<LoggedSet, 'reps' | 'kg' | 'rpe'> & { index: number };
 
-/** Completes a prescribed set on the phone. Gives nothing if the lift has no such set. */
+/** Completes a prescribed set on the phone. Returns nothing if the lift has no such set. */
 export function applySet(
   context: DayContext,
   target: LogTarget,

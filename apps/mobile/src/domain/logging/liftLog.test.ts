@@ -1,23 +1,23 @@
 import type { LiftLog } from '@rlt/records';
 
-import type { Saved } from '../journal/journal';
+import type { Saved } from '../records/recordSet';
 import {
   finishLift,
-  freeLift,
-  lastTime,
-  liftEdit,
+  unplannedLiftLog,
+  lastSessionSets,
+  liftLogEdit,
   nextIndex,
   suggestedSet,
   withoutSet,
-  withRestAsPlanned,
+  completeRemainingSets,
   withSet,
   withSkipped,
 } from './liftLog';
-import { linesOf } from './lines';
+import { setLinesOf } from './setLines';
 
 const squat = { exercise: 'squat', reps: 5, kg: 100, role: 'work' } as const;
 const STARTED: Saved<LiftLog> = {
-  ...freeLift({ id: 'log', date: '2027-02-01' }),
+  ...unplannedLiftLog({ id: 'log', date: '2027-02-01' }),
   inProgress: true,
   prescribed: [
     { ...squat, kg: 50, role: 'warmup' },
@@ -56,19 +56,19 @@ it('carries a changed load to the next like set only', () => {
 });
 
 it('fills in the open sets as planned, without the optional one', () => {
-  expect(withRestAsPlanned(withSkipped(STARTED, 0)).sets.map((set) => set.index)).toEqual([
+  expect(completeRemainingSets(withSkipped(STARTED, 0)).sets.map((set) => set.index)).toEqual([
     1, 2, 4,
   ]);
 });
 
 it('leaves no log when nothing was lifted', () => {
   const skipped = withSkipped(STARTED, 0);
-  expect(liftEdit(skipped).data).not.toBeNull();
-  expect(liftEdit(finishLift(skipped)).data).toBeNull();
+  expect(liftLogEdit(skipped).data).not.toBeNull();
+  expect(liftLogEdit(finishLift(skipped)).data).toBeNull();
 });
 
 it('numbers warm-ups apart from work sets, and an added set after them', () => {
-  const lines = linesOf(withSet(STARTED, { exercise: 'bench', reps: 8, kg: 50 }));
+  const lines = setLinesOf(withSet(STARTED, { exercise: 'bench', reps: 8, kg: 50 }));
   expect(lines.map(({ n, of }) => `${n}/${of}`)).toEqual([
     '1/1',
     '1/3',
@@ -81,6 +81,6 @@ it('numbers warm-ups apart from work sets, and an added set after them', () => {
 
 it('gives last time’s work sets from an earlier day', () => {
   const logs = [done(done(STARTED, 0), 1, { reps: 7 })];
-  expect(lastTime(logs, 'squat', '2027-02-03')).toMatchObject([{ reps: 7, kg: 100 }]);
-  expect(lastTime(logs, 'squat', '2027-02-01')).toEqual([]);
+  expect(lastSessionSets(logs, 'squat', '2027-02-03')).toMatchObject([{ reps: 7, kg: 100 }]);
+  expect(lastSessionSets(logs, 'squat', '2027-02-01')).toEqual([]);
 });

@@ -7,7 +7,13 @@ import {
 } from '@rlt/records';
 
 import type { DayLift } from '../day/types';
-import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
+import {
+  deleteRecord,
+  putRecord,
+  type Edit,
+  type RecordSet,
+  type Saved,
+} from '../records/recordSet';
 import { plateLoad } from '../lifting/exercises';
 import { liftLogsOf } from '../lifting/history';
 import { civilDateOf } from '../time/civil';
@@ -20,7 +26,7 @@ export interface LogStart extends Pick<LiftLog, 'startedAt'> {
 }
 
 /** A lift outside the plan. It has no prescription, so progression leaves it out. */
-export const freeLift = ({ source = 'manual', ...start }: LogStart): Saved<LiftLog> => ({
+export const unplannedLiftLog = ({ source = 'manual', ...start }: LogStart): Saved<LiftLog> => ({
   ...start,
   kind: 'lift',
   source,
@@ -30,38 +36,42 @@ export const freeLift = ({ source = 'manual', ...start }: LogStart): Saved<LiftL
 });
 
 /** What a log freezes at its start, so that nothing later changes a lift that has begun. */
-export type LiftBasis = Pick<
+export type FrozenPrescription = Pick<
   LiftLog,
   'prescribed' | 'adjustment' | 'reliefs' | 'neutral' | 'program' | 'taper' | 'unit'
 >;
 
-export function basisOf(journal: Journal, lift: DayLift): LiftBasis {
+export function frozenPrescriptionOf(records: RecordSet, lift: DayLift): FrozenPrescription {
   const { enrollmentId, detail } = lift.planned;
   return {
     prescribed: lift.sets.map(({ exactKg: _unrounded, ...set }) => set),
     adjustment: lift.adjustment,
     reliefs: lift.reliefs,
     neutral: lift.neutral,
-    program: journal.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
+    program: records.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
     taper: detail.taper,
-    unit: unitsOf(journal.User[0]).weight,
+    unit: unitsOf(records.User[0]).weight,
   };
 }
 
-export const startFrom = (basis: LiftBasis, session: string, start: LogStart): Saved<LiftLog> => ({
-  ...freeLift(start),
+export const startFrom = (
+  basis: FrozenPrescription,
+  session: string,
+  start: LogStart,
+): Saved<LiftLog> => ({
+  ...unplannedLiftLog(start),
   ...basis,
   plannedSessionId: session,
   inProgress: true,
 });
 
-export const startLift = (journal: Journal, lift: DayLift, start: LogStart): Saved<LiftLog> =>
-  startFrom(basisOf(journal, lift), lift.id, start);
+export const startLift = (records: RecordSet, lift: DayLift, start: LogStart): Saved<LiftLog> =>
+  startFrom(frozenPrescriptionOf(records, lift), lift.id, start);
 
 /** After a change of unit in mid-lift, the sets still to do are ones that its plates can make. */
 export function inUnit<Log extends LiftLog>(log: Log, unit: WeightUnit): Log {
   if (!log.inProgress || (log.unit ?? unit) === unit) return log;
-  const open = openIndexes(log);
+  const open = remainingSetIndexes(log);
   const prescribed = log.prescribed?.map((set, index) =>
     open.includes(index) ? { ...set, kg: plateLoad(set.kg, unit) } : set,
   );
@@ -99,10 +109,12 @@ export const withoutSet = <Log extends LiftLog>(log: Log, place: number): Log =>
 });
 
 export const withSkipped = <Log extends LiftLog>(log: Log, index: number): Log =>
-  openIndexes(log).includes(index) ? { ...log, skipped: [...(log.skipped ?? []), index] } : log;
+  remainingSetIndexes(log).includes(index)
+    ? { ...log, skipped: [...(log.skipped ?? []), index] }
+    : log;
 
 /** The skip that led to the set now in hand, if no set has been done since. */
-export function skipBefore({ sets, skipped }: LiftSheet, current: number): number | undefined {
+export function skipBefore({ sets, skipped }: LiftSets, current: number): number | undefined {
   const skip = skipped?.at(-1) ?? -1;
   return skip > (sets.at(-1)?.index ?? -1) && skip < current ? skip : undefined;
 }
@@ -113,8 +125,8 @@ export const withoutSkip = <Log extends LiftLog>(log: Log, index?: number): Log 
 });
 
 /** Fills in every set that is still open, apart from an optional one. */
-export function withRestAsPlanned<Log extends LiftLog>(log: Log): Log {
-  const sets = openIndexes(log).flatMap((index) => {
+export function completeRemainingSets<Log extends LiftLog>(log: Log): Log {
+  const sets = remainingSetIndexes(log).flatMap((index) => {
     const set = log.prescribed?.[index];
     return set && !set.optional
       ? { exercise: set.exercise, reps: set.reps, kg: set.kg, index }
@@ -126,44 +138,44 @@ export function withRestAsPlanned<Log extends LiftLog>(log: Log): Log {
 export const finishLift = <Log extends LiftLog>(log: Log): Log => ({ ...log, inProgress: false });
 
 /** A log with nothing in it is removed, which leaves its session open again. */
-export function liftEdit(log: Saved<LiftLog>): Edit {
+export function liftLogEdit(log: Saved<LiftLog>): Edit {
   const isEmpty = log.sets.length === 0 && !(log.inProgress && log.skipped?.length);
-  return isEmpty ? drop('SessionLog', log.id) : put('SessionLog', log);
+  return isEmpty ? deleteRecord('SessionLog', log.id) : putRecord('SessionLog', log);
 }
 
-export type LiftSheet = Pick<LiftLog, 'prescribed' | 'sets' | 'skipped'>;
+export type LiftSets = Pick<LiftLog, 'prescribed' | 'sets' | 'skipped'>;
 
 /** The prescribed sets that are neither done nor skipped. */
-export function openIndexes({ prescribed = [], sets, skipped = [] }: LiftSheet): number[] {
+export function remainingSetIndexes({ prescribed = [], sets, skipped = [] }: LiftSets): number[] {
   const closed = new Set([...sets.map((set) => set.index), ...skipped]);
   return prescribed.map((_, index) => index).filter((index) => !closed.has(index));
 }
 
 /** The set to do now. After a jump to another exercise it goes on from there, then comes back. */
-export function nextIndex(sheet: LiftSheet): number | undefined {
-  const open = openIndexes(sheet);
-  const last = sheet.sets.findLast((set) => set.index !== undefined)?.index ?? -1;
+export function nextIndex(liftSets: LiftSets): number | undefined {
+  const open = remainingSetIndexes(liftSets);
+  const last = liftSets.sets.findLast((set) => set.index !== undefined)?.index ?? -1;
   return open.find((index) => index > last) ?? open[0];
 }
 
 /** A planned set, but at the load that the athlete chose for the same set just before. */
-export function suggestedSet(sheet: LiftSheet, index: number): PrescribedSet | undefined {
-  const planned = sheet.prescribed?.[index];
+export function suggestedSet(liftSets: LiftSets, index: number): PrescribedSet | undefined {
+  const planned = liftSets.prescribed?.[index];
   if (!planned) return undefined;
-  const previous = sheet.sets.findLast((set) => set.exercise === planned.exercise);
-  const samePlan = sheet.prescribed?.[previous?.index ?? -1]?.kg === planned.kg;
+  const previous = liftSets.sets.findLast((set) => set.exercise === planned.exercise);
+  const samePlan = liftSets.prescribed?.[previous?.index ?? -1]?.kg === planned.kg;
   return previous && samePlan ? { ...planned, kg: previous.kg } : planned;
 }
 
-export const hasRoomForSet = (sheet: LiftSheet): boolean =>
-  sheet.sets.length + openIndexes(sheet).length < MAX_SETS;
+export const hasRoomForSet = (liftSets: LiftSets): boolean =>
+  liftSets.sets.length + remainingSetIndexes(liftSets).length < MAX_SETS;
 
 export const volumeKg = (sets: readonly LoggedSet[]): number =>
   sets.reduce((total, { reps, kg }) => total + reps * kg, 0);
 
 /** The heaviest work sets of the last session before a day that held this exercise. */
-export function lastTime(
-  logs: Journal['SessionLog'],
+export function lastSessionSets(
+  logs: RecordSet['SessionLog'],
   exercise: string,
   before: CivilDate,
 ): LoggedSet[] {

@@ -1,13 +1,13 @@
 import { sessionLogSchema } from '@rlt/records';
 
-import { applyEdits, EMPTY_JOURNAL, put, type Journal } from '../journal/journal';
-import type { StoreWorkout } from '../readings/workouts';
-import { newRunLog, paceDoubt, workoutsToOffer } from './runLog';
-import { isLoggable } from './target';
+import { applyEdits, EMPTY_RECORDS, putRecord, type RecordSet } from '../records/recordSet';
+import type { HealthWorkout } from '../readings/workouts';
+import { newRunLog, paceWarning, workoutsToOffer } from './runLog';
+import { isLoggable } from './logTarget';
 
 const DAY = '2027-02-09';
 
-function workout(id: string, from: string, to: string, km: number, day = DAY): StoreWorkout {
+function workout(id: string, from: string, to: string, km: number, day = DAY): HealthWorkout {
   const [start, end] = [new Date(`${day}T${from}`), new Date(`${day}T${to}`)];
   return {
     id,
@@ -22,16 +22,16 @@ const WATCH = workout('watch', '07:00:00', '07:40:00', 8);
 const PHONE = workout('phone', '07:00:20', '07:40:10', 7.96);
 const EVENING = workout('evening', '18:00:00', '18:20:00', 3);
 
-function importAll(journal: Journal, workouts: StoreWorkout[]): Journal {
-  const edits = workoutsToOffer(workouts, journal.SessionLog, DAY).map((found) => {
+function importAll(records: RecordSet, workouts: HealthWorkout[]): RecordSet {
+  const edits = workoutsToOffer(workouts, records.SessionLog, DAY).map((found) => {
     const run = { km: found.km, durationSec: found.durationSec, effort: 5 };
-    return put('SessionLog', newRunLog('unused', { date: DAY, run, workout: found }));
+    return putRecord('SessionLog', newRunLog('unused', { date: DAY, run, workout: found }));
   });
-  return applyEdits(journal, edits);
+  return applyEdits(records, edits);
 }
 
 it('case 8: one run from two apps, imported twice, leaves two runs', () => {
-  const once = importAll(EMPTY_JOURNAL, [WATCH, PHONE, EVENING]);
+  const once = importAll(EMPTY_RECORDS, [WATCH, PHONE, EVENING]);
   expect(workoutsToOffer([WATCH, PHONE, EVENING], once.SessionLog, DAY)).toEqual([]);
   expect(once.SessionLog.map((log) => sessionLogSchema.parse(log))).toMatchObject([
     { source: 'health', run: { km: 8 } },
@@ -40,7 +40,7 @@ it('case 8: one run from two apps, imported twice, leaves two runs', () => {
 });
 
 it('does not offer another app’s copy that arrives after the import', () => {
-  const logs = importAll(EMPTY_JOURNAL, [PHONE]).SessionLog;
+  const logs = importAll(EMPTY_RECORDS, [PHONE]).SessionLog;
   expect(workoutsToOffer([WATCH, PHONE, EVENING], logs, DAY)).toEqual([EVENING]);
 });
 
@@ -61,7 +61,7 @@ it('offers the run nearest to the planned distance first', () => {
 });
 
 it('doubts a pace that no one runs', () => {
-  expect([45, 2700, 45 * 3600].map((seconds) => paceDoubt(8, seconds))).toEqual([
+  expect([45, 2700, 45 * 3600].map((seconds) => paceWarning(8, seconds))).toEqual([
     'fast',
     null,
     'slow',

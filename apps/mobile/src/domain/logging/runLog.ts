@@ -2,24 +2,24 @@ import { derivedId, type CivilDate, type LoggedRun, type RunLog } from '@rlt/rec
 
 import { askedOf } from '../day/asLogged';
 import type { DayRun } from '../day/types';
-import type { Journal, Saved } from '../journal/journal';
-import { distinctRuns, type StoreWorkout } from '../readings/workouts';
+import type { RecordSet, Saved } from '../records/recordSet';
+import { distinctRuns, type HealthWorkout } from '../readings/workouts';
 import { civilDateOf } from '../time/civil';
 
 /** Seconds a km: quicker than a 5K world record, and slower than a stroll. */
 const PLAUSIBLE_PACE = { min: 150, max: 900 };
 
-export function paceDoubt(km: number, durationSec: number): 'fast' | 'slow' | null {
+export function paceWarning(km: number, durationSec: number): 'fast' | 'slow' | null {
   const pace = durationSec / km;
   return pace < PLAUSIBLE_PACE.min ? 'fast' : pace > PLAUSIBLE_PACE.max ? 'slow' : null;
 }
 
-export const workoutDate = (workout: StoreWorkout): CivilDate =>
+export const workoutDate = (workout: HealthWorkout): CivilDate =>
   civilDateOf(new Date(workout.start));
 const isClose = (a: number, b: number): boolean => Math.abs(a - b) <= 0.03 * Math.max(a, b);
 
 /** Also true for another app's copy of an imported run, and for a run that was typed in. */
-function holds(log: RunLog, workout: StoreWorkout): boolean {
+function logMatchesWorkout(log: RunLog, workout: HealthWorkout): boolean {
   if (log.workout) {
     const imported = { ...log.run, ...log.workout, avgHr: undefined };
     return imported.id === workout.id || distinctRuns([imported, workout]).length === 1;
@@ -31,24 +31,24 @@ function holds(log: RunLog, workout: StoreWorkout): boolean {
   );
 }
 
-const isLogged = (logs: Journal['SessionLog'], workout: StoreWorkout): boolean =>
-  logs.some((log) => log.kind === 'run' && holds(log, workout));
+const isLogged = (logs: RecordSet['SessionLog'], workout: HealthWorkout): boolean =>
+  logs.some((log) => log.kind === 'run' && logMatchesWorkout(log, workout));
 
 /** The day's runs that no log holds yet, with the one nearest to the planned distance first. */
 export function workoutsToOffer(
-  workouts: readonly StoreWorkout[],
-  logs: Journal['SessionLog'],
+  workouts: readonly HealthWorkout[],
+  logs: RecordSet['SessionLog'],
   date: CivilDate,
   plannedKm?: number,
-): StoreWorkout[] {
-  const gap = ({ km }: StoreWorkout): number => Math.abs(km - (plannedKm ?? km));
+): HealthWorkout[] {
+  const gap = ({ km }: HealthWorkout): number => Math.abs(km - (plannedKm ?? km));
   return distinctRuns(workouts)
     .filter((workout) => workoutDate(workout) === date && !isLogged(logs, workout))
     .sort((a, b) => gap(a) - gap(b));
 }
 
 /** The fields that tie a log to its planned run, or with none untie it. */
-export const linkTo = (
+export const plannedRunLink = (
   session?: DayRun,
 ): Pick<RunLog, 'plannedSessionId' | 'adjustment' | 'reliefs' | 'asked'> => ({
   plannedSessionId: session?.id,
@@ -60,13 +60,13 @@ export interface RunEntry {
   date: CivilDate;
   run: LoggedRun;
   session?: DayRun;
-  workout?: StoreWorkout;
+  workout?: HealthWorkout;
 }
 
 /** An imported run is named by its workout, so that two phones that both import it make one log. */
 export function newRunLog(randomId: string, entry: RunEntry): Saved<RunLog> {
   const { date, run, session, workout } = entry;
-  const log = { ...linkTo(session), kind: 'run', date, run } as const;
+  const log = { ...plannedRunLink(session), kind: 'run', date, run } as const;
   if (!workout) return { ...log, id: randomId, source: 'manual' };
   const { id, start, end } = workout;
   return {

@@ -1,4 +1,4 @@
-import { dayOf } from '../day/day';
+import { trainingDayOn } from '../day/day';
 import { athleteOn, dayIn, runLogged, runOn, SUN } from '../day/testing/scenes';
 import { withEdits } from '../offers/preview';
 import { offPlanKcal } from './offPlan';
@@ -16,7 +16,7 @@ it.each([
   ['an extra run', [runLogged(today, { km: 8 })], 600],
   ['a run split in two', [ran(-8), runLogged(today, { km: 8 })], null],
 ])('weighs %s against the plan, and leaves the targets', (_, logs, kcal) => {
-  const day = dayOf(withEdits(sunday, logs), today);
+  const day = trainingDayOn(withEdits(sunday, logs), today);
   expect(offPlanKcal(day, 75)).toBe(kcal);
-  expect(day.nutrition).toEqual(dayOf(sunday, today).nutrition);
+  expect(day.nutrition).toEqual(trainingDayOn(sunday, today).nutrition);
 });

@@ -3,7 +3,7 @@ import { roundTo } from '../units/units';
 import { trainingKcal } from './targets';
 
 /** Less than this is within the error of the formulas. */
-const WORTH_SAYING_KCAL = 100;
+const MIN_REPORTED_KCAL = 100;
 
 /**
  * What the day's runs and extra sessions burned beyond the plan; negative for a run cut short.
@@ -19,5 +19,5 @@ export function offPlanKcal({ sessions, extraLogs }: TrainingDay, weightKg: numb
     if (session.kind === 'run' && session.log) work.runKm += session.log.run.km - session.run.km;
   }
   const kcal = trainingKcal(weightKg, work);
-  return Math.abs(kcal) < WORTH_SAYING_KCAL ? null : roundTo(kcal, 10);
+  return Math.abs(kcal) < MIN_REPORTED_KCAL ? null : roundTo(kcal, 10);
 }

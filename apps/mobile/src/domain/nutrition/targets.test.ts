@@ -1,10 +1,20 @@
-import { dayOf } from '../day/day';
-import { athleteOn, dayIn, FRI, runOn, SAT, SUN, THU, TUE, waking } from '../day/testing/scenes';
+import { trainingDayOn } from '../day/day';
+import {
+  athleteOn,
+  dayIn,
+  FRI,
+  runOn,
+  SAT,
+  SUN,
+  THU,
+  TUE,
+  withRecovery,
+} from '../day/testing/scenes';
 import { carbLoading } from './carbLoading';
-import { nutritionFor, restingKcal, type Physique } from './targets';
+import { nutritionFor, restingKcal, type BodyProfile } from './targets';
 
 const date = '2027-02-01';
-const body: Physique = { sex: 'male', birthYear: 1997, heightCm: 180, weightKg: 80 };
+const body: BodyProfile = { sex: 'male', birthYear: 1997, heightCm: 180, weightKg: 80 };
 const REST = { runKm: 0, liftSets: 0 };
 
 it.each([
@@ -33,8 +43,8 @@ it('never gives a negative target', () => {
 
 it('follows the day as adjusted', () => {
   const plain = athleteOn(dayIn(5, TUE));
-  const [before, after] = [plain, waking('red', plain)].map(
-    (context) => dayOf(context, plain.today).nutrition?.kcal ?? NaN,
+  const [before, after] = [plain, withRecovery('red', plain)].map(
+    (context) => trainingDayOn(context, plain.today).nutrition?.kcal ?? NaN,
   ) as [number, number];
   const saved = 75 * runOn(plain).run.km * 0.3 + 6 * 12.5;
   expect(Math.abs(before - after - saved)).toBeLessThanOrEqual(1);
@@ -43,12 +53,15 @@ it('follows the day as adjusted', () => {
 it('advises carbohydrate loading on the two days before a marathon, and never for a 10K', () => {
   const marathoner = athleteOn(date);
   const advice = [THU, FRI, SAT, SUN].map((weekday) =>
-    carbLoading(dayOf(marathoner, dayIn(18, weekday)).position, 70),
+    carbLoading(trainingDayOn(marathoner, dayIn(18, weekday)).position, 70),
   );
   const loading = { fromG: 700, toG: 840 };
   expect(advice).toEqual([null, loading, loading, null]);
 
-  const { position } = dayOf(athleteOn(date, { planId: '10k-intermediate-12' }), dayIn(12, SAT));
+  const { position } = trainingDayOn(
+    athleteOn(date, { planId: '10k-intermediate-12' }),
+    dayIn(12, SAT),
+  );
   expect(position?.daysToRace).toBe(1);
   expect(carbLoading(position, 70)).toBeNull();
 });

@@ -1,12 +1,12 @@
 import type { Absence } from '@rlt/records';
 
-import { shiftOutline } from '@/i18n/phrases/offers';
+import { diffSummary } from '@/i18n/phrases/offers';
 
-import { dayOf } from '../day/day';
-import { rampDays } from '../day/disruption';
-import { stateOf } from '../day/state';
+import { trainingDayOn } from '../day/day';
+import { rampDays } from '../day/absenceEffect';
+import { dayStateOf } from '../day/state';
 import {
-  absent,
+  withAbsence,
   athleteOn,
   dayIn,
   doneAsAsked,
@@ -17,21 +17,21 @@ import {
   SAT,
   SUN,
   THU,
-  trained,
+  withPastLogged,
   TUE,
-  waking,
+  withRecovery,
   WED,
 } from '../day/testing/scenes';
 import type { DayContext } from '../day/types';
-import { put } from '../journal/journal';
+import { putRecord } from '../records/recordSet';
 import { plusDays } from '../time/civil';
 import { absenceProblem, endAbsence, newAbsence, previewAbsence, removeAbsence } from './absence';
 import { previewOf, sessionsIn, withEdits } from './preview';
 
 const well = athleteOn(dayIn(5, TUE));
 const flu: Absence = { reason: 'ill', mode: 'clear', from: dayIn(5, TUE), to: dayIn(5, FRI) };
-const ill = absent(well, flu);
-const saved = ill.journal.Absence[0]!;
+const ill = withAbsence(well, flu);
+const saved = ill.records.Absence[0]!;
 const fortnight = { from: dayIn(5, MON), to: dayIn(6, SUN) };
 
 function shareOn(context: DayContext, date: string): number {
@@ -41,15 +41,17 @@ function shareOn(context: DayContext, date: string): number {
 
 it('clears the days, feeds them as rest, and holds lifting progress', () => {
   expect(sessionsIn(ill, flu).map(({ cleared }) => cleared)).toEqual(['ill', 'ill', 'ill', 'ill']);
-  expect(stateOf(ill.journal, dayOf(ill, ill.today))).toBe('ill');
-  expect(dayOf(ill, ill.today).nutrition?.kcal).toBe(dayOf(well, dayIn(5, WED)).nutrition?.kcal);
+  expect(dayStateOf(ill.records, trainingDayOn(ill, ill.today))).toBe('ill');
+  expect(trainingDayOn(ill, ill.today).nutrition?.kcal).toBe(
+    trainingDayOn(well, dayIn(5, WED)).nutrition?.kcal,
+  );
   expect(liftOn(ill, dayIn(6, FRI)).sets).toEqual(liftOn(well, dayIn(5, FRI)).sets);
 });
 
 it('foretells the workout that will really come after cleared ones', () => {
-  const start = trained(athleteOn(dayIn(7, TUE), { liftProgram: '5x5' }));
+  const start = withPastLogged(athleteOn(dayIn(7, TUE), { liftProgram: '5x5' }));
   for (const to of [dayIn(7, WED), dayIn(7, SUN)]) {
-    const off = absent(start, { ...flu, from: start.today, to });
+    const off = withAbsence(start, { ...flu, from: start.today, to });
     const next = sessionsIn(off, { from: plusDays(to, 1), to: plusDays(to, 7) }).find(
       ({ kind }) => kind === 'lift',
     );
@@ -58,16 +60,16 @@ it('foretells the workout that will really come after cleared ones', () => {
 });
 
 it('never previews a lightened load as a rise', () => {
-  const start = trained(athleteOn(dayIn(3, MON)));
+  const start = withPastLogged(athleteOn(dayIn(3, MON)));
   const trip = { reason: 'away', mode: 'clear', from: start.today, to: dayIn(3, SUN) };
-  const { journal } = absent(start, trip);
+  const { records } = withAbsence(start, trip);
   const lifts = previewOf(
     start,
-    journal.Absence.map((one) => put('Absence', one)),
+    records.Absence.map((one) => putRecord('Absence', one)),
     { from: dayIn(4, MON), to: dayIn(4, SUN) },
   )
     .filter(({ after }) => after.kind === 'lift')
-    .map((shift) => shiftOutline(shift, { distance: 'km', weight: 'kg' }));
+    .map((diff) => diffSummary(diff, { distance: 'km', weight: 'kg' }));
   expect(lifts).not.toEqual([]);
   for (const { before, after } of lifts) expect(parseFloat(after)).toBeLessThan(parseFloat(before));
 });
@@ -80,7 +82,7 @@ it('ramps both sports back, the long run last, and then gives the full plan', ()
   const { sets, prescribed, neutral } = liftOn(ill, dayIn(6, TUE));
   expect(sets[5]?.exactKg).toBeCloseTo((prescribed[5]?.exactKg ?? NaN) * 0.9);
   expect(neutral).toBe(true);
-  const green = waking('green', { ...ill, today: dayIn(6, TUE) });
+  const green = withRecovery('green', { ...ill, today: dayIn(6, TUE) });
   expect(liftOn(green)).toMatchObject({ adjustment: 'pushed', skipAdvised: 'illness' });
 });
 
@@ -96,29 +98,31 @@ it.each([
 });
 
 it('lightens a day once, however many reasons there are', () => {
-  const lightened = absent(well, { ...flu, reason: 'away', mode: 'lighten' });
-  const red = waking('red', lightened);
+  const lightened = withAbsence(well, { ...flu, reason: 'away', mode: 'lighten' });
+  const red = withRecovery('red', lightened);
   expect(shareOn(red, red.today)).toBe(0.5);
   expect(liftOn(red).sets[5]?.kg).toBe(75);
-  expect(dayOf(red, red.today).sessions).toEqual(dayOf(lightened, red.today).sessions);
+  expect(trainingDayOn(red, red.today).sessions).toEqual(
+    trainingDayOn(lightened, red.today).sessions,
+  );
 });
 
 it('lets a clearing absence win over one that overlaps it', () => {
-  const both = absent(ill, { reason: 'away', mode: 'lighten', ...fortnight });
+  const both = withAbsence(ill, { reason: 'away', mode: 'lighten', ...fortnight });
   expect(runOn(both).cleared).toBe('ill');
   expect(runOn(both, dayIn(5, SAT)).reliefs).toEqual(['away']);
 });
 
 it('leaves a session that was already done, and the race, as they are', () => {
   const ran = withEdits(well, [doneAsAsked(well, runOn(well))]);
-  expect(runOn(absent(ran, { ...flu, mode: 'lighten' }))).toMatchObject({
+  expect(runOn(withAbsence(ran, { ...flu, mode: 'lighten' }))).toMatchObject({
     run: runOn(ran).run,
     reliefs: [],
   });
 
   const raceDate = dayIn(18, SUN);
   const late = { ...flu, id: saved.id, from: dayIn(18, THU), to: raceDate };
-  expect(runOn(absent(well, late), raceDate)).toEqual(runOn(well, raceDate));
+  expect(runOn(withAbsence(well, late), raceDate)).toEqual(runOn(well, raceDate));
   expect(previewAbsence(well, late).raceDate).toBe(raceDate);
 });
 
@@ -128,13 +132,14 @@ it('previews exactly what saving does, and removing it restores the plan', () =>
   expect([...during, ...ramp].map(({ after }) => after)).toEqual(changed);
   expect(previewAbsence(ill, saved)).toEqual({ during, ramp });
 
-  const restored = withEdits(ill, removeAbsence(ill.journal, saved));
+  const restored = withEdits(ill, removeAbsence(ill.records, saved));
   expect(sessionsIn(restored, fortnight)).toEqual(sessionsIn(well, fortnight));
 });
 
 it('ends early: on its first day, part-way, or in the ramp', () => {
   const endedOn = (today: string) =>
-    dayOf(withEdits({ ...ill, today }, endAbsence(ill.journal, saved, today)), today).disruption;
+    trainingDayOn(withEdits({ ...ill, today }, endAbsence(ill.records, saved, today)), today)
+      .absenceEffect;
   expect(endedOn(dayIn(5, TUE))).toBeNull();
   expect(endedOn(dayIn(5, THU))?.ramp).toEqual({ day: 1, days: 2 });
   expect(endedOn(dayIn(5, SUN))).toBeNull();

@@ -2,13 +2,19 @@ import { civilDate, type Absence, type CivilDate } from '@rlt/records';
 
 import { askedOf } from '../day/asLogged';
 import { daySessionOf } from '../day/day';
-import { lastRampDay, rampDays } from '../day/disruption';
+import { lastRampDay, rampDays } from '../day/absenceEffect';
 import type { DayContext } from '../day/types';
-import { drop, put, type Edit, type Journal, type Saved } from '../journal/journal';
-import { isRace } from '../schedule/placed';
+import {
+  deleteRecord,
+  putRecord,
+  type Edit,
+  type RecordSet,
+  type Saved,
+} from '../records/recordSet';
+import { isRace } from '../schedule/sessionSpec';
 import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays, type DateSpan } from '../time/civil';
-import { differs, previewOf, sessionsIn, withEdits, type Shift } from './preview';
+import { differs, previewOf, sessionsIn, withEdits, type SessionDiff } from './preview';
 
 export const ABSENCE_LIMITS = { longestDays: 60, daysBack: 28, daysAhead: 365 };
 
@@ -30,10 +36,13 @@ export function newAbsence(
 }
 
 /** An illness that ended yesterday. Ill again today is the same one, and earns its longer ramp. */
-export const illnessJustEnded = (journal: Journal, today: CivilDate): Saved<Absence> | undefined =>
-  journal.Absence.find(({ reason, to }) => reason === 'ill' && to === plusDays(today, -1));
+export const illnessJustEnded = (
+  records: RecordSet,
+  today: CivilDate,
+): Saved<Absence> | undefined =>
+  records.Absence.find(({ reason, to }) => reason === 'ill' && to === plusDays(today, -1));
 
-export const lengthened = (absence: Saved<Absence>): Saved<Absence> => ({
+export const extendAbsence = (absence: Saved<Absence>): Saved<Absence> => ({
   ...absence,
   to: plusDays(absence.to, USUAL_DAYS),
 });
@@ -65,7 +74,7 @@ export function absenceProblem(
 }
 
 /** Every day that an absence changes, with its whole ramp back. */
-const reachOf = (absence: Absence): DateSpan => ({
+const affectedSpan = (absence: Absence): DateSpan => ({
   from: absence.from,
   to: plusDays(absence.to, rampDays(absence)),
 });
@@ -74,58 +83,60 @@ const reachOf = (absence: Absence): DateSpan => ({
  * A log of format 1 does not say what its session asked, so it is told before an absence changes
  * that. No score bears on a logged session, and neither does today's date.
  */
-function keepingLogs(journal: Journal, absence: Saved<Absence>, edit: Edit): Edit[] {
-  const context: DayContext = { journal, today: absence.from, healthAccess: 'unavailable' };
+function keepingLogs(records: RecordSet, absence: Saved<Absence>, edit: Edit): Edit[] {
+  const context: DayContext = { records, today: absence.from, healthAccess: 'unavailable' };
   const edited = withEdits(context, [edit]);
-  const spans = [absence, ...journal.Absence.filter(({ id }) => id === absence.id)].map(reachOf);
-  const kept = logsOf(journal).flatMap((log) => {
+  const spans = [absence, ...records.Absence.filter(({ id }) => id === absence.id)].map(
+    affectedSpan,
+  );
+  const kept = logsOf(records).flatMap((log) => {
     const { plannedSessionId: id, reliefs, date } = log;
     if (!id || reliefs || !spans.some((span) => isWithin(date, span))) return [];
     const [before, after] = [daySessionOf(context, id), daySessionOf(edited, id)];
     const changes = before && after && differs({ before, after });
-    return changes ? put('SessionLog', { ...log, ...askedOf(before) }) : [];
+    return changes ? putRecord('SessionLog', { ...log, ...askedOf(before) }) : [];
   });
   return [edit, ...kept];
 }
 
-export function saveAbsence(journal: Journal, absence: Saved<Absence>): Edit[] {
-  const earlier = journal.Absence.find(({ id }) => id === absence.id);
+export function saveAbsence(records: RecordSet, absence: Saved<Absence>): Edit[] {
+  const earlier = records.Absence.find(({ id }) => id === absence.id);
   const saved = { ...earlier, ...absence, rampEnd: undefined };
-  return keepingLogs(journal, absence, put('Absence', saved));
+  return keepingLogs(records, absence, putRecord('Absence', saved));
 }
 
-export const removeAbsence = (journal: Journal, absence: Saved<Absence>): Edit[] =>
-  keepingLogs(journal, absence, drop('Absence', absence.id));
+export const removeAbsence = (records: RecordSet, absence: Saved<Absence>): Edit[] =>
+  keepingLogs(records, absence, deleteRecord('Absence', absence.id));
 
-export interface AbsenceOutlook {
-  during: Shift[];
-  ramp: Shift[];
+export interface AbsencePreviewData {
+  during: SessionDiff[];
+  ramp: SessionDiff[];
   /** The day of a race that falls within its reach, and stays. */
   raceDate?: CivilDate;
 }
 
 /** What an absence does, against the plan without it. */
-export function previewAbsence(context: DayContext, absence: Saved<Absence>): AbsenceOutlook {
-  const without = withEdits(context, removeAbsence(context.journal, absence));
-  const reach = reachOf(absence);
-  const shifts = previewOf(without, saveAbsence(context.journal, absence), reach);
+export function previewAbsence(context: DayContext, absence: Saved<Absence>): AbsencePreviewData {
+  const without = withEdits(context, removeAbsence(context.records, absence));
+  const reach = affectedSpan(absence);
+  const diffs = previewOf(without, saveAbsence(context.records, absence), reach);
   return {
-    during: shifts.filter(({ after }) => after.date <= absence.to),
-    ramp: shifts.filter(({ after }) => after.date > absence.to),
+    during: diffs.filter(({ after }) => after.date <= absence.to),
+    ramp: diffs.filter(({ after }) => after.date > absence.to),
     raceDate: sessionsIn(without, reach).find(({ planned }) => isRace(planned))?.date,
   };
 }
 
 /** Back early: the ramp starts today. If it was the ramp already, today is a normal day. */
-export function endAbsence(journal: Journal, absence: Saved<Absence>, today: CivilDate): Edit[] {
+export function endAbsence(records: RecordSet, absence: Saved<Absence>, today: CivilDate): Edit[] {
   const yesterday = plusDays(today, -1);
-  if (absence.from >= today) return removeAbsence(journal, absence);
+  if (absence.from >= today) return removeAbsence(records, absence);
   const ending = absence.to >= today ? { to: yesterday } : { rampEnd: yesterday };
-  return keepingLogs(journal, absence, put('Absence', { ...absence, ...ending }));
+  return keepingLogs(records, absence, putRecord('Absence', { ...absence, ...ending }));
 }
 
 /** Those that are under way, being ramped back from, or still to come, soonest first. */
-export const currentAbsences = (journal: Journal, today: CivilDate): Saved<Absence>[] =>
-  journal.Absence.filter((absence) => lastRampDay(absence) >= today).sort((a, b) =>
+export const currentAbsences = (records: RecordSet, today: CivilDate): Saved<Absence>[] =>
+  records.Absence.filter((absence) => lastRampDay(absence) >= today).sort((a, b) =>
     a.from < b.from ? -1 : 1,
   );

@@ -1,15 +1,15 @@
 import type { CivilDate } from '@rlt/records';
 
-import { choose, isOpen } from '../day/choices';
-import { dayOf } from '../day/day';
+import { setSessionChoice, isChangeable } from '../day/choices';
+import { trainingDayOn } from '../day/day';
 import type { DayContext, DaySession } from '../day/types';
-import { applyEdits, type Edit } from '../journal/journal';
+import { applyEdits, type Edit } from '../records/recordSet';
 import { isRed } from '../recovery/score';
 import { isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
 import { datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
-import type { Remedy } from './types';
-import { surpriseOn } from './unplanned';
+import type { OfferAction } from './types';
+import { unplannedHardRunOn } from './unplanned';
 
 /** Closer to the race than this, making a session up costs more than it gives. */
 const DAYS_CLEAR_OF_RACE = { long: 7, other: 4 };
@@ -25,14 +25,14 @@ interface Candidate {
 }
 
 function isUsable(context: DayContext, session: DaySession, date: CivilDate): boolean {
-  const { position, disruption, recovery, extraLogs } = dayOf(context, date);
+  const { position, absenceEffect, recovery, extraLogs } = trainingDayOn(context, date);
   const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
   const daysToRace = position?.daysToRace ?? Infinity;
   const loadsLegs = isKeySession(session.planned) || session.planned.lowerBody;
   return (
-    !disruption &&
+    !absenceEffect &&
     !isRed(recovery) &&
-    !(loadsLegs && surpriseOn(context, plusDays(date, -1))) &&
+    !(loadsLegs && unplannedHardRunOn(context, plusDays(date, -1))) &&
     !extraLogs.some(({ kind }) => kind === session.kind) &&
     daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other']
   );
@@ -43,21 +43,21 @@ function isUsable(context: DayContext, session: DaySession, date: CivilDate): bo
  * is otherwise left out, so that nothing piles up.
  */
 function makeRoom(context: DayContext, session: DaySession, easy: DaySession): Edit[] | null {
-  const { journal, today } = context;
-  if (session.kind !== 'run' || !isOpen(easy) || isKeySession(easy.planned)) return null;
-  if (!isOpen(session)) return [choose(journal, easy, { relief: 'rest' })];
-  const swap = proposeMove(journal, today, easy.id, session.date);
+  const { records, today } = context;
+  if (session.kind !== 'run' || !isChangeable(easy) || isKeySession(easy.planned)) return null;
+  if (!isChangeable(session)) return [setSessionChoice(records, easy, { relief: 'rest' })];
+  const swap = proposeMove(records, today, easy.id, session.date);
   return swap.verdict === 'refused' ? null : swap.edits;
 }
 
-function weigh(context: DayContext, session: DaySession, to: CivilDate): Candidate | null {
-  const { journal, today } = context;
-  const present = dayOf(context, to).sessions.filter(({ cleared }) => !cleared);
+function rateCandidate(context: DayContext, session: DaySession, to: CivilDate): Candidate | null {
+  const { records, today } = context;
+  const present = trainingDayOn(context, to).sessions.filter(({ cleared }) => !cleared);
   const [inTheWay, ...more] = present.filter(({ kind }) => kind === session.kind);
   const room = inTheWay ? makeRoom(context, session, inTheWay) : [];
   if (!room || more.length > 0) return null;
 
-  const move = proposeMove(applyEdits(journal, room), today, session.id, to);
+  const move = proposeMove(applyEdits(records, room), today, session.id, to);
   if (move.verdict === 'refused' || move.verdict === 'conflict') return null;
   // Heavy legs on the day before only cost a key run a little.
   const allowed = session.kind === 'run' ? ['legsBeforeKeyRun'] : [];
@@ -78,12 +78,12 @@ function weigh(context: DayContext, session: DaySession, to: CivilDate): Candida
 }
 
 /** The best later day of its week for a session of today, or for a missed one. None if none is good. */
-export function betterDay(context: DayContext, session: DaySession): Remedy[] {
+export function betterDayActions(context: DayContext, session: DaySession): OfferAction[] {
   const { today } = context;
   const from = session.date < today ? today : plusDays(today, 1);
   const [best] = datesIn({ from, to: weekOf(today).to })
     .filter((date) => isUsable(context, session, date))
-    .flatMap((date) => weigh(context, session, date) ?? [])
+    .flatMap((date) => rateCandidate(context, session, date) ?? [])
     .sort((a, b) => a.cost - b.cost);
   return best ? [{ kind: 'move', to: best.to, edits: best.edits, shared: best.shared }] : [];
 }

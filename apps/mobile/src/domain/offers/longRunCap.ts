@@ -1,15 +1,15 @@
 import type { CivilDate } from '@rlt/records';
 
-import { isOpen } from '../day/choices';
+import { isChangeable } from '../day/choices';
 import { daySessionOf } from '../day/day';
 import type { DayContext, DayRun } from '../day/types';
-import type { Journal } from '../journal/journal';
+import type { RecordSet } from '../records/recordSet';
 import { calendarOf, logsOf } from '../schedule/timeline';
 import { isWithin, plusDays, type DateSpan } from '../time/civil';
 import { fromKm, toKm, unitsOf } from '../units/units';
 
 const NOTICE_DAYS = 6;
-const MEMORY_DAYS = 28;
+const LOOKBACK_DAYS = 28;
 /** A long run that covered this share of its plan was not missed. */
 const ENOUGH_OF_LONG_RUN = 0.85;
 /** A week with less than this share of its distance was missed. */
@@ -18,7 +18,7 @@ const STEP = { share: 0.1, leastKm: 1.5 };
 const AFTER_MISSED_WEEK = 0.9;
 const SHORTEST_CAP_KM = 4;
 /** With no run to go by, half of the plan, up to this. */
-const BLIND_CAP_KM = 10;
+const NO_HISTORY_CAP_KM = 10;
 
 export interface LongRunCap {
   session: DayRun;
@@ -31,8 +31,8 @@ export interface LongRunCap {
   capKm: number;
 }
 
-const kmRun = (journal: Journal, span: DateSpan): number[] =>
-  logsOf(journal).flatMap((log) =>
+const kmRun = (records: RecordSet, span: DateSpan): number[] =>
+  logsOf(records).flatMap((log) =>
     log.kind === 'run' && isWithin(log.date, span) ? log.run.km : [],
   );
 
@@ -43,14 +43,14 @@ const daysBefore = (date: CivilDate, days: number): DateSpan => ({
   to: plusDays(date, -1),
 });
 
-const longestRun = (journal: Journal, span: DateSpan): number =>
-  Math.max(0, ...kmRun(journal, span));
+const longestRun = (records: RecordSet, span: DateSpan): number =>
+  Math.max(0, ...kmRun(records, span));
 
 /** What was missed lately, if it bears on the next long run. */
 export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
-  const { journal, today } = context;
-  const [week, month] = [daysBefore(today, 7), daysBefore(today, MEMORY_DAYS)];
-  const runs = calendarOf(journal)
+  const { records, today } = context;
+  const [week, month] = [daysBefore(today, 7), daysBefore(today, LOOKBACK_DAYS)];
+  const runs = calendarOf(records)
     .filter((session) => session.kind === 'run')
     .filter((run) => isWithin(run.date, month));
   const longRuns = runs.filter((run) => run.detail.type === 'long');
@@ -64,13 +64,13 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
   };
 
   const weekKm = sum(runs.filter((run) => run.date >= week.from).map((run) => run.detail.km));
-  if (sum(kmRun(journal, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
+  if (sum(kmRun(records, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
     return { cause: 'missedWeek', unloggedId: unlogged(lastLong.id) };
   }
   // It counts whichever day it was run on, and whether or not it was logged against the session.
   // So an earlier miss stands until a later run covers it, which a cutback week's may not.
   const isCovered = (date: CivilDate, km: number): boolean =>
-    longestRun(journal, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
+    longestRun(records, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
   const missed = longRuns.findLast(({ date, detail }) => !isCovered(date, detail.km));
   if (!missed) return null;
   const session = daySessionOf(context, missed.id);
@@ -82,27 +82,27 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
 }
 
 function safeDistance(cause: LongRunCap['cause'], longestKm: number, plannedKm: number): number {
-  if (longestKm === 0) return Math.min(plannedKm / 2, BLIND_CAP_KM);
+  if (longestKm === 0) return Math.min(plannedKm / 2, NO_HISTORY_CAP_KM);
   if (cause === 'missedWeek') return longestKm * AFTER_MISSED_WEEK;
   return longestKm + Math.max(STEP.leastKm, longestKm * STEP.share);
 }
 
 /** After missed training, how far the coming long run can safely go; null if it is fine as it is. */
 export function longRunCap(context: DayContext): LongRunCap | null {
-  const { journal, today } = context;
+  const { records, today } = context;
   const soon = { from: today, to: plusDays(today, NOTICE_DAYS) };
-  const next = calendarOf(journal).find(
+  const next = calendarOf(records).find(
     (each) => each.kind === 'run' && each.detail.type === 'long' && isWithin(each.date, soon),
   );
   const session = next && daySessionOf(context, next.id);
-  if (session?.kind !== 'run' || !isOpen(session) || session.reliefs.includes('capped'))
+  if (session?.kind !== 'run' || !isChangeable(session) || session.reliefs.includes('capped'))
     return null;
   const gap = trainingGap(context);
   if (!gap) return null;
 
-  const longestKm = longestRun(journal, { ...daysBefore(today, MEMORY_DAYS), to: today });
+  const longestKm = longestRun(records, { ...daysBefore(today, LOOKBACK_DAYS), to: today });
   const safeKm = safeDistance(gap.cause, longestKm, session.run.km);
-  const unit = unitsOf(journal.User[0]).distance;
+  const unit = unitsOf(records.User[0]).distance;
   const capKm = toKm(Math.floor(fromKm(Math.max(safeKm, SHORTEST_CAP_KM), unit) * 2) / 2, unit);
   return capKm <= session.run.km - 1 ? { session, ...gap, longestKm, capKm } : null;
 }

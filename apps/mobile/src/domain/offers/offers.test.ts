@@ -1,13 +1,13 @@
 import { LIFT_PROGRAM_IDS } from '@rlt/records';
 
 import { allRunPlans } from '@/data/runPlans';
-import { offerWords } from '@/i18n/phrases/offers';
+import { offerText } from '@/i18n/phrases/offers';
 
 import { setAdjustmentUndone } from '../day/choices';
-import { dayOf, daySessionOf } from '../day/day';
-import { stateOf } from '../day/state';
+import { trainingDayOn, daySessionOf } from '../day/day';
+import { dayStateOf } from '../day/state';
 import {
-  absent,
+  withAbsence,
   athleteOn,
   dayIn,
   FRI,
@@ -18,13 +18,13 @@ import {
   SAT,
   SUN,
   THU,
-  trained,
+  withPastLogged,
   TUE,
-  waking,
+  withRecovery,
   WED,
 } from '../day/testing/scenes';
 import type { DayContext } from '../day/types';
-import { invertEdits } from '../journal/journal';
+import { invertEdits } from '../records/recordSet';
 import { addReadings } from '../readings/edits';
 import { conflictsIn, isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
@@ -34,7 +34,7 @@ import { unitsOf } from '../units/units';
 import { declineOffer, offersFor, reportSoreLegs } from './offers';
 import { previewOf, sessionsIn, withEdits } from './preview';
 import { soreOffers } from './today';
-import type { Offer, Remedy } from './types';
+import type { Offer, OfferAction } from './types';
 
 const kindsOf = (context: DayContext): string[] => offersFor(context).map(({ kind }) => kind);
 
@@ -44,27 +44,27 @@ function offerOf(context: DayContext, kind: Offer['kind']): Offer {
   return offer;
 }
 
-/** Takes a remedy, after checking that it leaves no conflict and can be undone. */
-function take(context: DayContext, kind: Offer['kind'], remedy: Remedy['kind']): DayContext {
-  const edits = offerOf(context, kind).remedies.find((each) => each.kind === remedy)?.edits ?? [];
+/** Takes an action, after checking that it leaves no conflict and can be undone. */
+function take(context: DayContext, kind: Offer['kind'], action: OfferAction['kind']): DayContext {
+  const edits = offerOf(context, kind).actions.find((each) => each.kind === action)?.edits ?? [];
   const after = withEdits(context, edits);
   const week = weekOf(context.today);
   expect(previewOf(context, edits, week)).not.toEqual([]);
-  expect(conflictsIn(calendarOf(after.journal))).toEqual([]);
-  const undone = withEdits(after, invertEdits(context.journal, edits));
+  expect(conflictsIn(calendarOf(after.records))).toEqual([]);
+  const undone = withEdits(after, invertEdits(context.records, edits));
   expect(sessionsIn(undone, week)).toEqual(sessionsIn(context, week));
   return after;
 }
 
-const tuesday = trained(athleteOn(dayIn(5, TUE)));
+const tuesday = withPastLogged(athleteOn(dayIn(5, TUE)));
 
 it('has nothing to ask of an athlete who is on plan', () => {
-  expect(kindsOf(waking('green', tuesday))).toEqual([]);
+  expect(kindsOf(withRecovery('green', tuesday))).toEqual([]);
   expect(kindsOf(athleteOn(dayIn(1, MON)))).toEqual([]);
 });
 
 describe('on a red day', () => {
-  const red = waking('red', tuesday);
+  const red = withRecovery('red', tuesday);
 
   it('moves the lost workout, at full length, to the best later day', () => {
     const after = take(red, 'lostWorkout', 'move');
@@ -73,8 +73,8 @@ describe('on a red day', () => {
   });
 
   it('says that the move makes a double day', () => {
-    const units = unitsOf(red.journal.User[0]);
-    expect(offerWords(offerOf(red, 'lostWorkout'), red.today, units).message).toContain(
+    const units = unitsOf(red.records.User[0]);
+    expect(offerText(offerOf(red, 'lostWorkout'), red.today, units).message).toContain(
       'That makes it a double day (Deadlift)',
     );
   });
@@ -85,17 +85,17 @@ describe('on a red day', () => {
       let rescues = 0;
       for (const { id: planId } of allRunPlans().filter(({ weeks }) => weeks >= 8)) {
         const start = athleteOn(dayIn(4, MON), { planId, liftProgram });
-        const clashes = ({ journal }: DayContext): number => {
-          const keyDays = calendarOf(journal).filter(isKeySession);
+        const clashes = ({ records }: DayContext): number => {
+          const keyDays = calendarOf(records).filter(isKeySession);
           const inARow = keyDays.filter(
             ({ date }, i) => date <= plusDays(keyDays[i - 1]?.date ?? '2000-01-01', 1),
           );
-          return inARow.length + conflictsIn(calendarOf(journal)).length;
+          return inARow.length + conflictsIn(calendarOf(records)).length;
         };
         for (const { date, id, planned } of sessionsIn(start, weekOf(start.today))) {
           if (!planned.isHard) continue;
-          const morning = waking('red', { ...start, today: date });
-          for (const { edits } of offerOf(morning, 'lostWorkout').remedies) {
+          const morning = withRecovery('red', { ...start, today: date });
+          for (const { edits } of offerOf(morning, 'lostWorkout').actions) {
             const after = withEdits(morning, edits);
             expect(clashes(after)).toBeLessThanOrEqual(clashes(morning));
             expect(daySessionOf(after, id)).toMatchObject({
@@ -111,31 +111,31 @@ describe('on a red day', () => {
   );
 
   it('swaps it with an easy run when that day is the best left', () => {
-    const start = trained(athleteOn(dayIn(5, TUE), { planId: 'm-advanced-18' }));
-    const after = take(waking('red', start), 'lostWorkout', 'move');
+    const start = withPastLogged(athleteOn(dayIn(5, TUE), { planId: 'm-advanced-18' }));
+    const after = take(withRecovery('red', start), 'lostWorkout', 'move');
     expect(runOn(after).run).toEqual(runOn(start, dayIn(5, THU)).run);
     expect(runOn(after, dayIn(5, THU)).run).toEqual(runOn(start).run);
   });
 
   it('says so when no day is good', () => {
     const trip = { from: dayIn(5, WED), to: dayIn(5, FRI) };
-    const busy = absent(red, { reason: 'away', mode: 'clear', ...trip });
-    expect(offerOf(busy, 'lostWorkout').remedies).toEqual([]);
+    const busy = withAbsence(red, { reason: 'away', mode: 'clear', ...trip });
+    expect(offerOf(busy, 'lostWorkout').actions).toEqual([]);
   });
 
   it('offers no rescue once the easing is undone, or the offer turned down', () => {
-    const undo = setAdjustmentUndone(red.journal, [runOn(red)], true);
+    const undo = setAdjustmentUndone(red.records, [runOn(red)], true);
     expect(kindsOf(withEdits(red, undo))).toEqual([]);
     expect(kindsOf(withEdits(red, declineOffer(red, offerOf(red, 'lostWorkout'))))).toEqual([]);
   });
 
   it('offers to cut a long run to 70%, and to move it where the week has room', () => {
-    const sunday = waking('red', trained(athleteOn(dayIn(5, SUN))));
-    expect(offerOf(sunday, 'redLongRun').remedies.map(({ kind }) => kind)).toEqual(['cut']);
+    const sunday = withRecovery('red', withPastLogged(athleteOn(dayIn(5, SUN))));
+    expect(offerOf(sunday, 'redLongRun').actions.map(({ kind }) => kind)).toEqual(['cut']);
     const { run } = runOn(take(sunday, 'redLongRun', 'cut'));
     expect(run).toMatchObject({ type: 'long', km: expect.closeTo(runOn(sunday).run.km * 0.7) });
 
-    const saturday = waking(
+    const saturday = withRecovery(
       'red',
       athleteOn(dayIn(5, SAT), {
         planId: 'm-beginner-18',
@@ -148,17 +148,17 @@ describe('on a red day', () => {
 
   it('suggests rest first at a score of 10 or less, and still saves the workout', () => {
     const reading = { date: red.today, hrvMs: 35, restingHr: 56, sleepMin: 360 };
-    const wrecked = withEdits(red, addReadings(red.journal.HealthDaily, [reading], 'typed'));
+    const wrecked = withEdits(red, addReadings(red.records.HealthDaily, [reading], 'typed'));
     expect(kindsOf(wrecked)).toEqual(['rest', 'lostWorkout']);
     const resting = take(wrecked, 'rest', 'rest');
-    expect(stateOf(resting.journal, dayOf(resting, red.today))).toBe('restChosen');
+    expect(dayStateOf(resting.records, trainingDayOn(resting, red.today))).toBe('restChosen');
     const moved = take(resting, 'lostWorkout', 'move');
     expect(runOn(moved, dayIn(5, FRI))).toMatchObject({ status: 'planned', cleared: undefined });
   });
 });
 
 it('eases only the leg work for sore legs, and never the score', () => {
-  const fine = waking('yellow', tuesday);
+  const fine = withRecovery('yellow', tuesday);
   expect(soreOffers(fine)).toEqual([]);
   const eased = take(withEdits(fine, reportSoreLegs(fine, true)), 'soreLegs', 'ease');
   const setsOf = (context: DayContext, exercise: string) =>
@@ -166,21 +166,23 @@ it('eases only the leg work for sore legs, and never the score', () => {
   expect(setsOf(eased, 'bench')).toEqual(setsOf(fine, 'bench'));
   expect(setsOf(eased, 'squat').at(-1)?.kg).toBeLessThan(setsOf(fine, 'squat').at(-1)!.kg);
   expect(runOn(eased).run.type).toBe('easy');
-  expect(dayOf(eased, fine.today).recovery).toEqual(dayOf(fine, fine.today).recovery);
+  expect(trainingDayOn(eased, fine.today).recovery).toEqual(
+    trainingDayOn(fine, fine.today).recovery,
+  );
   expect(soreOffers(eased)).toEqual([]);
 });
 
 describe('after missed training', () => {
   it('offers a missed key run another day of the same week only', () => {
-    const missed = trained(athleteOn(dayIn(5, WED)), [dayIn(5, TUE)]);
+    const missed = withPastLogged(athleteOn(dayIn(5, WED)), [dayIn(5, TUE)]);
     const after = take(missed, 'missed', 'move');
     const moved = sessionsIn(after, weekOf(after.today)).find(({ planned }) => planned.isHard);
     expect(moved).toMatchObject({ status: 'planned', id: runOn(tuesday).id });
-    expect(kindsOf(trained(athleteOn(dayIn(6, MON)), [dayIn(5, TUE)]))).toEqual([]);
+    expect(kindsOf(withPastLogged(athleteOn(dayIn(6, MON)), [dayIn(5, TUE)]))).toEqual([]);
   });
 
   it('lets a missed workout go once a hard extra run has taken its place', () => {
-    const missed = trained(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
+    const missed = withPastLogged(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
     expect(kindsOf(missed)).toEqual(['missed']);
     const late = runLogged(dayIn(5, WED), { km: 8, effort: 8 });
     expect(kindsOf(withEdits(missed, [late]))).toEqual([]);
@@ -188,8 +190,8 @@ describe('after missed training', () => {
 
   it('still caps the long run after the cutback that follows an illness', () => {
     const flu = { from: dayIn(9, TUE), to: dayIn(9, SUN) };
-    const ill = absent(athleteOn(dayIn(11, TUE)), { reason: 'ill', mode: 'clear', ...flu });
-    const back = trained(ill, datesIn(flu));
+    const ill = withAbsence(athleteOn(dayIn(11, TUE)), { reason: 'ill', mode: 'clear', ...flu });
+    const back = withPastLogged(ill, datesIn(flu));
     expect(offerOf(back, 'cap')).toMatchObject({ cause: 'missedLongRun', unloggedId: undefined });
     const longestKm = Math.max(...[7, 8, 10].map((week) => runOn(back, dayIn(week, SUN)).run.km));
     const { run } = runOn(take(back, 'cap', 'cap'), dayIn(11, SUN));
@@ -197,17 +199,17 @@ describe('after missed training', () => {
   });
 
   it('offers a missed lift once, and never on the day of a key run', () => {
-    const pressMissed = trained(athleteOn(dayIn(5, TUE)), [dayIn(5, MON)]);
+    const pressMissed = withPastLogged(athleteOn(dayIn(5, TUE)), [dayIn(5, MON)]);
     expect(liftOn(take(pressMissed, 'missed', 'move'), dayIn(5, WED)).sets[0]?.exercise).toBe(
       'press',
     );
-    expect(kindsOf(trained(athleteOn(dayIn(5, WED)), [dayIn(5, MON)]))).toEqual([]);
-    const legsMissed = trained(athleteOn(dayIn(5, SAT)), [dayIn(5, FRI)]);
-    expect(offersFor(legsMissed).flatMap(({ remedies }) => remedies)).toEqual([]);
+    expect(kindsOf(withPastLogged(athleteOn(dayIn(5, WED)), [dayIn(5, MON)]))).toEqual([]);
+    const legsMissed = withPastLogged(athleteOn(dayIn(5, SAT)), [dayIn(5, FRI)]);
+    expect(offersFor(legsMissed).flatMap(({ actions }) => actions)).toEqual([]);
   });
 
   it('caps the next long run a step above the longest that was really run', () => {
-    const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
+    const missed = withPastLogged(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
     const longestKm = Math.max(...[3, 4].map((week) => runOn(missed, dayIn(week, SUN)).run.km));
     expect(offerOf(missed, 'cap')).toMatchObject({ cause: 'missedLongRun', longestKm });
     const after = take(missed, 'cap', 'cap');
@@ -218,7 +220,7 @@ describe('after missed training', () => {
   });
 
   it('caps it below that after a missed week', () => {
-    const missed = trained(athleteOn(dayIn(7, MON)), datesIn(weekOf(dayIn(6, MON))));
+    const missed = withPastLogged(athleteOn(dayIn(7, MON)), datesIn(weekOf(dayIn(6, MON))));
     const { run } = runOn(take(missed, 'cap', 'cap'), dayIn(7, SUN));
     expect(run.km).toBeLessThan(runOn(missed, dayIn(5, SUN)).run.km);
   });
@@ -231,7 +233,7 @@ describe('after missed training', () => {
   });
 
   it('counts a long run that was logged as an extra run', () => {
-    const missed = trained(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
+    const missed = withPastLogged(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
     const { km } = runOn(missed, dayIn(5, SUN)).run;
     expect(kindsOf(missed)).toEqual(['cap']);
     expect(kindsOf(withEdits(missed, [runLogged(dayIn(6, SAT), { km })]))).toEqual([]);
@@ -239,7 +241,7 @@ describe('after missed training', () => {
 });
 
 describe('an unplanned run on the day before leg work', () => {
-  const monday = trained(athleteOn(dayIn(5, MON)));
+  const monday = withPastLogged(athleteOn(dayIn(5, MON)));
 
   it.each([
     ['hard', { km: 8, effort: 8 }],
@@ -252,7 +254,7 @@ describe('an unplanned run on the day before leg work', () => {
   });
 
   it('includes a key run that was logged on a later day than its own', () => {
-    const thursday = trained(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
+    const thursday = withPastLogged(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
     const late = runLogged(thursday.today, { effort: 9 }, runOn(thursday, dayIn(5, TUE)));
     expect(offerOf(withEdits(thursday, [late]), 'conflict')).toMatchObject({
       lift: { date: dayIn(5, FRI) },
@@ -269,17 +271,17 @@ describe('an unplanned run on the day before leg work', () => {
     const lift = sessionsIn(start, weekOf(dayIn(2, MON))).find(({ planned }) => planned.lowerBody)!;
     const eve = { ...start, today: dayIn(2, datesIn(weekOf(lift.date)).indexOf(lift.date) - 1) };
     const ran = withEdits(eve, [runLogged(eve.today, { km: 8, effort: 9 })]);
-    const [move] = offerOf(ran, 'conflict').remedies;
+    const [move] = offerOf(ran, 'conflict').actions;
     if (move?.kind !== 'move') throw new Error('No move was offered');
-    expect(dayOf(ran, move.to).sessions).toEqual([]);
+    expect(trainingDayOn(ran, move.to).sessions).toEqual([]);
     expect(liftOn(withEdits(ran, move.edits), move.to).id).toBe(lift.id);
   });
 });
 
 describe('a key run on the day after an unplanned big one', () => {
   function morningAfter(date, run) {
-    const eve = trained(athleteOn(date));
-    const planned = dayOf(eve, date).sessions.find(({ kind }) => kind === 'run');
+    const eve = withPastLogged(athleteOn(date));
+    const planned = trainingDayOn(eve, date).sessions.find(({ kind }) => kind === 'run');
     return { ...withEdits(eve, [runLogged(date, run, planned)]), today: plusDays(date, 1) };
   }
 
@@ -288,7 +290,7 @@ describe('a key run on the day after an unplanned big one', () => {
     expect(runOn(take(sunday, 'backToBack', 'cut')).run.km).toBeCloseTo(runOn(sunday).run.km * 0.7);
     const rested = take(sunday, 'backToBack', 'drop');
     expect([runOn(rested).cleared, kindsOf(rested)]).toEqual(['rest', []]);
-    expect(kindsOf(waking('red', sunday))).not.toContain('backToBack');
+    expect(kindsOf(withRecovery('red', sunday))).not.toContain('backToBack');
   });
 
   it('can move to a later day, when it is a workout', () => {
@@ -305,7 +307,7 @@ describe('a key run on the day after an unplanned big one', () => {
 it('advises against moving a long run into the days before the race', () => {
   const context = athleteOn(dayIn(17, FRI));
   const long = runOn(context, dayIn(17, SUN));
-  const adviceFor = (date) => proposeMove(context.journal, context.today, long.id, date).advice;
+  const adviceFor = (date) => proposeMove(context.records, context.today, long.id, date).advice;
   expect(adviceFor(dayIn(18, FRI))).toContain('nearRace');
   expect(adviceFor(dayIn(17, SAT))).not.toContain('nearRace');
 });

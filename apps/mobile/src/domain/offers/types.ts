@@ -1,17 +1,17 @@
 import type { CivilDate, LiftLog, RunLog } from '@rlt/records';
 
 import type { DayLift, DayRun, DaySession } from '../day/types';
-import type { Edit, Saved } from '../journal/journal';
-import type { RestAdvice } from '../recovery/remarks';
+import type { Edit, Saved } from '../records/recordSet';
+import type { RestAdvice } from '../recovery/insights';
 import type { LongRunCap } from './longRunCap';
 
-/** One thing that the athlete can say yes to. `shared` is the other sport's session on that day. */
-export type Remedy = { edits: Edit[] } & (
+/** An action that an offer proposes. `shared` is the other sport's session on that day. */
+export type OfferAction = { edits: Edit[] } & (
   | { kind: 'move'; to: CivilDate; shared?: DaySession }
   | { kind: 'cut' | 'cap' | 'ease' | 'rest' | 'drop' }
 );
 
-export type Situation =
+export type OfferCause =
   | { kind: 'unfinishedLift'; log: Saved<LiftLog> }
   | { kind: 'rest'; advice: RestAdvice }
   | { kind: 'lostWorkout'; session: DayRun }
@@ -22,9 +22,9 @@ export type Situation =
   | { kind: 'missed'; session: DaySession }
   | ({ kind: 'cap' } & LongRunCap);
 
-/** Nothing changes until a remedy's edits are saved. With no remedy, the offer only informs. */
-export type Offer = Situation & {
+/** Nothing changes until an action's edits are saved. With no action, the offer only informs. */
+export type Offer = OfferCause & {
   /** Names the offer in a day's list of those that were turned down. */
   key: string;
-  remedies: Remedy[];
+  actions: OfferAction[];
 };

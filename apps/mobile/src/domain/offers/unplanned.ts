@@ -1,14 +1,14 @@
 import type { CivilDate, RunLog } from '@rlt/records';
 
-import { choose, isOpen } from '../day/choices';
-import { dayOf } from '../day/day';
+import { setSessionChoice, isChangeable } from '../day/choices';
+import { trainingDayOn } from '../day/day';
 import type { DayContext, DayLift } from '../day/types';
-import type { Saved } from '../journal/journal';
-import { boardOf } from '../schedule/board';
+import type { Saved } from '../records/recordSet';
+import { calendarIndexOf } from '../schedule/calendarIndex';
 import { isKeySession } from '../schedule/conflicts';
 import { nearestFreeDay, proposeMove } from '../schedule/moves';
 import { plusDays } from '../time/civil';
-import type { Offer, Remedy } from './types';
+import type { Offer, OfferAction } from './types';
 
 const HARD = { effort: 7, leastSec: 15 * 60 };
 const LONG = { leastSec: 90 * 60, ofPlanned: 1.3 };
@@ -21,12 +21,15 @@ const wasHardOrLong = ({ run }: RunLog, plannedKm = 0): boolean =>
  * An extra run, an easy one that turned into more, or a key run that was logged on another day than
  * its own. A key run on its own day has had its warning.
  */
-export function surpriseOn(context: DayContext, date: CivilDate): Saved<RunLog> | undefined {
-  const { sessions, extraLogs } = dayOf(context, date);
+export function unplannedHardRunOn(
+  context: DayContext,
+  date: CivilDate,
+): Saved<RunLog> | undefined {
+  const { sessions, extraLogs } = trainingDayOn(context, date);
   const runs = sessions.filter((session) => session.kind === 'run');
   const key = runs.find(({ planned, log }) => log && isKeySession(planned));
   if (key) {
-    const stored = context.journal.PlannedSession.find(({ id }) => id === key.id);
+    const stored = context.records.PlannedSession.find(({ id }) => id === key.id);
     return stored?.date === date ? undefined : key.log;
   }
   const overrun = runs.find(({ log, run }) => log && wasHardOrLong(log, run.km));
@@ -34,26 +37,26 @@ export function surpriseOn(context: DayContext, date: CivilDate): Saved<RunLog> 
   return extra ?? overrun?.log;
 }
 
-function moveAway({ journal, today }: DayContext, lift: DayLift): Remedy[] {
-  const board = boardOf(journal, today);
-  const to = board && nearestFreeDay(board, lift.planned);
-  const move = to ? proposeMove(journal, today, lift.id, to) : null;
+function moveAway({ records, today }: DayContext, lift: DayLift): OfferAction[] {
+  const calendar = calendarIndexOf(records, today);
+  const to = calendar && nearestFreeDay(calendar, lift.planned);
+  const move = to ? proposeMove(records, today, lift.id, to) : null;
   return move?.verdict === 'clear' ? [{ kind: 'move', to: move.to, edits: move.edits }] : [];
 }
 
 /** The conflict rule, for a hard or long run that the plan did not know of. */
 export function conflictOffers(context: DayContext): Offer[] {
   return [context.today, plusDays(context.today, 1)].flatMap((date) => {
-    const log = surpriseOn(context, plusDays(date, -1));
+    const log = unplannedHardRunOn(context, plusDays(date, -1));
     if (!log) return [];
-    return dayOf(context, date)
+    return trainingDayOn(context, date)
       .sessions.filter((session) => session.kind === 'lift')
-      .filter((lift) => lift.planned.lowerBody && isOpen(lift) && lift.reliefs.length === 0)
+      .filter((lift) => lift.planned.lowerBody && isChangeable(lift) && lift.reliefs.length === 0)
       .map((lift): Offer => {
-        const edits = [choose(context.journal, lift, { relief: 'sore' })];
-        const ease: Remedy[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];
-        const remedies = [...moveAway(context, lift), ...ease];
-        return { kind: 'conflict', key: `conflict ${log.id} ${lift.id}`, log, lift, remedies };
+        const edits = [setSessionChoice(context.records, lift, { relief: 'sore' })];
+        const ease: OfferAction[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];
+        const actions = [...moveAway(context, lift), ...ease];
+        return { kind: 'conflict', key: `conflict ${log.id} ${lift.id}`, log, lift, actions };
       });
   });
 }

@@ -1,10 +1,10 @@
-import { applyEdits, EMPTY_JOURNAL, type Edit } from '../journal/journal';
-import { addReadings, planImport, typeReadings } from './edits';
+import { applyEdits, EMPTY_RECORDS, type Edit } from '../records/recordSet';
+import { addReadings, planImport, setTypedReadings } from './edits';
 import { readingDaysOf } from './merge';
 
 const date = '2027-02-09';
 const full = { date, hrvMs: 62, restingHr: 50, sleepMin: 450, hrvMethod: 'sdnn' as const };
-const after = (...edits: Edit[][]) => applyEdits(EMPTY_JOURNAL, edits.flat()).HealthDaily;
+const after = (...edits: Edit[][]) => applyEdits(EMPTY_RECORDS, edits.flat()).HealthDaily;
 const first = addReadings([], [full], 'ios');
 
 it('writes nothing for an empty or an unchanged read', () => {
@@ -18,12 +18,12 @@ it('never blanks a stored field', () => {
 });
 
 it('lets a typed reading win, and the store’s show again when it is removed', () => {
-  const typed = typeReadings(after(first), { date, hrvMs: 40 });
+  const typed = setTypedReadings(after(first), { date, hrvMs: 40 });
   expect(readingDaysOf(after(first, typed))).toMatchObject([
     { hrvMs: 40, restingHr: 50, series: 'sdnn', sources: { hrvMs: 'typed', restingHr: 'ios' } },
   ]);
-  expect(typeReadings(after(first, typed), { date, hrvMs: 40 })).toEqual([]);
-  const removed = typeReadings(after(first, typed), { date });
+  expect(setTypedReadings(after(first, typed), { date, hrvMs: 40 })).toEqual([]);
+  const removed = setTypedReadings(after(first, typed), { date });
   expect(after(first, typed, removed)).toEqual(after(first));
 });
 
@@ -32,10 +32,10 @@ it('counts what an import adds, changes, repeats and cannot override', () => {
     date: `2027-02-${day}`,
     hrvMs: 60,
   }));
-  const stored = after(addReadings([], [old!, same!], 'file'), typeReadings([], fresh!));
+  const stored = after(addReadings([], [old!, same!], 'file'), setTypedReadings([], fresh!));
   const days = [{ ...old!, hrvMs: 61 }, same!, fresh!, { date }];
   const plan = planImport(stored, days);
   expect(plan).toMatchObject({ counts: { fresh: 1, changed: 1, same: 1 }, typedDays: 1 });
-  const imported = applyEdits({ ...EMPTY_JOURNAL, HealthDaily: stored }, plan.edits).HealthDaily;
+  const imported = applyEdits({ ...EMPTY_RECORDS, HealthDaily: stored }, plan.edits).HealthDaily;
   expect(planImport(imported, days).edits).toEqual([]);
 });

@@ -6,12 +6,12 @@ import {
   type ReadingSource,
 } from '@rlt/records';
 
-import { drop, put, type Edit, type Journal } from '../journal/journal';
+import { deleteRecord, putRecord, type Edit, type RecordSet } from '../records/recordSet';
 import { byDate } from '../time/civil';
 import { mergeReadings } from './merge';
 import { hasReadings, READING_FIELDS, type DatedReadings, type DayReadings } from './types';
 
-type Stored = Journal['HealthDaily'];
+type Stored = RecordSet['HealthDaily'];
 
 const idOf = (date: CivilDate, source: ReadingSource): string =>
   derivedId('HealthDaily', date, source);
@@ -41,7 +41,7 @@ export function addReadings(
     }
     if (day.hrvMs !== undefined && day.hrvMethod) after.hrvMethod = day.hrvMethod;
     if (before && isSame(before, after)) return [];
-    return [put('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, source) })];
+    return [putRecord('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, source) })];
   });
 }
 
@@ -71,13 +71,13 @@ export function planImport(stored: Stored, days: readonly DatedReadings[]): Impo
   };
 }
 
-export const typedOn = (stored: Stored, date: CivilDate): Stored[number] | undefined =>
+export const typedReadingsOn = (stored: Stored, date: CivilDate): Stored[number] | undefined =>
   byDateFrom(stored, 'typed').get(date);
 
 /** Sets a day's typed readings. Here a blank does clear the field, so another source shows again. */
-export function typeReadings(stored: Stored, day: DatedReadings): Edit[] {
-  const before = typedOn(stored, day.date);
-  if (!hasReadings(day)) return before ? [drop('HealthDaily', before.id)] : [];
+export function setTypedReadings(stored: Stored, day: DatedReadings): Edit[] {
+  const before = typedReadingsOn(stored, day.date);
+  if (!hasReadings(day)) return before ? [deleteRecord('HealthDaily', before.id)] : [];
   const after: HealthDaily = {
     ...before,
     date: day.date,
@@ -88,11 +88,11 @@ export function typeReadings(stored: Stored, day: DatedReadings): Edit[] {
     hrvMethod: day.hrvMethod,
   };
   if (before && isSame(before, after)) return [];
-  return [put('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, 'typed') })];
+  return [putRecord('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, 'typed') })];
 }
 
 /** What the day would hold without its typed readings. */
-export const untypedOn = (stored: Stored, date: CivilDate): DayReadings | undefined =>
+export const importedReadingsOn = (stored: Stored, date: CivilDate): DayReadings | undefined =>
   mergeReadings(stored.filter((record) => record.date === date && record.source !== 'typed'))[0];
 
 /** Someone who types each morning copies from the same wearable, so the form starts with its method. */

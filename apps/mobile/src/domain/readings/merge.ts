@@ -1,8 +1,8 @@
 import { READING_SOURCES, type CivilDate, type HealthDaily } from '@rlt/records';
 
-import { memoizeLast } from '../journal/memoize';
+import { memoizeLast } from '../records/memoize';
 import type { DateSpan } from '../time/civil';
-import { isPossible, READING_FIELDS, type DayReadings, type HrvSeries } from './types';
+import { isPlausibleReading, READING_FIELDS, type DayReadings, type HrvSeries } from './types';
 
 /** One entry a day, oldest first. */
 export type ReadingDays = readonly DayReadings[];
@@ -17,7 +17,7 @@ function mergeDay(date: CivilDate, records: HealthDaily[], before: HrvSeries): D
   for (const record of records) {
     for (const field of READING_FIELDS) {
       const value = record[field];
-      if (!isPossible(field, value)) continue;
+      if (!isPlausibleReading(field, value)) continue;
       day[field] ??= value;
       day.sources[field] ??= record.source;
       if (field !== 'hrvMs') continue;

@@ -15,28 +15,28 @@ const LONGEST_WAKING_MS = HOUR_MS;
 const SHORTEST_LATE_SLEEP_MS = 3 * HOUR_MS;
 const NIGHT_HOURS = { from: 21, to: 7 };
 
-interface Bout extends Interval {
+interface SleepPeriod extends Interval {
   asleepMs: number;
 }
 
 /** Joins intervals into sleeps, counting time that several sources report only once. */
-function boutsOf(asleep: readonly Interval[]): Bout[] {
-  const bouts: Bout[] = [];
+function sleepPeriodsOf(asleep: readonly Interval[]): SleepPeriod[] {
+  const periods: SleepPeriod[] = [];
   const inOrder = asleep.filter(({ start, end }) => end > start).sort((a, b) => a.start - b.start);
   for (const { start, end } of inOrder) {
-    const bout = bouts[bouts.length - 1];
-    if (!bout || start - bout.end > LONGEST_WAKING_MS) {
-      bouts.push({ start, end, asleepMs: end - start });
-    } else if (end > bout.end) {
-      bout.asleepMs += end - Math.max(start, bout.end);
-      bout.end = end;
+    const period = periods[periods.length - 1];
+    if (!period || start - period.end > LONGEST_WAKING_MS) {
+      periods.push({ start, end, asleepMs: end - start });
+    } else if (end > period.end) {
+      period.asleepMs += end - Math.max(start, period.end);
+      period.end = end;
     }
   }
-  return bouts;
+  return periods;
 }
 
 /** The day whose night a sleep belongs to, or null for a nap. */
-function morningAfter({ start, end, asleepMs }: Bout): CivilDate | null {
+function morningAfter({ start, end, asleepMs }: SleepPeriod): CivilDate | null {
   const middle = new Date((start + end) / 2);
   const date = plusDays(civilDateOf(middle), middle.getHours() >= 16 ? 1 : 0);
   const touchesNight =
@@ -50,9 +50,9 @@ function morningAfter({ start, end, asleepMs }: Bout): CivilDate | null {
 /** Minutes asleep in each night, by the day that the night ends on. */
 export function sleepByNight(asleep: readonly Interval[]): Map<CivilDate, number> {
   const minutes = new Map<CivilDate, number>();
-  for (const bout of boutsOf(asleep)) {
-    const date = morningAfter(bout);
-    if (date) minutes.set(date, (minutes.get(date) ?? 0) + bout.asleepMs / 60_000);
+  for (const period of sleepPeriodsOf(asleep)) {
+    const date = morningAfter(period);
+    if (date) minutes.set(date, (minutes.get(date) ?? 0) + period.asleepMs / 60_000);
   }
   return minutes;
 }

@@ -1,4 +1,4 @@
-import { readingsFromSamples, spanToRead, type StoreSamples } from './samples';
+import { readingsFromSamples, spanToRead, type HealthSamples } from './samples';
 
 const SPAN = { from: '2027-02-08', to: '2027-02-10' };
 const at = (dayAndTime: string) => new Date(`2027-02-${dayAndTime}`).getTime();
@@ -7,7 +7,7 @@ const asleep = (...spans: [string, string][]) =>
 const samples = (...pairs: [string, number][]) =>
   pairs.map(([time, value]) => ({ at: at(time), value }));
 
-function read(field: 'hrvMs' | 'restingHr' | 'sleepMin', store: Partial<StoreSamples>) {
+function read(field: 'hrvMs' | 'restingHr' | 'sleepMin', store: Partial<HealthSamples>) {
   const all = { hrvMethod: 'sdnn' as const, hrv: [], restingHr: [], asleep: [], ...store };
   return Object.fromEntries(
     readingsFromSamples(all, SPAN).map((day) => [day.date.slice(8), day[field]]),

@@ -6,7 +6,7 @@ import { datesIn, daysBetween, localTime, plusDays, type DateSpan } from '../tim
 import { HOUR_MS, sleepByNight, type Interval } from './nights';
 import {
   hasReadings,
-  isPossible,
+  isPlausibleReading,
   storedPrecision,
   type DatedReadings,
   type ReadingField,
@@ -19,7 +19,7 @@ export interface Sample {
 }
 
 /** What a health store holds, in ms and bpm, from every app that writes to it. */
-export interface StoreSamples {
+export interface HealthSamples {
   hrvMethod: HrvMethod;
   hrv: Sample[];
   restingHr: Sample[];
@@ -43,13 +43,13 @@ export const sampleWindow = ({ from, to }: DateSpan): Interval => ({
   end: +localTime(plusDays(to, 1), 0),
 });
 
-const possible = (field: ReadingField, samples: Sample[]): Sample[] =>
-  samples.filter(({ value }) => isPossible(field, value)).sort((a, b) => a.at - b.at);
+const plausibleSamples = (field: ReadingField, samples: Sample[]): Sample[] =>
+  samples.filter(({ value }) => isPlausibleReading(field, value)).sort((a, b) => a.at - b.at);
 
 /** One entry for each day of the span that has a reading. */
-export function readingsFromSamples(samples: StoreSamples, span: DateSpan): DatedReadings[] {
-  const hrv = possible('hrvMs', samples.hrv);
-  const restingHr = possible('restingHr', samples.restingHr);
+export function readingsFromSamples(samples: HealthSamples, span: DateSpan): DatedReadings[] {
+  const hrv = plausibleSamples('hrvMs', samples.hrv);
+  const restingHr = plausibleSamples('restingHr', samples.restingHr);
   const sleep = sleepByNight(samples.asleep);
 
   function dayOfSamples(date: CivilDate): DatedReadings {
@@ -66,7 +66,7 @@ export function readingsFromSamples(samples: StoreSamples, span: DateSpan): Date
     ] as const;
     const day: DatedReadings = { date, hrvMethod: samples.hrvMethod };
     for (const [field, value] of found) {
-      if (isPossible(field, value)) day[field] = storedPrecision(field, value);
+      if (isPlausibleReading(field, value)) day[field] = storedPrecision(field, value);
     }
     return day;
   }

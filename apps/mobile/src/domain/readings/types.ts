@@ -26,7 +26,7 @@ export interface DayReadings extends ReadingValues {
   hrvBySeries: Partial<Record<HrvSeries, number>>;
 }
 
-export const isPossible = (
+export const isPlausibleReading = (
   field: ReadingField,
   value: number | null | undefined,
 ): value is number =>

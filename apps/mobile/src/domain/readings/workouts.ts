@@ -3,7 +3,7 @@ import { LIMITS } from '@rlt/records';
 import type { Interval } from './nights';
 
 /** A run in the health store. */
-export interface StoreWorkout {
+export interface HealthWorkout {
   id: string;
   /** ISO 8601 instants. */
   start: string;
@@ -18,7 +18,7 @@ export interface StoreWorkout {
 export const plausibleHeartRate = (bpm: number): number | undefined =>
   bpm >= LIMITS.avgHr.min && bpm <= LIMITS.avgHr.max ? Math.round(bpm) : undefined;
 
-const intervalOf = (run: StoreWorkout): Interval => ({
+const intervalOf = (run: HealthWorkout): Interval => ({
   start: Date.parse(run.start),
   end: Date.parse(run.end),
 });
@@ -30,12 +30,12 @@ function isSameRun(a: Interval, b: Interval): boolean {
 }
 
 /** The order never depends on the store's, so that every read keeps the same copy of a run. */
-const fullestFirst = (a: StoreWorkout, b: StoreWorkout): number =>
+const fullestFirst = (a: HealthWorkout, b: HealthWorkout): number =>
   Math.sign(b.km) - Math.sign(a.km) || b.durationSec - a.durationSec || (a.id < b.id ? -1 : 1);
 
 /** Keeps one copy of a run that several apps recorded, with a heart rate if any has it. Oldest first. */
-export function distinctRuns(runs: readonly StoreWorkout[]): StoreWorkout[] {
-  const kept: { run: StoreWorkout; time: Interval }[] = [];
+export function distinctRuns(runs: readonly HealthWorkout[]): HealthWorkout[] {
+  const kept: { run: HealthWorkout; time: Interval }[] = [];
   for (const run of [...runs].sort(fullestFirst)) {
     const time = intervalOf(run);
     const twin = kept.find((other) => isSameRun(other.time, time));

@@ -12,8 +12,8 @@ export const BASELINE_MINIMUM = 5;
 const LN_HRV_SD_FLOOR = 0.01;
 const RESTING_HR_SD_FLOOR = 0.5;
 
-/** What a reading is measured against. */
-export interface Yardstick {
+/** A reading's normal range, and the z-score of a value against it. */
+export interface Baseline {
   range: NormalRange;
   zOf: (value: number) => number;
 }
@@ -31,7 +31,7 @@ function spreadOf(values: readonly number[], floor: number): { mean: number; sd:
 }
 
 /** HRV is skewed, so it is compared on a log scale. The range is `width` deviations each way. */
-export function hrvYardstick(values: readonly number[], width = 1): Yardstick {
+export function hrvBaseline(values: readonly number[], width = 1): Baseline {
   const { mean, sd } = spreadOf(values.map(Math.log), LN_HRV_SD_FLOOR);
   const at = (z: number): number => Math.exp(mean + z * sd);
   return {
@@ -40,7 +40,7 @@ export function hrvYardstick(values: readonly number[], width = 1): Yardstick {
   };
 }
 
-function restingHrYardstick(values: readonly number[]): Yardstick {
+function restingHrBaseline(values: readonly number[]): Baseline {
   const { mean, sd } = spreadOf(values, RESTING_HR_SD_FLOOR);
   return {
     range: { low: mean - sd, middle: mean, high: mean + sd },
@@ -48,7 +48,7 @@ function restingHrYardstick(values: readonly number[]): Yardstick {
   };
 }
 
-const SLEEP_YARDSTICK: Yardstick = {
+const SLEEP_BASELINE: Baseline = {
   range: { low: 420, middle: 480, high: 540 },
   zOf: (minutes) => (minutes - 480) / 60,
 };
@@ -59,17 +59,17 @@ export const hrvValues = (days: ReadingDays, series: HrvSeries | undefined): num
 export const baselineDays = (days: ReadingDays, date: CivilDate): ReadingDays =>
   readingsIn(days, { from: plusDays(date, -BASELINE_DAYS), to: plusDays(date, -1) });
 
-/** A day's yardsticks. An input with too few baseline days of its own has none. */
-export function yardsticksOn(
+/** A day's baselines. An input with too few baseline days of its own has none. */
+export function baselinesOn(
   days: ReadingDays,
   date: CivilDate,
-): Record<ReadingField, Yardstick | undefined> {
+): Record<ReadingField, Baseline | undefined> {
   const baseline = baselineDays(days, date);
   const hrv = hrvValues(baseline, seriesOn(days, date));
   const restingHr = baseline.flatMap((day) => day.restingHr ?? []);
   return {
-    hrvMs: hrv.length >= BASELINE_MINIMUM ? hrvYardstick(hrv) : undefined,
-    restingHr: restingHr.length >= BASELINE_MINIMUM ? restingHrYardstick(restingHr) : undefined,
-    sleepMin: SLEEP_YARDSTICK,
+    hrvMs: hrv.length >= BASELINE_MINIMUM ? hrvBaseline(hrv) : undefined,
+    restingHr: restingHr.length >= BASELINE_MINIMUM ? restingHrBaseline(restingHr) : undefined,
+    sleepMin: SLEEP_BASELINE,
   };
 }

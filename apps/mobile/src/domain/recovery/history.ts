@@ -3,9 +3,9 @@ import type { Band, CivilDate, HealthDaily } from '@rlt/records';
 import { readingDaysOf, readingsOn } from '../readings/merge';
 import type { DayReadings, ReadingField } from '../readings/types';
 import { datesIn, plusDays, type DateSpan } from '../time/civil';
-import { meanOf, yardsticksOn } from './baseline';
+import { meanOf, baselinesOn } from './baseline';
 import { recoveryOn } from './score';
-import { hrvTrendOn, standingOf, type Standing } from './trend';
+import { hrvTrendOn, rangePositionOf, type RangePosition } from './trend';
 import type { HealthAccess, NormalRange, Recovery } from './types';
 
 const HISTORY_DAYS = 30;
@@ -46,13 +46,13 @@ export function recoveryHistory(
     date,
     recovery: recoveryOn(healthDays, date, access),
     readings: readingsOn(merged, date),
-    yardsticks: yardsticksOn(merged, date),
+    baselines: baselinesOn(merged, date),
   }));
   const seriesOf = (field: ReadingField): DayPoint[] =>
-    days.map(({ date, readings, yardsticks }) => ({
+    days.map(({ date, readings, baselines }) => ({
       date,
       value: readings?.[field],
-      range: yardsticks[field]?.range,
+      range: baselines[field]?.range,
     }));
   const countOf = (band: Band): number =>
     days.filter(({ recovery }) => recovery.state === 'scored' && recovery.band === band).length;
@@ -82,17 +82,17 @@ export const WORSE_SIDE: Record<ReadingField, 'below' | 'above'> = {
   sleepMin: 'below',
 };
 
-export const liesOn = (side: Standing, { value, range }: DayPoint): boolean =>
-  value !== undefined && range !== undefined && standingOf(value, range) === side;
+export const isOnSide = (side: RangePosition, { value, range }: DayPoint): boolean =>
+  value !== undefined && range !== undefined && rangePositionOf(value, range) === side;
 
-export interface SeriesFigures {
+export interface SeriesStats {
   count: number;
   mean: number;
   low: number;
   high: number;
 }
 
-export function figuresOf(points: readonly DayPoint[]): SeriesFigures | null {
+export function seriesStats(points: readonly DayPoint[]): SeriesStats | null {
   const values = points.flatMap(({ value }) => value ?? []);
   if (values.length === 0) return null;
   return {

@@ -1,11 +1,11 @@
 import type { Band, CivilDate, HealthDaily } from '@rlt/records';
 
-import { memoizeLast } from '../journal/memoize';
+import { memoizeLast } from '../records/memoize';
 import { readingDaysOf, readingsOn, type ReadingDays } from '../readings/merge';
 import { READING_FIELDS, type ReadingField } from '../readings/types';
 import { roundTo } from '../units/units';
-import { yardsticksOn } from './baseline';
-import { buildingOn } from './building';
+import { baselinesOn } from './baseline';
+import { baselineProgressOn } from './baselineProgress';
 import type { BuildingRecovery, HealthAccess, Recovery, ScoredRecovery } from './types';
 
 export const STARTING_SCORE = 50;
@@ -35,14 +35,14 @@ function roundToSum(parts: number[], total: number): number[] {
 
 export function scoreDay(days: ReadingDays, date: CivilDate): ScoredRecovery | BuildingRecovery {
   const readings = readingsOn(days, date);
-  const yardsticks = yardsticksOn(days, date);
-  if (!readings?.hrvMs || !yardsticks.hrvMs) return buildingOn(days, date);
+  const baselines = baselinesOn(days, date);
+  if (!readings?.hrvMs || !baselines.hrvMs) return baselineProgressOn(days, date);
 
   const measured = READING_FIELDS.flatMap((field) => {
     const value = readings[field];
-    const yardstick = yardsticks[field];
-    return value && yardstick
-      ? [{ field, value, range: yardstick.range, z: yardstick.zOf(value) }]
+    const baseline = baselines[field];
+    return value && baseline
+      ? [{ field, value, range: baseline.range, z: baseline.zOf(value) }]
       : [];
   });
   const presentWeight = sumOf(measured.map(({ field }) => WEIGHTS[field]));

@@ -1,8 +1,8 @@
 import { weekVerdict } from '@/i18n/phrases/review';
 
-import { choose } from '../day/choices';
+import { setSessionChoice } from '../day/choices';
 import {
-  absent,
+  withAbsence,
   athleteOn,
   dayIn,
   liftOn,
@@ -11,46 +11,53 @@ import {
   runOn,
   SAT,
   THU,
-  trained,
+  withPastLogged,
   WED,
 } from '../day/testing/scenes';
-import { put } from '../journal/journal';
-import { freeLift, startLift } from '../logging/liftLog';
+import { putRecord } from '../records/recordSet';
+import { unplannedLiftLog, startLift } from '../logging/liftLog';
 import { withEdits } from '../offers/preview';
 import { loadOf } from './load';
 import { strengthTrends } from './strength';
-import { tallyWeek } from './tally';
+import { weekTotalsOf } from './weekTotals';
 
 const twoRuns = [dayIn(1, THU), dayIn(1, SAT)];
-const lived = trained(athleteOn(dayIn(2, MON)), twoRuns);
+const lived = withPastLogged(athleteOn(dayIn(2, MON)), twoRuns);
 
 it('counts skipped sessions as planned, and an extra run apart', () => {
   const skips = twoRuns.map((date) =>
-    choose(lived.journal, runOn(lived, date), { relief: 'rest' }),
+    setSessionChoice(lived.records, runOn(lived, date), { relief: 'rest' }),
   );
-  const tally = tallyWeek(withEdits(lived, [...skips, runLogged(dayIn(1, WED), {})]), twoRuns[0]);
-  expect(tally).toMatchObject({
+  const totals = weekTotalsOf(
+    withEdits(lived, [...skips, runLogged(dayIn(1, WED), {})]),
+    twoRuns[0],
+  );
+  expect(totals).toMatchObject({
     sessions: { planned: 7, done: 5 },
     runs: { planned: 4, done: 2, extra: 1 },
   });
-  expect(weekVerdict(tally)).toBe('2 skipped.');
+  expect(weekVerdict(totals)).toBe('2 skipped.');
 });
 
 it('does not call a week with cleared days all done', () => {
   const ill = twoRuns.reduce(
-    (context, date) => absent(context, { reason: 'away', mode: 'clear', from: date, to: date }),
+    (context, date) =>
+      withAbsence(context, { reason: 'away', mode: 'clear', from: date, to: date }),
     lived,
   );
-  expect(weekVerdict(tallyWeek(ill, twoRuns[0]))).toBe('2 left out while you were ill or away.');
+  expect(weekVerdict(weekTotalsOf(ill, twoRuns[0]))).toBe('2 left out while you were ill or away.');
 });
 
 describe('a lift’s load and strength', () => {
   const start = { id: 'lift', date: dayIn(1, MON) };
   const pressShownBy = (context, log) =>
-    strengthTrends(withEdits(context, [put('SessionLog', log)]).journal, start.date).find(
+    strengthTrends(withEdits(context, [putRecord('SessionLog', log)]).records, start.date).find(
       ({ exercise }) => exercise === 'press',
     ).recentKg;
-  const extra = (kg) => ({ ...freeLift(start), sets: [{ exercise: 'press', reps: 6, kg }] });
+  const extra = (kg) => ({
+    ...unplannedLiftLog(start),
+    sets: [{ exercise: 'press', reps: 6, kg }],
+  });
   const monday = athleteOn(start.date);
 
   it('count an extra lift as a full one', () => {
@@ -63,7 +70,7 @@ describe('a lift’s load and strength', () => {
   });
 
   it('take no figure from warm-ups, or from 5/3/1 without its all-out set', () => {
-    const log = startLift(monday.journal, liftOn(monday), start);
+    const log = startLift(monday.records, liftOn(monday), start);
     const upTo = (end) => log.prescribed.slice(0, end).map((set, index) => ({ ...set, index }));
     const allOut = log.prescribed.findIndex((set) => set.allOut);
     expect(pressShownBy(monday, { ...log, program: '5x5', sets: upTo(1) })).toBeNull();

@@ -1,6 +1,6 @@
 import type { CivilDate, LiftLog, SessionLog } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
+import type { RecordSet } from '../records/recordSet';
 import { MINUTES_PER_SET } from '../nutrition/targets';
 import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
@@ -42,7 +42,7 @@ export interface LoadReview {
   } | null;
 }
 
-function weekLoad(logs: Journal['SessionLog'], monday: CivilDate, lastDay = 6): WeekLoad {
+function weekLoad(logs: RecordSet['SessionLog'], monday: CivilDate, lastDay = 6): WeekLoad {
   const span = { from: monday, to: plusDays(monday, lastDay) };
   const load = { monday, run: 0, lift: 0 };
   for (const log of logs) if (isWithin(log.date, span)) load[log.kind] += loadOf(log);
@@ -52,8 +52,8 @@ function weekLoad(logs: Journal['SessionLog'], monday: CivilDate, lastDay = 6): 
 const totalOf = ({ run, lift }: WeekLoad): number => run + lift;
 
 /** A week that is under way is compared with the same weekdays of the weeks before it. */
-export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate): LoadReview {
-  const logs = logsOf(journal);
+export function reviewLoad(records: RecordSet, monday: CivilDate, today: CivilDate): LoadReview {
+  const logs = logsOf(records);
   const earlier = Array.from({ length: EARLIER_WEEKS }, (_, index) =>
     plusDays(monday, (index - EARLIER_WEEKS) * 7),
   );
@@ -64,7 +64,7 @@ export function reviewLoad(journal: Journal, monday: CivilDate, today: CivilDate
   const lastCounted = logs.some((log) => log.date === today) ? today : plusDays(today, -1);
   const lastDay = Math.min(6, daysBetween(monday, lastCounted));
   const trained = earlier.filter((each) =>
-    journal.Enrollment.some((plan) => plan.startDate <= each),
+    records.Enrollment.some((plan) => plan.startDate <= each),
   );
   const averageUpTo = (day: number): number =>
     trained.reduce((sum, each) => sum + totalOf(weekLoad(logs, each, day)), 0) / trained.length;

@@ -1,7 +1,7 @@
 import { derivedId, type LoggedSet } from '@rlt/records';
 
 import {
-  absent,
+  withAbsence,
   athleteOn,
   dayIn,
   liftOn,
@@ -11,23 +11,23 @@ import {
   SAT,
   SUN,
   THU,
-  trained,
+  withPastLogged,
   TUE,
   WED,
 } from '../day/testing/scenes';
-import { applyEdits, put, type Edit } from '../journal/journal';
-import { liftEdit, startLift } from '../logging/liftLog';
+import { applyEdits, putRecord, type Edit } from '../records/recordSet';
+import { liftLogEdit, startLift } from '../logging/liftLog';
 import { withEdits } from '../offers/preview';
 import { reviewLoad } from './load';
 import { strengthTrends } from './strength';
-import { tallyWeek, weekToReview } from './tally';
+import { weekTotalsOf, weekToReview } from './weekTotals';
 
-const { journal: fresh } = athleteOn(dayIn(1, MON));
+const { records: fresh } = athleteOn(dayIn(1, MON));
 
 function lifted(date: string, sets: LoggedSet[], neutral = false): Edit {
   const id = derivedId('SessionLog', 'lift', date);
   const plannedSessionId = derivedId('PlannedSession', date);
-  return put('SessionLog', {
+  return putRecord('SessionLog', {
     id,
     plannedSessionId,
     date,
@@ -43,10 +43,10 @@ const squat = (kg: number, rpe?: number): LoggedSet => ({ exercise: 'squat', rep
 it('counts a lift that was left unfinished as done, once its day is over', () => {
   const monday = athleteOn(dayIn(1, MON));
   const start = { id: derivedId('SessionLog', 'open'), date: monday.today };
-  const log = startLift(monday.journal, liftOn(monday), start);
-  const begun = withEdits(monday, [liftEdit({ ...log, sets: [squat(60)] })]);
-  expect(tallyWeek(begun, begun.today)).toMatchObject({ left: 7, lifts: { done: 0 } });
-  expect(tallyWeek({ ...begun, today: dayIn(1, TUE) }, begun.today)).toMatchObject({
+  const log = startLift(monday.records, liftOn(monday), start);
+  const begun = withEdits(monday, [liftLogEdit({ ...log, sets: [squat(60)] })]);
+  expect(weekTotalsOf(begun, begun.today)).toMatchObject({ left: 7, lifts: { done: 0 } });
+  expect(weekTotalsOf({ ...begun, today: dayIn(1, TUE) }, begun.today)).toMatchObject({
     sessions: { planned: 7, done: 1 },
     left: 6,
     lifts: { done: 1 },
@@ -54,8 +54,8 @@ it('counts a lift that was left unfinished as done, once its day is over', () =>
 });
 
 it('sets planned against done, counting an extra run and leaving out a cleared day', () => {
-  const lived = trained(athleteOn(dayIn(2, SUN)), [dayIn(2, THU), dayIn(2, SAT)]);
-  const away = absent(lived, {
+  const lived = withPastLogged(athleteOn(dayIn(2, SUN)), [dayIn(2, THU), dayIn(2, SAT)]);
+  const away = withAbsence(lived, {
     reason: 'away',
     mode: 'clear',
     from: dayIn(2, SAT),
@@ -63,7 +63,7 @@ it('sets planned against done, counting an extra run and leaving out a cleared d
   });
   const context = withEdits(away, [runLogged(dayIn(2, WED), { km: 3 })]);
   const km = (weekday: number): number => runOn(context, dayIn(2, weekday)).run.km;
-  expect(tallyWeek(context, context.today)).toMatchObject({
+  expect(weekTotalsOf(context, context.today)).toMatchObject({
     sessions: { planned: 6, done: 4 },
     skipped: 1,
     left: 1,
@@ -74,8 +74,8 @@ it('sets planned against done, counting an extra run and leaving out a cleared d
 });
 
 it('opens on last week until this one has a log', () => {
-  expect(weekToReview(trained(athleteOn(dayIn(2, MON))))).toBe(dayIn(1, MON));
-  expect(weekToReview(trained(athleteOn(dayIn(2, TUE))))).toBe(dayIn(2, MON));
+  expect(weekToReview(withPastLogged(athleteOn(dayIn(2, MON))))).toBe(dayIn(1, MON));
+  expect(weekToReview(withPastLogged(athleteOn(dayIn(2, TUE))))).toBe(dayIn(2, MON));
 });
 
 describe('combined load', () => {

@@ -6,7 +6,7 @@ import {
   type TrainingMax,
 } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
+import type { RecordSet } from '../records/recordSet';
 import { estimateOneRepMax } from '../lifting/maxes';
 import { logsOf } from '../schedule/timeline';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
@@ -30,8 +30,8 @@ export interface StrengthTrend {
 }
 
 /** The lowest estimate that a set outside the plan must give to be more than a warm-up. */
-function warmUpLimit(journal: Journal, exercise: MainLift, date: CivilDate): number {
-  const maxes = journal.TrainingMax.filter(
+function warmUpLimit(records: RecordSet, exercise: MainLift, date: CivilDate): number {
+  const maxes = records.TrainingMax.filter(
     (max) => max.exercise === exercise && (max.since ?? '') <= date,
   );
   const place = ({ since = '', order = 0 }: TrainingMax): string =>
@@ -41,7 +41,7 @@ function warmUpLimit(journal: Journal, exercise: MainLift, date: CivilDate): num
 }
 
 /** The 1RMs that a log shows. Warm-ups, and sessions that were light on purpose, show none. */
-function estimatesIn(journal: Journal, log: LiftLog, exercise: MainLift): number[] {
+function estimatesIn(records: RecordSet, log: LiftLog, exercise: MainLift): number[] {
   if (wasEased(log) || log.taper === 'raceWeek') return [];
   const sets = log.sets
     .filter((set) => set.exercise === exercise)
@@ -53,7 +53,7 @@ function estimatesIn(journal: Journal, log: LiftLog, exercise: MainLift): number
   if (isWave && !sets.some(({ asked }) => asked?.allOut)) return [];
   return sets
     .filter(({ asked, estimate }) =>
-      asked ? asked.role !== 'warmup' : estimate >= warmUpLimit(journal, exercise, log.date),
+      asked ? asked.role !== 'warmup' : estimate >= warmUpLimit(records, exercise, log.date),
     )
     .map(({ estimate }) => estimate);
 }
@@ -69,9 +69,9 @@ function changeOf(recent: number | null, earlier: number | null): StrengthTrend[
 }
 
 /** The twelve weeks that end with the week of `monday`. */
-export function strengthTrends(journal: Journal, monday: CivilDate): StrengthTrend[] {
+export function strengthTrends(records: RecordSet, monday: CivilDate): StrengthTrend[] {
   const span = { from: plusDays(monday, -7 * (TREND_WEEKS - 1)), to: plusDays(monday, 6) };
-  const logs = logsOf(journal)
+  const logs = logsOf(records)
     .filter((log) => log.kind === 'lift')
     .filter((log) => isWithin(log.date, span))
     .map((log) => ({ log, week: Math.floor(daysBetween(span.from, log.date) / 7) }));
@@ -79,7 +79,7 @@ export function strengthTrends(journal: Journal, monday: CivilDate): StrengthTre
   return MAIN_LIFTS.map((exercise) => {
     const weeks = Array<number | null>(TREND_WEEKS).fill(null);
     for (const { log, week } of logs) {
-      weeks[week] = bestOf([weeks[week] ?? null, ...estimatesIn(journal, log, exercise)]);
+      weeks[week] = bestOf([weeks[week] ?? null, ...estimatesIn(records, log, exercise)]);
     }
     const recentKg = bestOf(weeks.slice(-RECENT_WEEKS));
     const change = changeOf(recentKg, bestOf(weeks.slice(0, -RECENT_WEEKS)));

@@ -3,7 +3,7 @@ import type { RunPlanTemplate } from '@rlt/records';
 import type { PlanOutline, Workout } from './outline';
 import { longRun, RACE_KM, withWalkBreaks, type WeekRun } from './runs';
 import { layOutWeek } from './week';
-import { fastFinish, workOf, type WorkoutSetting } from './workouts';
+import { fastFinish, mainSetOf, type WorkoutSetting } from './workouts';
 
 type NumberedPhase = keyof PlanOutline['workouts'];
 
@@ -63,7 +63,7 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
       km,
       long: long ? (rehearsal ? fastFinish(long, setting) : longRun(long)) : null,
       work: workouts.map((workout) =>
-        workOf(workout, rehearsal ? { ...setting, load: 'light' } : setting),
+        mainSetOf(workout, rehearsal ? { ...setting, load: 'light' } : setting),
       ),
     });
     const runWalk = outline.runWalk?.[skipped + index];

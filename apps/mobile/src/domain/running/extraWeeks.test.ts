@@ -5,7 +5,7 @@ import { allRunPlans, runPlanById } from '@/data/runPlans';
 
 import { leadInWeeks, weeksAfterRace } from './extraWeeks';
 import { totalKm } from './runs';
-import { figuresOf, longestKmOf } from './volume';
+import { planStats, longestKmOf } from './volume';
 
 const marathon = runPlanById('m-intermediate-18')!;
 
@@ -35,7 +35,7 @@ describe('the lead-in', () => {
     ] as const;
     fc.assert(
       fc.property(...inputs, (plan, count, weeklyKm, longestKm) => {
-        const { firstWeekKm, firstLongKm, runDays } = figuresOf(plan);
+        const { firstWeekKm, firstLongKm, runDays } = planStats(plan);
         const weeks = leadInWeeks(plan, count, { weeklyKm, longestKm });
         const totals = [...weeks.map(totalKm), firstWeekKm];
         const longs = [...weeks.map(longestKmOf), firstLongKm];
@@ -63,7 +63,7 @@ describe('the weeks after the race', () => {
     expect(weeks).toHaveLength(plan.distance === 'HM' || plan.distance === 'M' ? 2 : 1);
     expect(weeks[0]![0]!.dayIndex).toBeGreaterThanOrEqual(2);
     for (const runs of weeks) {
-      expect(totalKm(runs)).toBeLessThanOrEqual(figuresOf(plan).peakKm * 0.55);
+      expect(totalKm(runs)).toBeLessThanOrEqual(planStats(plan).peakKm * 0.55);
       for (const run of runs) expect(runDetailSchema.parse(run).zone).toBeLessThanOrEqual(2);
     }
   });

@@ -3,7 +3,7 @@ import type { RaceDistance, RunPlanTemplate, WeekPreferences } from '@rlt/record
 import { roundTo } from '../units/units';
 import type { RunDays, RunWalk } from './outline';
 import { easyRun, longRun, recoveryRun, withWalkBreaks, type WeekRun } from './runs';
-import { baseNeededFor, figuresOf, longRunStepKm, runsInWeek } from './volume';
+import { baseNeededFor, planStats, longRunStepKm, runsInWeek } from './volume';
 import { layOutWeek } from './week';
 
 const SMALLEST_WEEK_KM = 5;
@@ -19,7 +19,12 @@ const kmStepFor = (km: number): number => (km < 15 ? 0.5 : 1);
  * `count` values that climb evenly from `from` towards `to`. They are worked out backwards, so when
  * time is short they start higher, and no step is ever too steep.
  */
-function climb(from: number, to: number, count: number, least: (next: number) => number): number[] {
+function rampUp(
+  from: number,
+  to: number,
+  count: number,
+  least: (next: number) => number,
+): number[] {
   const values: number[] = [];
   for (let index = count - 1, next = to; index >= 0; index--) {
     const even = from * (to / from) ** (index / count);
@@ -44,7 +49,7 @@ export function leadInWeeks(
   count: number,
   preferences: Pick<WeekPreferences, 'weeklyKm' | 'longestKm'> = {},
 ): WeekRun[][] {
-  const { runDays, firstWeekKm, firstLongKm } = figuresOf(plan);
+  const { runDays, firstWeekKm, firstLongKm } = planStats(plan);
   const longShare = firstLongKm / firstWeekKm;
   const { weeklyKm = firstWeekKm * ASSUMED_SHARE, longestKm = firstLongKm } = preferences;
 
@@ -52,8 +57,8 @@ export function leadInWeeks(
   const cutbacks = Array.from({ length: count }, (_, i) => i >= 2 && (count - i) % 4 === 2);
   const fullWeeks = cutbacks.filter((cutback) => !cutback).length;
   const startKm = Math.max(SMALLEST_WEEK_KM, weeklyKm);
-  const weeks = climb(startKm, firstWeekKm, fullWeeks, baseNeededFor);
-  const longs = climb(Math.max(2, longestKm), firstLongKm, fullWeeks, (next) => {
+  const weeks = rampUp(startKm, firstWeekKm, fullWeeks, baseNeededFor);
+  const longs = rampUp(Math.max(2, longestKm), firstLongKm, fullWeeks, (next) => {
     return next - longRunStepKm(plan);
   });
 
@@ -77,7 +82,7 @@ export const RECOVERY_WEEKS: Record<RaceDistance, 1 | 2> = { '5K': 1, '10K': 1, 
 
 /** The gentle weeks that follow a race. Day 0 is the day after it. */
 export function weeksAfterRace(plan: RunPlanTemplate): WeekRun[][] {
-  const { peakKm } = figuresOf(plan);
+  const { peakKm } = planStats(plan);
   const km = (share: number): number => Math.max(2, Math.round(peakKm * share));
   if (RECOVERY_WEEKS[plan.distance] === 1) {
     return [

@@ -1,11 +1,11 @@
 import type { Race } from '@rlt/records';
 
-import { applyEdits, EMPTY_JOURNAL, put } from '../journal/journal';
-import { readDuration } from '../units/typed';
+import { applyEdits, EMPTY_RECORDS, putRecord } from '../records/recordSet';
+import { readDuration } from '../units/parseInput';
 import { pacesFor, pacesFrom, runMinutes, zonesAt } from './paces';
 import { easyRun, RACE_KM, raceRun, withWalkBreaks } from './runs';
 import { splitsFor } from './splits';
-import { outlookFor } from './target';
+import { racePredictionFor } from './targetTime';
 import { predictedSec, vdotOf } from './vdot';
 import { hardRun } from './workouts';
 
@@ -42,11 +42,11 @@ describe('paces', () => {
   });
 
   it('follow the newest result, faster or not', () => {
-    const journal = applyEdits(EMPTY_JOURNAL, [
-      put('RaceResult', { id: 'b', date: '2027-02-01', km: 5, timeSec: sec('30:40') }),
-      put('RaceResult', { id: 'c', date: '2027-01-01', ...tenK }),
+    const records = applyEdits(EMPTY_RECORDS, [
+      putRecord('RaceResult', { id: 'b', date: '2027-02-01', km: 5, timeSec: sec('30:40') }),
+      putRecord('RaceResult', { id: 'c', date: '2027-01-01', ...tenK }),
     ]);
-    expect(pacesFor(journal)?.vdot).toBeCloseTo(30, 0);
+    expect(pacesFor(records)?.vdot).toBeCloseTo(30, 0);
   });
 
   it('get faster zone by zone for every finish time, and are rough below the tables', () => {
@@ -77,9 +77,11 @@ describe('a target', () => {
     ['3:37:00', 'stretch'],
     ['3:15:00', 'farBeyond'],
   ])('of %s is %s for a 50-minute 10K runner', (target, verdict) => {
-    const outlook = outlookFor({ ...marathon, targetTimeSec: sec(target) }, tenK)!;
-    expect(outlook.verdict).toBe(verdict);
-    expect(outlook.goalSec).toBe(verdict === 'farBeyond' ? outlook.predictedSec : sec(target));
+    const prediction = racePredictionFor({ ...marathon, targetTimeSec: sec(target) }, tenK)!;
+    expect(prediction.verdict).toBe(verdict);
+    expect(prediction.goalSec).toBe(
+      verdict === 'farBeyond' ? prediction.predictedSec : sec(target),
+    );
   });
 });
 

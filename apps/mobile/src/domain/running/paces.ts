@@ -1,10 +1,10 @@
 import type { Race, RaceResult, RunDetail, RunStep, Zone } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
-import { memoizeLast } from '../journal/memoize';
+import type { RecordSet } from '../records/recordSet';
+import { memoizeLast } from '../records/memoize';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { RACE_KM, stepKm, stepsOf } from './runs';
-import { outlookFor } from './target';
+import { racePredictionFor } from './targetTime';
 import { paceAtShare, predictedSec, vdotOf } from './vdot';
 
 /** Seconds a km. The hard zones have one pace, so both ends are the same. */
@@ -50,7 +50,7 @@ export function pacesFrom(result: Effort | undefined, race: Race | undefined): P
   const basis = result ?? target;
   if (!basis) return null;
   const vdot = Math.max(LOWEST_VDOT, vdotOf(basis.km, basis.timeSec));
-  const goalSec = race && outlookFor(race, result)?.goalSec;
+  const goalSec = race && racePredictionFor(race, result)?.goalSec;
   return {
     vdot,
     source: result ? 'result' : 'target',
@@ -61,20 +61,20 @@ export function pacesFrom(result: Effort | undefined, race: Race | undefined): P
 }
 
 /** Of two on one day, the goal race's counts, and the id settles any tie alike on every phone. */
-const resultOrder = ({ date, raceId, id }: Journal['RaceResult'][number]): string =>
+const resultOrder = ({ date, raceId, id }: RecordSet['RaceResult'][number]): string =>
   `${date}|${raceId ? 1 : 0}|${id}`;
 
-export const latestResult = memoizeLast((results: Journal['RaceResult']) =>
+export const latestResult = memoizeLast((results: RecordSet['RaceResult']) =>
   [...results].sort((a, b) => (resultOrder(a) < resultOrder(b) ? -1 : 1)).at(-1),
 );
 
 const rememberedPaces = memoizeLast(pacesFrom);
 
 /** The athlete's paces; `race` defaults to the one that they are training for. */
-export const pacesFor = (journal: Journal, race?: Race): Paces | null =>
+export const pacesFor = (records: RecordSet, race?: Race): Paces | null =>
   rememberedPaces(
-    latestResult(journal.RaceResult),
-    race ?? raceOf(journal, currentEnrollment(journal)),
+    latestResult(records.RaceResult),
+    race ?? raceOf(records, currentEnrollment(records)),
   );
 
 const typicalZones = memoizeLast(() => zonesAt(TYPICAL_VDOT));

@@ -1,6 +1,6 @@
 import { allRunPlans } from '@/data/runPlans';
 
-import { easyRun, longRun, shortenRun, steady, stepKm, stepsOf, withWalkBreaks } from './runs';
+import { easyRun, longRun, shortenRun, steadyStep, stepKm, stepsOf, withWalkBreaks } from './runs';
 import { hardRun } from './workouts';
 
 const intervals = hardRun({ kind: 'repeats', count: 5, km: 1, zone: 5, jogSec: 120 }, 10);
@@ -14,7 +14,7 @@ describe('shortening a run', () => {
   it('keeps walk breaks, drops a fast finish, and never lengthens', () => {
     const runWalk = (km: number) => withWalkBreaks(easyRun(km), [60, 90]);
     expect(shortenRun(runWalk(3), 2)).toEqual(runWalk(2));
-    const rehearsal = { ...longRun(25), steps: [steady(14, 2), steady(11, 3)] };
+    const rehearsal = { ...longRun(25), steps: [steadyStep(14, 2), steadyStep(11, 3)] };
     expect(shortenRun(rehearsal, 17.5)).toEqual(longRun(17.5));
     expect(shortenRun(intervals, 12)).toBe(intervals);
   });

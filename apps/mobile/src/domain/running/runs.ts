@@ -39,7 +39,7 @@ export const withWalkBreaks = <Run extends RunDetail>(
   steps: [{ kind: 'runWalk', km: run.km, runSec, walkSec }],
 });
 
-export const steady = (km: number, zone: Zone): RunStep => ({ kind: 'steady', km, zone });
+export const steadyStep = (km: number, zone: Zone): RunStep => ({ kind: 'steady', km, zone });
 
 /** The jogs between repeats are timed, and are not counted in the distance. */
 export const stepKm = (step: RunStep): number =>
@@ -48,7 +48,7 @@ export const stepKm = (step: RunStep): number =>
 export const stepZone = (step: RunStep): Zone => (step.kind === 'runWalk' ? 2 : step.zone);
 
 export const stepsOf = (run: RunDetail): RunStep[] =>
-  run.steps?.length ? run.steps : [steady(run.km, run.zone)];
+  run.steps?.length ? run.steps : [steadyStep(run.km, run.zone)];
 
 export const totalKm = (runs: readonly { km: number }[]): number =>
   roundTo(
@@ -57,13 +57,13 @@ export const totalKm = (runs: readonly { km: number }[]): number =>
   );
 
 /** The fast part of a workout, with the rest of `km` run easy before and after it. */
-export function aroundWork(work: RunStep, km: number): RunStep[] {
+export function withWarmUpAndCoolDown(work: RunStep, km: number): RunStep[] {
   const easyKm = km - stepKm(work);
   const warmUp = roundTo(easyKm / 2, 0.5);
-  return [steady(warmUp, 2), work, steady(roundTo(easyKm - warmUp, 0.01), 2)];
+  return [steadyStep(warmUp, 2), work, steadyStep(roundTo(easyKm - warmUp, 0.01), 2)];
 }
 
-const LEAST_EASY_KM = 2;
+const MIN_EASY_KM = 2;
 
 function scaledWork(work: RunStep, share: number): RunStep {
   return work.kind === 'repeats'
@@ -86,7 +86,7 @@ export function shortenRun(run: RunDetail, km: number): RunDetail {
 
   const work = scaledWork(fast, km / run.km);
   const worthIt = stepKm(work) >= 1 && (work.kind !== 'repeats' || work.count > 1);
-  return worthIt && km - stepKm(work) >= LEAST_EASY_KM
-    ? { ...plain, km, steps: aroundWork(work, km) }
+  return worthIt && km - stepKm(work) >= MIN_EASY_KM
+    ? { ...plain, km, steps: withWarmUpAndCoolDown(work, km) }
     : easyRun(km);
 }

@@ -1,7 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { Journal } from '../journal/journal';
-import { isRace } from '../schedule/placed';
+import type { RecordSet } from '../records/recordSet';
+import { isRace } from '../schedule/sessionSpec';
 import { positionOn } from '../schedule/position';
 import { calendarOf, logsOf, raceOf, seasonBuilds } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
@@ -12,9 +12,9 @@ export interface WeekVolume {
 }
 
 /** Each numbered week as the calendar really holds it, beside what was run. The race and what follows it are left out. */
-export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number): WeekVolume[] {
+export function seasonVolume(records: RecordSet, weekOne: CivilDate, weeks: number): WeekVolume[] {
   const volumes = Array.from({ length: weeks }, () => ({ plannedKm: 0, runKm: 0 }));
-  const calendar = calendarOf(journal);
+  const calendar = calendarOf(records);
   const end = plusDays(weekOne, weeks * 7);
   const raceDate = calendar.findLast((session) => isRace(session) && session.date < end)?.date;
   function add(date: CivilDate, key: keyof WeekVolume, km: number): void {
@@ -29,16 +29,16 @@ export function seasonVolume(journal: Journal, weekOne: CivilDate, weeks: number
     if (session.detail.type === 'race') races.add(session.id);
     else add(session.date, 'plannedKm', session.detail.km);
   }
-  for (const log of logsOf(journal)) {
+  for (const log of logsOf(records)) {
     if (log.kind === 'run' && !races.has(log.plannedSessionId)) add(log.date, 'runKm', log.run.km);
   }
   return volumes;
 }
 
 /** From the first numbered week that the athlete trained in to race week, across changes of plan. */
-export function seasonSpan(journal: Journal, today: CivilDate): DateSpan | null {
-  const builds = seasonBuilds(journal, today);
-  const race = raceOf(journal, builds[0]);
+export function seasonSpan(records: RecordSet, today: CivilDate): DateSpan | null {
+  const builds = seasonBuilds(records, today);
+  const race = raceOf(records, builds[0]);
   const starts = builds.flatMap(({ startDate, weekOne = startDate }, index) => {
     const replacedOn = builds[index - 1]?.startDate;
     if (replacedOn && replacedOn <= weekOne) return [];
@@ -50,14 +50,14 @@ export function seasonSpan(journal: Journal, today: CivilDate): DateSpan | null 
 
 /** The season's weeks, each under the number that the calendar gives it. */
 export function seasonWeeks(
-  journal: Journal,
+  records: RecordSet,
   today: CivilDate,
 ): (WeekVolume & { week: number | null })[] {
-  const span = seasonSpan(journal, today);
+  const span = seasonSpan(records, today);
   if (!span) return [];
   const weeks = Math.floor(daysBetween(span.from, span.to) / 7) + 1;
-  return seasonVolume(journal, span.from, weeks).map((volume, index) => {
+  return seasonVolume(records, span.from, weeks).map((volume, index) => {
     const lastDay = index === weeks - 1 ? span.to : plusDays(span.from, index * 7 + 6);
-    return { ...volume, week: positionOn(journal, lastDay)?.week ?? null };
+    return { ...volume, week: positionOn(records, lastDay)?.week ?? null };
   });
 }

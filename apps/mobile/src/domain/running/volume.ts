@@ -15,7 +15,7 @@ export const weeklyKmOf = (plan: RunPlanTemplate): number[] =>
 export const longKmInWeek = (plan: RunPlanTemplate, week: number): number =>
   totalKm(runsInWeek(plan, week).filter((run) => run.type === 'long'));
 
-export interface PlanFigures {
+export interface PlanStats {
   runDays: number;
   firstWeekKm: number;
   firstLongKm: number;
@@ -23,7 +23,7 @@ export interface PlanFigures {
   longestKm: number;
 }
 
-function measure(plan: RunPlanTemplate): PlanFigures {
+function computeStats(plan: RunPlanTemplate): PlanStats {
   const first = runsInWeek(plan, 1);
   return {
     runDays: first.length,
@@ -35,11 +35,11 @@ function measure(plan: RunPlanTemplate): PlanFigures {
 }
 
 // The chooser asks for every plan's figures at each keystroke.
-const measured = new WeakMap<RunPlanTemplate, PlanFigures>();
+const statsCache = new WeakMap<RunPlanTemplate, PlanStats>();
 
-export function figuresOf(plan: RunPlanTemplate): PlanFigures {
-  const figures = measured.get(plan) ?? measure(plan);
-  measured.set(plan, figures);
+export function planStats(plan: RunPlanTemplate): PlanStats {
+  const figures = statsCache.get(plan) ?? computeStats(plan);
+  statsCache.set(plan, figures);
   return figures;
 }
 

@@ -3,7 +3,7 @@ import type { RunDetail, RunStep } from '@rlt/records';
 import { roundTo } from '../units/units';
 import type { RunDays } from './outline';
 import { easyRun, recoveryRun, type WeekRun } from './runs';
-import { hardRun, leastKmFor } from './workouts';
+import { hardRun, minKmFor } from './workouts';
 
 const [TUE, WED, THU, SAT, SUN] = [1, 2, 3, 5, 6];
 
@@ -59,7 +59,7 @@ export function layOutWeek({ runDays, km, long, work = [] }: WeekShape): WeekRun
   const inTurn = [...slots.filter(({ fast }) => fast), ...slots.filter(({ fast }) => !fast)];
   const runs = inTurn.map(({ dayIndex, weight, fast }): WeekRun => {
     const share = weight === weightLeft ? kmLeft : roundTo((kmLeft * weight) / weightLeft, step);
-    const runKm = fast ? Math.max(share, Math.ceil(leastKmFor(fast) / step) * step) : share;
+    const runKm = fast ? Math.max(share, Math.ceil(minKmFor(fast) / step) * step) : share;
     kmLeft -= runKm;
     weightLeft -= weight;
     if (fast) return { ...hardRun(fast, runKm), dayIndex };

@@ -1,7 +1,7 @@
 import type { CivilDate, LiftTaper } from '@rlt/records';
 
 import { isWithin, plusDays, weekOf, type DateSpan } from '../time/civil';
-import { isRace, type Placed } from './placed';
+import { isRace, type DatedSession } from './sessionSpec';
 
 /** Each limit holds on race day and on this many days before it. */
 const NO_LEGS_DAYS = 5;
@@ -12,7 +12,7 @@ export const noLegsSpan = (raceDate: CivilDate): DateSpan => ({
   to: raceDate,
 });
 
-function longestRunWeeks(sessions: readonly Placed[], raceDate: CivilDate): DateSpan[] {
+function longestRunWeeks(sessions: readonly DatedSession[], raceDate: CivilDate): DateSpan[] {
   const runs = sessions.flatMap((session) =>
     session.kind === 'run' && !isRace(session) && session.date < raceDate ? session : [],
   );
@@ -25,9 +25,9 @@ function longestRunWeeks(sessions: readonly Placed[], raceDate: CivilDate): Date
  * The light lifts of race week and of the recovery keep theirs wherever they go.
  */
 export function taperFor(
-  sessions: readonly Placed[],
+  sessions: readonly DatedSession[],
   raceDate: CivilDate,
-): <Session extends Placed>(session: Session) => Session {
+): <Session extends DatedSession>(session: Session) => Session {
   const peakWeeks = longestRunWeeks(sessions, raceDate);
   const noLegsFrom = noLegsSpan(raceDate).from;
   const noMaxFrom = plusDays(raceDate, -NO_MAX_DAYS);

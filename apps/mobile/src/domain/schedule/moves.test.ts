@@ -2,35 +2,41 @@ import { derivedId, plannedSessionSchema } from '@rlt/records';
 import fc from 'fast-check';
 
 import { build, sessionOn, weekEdits, weekIn, withLogs } from '../builder/testing/athletes';
-import { applyEdits, invertEdits, put, type Journal } from '../journal/journal';
+import { applyEdits, invertEdits, putRecord, type RecordSet } from '../records/recordSet';
 import { plusDays } from '../time/civil';
 import { conflictsIn } from './conflicts';
 import { proposeMove, rateDay, type AllowedMove } from './moves';
-import type { Work } from './placed';
+import type { SessionSpec } from './sessionSpec';
 import { calendarOf } from './timeline';
 
 const MONDAY = '2027-03-01';
 const [MON, TUE, WED, THU, FRI, SAT, SUN] = [0, 1, 2, 3, 4, 5, 6];
 const day = (weekday: number): string => plusDays(MONDAY, weekday);
 
-const plan = build().journal;
+const plan = build().records;
 
 /** The week of `MONDAY` as given, after a week with nothing on its Sunday. */
-function withWeek(days: string[], journal = plan): Journal {
-  return applyEdits(journal, [
-    ...weekEdits(journal, day(-7), []),
-    ...weekEdits(journal, MONDAY, days),
+function withWeek(days: string[], records = plan): RecordSet {
+  return applyEdits(records, [
+    ...weekEdits(records, day(-7), []),
+    ...weekEdits(records, MONDAY, days),
   ]);
 }
 
-function move(journal: Journal, from: number, kind: Work['kind'], to: number, today = MONDAY) {
+function move(
+  records: RecordSet,
+  from: number,
+  kind: SessionSpec['kind'],
+  to: number,
+  today = MONDAY,
+) {
   const outcome = proposeMove(
-    journal,
+    records,
     today,
-    sessionOn(journal, day(from), kind).id,
+    sessionOn(records, day(from), kind).id,
     day(to),
   ) as AllowedMove;
-  return { ...outcome, week: weekIn(applyEdits(journal, outcome.edits ?? []), MONDAY) };
+  return { ...outcome, week: weekIn(applyEdits(records, outcome.edits ?? []), MONDAY) };
 }
 
 describe('check 5: squats dragged to the Wednesday after intervals', () => {
@@ -44,10 +50,10 @@ describe('check 5: squats dragged to the Wednesday after intervals', () => {
   });
 
   test('go further when Thursday is occupied, and say so', () => {
-    const journal = withWeek(['squat', 'interval', '', 'easy', '', '', 'long']);
-    const outcome = move(journal, MON, 'lift', WED);
+    const records = withWeek(['squat', 'interval', '', 'easy', '', '', 'long']);
+    const outcome = move(records, MON, 'lift', WED);
     expect(outcome.relocations).toMatchObject([{ to: day(FRI), occupied: day(THU) }]);
-    expect(weekIn(applyEdits(journal, outcome.askedEdits), MONDAY)[WED]).toBe('squat');
+    expect(weekIn(applyEdits(records, outcome.askedEdits), MONDAY)[WED]).toBe('squat');
   });
 
   test('stay there, with a warning, when no day is free', () => {
@@ -64,9 +70,9 @@ describe('check 5: squats dragged to the Wednesday after intervals', () => {
 
 describe('the free day', () => {
   const week = ['', 'interval', '', 'easy', '', 'squat', 'long'];
-  const landing = (journal: Journal, today = MONDAY) =>
-    move(journal, SAT, 'lift', WED, today).relocations[0]?.to;
-  const fridayOff = build({ preferences: { daysOff: [FRI] } }).journal;
+  const landing = (records: RecordSet, today = MONDAY) =>
+    move(records, SAT, 'lift', WED, today).relocations[0]?.to;
+  const fridayOff = build({ preferences: { daysOff: [FRI] } }).records;
 
   test('is the later of two as near', () => expect(landing(withWeek(week))).toBe(day(FRI)));
   test('is no day off', () => expect(landing(withWeek(week, fridayOff))).toBe(day(MON)));
@@ -79,7 +85,7 @@ describe('the free day', () => {
   test('is not one that an absence cleared', () => {
     const absence = { reason: 'away', mode: 'clear', from: day(FRI), to: day(FRI) } as const;
     const away = applyEdits(withWeek(week), [
-      put('Absence', { ...absence, id: derivedId('Absence') }),
+      putRecord('Absence', { ...absence, id: derivedId('Absence') }),
     ]);
     expect(landing(away)).toBe(day(MON));
   });
@@ -101,21 +107,21 @@ test('a key run moved in front of a leg day sends the lift away, perhaps to the 
 });
 
 test('easy runs and upper-body lifts make no conflict', () => {
-  const journal = withWeek(['bench', 'interval', '', '', 'squat', 'easy', '']);
-  expect(move(journal, MON, 'lift', WED).verdict).toBe('clear');
-  expect(move(journal, SAT, 'run', THU).verdict).toBe('clear');
+  const records = withWeek(['bench', 'interval', '', '', 'squat', 'easy', '']);
+  expect(move(records, MON, 'lift', WED).verdict).toBe('clear');
+  expect(move(records, SAT, 'run', THU).verdict).toBe('clear');
 });
 
 test('what only a coach would mind is advice, and moves nothing', () => {
-  const journal = withWeek(['squat', '', 'tempo', '', 'deadlift', '', 'long']);
-  expect(move(journal, MON, 'lift', SAT)).toMatchObject({
+  const records = withWeek(['squat', '', 'tempo', '', 'deadlift', '', 'long']);
+  expect(move(records, MON, 'lift', SAT)).toMatchObject({
     verdict: 'clear',
     advice: ['legsInARow', 'legsBeforeKeyRun'],
   });
-  expect(move(journal, WED, 'run', SUN).advice).toEqual(['twoRuns']);
-  expect(move(journal, WED, 'run', SAT).advice).toContain('keyRunsInARow');
-  const { id } = sessionOn(journal, day(MON), 'lift');
-  expect([MON, TUE, WED, THU].map((to) => rateDay(journal, MONDAY, id, day(to)))).toEqual([
+  expect(move(records, WED, 'run', SUN).advice).toEqual(['twoRuns']);
+  expect(move(records, WED, 'run', SAT).advice).toContain('keyRunsInARow');
+  const { id } = sessionOn(records, day(MON), 'lift');
+  expect([MON, TUE, WED, THU].map((to) => rateDay(records, MONDAY, id, day(to)))).toEqual([
     'closed',
     'caution',
     'good',
@@ -134,8 +140,8 @@ test.each([
   ['2027-06-20', 'run', '2027-06-21', 'beyondPlan'],
   ['2027-05-28', 'lift', '2027-06-01', 'legsNearRace'],
 ] as const)('the %s %s cannot go to %s: %s', (from, kind, to, reason) => {
-  const journal = withLogs(plan, ({ date }) => date === '2027-03-02');
-  expect(proposeMove(journal, MONDAY, sessionOn(journal, from, kind).id, to)).toEqual({
+  const records = withLogs(plan, ({ date }) => date === '2027-03-02');
+  expect(proposeMove(records, MONDAY, sessionOn(records, from, kind).id, to)).toEqual({
     verdict: 'refused',
     reason,
   });
@@ -143,8 +149,8 @@ test.each([
 
 test('a lift takes the taper of its new day, and gives it up on the way back', () => {
   const { id } = sessionOn(plan, '2027-05-21', 'lift');
-  const after = (journal: Journal, to: string): Journal =>
-    applyEdits(journal, (proposeMove(journal, MONDAY, id, to) as AllowedMove).askedEdits);
+  const after = (records: RecordSet, to: string): RecordSet =>
+    applyEdits(records, (proposeMove(records, MONDAY, id, to) as AllowedMove).askedEdits);
   const there = after(plan, '2027-05-23');
   expect(sessionOn(there, '2027-05-23', 'lift')).toMatchObject({
     status: 'moved',
@@ -155,22 +161,22 @@ test('a lift takes the taper of its new day, and gives it up on the way back', (
 
 test('a session missed before a rebuild can still be made up after it', () => {
   const today = day(WED);
-  const { journal } = build({ today, preferences: { daysOff: [MON] } }, plan);
-  expect(move(journal, MON, 'lift', WED, today).week[WED]).toContain('press');
+  const { records } = build({ today, preferences: { daysOff: [MON] } }, plan);
+  expect(move(records, MON, 'lift', WED, today).week[WED]).toContain('press');
 });
 
 test('any moves lose no session, make no conflict unannounced, and can be undone', () => {
   const anyMove = fc.tuple(fc.nat(30), fc.integer({ min: -6, max: 6 }));
   fc.assert(
     fc.property(fc.array(anyMove, { maxLength: 12 }), (moves) => {
-      let journal = plan;
+      let records = plan;
       for (const [index, days] of moves) {
-        const before = calendarOf(journal);
+        const before = calendarOf(records);
         const { id, date } = before.filter((one) => one.date >= MONDAY)[index]!;
-        const outcome = proposeMove(journal, MONDAY, id, plusDays(date, days));
+        const outcome = proposeMove(records, MONDAY, id, plusDays(date, days));
         if (outcome.verdict === 'refused') continue;
 
-        const next = applyEdits(journal, outcome.edits);
+        const next = applyEdits(records, outcome.edits);
         const after = calendarOf(next);
         const known = [...conflictsIn(before), ...outcome.warnings].map(
           ({ lift }) => lift.id + lift.date,
@@ -182,8 +188,8 @@ test('any moves lose no session, make no conflict unannounced, and can be undone
         ).toEqual([]);
         expect(after).toHaveLength(before.length);
         outcome.edits.forEach(({ data }) => plannedSessionSchema.parse(data));
-        expect(calendarOf(applyEdits(next, invertEdits(journal, outcome.edits)))).toEqual(before);
-        journal = next;
+        expect(calendarOf(applyEdits(next, invertEdits(records, outcome.edits)))).toEqual(before);
+        records = next;
       }
     }),
     { seed: 5, numRuns: 60 },

@@ -1,20 +1,26 @@
 import type { CivilDate } from '@rlt/records';
 
-import { put, type Edit, type Journal } from '../journal/journal';
+import { putRecord, type Edit, type RecordSet } from '../records/recordSet';
 import { byDate, datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
-import { adviceOn, type MoveAdvice } from './advice';
-import { boardOf, refusalOf, type Board, type MoveRefusal, type Session } from './board';
+import { moveAdviceFor, type MoveAdvice } from './moveAdvice';
+import {
+  calendarIndexOf,
+  moveRefusalOf,
+  type CalendarIndex,
+  type MoveRefusal,
+  type Session,
+} from './calendarIndex';
 import { conflictsIn, isKeySession, type Conflict } from './conflicts';
 import { taperFor } from './liftTaper';
 
 /** A conflict that a move makes, with the two sessions as it would leave them. */
-export interface Clash extends Conflict<Session> {
+export interface MoveConflict extends Conflict<Session> {
   /** The day after the lift's, when another session keeps the lift from going there. */
   occupied: CivilDate | null;
 }
 
 /** A lift that the conflict rule sent to another day. */
-export interface Relocation extends Clash {
+export interface Relocation extends MoveConflict {
   to: CivilDate;
 }
 
@@ -25,7 +31,7 @@ export interface AllowedMove {
   to: CivilDate;
   relocations: Relocation[];
   /** The conflicts that `edits` would leave. */
-  warnings: Clash[];
+  warnings: MoveConflict[];
   advice: MoveAdvice[];
   edits: Edit[];
   /** The move exactly as it was asked for, with no lift relocated. */
@@ -34,10 +40,10 @@ export interface AllowedMove {
 
 export type MoveOutcome = AllowedMove | { verdict: 'refused'; reason: MoveRefusal };
 
-function onDay(board: Board, session: Session, date: CivilDate): Session {
+function onDay(calendar: CalendarIndex, session: Session, date: CivilDate): Session {
   const { movedFrom: home = session.date, ...rest } = session;
   // The old day's recovery adjustment stays behind.
-  const moved = { ...rest, date, enrollmentId: board.enrollmentId, adjustment: 'none' as const };
+  const moved = { ...rest, date, enrollmentId: calendar.enrollmentId, adjustment: 'none' as const };
   return date === home
     ? { ...moved, status: 'planned' }
     : { ...moved, status: 'moved', movedFrom: home };
@@ -45,9 +51,9 @@ function onDay(board: Board, session: Session, date: CivilDate): Session {
 
 /** What each day would hold with some sessions changed. */
 const daysWith =
-  (board: Board, changed: readonly Session[]) =>
+  (calendar: CalendarIndex, changed: readonly Session[]) =>
   (date: CivilDate): Session[] => [
-    ...board.on(date).filter(({ id }) => !changed.some((one) => one.id === id)),
+    ...calendar.on(date).filter(({ id }) => !changed.some((one) => one.id === id)),
     ...changed.filter((session) => session.date === date),
   ];
 
@@ -56,16 +62,16 @@ const daysWith =
  * A tie goes later, and the day that the lift is on never counts.
  */
 export function nearestFreeDay(
-  board: Board,
+  calendar: CalendarIndex,
   lift: Session,
   around = lift.date,
-  on = board.on,
+  on = calendar.on,
 ): CivilDate | null {
   const isFree = (date: CivilDate): boolean =>
-    !refusalOf(board, lift, date) &&
+    !moveRefusalOf(calendar, lift, date) &&
     on(date).length === 0 &&
-    !board.hasLog(date) &&
-    !board.isOff(date) &&
+    !calendar.hasLog(date) &&
+    !calendar.isOff(date) &&
     !on(plusDays(date, -1)).some(isKeySession);
   const away = (date: CivilDate): number => Math.abs(daysBetween(around, date));
   const latestFirst = datesIn(weekOf(around)).reverse();
@@ -73,39 +79,42 @@ export function nearestFreeDay(
 }
 
 /** The edits for the changed sessions, and for any lift whose taper they change. */
-function editsFor(board: Board, changed: readonly Session[]): Edit[] {
+function editsFor(calendar: CalendarIndex, changed: readonly Session[]): Edit[] {
   const isChanged = ({ id }: Session): boolean => changed.some((one) => one.id === id);
-  const others = board.season.filter((session) => !isChanged(session));
-  const tapered = taperFor([...others, ...changed], board.raceDate);
+  const others = calendar.season.filter((session) => !isChanged(session));
+  const tapered = taperFor([...others, ...changed], calendar.raceDate);
   const movesLongRun = changed.some(({ kind, detail }) => kind === 'run' && detail.type === 'long');
   const retapered = (movesLongRun ? others : [])
-    .filter((session) => session.date >= board.today && !board.isLogged(session.id))
+    .filter((session) => session.date >= calendar.today && !calendar.isLogged(session.id))
     .flatMap((session) => (tapered(session) === session ? [] : tapered(session)));
   return [...changed.map(tapered), ...retapered]
     .sort(byDate)
-    .map((session) => put('PlannedSession', session));
+    .map((session) => putRecord('PlannedSession', session));
 }
 
-function settle(board: Board, session: Session, to: CivilDate) {
-  const asked = onDay(board, session, to);
-  const around = [-1, 0, 1].map((days) => plusDays(to, days)).flatMap(daysWith(board, [asked]));
+function resolveConflicts(calendar: CalendarIndex, session: Session, to: CivilDate) {
+  const asked = onDay(calendar, session, to);
+  const around = [-1, 0, 1].map((days) => plusDays(to, days)).flatMap(daysWith(calendar, [asked]));
   const others = around.filter((one) => one.kind !== asked.kind);
 
   let changed = [asked];
   const relocations: Relocation[] = [];
-  const warnings: Clash[] = [];
+  const warnings: MoveConflict[] = [];
   for (const conflict of conflictsIn([asked, ...others])) {
-    const on = daysWith(board, changed);
-    const lift = board.byId(conflict.lift.id);
-    const free = lift && nearestFreeDay(board, lift, conflict.lift.date, on);
+    const on = daysWith(calendar, changed);
+    const lift = calendar.byId(conflict.lift.id);
+    const free = lift && nearestFreeDay(calendar, lift, conflict.lift.date, on);
     const next = plusDays(conflict.lift.date, 1);
-    const clash = { ...conflict, occupied: on(next).length || board.hasLog(next) ? next : null };
+    const moveConflict = {
+      ...conflict,
+      occupied: on(next).length || calendar.hasLog(next) ? next : null,
+    };
     if (!free) {
-      warnings.push(clash);
+      warnings.push(moveConflict);
       continue;
     }
-    relocations.push({ ...clash, to: free });
-    changed = [...changed.filter(({ id }) => id !== lift.id), onDay(board, lift, free)];
+    relocations.push({ ...moveConflict, to: free });
+    changed = [...changed.filter(({ id }) => id !== lift.id), onDay(calendar, lift, free)];
   }
   const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';
   return { verdict, asked, changed, relocations, warnings } as const;
@@ -113,26 +122,26 @@ function settle(board: Board, session: Session, to: CivilDate) {
 
 /** What moving a session would do. Nothing changes until the outcome's edits are saved. */
 export function proposeMove(
-  journal: Journal,
+  records: RecordSet,
   today: CivilDate,
   sessionId: string,
   to: CivilDate,
 ): MoveOutcome {
-  const board = boardOf(journal, today);
-  const session = board?.byId(sessionId);
-  if (!board || !session) return { verdict: 'refused', reason: 'gone' };
-  const reason = refusalOf(board, session, to);
+  const calendar = calendarIndexOf(records, today);
+  const session = calendar?.byId(sessionId);
+  if (!calendar || !session) return { verdict: 'refused', reason: 'gone' };
+  const reason = moveRefusalOf(calendar, session, to);
   if (reason) return { verdict: 'refused', reason };
 
-  const { asked, changed, ...settled } = settle(board, session, to);
-  const edits = editsFor(board, changed);
+  const { asked, changed, ...settled } = resolveConflicts(calendar, session, to);
+  const edits = editsFor(calendar, changed);
   return {
     ...settled,
     session,
     to,
-    advice: adviceOn(changed, daysWith(board, changed), board),
+    advice: moveAdviceFor(changed, daysWith(calendar, changed), calendar),
     edits,
-    askedEdits: settled.relocations.length ? editsFor(board, [asked]) : edits,
+    askedEdits: settled.relocations.length ? editsFor(calendar, [asked]) : edits,
   };
 }
 
@@ -141,15 +150,15 @@ export type DayRating = 'good' | 'caution' | 'conflict' | 'closed';
 
 /** The verdict on a move without its edits, cheap enough for every day of a month. */
 export function rateDay(
-  journal: Journal,
+  records: RecordSet,
   today: CivilDate,
   sessionId: string,
   to: CivilDate,
 ): DayRating {
-  const board = boardOf(journal, today);
-  const session = board?.byId(sessionId);
-  if (!board || !session || refusalOf(board, session, to)) return 'closed';
-  const { verdict, changed } = settle(board, session, to);
+  const calendar = calendarIndexOf(records, today);
+  const session = calendar?.byId(sessionId);
+  if (!calendar || !session || moveRefusalOf(calendar, session, to)) return 'closed';
+  const { verdict, changed } = resolveConflicts(calendar, session, to);
   if (verdict !== 'clear') return 'conflict';
-  return adviceOn(changed, daysWith(board, changed), board).length ? 'caution' : 'good';
+  return moveAdviceFor(changed, daysWith(calendar, changed), calendar).length ? 'caution' : 'good';
 }

@@ -1,25 +1,25 @@
 import type { CivilDate } from '@rlt/records';
 
-import { dayOf } from '../day/day';
+import { trainingDayOn } from '../day/day';
 import type { DayContext, DayRun, DaySession, TrainingDay } from '../day/types';
-import type { Journal } from '../journal/journal';
+import type { RecordSet } from '../records/recordSet';
 import { datesIn, mondayOf, plusDays, weekOf, type DateSpan } from '../time/civil';
 import { isKeyRun } from './conflicts';
 import type { PlanPosition } from './position';
 import { calendarOf, raceOf, seasonBuilds } from './timeline';
 
 /** From the day on which training for the current race began, to its last session. */
-export function planSpan(journal: Journal, today?: CivilDate): DateSpan | null {
-  const builds = seasonBuilds(journal, today);
+export function planSpan(records: RecordSet, today?: CivilDate): DateSpan | null {
+  const builds = seasonBuilds(records, today);
   const [current, first] = [builds[0], builds.at(-1)];
-  const race = raceOf(journal, current);
+  const race = raceOf(records, current);
   if (!current || !first || !race) return null;
-  const last = calendarOf(journal).findLast(({ enrollmentId }) => enrollmentId === current.id);
+  const last = calendarOf(records).findLast(({ enrollmentId }) => enrollmentId === current.id);
   return { from: first.startDate, to: last && last.date > race.date ? last.date : race.date };
 }
 
 export const daysOfWeek = (context: DayContext, date: CivilDate): TrainingDay[] =>
-  datesIn(weekOf(date)).map((each) => dayOf(context, each));
+  datesIn(weekOf(date)).map((each) => trainingDayOn(context, each));
 
 /** Where a week lies in the plan. Race week keeps its number, and an empty week after it has none. */
 export function weekPosition(days: readonly TrainingDay[]): PlanPosition | null {
@@ -28,9 +28,9 @@ export function weekPosition(days: readonly TrainingDay[]): PlanPosition | null 
 }
 
 /** The key run on the day before a leg day that is still to do, as both now stand. */
-export function runInTheWay(context: DayContext, session: DaySession): DayRun | undefined {
+export function conflictingRun(context: DayContext, session: DaySession): DayRun | undefined {
   if (!session.planned.lowerBody || session.status !== 'planned') return undefined;
-  return dayOf(context, plusDays(session.date, -1))
+  return trainingDayOn(context, plusDays(session.date, -1))
     .sessions.filter((other) => other.kind === 'run')
     .find(({ run, status }) => isKeyRun(run) && status !== 'skipped');
 }

@@ -1,6 +1,6 @@
 import type { CivilDate, Phase, Race } from '@rlt/records';
 
-import type { Journal, Saved } from '../journal/journal';
+import type { RecordSet, Saved } from '../records/recordSet';
 import { daysBetween } from '../time/civil';
 import { enrollmentOn, raceOf } from './timeline';
 
@@ -15,9 +15,9 @@ export interface PlanPosition {
 }
 
 /** Where a day lies in the plan that governs it; null before the first plan. */
-export function positionOn(journal: Journal, date: CivilDate): PlanPosition | null {
-  const enrollment = enrollmentOn(journal.Enrollment, date);
-  const race = raceOf(journal, enrollment);
+export function positionOn(records: RecordSet, date: CivilDate): PlanPosition | null {
+  const enrollment = enrollmentOn(records.Enrollment, date);
+  const race = raceOf(records, enrollment);
   if (!enrollment || !race) return null;
 
   const { phases, weekOne = enrollment.startDate, recoveryEnd = '' } = enrollment;

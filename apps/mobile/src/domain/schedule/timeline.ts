@@ -1,15 +1,15 @@
 import type { CivilDate, Enrollment, PlannedSession, Race, SessionLog } from '@rlt/records';
 
-import type { Edit, Journal, Saved } from '../journal/journal';
-import { memoizeLast } from '../journal/memoize';
+import type { Edit, RecordSet, Saved } from '../records/recordSet';
+import { memoizeLast } from '../records/memoize';
 import { plusDays } from '../time/civil';
-import { editsOnCopies } from './copies';
-import { pairLogs, type Pairing } from './pairing';
+import { editsOnCopies } from './duplicateLogs';
+import { matchLogs, type LogMatches } from './matchLogs';
 
 const buildOrder = (enrollment: Saved<Enrollment>): string =>
   `${enrollment.builtAt ?? enrollment.startDate}|${enrollment.id}`;
 
-const newestFirst = memoizeLast((enrollments: Journal['Enrollment']) =>
+const newestFirst = memoizeLast((enrollments: RecordSet['Enrollment']) =>
   [...enrollments].sort((a, b) => (buildOrder(a) < buildOrder(b) ? 1 : -1)),
 );
 
@@ -18,71 +18,71 @@ const newestFirst = memoizeLast((enrollments: Journal['Enrollment']) =>
  * Given the day, it passes over a build from a clock that was ahead by more than a time zone can be.
  */
 export function currentEnrollment(
-  journal: Journal,
+  records: RecordSet,
   today?: CivilDate,
 ): Saved<Enrollment> | undefined {
-  const begun = today ? enrollmentOn(journal.Enrollment, plusDays(today, 1)) : undefined;
-  return begun ?? newestFirst(journal.Enrollment)[0];
+  const begun = today ? enrollmentOn(records.Enrollment, plusDays(today, 1)) : undefined;
+  return begun ?? newestFirst(records.Enrollment)[0];
 }
 
 export function enrollmentOn(
-  enrollments: Journal['Enrollment'],
+  enrollments: RecordSet['Enrollment'],
   date: CivilDate,
 ): Saved<Enrollment> | undefined {
   return newestFirst(enrollments).find((enrollment) => enrollment.startDate <= date);
 }
 
-export function raceOf(journal: Journal, enrollment?: Enrollment): Saved<Race> | undefined {
-  return journal.Race.find((race) => race.id === enrollment?.raceId);
+export function raceOf(records: RecordSet, enrollment?: Enrollment): Saved<Race> | undefined {
+  return records.Race.find((race) => race.id === enrollment?.raceId);
 }
 
 /** The builds that have governed the training for the current race, wherever it lay then. Newest first. */
-export function seasonBuilds(journal: Journal, today?: CivilDate): Saved<Enrollment>[] {
+export function seasonBuilds(records: RecordSet, today?: CivilDate): Saved<Enrollment>[] {
   const builds: Saved<Enrollment>[] = [];
-  for (let build = currentEnrollment(journal, today); build;) {
+  for (let build = currentEnrollment(records, today); build;) {
     builds.push(build);
     const { raceId, startDate } = build;
-    const before = enrollmentOn(journal.Enrollment, plusDays(startDate, -1));
-    const race = raceOf(journal, before);
+    const before = enrollmentOn(records.Enrollment, plusDays(startDate, -1));
+    const race = raceOf(records, before);
     build = race && (race.id === raceId || race.date > startDate) ? before : undefined;
   }
   return builds;
 }
 
-const paired = memoizeLast(
+const cachedMatches = memoizeLast(
   (
-    sessions: Journal['PlannedSession'],
-    enrollments: Journal['Enrollment'],
-    logs: Journal['SessionLog'],
-  ) => pairLogs(sessions, logs, (date) => enrollmentOn(enrollments, date)?.id),
+    sessions: RecordSet['PlannedSession'],
+    enrollments: RecordSet['Enrollment'],
+    logs: RecordSet['SessionLog'],
+  ) => matchLogs(sessions, logs, (date) => enrollmentOn(enrollments, date)?.id),
 );
 
-const pairingOf = (journal: Journal): Pairing =>
-  paired(journal.PlannedSession, journal.Enrollment, journal.SessionLog);
+const logMatchesOf = (records: RecordSet): LogMatches =>
+  cachedMatches(records.PlannedSession, records.Enrollment, records.SessionLog);
 
 /**
  * The calendar, oldest first and runs before lifts. It leaves out sessions that a later build
  * replaced. A session with a log always stays, on the log's day, whatever a stale move says.
  */
-export const calendarOf = (journal: Journal): readonly Saved<PlannedSession>[] =>
-  pairingOf(journal).calendar;
+export const calendarOf = (records: RecordSet): readonly Saved<PlannedSession>[] =>
+  logMatchesOf(records).calendar;
 
 /**
  * The logs that count, one for each session, each naming its session in the calendar. Read these,
- * never `journal.SessionLog`, which holds every phone's copy.
+ * never `records.SessionLog`, which holds every phone's copy.
  */
-export const logsOf = (journal: Journal): Journal['SessionLog'] => pairingOf(journal).logs;
+export const logsOf = (records: RecordSet): RecordSet['SessionLog'] => logMatchesOf(records).logs;
 
 /** The log that counts, by the id of a log or a planned session, also one that it has absorbed. */
-export const countedLog = (journal: Journal, id = ''): Saved<SessionLog> | undefined =>
-  pairingOf(journal).logAt.get(id);
+export const countedLog = (records: RecordSet, id = ''): Saved<SessionLog> | undefined =>
+  logMatchesOf(records).logAt.get(id);
 
 /** Turns each edit of a log that counts into edits of its stored copies. */
-export function onEveryCopy(journal: Journal, edits: readonly Edit[]): Edit[] {
+export function applyToDuplicates(records: RecordSet, edits: readonly Edit[]): Edit[] {
   return edits.flatMap((edit) => {
     if (edit.type !== 'SessionLog') return edit;
-    const log = countedLog(journal, edit.id);
-    const copies = log && pairingOf(journal).copiesOf.get(log);
+    const log = countedLog(records, edit.id);
+    const copies = log && logMatchesOf(records).copiesOf.get(log);
     return copies ? editsOnCopies(copies, edit.data) : edit;
   });
 }

@@ -1,4 +1,4 @@
-import { readDuration, readNumber } from './typed';
+import { readDuration, readNumber } from './parseInput';
 import { fromKg, roundLoad, toKg, unitFields, unitsOf } from './units';
 
 test('a load is rounded to 2.5 kg or 5 lb, halves up', () => {

@@ -1,11 +1,11 @@
 import { derivedId, type LiftLog } from '@rlt/records';
 import type { Tap } from '@rlt/watch';
 
-import { shownLift } from '@/i18n/phrases/watch';
+import { toShownLift } from '@/i18n/phrases/watch';
 
-import { athleteOn, liftOn, START, waking } from '../day/testing/scenes';
+import { athleteOn, liftOn, START, withRecovery } from '../day/testing/scenes';
 import type { DayContext } from '../day/types';
-import { applyEdits, drop, put, type Edit } from '../journal/journal';
+import { applyEdits, deleteRecord, putRecord, type Edit } from '../records/recordSet';
 import { applySet } from '../logging/applySet';
 import { localTime, plusDays } from '../time/civil';
 import { fromKg } from '../units/units';
@@ -17,10 +17,10 @@ const sessionId = liftOn(morning).id;
 
 const edited = (context: DayContext, edits: Edit[]) => ({
   ...context,
-  journal: applyEdits(context.journal, edits),
+  records: applyEdits(context.records, edits),
 });
-const logOf = ({ journal }: DayContext) => journal.SessionLog[0] as LiftLog;
-const shownIn = (context: DayContext) => shownLift(liftOn(context), context.journal);
+const logOf = ({ records }: DayContext) => records.SessionLog[0] as LiftLog;
+const shownIn = (context: DayContext) => toShownLift(liftOn(context), context.records);
 const hearing = (context: DayContext, taps: Tap[]) =>
   taps.reduce((before, tap) => edited(before, applyTap(before, tap).edits), context);
 
@@ -50,8 +50,8 @@ function nextLoads(context: DayContext) {
   const again = liftOn({ ...context, today: plusDays(START, 1) }, nextDayOf(context));
   return Object.fromEntries(again.origins.map(({ exercise, kg }) => [exercise, kg]));
 }
-const nextDayOf = ({ journal }: DayContext) =>
-  journal.PlannedSession.filter(({ kind }) => kind === 'lift')
+const nextDayOf = ({ records }: DayContext) =>
+  records.PlannedSession.filter(({ kind }) => kind === 'lift')
     .map(({ date }) => date)
     .sort()[2];
 
@@ -76,27 +76,27 @@ describe.each([
   const taps = wholeLift(morning).map(sent);
 
   test.each(['green', 'red'] as const)('counts as done when the phone then scores %s', (band) => {
-    const after = hearing(waking(band, morning), [...taps, ...taps]);
+    const after = hearing(withRecovery(band, morning), [...taps, ...taps]);
     expectEachOnItsRow(logOf(after), taps.length - 1);
     expect(logOf(after)).toMatchObject({ neutral: false, inProgress: false });
     expect(nextLoads(after)).toEqual(RISEN);
   });
 
   test('finds its rows in a log that the phone began on a green day', () => {
-    const after = hearing(onPhone(waking('green', morning), 0), taps);
+    const after = hearing(onPhone(withRecovery('green', morning), 0), taps);
     expectEachOnItsRow(logOf(after), taps.length - 1);
     expect(nextLoads(after)).toEqual(RISEN);
   });
 });
 
 test('a lift that was shown eased stays eased, though the easing was since undone', () => {
-  const after = hearing(morning, wholeLift(waking('red', morning)));
+  const after = hearing(morning, wholeLift(withRecovery('red', morning)));
   expect(logOf(after)).toMatchObject({ adjustment: 'eased', neutral: true });
 });
 
 test('a lift keeps its prescription when its session has left the plan', () => {
   const taps = wholeLift(morning);
-  const after = hearing(edited(morning, [drop('PlannedSession', sessionId)]), taps);
+  const after = hearing(edited(morning, [deleteRecord('PlannedSession', sessionId)]), taps);
   expectEachOnItsRow(logOf(after), taps.length - 1);
 });
 
@@ -108,14 +108,16 @@ test('a basis that cannot be read costs no set', () => {
 test('a load typed on the phone is shown for its set and the like sets after it', () => {
   const lift = liftOn(morning);
   const index = lift.sets.findIndex(({ role }) => role === 'work');
-  const { sets } = shownLift(lift, morning.journal, { session: sessionId, index, kg: 90 });
+  const { sets } = toShownLift(lift, morning.records, { session: sessionId, index, kg: 90 });
   expect(sets.slice(0, 5).map(({ load }) => load)).toEqual(Array(5).fill('90 kg'));
   expect(sets[5]!.kg).toBe(lift.sets[index + 5]!.kg);
 });
 
 test('a switch to pounds in mid-lift asks for whole plates, and lifting them is no miss', () => {
   const begun = [0, 1, 2, 3].reduce(onPhone, morning);
-  const inPounds = edited(begun, [put('User', { ...begun.journal.User[0]!, weightUnit: 'lb' })]);
+  const inPounds = edited(begun, [
+    putRecord('User', { ...begun.records.User[0]!, weightUnit: 'lb' }),
+  ]);
   expect(shownIn(inPounds).sets[0]!.load).toBe('220 lb');
   expect(fromKg(nextLoads(hearing(inPounds, wholeLift(inPounds))).squat!, 'lb')).toBeGreaterThan(
     224,

@@ -2,19 +2,19 @@ import { MAX_SETS, type LiftLog, type PrescribedSet } from '@rlt/records';
 import type { Tap } from '@rlt/watch';
 
 import type { DayContext, DayLift } from '../day/types';
-import type { Saved } from '../journal/journal';
+import type { Saved } from '../records/recordSet';
 import { addSet, type LiftOutcome } from '../logging/applySet';
 import {
-  basisOf,
+  frozenPrescriptionOf,
   finishLift,
-  freeLift,
+  unplannedLiftLog,
   inUnit,
-  liftEdit,
+  liftLogEdit,
   startFrom,
   withSkipped,
-  type LiftBasis,
+  type FrozenPrescription,
 } from '../logging/liftLog';
-import { findLift, liftLogAt } from '../logging/target';
+import { findLift, liftLogAt } from '../logging/logTarget';
 import { civilDateOf } from '../time/civil';
 import { readBasis } from './basis';
 
@@ -30,7 +30,7 @@ function likelyLift(lift: DayLift, { index, kg }: SetTap['set']): DayLift {
 }
 
 /** A lift begins as the watch showed it, whatever the phone has learnt since. */
-function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Log {
+function startedBy(context: DayContext, tap: SetTap, shown?: FrozenPrescription): Log {
   const moment = new Date(tap.at);
   const start = {
     id: tap.id,
@@ -39,9 +39,9 @@ function startedBy(context: DayContext, tap: SetTap, shown?: LiftBasis): Log {
     startedAt: moment.toISOString(),
   };
   const lift = shown ? undefined : findLift(context, { sessionId: tap.session }).session;
-  const basis = lift ? basisOf(context.journal, likelyLift(lift, tap.set)) : shown;
+  const basis = lift ? frozenPrescriptionOf(context.records, likelyLift(lift, tap.set)) : shown;
   if (basis) return startFrom(basis, tap.session, start);
-  return { ...freeLift(start), plannedSessionId: tap.session };
+  return { ...unplannedLiftLog(start), plannedSessionId: tap.session };
 }
 
 /**
@@ -74,10 +74,10 @@ function likelyRow(
 
 /** What one tap does to the logs. Applied again, it does nothing more. */
 export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
-  const begun = liftLogAt(context.journal, { sessionId: tap.session });
+  const begun = liftLogAt(context.records, { sessionId: tap.session });
   if (!('set' in tap)) {
     const finishes = tap.kind === 'finish' && begun?.inProgress;
-    return { edits: finishes ? [liftEdit(finishLift(begun))] : [], restSec: 0 };
+    return { edits: finishes ? [liftLogEdit(finishLift(begun))] : [], restSec: 0 };
   }
   const shown = readBasis(tap.basis);
   const found = begun ?? startedBy(context, tap, shown);
@@ -88,5 +88,5 @@ export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
   if (tap.kind === 'set') {
     return addSet(context, log, { ...tap.set, index, id: tap.id, source: 'watch' }, tap.at);
   }
-  return { edits: index === undefined ? [] : [liftEdit(withSkipped(log, index))] };
+  return { edits: index === undefined ? [] : [liftLogEdit(withSkipped(log, index))] };
 }

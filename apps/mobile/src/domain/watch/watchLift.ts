@@ -1,13 +1,13 @@
 import type { PrescribedSet } from '@rlt/records';
 
-import { dayOf } from '../day/day';
+import { trainingDayOn } from '../day/day';
 import type { DayContext, DayLift } from '../day/types';
-import { inUnit, nextIndex, openIndexes, suggestedSet } from '../logging/liftLog';
-import { linesOf, type SetLine } from '../logging/lines';
+import { inUnit, nextIndex, remainingSetIndexes, suggestedSet } from '../logging/liftLog';
+import { setLinesOf, type SetLine } from '../logging/setLines';
 import { localTime, plusDays } from '../time/civil';
 import type { WeightUnit } from '../units/units';
 
-export type OpenSet = PrescribedSet & Pick<SetLine, 'n' | 'of'> & { index: number };
+export type RemainingSet = PrescribedSet & Pick<SetLine, 'n' | 'of'> & { index: number };
 
 /** A load that was typed on the phone for a set that is still to do. */
 export interface TypedLoad {
@@ -22,7 +22,7 @@ const OVERTIME_HOUR = 4;
 /** The lift under way, also one from just before midnight; else today's next; else today's last. */
 export function liftForWatch(context: DayContext, now: number): DayLift | undefined {
   const liftsOn = (date: string): DayLift[] =>
-    dayOf(context, date).sessions.filter(
+    trainingDayOn(context, date).sessions.filter(
       (session): session is DayLift => session.kind === 'lift' && session.status !== 'skipped',
     );
   const today = liftsOn(context.today);
@@ -36,16 +36,22 @@ export function liftForWatch(context: DayContext, now: number): DayLift | undefi
 }
 
 /** The sets still to do, in the order and at the loads that the Lift Logger would offer them. */
-export function openSetsOf(lift: DayLift, unit: WeightUnit, typed?: TypedLoad): OpenSet[] {
+export function remainingSetsOf(
+  lift: DayLift,
+  unit: WeightUnit,
+  typed?: TypedLoad,
+): RemainingSet[] {
   if (lift.status === 'done') return [];
-  const sheet = lift.log ? inUnit(lift.log, unit) : { prescribed: lift.sets, sets: [] };
-  const open = openIndexes(sheet);
-  const lines = linesOf(sheet);
+  const liftSets = lift.log ? inUnit(lift.log, unit) : { prescribed: lift.sets, sets: [] };
+  const open = remainingSetIndexes(liftSets);
+  const lines = setLinesOf(liftSets);
   const inHand = typed?.session === lift.id && open.includes(typed.index) ? typed : undefined;
-  const first = open.indexOf(inHand?.index ?? nextIndex(sheet) ?? 0);
+  const first = open.indexOf(inHand?.index ?? nextIndex(liftSets) ?? 0);
   // A typed load carries on to the like sets after it, as it will once its set is done.
-  const planned = sheet.prescribed?.[inHand?.index ?? -1];
-  const ahead = planned ? { ...sheet, sets: [...sheet.sets, { ...planned, ...inHand }] } : sheet;
+  const planned = liftSets.prescribed?.[inHand?.index ?? -1];
+  const ahead = planned
+    ? { ...liftSets, sets: [...liftSets.sets, { ...planned, ...inHand }] }
+    : liftSets;
   return [...open.slice(first), ...open.slice(0, first)].flatMap((index) => {
     const [set, line] = [suggestedSet(ahead, index), lines[index]];
     return set && line ? { ...set, index, n: line.n, of: line.of } : [];

@@ -38,7 +38,7 @@ export const account = {
     storageFailed: 'This device’s storage can’t be used just now. Free some space and try again.',
     newerFormat: 'A newer version of the app saved your training here. Update the app to open it.',
   },
-  departure: {
+  signOutReason: {
     refused: 'You were signed out. Your training is safe on this device. Sign in to carry on.',
     accountGone: 'Your account was deleted, so its records were removed from this device too.',
     deleted: 'Your account and all of its records have been deleted.',

@@ -69,7 +69,7 @@ export const recovery = {
     total: 'Score',
     how: 'How it works',
   },
-  remark: {
+  insight: {
     restTitle: 'Consider a rest day',
     redStreak:
       'That is {{days}} red days in a row. A day off will do more for your race than any session.',
@@ -256,7 +256,7 @@ export const recovery = {
     trendNeedsWeek: 'The 7-day mean needs three readings in a week.',
     trendNeedsRange:
       'Your 7-day mean is {{mean}}. Its 60-day range appears after three weeks of readings.',
-    trendStanding: {
+    trendPosition: {
       below:
         'Your 7-day mean of {{mean}} is below your 60-day range of {{range}}. Look at sleep, stress and training load.',
       within: 'Your 7-day mean of {{mean}} is within your 60-day range of {{range}}.',

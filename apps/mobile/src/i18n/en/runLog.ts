@@ -29,7 +29,7 @@ export const runLog = {
   dateProblem: 'Pick today or an earlier day.',
   save: 'Save run',
   saved: 'Run saved.',
-  doubt: {
+  paceWarning: {
     title: 'Is that right?',
     fast: '{{distance}} in {{time}} is {{pace}}, which is record pace. Check the distance and the duration.',
     slow: '{{distance}} in {{time}} is {{pace}}, which is slower than a walk. Check the distance and the duration.',

@@ -5,7 +5,7 @@ export const todayOffers = {
   didIt: 'I did it',
   cleared: 'Left out',
   doubleDay: 'That makes it a double day ({{name}}): run first, lift six hours later.',
-  remedy: {
+  action: {
     move: 'Move to {{day}}',
     cut: 'Cut to 70%',
     cap: 'Cap it',

@@ -1,6 +1,6 @@
 import type { Absence } from '@rlt/records';
 
-import { lastRampDay } from '@/domain/day/disruption';
+import { lastRampDay } from '@/domain/day/absenceEffect';
 import { t } from '@/i18n';
 
 import { spanText } from './calendar';

@@ -2,14 +2,14 @@ import { LIMITS } from '@rlt/records';
 
 import type { BuildProblem, BuildWarning } from '@/domain/builder/outcome';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
-import type { WeekTally } from '@/domain/review/tally';
+import type { WeekTotalsData } from '@/domain/review/weekTotals';
 import type { PlanPosition } from '@/domain/schedule/position';
 import type { DateSpan } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText, weekdayText } from './dates';
-import { dotted, logSummary, sessionTitle } from './day';
+import { joinWithDots, logSummary, sessionTitle } from './day';
 import { distanceFigure, distanceText } from './measures';
 import { extraText } from './review';
 
@@ -44,18 +44,22 @@ export const spanText = ({ from, to }: DateSpan): string =>
 export function positionText(position: PlanPosition | null, inFull = false): string {
   if (!position) return t('calendar.noPlan');
   const { week, weeks, phase } = position;
-  return dotted(
+  return joinWithDots(
     week !== null && t(inFull ? 'calendar.weekOf' : 'calendar.week', { week, weeks }),
     t(`common.phase.${phase}`),
   );
 }
 
 /** "42 km · 3 lifts" for a week to come, and "18 of 42 km · 1 of 3 lifts" once it has begun. */
-export function totalsText({ km, lifts }: WeekTally, begun: boolean, { distance }: Units): string {
+export function totalsText(
+  { km, lifts }: WeekTotalsData,
+  begun: boolean,
+  { distance }: Units,
+): string {
   const part = (done: string | number, planned: string): string =>
     begun ? t('calendar.partOf', { done, planned }) : planned;
   const planned = distanceText(km.planned, distance, 1);
-  return dotted(
+  return joinWithDots(
     km.planned > 0
       ? part(distanceFigure(km.done, distance, 1), planned)
       : km.done > 0 && distanceText(km.done, distance, 1),
@@ -64,8 +68,8 @@ export function totalsText({ km, lifts }: WeekTally, begun: boolean, { distance 
   );
 }
 
-/** The one thing to mark on a session in a grid; nothing for one that is simply planned. */
-export function standingOf(
+/** A session's badge in the calendar grid; nothing for one that is simply planned. */
+export function sessionBadgeOf(
   session: DaySession,
 ): 'done' | 'started' | 'skipped' | 'eased' | 'pushed' | null {
   if (session.status !== 'planned') return session.status;
@@ -74,10 +78,10 @@ export function standingOf(
 }
 
 /** What a screen reader says of a day in a grid. */
-export function dayText(day: TrainingDay, units: Units): string {
+export function dayAccessibilityLabel(day: TrainingDay, units: Units): string {
   const sessions = day.sessions.map((session) => {
-    const standing = standingOf(session);
-    return [sessionTitle(session, units), standing && t(`calendar.status.${standing}`)]
+    const status = sessionBadgeOf(session);
+    return [sessionTitle(session, units), status && t(`calendar.status.${status}`)]
       .filter(Boolean)
       .join(', ');
   });

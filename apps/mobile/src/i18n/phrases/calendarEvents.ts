@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
-import { dayOf } from '@/domain/day/day';
+import { trainingDayOn } from '@/domain/day/day';
 import type { DayContext, DaySession } from '@/domain/day/types';
 import { byExercise } from '@/domain/lifting/sets';
 import { pacesFor, type Paces } from '@/domain/running/paces';
@@ -32,20 +32,20 @@ function linesOf(session: DaySession, paces: Paces | null, units: Units): string
 
 /** The sessions from today to the end of the plan. */
 export function calendarEvents(context: DayContext): CalendarEvent[] {
-  const { journal, today } = context;
-  const span = planSpan(journal, today);
+  const { records, today } = context;
+  const span = planSpan(records, today);
   if (!span || span.to < today) return [];
   const [paces, units] = [
-    pacesFor(journal, dayOf(context, today).position?.race),
-    unitsOf(journal.User[0]),
+    pacesFor(records, trainingDayOn(context, today).position?.race),
+    unitsOf(records.User[0]),
   ];
   return datesIn({ from: today, to: span.to }).flatMap((date) => {
-    const { sessions, position } = dayOf(context, date);
+    const { sessions, position } = trainingDayOn(context, date);
     return sessions
       .filter((session) => !session.cleared)
       .map((session) => ({
         // The builder's day outlasts moves and rebuilds, so a second import updates the first.
-        id: `${session.kind}-${session.planned.movedFrom ?? date}-${journal.User[0]?.id ?? ''}`,
+        id: `${session.kind}-${session.planned.movedFrom ?? date}-${records.User[0]?.id ?? ''}`,
         date,
         title: sessionTitle(session, units),
         lines: [...linesOf(session, paces, units), positionText(position, true)],

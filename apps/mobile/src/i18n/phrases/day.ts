@@ -12,7 +12,7 @@ import { exerciseName, liftTitle, setText } from './lifting';
 import { clockText, distanceText, minutesText, paceText, weightText } from './measures';
 import { racePaceText, runName, runTitle, zoneText } from './running';
 
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+export const joinWithDots = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
 /** "Easy run · 7 km", or "Squat and bench". */
@@ -30,7 +30,7 @@ export const extraTitle = ({ kind }: SessionLog): string =>
 export function logSummary(log: SessionLog, units: Units): string {
   if (log.kind === 'lift') return t('today.session.sets', { count: log.sets.length });
   const { km, durationSec } = log.run;
-  return dotted(
+  return joinWithDots(
     t('today.session.ranIn', {
       distance: distanceText(km, units.distance),
       time: clockText(durationSec),
@@ -42,7 +42,7 @@ export function logSummary(log: SessionLog, units: Units): string {
 function liftSummary({ sets }: DayLift, units: Units): string {
   const listed = sets.filter((set) => !set.optional);
   const top = topSetOf(sets);
-  return dotted(
+  return joinWithDots(
     top && t('today.session.topSet', { set: setText(top, units.weight) }),
     t('today.session.sets', { count: listed.length }),
     minutesText(Math.max(5, roundTo(listed.length * MINUTES_PER_SET, 5))),
@@ -63,8 +63,8 @@ export function sessionSummary(
   if (session.log) return logSummary(session.log, units);
   if (session.kind === 'lift') return liftSummary(session, units);
   const { run } = session;
-  if (run.type === 'race') return dotted(t('running.racePace'), racePaceText(paces, units));
-  return dotted(zoneText(run.zone, paces, units), minutesText(runMinutes(run, paces)));
+  if (run.type === 'race') return joinWithDots(t('running.racePace'), racePaceText(paces, units));
+  return joinWithDots(zoneText(run.zone, paces, units), minutesText(runMinutes(run, paces)));
 }
 
 export interface ChangeLine {

@@ -8,5 +8,5 @@ it.each([
 ])('says what three misses did to a squat with a 1RM of %d kg', (squat, sentence) => {
   const athlete = new Lifter('5x5', { oneRepMaxKg: { squat } });
   athlete.repeat(3, short('squat'));
-  expect(originText(athlete.standing('squat'), 'kg')).toBe(sentence);
+  expect(originText(athlete.liftState('squat'), 'kg')).toBe(sentence);
 });

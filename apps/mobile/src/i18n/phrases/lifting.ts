@@ -1,14 +1,14 @@
 import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
 
 import { isAccessory, isTracked, SAME_LOAD_KG } from '@/domain/lifting/exercises';
-import type { LoadOrigin } from '@/domain/lifting/origins';
+import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import {
   FAILURES_BEFORE_CUT,
   RACE_WEEK_PERCENT,
-  ROW_OF_BENCH,
+  ROW_SHARE_OF_BENCH,
   START_SHARE,
 } from '@/domain/lifting/programs';
-import type { SetLine } from '@/domain/logging/lines';
+import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -88,7 +88,7 @@ function causeText(origin: LoadOrigin, unit: WeightUnit): string {
   const limit = FAILURES_BEFORE_CUT[program];
   if (failures > 0) return t('lifting.origin.repeat', { failures, limit });
   if (cause === 'start' && exercise === 'row') {
-    return t('lifting.origin.rowStart', { percent: Math.round(ROW_OF_BENCH * 100) });
+    return t('lifting.origin.rowStart', { percent: Math.round(ROW_SHARE_OF_BENCH * 100) });
   }
   if (cause === 'cut' && origin.kg >= origin.fromKg - SAME_LOAD_KG) {
     return t('lifting.origin.tooLightToCut', { limit });

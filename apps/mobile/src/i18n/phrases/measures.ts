@@ -9,7 +9,7 @@ import {
 import { t } from '@/i18n';
 
 /** 2450 becomes "2,450". */
-export const groupedText = (value: number): string =>
+export const thousandsText = (value: number): string =>
   String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** A weight's number alone, in the athlete's unit: "107.5". */

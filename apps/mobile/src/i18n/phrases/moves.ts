@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { Session } from '@/domain/schedule/board';
+import type { Session } from '@/domain/schedule/calendarIndex';
 import type { Conflict } from '@/domain/schedule/conflicts';
 import type { AllowedMove, MoveOutcome } from '@/domain/schedule/moves';
 import { t } from '@/i18n';
@@ -10,7 +10,7 @@ import { runName } from './running';
 
 export const weekdayName = (date: CivilDate): string => dateText(date, 'weekday');
 
-export const adviceText = ({ advice }: AllowedMove): string =>
+export const moveAdviceText = ({ advice }: AllowedMove): string =>
   advice.map((one) => t(`calendar.advice.${one}`)).join(' ');
 
 /** "Legs on Wednesday would follow the intervals on Tuesday." */
@@ -22,11 +22,11 @@ export const conflictText = ({ run, lift }: Conflict<Session>): string =>
   });
 
 /** What a move would come to, in a line; empty when there is nothing to say. */
-export function forecastText(outcome: MoveOutcome): string {
+export function moveOutcomeText(outcome: MoveOutcome): string {
   if (outcome.verdict === 'refused') return t(`calendar.refused.${outcome.reason}`);
   if (outcome.verdict === 'conflict') return t('calendar.move.wouldClash');
   const [relocation] = outcome.relocations;
   return relocation
     ? t('calendar.move.wouldGo', { weekday: weekdayName(relocation.to) })
-    : adviceText(outcome);
+    : moveAdviceText(outcome);
 }

@@ -2,41 +2,43 @@ import type { CivilDate } from '@rlt/records';
 
 import { topSetOf } from '@/domain/day/liftSets';
 import type { DaySession } from '@/domain/day/types';
-import type { Shift } from '@/domain/offers/preview';
-import type { Offer, Remedy } from '@/domain/offers/types';
+import type { SessionDiff } from '@/domain/offers/preview';
+import type { Offer, OfferAction } from '@/domain/offers/types';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { changeLines, dotted, sessionName, sessionTitle, type ChangeLine } from './day';
-import { dayText } from './dayState';
+import { changeLines, joinWithDots, sessionName, sessionTitle, type ChangeLine } from './day';
+import { relativeDayText } from './dayState';
 import { distanceText, weightText } from './measures';
 
 const weekdayOrToday = (date: CivilDate, today: CivilDate): string =>
   date === today ? t('today.offer.today') : dateText(date, 'weekday');
 
-const remedyDay = (remedy: Remedy | undefined, today: CivilDate): string =>
-  remedy?.kind === 'move' ? weekdayOrToday(remedy.to, today) : '';
+const actionDay = (action: OfferAction | undefined, today: CivilDate): string =>
+  action?.kind === 'move' ? weekdayOrToday(action.to, today) : '';
 
-export const remedyLabel = (remedy: Remedy, today: CivilDate): string =>
-  t(`today.offer.remedy.${remedy.kind}`, { day: remedyDay(remedy, today) });
+export const actionLabel = (action: OfferAction, today: CivilDate): string =>
+  t(`today.offer.action.${action.kind}`, { day: actionDay(action, today) });
 
-export const remedyDoneText = (remedy: Remedy, today: CivilDate): string =>
-  t(`today.offer.done.${remedy.kind}`, { day: remedyDay(remedy, today) });
+export const actionDoneText = (action: OfferAction, today: CivilDate): string =>
+  t(`today.offer.done.${action.kind}`, { day: actionDay(action, today) });
 
-interface OfferWords {
+interface OfferText {
   title: string;
   message: string;
 }
 
-function situationWords(offer: Offer, today: CivilDate, units: Units): OfferWords {
-  const move = offer.remedies.find((remedy) => remedy.kind === 'move');
-  const day = remedyDay(move, today);
+function causeText(offer: Offer, today: CivilDate, units: Units): OfferText {
+  const move = offer.actions.find((action) => action.kind === 'move');
+  const day = actionDay(move, today);
   const line = move ? 'message' : 'noDay';
   switch (offer.kind) {
     case 'unfinishedLift':
       return {
-        title: t('today.offer.unfinishedLift.title', { day: dayText(offer.log.date, today) }),
+        title: t('today.offer.unfinishedLift.title', {
+          day: relativeDayText(offer.log.date, today),
+        }),
         message: t(`today.offer.unfinishedLift.${offer.log.sets.length ? 'message' : 'noSets'}`),
       };
     case 'rest':
@@ -59,17 +61,21 @@ function situationWords(offer: Offer, today: CivilDate, units: Units): OfferWord
     case 'conflict':
       return {
         title: t('today.offer.conflict.title'),
-        message: t(`today.offer.conflict.${line}`, { runDay: dayText(offer.log.date, today) }),
+        message: t(`today.offer.conflict.${line}`, {
+          runDay: relativeDayText(offer.log.date, today),
+        }),
       };
     case 'backToBack':
       return {
         title: t('today.offer.backToBack.title'),
-        message: t('today.offer.backToBack.message', { runDay: dayText(offer.log.date, today) }),
+        message: t('today.offer.backToBack.message', {
+          runDay: relativeDayText(offer.log.date, today),
+        }),
       };
     case 'missed':
       return {
         title: t('today.offer.missed.title', {
-          day: dayText(offer.session.date, today),
+          day: relativeDayText(offer.session.date, today),
           name: sessionName(offer.session),
         }),
         message: t(`today.offer.missed.${line}`, { day }),
@@ -88,18 +94,28 @@ function situationWords(offer: Offer, today: CivilDate, units: Units): OfferWord
 }
 
 /** A move that makes a double day says so, as its preview lists only what changes. */
-export function offerWords(offer: Offer, today: CivilDate, units: Units): OfferWords {
-  const { title, message } = situationWords(offer, today, units);
-  const shared = offer.remedies.find((remedy) => remedy.kind === 'move')?.shared;
+export function offerText(offer: Offer, today: CivilDate, units: Units): OfferText {
+  const { title, message } = causeText(offer, today, units);
+  const shared = offer.actions.find((action) => action.kind === 'move')?.shared;
   const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
   return { title, message: double ? `${message} ${double}` : message };
 }
 
 /** The preview of one session: where it goes, that it is left out, or how it gets lighter. */
-export function shiftLines({ before, after }: Shift, today: CivilDate, units: Units): ChangeLine[] {
-  const day = dayText(after.date, today);
+export function diffLines(
+  { before, after }: SessionDiff,
+  today: CivilDate,
+  units: Units,
+): ChangeLine[] {
+  const day = relativeDayText(after.date, today);
   if (before.date !== after.date) {
-    return [{ label: sessionTitle(after, units), before: dayText(before.date, today), after: day }];
+    return [
+      {
+        label: sessionTitle(after, units),
+        before: relativeDayText(before.date, today),
+        after: day,
+      },
+    ];
   }
   const [was, now] = [before, after].map((session) =>
     session.cleared ? t('today.offer.cleared') : sessionTitle(session, units),
@@ -108,11 +124,13 @@ export function shiftLines({ before, after }: Shift, today: CivilDate, units: Un
   if (was !== now || loads.length === 0) return [{ label: day, before: was, after: now }];
   return loads
     .filter(({ label }) => label !== t('today.session.extraSet'))
-    .map((line) => (after.date === today ? line : { ...line, label: dotted(day, line.label) }));
+    .map((line) =>
+      after.date === today ? line : { ...line, label: joinWithDots(day, line.label) },
+    );
 }
 
 /** The same in one short line, for a list that covers many days. */
-export function shiftOutline({ before, after }: Shift, units: Units): ChangeLine {
+export function diffSummary({ before, after }: SessionDiff, units: Units): ChangeLine {
   const amount = (session: DaySession): string => {
     if (session.cleared) return t('today.offer.cleared');
     if (session.kind === 'lift') return weightText(topSetOf(session.sets)?.kg ?? 0, units.weight);
@@ -124,6 +142,6 @@ export function shiftOutline({ before, after }: Shift, units: Units): ChangeLine
   const isLightened =
     after.kind === 'lift' && after.reliefs.length > 0 && !after.cleared && !before.cleared;
   const was = isLightened ? { ...after, sets: after.prescribed } : before;
-  const label = dotted(dateText(after.date), sessionName(was));
+  const label = joinWithDots(dateText(after.date), sessionName(was));
   return { label, before: amount(was), after: amount(after) };
 }

@@ -8,17 +8,26 @@ import {
 } from '@rlt/records';
 
 import { weeklyLifts } from '@/domain/lifting/rotation';
-import { longRunDayOf, type Choices, type WorkAhead } from '@/domain/running/change';
-import type { Advice, PlanOffer, RunningNow, Situation } from '@/domain/running/choose';
-import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/fit';
+import {
+  longRunDayOf,
+  type PlanChoices,
+  type RemainingTraining,
+} from '@/domain/running/changePlan';
+import type {
+  PlanAdvice,
+  PlanOption,
+  CurrentVolume,
+  PlanCriteria,
+} from '@/domain/running/choosePlan';
+import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/planDates';
 import { METHODS } from '@/domain/running/outline';
 import { raceOfLength } from '@/domain/running/runs';
-import { figuresOf } from '@/domain/running/volume';
+import { planStats } from '@/domain/running/volume';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText, weekdayText } from './dates';
-import { dotted } from './day';
+import { joinWithDots } from './day';
 import { programName } from './lifting';
 import { clockText, distanceFigure, distanceText } from './measures';
 
@@ -28,7 +37,8 @@ export const weeksText = (count: number): string => t('plans.weeks', { count });
 export const volumeText = (km: number, unit: DistanceUnit): string => distanceText(km, unit, 1);
 
 /** As it reads inside a sentence: "half marathon". */
-export const raceWords = (distance: RaceDistance): string => t(`plans.raceInName.${distance}`);
+export const raceDistanceText = (distance: RaceDistance): string =>
+  t(`plans.raceInName.${distance}`);
 
 export const raceDistanceOptions = (): { value: RaceDistance; label: string }[] =>
   RACE_DISTANCES.map((value) => ({ value, label: t(`common.race.${value}`) }));
@@ -44,11 +54,11 @@ export function timeToRaceText(days: number): string {
 
 /** "Intermediate marathon". */
 export const planTitle = ({ level, distance }: RunPlanTemplate): string =>
-  t('plans.name', { level: t(`plans.level.${level}`), race: raceWords(distance) });
+  t('plans.name', { level: t(`plans.level.${level}`), race: raceDistanceText(distance) });
 
 /** "18 weeks · 4 runs a week · 32 to 62 km". */
 export function planSummaryText(plan: RunPlanTemplate, unit: DistanceUnit): string {
-  const { runDays, firstWeekKm, peakKm } = figuresOf(plan);
+  const { runDays, firstWeekKm, peakKm } = planStats(plan);
   return t('plans.choose.summary', {
     weeks: weeksText(plan.weeks),
     runs: t('plans.runsAWeek', { count: runDays }),
@@ -62,22 +72,25 @@ export function methodText(plan: RunPlanTemplate): string {
   return method ? t(`plans.method.${method}`) : '';
 }
 
-export function planLengthText({ plan, leadIn, start }: PlanOffer): string {
+export function planLengthText({ plan, leadIn, start }: PlanOption): string {
   const weeks = weeksText(plan.weeks);
   if (leadIn > 0) return t('plans.choose.lengthWithLeadIn', { weeks, count: leadIn });
   return start.week > 1 ? t('plans.choose.lengthJoined', { weeks, week: start.week }) : weeks;
 }
 
-export function planStartText({ plan, start }: PlanOffer, { raceDate, today }: Situation): string {
+export function planStartText(
+  { plan, start }: PlanOption,
+  { raceDate, today }: PlanCriteria,
+): string {
   const weekOne = weekOneOf(raceDate, plan.weeks);
   if (weekOne > today) return t('plans.choose.startsOn', { date: dateText(weekOne, 'long') });
   if (weekOne === today) return t('plans.choose.startsToday');
   return t('plans.choose.joins', { week: start.week, weeks: plan.weeks });
 }
 
-export const adviceText = (
-  { offer, reason }: Advice,
-  now: RunningNow,
+export const planAdviceText = (
+  { offer, reason }: PlanAdvice,
+  now: CurrentVolume,
   unit: DistanceUnit,
 ): string =>
   t(`plans.choose.reason.${reason}`, {
@@ -86,7 +99,11 @@ export const adviceText = (
   });
 
 /** Null unless the plan starts far above what the athlete runs now. */
-export function stepUpText(offer: PlanOffer, now: RunningNow, unit: DistanceUnit): string | null {
+export function stepUpText(
+  offer: PlanOption,
+  now: CurrentVolume,
+  unit: DistanceUnit,
+): string | null {
   const { start, step } = offer;
   if (step !== 'steep' && step !== 'bridged') return null;
   const gap = t('plans.choose.step', {
@@ -111,7 +128,7 @@ export const raceText = ({ distance, date }: Race): string =>
 function daysText(preferences: WeekPreferences): string {
   const { daysOff = [] } = preferences;
   const off = daysOff.map((day) => weekdayText(day, 'weekdayShort')).join(', ');
-  return dotted(
+  return joinWithDots(
     t('plans.overview.longOn', { day: weekdayText(longRunDayOf(preferences)) }),
     off ? t('plans.overview.offOn', { days: off }) : t('plans.overview.noDaysOff'),
   );
@@ -119,27 +136,29 @@ function daysText(preferences: WeekPreferences): string {
 
 /** Each choice in a line, by the page that changes it. */
 export function choiceTexts(
-  choices: Choices,
+  choices: PlanChoices,
 ): Record<'race' | 'running' | 'lifting' | 'days', string> {
   const { race, plan, liftProgram, preferences = {} } = choices;
   const { targetTimeSec } = race;
   const count = weeklyLifts(liftProgram, preferences.liftsPerWeek).length;
   return {
-    race: dotted(
+    race: joinWithDots(
       raceText(race),
       !!targetTimeSec && t('plans.overview.target', { time: clockText(targetTimeSec) }),
     ),
-    running: dotted(planTitle(plan), weeksText(plan.weeks)),
-    lifting: dotted(programName(liftProgram), t('plans.liftsAWeek', { count })),
+    running: joinWithDots(planTitle(plan), weeksText(plan.weeks)),
+    lifting: joinWithDots(programName(liftProgram), t('plans.liftsAWeek', { count })),
     days: daysText(preferences),
   };
 }
 
-export const workAheadText = ({ runs, km, lifts }: WorkAhead, unit: DistanceUnit): string =>
-  t('plans.change.aheadText', { runs, lifts, distance: volumeText(km, unit) });
+export const remainingTrainingText = (
+  { runs, km, lifts }: RemainingTraining,
+  unit: DistanceUnit,
+): string => t('plans.change.aheadText', { runs, lifts, distance: volumeText(km, unit) });
 
 /** "10K", or the distance of a result that was no standard race. */
 export function resultDistanceText(km: number, unit: DistanceUnit): string {
   const race = raceOfLength(km);
-  return race ? raceWords(race) : distanceText(km, unit);
+  return race ? raceDistanceText(race) : distanceText(km, unit);
 }

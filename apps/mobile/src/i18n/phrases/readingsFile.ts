@@ -11,7 +11,7 @@ import type { ReadingField } from '@/domain/readings/types';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { groupedText } from './measures';
+import { thousandsText } from './measures';
 
 const LONGEST_QUOTE = 40;
 
@@ -43,7 +43,7 @@ export function fileProblemText(problem: FileProblem): string {
     text: 'text' in problem ? quoted(problem.text) : '',
     heading: 'heading' in problem ? problem.heading : '',
     megabytes: FILE_LIMITS.megabytes,
-    rows: groupedText(FILE_LIMITS.rows),
+    rows: thousandsText(FILE_LIMITS.rows),
   });
   const firstNote = problem.kind === 'noDays' && problem.firstNote;
   return firstNote ? `${message} ${rowNoteText(firstNote)}` : message;

@@ -1,6 +1,6 @@
 import type { ReadingField } from '@/domain/readings/types';
 import { BASELINE_MINIMUM } from '@/domain/recovery/baseline';
-import { driverOf, type Remark } from '@/domain/recovery/remarks';
+import { mainDriverOf, type Insight } from '@/domain/recovery/insights';
 import type { BuildingCause, NormalRange, Recovery, ScoreInput } from '@/domain/recovery/types';
 import { t } from '@/i18n';
 
@@ -58,50 +58,50 @@ export function recoveryHeadline(recovery: Recovery): string {
 export function recoverySentence(recovery: Recovery, isPast = false): string {
   if (recovery.state === 'denied') return t('recovery.denied.cause');
   if (recovery.state === 'building') return buildingText(recovery.cause, isPast);
-  const driver = driverOf(recovery);
+  const driver = mainDriverOf(recovery);
   if (!driver) return t('recovery.sentence.usual');
   const mood = recovery.band === 'yellow' && driver.z > 0 ? 'nearGreen' : recovery.band;
   return t(`recovery.sentence.${mood}`, { cause: causeText(driver) });
 }
 
-export function remarkWords(remark: Remark): { title: string; message: string } {
-  switch (remark.kind) {
+export function insightText(insight: Insight): { title: string; message: string } {
+  switch (insight.kind) {
     case 'redStreak':
       return {
-        title: t('recovery.remark.restTitle'),
-        message: t('recovery.remark.redStreak', { days: remark.days }),
+        title: t('recovery.insight.restTitle'),
+        message: t('recovery.insight.redStreak', { days: insight.days }),
       };
     case 'veryLow':
       return {
-        title: t('recovery.remark.restTitle'),
-        message: t('recovery.remark.veryLow', { score: remark.score }),
+        title: t('recovery.insight.restTitle'),
+        message: t('recovery.insight.veryLow', { score: insight.score }),
       };
     case 'shortSleep':
       return {
-        title: t('recovery.remark.shortSleepTitle'),
-        message: t('recovery.remark.shortSleep', { sleep: minutesText(remark.sleepMin) }),
+        title: t('recovery.insight.shortSleepTitle'),
+        message: t('recovery.insight.shortSleep', { sleep: minutesText(insight.sleepMin) }),
       };
     case 'disagreement':
       return {
-        title: t('recovery.remark.disagreementTitle'),
-        message: t('recovery.remark.disagreement', {
-          better: causeText(remark.better),
-          worse: causeText(remark.worse),
+        title: t('recovery.insight.disagreementTitle'),
+        message: t('recovery.insight.disagreement', {
+          better: causeText(insight.better),
+          worse: causeText(insight.worse),
         }),
       };
     case 'slump':
       return {
-        title: t('recovery.remark.slumpTitle'),
-        message: t('recovery.remark.slump', {
-          mean: readingText('hrvMs', remark.weekMean),
-          range: normalRangeText('hrvMs', remark.range),
+        title: t('recovery.insight.slumpTitle'),
+        message: t('recovery.insight.slump', {
+          mean: readingText('hrvMs', insight.weekMean),
+          range: normalRangeText('hrvMs', insight.range),
         }),
       };
   }
 }
 
 /** The whole summary in one line, for a control that a screen reader reads as one thing. */
-export function recoverySpoken(recovery: Recovery): string {
+export function recoveryAccessibilityLabel(recovery: Recovery): string {
   const figures =
     recovery.state === 'scored'
       ? [t('recovery.ring', { score: recovery.score }), t(`common.band.${recovery.band}`)]

@@ -1,17 +1,17 @@
 import type { LoadReview } from '@/domain/review/load';
 import type { StrengthTrend } from '@/domain/review/strength';
-import type { Count, WeekTally } from '@/domain/review/tally';
+import type { Count, WeekTotalsData } from '@/domain/review/weekTotals';
 import { fromKg, toKg, type WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
 import { exerciseName, liftTitle } from './lifting';
-import { groupedText, weightText } from './measures';
+import { thousandsText, weightText } from './measures';
 
 export const extraText = ({ extra }: Count): string | false =>
   extra > 0 && t('today.review.extra', { count: extra });
 
-export function weekVerdict({ sessions, skipped, left, eased, excused }: WeekTally): string {
+export function weekVerdict({ sessions, skipped, left, eased, excused }: WeekTotalsData): string {
   if (sessions.planned === 0) {
     return t(excused > 0 ? 'today.review.allCleared' : 'today.review.nothingPlanned');
   }
@@ -30,7 +30,7 @@ export function loadVerdict({ total, comparison }: LoadReview): string {
   if (!comparison) return t('today.review.load.none');
   const { verdict, usual, weeks: count, partial } = comparison;
   const period = t(partial ? 'today.review.load.partial' : 'today.review.load.whole', { count });
-  const figures = { total: groupedText(total), usual: groupedText(usual), period };
+  const figures = { total: thousandsText(total), usual: thousandsText(usual), period };
   return `${t(`today.review.load.${verdict}`)} ${t('today.review.load.against', figures)}`;
 }
 
@@ -38,8 +38,8 @@ export function loadChartText({ weeks }: LoadReview): string {
   const each = weeks.map(({ monday, run, lift }) =>
     t('today.review.load.week', {
       date: dateText(monday, 'dayMonth'),
-      run: groupedText(run),
-      lift: groupedText(lift),
+      run: thousandsText(run),
+      lift: thousandsText(lift),
     }),
   );
   return t('today.review.load.chart', { weeks: each.join('; ') });

@@ -2,7 +2,7 @@ import { RACE_DISTANCES } from '@rlt/records';
 
 import { allRunPlans } from '@/data/runPlans';
 import { pacesFrom } from '@/domain/running/paces';
-import { easyRun, raceRun, steady, withWalkBreaks } from '@/domain/running/runs';
+import { easyRun, raceRun, steadyStep, withWalkBreaks } from '@/domain/running/runs';
 import { hardRun } from '@/domain/running/workouts';
 import { METRIC, type Units } from '@/domain/units/units';
 
@@ -34,9 +34,9 @@ it('gives effort without a pace, and beside one that is below the tables', () =>
 });
 
 it('names a marathon-pace run for what it is', () => {
-  const run = hardRun(steady(8, 3), 11);
+  const run = hardRun(steadyStep(8, 3), 11);
   expect(runTitle(run, METRIC)).toBe('Marathon-pace run · 11 km');
-  expect(runPurposeText(run)).not.toBe(runPurposeText(hardRun(steady(5, 4), 9)));
+  expect(runPurposeText(run)).not.toBe(runPurposeText(hardRun(steadyStep(5, 4), 9)));
 });
 
 it('shows steady steps in miles that add up to the title', () => {

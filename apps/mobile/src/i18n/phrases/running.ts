@@ -52,7 +52,7 @@ export const zoneText = (zone: Zone, paces: Paces | null, units: Units): string 
 export const racePaceText = (paces: Paces | null, units: Units): string =>
   paces?.race ? paceText(paces.race, units.distance) : t('running.raceEffort');
 
-const spellText = (seconds: number): string =>
+const shortDurationText = (seconds: number): string =>
   seconds % 60 ? t('running.seconds', { seconds }) : t('common.minutes', { minutes: seconds / 60 });
 
 /** Repeats are track distances in either unit; four laps count as a mile. */
@@ -65,7 +65,7 @@ function stepText(step: RunStep, paces: Paces | null, units: Units): string {
   const distance =
     step.kind === 'repeats' ? repeatText(step.km, units) : distanceText(step.km, units.distance);
   if (step.kind === 'runWalk') {
-    const spells = { run: spellText(step.runSec), walk: spellText(step.walkSec) };
+    const spells = { run: shortDurationText(step.runSec), walk: shortDurationText(step.walkSec) };
     return t('running.step.runWalk', { distance, ...spells });
   }
   if (step.zone === 2) return t('running.step.easy', { distance });
@@ -76,7 +76,11 @@ function stepText(step: RunStep, paces: Paces | null, units: Units): string {
     ? t(`running.step.${paces.rough ? 'atPaceAndEffort' : 'atPace'}`, { distance, pace, effort })
     : t('running.step.byEffort', { distance, effort });
   if (step.kind === 'steady') return piece;
-  return t('running.step.repeats', { count: step.count, piece, jog: spellText(step.jogSec) });
+  return t('running.step.repeats', {
+    count: step.count,
+    piece,
+    jog: shortDurationText(step.jogSec),
+  });
 }
 
 /** The last easy step takes up the rounding, so that the steps add up to the run in miles too. */

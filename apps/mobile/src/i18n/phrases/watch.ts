@@ -1,26 +1,26 @@
 import type { ShownLift } from '@rlt/watch';
 
 import type { DayLift } from '@/domain/day/types';
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { isTracked } from '@/domain/lifting/exercises';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { LOAD_STEP, toKg, unitsOf } from '@/domain/units/units';
 import { basisText } from '@/domain/watch/basis';
-import { openSetsOf, type OpenSet, type TypedLoad } from '@/domain/watch/watchLift';
+import { remainingSetsOf, type RemainingSet, type TypedLoad } from '@/domain/watch/watchLift';
 import { t } from '@/i18n';
 
 import { exerciseName, liftTitle } from './lifting';
 import { weightText } from './measures';
 
-function captionOf({ role, allOut, optional, n, of }: OpenSet, lift: DayLift): string {
+function captionOf({ role, allOut, optional, n, of }: RemainingSet, lift: DayLift): string {
   if (optional) return t(`companions.watch.${lift.skipAdvised ? 'skipAdvised' : 'optional'}`);
   if (allOut) return t('companions.watch.allOut');
   return t(`lifting.logger.position.${role}`, { n, of });
 }
 
 /** A lift with every word and figure worked out, so that a watch has only to show it. */
-export function shownLift(lift: DayLift, journal: Journal, typed?: TypedLoad): ShownLift {
-  const [user] = journal.User;
+export function toShownLift(lift: DayLift, records: RecordSet, typed?: TypedLoad): ShownLift {
+  const [user] = records.User;
   const unit = unitsOf(user).weight;
   return {
     session: lift.id,
@@ -28,8 +28,8 @@ export function shownLift(lift: DayLift, journal: Journal, typed?: TypedLoad): S
     started: lift.status === 'started',
     finished: lift.status === 'done',
     unit: { name: t(`common.unit.${unit}`), kg: toKg(1, unit), step: LOAD_STEP[unit] },
-    basis: basisText(journal, lift),
-    sets: openSetsOf(lift, unit, typed).map((set) => ({
+    basis: basisText(records, lift),
+    sets: remainingSetsOf(lift, unit, typed).map((set) => ({
       index: set.index,
       exercise: set.exercise,
       reps: set.reps,

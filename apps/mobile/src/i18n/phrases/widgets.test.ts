@@ -1,29 +1,31 @@
 import { derivedId } from '@rlt/records';
 
-import { dayOf } from '@/domain/day/day';
+import { trainingDayOn } from '@/domain/day/day';
 import type { DayLift, DayRun } from '@/domain/day/types';
-import { applyEdits, put, type Edit } from '@/domain/journal/journal';
+import { applyEdits, putRecord, type Edit } from '@/domain/records/recordSet';
 import { datesIn, daysBetween, localTime, plusDays } from '@/domain/time/civil';
 import { METRIC, roundTo, type Units } from '@/domain/units/units';
 import { entryAt } from '@/domain/widgets/content';
-import { glancesOf, morningsOf, SIGNED_OUT } from '@/domain/widgets/glances';
+import { daySnapshotsOf, trainingMorningsOf, SIGNED_OUT } from '@/domain/widgets/snapshots';
 
 import { newAthlete } from '../../../../../tools/sample/athlete';
-import { liveThrough } from '../../../../../tools/sample/living';
-import { morningOf } from '../../../../../tools/sample/readings';
+import { simulateTraining } from '../../../../../tools/sample/simulateTraining';
+import { readingsForBand } from '../../../../../tools/sample/readings';
 import { dateText } from './dates';
 import { liftTitle } from './lifting';
-import { morningWords, widgetTimeline } from './widgets';
+import { morningReminderText, widgetTimeline } from './widgets';
 
 const MONDAY = '2027-02-01';
 const RACE_DAY = '2027-06-06';
 const ATHLETE = newAthlete({ startedOn: MONDAY });
 const FOREVER = Date.UTC(2040, 0);
 
-const contextOn = (today: string, edits: Edit[] = [], journal = ATHLETE) =>
-  ({ journal: applyEdits(journal, edits), today, healthAccess: 'unavailable' }) as const;
+const contextOn = (today: string, edits: Edit[] = [], records = ATHLETE) =>
+  ({ records: applyEdits(records, edits), today, healthAccess: 'unavailable' }) as const;
 
-const DAYS = datesIn({ from: MONDAY, to: RACE_DAY }).map((date) => dayOf(contextOn(MONDAY), date));
+const DAYS = datesIn({ from: MONDAY, to: RACE_DAY }).map((date) =>
+  trainingDayOn(contextOn(MONDAY), date),
+);
 const REST_DAY = DAYS.find(({ sessions }) => sessions.length === 0)!.date;
 const HARD_DAY = DAYS.find(
   ({ sessions: [run, lift] }) => run?.kind === 'run' && run.run.type === 'tempo' && lift,
@@ -35,7 +37,7 @@ function shown(
   context: ReturnType<typeof contextOn>,
   { at = localTime(context.today), entitledUntil = FOREVER, units = METRIC as Units } = {},
 ) {
-  return entryAt(widgetTimeline(glancesOf(context, entitledUntil), units), +at)!.content;
+  return entryAt(widgetTimeline(daySnapshotsOf(context, entitledUntil), units), +at)!.content;
 }
 
 test('a training day shows its run, then its lift, and the days to the race', () => {
@@ -53,10 +55,12 @@ test('a training day shows its run, then its lift, and the days to the race', ()
 
 test('a red day shows the sessions as eased', () => {
   const mainSets = LIFT.sets.filter(({ role }) => role !== 'accessory').length;
-  expect(shown(contextOn(HARD_DAY.date, morningOf('red', HARD_DAY.date))).rows).toMatchObject([
-    { title: 'Easy run', detail: `${roundTo(TEMPO.run.km * 0.7, 0.1)} km · Eased` },
-    { detail: `${mainSets} sets · Eased` },
-  ]);
+  expect(shown(contextOn(HARD_DAY.date, readingsForBand('red', HARD_DAY.date))).rows).toMatchObject(
+    [
+      { title: 'Easy run', detail: `${roundTo(TEMPO.run.km * 0.7, 0.1)} km · Eased` },
+      { detail: `${mainSets} sets · Eased` },
+    ],
+  );
 });
 
 test("distances are in the athlete's unit", () => {
@@ -65,7 +69,7 @@ test("distances are in the athlete's unit", () => {
 });
 
 test('a session that is logged shows as done', () => {
-  const lived = liveThrough(ATHLETE, { from: MONDAY, to: MONDAY });
+  const lived = simulateTraining(ATHLETE, { from: MONDAY, to: MONDAY });
   expect(shown(contextOn(MONDAY, [], lived)).rows[0]!.detail).toMatch(/ · Done$/);
 });
 
@@ -79,7 +83,7 @@ test('a rest day says so, and keeps the countdown', () => {
 
 test('a third session is counted, since there is no room to show it', () => {
   const extra = { ...HARD_DAY.sessions[0]!.planned, id: derivedId('PlannedSession', 'extra') };
-  const { rows, message } = shown(contextOn(HARD_DAY.date, [put('PlannedSession', extra)]));
+  const { rows, message } = shown(contextOn(HARD_DAY.date, [putRecord('PlannedSession', extra)]));
   expect([rows.length, message]).toEqual([2, '+1 more']);
 });
 
@@ -137,16 +141,18 @@ test('signed out, nothing of the plan is left', () => {
 });
 
 test('a reminder comes at seven on each training morning, while the subscription lasts', () => {
-  const mornings = morningsOf(glancesOf(contextOn(MONDAY), +localTime('2027-02-07', 6)));
+  const mornings = trainingMorningsOf(
+    daySnapshotsOf(contextOn(MONDAY), +localTime('2027-02-07', 6)),
+  );
   const trainingDays = DAYS.slice(0, 6).filter(({ sessions }) => sessions.length > 0);
   expect(trainingDays.length).toBeLessThan(6);
   expect(mornings.map(({ at }) => at)).toEqual(trainingDays.map(({ date }) => +localTime(date, 7)));
 });
 
 test('a reminder lists what is still to do', () => {
-  expect(morningWords(HARD_DAY, METRIC)).toEqual({
+  expect(morningReminderText(HARD_DAY, METRIC)).toEqual({
     title: 'Today’s training',
     body: `Tempo run · ${TEMPO.run.km} km\n${liftTitle(LIFT.sets)}`,
   });
-  expect(morningWords(DAYS.at(-1)!, METRIC).title).toBe('Race day');
+  expect(morningReminderText(DAYS.at(-1)!, METRIC).title).toBe('Race day');
 });

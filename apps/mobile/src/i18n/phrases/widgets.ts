@@ -1,17 +1,17 @@
 import type { DaySession, TrainingDay } from '@/domain/day/types';
 import type { Units } from '@/domain/units/units';
 import type { WidgetContent, WidgetEntry, WidgetRow } from '@/domain/widgets/content';
-import type { Glance } from '@/domain/widgets/glances';
+import type { DaySnapshot } from '@/domain/widgets/snapshots';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { dotted, sessionTitle } from './day';
+import { joinWithDots, sessionTitle } from './day';
 import { liftTitle } from './lifting';
 import { distanceText } from './measures';
 import { runName } from './running';
 
 /** As many as the small widget has room for. */
-const MOST_ROWS = 2;
+const MAX_ROWS = 2;
 
 type Countdown = Pick<WidgetContent, 'countdownFigure' | 'countdownCaption'>;
 const NO_COUNTDOWN: Countdown = { countdownFigure: '', countdownCaption: '' };
@@ -28,7 +28,7 @@ function rowOf(session: DaySession, units: Units): WidgetRow {
     return {
       kind: 'run',
       title: runName(session.run),
-      detail: dotted(distance, stateText(session)),
+      detail: joinWithDots(distance, stateText(session)),
     };
   }
   const sets =
@@ -38,7 +38,7 @@ function rowOf(session: DaySession, units: Units): WidgetRow {
   return {
     kind: 'lift',
     title: liftTitle(session.sets),
-    detail: dotted(t('today.session.sets', { count: sets.length }), stateText(session)),
+    detail: joinWithDots(t('today.session.sets', { count: sets.length }), stateText(session)),
   };
 }
 
@@ -59,27 +59,30 @@ function countdownOf({ position }: TrainingDay): Countdown {
   };
 }
 
-function contentOf(glance: Glance, units: Units): WidgetContent {
-  if (glance.kind !== 'day') {
-    const message = t(`companions.widget.${glance.kind}`);
+function contentOf(snapshot: DaySnapshot, units: Units): WidgetContent {
+  if (snapshot.kind !== 'day') {
+    const message = t(`companions.widget.${snapshot.kind}`);
     return { heading: t('companions.widget.name'), rows: [], message, ...NO_COUNTDOWN };
   }
-  const sessions = glance.day.sessions.filter(({ status }) => status !== 'skipped');
-  const count = sessions.length - MOST_ROWS;
+  const sessions = snapshot.day.sessions.filter(({ status }) => status !== 'skipped');
+  const count = sessions.length - MAX_ROWS;
   const more = count > 0 ? t('companions.widget.more', { count }) : '';
   return {
     // Android may turn the day over half an hour late, so the widget says which day it means.
-    heading: dateText(glance.day.date),
-    rows: sessions.slice(0, MOST_ROWS).map((session) => rowOf(session, units)),
+    heading: dateText(snapshot.day.date),
+    rows: sessions.slice(0, MAX_ROWS).map((session) => rowOf(session, units)),
     message: sessions.length ? more : t('companions.widget.restDay'),
-    ...countdownOf(glance.day),
+    ...countdownOf(snapshot.day),
   };
 }
 
-export const widgetTimeline = (glances: readonly Glance[], units: Units): WidgetEntry[] =>
-  glances.map((glance) => ({ from: glance.from, content: contentOf(glance, units) }));
+export const widgetTimeline = (snapshots: readonly DaySnapshot[], units: Units): WidgetEntry[] =>
+  snapshots.map((snapshot) => ({ from: snapshot.from, content: contentOf(snapshot, units) }));
 
-export function morningWords(day: TrainingDay, units: Units): { title: string; body: string } {
+export function morningReminderText(
+  day: TrainingDay,
+  units: Units,
+): { title: string; body: string } {
   const toDo = day.sessions.filter(({ status }) => status === 'planned');
   const isRaceDay = day.position?.daysToRace === 0;
   return {

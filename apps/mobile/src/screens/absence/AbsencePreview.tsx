@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '@/components/day/ChangeList';
 import { Card, Divider, Notice, Txt } from '@/components/ui';
-import { rampDays } from '@/domain/day/disruption';
+import { rampDays } from '@/domain/day/absenceEffect';
 import type { DayContext } from '@/domain/day/types';
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 import { previewAbsence } from '@/domain/offers/absence';
-import type { Shift } from '@/domain/offers/preview';
+import type { SessionDiff } from '@/domain/offers/preview';
 import { unitsOf } from '@/domain/units/units';
 import { dateText } from '@/i18n/phrases/dates';
-import { shiftOutline } from '@/i18n/phrases/offers';
+import { diffSummary } from '@/i18n/phrases/offers';
 
 interface Props {
   context: DayContext;
@@ -22,10 +22,10 @@ interface Props {
 export function AbsencePreview({ context, absence }: Props): ReactElement {
   const { t } = useTranslation();
   const { during, ramp, raceDate } = previewAbsence(context, absence);
-  const units = unitsOf(context.journal.User[0]);
+  const units = unitsOf(context.records.User[0]);
   const days = rampDays(absence);
-  const list = (shifts: Shift[]): ReactElement => (
-    <ChangeList lines={shifts.map((shift) => shiftOutline(shift, units))} />
+  const list = (diffs: SessionDiff[]): ReactElement => (
+    <ChangeList lines={diffs.map((diff) => diffSummary(diff, units))} />
   );
   return (
     <Card title={t('today.absence.preview')}>
@@ -39,7 +39,7 @@ export function AbsencePreview({ context, absence }: Props): ReactElement {
       {ramp.length > 0 && list(ramp)}
       {raceDate && (
         <Notice
-          glyph="flag-outline"
+          icon="flag-outline"
           message={t('today.absence.raceStays', { date: dateText(raceDate) })}
         />
       )}

@@ -3,13 +3,21 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceCard, Column, DateField, Notice, Page, Segments } from '@/components/ui';
-import type { Edit } from '@/domain/journal/journal';
+import {
+  Button,
+  ChoiceCard,
+  Column,
+  DateField,
+  Notice,
+  Page,
+  SegmentedButtons,
+} from '@/components/ui';
+import type { Edit } from '@/domain/records/recordSet';
 import {
   ABSENCE_LIMITS,
   absenceProblem,
   endAbsence,
-  lengthened,
+  extendAbsence,
   newAbsence,
   removeAbsence,
   saveAbsence,
@@ -18,8 +26,8 @@ import {
 import { plusDays } from '@/domain/time/civil';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useNewId';
-import { useOpened } from '@/hooks/useOpened';
-import { saveWithUndo } from '@/store/journal';
+import { useEditBase } from '@/hooks/useEditBase';
+import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
 import { AbsencePreview } from './AbsencePreview';
@@ -32,14 +40,14 @@ export function AbsenceScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ id?: string; reason?: string; longer?: string }>();
   const context = useDayContext();
-  const { journal, today } = context;
+  const { records, today } = context;
   const id = useNewId();
-  const [saved, overNow] = useOpened(
+  const [saved, overNow] = useEditBase(
     'Absence',
-    journal.Absence.find((each) => each.id === params.id),
+    records.Absence.find((each) => each.id === params.id),
   );
   const [draft, setDraft] = useState(() => {
-    if (saved) return params.longer ? lengthened(saved) : saved;
+    if (saved) return params.longer ? extendAbsence(saved) : saved;
     return newAbsence(id, params.reason === 'away' ? 'away' : 'ill', today);
   });
   const [saving, setSaving] = useState(false);
@@ -61,7 +69,7 @@ export function AbsenceScreen(): ReactElement {
       label={t('today.absence.save')}
       busy={saving}
       disabled={!!problem}
-      onPress={() => void finish(saveAbsence(journal, overNow(draft)), t('today.absence.saved'))}
+      onPress={() => void finish(saveAbsence(records, overNow(draft)), t('today.absence.saved'))}
     />
   );
   return (
@@ -69,9 +77,9 @@ export function AbsenceScreen(): ReactElement {
       title={t('today.absence.title')}
       subtitle={t('today.absence.subtitle')}
       onBack={goBack}
-      dock={save}
+      bottomBar={save}
     >
-      <Segments
+      <SegmentedButtons
         label={t('today.absence.reason')}
         options={REASONS.map((value) => ({ value, label: t(`today.checkIn.${value}`) }))}
         value={draft.reason}
@@ -91,7 +99,7 @@ export function AbsenceScreen(): ReactElement {
         error={errorOf('to')}
         onChange={(to) => change({ to })}
       />
-      <Column gap="tight" role="radiogroup" aria-label={t('today.absence.mode')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('today.absence.mode')}>
         {MODES.map((mode) => (
           <ChoiceCard
             key={mode}
@@ -111,7 +119,7 @@ export function AbsenceScreen(): ReactElement {
           kind="outline"
           label={t('today.absence.endRamp')}
           onPress={() =>
-            void finish(endAbsence(journal, overNow(saved), today), t('today.saved.normal'))
+            void finish(endAbsence(records, overNow(saved), today), t('today.saved.normal'))
           }
         />
       )}
@@ -119,7 +127,7 @@ export function AbsenceScreen(): ReactElement {
         <Button
           kind="destructive"
           label={t('today.absence.remove')}
-          onPress={() => void finish(removeAbsence(journal, saved), t('today.absence.removed'))}
+          onPress={() => void finish(removeAbsence(records, saved), t('today.absence.removed'))}
         />
       )}
     </Page>

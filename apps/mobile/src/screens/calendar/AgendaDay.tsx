@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RATING_LOOK } from '@/components/calendar/ratingLook';
+import { RATING_STYLE } from '@/components/calendar/ratingStyle';
 import { RatingPill } from '@/components/calendar/RatingPill';
-import { SessionDisc, SessionTag } from '@/components/day/SessionMarks';
-import { Column, Disc, Icon, Row, Tappable, Txt } from '@/components/ui';
+import { SessionIcon, SessionTag } from '@/components/day/SessionHeading';
+import { Column, IconBadge, Icon, Row, Tappable, Txt } from '@/components/ui';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { pacesFor } from '@/domain/running/paces';
-import { isMovable } from '@/domain/schedule/board';
-import { runInTheWay } from '@/domain/schedule/overview';
+import { isMovable } from '@/domain/schedule/calendarIndex';
+import { conflictingRun } from '@/domain/schedule/overview';
 import { positionOn } from '@/domain/schedule/position';
 import { dateText } from '@/i18n/phrases/dates';
-import { dotted, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
-import { size, space, usePalette } from '@/theme';
+import { joinWithDots, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { size, spacing, usePalette } from '@/theme';
 
 import { DragHandle } from './drag/DragHandle';
-import type { CalendarParts } from './parts';
+import type { CalendarViewProps } from './types';
 
 interface EntryProps {
   disc: ReactElement;
@@ -46,7 +46,7 @@ function Entry({ disc, title, note, tag, onPress }: EntryProps): ReactElement {
   );
 }
 
-interface Props extends CalendarParts {
+interface Props extends CalendarViewProps {
   day: TrainingDay;
   onMove: (sessionId: string) => void;
 }
@@ -54,20 +54,20 @@ interface Props extends CalendarParts {
 function SessionEntry(props: Props & { session: DaySession }): ReactElement {
   const { context, units, drag, session, onOpenDay, onMove } = props;
   const { t } = useTranslation();
-  const isHeld = useStore(drag.state, ({ held }) => held?.session.id === session.id);
+  const isHeld = useStore(drag.state, ({ dragged }) => dragged?.session.id === session.id);
   const title = sessionTitle(session, units);
-  const isInConflict = runInTheWay(context, session);
+  const isInConflict = conflictingRun(context, session);
   return (
-    <Row gap="none" style={isHeld && styles.held}>
+    <Row gap="none" style={isHeld && styles.dragged}>
       <Entry
-        disc={<SessionDisc session={session} />}
+        disc={<SessionIcon session={session} />}
         title={title}
-        note={dotted(
+        note={joinWithDots(
           session.status === 'done' && t('today.tag.done'),
           sessionSummary(
             session,
             units,
-            pacesFor(context.journal, positionOn(context.journal, session.date)?.race),
+            pacesFor(context.records, positionOn(context.records, session.date)?.race),
           ),
         )}
         tag={
@@ -78,7 +78,7 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
         }
         onPress={() => onOpenDay(session.date)}
       />
-      {isMovable(context.journal, context.today, session.id) && (
+      {isMovable(context.records, context.today, session.id) && (
         <DragHandle
           drag={drag}
           session={session}
@@ -96,9 +96,9 @@ export function AgendaDay(props: Props): ReactElement {
   const { date, sessions, extraLogs } = day;
   const { t } = useTranslation();
   const palette = usePalette();
-  const rating = useStore(drag.state, ({ held }) => held?.ratings.get(date));
+  const rating = useStore(drag.state, ({ dragged }) => dragged?.ratings.get(date));
   const marked = rating === 'closed' ? undefined : rating;
-  const tinted = marked && { backgroundColor: palette[RATING_LOOK[marked].hue].tint };
+  const tinted = marked && { backgroundColor: palette[RATING_STYLE[marked].hue].tint };
   const isEmpty = sessions.length + extraLogs.length === 0;
   const ink = date === context.today ? 'coral' : undefined;
   const open = (): void => onOpenDay(date);
@@ -119,14 +119,14 @@ export function AgendaDay(props: Props): ReactElement {
           {Number(date.slice(8))}
         </Txt>
       </View>
-      <Column grow gap="hair">
+      <Column grow gap="xs">
         {sessions.map((session) => (
           <SessionEntry key={session.id} {...props} session={session} />
         ))}
         {extraLogs.map((log) => (
           <Row key={log.id}>
             <Entry
-              disc={<Disc glyph="checkmark" hue="green" />}
+              disc={<IconBadge icon="checkmark" hue="green" />}
               title={t(log.kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift')}
               note={logSummary(log, units)}
               onPress={open}
@@ -144,7 +144,7 @@ export function AgendaDay(props: Props): ReactElement {
           {isEmpty ? (
             <RatingPill rating={marked} />
           ) : (
-            <Icon glyph={RATING_LOOK[marked].glyph} ink={RATING_LOOK[marked].hue} />
+            <Icon icon={RATING_STYLE[marked].icon} ink={RATING_STYLE[marked].hue} />
           )}
         </View>
       )}
@@ -153,17 +153,17 @@ export function AgendaDay(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', gap: space.hair, paddingHorizontal: space.hair, paddingVertical: 3 },
+  day: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 3 },
   date: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   entry: { flex: 1 },
   title: { rowGap: 0 },
-  held: { opacity: 0.35 },
+  dragged: { opacity: 0.35 },
   // It covers the handles, which have no use during a drag.
   rating: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    right: space.hair,
+    right: spacing.xs,
     minWidth: size.touch,
     alignItems: 'center',
     justifyContent: 'center',

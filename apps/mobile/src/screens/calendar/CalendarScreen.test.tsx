@@ -11,7 +11,7 @@ import { calendarEvents } from '@/i18n/phrases/calendarEvents';
 import { calendarFile } from '@/services/calendarFile';
 import { useClock } from '@/store/clock';
 import { dayContext } from '@/store/day';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 import { openLocalAccount } from '@/store/testing/openLocalAccount';
 import { useToast } from '@/store/toast';
 
@@ -33,7 +33,7 @@ const SCREEN = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-const savedWeek = (): string[] => weekIn(useJournalStore.getState().journal, MONDAY);
+const savedWeek = (): string[] => weekIn(useRecordStore.getState().records, MONDAY);
 
 async function moveSquatTo(weekday: string): Promise<void> {
   await userEvent.press(screen.getByRole('button', { name: 'Move Squat' }));
@@ -44,8 +44,8 @@ async function moveSquatTo(weekday: string): Promise<void> {
 
 beforeEach(async () => {
   useClock.setState({ today: MONDAY });
-  const { journal, edits } = build({ today: MONDAY, raceDate: plusDays(MONDAY, 18 * 7 - 1) });
-  await openLocalAccount([...edits, ...weekEdits(journal, MONDAY, WEEK)]);
+  const { records, edits } = build({ today: MONDAY, raceDate: plusDays(MONDAY, 18 * 7 - 1) });
+  await openLocalAccount([...edits, ...weekEdits(records, MONDAY, WEEK)]);
   render(
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={SCREEN}>
@@ -86,7 +86,7 @@ test('the export gives one all-day event for each session, on a phone with no gl
   const text = calendarFile('Marathon plan', calendarEvents(dayContext()));
   Object.defineProperty(globalThis, 'crypto', crypto);
 
-  const sessions = useJournalStore.getState().journal.PlannedSession;
+  const sessions = useRecordStore.getState().records.PlannedSession;
   expect(new Set(text.match(/^UID:.*/gm)).size).toBe(sessions.length);
   expect(text).toContain(`DTSTART;VALUE=DATE:${MONDAY.replaceAll('-', '')}`);
   expect(text).toContain('SUMMARY:Intervals · 8 km');

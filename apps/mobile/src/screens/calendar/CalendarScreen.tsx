@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { IconButton, Page, Row, Segments } from '@/components/ui';
+import { IconButton, Page, Row, SegmentedButtons } from '@/components/ui';
 import { planSpan } from '@/domain/schedule/overview';
 import { BY_MONTH, BY_WEEK } from '@/domain/schedule/pages';
 import { isWithin } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
-import { useSpan } from '@/hooks/useSpan';
+import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { exportCalendar } from '@/store/calendarExport';
-import { requestMove, type MoveQuestion } from '@/store/moves';
+import { requestMove, type MovePrompt } from '@/store/moves';
 
-import { MoveQuestionSheet } from '../move/MoveQuestionSheet';
+import { MoveConflictSheet } from '../move/MoveConflictSheet';
 import { MoveSheet } from '../move/MoveSheet';
 import { openDay } from '../today/routes';
 import { DragLayer } from './drag/DragLayer';
@@ -29,23 +29,23 @@ export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
   const units = useUnits();
-  const { journal, today } = context;
+  const { records, today } = context;
 
   const [view, setView] = useState<(typeof VIEWS)[number]>('week');
   // Null follows today, also over midnight.
   const [focus, setFocus] = useState<CivilDate | null>(null);
   const [moving, setMoving] = useState<string | null>(null);
-  const [question, setQuestion] = useState<MoveQuestion | null>(null);
+  const [question, setQuestion] = useState<MovePrompt | null>(null);
   const [drag] = useState(() =>
     createSessionDrag((sessionId, to) => void requestMove(sessionId, to).then(setQuestion)),
   );
 
   const paging = view === 'month' ? BY_MONTH : BY_WEEK;
   const page = paging.pageOf(focus ?? today);
-  const wholePlan = planSpan(journal, today) ?? { from: today, to: today };
+  const wholePlan = planSpan(records, today) ?? { from: today, to: today };
   // Two pages back: the one that a swipe shows, and the week that it shares with the one before.
   const nearby = { from: paging.spanOf(page - 2).from, to: paging.spanOf(page + 2).to };
-  useSpan(view === 'plan' ? wholePlan : nearby);
+  useLoadSpan(view === 'plan' ? wholePlan : nearby);
 
   function turnTo(next: number): void {
     const span = paging.spanOf(next);
@@ -64,14 +64,14 @@ export function CalendarScreen(): ReactElement {
       {view !== 'plan' && page !== paging.pageOf(today) && (
         <IconButton
           filled
-          glyph="today-outline"
+          icon="today-outline"
           label={t('calendar.toToday')}
           onPress={() => setFocus(null)}
         />
       )}
       <IconButton
         filled
-        glyph="share-outline"
+        icon="share-outline"
         label={t('calendar.export.action')}
         onPress={() => void exportCalendar()}
       />
@@ -83,7 +83,7 @@ export function CalendarScreen(): ReactElement {
     <GestureHandlerRootView>
       <View ref={drag.viewRef('stage')} collapsable={false} style={styles.stage}>
         <Page fixed title={t('common.tabs.calendar')} aside={actions}>
-          <Segments
+          <SegmentedButtons
             label={t('calendar.view.label')}
             options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
             value={view}
@@ -95,7 +95,7 @@ export function CalendarScreen(): ReactElement {
         </Page>
         <DragLayer drag={drag} />
         {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
-        {question && <MoveQuestionSheet question={question} onClose={() => setQuestion(null)} />}
+        {question && <MoveConflictSheet question={question} onClose={() => setQuestion(null)} />}
       </View>
     </GestureHandlerRootView>
   );

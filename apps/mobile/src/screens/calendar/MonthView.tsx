@@ -7,26 +7,26 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
 import { Pager } from '@/components/calendar/Pager';
-import { PageTurner } from '@/components/calendar/PageTurner';
-import { useOneByOne } from '@/components/calendar/useOneByOne';
+import { PagerHeader } from '@/components/calendar/PagerHeader';
+import { useIncrementalList } from '@/components/calendar/useIncrementalList';
 import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Row, Txt } from '@/components/ui';
-import { dayOf } from '@/domain/day/day';
-import { tallyWeek } from '@/domain/review/tally';
-import { isMovable } from '@/domain/schedule/board';
+import { trainingDayOn } from '@/domain/day/day';
+import { weekTotalsOf } from '@/domain/review/weekTotals';
+import { isMovable } from '@/domain/schedule/calendarIndex';
 import { mondaysIn, weekPosition } from '@/domain/schedule/overview';
 import { BY_MONTH } from '@/domain/schedule/pages';
 import { positionText, totalsText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { corner, NO_LAYER, space, themedStyles } from '@/theme';
+import { radius, NO_LAYER, spacing, themedStyles } from '@/theme';
 
-import { DropMarks } from './drag/DropMarks';
+import { DropHighlights } from './drag/DropHighlights';
 import { DragScroller } from './drag/DragScroller';
-import type { Choose } from './drag/sessionDrag';
-import type { CalendarParts, PagedView } from './parts';
+import type { PickSession } from './drag/sessionDrag';
+import type { CalendarViewProps, PagedViewProps } from './types';
 
-interface WeekProps extends CalendarParts {
+interface WeekProps extends CalendarViewProps {
   monday: CivilDate;
   month: string;
 }
@@ -35,8 +35,8 @@ interface WeekProps extends CalendarParts {
 const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
   const { context, units, drag, monday, month, onOpenDay } = props;
   const styles = useStyles();
-  const tally = tallyWeek(context, monday);
-  const { days } = tally;
+  const totals = weekTotalsOf(context, monday);
+  const { days } = totals;
   const position = weekPosition(days);
   const dates = days.map(({ date }) => date);
   return (
@@ -46,7 +46,7 @@ const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
           {position ? positionText(position) : ' '}
         </Txt>
         <Txt as="note" ink="grey">
-          {totalsText(tally, monday <= context.today, units)}
+          {totalsText(totals, monday <= context.today, units)}
         </Txt>
       </Row>
       <WeekCells
@@ -55,39 +55,39 @@ const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
         today={context.today}
         units={units}
         month={month}
-        backdrop={<DropMarks drag={drag} dates={dates} />}
+        background={<DropHighlights drag={drag} dates={dates} />}
         onOpen={onOpenDay}
       />
     </View>
   );
 });
 
-function MonthPage(props: CalendarParts & { page: number; isInView: boolean }): ReactElement[] {
+function MonthPage(props: CalendarViewProps & { page: number; isInView: boolean }): ReactElement[] {
   const { page, isInView, ...parts } = props;
   const span = BY_MONTH.spanOf(page);
-  return useOneByOne(mondaysIn(span), isInView).map((monday) => (
+  return useIncrementalList(mondaysIn(span), isInView).map((monday) => (
     <MonthWeek key={monday} {...parts} monday={monday} month={span.from.slice(0, 7)} />
   ));
 }
 
-export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
+export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElement {
   const { context, units, drag } = parts;
   const styles = useStyles();
   const { t } = useTranslation();
   const paging = usePaging({ page, onPage, onRelease: drag.ignoreNextClick });
 
   // One gesture serves the whole grid: it takes the chip under the finger, or the day's other one.
-  const pick: Choose = (date, depth) => {
-    const sessions = date ? dayOf(context, date).sessions : [];
+  const pick: PickSession = (date, depth) => {
+    const sessions = date ? trainingDayOn(context, date).sessions : [];
     return [sessions[chipAt(depth)], ...[...sessions].reverse()].find(
-      (session) => session && isMovable(context.journal, context.today, session.id),
+      (session) => session && isMovable(context.records, context.today, session.id),
     );
   };
 
   return (
     <DragScroller drag={drag}>
       <Card style={styles.month}>
-        <PageTurner
+        <PagerHeader
           unit="month"
           title={dateText(BY_MONTH.spanOf(page).from, 'month')}
           onTurn={paging.turn}
@@ -110,14 +110,14 @@ export function MonthView({ page, onPage, ...parts }: PagedView): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  month: { gap: space.hair, padding: space.hair },
-  week: { ...NO_LAYER, gap: 2, paddingBottom: space.hair },
+  month: { gap: spacing.xs, padding: spacing.xs },
+  week: { ...NO_LAYER, gap: 2, paddingBottom: spacing.xs },
   caption: {
     rowGap: 0,
     marginHorizontal: 2,
-    paddingHorizontal: space.tight,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 1,
-    borderRadius: corner.tag,
+    borderRadius: radius.tag,
     backgroundColor: palette.inset,
   },
 }));

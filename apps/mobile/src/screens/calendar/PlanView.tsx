@@ -4,25 +4,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Legend } from '@/components/calendar/Legend';
-import { useGridRoom } from '@/components/calendar/useGridRoom';
+import { useGridMargins } from '@/components/calendar/useGridMargins';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
-import { tallyWeek } from '@/domain/review/tally';
+import { weekTotalsOf } from '@/domain/review/weekTotals';
 import { mondaysIn, weekPosition } from '@/domain/schedule/overview';
 import { mondayOf, weekOf, type DateSpan } from '@/domain/time/civil';
 import { positionText, spanText, totalsText } from '@/i18n/phrases/calendar';
-import { space } from '@/theme';
+import { spacing } from '@/theme';
 
-import type { CalendarParts } from './parts';
+import type { CalendarViewProps } from './types';
 
-interface Props extends CalendarParts {
+interface Props extends CalendarViewProps {
   onOpenWeek: (monday: CivilDate) => void;
 }
 
 function PlanWeekCard(props: Props & { monday: CivilDate }): ReactElement {
   const { context, units, monday, onOpenDay, onOpenWeek } = props;
-  const tally = tallyWeek(context, monday);
-  const { days } = tally;
+  const totals = weekTotalsOf(context, monday);
+  const { days } = totals;
   const title = positionText(weekPosition(days), true);
   const isThisWeek = monday === mondayOf(context.today);
   return (
@@ -36,11 +36,11 @@ function PlanWeekCard(props: Props & { monday: CivilDate }): ReactElement {
             <Row spread wrap style={styles.figures}>
               <Txt as="note">{spanText(weekOf(monday))}</Txt>
               <Txt as="label" ink="body">
-                {totalsText(tally, monday <= context.today, units)}
+                {totalsText(totals, monday <= context.today, units)}
               </Txt>
             </Row>
           </Column>
-          <Icon glyph="chevron-forward" size={16} ink="muted" />
+          <Icon icon="chevron-forward" size={16} ink="muted" />
         </Row>
       </Tappable>
       <WeekCells days={days} today={context.today} units={units} onOpen={onOpenDay} />
@@ -50,11 +50,11 @@ function PlanWeekCard(props: Props & { monday: CivilDate }): ReactElement {
 
 /** Every week of the plan, opened at the present one. */
 export function PlanView({ span, ...parts }: Props & { span: DateSpan }): ReactElement {
-  const room = useGridRoom();
+  const room = useGridMargins();
   const mondays = mondaysIn(span);
   const present = mondays.findLastIndex((monday) => monday <= parts.context.today);
   return (
-    <Column grow gap="hair" style={room}>
+    <Column grow gap="xs" style={room}>
       <View style={styles.weekdays}>
         <WeekdayNames />
       </View>
@@ -71,9 +71,9 @@ export function PlanView({ span, ...parts }: Props & { span: DateSpan }): ReactE
 }
 
 const styles = StyleSheet.create({
-  weekdays: { paddingHorizontal: space.hair + 1 },
-  week: { gap: 0, padding: space.hair, marginBottom: space.tight },
-  heading: { paddingHorizontal: space.tight, paddingVertical: space.hair },
+  weekdays: { paddingHorizontal: spacing.xs + 1 },
+  week: { gap: 0, padding: spacing.xs, marginBottom: spacing.sm },
+  heading: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   figures: { rowGap: 0 },
-  footer: { paddingTop: space.hair, paddingBottom: space.page },
+  footer: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

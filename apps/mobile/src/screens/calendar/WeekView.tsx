@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Pager } from '@/components/calendar/Pager';
-import { PageTurner } from '@/components/calendar/PageTurner';
-import { useGridRoom } from '@/components/calendar/useGridRoom';
+import { PagerHeader } from '@/components/calendar/PagerHeader';
+import { useGridMargins } from '@/components/calendar/useGridMargins';
 import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { WeekTotals } from '@/components/calendar/WeekTotals';
-import { Blank, Card, Divider, Txt } from '@/components/ui';
-import { tallyWeek } from '@/domain/review/tally';
+import { EmptyNotice, Card, Divider, Txt } from '@/components/ui';
+import { weekTotalsOf } from '@/domain/review/weekTotals';
 import { daysOfWeek, weekPosition } from '@/domain/schedule/overview';
 import { BY_WEEK } from '@/domain/schedule/pages';
 import { positionText, spanText } from '@/i18n/phrases/calendar';
-import { space } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AgendaDay } from './AgendaDay';
 import { DragScroller } from './drag/DragScroller';
-import { DropMarks } from './drag/DropMarks';
-import type { CalendarParts, PagedView } from './parts';
+import { DropHighlights } from './drag/DropHighlights';
+import type { CalendarViewProps, PagedViewProps } from './types';
 
-function Strip(props: CalendarParts & { page: number }): ReactElement {
+function Strip(props: CalendarViewProps & { page: number }): ReactElement {
   const { context, units, drag, page, onOpenDay } = props;
   const monday = BY_WEEK.spanOf(page).from;
   const days = daysOfWeek(context, monday);
@@ -32,28 +32,30 @@ function Strip(props: CalendarParts & { page: number }): ReactElement {
       days={days}
       today={context.today}
       units={units}
-      backdrop={<DropMarks drag={drag} dates={dates} />}
+      background={<DropHighlights drag={drag} dates={dates} />}
       onOpen={onOpenDay}
     />
   );
 }
 
 /** The strip stays in view, so that all seven days can be dropped on however far the list scrolls. */
-export function WeekView(props: PagedView & { onMove: (sessionId: string) => void }): ReactElement {
+export function WeekView(
+  props: PagedViewProps & { onMove: (sessionId: string) => void },
+): ReactElement {
   const { page, onPage, onMove, ...parts } = props;
   const { t } = useTranslation();
   const paging = usePaging({ page, onPage, onRelease: parts.drag.ignoreNextClick });
-  const room = useGridRoom();
+  const room = useGridMargins();
   const span = BY_WEEK.spanOf(page);
-  const tally = tallyWeek(parts.context, span.from);
-  const { days } = tally;
+  const totals = weekTotalsOf(parts.context, span.from);
+  const { days } = totals;
   const position = weekPosition(days);
   const isEmpty = !position && days.every((day) => day.extraLogs.length === 0);
 
   return (
     <>
       <Card style={[styles.strip, room]}>
-        <PageTurner
+        <PagerHeader
           unit="week"
           title={positionText(position, true)}
           note={spanText(span)}
@@ -64,15 +66,15 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
       </Card>
       <DragScroller drag={parts.drag}>
         {isEmpty ? (
-          <Blank
-            glyph="calendar-outline"
+          <EmptyNotice
+            icon="calendar-outline"
             title={t('calendar.emptyWeek.title')}
             message={t('calendar.emptyWeek.message')}
           />
         ) : (
           <>
             <WeekTotals
-              tally={tally}
+              totals={totals}
               begun={span.from <= parts.context.today}
               units={parts.units}
             />
@@ -95,6 +97,6 @@ export function WeekView(props: PagedView & { onMove: (sessionId: string) => voi
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: space.hair, padding: space.hair },
+  strip: { gap: spacing.xs, padding: spacing.xs },
   agenda: { gap: 0, padding: 0, overflow: 'hidden' },
 });

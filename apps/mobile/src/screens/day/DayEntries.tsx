@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { SessionDetail } from '@/components/day/SessionDetail';
 import { Button, Card, Column, ListRow, Notice, Row, Txt } from '@/components/ui';
 import type { DayContext, DaySession } from '@/domain/day/types';
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 import { byExercise } from '@/domain/lifting/sets';
 import { pacesFor } from '@/domain/running/paces';
-import { isMovable } from '@/domain/schedule/board';
-import { runInTheWay } from '@/domain/schedule/overview';
+import { isMovable } from '@/domain/schedule/calendarIndex';
+import { conflictingRun } from '@/domain/schedule/overview';
 import { positionOn } from '@/domain/schedule/position';
 import { useUnits } from '@/hooks/useAthlete';
-import { dotted, logSummary, sessionTitle } from '@/i18n/phrases/day';
+import { joinWithDots, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
 
 import { openLog, openSession } from '../today/routes';
@@ -24,10 +24,10 @@ function LogFacts({ log }: { log: SessionLog }): ReactElement {
   if (log.kind === 'run') {
     const { effort, avgHr } = log.run;
     const heartRate = avgHr ? t('calendar.day.heartRate', { bpm: avgHr }) : null;
-    return <Txt ink="muted">{dotted(t('calendar.day.effort', { effort }), heartRate)}</Txt>;
+    return <Txt ink="muted">{joinWithDots(t('calendar.day.effort', { effort }), heartRate)}</Txt>;
   }
   return (
-    <Column gap="tight">
+    <Column gap="sm">
       {byExercise(log.sets).map(([exercise, sets]) => (
         <Column key={exercise} gap="none">
           <Txt as="strong">{exerciseName(exercise)}</Txt>
@@ -44,7 +44,7 @@ function EditLog({ log }: { log: Saved<SessionLog> }): ReactElement {
     <Button
       grow
       kind="outline"
-      glyph="create-outline"
+      icon="create-outline"
       label={t(`calendar.day.edit.${log.kind}`)}
       onPress={() => openLog(log)}
     />
@@ -60,17 +60,17 @@ interface PlannedProps {
 export function PlannedEntry({ context, session, onMove }: PlannedProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const { journal, today } = context;
+  const { records, today } = context;
   const { id, kind, date, log, status } = session;
-  const run = runInTheWay(context, session);
-  const canMove = isMovable(journal, today, id);
+  const run = conflictingRun(context, session);
+  const canMove = isMovable(records, today, id);
   const canLog = date <= today && status !== 'done';
   const step = status === 'started' ? 'resume' : kind === 'lift' && date === today ? 'start' : kind;
 
   return (
     <SessionDetail
       session={session}
-      paces={pacesFor(journal, positionOn(journal, session.date)?.race)}
+      paces={pacesFor(records, positionOn(records, session.date)?.race)}
       units={units}
     >
       {run && (
@@ -111,7 +111,7 @@ export function ExtraEntry({ log }: { log: Saved<SessionLog> }): ReactElement {
   const title = t(log.kind === 'run' ? 'today.session.extraRun' : 'today.session.extraLift');
   return (
     <Card role="group" aria-label={title}>
-      <ListRow glyph="checkmark" hue="green" title={title} note={logSummary(log, useUnits())} />
+      <ListRow icon="checkmark" hue="green" title={title} note={logSummary(log, useUnits())} />
       <LogFacts log={log} />
       <Row>
         <EditLog log={log} />

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { Blank, Button, Card, Hero, IconButton, Page, Row } from '@/components/ui';
-import { dayOf } from '@/domain/day/day';
-import { isLoggable } from '@/domain/logging/target';
+import { EmptyNotice, Button, Card, Hero, IconButton, Page, Row } from '@/components/ui';
+import { trainingDayOn } from '@/domain/day/day';
+import { isLoggable } from '@/domain/logging/logTarget';
 import { planSpan } from '@/domain/schedule/overview';
 import { plusDays } from '@/domain/time/civil';
 import { useDayContext } from '@/hooks/useDay';
-import { useSpan } from '@/hooks/useSpan';
+import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { positionText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { dotted } from '@/i18n/phrases/day';
+import { joinWithDots } from '@/i18n/phrases/day';
 
 import { MoveSheet } from '../move/MoveSheet';
 import { goBack } from '../shell/goBack';
@@ -27,34 +27,29 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
   const [moving, setMoving] = useState<string | null>(null);
-  useSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
+  useLoadSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
 
-  const { today, journal } = context;
-  const day = dayOf(context, date);
+  const { today, records } = context;
+  const day = trainingDayOn(context, date);
   const { sessions, extraLogs, recovery } = day;
-  const position = date <= (planSpan(journal, context.today)?.to ?? date) ? day.position : null;
+  const position = date <= (planSpan(records, context.today)?.to ?? date) ? day.position : null;
   const step = (days: number) => (): void => router.setParams({ date: plusDays(date, days) });
   const arrows = (
     <Row gap="none">
       <IconButton
         repeats
-        glyph="chevron-back"
+        icon="chevron-back"
         label={t('calendar.previous.day')}
         onPress={step(-1)}
       />
-      <IconButton
-        repeats
-        glyph="chevron-forward"
-        label={t('calendar.next.day')}
-        onPress={step(1)}
-      />
+      <IconButton repeats icon="chevron-forward" label={t('calendar.next.day')} onPress={step(1)} />
     </Row>
   );
 
   return (
     <Page
       title={dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full')}
-      subtitle={dotted(date === today && t('common.today'), positionText(position))}
+      subtitle={joinWithDots(date === today && t('common.today'), positionText(position))}
       onBack={goBack}
       aside={arrows}
     >
@@ -71,8 +66,8 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
       ))}
       {sessions.length + extraLogs.length === 0 && (
         <Card>
-          <Blank
-            glyph={position ? 'bed-outline' : 'calendar-outline'}
+          <EmptyNotice
+            icon={position ? 'bed-outline' : 'calendar-outline'}
             title={t(position ? 'calendar.day.restTitle' : 'calendar.nothing')}
             message={t(position ? 'calendar.day.restMessage' : 'calendar.day.outsideMessage')}
           />
@@ -85,7 +80,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
               key={kind}
               grow
               kind="outline"
-              glyph="add"
+              icon="add"
               label={t(`calendar.day.add.${kind}`)}
               onPress={() => router.push(`/${kind}?date=${date}`)}
             />
@@ -107,8 +102,8 @@ export function DayScreen(): ReactElement {
   }
   return (
     <Page title={t('common.tabs.calendar')} onBack={goBack}>
-      <Blank
-        glyph="calendar-outline"
+      <EmptyNotice
+        icon="calendar-outline"
         title={t('calendar.day.invalid')}
         message={t('calendar.day.invalidHelp')}
       />

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { SetHero } from '@/components/lifting/SetHero';
 import type { DayContext } from '@/domain/day/types';
-import { lastTime } from '@/domain/logging/liftLog';
-import type { SetLine } from '@/domain/logging/lines';
-import { findLift, type LogTarget } from '@/domain/logging/target';
+import { lastSessionSets } from '@/domain/logging/liftLog';
+import type { SetLine } from '@/domain/logging/setLines';
+import { findLift, type LogTarget } from '@/domain/logging/logTarget';
 import { logsOf } from '@/domain/schedule/timeline';
 import { useUnits } from '@/hooks/useAthlete';
 
@@ -21,7 +21,7 @@ export function CurrentSet({ context, target, line, date }: Props): ReactElement
   return (
     <SetHero
       line={line}
-      lastTime={lastTime(logsOf(context.journal), line.exercise, date)}
+      lastTime={lastSessionSets(logsOf(context.records), line.exercise, date)}
       eased={(log ?? session)?.adjustment === 'eased'}
       skipAdvised={!!line.planned?.optional && !!session?.skipAdvised}
       unit={useUnits().weight}

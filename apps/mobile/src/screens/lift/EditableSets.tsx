@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { SetTable } from '@/components/lifting/SetTable';
 import { Button } from '@/components/ui';
-import { withSeenSets } from '@/domain/journal/merge';
+import { withSeenSets } from '@/domain/records/merge';
 import {
   hasRoomForSet,
   withoutSet,
   withSet,
   withSetChanged,
-  type LiftSheet,
+  type LiftSets,
 } from '@/domain/logging/liftLog';
-import { linesOf, type SetLine } from '@/domain/logging/lines';
-import type { LogTarget } from '@/domain/logging/target';
+import { setLinesOf, type SetLine } from '@/domain/logging/setLines';
+import type { LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { exerciseName, setName } from '@/i18n/phrases/lifting';
 import { changeLift } from '@/store/liftSession';
@@ -22,7 +22,7 @@ import { SetSheet } from './SetSheet';
 
 interface Props {
   target: LogTarget;
-  sheet: LiftSheet;
+  liftSets: LiftSets;
   currentIndex?: number;
   /** Takes a set that is still to do. Without it, that set is filled in on the spot. */
   onChoose?: (index: number) => void;
@@ -32,21 +32,21 @@ type Spot = Pick<SetLine, 'index' | 'place'>;
 
 const BLANK_SET: LoggedSet = { exercise: 'squat', reps: 5, kg: 0 };
 
-export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): ReactElement {
+export function EditableSets({ target, liftSets, currentIndex, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const [picked, setPicked] = useState<Spot & { seen: LiftSheet }>();
-  const lines = linesOf(sheet);
+  const [picked, setPicked] = useState<Spot & { seen: LiftSets }>();
+  const lines = setLinesOf(liftSets);
 
   function pick(line: Spot): void {
     if (onChoose && line.place === undefined && line.index !== undefined) onChoose(line.index);
-    else setPicked({ ...line, seen: sheet });
+    else setPicked({ ...line, seen: liftSets });
   }
 
-  function sheetFor({ index, place }: Spot, seen: LiftSheet): ReactElement {
+  function sheetFor({ index, place }: Spot, seen: LiftSets): ReactElement {
     const logged = seen.sets[place ?? -1];
     const { exercise, reps, kg } =
-      sheet.prescribed?.[index ?? -1] ?? sheet.sets.at(-1) ?? BLANK_SET;
+      liftSets.prescribed?.[index ?? -1] ?? liftSets.sets.at(-1) ?? BLANK_SET;
     const save = (set: LoggedSet): Promise<boolean> =>
       changeLift(target, (log) =>
         place === undefined
@@ -59,7 +59,7 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
         (log) => withSeenSets(log, seen.sets, (old) => withoutSet(old, at)),
         t('lifting.logger.setDeleted'),
       );
-    const line = linesOf(seen).find((each) => each.index === index && each.place === place);
+    const line = setLinesOf(seen).find((each) => each.index === index && each.place === place);
     const title = line
       ? t('lifting.logger.setTitle', { exercise: exerciseName(line.exercise), set: setName(line) })
       : t('lifting.logger.addSet');
@@ -78,10 +78,10 @@ export function EditableSets({ target, sheet, currentIndex, onChoose }: Props): 
   return (
     <>
       <SetTable lines={lines} currentIndex={currentIndex} unit={unit} onPick={pick} />
-      {hasRoomForSet(sheet) && (
+      {hasRoomForSet(liftSets) && (
         <Button
           kind="outline"
-          glyph="add"
+          icon="add"
           label={t('lifting.logger.addSet')}
           onPress={() => pick({})}
         />

@@ -5,15 +5,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { Lifter, START } from '@/domain/lifting/testing/lifter';
-import { withRestAsPlanned, withSkipped } from '@/domain/logging/liftLog';
+import { completeRemainingSets, withSkipped } from '@/domain/logging/liftLog';
 import { useClock } from '@/store/clock';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 import { changeLift, endLift, saveTap } from '@/store/liftSession';
-import { followRestTimer, useRestTimer } from '@/store/restTimer';
+import { resumeRestTimer, useRestTimer } from '@/store/restTimer';
 import { useToast } from '@/store/toast';
 
 import { LiftScreen } from './LiftScreen';
-import { openAt, pass, restart, show } from './testing/gym';
+import { openAt, advanceTime, restart, renderScreen } from './testing/liftSetup';
 
 const mockPlay = jest.fn();
 const mockAlerts = new Map<string, number>();
@@ -40,19 +40,19 @@ jest.mock('@/services/push/notifier', () => ({
 const athlete = new Lifter('5x5', { weeks: 1 });
 const sessionId = athlete.ahead()[0]!.slot.id;
 const at = (time: string) => +new Date(`${START}T${time}`);
-const logs = () => useJournalStore.getState().journal.SessionLog as LiftLog[];
+const logs = () => useRecordStore.getState().records.SessionLog as LiftLog[];
 let stopTimer: () => void;
 
 async function press(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await pass();
+  await advanceTime();
 }
 
 async function doSet() {
   await press('Complete set');
-  await pass(500);
+  await advanceTime(500);
   await press('Skip rest');
-  await pass(500);
+  await advanceTime(500);
 }
 
 /** Time passes with no timer running, as it does in the background. */
@@ -60,20 +60,20 @@ async function returnAt(time: string) {
   jest.setSystemTime(at(time));
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, call]) => call);
   act(() => listeners.forEach((listener) => listener('active')));
-  await pass(250);
+  await advanceTime(250);
 }
 
 async function openLogger() {
-  stopTimer = followRestTimer();
-  show(LiftScreen, `session=${sessionId}`);
-  await pass();
+  stopTimer = resumeRestTimer();
+  renderScreen(LiftScreen, `session=${sessionId}`);
+  await advanceTime();
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   mockAlerts.clear();
-  await openAt(START, athlete.journal);
+  await openAt(START, athlete.records);
   await openLogger();
 });
 
@@ -84,19 +84,19 @@ it('case 11: the rest survives the background, with one alert pending until it i
   await returnAt('10:01:10');
   expect([...mockAlerts.values()]).toEqual([at('10:03:00')]);
   expect(screen.getByText('1:50')).toBeOnTheScreen();
-  await pass(500);
+  await advanceTime(500);
   await press('Skip rest');
   expect(mockAlerts.size).toBe(0);
-  await pass(200_000);
+  await advanceTime(200_000);
   expect(mockPlay).not.toHaveBeenCalled();
 });
 
 it('sounds when the rest ends in front, but not on a return after its end', async () => {
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await press('Complete set');
-  await pass(179_900);
+  await advanceTime(179_900);
   expect(mockPlay).not.toHaveBeenCalled();
-  await pass(100);
+  await advanceTime(100);
   expect(mockPlay).toHaveBeenCalledTimes(1);
 
   await press('Complete set');
@@ -123,7 +123,7 @@ it('says that a set could not be stored, and keeps it on screen', async () => {
   fireEvent.changeText(screen.getByLabelText('Load (kg)'), '52.5');
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
   await press('Complete set');
-  await pass(500);
+  await advanceTime(500);
   expect(screen.getByText(/^That set was not saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Load (kg)')).toHaveDisplayValue('52.5');
   expect([logs(), mockAlerts.size]).toEqual([[], 0]);
@@ -142,10 +142,10 @@ it('shows no set, skip or rest until it is stored', async () => {
     const held = new Promise<void>((resolve) => (release = resolve));
     write.mockImplementationOnce(async (pairs) => held.then(() => AsyncStorage.multiSet(pairs)));
     await press(name);
-    await pass(500);
+    await advanceTime(500);
     expect([logs(), useRestTimer.getState().endsAt]).toEqual([before, null]);
     release();
-    await pass(500);
+    await advanceTime(500);
     expect(logs()).not.toEqual(before);
   }
   expect(screen.getByRole('button', { name: 'Skip rest' })).toBeOnTheScreen();
@@ -174,8 +174,8 @@ it('lets a lift that was left open days ago be filled in, with no rest and no ru
 
 it('says that a skipped work set was skipped, and that it is a miss', async () => {
   const target = { sessionId };
-  await act(() => changeLift(target, (log) => withRestAsPlanned(withSkipped(log, 4))));
-  await pass();
+  await act(() => changeLift(target, (log) => completeRemainingSets(withSkipped(log, 4))));
+  await advanceTime();
   expect(screen.queryByText('All sets done')).toBeNull();
   for (const text of ['20 / 21 sets', 'No sets left, 1 skipped', /^Squat counts as a miss/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -207,7 +207,7 @@ describe('a set from the watch', () => {
   it('is kept beside a set that was completed on the phone in the same frame', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Complete set' }));
     await send('a', 1, '09:59:59');
-    await pass();
+    await advanceTime();
     expect(logs()).toMatchObject([{ sets: [{ index: 0 }, { id: derivedId('a'), index: 1 }] }]);
   });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
 import { Card } from '@/components/ui';
-import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/target';
+import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useNewId';
@@ -12,8 +12,8 @@ import { dateText } from '@/i18n/phrases/dates';
 
 import { NotLoggable } from '../logging/NotLoggable';
 import type { LogParams } from '../logging/route';
-import { Gate } from '../paywall/Gate';
-import { LiftRecord } from './LiftRecord';
+import { SubscriptionGate } from '../paywall/SubscriptionGate';
+import { FinishedLift } from './FinishedLift';
 import { LiveLift } from './LiveLift';
 
 function Logger({ session: sessionId, log: logId, date }: LogParams): ReactElement {
@@ -25,10 +25,10 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
   const [target] = useState((): LogTarget => {
     if (sessionId) return { sessionId };
     if (!logId) return { logId: freeId, date: date ?? context.today };
-    const named = liftLogAt(context.journal, { logId });
+    const named = liftLogAt(context.records, { logId });
     return { logId, sessionId: named?.plannedSessionId ?? undefined, date: named?.date };
   });
-  const log = liftLogAt(context.journal, target);
+  const log = liftLogAt(context.records, target);
   // A log holds its own sets, so a lift under way does not wait for the day to be worked out.
   const session = log ? undefined : findLift(context, target).session;
   const day = log?.date ?? session?.date ?? target.date;
@@ -48,7 +48,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
       );
     }
     if (day && (log || isLoggable(day, context.today))) {
-      return <LiftRecord target={target} log={log} date={day} />;
+      return <FinishedLift target={target} log={log} date={day} />;
     }
     const message = session
       ? t('lifting.logger.later', { date: dateText(session.date, 'long') })
@@ -63,7 +63,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
       </NotLoggable>
     );
   }
-  return <Gate open={!!log}>{page()}</Gate>;
+  return <SubscriptionGate open={!!log}>{page()}</SubscriptionGate>;
 }
 
 export function LiftScreen(): ReactElement {

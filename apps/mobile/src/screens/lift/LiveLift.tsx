@@ -3,12 +3,12 @@ import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
-import { Blank, Button, Card, ConfirmSheet, Page } from '@/components/ui';
+import { EmptyNotice, Button, Card, ConfirmSheet, Page } from '@/components/ui';
 import type { DayContext, DayLift } from '@/domain/day/types';
-import type { Saved } from '@/domain/journal/journal';
-import { inUnit, isLiveAt, withRestAsPlanned, type LiftSheet } from '@/domain/logging/liftLog';
-import { linesOf } from '@/domain/logging/lines';
-import type { LogTarget } from '@/domain/logging/target';
+import type { Saved } from '@/domain/records/recordSet';
+import { inUnit, isLiveAt, completeRemainingSets, type LiftSets } from '@/domain/logging/liftLog';
+import { setLinesOf } from '@/domain/logging/setLines';
+import type { LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
@@ -20,9 +20,9 @@ import { leaveLogger } from '../logging/route';
 import { goBack } from '../shell/goBack';
 import { CurrentSet } from './CurrentSet';
 import { EditableSets } from './EditableSets';
-import { LiftDock } from './LiftDock';
-import { LiftFigures } from './LiftFigures';
-import { LiftProgress } from './LiftProgress';
+import { LiftBottomBar } from './LiftBottomBar';
+import { LiftStats } from './LiftStats';
+import { LiftProgressBar } from './LiftProgressBar';
 import { MissedLifts } from './MissedLifts';
 import { SetEntryCard } from './SetEntryCard';
 import { useSetEntry } from './useSetEntry';
@@ -51,10 +51,10 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   const hasOpened = useDeferredValue(true, false);
   useWorkoutDevice(isLive && hasOpened);
 
-  const sheet: LiftSheet = log ? inUnit(log, unit) : { prescribed: session?.sets, sets: [] };
-  const lines = linesOf(sheet);
+  const liftSets: LiftSets = log ? inUnit(log, unit) : { prescribed: session?.sets, sets: [] };
+  const lines = setLinesOf(liftSets);
   const scroller = useRef<ScrollView>(null);
-  const entry = useSetEntry(target, sheet, unit, () =>
+  const entry = useSetEntry(target, liftSets, unit, () =>
     scroller.current?.scrollTo({ y: 0, animated: false }),
   );
   const current = lines[entry.index ?? -1];
@@ -67,12 +67,12 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   async function finish(): Promise<void> {
     setAsking(false);
     if (!(await endLift(target))) return;
-    if (sheet.sets.length > 0) showToast({ message: t('lifting.logger.finished') });
+    if (liftSets.sets.length > 0) showToast({ message: t('lifting.logger.finished') });
     leaveLogger(isLive);
   }
 
   const figures = (
-    <LiftFigures sets={sheet.sets} startedAt={log?.startedAt} running={isLive} unit={unit} />
+    <LiftStats sets={liftSets.sets} startedAt={log?.startedAt} running={isLive} unit={unit} />
   );
   const finishLink = log && (
     <Button
@@ -88,10 +88,10 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       onBack={goBack}
       scrollRef={scroller}
       aside={current && finishLink}
-      dock={
+      bottomBar={
         <>
-          <LiftProgress lines={lines} storage={entry.storage} />
-          <LiftDock
+          <LiftProgressBar lines={lines} storage={entry.storage} />
+          <LiftBottomBar
             entry={entry}
             exercise={current?.exercise}
             drawsAhead={hasOpened}
@@ -108,8 +108,8 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
         </>
       ) : (
         <Card>
-          <Blank
-            glyph="checkmark-done"
+          <EmptyNotice
+            icon="checkmark-done"
             title={
               skipped ? t('lifting.logger.noneLeft', { skipped }) : t('lifting.logger.allDone')
             }
@@ -123,13 +123,13 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
         <Button
           kind="outline"
           label={t('lifting.logger.asPlanned')}
-          onPress={() => void changeLift(target, withRestAsPlanned)}
+          onPress={() => void changeLift(target, completeRemainingSets)}
         />
       )}
       {hasOpened && (
         <EditableSets
           target={target}
-          sheet={sheet}
+          liftSets={liftSets}
           currentIndex={entry.index}
           onChoose={entry.choose}
         />

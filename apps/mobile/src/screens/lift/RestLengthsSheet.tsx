@@ -5,15 +5,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { wholeRule } from '@/components/forms/fieldRules';
+import { integerRule } from '@/components/forms/fieldRules';
 import { FormField } from '@/components/forms/FormField';
 import { Button, Sheet } from '@/components/ui';
-import { put } from '@/domain/journal/journal';
+import { putRecord } from '@/domain/records/recordSet';
 import { restLengthsOf, restSecAfter, type RestLengths } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
-import { useOpened } from '@/hooks/useOpened';
-import { saveEdits } from '@/store/journal';
-import { resizeRest } from '@/store/restTimer';
+import { useEditBase } from '@/hooks/useEditBase';
+import { saveEdits } from '@/store/records';
+import { setRestLength } from '@/store/restTimer';
 
 interface Props {
   /** What the rest that is under way follows; that rest takes the new length too. */
@@ -24,9 +24,9 @@ interface Props {
 export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useProfile();
-  const [profile, overNow] = useOpened('User', now && { ...now, restSec: restLengthsOf(now) });
+  const [profile, overNow] = useEditBase('User', now && { ...now, restSec: restLengthsOf(now) });
   const { main, accessory } = restLengthsOf(profile);
-  const seconds = wholeRule(LIMITS.restSec);
+  const seconds = integerRule(LIMITS.restSec);
   const { control, handleSubmit } = useForm({
     defaultValues: { main: String(main), accessory: String(accessory) },
     resolver: zodResolver(z.object({ main: seconds, accessory: seconds })),
@@ -34,8 +34,8 @@ export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
 
   async function save(restSec: RestLengths): Promise<void> {
     const saved = profile && overNow({ ...profile, restSec });
-    if (!saved || !(await saveEdits([put('User', saved)]))) return;
-    if (exercise) resizeRest(restSecAfter(exercise, saved.restSec));
+    if (!saved || !(await saveEdits([putRecord('User', saved)]))) return;
+    if (exercise) setRestLength(restSecAfter(exercise, saved.restSec));
     onClose();
   }
 

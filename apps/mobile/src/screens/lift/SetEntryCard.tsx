@@ -6,7 +6,7 @@ import { SetFields } from '@/components/lifting/SetFields';
 import { Button, Card, Notice, Row } from '@/components/ui';
 import { skipBefore, withoutSet, withoutSkip } from '@/domain/logging/liftLog';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
-import type { LogTarget } from '@/domain/logging/target';
+import type { LogTarget } from '@/domain/logging/logTarget';
 import { useProfile, useUnits } from '@/hooks/useAthlete';
 import { clockText } from '@/i18n/phrases/measures';
 import { changeLift } from '@/store/liftSession';
@@ -53,7 +53,7 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
       <Row spread wrap>
         <Button
           kind="link"
-          glyph="timer-outline"
+          icon="timer-outline"
           label={t('lifting.rest.setting', { time: clockText(restSec) })}
           onPress={() => setEditingRest(true)}
         />

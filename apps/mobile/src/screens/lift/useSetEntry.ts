@@ -7,8 +7,13 @@ import {
   type SetDraft,
   type SetErrors,
 } from '@/components/lifting/setDraft';
-import { nextIndex, openIndexes, suggestedSet, type LiftSheet } from '@/domain/logging/liftLog';
-import type { LogTarget } from '@/domain/logging/target';
+import {
+  nextIndex,
+  remainingSetIndexes,
+  suggestedSet,
+  type LiftSets,
+} from '@/domain/logging/liftLog';
+import type { LogTarget } from '@/domain/logging/logTarget';
 import type { WeightUnit } from '@/domain/units/units';
 import { logTypedSet, skipSet } from '@/store/liftSession';
 import { useTypedLoad } from '@/store/typedLoad';
@@ -21,7 +26,7 @@ export interface SetEntry {
   storage: 'idle' | 'saving' | 'saved' | 'failed';
   type: (draft: SetDraft) => void;
   choose: (index: number) => void;
-  /** Gives false if the set was refused. */
+  /** Returns false if the set was refused. */
   complete: () => boolean;
   skip: () => void;
 }
@@ -29,7 +34,7 @@ export interface SetEntry {
 /** What was typed is kept by set, so it is still there after a failed save or an undo. */
 export function useSetEntry(
   target: LogTarget,
-  sheet: LiftSheet,
+  liftSets: LiftSets,
   unit: WeightUnit,
   showFields: () => void,
 ): SetEntry {
@@ -38,10 +43,10 @@ export function useSetEntry(
   const [refused, setRefused] = useState<{ index: number; errors: SetErrors }>();
   const [storage, setStorage] = useState<SetEntry['storage']>('idle');
 
-  const stillOpen = chosen !== undefined && !sheet.sets.some((set) => set.index === chosen);
-  const index = stillOpen ? chosen : nextIndex(sheet);
+  const stillOpen = chosen !== undefined && !liftSets.sets.some((set) => set.index === chosen);
+  const index = stillOpen ? chosen : nextIndex(liftSets);
   const session = target.sessionId;
-  const planned = suggestedSet(sheet, index ?? -1);
+  const planned = suggestedSet(liftSets, index ?? -1);
   // A load that was typed before the logger was last left is still on the watch.
   const [left] = useState(() => useTypedLoad.getState().typed);
   const isLeft = left && left.session === session && left.index === index;
@@ -83,7 +88,9 @@ export function useSetEntry(
     skip() {
       if (index === undefined) return;
       // After a jump to another exercise, it goes on from there.
-      const next = stillOpen ? openIndexes(sheet).find((open) => open > index) : undefined;
+      const next = stillOpen
+        ? remainingSetIndexes(liftSets).find((open) => open > index)
+        : undefined;
       void skipSet(target, index).then((ok) => ok && setChosen(next));
     },
   };

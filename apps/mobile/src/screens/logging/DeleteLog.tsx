@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
-import { drop, type Saved } from '@/domain/journal/journal';
-import { saveWithUndo } from '@/store/journal';
+import { deleteRecord, type Saved } from '@/domain/records/recordSet';
+import { saveWithUndo } from '@/store/records';
 
 const WORDS = { run: 'runLog', lift: 'lifting.logger' } as const;
 
@@ -21,7 +21,8 @@ export function DeleteLog({
 
   async function remove(): Promise<void> {
     setAsking(false);
-    if (await saveWithUndo([drop('SessionLog', log.id)], t(`${words}.deleted`))) onDeleted();
+    if (await saveWithUndo([deleteRecord('SessionLog', log.id)], t(`${words}.deleted`)))
+      onDeleted();
   }
 
   return (

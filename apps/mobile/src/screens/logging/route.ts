@@ -5,7 +5,7 @@ import { goBack } from '../shell/goBack';
 /** What both loggers take from their route. */
 export type LogParams = { session?: string; log?: string; date?: string };
 
-/** Saving today's training leads to Today; mending the past leads back to where it began. */
+/** After saving today's training, goes to Today; after editing a past day, goes back. */
 export function leaveLogger(isToday: boolean): void {
   if (isToday) router.dismissTo('/');
   else goBack();

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { weightRule } from '@/components/forms/fieldRules';
-import { nudgedLoad } from '@/components/lifting/setDraft';
+import { stepLoad } from '@/components/lifting/setDraft';
 import { Button, Notice, Sheet, Stepper, ToggleRow } from '@/components/ui';
-import { keptLoad } from '@/domain/lifting/maxes';
-import type { LoadOrigin } from '@/domain/lifting/origins';
-import { changeMax } from '@/domain/lifting/standings';
-import { useJournal, useToday, useUnits } from '@/hooks/useAthlete';
+import { loadToStore } from '@/domain/lifting/maxes';
+import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
+import { changeMax } from '@/domain/lifting/currentLoads';
+import { useRecords, useToday, useUnits } from '@/hooks/useAthlete';
 import { exerciseName } from '@/i18n/phrases/lifting';
 import { weightFigure, weightText } from '@/i18n/phrases/measures';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 /** Anything lighter would round to no load at all. */
 const MAX_KG = { ...LIMITS.loadKg, min: 2 };
@@ -28,7 +28,7 @@ export function MaxSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const journal = useJournal();
+  const records = useRecords();
   const today = useToday();
   const [text, setText] = useState(() => weightFigure(lift.kg, unit));
   const [hold, setHold] = useState(lift.hold);
@@ -40,11 +40,11 @@ export function MaxSheet({
     const read = weightRule(MAX_KG, unit, lift.kg).safeParse(text);
     setError(read.error?.issues[0]?.message);
     if (!read.success) return;
-    const kg = keptLoad(lift.program, read.data, unit);
+    const kg = loadToStore(lift.program, read.data, unit);
     if (kg === lift.kg && hold === lift.hold) return onClose();
     setStage('saving');
     const message = t('lifting.maxes.saved', { lift: name, load: weightText(kg, unit) });
-    if (await saveWithUndo([changeMax(journal, today, { ...lift, kg, hold })], message)) onClose();
+    if (await saveWithUndo([changeMax(records, today, { ...lift, kg, hold })], message)) onClose();
     else setStage('failed');
   }
 
@@ -63,7 +63,7 @@ export function MaxSheet({
         error={error}
         value={text}
         onChangeText={setText}
-        onStep={(direction) => setText(nudgedLoad(text, direction, unit))}
+        onStep={(direction) => setText(stepLoad(text, direction, unit))}
       />
       <ToggleRow
         title={t('lifting.maxes.hold')}

@@ -2,9 +2,9 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Divider, ListRow, Page, Pill, Txt } from '@/components/ui';
-import type { LoadOrigin } from '@/domain/lifting/origins';
+import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import { useUnits } from '@/hooks/useAthlete';
-import { useStandings } from '@/hooks/useStandings';
+import { useCurrentLoads } from '@/hooks/useCurrentLoads';
 import { exerciseName, originText, programName } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
 
@@ -15,9 +15,9 @@ import { ProgressOffers } from './ProgressOffers';
 export function MaxesScreen(): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const standings = useStandings();
+  const loads = useCurrentLoads();
   const [editing, setEditing] = useState<LoadOrigin>();
-  const program = standings[0]?.program ?? '5/3/1';
+  const program = loads[0]?.program ?? '5/3/1';
   const noteOf = (lift: LoadOrigin): string =>
     program === '5/3/1'
       ? t(lift.deload ? 'lifting.maxes.deload' : 'lifting.maxes.week', {
@@ -34,16 +34,16 @@ export function MaxesScreen(): ReactElement {
       <Txt ink="muted">{t(`lifting.maxes.about.${kindOf(program)}`)}</Txt>
       <ProgressOffers />
       <Card>
-        {standings.map((lift, index) => (
+        {loads.map((lift, index) => (
           <Fragment key={lift.exercise}>
             {index > 0 && <Divider />}
             <ListRow
               title={exerciseName(lift.exercise)}
               note={noteOf(lift)}
               end={
-                <Column gap="hair">
+                <Column gap="xs">
                   <Txt as="heading">{weightText(lift.kg, unit)}</Txt>
-                  {lift.hold && <Pill hue="amber" glyph="pause" label={t('lifting.maxes.held')} />}
+                  {lift.hold && <Pill hue="amber" icon="pause" label={t('lifting.maxes.held')} />}
                 </Column>
               }
               onPress={() => setEditing(lift)}

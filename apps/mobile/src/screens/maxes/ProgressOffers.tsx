@@ -8,22 +8,22 @@ import {
   progressOffers,
   type OfferAnswer,
   type ProgressOffer,
-} from '@/domain/lifting/standings';
+} from '@/domain/lifting/currentLoads';
 import { useToday, useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
-import { useStandings } from '@/hooks/useStandings';
+import { useCurrentLoads } from '@/hooks/useCurrentLoads';
 import { liftTitle } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 function Offer({ reason, lifts }: ProgressOffer): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const { journal, today } = useDayContext();
+  const { records, today } = useDayContext();
 
   function answer(choice: OfferAnswer): void {
     const edits = lifts.map((lift) =>
-      changeMax(journal, today, answeredLoad(journal, lift, choice)),
+      changeMax(records, today, answeredLoad(records, lift, choice)),
     );
     void saveWithUndo(edits, t(`lifting.offer.answered.${choice}`));
   }
@@ -31,7 +31,7 @@ function Offer({ reason, lifts }: ProgressOffer): ReactElement {
   const words = {
     lift: liftTitle(lifts),
     load: lifts.map((lift) => weightText(lift.kg, unit)).join(', '),
-    cut: lifts.map((lift) => weightText(answeredLoad(journal, lift, 'cut').kg, unit)).join(', '),
+    cut: lifts.map((lift) => weightText(answeredLoad(records, lift, 'cut').kg, unit)).join(', '),
   };
   // Only in 5/3/1 does holding differ from carrying on.
   const answers: OfferAnswer[] =
@@ -39,7 +39,7 @@ function Offer({ reason, lifts }: ProgressOffer): ReactElement {
   return (
     <Notice
       tone="warning"
-      glyph="barbell-outline"
+      icon="barbell-outline"
       title={t(`lifting.offer.${reason}`, words)}
       message={t(`lifting.offer.${reason}Body`, words)}
     >
@@ -57,7 +57,7 @@ function Offer({ reason, lifts }: ProgressOffer): ReactElement {
 
 /** After missed reps or a layoff: hold the load, or cut it by 10%. */
 export function ProgressOffers(): ReactElement {
-  const offers = progressOffers(useStandings(), useToday());
+  const offers = progressOffers(useCurrentLoads(), useToday());
   return (
     <>
       {offers.map((offer) => (

@@ -3,7 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PageTurner } from '@/components/calendar/PageTurner';
+import { PagerHeader } from '@/components/calendar/PagerHeader';
 import { RatingPill } from '@/components/calendar/RatingPill';
 import { Card, Column, Divider, Notice, Row, Sheet, Tappable, Txt } from '@/components/ui';
 import { daySessionOf } from '@/domain/day/day';
@@ -16,11 +16,11 @@ import { useDayContext } from '@/hooks/useDay';
 import { positionText, spanText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { sessionTitle } from '@/i18n/phrases/day';
-import { forecastText } from '@/i18n/phrases/moves';
-import { requestMove, type MoveQuestion } from '@/store/moves';
-import { space } from '@/theme';
+import { moveOutcomeText } from '@/i18n/phrases/moves';
+import { requestMove, type MovePrompt } from '@/store/moves';
+import { spacing } from '@/theme';
 
-import { MoveQuestionSheet } from './MoveQuestionSheet';
+import { MoveConflictSheet } from './MoveConflictSheet';
 
 interface DayProps {
   context: DayContext;
@@ -30,15 +30,15 @@ interface DayProps {
 }
 
 function DayOption({
-  context: { journal, today },
+  context: { records, today },
   sessionId,
   day,
   onPick,
 }: DayProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const rating = rateDay(journal, today, sessionId, day.date);
-  const forecast = forecastText(proposeMove(journal, today, sessionId, day.date));
+  const rating = rateDay(records, today, sessionId, day.date);
+  const forecast = moveOutcomeText(proposeMove(records, today, sessionId, day.date));
   const holds = day.sessions.map((session) => sessionTitle(session, units)).join(', ');
   const isClosed = rating === 'closed';
   return (
@@ -74,7 +74,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
   const session = daySessionOf(context, sessionId);
   const { today } = context;
   const [focus, setFocus] = useState(session && session.date > today ? session.date : today);
-  const [question, setQuestion] = useState<MoveQuestion | null>(null);
+  const [question, setQuestion] = useState<MovePrompt | null>(null);
 
   async function moveTo(date: CivilDate): Promise<void> {
     const asked = await requestMove(sessionId, date);
@@ -82,7 +82,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
     else onClose();
   }
 
-  if (question) return <MoveQuestionSheet question={question} onClose={onClose} />;
+  if (question) return <MoveConflictSheet question={question} onClose={onClose} />;
   if (!session) {
     return (
       <Sheet title={t('calendar.move.open')} onClose={onClose}>
@@ -101,7 +101,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
       title={t('calendar.move.handle', { session: sessionTitle(session, units) })}
       onClose={onClose}
     >
-      <PageTurner
+      <PagerHeader
         unit="week"
         title={positionText(weekPosition(days), true)}
         note={spanText(weekOf(focus))}
@@ -128,6 +128,6 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   days: { gap: 0, paddingVertical: 0 },
-  option: { paddingVertical: space.tight },
+  option: { paddingVertical: spacing.sm },
   date: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { Card, Row, Txt } from '@/components/ui';
-import { readNumber } from '@/domain/units/typed';
+import { readNumber } from '@/domain/units/parseInput';
 import { roundLoad } from '@/domain/units/units';
 import { exerciseName } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
@@ -25,7 +25,7 @@ export function BestLiftFields(): ReactElement {
         const kg = readNumber(answers.reps[lift]) === 1 ? null : oneRepMaxOf(answers, lift);
         const weight = kg && weightText(roundLoad(kg, unit), unit);
         return (
-          <Row key={lift} gap="snug" align="flex-start">
+          <Row key={lift} gap="md" align="flex-start">
             <FormField
               grow
               selectTextOnFocus

@@ -8,25 +8,25 @@ import { enroll } from '@/domain/builder/enroll';
 import { roundLoad } from '@/domain/units/units';
 import { buildWarningText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { dotted } from '@/i18n/phrases/day';
+import { joinWithDots } from '@/i18n/phrases/day';
 import { exerciseName, programName } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
 import { planSummaryText, planTitle } from '@/i18n/phrases/plans';
 
-import type { Backdrop } from '../plans/form/answers';
+import type { FormContext } from '../plans/form/answers';
 import { choicesFrom } from '../plans/form/goalRules';
 import { WrongClockNotice } from '../plans/WrongClockNotice';
 import type { SignUpAnswers } from './signUpAnswers';
 import { oneRepMaxOf } from './signUpRules';
 
 /** What is about to be built, and any conflict that the athlete's days force on it. */
-export function BuildSummary(backdrop: Backdrop): ReactElement {
+export function BuildSummary(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<SignUpAnswers>();
   const answers = useWatch({ control }) as SignUpAnswers;
-  const { journal, today } = backdrop;
-  const choices = choicesFrom(answers, backdrop, '');
-  const trial = enroll(journal, { ...choices, today, builtAt: today });
+  const { records, today } = formContext;
+  const choices = choicesFrom(answers, formContext, '');
+  const trial = enroll(records, { ...choices, today, builtAt: today });
   const unit = answers.units.weight;
   const maxes = MAIN_LIFTS.map((lift) => {
     const kg = roundLoad(oneRepMaxOf(answers, lift) ?? 0, unit);
@@ -37,26 +37,26 @@ export function BuildSummary(backdrop: Backdrop): ReactElement {
       <WrongClockNotice />
       <Card title={t('onboarding.health.ready')}>
         <ListRow
-          glyph="flag-outline"
+          icon="flag-outline"
           hue="grey"
           title={t(`common.race.${answers.distance}`)}
           note={dateText(answers.raceDate, 'full')}
         />
         <ListRow
-          glyph="walk-outline"
+          icon="walk-outline"
           hue="blue"
           title={planTitle(choices.plan)}
           note={planSummaryText(choices.plan, answers.units.distance)}
         />
         <ListRow
-          glyph="barbell-outline"
+          icon="barbell-outline"
           title={programName(answers.program)}
           note={t('plans.liftsAWeek', { count: answers.liftsPerWeek })}
         />
         <ListRow
-          glyph="trending-up-outline"
+          icon="trending-up-outline"
           title={t('onboarding.health.maxes')}
-          note={dotted(...maxes)}
+          note={joinWithDots(...maxes)}
         />
       </Card>
       {trial.ok &&

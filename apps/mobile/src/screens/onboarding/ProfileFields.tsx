@@ -4,7 +4,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
-import { Card, Labelled, Row, Segments } from '@/components/ui';
+import { Card, Labelled, Row, SegmentedButtons } from '@/components/ui';
 
 import type { ProfileAnswers } from './profile';
 
@@ -12,7 +12,7 @@ function FeetAndInches(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<ProfileAnswers>();
   return (
-    <Row gap="snug" align="flex-start">
+    <Row gap="md" align="flex-start">
       <FormField
         grow
         control={control}
@@ -43,7 +43,7 @@ export function ProfileFields(): ReactElement {
   return (
     <Card>
       <Labelled label={t('onboarding.profile.sex')}>
-        <Segments
+        <SegmentedButtons
           label={t('onboarding.profile.sex')}
           options={SEXES.map((value) => ({ value, label: t(`onboarding.profile.sexes.${value}`) }))}
           value={sex.value}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Txt } from '@/components/ui';
 
-import type { Backdrop } from '../plans/form/answers';
+import type { FormContext } from '../plans/form/answers';
 import { DayFields } from '../plans/form/DayFields';
 import { PlanChooser } from '../plans/form/PlanChooser';
 import { LiftsPerWeekField, ProgramFields } from '../plans/form/ProgramFields';
-import { LiveOutlook, RaceFields } from '../plans/form/RaceFields';
+import { LivePrediction, RaceFields } from '../plans/form/RaceFields';
 import { ResultFields } from '../plans/form/ResultFields';
-import { RunningNowFields } from '../plans/form/RunningNowFields';
+import { CurrentVolumeFields } from '../plans/form/CurrentVolumeFields';
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { BestLiftFields } from './BestLiftFields';
 import { BuildSummary } from './BuildSummary';
@@ -17,7 +17,10 @@ import { ProfileFields } from './ProfileFields';
 import type { SignUpStep } from './signUpRules';
 import { UnitFields } from './UnitFields';
 
-export function StepFields({ step, ...backdrop }: Backdrop & { step: SignUpStep }): ReactElement {
+export function StepFields({
+  step,
+  ...formContext
+}: FormContext & { step: SignUpStep }): ReactElement {
   const { t } = useTranslation();
   switch (step) {
     case 'profile':
@@ -30,27 +33,27 @@ export function StepFields({ step, ...backdrop }: Backdrop & { step: SignUpStep 
     case 'race':
       return (
         <>
-          <RaceFields {...backdrop} />
+          <RaceFields {...formContext} />
           <Card title={t('plans.result.title')}>
             <Txt ink="muted">{t('plans.result.why')}</Txt>
             <ResultFields />
           </Card>
-          <LiveOutlook {...backdrop} />
+          <LivePrediction {...formContext} />
         </>
       );
     case 'running':
       return (
         <>
-          <RunningNowFields />
-          <PlanChooser {...backdrop} />
-          <DayFields {...backdrop} />
+          <CurrentVolumeFields />
+          <PlanChooser {...formContext} />
+          <DayFields {...formContext} />
         </>
       );
     case 'lifting':
       return (
         <>
           <ProgramFields />
-          <LiftsPerWeekField {...backdrop} />
+          <LiftsPerWeekField {...formContext} />
           <BestLiftFields />
         </>
       );
@@ -58,7 +61,7 @@ export function StepFields({ step, ...backdrop }: Backdrop & { step: SignUpStep 
       return (
         <>
           <HealthAccessCard />
-          <BuildSummary {...backdrop} />
+          <BuildSummary {...formContext} />
         </>
       );
   }

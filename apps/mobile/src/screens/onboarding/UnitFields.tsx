@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Labelled, Row, Segments } from '@/components/ui';
+import { Card, Labelled, Row, SegmentedButtons } from '@/components/ui';
 import type { Units } from '@/domain/units/units';
 
 import { inUnits, type SignUpAnswers } from './signUpAnswers';
@@ -17,10 +17,10 @@ export function UnitFields(): ReactElement {
     reset(inUnits(getValues(), { ...units, ...picked }));
   return (
     <Card>
-      <Row gap="snug">
+      <Row gap="md">
         {(['distance', 'weight'] as const).map((kind) => (
           <Labelled key={kind} grow label={t(`onboarding.profile.${kind}Unit`)}>
-            <Segments
+            <SegmentedButtons
               label={t(`onboarding.profile.${kind}Unit`)}
               options={CHOICES[kind].map((value) => ({ value, label: t(`common.unit.${value}`) }))}
               value={units[kind]}

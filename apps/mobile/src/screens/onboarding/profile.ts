@@ -1,8 +1,8 @@
 import { LIMITS, type CivilDate, type Sex, type User } from '@rlt/records';
 import { z } from 'zod';
 
-import { convertedRule, weightRule, wholeRule } from '@/components/forms/fieldRules';
-import { readNumber } from '@/domain/units/typed';
+import { convertedRule, weightRule, integerRule } from '@/components/forms/fieldRules';
+import { readNumber } from '@/domain/units/parseInput';
 import { roundTo, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 import { weightFigure } from '@/i18n/phrases/measures';
@@ -95,7 +95,7 @@ export function profileRules(
     filled: stored && { text: cmText(stored.heightCm), stored: stored.heightCm },
   });
   return {
-    birthYear: wholeRule({ min: year - AGES.max, max: year - AGES.min }),
+    birthYear: integerRule({ min: year - AGES.max, max: year - AGES.min }),
     ...(answers.units.distance === 'mi'
       ? { feet: feetRule(answers, stored?.heightCm), inches: inchesRule() }
       : { heightCm }),

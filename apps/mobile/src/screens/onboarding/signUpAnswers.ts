@@ -1,9 +1,9 @@
 import { MAIN_LIFTS, type CivilDate, type MainLift } from '@rlt/records';
 
-import { EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { EMPTY_RECORDS } from '@/domain/records/recordSet';
 import { weeklyLifts } from '@/domain/lifting/rotation';
-import { longRunDayOf } from '@/domain/running/change';
-import { readNumber } from '@/domain/units/typed';
+import { longRunDayOf } from '@/domain/running/changePlan';
+import { readNumber } from '@/domain/units/parseInput';
 import { toKg, toKm, type Units } from '@/domain/units/units';
 import { distanceFigure, weightFigure } from '@/i18n/phrases/measures';
 
@@ -40,7 +40,7 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
   return {
     ...profileAnswersOf(units),
     distance: 'HM',
-    raceDate: suggestedRaceDate('HM', { journal: EMPTY_JOURNAL, today }),
+    raceDate: suggestedRaceDate('HM', { records: EMPTY_RECORDS, today }),
     targetTime: '',
     resultDistance: '5K',
     resultTime: '',

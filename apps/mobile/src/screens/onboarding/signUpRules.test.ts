@@ -1,9 +1,9 @@
 import { RECORD_SCHEMAS } from '@rlt/records';
 import { z } from 'zod';
 
-import { applyEdits, EMPTY_JOURNAL } from '@/domain/journal/journal';
+import { applyEdits, EMPTY_RECORDS } from '@/domain/records/recordSet';
 import { pacesFor } from '@/domain/running/paces';
-import { readFinishTime } from '@/domain/running/target';
+import { readFinishTime } from '@/domain/running/targetTime';
 import { METRIC, type Units } from '@/domain/units/units';
 
 import { profileAnswersOf, profileFrom } from './profile';
@@ -12,7 +12,7 @@ import { firstBuild, firstUnfinishedStep, oneRepMaxOf, rulesOf } from './signUpR
 
 const IMPERIAL: Units = { distance: 'mi', weight: 'lb' };
 const today = '2027-01-06';
-const backdrop = { journal: EMPTY_JOURNAL, today };
+const formContext = { records: EMPTY_RECORDS, today };
 const answered: SignUpAnswers = {
   ...firstAnswers(METRIC, today),
   birthYear: '1991',
@@ -36,7 +36,7 @@ describe('the five steps', () => {
     [{ loads: { ...answered.loads, squat: '501' } }, 'lifting'],
     [{ reps: { ...answered.reps, press: '0' } }, 'lifting'],
   ])('with %j get as far as %s', (changes, step) => {
-    expect(firstUnfinishedStep({ ...answered, ...changes }, backdrop)).toBe(step);
+    expect(firstUnfinishedStep({ ...answered, ...changes }, formContext)).toBe(step);
   });
 
   const inFeet = { units: IMPERIAL, weight: '140' };
@@ -52,25 +52,25 @@ describe('the five steps', () => {
     ['running', { weeklyDistance: '5', longestRun: '21.1' }, []],
   ])('mark the field at fault: %s %j', (step, changes, fields) => {
     const answers = { ...answered, ...changes };
-    const { error } = z.object(rulesOf(step, answers, backdrop)).safeParse(answers);
+    const { error } = z.object(rulesOf(step, answers, formContext)).safeParse(answers);
     expect(error?.issues.map(({ path }) => path[0]) ?? []).toEqual(fields);
   });
 
   it('go back to the race when its date has come too close since the last visit', () => {
-    expect(firstUnfinishedStep(answered, { ...backdrop, today: '2027-03-25' })).toBe('race');
+    expect(firstUnfinishedStep(answered, { ...formContext, today: '2027-03-25' })).toBe('race');
   });
 
   it('make valid records, the user first and the enrollment last', () => {
     const newcomer = { userId: 'user', email: 'new@example.com', now: `${today}T08:00:00.000Z` };
-    const built = firstBuild({ ...answered, resultTime: '19:57' }, backdrop, newcomer);
+    const built = firstBuild({ ...answered, resultTime: '19:57' }, formContext, newcomer);
     const edits = built.ok ? built.edits : [];
     expect([edits[0]?.type, edits.at(-1)?.type]).toEqual(['User', 'Enrollment']);
     for (const { type, data } of edits)
       expect(RECORD_SCHEMAS[type].safeParse(data).error).toBeUndefined();
 
-    const journal = applyEdits(EMPTY_JOURNAL, edits);
-    expect(journal.User[0]).toMatchObject({ id: 'user', heightCm: 171, weightKg: 62.5 });
-    expect(pacesFor(journal)?.vdot).toBeCloseTo(50, 0);
+    const records = applyEdits(EMPTY_RECORDS, edits);
+    expect(records.User[0]).toMatchObject({ id: 'user', heightCm: 171, weightKg: 62.5 });
+    expect(pacesFor(records)?.vdot).toBeCloseTo(50, 0);
   });
 });
 

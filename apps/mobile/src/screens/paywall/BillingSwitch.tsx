@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Labelled, Segments } from '@/components/ui';
+import { Labelled, SegmentedButtons } from '@/components/ui';
 import { BILLING_MODES, useBillingMode } from '@/store/entitlement';
 
 export function BillingSwitch(): ReactElement | null {
@@ -10,7 +10,7 @@ export function BillingSwitch(): ReactElement | null {
   if (!__DEV__) return null;
   return (
     <Labelled label={t('paywall.mode.label')}>
-      <Segments
+      <SegmentedButtons
         label={t('paywall.mode.label')}
         options={BILLING_MODES.map((value) => ({ value, label: t(`paywall.mode.${value}`) }))}
         value={chosen}

@@ -14,14 +14,14 @@ import {
   Row,
   Txt,
 } from '@/components/ui';
-import { useJournal } from '@/hooks/useAthlete';
+import { useRecords } from '@/hooks/useAthlete';
 import {
   billing,
   restorePurchase,
   subscribeTo,
   useBillingMode,
   type BillingOutcome,
-  type Offer,
+  type SubscriptionOffer,
 } from '@/store/entitlement';
 
 import { goBack } from '../shell/goBack';
@@ -38,9 +38,9 @@ function Pitch(): ReactElement {
   return (
     <Hero label={t('paywall.promise')}>
       <Txt as="heading">{t('paywall.promise')}</Txt>
-      {BENEFITS.map(([benefit, glyph]) => (
-        <Row key={benefit} gap="snug">
-          <Icon glyph={glyph} ink="coral" />
+      {BENEFITS.map(([benefit, icon]) => (
+        <Row key={benefit} gap="md">
+          <Icon icon={icon} ink="coral" />
           <Column grow>
             <Txt>{t(`paywall.benefit.${benefit}`)}</Txt>
           </Column>
@@ -53,9 +53,9 @@ function Pitch(): ReactElement {
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const inTabs = (useSegments() as string[]).includes('(tabs)');
-  const lapsed = useJournal().Entitlement.length > 0;
+  const lapsed = useRecords().Entitlement.length > 0;
   const mode = useBillingMode((state) => state.mode);
-  const [offers, setOffers] = useState<Offer[]>([]);
+  const [offers, setOffers] = useState<SubscriptionOffer[]>([]);
   const [attempt, setAttempt] = useState(0);
   const [productId, setProductId] = useState<string>();
   const [outcome, setOutcome] = useState<BillingOutcome | 'waiting'>();

@@ -2,28 +2,28 @@ import type { Race } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OutlookNotice } from '@/components/running/OutlookNotice';
+import { PredictionNotice } from '@/components/running/PredictionNotice';
 import { Button, Card, ListRow, Txt } from '@/components/ui';
-import { drop, type Journal } from '@/domain/journal/journal';
+import { deleteRecord, type RecordSet } from '@/domain/records/recordSet';
 import { latestResult, pacesFor } from '@/domain/running/paces';
 import { useToday, useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText } from '@/i18n/phrases/measures';
 import { resultDistanceText } from '@/i18n/phrases/plans';
 import { zonePaceText } from '@/i18n/phrases/running';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 import { ResultSheet } from './ResultSheet';
 
 const ZONES = [1, 2, 3, 4, 5] as const;
 
-export function PacesCard({ journal, race }: { journal: Journal; race: Race }): ReactElement {
+export function PacesCard({ records, race }: { records: RecordSet; race: Race }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const today = useToday();
   const [adding, setAdding] = useState(false);
-  const paces = pacesFor(journal, race);
-  const result = latestResult(journal.RaceResult);
+  const paces = pacesFor(records, race);
+  const result = latestResult(records.RaceResult);
   const source = result
     ? t('plans.paces.fromResult', {
         distance: resultDistanceText(result.km, units.distance),
@@ -44,10 +44,10 @@ export function PacesCard({ journal, race }: { journal: Journal; race: Race }): 
           end={paces && <Txt as="strong">{zonePaceText(zone, paces, units)}</Txt>}
         />
       ))}
-      {race.date >= today && <OutlookNotice race={race} result={result} />}
+      {race.date >= today && <PredictionNotice race={race} result={result} />}
       <Button
         kind="outline"
-        glyph="add"
+        icon="add"
         label={t('plans.result.add')}
         onPress={() => setAdding(true)}
       />
@@ -56,7 +56,7 @@ export function PacesCard({ journal, race }: { journal: Journal; race: Race }): 
           kind="link"
           label={t('plans.result.remove')}
           onPress={() =>
-            void saveWithUndo([drop('RaceResult', result.id)], t('plans.result.removed'))
+            void saveWithUndo([deleteRecord('RaceResult', result.id)], t('plans.result.removed'))
           }
         />
       )}

@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Hero, Pill, Progress, Row, Txt } from '@/components/ui';
-import type { Choices } from '@/domain/running/change';
-import { figuresOf } from '@/domain/running/volume';
+import { Column, Hero, Pill, ProgressBar, Row, Txt } from '@/components/ui';
+import type { PlanChoices } from '@/domain/running/changePlan';
+import { planStats } from '@/domain/running/volume';
 import type { PlanPosition } from '@/domain/schedule/position';
 import { dateText } from '@/i18n/phrases/dates';
 import { programName } from '@/i18n/phrases/lifting';
 import { planTitle, raceText } from '@/i18n/phrases/plans';
 
 interface Props {
-  choices: Choices;
+  choices: PlanChoices;
   position: PlanPosition;
   weekOne: CivilDate;
   isOver: boolean;
@@ -34,21 +34,24 @@ export function PlanHero({ choices, position, weekOne, isOver }: Props): ReactEl
       <Row>
         <Pill hue="coral" label={t(`common.phase.${isOver ? 'recovery' : phase}`)} />
       </Row>
-      <Column gap="hair">
+      <Column gap="xs">
         <Txt as="figure">{planTitle(plan)}</Txt>
         <Txt>{raceText(race)}</Txt>
       </Column>
       <Row wrap>
         <Pill label={t('plans.after', { method: plan.method })} />
-        <Pill label={t('plans.runsAWeek', { count: figuresOf(plan).runDays })} />
-        <Pill glyph="barbell-outline" label={programName(liftProgram)} />
+        <Pill label={t('plans.runsAWeek', { count: planStats(plan).runDays })} />
+        <Pill icon="barbell-outline" label={programName(liftProgram)} />
       </Row>
-      <Column gap="tight">
+      <Column gap="sm">
         <Row spread wrap>
           <Txt as="strong">{isOver ? t('plans.overview.afterRace') : place}</Txt>
           {!isOver && <Txt ink="muted">{countdown}</Txt>}
         </Row>
-        <Progress label={t('plans.overview.progress')} share={isOver ? 1 : (week ?? 0) / weeks} />
+        <ProgressBar
+          label={t('plans.overview.progress')}
+          share={isOver ? 1 : (week ?? 0) / weeks}
+        />
       </Column>
     </Hero>
   );

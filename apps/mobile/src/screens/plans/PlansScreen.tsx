@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DayLines } from '@/components/running/DayLines';
 import { Card, DrawnLater, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
-import { dayOf } from '@/domain/day/day';
-import { currentChoices, type Choices } from '@/domain/running/change';
-import { weekOneOf } from '@/domain/running/fit';
+import { trainingDayOn } from '@/domain/day/day';
+import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
+import { weekOneOf } from '@/domain/running/planDates';
 import { hasRaced } from '@/domain/running/results';
 import { datesIn, weekOf } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
@@ -19,13 +19,13 @@ import { PlanHero } from './PlanHero';
 import { SeasonCard } from './SeasonCard';
 
 const ROWS = [
-  { part: 'race', glyph: 'flag-outline', hue: 'grey' },
-  { part: 'running', glyph: 'walk-outline', hue: 'blue' },
-  { part: 'lifting', glyph: 'barbell-outline', hue: 'coral' },
-  { part: 'days', glyph: 'calendar-outline', hue: 'grey' },
+  { part: 'race', icon: 'flag-outline', hue: 'grey' },
+  { part: 'running', icon: 'walk-outline', hue: 'blue' },
+  { part: 'lifting', icon: 'barbell-outline', hue: 'coral' },
+  { part: 'days', icon: 'calendar-outline', hue: 'grey' },
 ] as const;
 
-function ChangeRows({ choices, isOver }: { choices: Choices; isOver: boolean }): ReactElement {
+function ChangeRows({ choices, isOver }: { choices: PlanChoices; isOver: boolean }): ReactElement {
   const { t } = useTranslation();
   const texts = choiceTexts(choices);
   return (
@@ -40,7 +40,7 @@ function ChangeRows({ choices, isOver }: { choices: Choices; isOver: boolean }):
         />
       ))}
       <ListRow
-        glyph="trending-up-outline"
+        icon="trending-up-outline"
         title={t('plans.overview.maxes')}
         note={t('plans.overview.maxesNote')}
         onPress={() => router.push('/maxes')}
@@ -53,8 +53,8 @@ export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const context = useDayContext();
-  const { journal, today } = context;
-  const choices = currentChoices(journal, runPlanById, today);
+  const { records, today } = context;
+  const choices = currentChoices(records, runPlanById, today);
   const title = t('common.tabs.plans');
   if (!choices) {
     return (
@@ -65,10 +65,10 @@ export function PlansScreen(): ReactElement {
   }
 
   const { race, plan } = choices;
-  const { position } = dayOf(context, today);
+  const { position } = trainingDayOn(context, today);
   const weekOne = weekOneOf(race.date, plan.weeks);
-  const isOver = hasRaced(journal, race, today);
-  const days = datesIn(weekOf(today)).map((date) => dayOf(context, date));
+  const isOver = hasRaced(records, race, today);
+  const days = datesIn(weekOf(today)).map((date) => trainingDayOn(context, date));
   return (
     <Page title={title}>
       {position && (
@@ -76,7 +76,7 @@ export function PlansScreen(): ReactElement {
       )}
       <ChangeRows choices={choices} isOver={isOver} />
       <DrawnLater>
-        <SeasonCard journal={journal} today={today} />
+        <SeasonCard records={records} today={today} />
         <Card title={t('plans.overview.thisWeek')}>
           <DayLines
             days={days.filter((day) => day.position)}
@@ -85,7 +85,7 @@ export function PlansScreen(): ReactElement {
             onOpen={(date) => router.push(`/day/${date}`)}
           />
         </Card>
-        <PacesCard journal={journal} race={race} />
+        <PacesCard records={records} race={race} />
       </DrawnLater>
     </Page>
   );

@@ -8,9 +8,9 @@ import { Button, DateField, Sheet, Txt } from '@/components/ui';
 import { latestResult } from '@/domain/running/paces';
 import { typedResultEdit } from '@/domain/running/results';
 import { isWithin, plusMonths } from '@/domain/time/civil';
-import { useJournal, useToday } from '@/hooks/useAthlete';
+import { useRecords, useToday } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 import { typedResultOf, type ResultAnswers } from './form/answers';
 import { finishTimeRule } from './form/finishTime';
@@ -22,7 +22,7 @@ type DatedResult = ResultAnswers & { date: CivilDate };
 export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const newest = latestResult(useJournal().RaceResult)?.date ?? '';
+  const newest = latestResult(useRecords().RaceResult)?.date ?? '';
   const span = { from: plusMonths(today, -12), to: today };
   const isRecent = (date: string): boolean =>
     civilDate.safeParse(date).success && isWithin(date, span);

@@ -4,24 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { WeeklyBars } from '@/components/running/WeeklyBars';
 import { Card } from '@/components/ui';
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { seasonSpan, seasonWeeks } from '@/domain/running/seasonVolume';
 import { useUnits } from '@/hooks/useAthlete';
-import { useSpan } from '@/hooks/useSpan';
+import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
 
 interface Props {
-  journal: Journal;
+  records: RecordSet;
   today: CivilDate;
 }
 
-export function SeasonCard({ journal, today }: Props): ReactElement {
+export function SeasonCard({ records, today }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
   // A marathon block is longer than the months that are loaded at start.
-  useSpan(seasonSpan(journal, today) ?? { from: today, to: today });
+  useLoadSpan(seasonSpan(records, today) ?? { from: today, to: today });
 
-  const volumes = seasonWeeks(journal, today);
+  const volumes = seasonWeeks(records, today);
   const summary = t('plans.overview.weeksSummary', {
     weeks: weeksText(volumes.length),
     peak: volumeText(Math.max(0, ...volumes.map((week) => week.plannedKm)), unit),

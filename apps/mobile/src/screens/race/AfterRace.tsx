@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Txt } from '@/components/ui';
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 import { resultOfRace } from '@/domain/running/results';
 import { calendarOf } from '@/domain/schedule/timeline';
-import { useJournal, useUnits } from '@/hooks/useAthlete';
+import { useRecords, useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, paceText } from '@/i18n/phrases/measures';
-import { raceWords } from '@/i18n/phrases/plans';
+import { raceDistanceText } from '@/i18n/phrases/plans';
 import { readLocal, writeLocal } from '@/store/local';
 
 interface Props {
@@ -26,10 +26,10 @@ const DECLINED_KEY = 'raceWithoutResult';
 /** Asks for the result, then offers the next race. */
 export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const journal = useJournal();
+  const records = useRecords();
   const unit = useUnits().distance;
   const [declinedId, setDeclinedId] = useState(() => readLocal<string>(DECLINED_KEY));
-  const result = resultOfRace(journal, race);
+  const result = resultOfRace(records, race);
 
   function decline(): void {
     setDeclinedId(race.id);
@@ -38,7 +38,7 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
 
   if (!result && declinedId !== race.id) {
     return (
-      <Card title={t('plans.raceDay.ask', { race: raceWords(race.distance) })}>
+      <Card title={t('plans.raceDay.ask', { race: raceDistanceText(race.distance) })}>
         <Txt>{t('plans.raceDay.askWhy')}</Txt>
         <Button label={t('plans.raceDay.enter')} onPress={onFinish} />
         <Button kind="link" label={t('plans.raceDay.noResult')} onPress={decline} />
@@ -48,7 +48,7 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
 
   if (hasNext) return null;
 
-  const lastDay = calendarOf(journal).at(-1)?.date ?? '';
+  const lastDay = calendarOf(records).at(-1)?.date ?? '';
   const spareSec = result ? (race.targetTimeSec ?? 0) - result.timeSec : 0;
   const title = result
     ? t('plans.raceDay.finished', {

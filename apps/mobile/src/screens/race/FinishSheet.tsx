@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { Button, Sheet } from '@/components/ui';
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 import { finishRace, loggedRaceSec, resultOfRace } from '@/domain/running/results';
-import { useJournal } from '@/hooks/useAthlete';
+import { useRecords } from '@/hooks/useAthlete';
 import { clockText } from '@/i18n/phrases/measures';
-import { raceWords } from '@/i18n/phrases/plans';
-import { saveWithUndo } from '@/store/journal';
+import { raceDistanceText } from '@/i18n/phrases/plans';
+import { saveWithUndo } from '@/store/records';
 
 import { finishTimeInput, finishTimeRule } from '../plans/form/finishTime';
 import { resolverFor } from '../plans/form/resolver';
@@ -22,20 +22,20 @@ interface Props {
 
 export function FinishSheet({ race, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const journal = useJournal();
-  const known = resultOfRace(journal, race)?.timeSec ?? loggedRaceSec(journal, race);
+  const records = useRecords();
+  const known = resultOfRace(records, race)?.timeSec ?? loggedRaceSec(records, race);
   const rule = finishTimeRule(race.distance);
   const { control, handleSubmit } = useForm({
     defaultValues: { time: known ? clockText(known) : '' },
     resolver: resolverFor<{ time: string }>(() => ({ time: rule })),
   });
   const save = handleSubmit(async ({ time }) => {
-    const edits = finishRace(journal, race, rule.parse(time));
+    const edits = finishRace(records, race, rule.parse(time));
     if (await saveWithUndo(edits, t('plans.result.saved'))) onClose();
   });
   return (
     <Sheet
-      title={t('plans.raceDay.ask', { race: raceWords(race.distance) })}
+      title={t('plans.raceDay.ask', { race: raceDistanceText(race.distance) })}
       onClose={onClose}
       actions={<Button label={t('common.save')} onPress={() => void save()} />}
     >

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { TrainingDay } from '@/domain/day/types';
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { hasRaced, recentRace } from '@/domain/running/results';
 
 import { AfterRace } from './AfterRace';
@@ -9,20 +9,20 @@ import { FinishSheet } from './FinishSheet';
 import { RaceSplits } from './RaceSplits';
 
 interface Props {
-  journal: Journal;
+  records: RecordSet;
   day: TrainingDay;
 }
 
 /** Today's card from race day on: the splits, then the result, then the next race. */
-export function RaceCard({ journal, day: { date, position } }: Props): ReactElement | null {
+export function RaceCard({ records, day: { date, position } }: Props): ReactElement | null {
   const [asking, setAsking] = useState(false);
   const hasNext = !!position && position.race.date > date;
-  const race = hasNext ? recentRace(journal, date) : position?.race;
+  const race = hasNext ? recentRace(records, date) : position?.race;
   if (!race) return null;
   const ask = (): void => setAsking(true);
   return (
     <>
-      {!hasRaced(journal, race, date) ? (
+      {!hasRaced(records, race, date) ? (
         <RaceSplits race={race} onFinish={ask} />
       ) : (
         <AfterRace race={race} today={date} hasNext={hasNext} onFinish={ask} />

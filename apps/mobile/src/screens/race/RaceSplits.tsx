@@ -7,8 +7,8 @@ import { SplitTable } from '@/components/running/SplitTable';
 import { Button, Card, Row, Tile, Txt } from '@/components/ui';
 import { latestResult } from '@/domain/running/paces';
 import { RACE_KM } from '@/domain/running/runs';
-import { outlookFor } from '@/domain/running/target';
-import { useJournal, useUnits } from '@/hooks/useAthlete';
+import { racePredictionFor } from '@/domain/running/targetTime';
+import { useRecords, useUnits } from '@/hooks/useAthlete';
 import { clockText, paceText } from '@/i18n/phrases/measures';
 
 interface Props {
@@ -19,17 +19,17 @@ interface Props {
 export function RaceSplits({ race, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
-  const outlook = outlookFor(race, latestResult(useJournal().RaceResult));
-  const secPerKm = (outlook?.goalSec ?? 0) / RACE_KM[race.distance];
+  const prediction = racePredictionFor(race, latestResult(useRecords().RaceResult));
+  const secPerKm = (prediction?.goalSec ?? 0) / RACE_KM[race.distance];
   return (
     <Card title={t('plans.raceDay.title')}>
-      {outlook ? (
+      {prediction ? (
         <>
           <Row>
             <Tile bare label={t('running.racePace')} value={paceText(secPerKm, unit)} />
-            <Tile bare label={t('plans.raceDay.goal')} value={clockText(outlook.goalSec)} />
+            <Tile bare label={t('plans.raceDay.goal')} value={clockText(prediction.goalSec)} />
           </Row>
-          {outlook.verdict === 'farBeyond' && (
+          {prediction.verdict === 'farBeyond' && (
             <Txt ink="muted">{t('plans.raceDay.fromResult')}</Txt>
           )}
           <SplitTable distance={race.distance} secPerKm={secPerKm} unit={unit} />

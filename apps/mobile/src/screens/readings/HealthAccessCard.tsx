@@ -45,7 +45,7 @@ export function HealthAccessCard(): ReactElement {
       {(status === 'notAsked' || status === 'denied') && (
         <Button
           label={t(`recovery.access.${status === 'denied' ? 'askAgain' : 'connect'}`, { store })}
-          glyph="heart-outline"
+          icon="heart-outline"
           busy={busy}
           onPress={() => start(requestHealthAccess)}
         />

@@ -2,25 +2,22 @@ import type { HrvMethod } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIELD_GLYPH } from '@/components/recovery/looks';
-import { MethodChoice } from '@/components/recovery/MethodChoice';
+import { FIELD_ICON } from '@/components/recovery/recoveryStyle';
+import { HrvMethodChoice } from '@/components/recovery/HrvMethodChoice';
 import { ReadingsTable } from '@/components/recovery/ReadingsTable';
 import { Button, Card, Divider, ListRow, Notice, Pill, Row, Tile, Txt } from '@/components/ui';
-import type { UnderstoodFile } from '@/domain/readings/csv/types';
+import type { ParsedFile } from '@/domain/readings/csv/types';
 import { hasReadings, READING_FIELDS, type ReadingField } from '@/domain/readings/types';
 import { t as phrase } from '@/i18n';
 import { dateText } from '@/i18n/phrases/dates';
-import { groupedText } from '@/i18n/phrases/measures';
+import { thousandsText } from '@/i18n/phrases/measures';
 import { rowNoteText } from '@/i18n/phrases/readingsFile';
 import type { ImportPreview } from '@/store/healthImport';
 
 const DAYS_SHOWN = 5;
 const NOTES_AT_A_TIME = 20;
 
-function columnText(
-  { headings, hrvMethod, sleepUnit }: UnderstoodFile,
-  field: ReadingField,
-): string {
+function columnText({ headings, hrvMethod, sleepUnit }: ParsedFile, field: ReadingField): string {
   const heading = headings[field];
   if (!heading) return phrase('recovery.file.noColumn');
   const as =
@@ -63,12 +60,12 @@ export function ImportPreviewCards({ preview, onMethod }: Props): ReactElement {
         title={t('recovery.file.understood')}
         aside={<Pill hue="blue" label={t(`recovery.file.format.${file.format}`)} />}
       >
-        <ListRow hue="grey" glyph="document-text-outline" title={name} note={period} />
+        <ListRow hue="grey" icon="document-text-outline" title={name} note={period} />
         {READING_FIELDS.map((field) => (
           <ListRow
             key={field}
             hue="grey"
-            glyph={FIELD_GLYPH[field]}
+            icon={FIELD_ICON[field]}
             title={t(`recovery.field.${field}`)}
             note={columnText(file, field)}
           />
@@ -80,7 +77,7 @@ export function ImportPreviewCards({ preview, onMethod }: Props): ReactElement {
               bare
               key={kind}
               label={t(`recovery.file.counts.${kind}`)}
-              value={groupedText(plan.counts[kind])}
+              value={thousandsText(plan.counts[kind])}
             />
           ))}
         </Row>
@@ -112,7 +109,7 @@ export function ImportPreviewCards({ preview, onMethod }: Props): ReactElement {
       )}
       {hasHrv && !file.hrvMethod && (
         <Card>
-          <MethodChoice method={method} onChange={onMethod} />
+          <HrvMethodChoice method={method} onChange={onMethod} />
         </Card>
       )}
     </>

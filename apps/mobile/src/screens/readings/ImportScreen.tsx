@@ -44,7 +44,7 @@ export function ImportScreen(): ReactElement {
     else setBusy(null);
   }
 
-  const dock = (
+  const bottomBar = (
     <>
       {preview && count > 0 && (
         <Button
@@ -65,7 +65,7 @@ export function ImportScreen(): ReactElement {
   );
 
   return (
-    <Page title={title} onBack={goBack} dock={dock}>
+    <Page title={title} onBack={goBack} bottomBar={bottomBar}>
       {preview ? (
         <ImportPreviewCards
           preview={preview}

@@ -7,22 +7,27 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { FormField } from '@/components/forms/FormField';
-import { MethodChoice } from '@/components/recovery/MethodChoice';
+import { HrvMethodChoice } from '@/components/recovery/HrvMethodChoice';
 import { Button, Card, DateField, Page, Txt } from '@/components/ui';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
-import { lastTypedMethod, typedOn, typeReadings, untypedOn } from '@/domain/readings/edits';
+import {
+  lastTypedMethod,
+  typedReadingsOn,
+  setTypedReadings,
+  importedReadingsOn,
+} from '@/domain/readings/edits';
 import {
   hasReadings,
-  isPossible,
+  isPlausibleReading,
   type DatedReadings,
   type ReadingField,
 } from '@/domain/readings/types';
 import { useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
-import { useSpan } from '@/hooks/useSpan';
+import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { readingText } from '@/i18n/phrases/recovery';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
 import { AccessNeededPage } from './AccessNeededPage';
@@ -37,9 +42,9 @@ export function ReadingsScreen(): ReactElement {
   const [date, setDate] = useState<CivilDate>(civilDate.safeParse(asked).data ?? today);
   const isValidDate = civilDate.safeParse(date).success && date <= today;
   const shownDay = isValidDate ? date : today;
-  useSpan({ from: shownDay, to: shownDay });
+  useLoadSpan({ from: shownDay, to: shownDay });
 
-  const typed = typedOn(healthDays, date);
+  const typed = typedReadingsOn(healthDays, date);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(readingsRules()),
     values: readingsTexts(typed, lastTypedMethod(healthDays)),
@@ -52,7 +57,7 @@ export function ReadingsScreen(): ReactElement {
   const title = t('recovery.form.title');
   if (access === 'denied') return <AccessNeededPage title={title} />;
 
-  const others = untypedOn(healthDays, date);
+  const others = importedReadingsOn(healthDays, date);
   function otherSourceText(field: ReadingField): string | undefined {
     const [value, source] = [others?.[field], others?.sources[field]];
     if (!value || !source) return undefined;
@@ -63,7 +68,7 @@ export function ReadingsScreen(): ReactElement {
   }
 
   async function save(day: DatedReadings): Promise<void> {
-    const edits = typeReadings(healthDays, day);
+    const edits = setTypedReadings(healthDays, day);
     const message = t(`recovery.form.${hasReadings(day) ? 'saved' : 'cleared'}`);
     if (edits.length === 0 || (await saveWithUndo(edits, message))) guard.leave(goBack);
   }
@@ -75,11 +80,11 @@ export function ReadingsScreen(): ReactElement {
     else setError('hrvMs', { message: t('recovery.form.needOne') }, { shouldFocus: true });
   });
 
-  const dock = (
+  const bottomBar = (
     <Button label={t('common.save')} busy={formState.isSubmitting} onPress={() => void submit()} />
   );
   return (
-    <Page title={title} onBack={goBack} dock={dock}>
+    <Page title={title} onBack={goBack} bottomBar={bottomBar}>
       <Txt ink="muted">{t('recovery.form.intro')}</Txt>
       <Card>
         <DateField
@@ -104,14 +109,16 @@ export function ReadingsScreen(): ReactElement {
           control={control}
           name="sleepMin"
           label={t('recovery.field.sleepMin')}
-          end={isPossible('sleepMin', sleepMin) ? readingText('sleepMin', sleepMin) : undefined}
+          end={
+            isPlausibleReading('sleepMin', sleepMin) ? readingText('sleepMin', sleepMin) : undefined
+          }
           hint={otherSourceText('sleepMin') ?? t('recovery.form.sleepHint')}
           keyboardType="numbers-and-punctuation"
           onSubmitEditing={() => void submit()}
         />
       </Card>
       <Card>
-        <MethodChoice
+        <HrvMethodChoice
           method={method.value ?? undefined}
           onChange={(chosen) => method.onChange(chosen ?? null)}
         />

@@ -1,9 +1,14 @@
 import { HRV_METHODS, LIMITS, type HealthDaily, type HrvMethod } from '@rlt/records';
 import { z } from 'zod';
 
-import { numberRule, optionalRule, wholeRule, type FieldRule } from '@/components/forms/fieldRules';
+import {
+  numberRule,
+  optionalRule,
+  integerRule,
+  type FieldRule,
+} from '@/components/forms/fieldRules';
 import { readTypedSleep } from '@/domain/readings/csv/amounts';
-import { isPossible, type ReadingField } from '@/domain/readings/types';
+import { isPlausibleReading, type ReadingField } from '@/domain/readings/types';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/phrases/measures';
 
@@ -14,12 +19,12 @@ const sleepRule = (): FieldRule =>
   z
     .string()
     .transform((text) => readTypedSleep(text) ?? 0)
-    .refine((minutes) => isPossible('sleepMin', minutes), t('recovery.form.sleepError'));
+    .refine((minutes) => isPlausibleReading('sleepMin', minutes), t('recovery.form.sleepError'));
 
 export const readingsRules = (): z.ZodType<TypedReadings, ReadingsTexts> =>
   z.object({
     hrvMs: optionalRule(numberRule(LIMITS.hrvMs, t('recovery.unit.hrvMs'))),
-    restingHr: optionalRule(wholeRule(LIMITS.restingHr, t('recovery.unit.restingHr'))),
+    restingHr: optionalRule(integerRule(LIMITS.restingHr, t('recovery.unit.restingHr'))),
     sleepMin: optionalRule(sleepRule()),
     hrvMethod: z.enum(HRV_METHODS).nullable(),
   });

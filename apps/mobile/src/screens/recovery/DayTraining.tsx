@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '@/components/day/ChangeList';
-import { SessionHeading } from '@/components/day/SessionMarks';
+import { SessionHeading } from '@/components/day/SessionHeading';
 import { Button, Card, Column, Txt } from '@/components/ui';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDay } from '@/hooks/useDay';
@@ -29,7 +29,7 @@ export function DayTraining({ date, onOpen }: Props): ReactElement {
         const lines = changeLines(session, units);
         const why = session.cleared ? sessionSummary(session, units) : reasonsText(session);
         return (
-          <Column key={session.id} gap="tight">
+          <Column key={session.id} gap="sm">
             <SessionHeading session={session} name={sessionName(session)}>
               <Txt as="note">{why || t('recovery.history.notAdjusted')}</Txt>
             </SessionHeading>

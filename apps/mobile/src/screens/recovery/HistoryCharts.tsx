@@ -7,7 +7,7 @@ import { RangeChart } from '@/components/recovery/RangeChart';
 import { ScoreChart } from '@/components/recovery/ScoreChart';
 import { Card, Txt } from '@/components/ui';
 import type { ReadingField } from '@/domain/readings/types';
-import { figuresOf, WORSE_SIDE, type RecoveryHistory } from '@/domain/recovery/history';
+import { seriesStats, WORSE_SIDE, type RecoveryHistory } from '@/domain/recovery/history';
 import { readingTakeaway, scoreTakeaway, trendTakeaway } from '@/i18n/phrases/recoveryHistory';
 
 interface Props {
@@ -29,7 +29,7 @@ export function HistoryCharts({ history, onPick }: Props): ReactElement {
         ? t(`recovery.history.${name}`)
         : t(`recovery.field.${name}`);
     const summary = t('recovery.history.chart', { title, takeaway });
-    const hasValues = figuresOf(series[name]) !== null;
+    const hasValues = seriesStats(series[name]) !== null;
     const unit = hasValues && <Txt as="label">{t(`recovery.history.axis.${name}`)}</Txt>;
     return (
       <Card title={title} aside={unit}>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { RemarkList } from '@/components/recovery/RemarkList';
+import { InsightList } from '@/components/recovery/InsightList';
 import { ScoreBreakdown } from '@/components/recovery/ScoreBreakdown';
 import { Button, Card, IconButton, Row, Sheet } from '@/components/ui';
 import { isWithin, plusDays, type DateSpan } from '@/domain/time/civil';
@@ -25,7 +25,7 @@ interface Props {
 export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const isPast = date < useToday();
-  const { recovery, readings, remarks } = useRecovery(date);
+  const { recovery, readings, insights } = useRecovery(date);
 
   function leaveFor(pathname: '/readings' | '/day/[date]'): void {
     onPick(null);
@@ -37,7 +37,7 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
       <IconButton
         repeats
         filled
-        glyph={step < 0 ? 'chevron-back' : 'chevron-forward'}
+        icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
         label={t(step < 0 ? 'recovery.history.dayBefore' : 'recovery.history.dayAfter')}
         disabled={!isWithin(plusDays(date, step), span)}
         onPress={() => onPick(plusDays(date, step))}
@@ -69,7 +69,7 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
         {readings && <ScoreBreakdown recovery={recovery} readings={readings} showSources />}
       </Card>
       {recovery.state === 'denied' && <HealthAccessCard />}
-      {!isPast && <RemarkList remarks={remarks} />}
+      {!isPast && <InsightList insights={insights} />}
       <DayTraining date={date} onOpen={() => leaveFor('/day/[date]')} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplainerSheet } from '@/components/recovery/ExplainerSheet';
-import { RemarkList } from '@/components/recovery/RemarkList';
+import { InsightList } from '@/components/recovery/InsightList';
 import { ScoreBreakdown } from '@/components/recovery/ScoreBreakdown';
 import { Button, Card } from '@/components/ui';
 import { useToday } from '@/hooks/useAthlete';
@@ -15,7 +15,7 @@ import { HealthAccessCard } from '../readings/HealthAccessCard';
 /** Today's card: how the readings made the score, or the way to get one. */
 export function RecoveryDetails(): ReactElement {
   const { t } = useTranslation();
-  const { recovery, readings, remarks } = useRecovery(useToday());
+  const { recovery, readings, insights } = useRecovery(useToday());
   const storeNeedsHelp = useHealth(
     ({ access, found }) => access === 'notAsked' || (found !== null && found !== 'hrv'),
   );
@@ -40,7 +40,7 @@ export function RecoveryDetails(): ReactElement {
         }
       >
         {readings && <ScoreBreakdown recovery={recovery} readings={readings} />}
-        <RemarkList remarks={remarks} />
+        <InsightList insights={insights} />
         {!readings?.hrvMs && <AddReadingsButtons />}
       </Card>
       {!readings?.hrvMs && storeNeedsHelp && <HealthAccessCard />}

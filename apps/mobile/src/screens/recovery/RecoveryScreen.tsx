@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplainerSheet } from '@/components/recovery/ExplainerSheet';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { Blank, Card, DrawnLater, Hero, IconButton, Page } from '@/components/ui';
+import { EmptyNotice, Card, DrawnLater, Hero, IconButton, Page } from '@/components/ui';
 import { historySpan, recoveryHistory } from '@/domain/recovery/history';
 import { recoveryOn } from '@/domain/recovery/score';
 import { TREND_DAYS } from '@/domain/recovery/trend';
@@ -12,13 +12,13 @@ import { plusDays } from '@/domain/time/civil';
 import { useToday } from '@/hooks/useAthlete';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
 import { dateText } from '@/i18n/phrases/dates';
-import { loadSpan } from '@/store/journal';
+import { loadSpan } from '@/store/records';
 
 import { AddReadingsButtons } from '../readings/AddReadingsButtons';
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { DayList } from './DayList';
 import { HistoryCharts } from './HistoryCharts';
-import { HistoryFigures } from './HistoryFigures';
+import { HistoryStats } from './HistoryStats';
 import { RecoveryDaySheet } from './RecoveryDaySheet';
 
 export function RecoveryScreen(): ReactElement {
@@ -54,7 +54,7 @@ export function RecoveryScreen(): ReactElement {
       aside={
         <IconButton
           filled
-          glyph="help"
+          icon="help"
           label={t('recovery.explainer.title')}
           onPress={() => setExplaining(true)}
         />
@@ -65,7 +65,7 @@ export function RecoveryScreen(): ReactElement {
       </Hero>
       {access === 'denied' || access === 'notAsked' ? <HealthAccessCard /> : null}
       {access !== 'denied' && <AddReadingsButtons />}
-      <HistoryFigures history={history} span={span} page={page} onPage={setPage} />
+      <HistoryStats history={history} span={span} page={page} onPage={setPage} />
       {history.days.some(({ readings }) => readings) ? (
         <DrawnLater>
           <HistoryCharts history={history} onPick={setPicked} />
@@ -73,8 +73,8 @@ export function RecoveryScreen(): ReactElement {
         </DrawnLater>
       ) : (
         <Card>
-          <Blank
-            glyph="pulse-outline"
+          <EmptyNotice
+            icon="pulse-outline"
             title={t('recovery.history.emptyTitle')}
             message={t('recovery.history.empty')}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
-import { SPORT_LOOK } from '@/components/day/SessionMarks';
+import { SPORT_STYLE } from '@/components/day/SessionHeading';
 import { Card, Pill, Row, Txt } from '@/components/ui';
 import type { LoadReview } from '@/domain/review/load';
 import { dateText } from '@/i18n/phrases/dates';
@@ -13,7 +13,7 @@ export function LoadCard({ review }: { review: LoadReview }): ReactElement {
   const bars = review.weeks.map(({ monday, run, lift }, index, { length }) => ({
     label: dateText(monday, 'dayMonth'),
     value: run,
-    top: { value: lift, hue: SPORT_LOOK.lift.hue },
+    top: { value: lift, hue: SPORT_STYLE.lift.hue },
     faint: index < length - 1,
   }));
   return (
@@ -21,8 +21,8 @@ export function LoadCard({ review }: { review: LoadReview }): ReactElement {
       <Txt>{loadVerdict(review)}</Txt>
       <BarChart summary={loadChartText(review)} unit={t('today.review.load.unit')} bars={bars} />
       <Row aria-hidden>
-        <Pill {...SPORT_LOOK.run} label={t('today.review.running')} />
-        <Pill {...SPORT_LOOK.lift} label={t('today.review.lifting')} />
+        <Pill {...SPORT_STYLE.run} label={t('today.review.running')} />
+        <Pill {...SPORT_STYLE.lift} label={t('today.review.lifting')} />
       </Row>
       <Txt as="note">{t('today.review.load.note')}</Txt>
     </Card>

@@ -14,7 +14,7 @@ function TrendRow({ trend, unit }: { trend: StrengthTrend; unit: WeightUnit }): 
   const { t } = useTranslation();
   const { exercise, weeks, recentKg, change } = trend;
   return (
-    <Row gap="snug" role="group" aria-label={exerciseName(exercise)}>
+    <Row gap="md" role="group" aria-label={exerciseName(exercise)}>
       <Column grow gap="none">
         <Txt as="label">{exerciseName(exercise)}</Txt>
         <Row align="baseline" wrap>

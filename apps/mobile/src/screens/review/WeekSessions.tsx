@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SessionTag, SPORT_LOOK } from '@/components/day/SessionMarks';
+import { SessionTag, SPORT_STYLE } from '@/components/day/SessionHeading';
 import { Card, ListRow } from '@/components/ui';
 import type { TrainingDay } from '@/domain/day/types';
 import type { Units } from '@/domain/units/units';
@@ -28,7 +28,7 @@ export function WeekSessions({ days, units }: Props): ReactElement | null {
         <ListRow
           key={session.id}
           {...day}
-          hue={SPORT_LOOK[session.kind].hue}
+          hue={SPORT_STYLE[session.kind].hue}
           title={sessionTitle(session, units)}
           note={session.log && logSummary(session.log, units)}
           end={<SessionTag session={session} />}
@@ -38,7 +38,7 @@ export function WeekSessions({ days, units }: Props): ReactElement | null {
         <ListRow
           key={log.id}
           {...day}
-          hue={SPORT_LOOK[log.kind].hue}
+          hue={SPORT_STYLE[log.kind].hue}
           title={extraTitle(log)}
           note={logSummary(log, units)}
         />

@@ -7,24 +7,24 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Card, ConfirmSheet, Page, ToggleRow, Txt } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
-import { put, type Saved } from '@/domain/journal/journal';
-import { linkTo, newRunLog, paceDoubt, workoutDate } from '@/domain/logging/runLog';
-import { tiesFor } from '@/domain/logging/runTies';
-import { findRun, isLoggable } from '@/domain/logging/target';
-import type { StoreWorkout } from '@/domain/readings/workouts';
+import { putRecord, type Saved } from '@/domain/records/recordSet';
+import { plannedRunLink, newRunLog, paceWarning, workoutDate } from '@/domain/logging/runLog';
+import { runLinksFor } from '@/domain/logging/runLinks';
+import { findRun, isLoggable } from '@/domain/logging/logTarget';
+import type { HealthWorkout } from '@/domain/readings/workouts';
 import { resultAfterEdit } from '@/domain/running/results';
-import { readNumber } from '@/domain/units/typed';
+import { readNumber } from '@/domain/units/parseInput';
 import { toKm } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
-import { useOpened } from '@/hooks/useOpened';
+import { useEditBase } from '@/hooks/useEditBase';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { runTitle } from '@/i18n/phrases/running';
 import { useHealth } from '@/store/health';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 import { DeleteLog } from '../logging/DeleteLog';
 import { leaveLogger } from '../logging/route';
@@ -43,13 +43,13 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const context = useDayContext();
-  const { journal, today } = context;
+  const { records, today } = context;
   const now = found && (findRun(context, { logId: found.id }).log ?? found);
-  const [log, overNow] = useOpened('SessionLog', now);
+  const [log, overNow] = useEditBase('SessionLog', now);
   const id = useNewId();
   const hasStore = useHealth((state) => state.access === 'granted');
-  const [picked, setPicked] = useState<StoreWorkout>();
-  const [doubted, setDoubted] = useState<RunValues>();
+  const [picked, setPicked] = useState<HealthWorkout>();
+  const [valuesToConfirm, setValuesToConfirm] = useState<RunValues>();
 
   const unit = units.distance;
   const filled = log?.run ?? { km: session?.run.km };
@@ -61,7 +61,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   // A run on another day is not that workout, and must leave it to be imported.
   const workout = picked && workoutDate(picked) === typedDate ? picked : undefined;
   const km = toKm(readNumber(useWatch({ control, name: 'km' })) ?? 0, unit);
-  const ties = tiesFor(context, { date: typedDate, km }, { session, log });
+  const ties = runLinksFor(context, { date: typedDate, km }, { session, log });
   // A choice holds for the day that it was made for.
   const [choice, setChoice] = useState<{ date: CivilDate; id?: string }>();
   const isChosen = choice?.date === typedDate;
@@ -69,7 +69,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const isRetied = planned?.id !== session?.id;
   const guard = useLeaveGuard(formState.isDirty || (!!log && isRetied));
 
-  function choose(next?: StoreWorkout): void {
+  function choose(next?: HealthWorkout): void {
     if (next?.id === workout?.id) return;
     setPicked(next);
     const fields = { ...fieldsOf(typedDate, next ?? filled, unit), effort: getValues('effort') };
@@ -77,20 +77,23 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   }
 
   async function save({ date: day, ...run }: RunValues): Promise<void> {
-    setDoubted(undefined);
+    setValuesToConfirm(undefined);
     const typed = log
-      ? { ...log, ...(isRetied && linkTo(planned)), date: day, run: { ...log.run, ...run } }
+      ? { ...log, ...(isRetied && plannedRunLink(planned)), date: day, run: { ...log.run, ...run } }
       : newRunLog(id, { date: day, run, session: planned, workout });
     const saved = overNow(typed);
-    const edits = [put('SessionLog', saved), ...(now ? resultAfterEdit(journal, now, saved) : [])];
+    const edits = [
+      putRecord('SessionLog', saved),
+      ...(now ? resultAfterEdit(records, now, saved) : []),
+    ];
     if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
   }
 
   const submit = handleSubmit((values) =>
-    paceDoubt(values.km, values.durationSec) ? setDoubted(values) : save(values),
+    paceWarning(values.km, values.durationSec) ? setValuesToConfirm(values) : save(values),
   );
-  const doubt = doubted && paceDoubt(doubted.km, doubted.durationSec);
+  const warning = valuesToConfirm && paceWarning(valuesToConfirm.km, valuesToConfirm.durationSec);
 
   return (
     <Page
@@ -101,7 +104,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
           : dateText(isLoggable(typedDate, today) ? typedDate : date, 'long')
       }
       onBack={goBack}
-      dock={
+      bottomBar={
         <>
           {/* A typed field takes the focus when it is refused, but the effort may be out of view. */}
           {formState.errors.effort && (
@@ -142,17 +145,17 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
       )}
       <RunInputs control={control} />
       {log && <DeleteLog log={log} onDeleted={() => guard.leave(goBack)} />}
-      {doubt && (
+      {warning && (
         <ConfirmSheet
-          title={t('runLog.doubt.title')}
-          message={t(`runLog.doubt.${doubt}`, {
-            distance: distanceText(doubted.km, unit, 0.01),
-            time: clockText(doubted.durationSec),
-            pace: paceText(doubted.durationSec / doubted.km, unit),
+          title={t('runLog.paceWarning.title')}
+          message={t(`runLog.paceWarning.${warning}`, {
+            distance: distanceText(valuesToConfirm.km, unit, 0.01),
+            time: clockText(valuesToConfirm.durationSec),
+            pace: paceText(valuesToConfirm.durationSec / valuesToConfirm.km, unit),
           })}
-          confirmLabel={t('runLog.doubt.confirm')}
-          onConfirm={() => void save(doubted)}
-          onClose={() => setDoubted(undefined)}
+          confirmLabel={t('runLog.paceWarning.confirm')}
+          onConfirm={() => void save(valuesToConfirm)}
+          onClose={() => setValuesToConfirm(undefined)}
         />
       )}
       <DiscardSheet guard={guard} />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { Card, Chip, Column, DateField, Labelled, Row, Tile } from '@/components/ui';
-import { EARLIEST_LOG } from '@/domain/logging/target';
-import { readDuration, readNumber } from '@/domain/units/typed';
+import { EARLIEST_LOG } from '@/domain/logging/logTarget';
+import { readDuration, readNumber } from '@/domain/units/parseInput';
 import { toKm } from '@/domain/units/units';
 import { useToday, useUnits } from '@/hooks/useAthlete';
 import { paceText } from '@/i18n/phrases/measures';
@@ -39,7 +39,7 @@ function Effort({ control }: Props): ReactElement {
       hint={t('runLog.effortHint')}
       error={fieldState.error?.message}
     >
-      <Column gap="tight" role="radiogroup" aria-label={t('runLog.effort')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('runLog.effort')}>
         <Row>{EFFORTS.slice(0, 5).map(chip)}</Row>
         <Row>{EFFORTS.slice(5).map(chip)}</Row>
       </Column>
@@ -57,7 +57,7 @@ export function RunInputs({ control }: Props): ReactElement {
   const seconds = readDuration(duration);
   return (
     <Card>
-      <Row align="flex-start" gap="snug">
+      <Row align="flex-start" gap="md">
         <FormField
           grow
           control={control}

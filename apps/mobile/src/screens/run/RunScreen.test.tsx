@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DateField } from '@/components/ui';
 import { Lifter, START } from '@/domain/lifting/testing/lifter';
 import { requestHealthAccess } from '@/store/health';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 
-import { openAt, pass, show } from '../lift/testing/gym';
+import { openAt, advanceTime, renderScreen } from '../lift/testing/liftSetup';
 import { RunScreen } from './RunScreen';
 
 const mockReadRuns = jest.fn();
@@ -30,12 +30,12 @@ function run(id: string, from: string, to: string, km: number) {
 
 async function press(role: 'radio' | 'button', name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await pass();
+  await advanceTime();
 }
 
 async function openRunLog() {
-  show(RunScreen, `date=${START}`);
-  await pass();
+  renderScreen(RunScreen, `date=${START}`);
+  await advanceTime();
 }
 
 beforeEach(async () => {
@@ -45,7 +45,7 @@ beforeEach(async () => {
     run('phone', '07:00:20', '07:40:10', 7.96),
     run('evening', '18:00:00', '18:20:00', 3),
   ]);
-  await openAt(START, new Lifter('5x5', { weeks: 1 }).journal);
+  await openAt(START, new Lifter('5x5', { weeks: 1 }).records);
   await requestHealthAccess();
 });
 
@@ -64,7 +64,7 @@ it('case 8: offers each run of the health store once, and never again after its 
   }
   await openRunLog();
   expect(screen.getByText(/^No new run in your health store/)).toBeOnTheScreen();
-  expect(useJournalStore.getState().journal.SessionLog).toMatchObject([
+  expect(useRecordStore.getState().records.SessionLog).toMatchObject([
     { source: 'health', run: { km: 8.004, durationSec: 2400, avgHr: 150, effort: 6 } },
     { source: 'health', run: { km: 3 } },
   ]);
@@ -91,7 +91,7 @@ it('does not use up a workout whose form is moved to another day', async () => {
   await press('radio', 'Effort 6');
   await act(async () => screen.UNSAFE_getByType(DateField).props.onChange('2027-01-31'));
   await press('button', 'Save run');
-  expect(useJournalStore.getState().journal.SessionLog).toMatchObject([
+  expect(useRecordStore.getState().records.SessionLog).toMatchObject([
     { date: '2027-01-31', source: 'manual' },
   ]);
 });

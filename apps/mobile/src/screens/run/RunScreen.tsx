@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, Row, Tile } from '@/components/ui';
-import { findRun, isLoggable } from '@/domain/logging/target';
+import { findRun, isLoggable } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { dateText } from '@/i18n/phrases/dates';
@@ -13,7 +13,7 @@ import { useWasEntitled } from '@/store/entitlement';
 
 import { NotLoggable } from '../logging/NotLoggable';
 import type { LogParams } from '../logging/route';
-import { Gate } from '../paywall/Gate';
+import { SubscriptionGate } from '../paywall/SubscriptionGate';
 import { goBack } from '../shell/goBack';
 import { RunEditor } from './RunEditor';
 
@@ -23,11 +23,11 @@ function RunRecord({ log: { date, run } }: { log: RunLog }): ReactElement {
   const unit = useUnits().distance;
   return (
     <Page title={t('runLog.editTitle')} subtitle={dateText(date, 'long')} onBack={goBack}>
-      <Row gap="snug" align="stretch">
+      <Row gap="md" align="stretch">
         <Tile label={t('runLog.distance')} value={distanceText(run.km, unit, 0.01)} />
         <Tile label={t('runLog.duration')} value={clockText(run.durationSec)} />
       </Row>
-      <Row gap="snug" align="stretch">
+      <Row gap="md" align="stretch">
         <Tile
           label={t('runLog.pace')}
           value={run.km ? paceText(run.durationSec / run.km, unit) : '–'}
@@ -56,13 +56,13 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
     ? t('runLog.later', { date: dateText(session.date, 'long') })
     : t('runLog.missing');
   return (
-    <Gate open={entitled}>
+    <SubscriptionGate open={entitled}>
       {log || isLoggable(day, context.today) ? (
         <RunEditor date={day} session={session} log={log} />
       ) : (
         <NotLoggable title={t('runLog.title')} message={message} plannedOn={session?.date} />
       )}
-    </Gate>
+    </SubscriptionGate>
   );
 }
 

@@ -5,24 +5,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceCard, Column, Heading, Notice, Txt } from '@/components/ui';
 import { workoutsToOffer } from '@/domain/logging/runLog';
-import type { StoreWorkout } from '@/domain/readings/workouts';
+import type { HealthWorkout } from '@/domain/readings/workouts';
 import { logsOf } from '@/domain/schedule/timeline';
-import { useJournal, useUnits } from '@/hooks/useAthlete';
-import { useStoreWorkouts } from '@/hooks/useStoreWorkouts';
+import { useRecords, useUnits } from '@/hooks/useAthlete';
+import { useHealthWorkouts } from '@/hooks/useHealthWorkouts';
 import { clockText, distanceText } from '@/i18n/phrases/measures';
 
 interface Props {
   date: CivilDate;
   plannedKm?: number;
-  chosen?: StoreWorkout;
-  onChoose: (workout?: StoreWorkout) => void;
+  chosen?: HealthWorkout;
+  onChoose: (workout?: HealthWorkout) => void;
 }
 
 export function WorkoutOffers({ date, plannedKm, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
-  const logs = logsOf(useJournal());
-  const { workouts, retry } = useStoreWorkouts(date);
+  const logs = logsOf(useRecords());
+  const { workouts, retry } = useHealthWorkouts(date);
 
   if (workouts === 'failed') {
     return (
@@ -35,7 +35,7 @@ export function WorkoutOffers({ date, plannedKm, chosen, onChoose }: Props): Rea
   if (offers.length === 0)
     return <Txt ink="muted">{t(workouts ? 'runLog.none' : 'runLog.looking')}</Txt>;
 
-  function card(workout: StoreWorkout): ReactElement {
+  function card(workout: HealthWorkout): ReactElement {
     const { id, km, durationSec, start, avgHr } = workout;
     const figures = { distance: distanceText(km, unit, 0.01), time: clockText(durationSec) };
     const notes = [
@@ -56,7 +56,7 @@ export function WorkoutOffers({ date, plannedKm, chosen, onChoose }: Props): Rea
   return (
     <>
       <Heading title={t('runLog.fromStore')} />
-      <Column gap="tight" role="radiogroup" aria-label={t('runLog.fromStore')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('runLog.fromStore')}>
         {offers.map(card)}
         <ChoiceCard label={t('runLog.typeInstead')} chosen={!chosen} onPress={() => onChoose()} />
       </Column>

@@ -1,8 +1,13 @@
 import { LIMITS, type CivilDate, type LoggedRun } from '@rlt/records';
 import { z } from 'zod';
 
-import { distanceRule, durationRule, optionalRule, wholeRule } from '@/components/forms/fieldRules';
-import { isLoggable } from '@/domain/logging/target';
+import {
+  distanceRule,
+  durationRule,
+  optionalRule,
+  integerRule,
+} from '@/components/forms/fieldRules';
+import { isLoggable } from '@/domain/logging/logTarget';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 import { clockText, distanceFigure } from '@/i18n/phrases/measures';
@@ -24,8 +29,8 @@ export const runRules = (
     date: z.string().refine((date) => isLoggable(date, today), t('runLog.dateProblem')),
     km: distanceRule(RUN_KM, unit, filledKm),
     durationSec: durationRule(RUN_SEC),
-    avgHr: optionalRule(wholeRule(LIMITS.avgHr)),
-    effort: z.string().min(1, t('runLog.effortMissing')).pipe(wholeRule(LIMITS.effort)),
+    avgHr: optionalRule(integerRule(LIMITS.avgHr)),
+    effort: z.string().min(1, t('runLog.effortMissing')).pipe(integerRule(LIMITS.effort)),
   });
 
 export const fieldsOf = (

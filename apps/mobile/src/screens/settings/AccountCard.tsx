@@ -29,7 +29,7 @@ export function AccountCard(): ReactElement {
   return (
     <Card title={t('settings.account')}>
       <ListRow
-        glyph="card-outline"
+        icon="card-outline"
         hue="grey"
         title={t('settings.subscription.manage')}
         note={t('settings.subscription.note')}
@@ -37,14 +37,14 @@ export function AccountCard(): ReactElement {
       />
       <BillingSwitch />
       <ListRow
-        glyph="log-out-outline"
+        icon="log-out-outline"
         hue="grey"
         title={t('settings.signOut.title')}
         onPress={() => setAsking('signOut')}
       />
       <ListRow
         destructive
-        glyph="trash-outline"
+        icon="trash-outline"
         title={t('settings.delete.title')}
         onPress={() => setAsking('delete')}
       />

@@ -17,7 +17,7 @@ export function DataCard(): ReactElement {
   return (
     <Card title={t('settings.data')}>
       <ListRow
-        glyph={state === 'waiting' ? 'cloud-offline-outline' : 'cloud-done-outline'}
+        icon={state === 'waiting' ? 'cloud-offline-outline' : 'cloud-done-outline'}
         hue="blue"
         title={t('settings.sync.now')}
         note={note}
@@ -25,14 +25,14 @@ export function DataCard(): ReactElement {
       />
       <SyncNote />
       <ListRow
-        glyph="download-outline"
+        icon="download-outline"
         hue="blue"
         title={t('settings.export')}
         note={t('settings.exportNote')}
         onPress={exportMyData}
       />
       <ListRow
-        glyph="shield-checkmark-outline"
+        icon="shield-checkmark-outline"
         hue="blue"
         title={t('settings.privacy.title')}
         onPress={() => router.push('/privacy')}

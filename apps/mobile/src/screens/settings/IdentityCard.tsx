@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Disc, Hero, Pill, Row, Txt } from '@/components/ui';
+import { Column, IconBadge, Hero, Pill, Row, Txt } from '@/components/ui';
 import { civilDateOf } from '@/domain/time/civil';
 import { dateText } from '@/i18n/phrases/dates';
 import { useAccount } from '@/store/account';
 import { useEntitled } from '@/store/entitlement';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation();
   const email = useAccount((state) => state.email);
-  const entitlement = useJournalStore((state) => state.journal.Entitlement[0]);
+  const entitlement = useRecordStore((state) => state.records.Entitlement[0]);
   const entitled = useEntitled();
   const subscription =
     entitlement && entitled
@@ -21,8 +21,8 @@ export function IdentityCard(): ReactElement {
       : t('settings.subscription.none');
   return (
     <Hero label={t('settings.account')}>
-      <Row gap="snug">
-        <Disc glyph="person-outline" />
+      <Row gap="md">
+        <IconBadge icon="person-outline" />
         <Column grow>
           <Txt as="lead">{email}</Txt>
         </Column>

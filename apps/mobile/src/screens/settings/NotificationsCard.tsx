@@ -20,10 +20,10 @@ export function NotificationsCard(): ReactElement {
   const { permission } = reminders;
   return (
     <Card title={t('settings.notifications.title')}>
-      {REMINDERS.map(([kind, glyph]) => (
+      {REMINDERS.map(([kind, icon]) => (
         <ToggleRow
           key={kind}
-          glyph={glyph}
+          icon={icon}
           hue="amber"
           title={t(`settings.notifications.${kind}`)}
           note={t(`settings.notifications.${kind}Note`)}
@@ -44,7 +44,7 @@ export function NotificationsCard(): ReactElement {
       )}
       {openExactAlarmSettings && reminders.restAlert && (
         <ListRow
-          glyph="alarm-outline"
+          icon="alarm-outline"
           hue="amber"
           title={t('settings.notifications.exact')}
           note={t('settings.notifications.exactNote')}

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Page } from '@/components/ui';
-import { put, type Saved } from '@/domain/journal/journal';
-import { withProfile } from '@/domain/nutrition/physique';
+import { putRecord, type Saved } from '@/domain/records/recordSet';
+import { withProfile } from '@/domain/nutrition/bodyProfile';
 import { unitsOf } from '@/domain/units/units';
 import { useProfile, useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useOpened } from '@/hooks/useOpened';
-import { saveWithUndo } from '@/store/journal';
+import { useEditBase } from '@/hooks/useEditBase';
+import { saveWithUndo } from '@/store/records';
 
 import {
   profileAnswersOf,
@@ -26,7 +26,7 @@ import { goBack } from '../shell/goBack';
 function ProfileForm({ now }: { now: Saved<User> }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [user, overNow] = useOpened('User', now);
+  const [user, overNow] = useEditBase('User', now);
   const form = useForm<ProfileAnswers>({
     defaultValues: profileAnswersOf(unitsOf(user), user),
     resolver: resolverFor((answers) => profileRules(answers, today, user)),
@@ -34,7 +34,7 @@ function ProfileForm({ now }: { now: Saved<User> }): ReactElement {
   const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const save = form.handleSubmit(async (answers) => {
     const profile = overNow({ ...user, ...profileFrom(answers, today, user) });
-    const edit = put('User', withProfile(now, profile, today));
+    const edit = putRecord('User', withProfile(now, profile, today));
     if (await saveWithUndo([edit], t('settings.profileSaved'))) guard.leave(goBack);
   });
 
@@ -43,7 +43,7 @@ function ProfileForm({ now }: { now: Saved<User> }): ReactElement {
       <Page
         title={t('settings.profile')}
         onBack={goBack}
-        dock={<Button label={t('common.save')} onPress={() => void save()} />}
+        bottomBar={<Button label={t('common.save')} onPress={() => void save()} />}
       >
         <ProfileFields />
       </Page>

@@ -8,14 +8,14 @@ import { AccountCard } from './AccountCard';
 import { DataCard } from './DataCard';
 import { IdentityCard } from './IdentityCard';
 import { NotificationsCard } from './NotificationsCard';
-import { YouCard } from './YouCard';
+import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page title={t('settings.title')}>
       <IdentityCard />
-      <YouCard />
+      <ProfileCard />
       <NotificationsCard />
       <HealthAccessCard />
       <DrawnLater>

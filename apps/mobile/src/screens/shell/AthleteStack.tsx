@@ -2,16 +2,16 @@ import { Stack } from 'expo-router';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react';
 
 import { startBackgroundWork } from '@/store/background';
-import { followCompanions } from '@/store/companions';
-import { followLiftCheckpoint, useLiftCheckpoint } from '@/store/liftCheckpoint';
+import { startUpdatingCompanions } from '@/store/companions';
+import { startLiftCheckpoint, useLiftCheckpoint } from '@/store/liftCheckpoint';
 
 export function AthleteStack(): ReactElement | null {
   // Until older lifting progress is in, every load would be wrong, on screen and on the watch.
   const ready = useLiftCheckpoint((state) => state.ready);
-  useLayoutEffect(() => followLiftCheckpoint(), []);
+  useLayoutEffect(() => startLiftCheckpoint(), []);
   useEffect(() => (ready ? startBackgroundWork() : undefined), [ready]);
   // Nothing on screen waits for the watch, the widgets or the reminders.
   const painted = useDeferredValue(ready, false);
-  useEffect(() => (painted ? followCompanions() : undefined), [painted]);
+  useEffect(() => (painted ? startUpdatingCompanions() : undefined), [painted]);
   return ready ? <Stack screenOptions={{ headerShown: false }} /> : null;
 }

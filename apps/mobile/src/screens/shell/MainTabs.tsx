@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Tappable, Txt } from '@/components/ui';
-import { space, themedStyles } from '@/theme';
+import { spacing, themedStyles } from '@/theme';
 
 import { TabScene } from './TabScene';
 
 const TABS = [
-  { route: 'index', name: 'today', glyph: 'sunny' },
-  { route: 'calendar', name: 'calendar', glyph: 'calendar' },
-  { route: 'recovery', name: 'recovery', glyph: 'pulse' },
-  { route: 'plans', name: 'plans', glyph: 'clipboard' },
-  { route: 'settings', name: 'settings', glyph: 'person' },
+  { route: 'index', name: 'today', icon: 'sunny' },
+  { route: 'calendar', name: 'calendar', icon: 'calendar' },
+  { route: 'recovery', name: 'recovery', icon: 'pulse' },
+  { route: 'plans', name: 'plans', icon: 'clipboard' },
+  { route: 'settings', name: 'settings', icon: 'person' },
 ] as const;
 
 const PRELOAD_AFTER_MS = 1000;
@@ -40,7 +40,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   active: boolean;
 }
 
-function Tab({ tab: { route, name, glyph }, active, navigation }: TabProps): ReactElement {
+function Tab({ tab: { route, name, icon }, active, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const ink = active ? 'coral' : 'muted';
@@ -51,7 +51,7 @@ function Tab({ tab: { route, name, glyph }, active, navigation }: TabProps): Rea
       onPress={() => navigation.navigate(route)}
       style={styles.tab}
     >
-      <Icon glyph={active ? glyph : `${glyph}-outline`} size={23} ink={ink} />
+      <Icon icon={active ? icon : `${icon}-outline`} size={23} ink={ink} />
       <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {t(`common.tabs.${name}`)}
       </Txt>
@@ -89,5 +89,5 @@ const useStyles = themedStyles((palette) => ({
     borderTopColor: palette.line,
     backgroundColor: palette.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.tight },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
 }));

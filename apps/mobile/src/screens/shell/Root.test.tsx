@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
 
-import { put } from '@/domain/journal/journal';
+import { putRecord } from '@/domain/records/recordSet';
 import { civilDateOf } from '@/domain/time/civil';
 import { useBillingMode } from '@/store/entitlement';
 import { openLocalAccount } from '@/store/testing/openLocalAccount';
@@ -22,9 +22,11 @@ const expectHeading = async (name) =>
 
 async function openApp(choices) {
   jest.useRealTimers();
-  const journal = newAthlete({ startedOn: civilDateOf(new Date()), ...choices });
+  const records = newAthlete({ startedOn: civilDateOf(new Date()), ...choices });
   await openLocalAccount(
-    Object.entries(journal).flatMap(([type, records]) => records.map((each) => put(type, each))),
+    Object.entries(records).flatMap(([type, records]) =>
+      records.map((each) => putRecord(type, each)),
+    ),
   );
   renderRouter(join(__dirname, '../../../app'));
 }

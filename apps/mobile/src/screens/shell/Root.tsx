@@ -5,15 +5,15 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 
-import { TapShield } from '@/components/ui';
+import { DoubleTapBlocker } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { startAccount } from '@/store/account';
-import { followClock } from '@/store/clock';
+import { startClock } from '@/store/clock';
 import { PaletteContext, paletteFor, size } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { RootStack } from './RootStack';
-import { SampleStrip } from './SampleStrip';
+import { SampleBanner } from './SampleBanner';
 import { ToastBar } from './ToastBar';
 
 /** Text and theme, in a phone-width column. */
@@ -32,7 +32,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
       <PaletteContext value={palette}>
         <View style={[styles.window, { backgroundColor: palette.line }]}>
           <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
-          <TapShield />
+          <DoubleTapBlocker />
           <StatusBar style="auto" />
         </View>
       </PaletteContext>
@@ -41,11 +41,11 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
 }
 
 export function Root(): ReactElement {
-  useEffect(() => followClock(), []);
+  useEffect(() => startClock(), []);
   useEffect(() => startAccount(), []);
   return (
     <Frame>
-      <SampleStrip />
+      <SampleBanner />
       <RootStack />
       <ToastBar />
     </Frame>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '@/store/account';
 
-import { useHome } from './home';
+import { useHomeRoute } from './homeRoute';
 
 export function RootStack(): ReactElement | null {
   const starting = useAccount((state) => state.stage === 'starting');
-  const home = useHome();
+  const home = useHomeRoute();
   if (starting) return null;
 
   return (

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Icon, IconButton, Row, Txt, useDockHeight } from '@/components/ui';
+import { Button, Icon, IconButton, Row, Txt, useBottomBarHeight } from '@/components/ui';
 import { hideToast, useToast } from '@/store/toast';
-import { corner, DARK, PaletteContext, space } from '@/theme';
+import { radius, DARK, PaletteContext, spacing } from '@/theme';
 
 const SHOWN_MS = 10_000;
 const CLEAR_OF_TABS = 84;
@@ -15,7 +15,7 @@ export function ToastBar(): ReactElement | null {
   const toast = useToast((state) => state.toast);
   const bottom = Math.max(
     useSafeAreaInsets().bottom + CLEAR_OF_TABS,
-    useDockHeight() + space.tight,
+    useBottomBarHeight() + spacing.sm,
   );
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function ToastBar(): ReactElement | null {
   return (
     <PaletteContext value={DARK}>
       <Row role={failure ? 'alert' : 'status'} style={[styles.bar, { bottom }]}>
-        {failure && <Icon glyph="alert-circle" ink="red" />}
+        {failure && <Icon icon="alert-circle" ink="red" />}
         <Txt style={styles.message}>{message}</Txt>
         {action && (
           <Button
@@ -43,7 +43,7 @@ export function ToastBar(): ReactElement | null {
             }}
           />
         )}
-        <IconButton glyph="close" label={t('common.dismiss')} onPress={hideToast} />
+        <IconButton icon="close" label={t('common.dismiss')} onPress={hideToast} />
       </Row>
     </PaletteContext>
   );
@@ -52,14 +52,14 @@ export function ToastBar(): ReactElement | null {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: space.page,
-    right: space.page,
-    paddingLeft: space.page,
-    paddingVertical: space.hair,
-    borderRadius: corner.card,
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: DARK.edge,
     backgroundColor: DARK.card,
   },
-  message: { flex: 1, paddingVertical: space.hair },
+  message: { flex: 1, paddingVertical: spacing.xs },
 });

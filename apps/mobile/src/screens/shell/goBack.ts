@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { home } from './home';
+import { homeRoute } from './homeRoute';
 
 /** Leaves a pushed page; one that was opened by a link has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace(home());
+  else router.replace(homeRoute());
 }

@@ -3,30 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Pill, Row } from '@/components/ui';
-import { adjustable, setAdjustmentUndone } from '@/domain/day/choices';
+import { adjustableSessions, setAdjustmentUndone } from '@/domain/day/choices';
 import type { DaySession } from '@/domain/day/types';
 import { dayContext } from '@/store/day';
-import { saveEdits } from '@/store/journal';
-import { space } from '@/theme';
+import { saveEdits } from '@/store/records';
+import { spacing } from '@/theme';
 
 export const saveUndone = (sessions: readonly DaySession[], undone: boolean): void =>
-  void saveEdits(setAdjustmentUndone(dayContext().journal, sessions, undone));
+  void saveEdits(setAdjustmentUndone(dayContext().records, sessions, undone));
 
 function AppliedTag({ session }: { session: DaySession | undefined }): ReactElement {
   const { t } = useTranslation();
   if (!session) return <Pill label={t('today.adjustment.undone')} />;
   if (session.adjustment === 'eased') {
-    return <Pill hue="red" glyph="arrow-down" label={t('today.adjustment.eased')} />;
+    return <Pill hue="red" icon="arrow-down" label={t('today.adjustment.eased')} />;
   }
   const skip = session.kind === 'lift' && session.skipAdvised;
   const label = t(skip ? 'today.adjustment.pushedSkip' : 'today.adjustment.pushed');
-  return <Pill hue={skip ? 'amber' : 'green'} glyph="arrow-up" label={label} />;
+  return <Pill hue={skip ? 'amber' : 'green'} icon="arrow-up" label={label} />;
 }
 
 /** What the score did to the day, with the way to take it back or to have it again. */
 export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactElement | null {
   const { t } = useTranslation();
-  const open = adjustable(sessions);
+  const open = adjustableSessions(sessions);
   if (open.length === 0) return null;
   const applied = open.find(({ adjustment }) => adjustment !== 'none');
   return (
@@ -34,7 +34,7 @@ export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactEl
       <AppliedTag session={applied} />
       <Button
         kind="link"
-        glyph={applied ? 'arrow-undo-outline' : 'arrow-redo-outline'}
+        icon={applied ? 'arrow-undo-outline' : 'arrow-redo-outline'}
         label={t(applied ? 'common.undo' : 'today.action.reapply')}
         onPress={() => saveUndone(open, !!applied)}
       />
@@ -43,5 +43,5 @@ export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  bar: { marginVertical: -space.tight },
+  bar: { marginVertical: -spacing.sm },
 });

@@ -10,7 +10,7 @@ import { soreOffers } from '@/domain/offers/today';
 import { isWithin } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { absenceText } from '@/i18n/phrases/absence';
-import { saveEdits } from '@/store/journal';
+import { saveEdits } from '@/store/records';
 
 import { OfferNotice } from './OfferNotice';
 import { openAbsence } from './routes';
@@ -20,22 +20,22 @@ interface Props {
   units: Units;
 }
 
-const ABSENCE_GLYPHS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
+const ABSENCE_ICONS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
 
 export function CheckIn({ context, units }: Props): ReactElement {
   const { t } = useTranslation();
-  const { journal, today } = context;
-  const sore = !!noteOn(journal, today)?.soreLegs;
+  const { records, today } = context;
+  const sore = !!noteOn(records, today)?.soreLegs;
   const [offer] = soreOffers(context);
-  const absences = currentAbsences(journal, today);
+  const absences = currentAbsences(records, today);
   // An illness that is under way is lengthened from its own row, not reported again.
   const isIll = absences.some((each) => each.reason === 'ill' && isWithin(today, each));
-  const lingering = isIll ? undefined : illnessJustEnded(journal, today);
+  const lingering = isIll ? undefined : illnessJustEnded(records, today);
   const reasons = isIll || lingering ? (['away'] as const) : (['ill', 'away'] as const);
   return (
     <Card title={t('today.checkIn.title')}>
       <ToggleRow
-        glyph="body-outline"
+        icon="body-outline"
         hue="grey"
         title={t('today.checkIn.sore')}
         note={t(sore && !offer ? 'today.checkIn.noted' : 'today.checkIn.soreNote')}
@@ -45,7 +45,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
       {offer && <OfferNotice context={context} offer={offer} units={units} />}
       {lingering && (
         <ListRow
-          glyph={ABSENCE_GLYPHS.ill}
+          icon={ABSENCE_ICONS.ill}
           hue="grey"
           title={t('today.checkIn.stillIll')}
           note={t('today.checkIn.stillIllNote')}
@@ -55,7 +55,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
       {reasons.map((reason) => (
         <ListRow
           key={reason}
-          glyph={ABSENCE_GLYPHS[reason]}
+          icon={ABSENCE_ICONS[reason]}
           hue="grey"
           title={t(`today.checkIn.${reason}`)}
           note={t(`today.checkIn.${reason}Note`)}
@@ -65,7 +65,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
       {absences.map((absence) => (
         <ListRow
           key={absence.id}
-          glyph={ABSENCE_GLYPHS[absence.reason]}
+          icon={ABSENCE_ICONS[absence.reason]}
           hue="amber"
           title={t(`today.absence.row.${absence.reason}`)}
           note={absenceText(absence)}

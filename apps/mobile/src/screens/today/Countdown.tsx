@@ -24,7 +24,7 @@ export function Countdown({ position, today }: Props): ReactElement {
   const unnumbered = isOver ? phase : t('today.countdown.weeks', { weeks });
   const note = week ? 'of' : isOver ? 'afterRace' : 'leadIn';
   return (
-    <Row gap="snug" align="stretch">
+    <Row gap="md" align="stretch">
       <Tile
         label={daysToRace ? t('today.countdown.label', { race: name }) : name}
         value={daysToRace === 0 ? t('common.today') : notToday}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Divider, Hero, Icon, Row, Txt, type Glyph } from '@/components/ui';
-import { isOpen } from '@/domain/day/choices';
-import { comingSessions } from '@/domain/day/day';
-import { nextSession, stateOf } from '@/domain/day/state';
+import { Column, Divider, Hero, Icon, Row, Txt, type IconId } from '@/components/ui';
+import { isChangeable } from '@/domain/day/choices';
+import { upcomingSessions } from '@/domain/day/day';
+import { nextSession, dayStateOf } from '@/domain/day/state';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
 import { enrollmentOn } from '@/domain/schedule/timeline';
 import type { Units } from '@/domain/units/units';
-import { comingText, stateWords, stretchText } from '@/i18n/phrases/dayState';
+import { upcomingText, dayStateText, dayNoticeText } from '@/i18n/phrases/dayState';
 
 import { AdjustmentBar } from './AdjustmentBar';
 import { heroAction } from './heroAction';
@@ -23,10 +23,10 @@ export interface DayProps {
   units: Units;
 }
 
-function Aside({ glyph, text }: { glyph: Glyph; text: string }): ReactElement {
+function Aside({ icon, text }: { icon: IconId; text: string }): ReactElement {
   return (
     <Row align="flex-start">
-      <Icon glyph={glyph} size={16} ink="muted" />
+      <Icon icon={icon} size={16} ink="muted" />
       <Column grow>
         <Txt as="note" ink="body">
           {text}
@@ -39,15 +39,15 @@ function Aside({ glyph, text }: { glyph: Glyph; text: string }): ReactElement {
 /** How recovered the athlete is, what that changed, and what to do, in order. */
 export function DayHero({ context, day, paces, units }: DayProps): ReactElement {
   const { t } = useTranslation();
-  const state = stateOf(context.journal, day);
-  const headline = state === 'training' ? null : stateWords(state, day);
-  const { weekOne } = enrollmentOn(context.journal.Enrollment, day.date) ?? {};
-  const stretch = stretchText(day, state, weekOne);
+  const state = dayStateOf(context.records, day);
+  const headline = state === 'training' ? null : dayStateText(state, day);
+  const { weekOne } = enrollmentOn(context.records.Enrollment, day.date) ?? {};
+  const notice = dayNoticeText(day, state, weekOne);
   const sessions = day.sessions.filter(({ cleared }) => !cleared);
-  const ahead = nextSession(day) ? [] : comingSessions(context);
-  const coming = comingText(ahead, day.date, units);
+  const ahead = nextSession(day) ? [] : upcomingSessions(context);
+  const coming = upcomingText(ahead, day.date, units);
   const run = sessions.find(({ kind }) => kind === 'run');
-  const liftFollows = run && sessions.some((each) => each.kind === 'lift' && isOpen(each));
+  const liftFollows = run && sessions.some((each) => each.kind === 'lift' && isChangeable(each));
 
   return (
     <Hero label={t('today.hero')} action={heroAction(day, state, ahead[0]?.date)}>
@@ -57,7 +57,7 @@ export function DayHero({ context, day, paces, units }: DayProps): ReactElement 
       <Divider />
       <AdjustmentBar sessions={sessions} />
       {headline && (
-        <Column gap="hair">
+        <Column gap="xs">
           <Txt as="banner" role="heading" aria-level={2}>
             {headline.title}
           </Txt>
@@ -68,10 +68,10 @@ export function DayHero({ context, day, paces, units }: DayProps): ReactElement 
         <HeroSession key={session.id} session={session} paces={paces} units={units} />
       ))}
       {liftFollows && (
-        <Aside glyph="time-outline" text={t(run.log ? 'today.orderAfterRun' : 'today.order')} />
+        <Aside icon="time-outline" text={t(run.log ? 'today.orderAfterRun' : 'today.order')} />
       )}
-      {coming && <Aside glyph="calendar-outline" text={coming} />}
-      {stretch && <Aside glyph="information-circle-outline" text={stretch} />}
+      {coming && <Aside icon="calendar-outline" text={coming} />}
+      {notice && <Aside icon="information-circle-outline" text={notice} />}
     </Hero>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
 import { Button, Column, Icon, Row, Tappable } from '@/components/ui';
 import type { Recovery } from '@/domain/recovery/types';
-import { recoverySpoken } from '@/i18n/phrases/recovery';
+import { recoveryAccessibilityLabel } from '@/i18n/phrases/recovery';
 
 import { RecoveryDaySheet } from '../recovery/RecoveryDaySheet';
 
@@ -26,7 +26,7 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
   return (
     <>
       <Tappable
-        aria-label={recoverySpoken(recovery)}
+        aria-label={recoveryAccessibilityLabel(recovery)}
         accessibilityHint={t('today.action.explain')}
         onPress={() => setOpen(true)}
       >
@@ -34,13 +34,13 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           <Column grow>
             <RecoverySummary recovery={recovery} />
           </Column>
-          <Icon glyph="chevron-forward" size={20} ink="ink" />
+          <Icon icon="chevron-forward" size={20} ink="ink" />
         </Row>
       </Tappable>
       {awaitsHrv && hasWork && (
         <Button
           kind="outline"
-          glyph="pulse-outline"
+          icon="pulse-outline"
           label={t('today.action.readings')}
           onPress={() => router.navigate('/readings')}
         />

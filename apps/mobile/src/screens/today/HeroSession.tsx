@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SessionDisc } from '@/components/day/SessionMarks';
+import { SessionIcon } from '@/components/day/SessionHeading';
 import { Column, Row, Txt } from '@/components/ui';
 import type { DaySession } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
@@ -21,8 +21,8 @@ export function HeroSession({ session, paces, units }: Props): ReactElement {
   const isLighter = session.adjustment === 'eased' || session.reliefs.length > 0;
   const [change] = isLighter && !isDone ? changeLines(session, units) : [];
   return (
-    <Row gap="snug" align="flex-start">
-      <SessionDisc session={session} />
+    <Row gap="md" align="flex-start">
+      <SessionIcon session={session} />
       <Column grow gap="none">
         <Txt as={isDone ? 'lead' : 'heading'}>{sessionTitle(session, units)}</Txt>
         <Txt>{sessionSummary(session, units, paces)}</Txt>

@@ -11,9 +11,9 @@ import type { Offer } from '@/domain/offers/types';
 import { mondayOf, plusDays } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { t as say } from '@/i18n';
-import { offerWords, remedyDoneText, remedyLabel, shiftLines } from '@/i18n/phrases/offers';
-import { saveEdits, saveWithUndo } from '@/store/journal';
-import { space } from '@/theme';
+import { offerText, actionDoneText, actionLabel, diffLines } from '@/i18n/phrases/offers';
+import { saveEdits, saveWithUndo } from '@/store/records';
+import { spacing } from '@/theme';
 
 import { openLog, openSession } from './routes';
 
@@ -40,29 +40,29 @@ function wayToLog(offer: Offer): { label: string; onPress: () => void } | null {
 export function OfferNotice({ context, offer, units }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = context;
-  const { remedies, kind } = offer;
+  const { actions, kind } = offer;
   const reach = { from: mondayOf(today), to: plusDays(today, 7) };
-  const lines = remedies
+  const lines = actions
     .flatMap(({ edits }) => previewOf(context, edits, reach))
-    .flatMap((shift) => shiftLines(shift, today, units));
+    .flatMap((diff) => diffLines(diff, today, units));
   const log = wayToLog(offer);
-  const isClash = kind === 'conflict' || kind === 'backToBack';
-  const decline = isClash ? 'conflict.keep' : remedies.length ? 'notNow' : 'gotIt';
+  const isConflict = kind === 'conflict' || kind === 'backToBack';
+  const decline = isConflict ? 'conflict.keep' : actions.length ? 'notNow' : 'gotIt';
   return (
     <Notice
-      tone={kind === 'rest' || isClash ? 'warning' : 'info'}
-      glyph={kind === 'rest' ? 'bed-outline' : undefined}
-      {...offerWords(offer, today, units)}
+      tone={kind === 'rest' || isConflict ? 'warning' : 'info'}
+      icon={kind === 'rest' ? 'bed-outline' : undefined}
+      {...offerText(offer, today, units)}
     >
       <Column grow gap="none">
         {lines.length > 0 && <ChangeList lines={lines} />}
         <Row wrap gap="none" style={styles.answers}>
-          {remedies.map((remedy) => (
+          {actions.map((action) => (
             <Button
-              key={remedy.kind}
+              key={action.kind}
               kind="link"
-              label={remedyLabel(remedy, today)}
-              onPress={() => void saveWithUndo(remedy.edits, remedyDoneText(remedy, today))}
+              label={actionLabel(action, today)}
+              onPress={() => void saveWithUndo(action.edits, actionDoneText(action, today))}
             />
           ))}
           {log && <Button kind="link" {...log} />}
@@ -78,5 +78,5 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  answers: { columnGap: space.roomy, marginBottom: -space.tight },
+  answers: { columnGap: spacing.xl, marginBottom: -spacing.sm },
 });

@@ -8,7 +8,7 @@ import { ProgressOffers } from '../maxes/ProgressOffers';
 import { OfferNotice } from './OfferNotice';
 
 /** More than this reads as a wall of notices. The rest come up as these are answered. */
-const MOST_OFFERS = 2;
+const MAX_OFFERS = 2;
 
 interface Props {
   context: DayContext;
@@ -17,14 +17,14 @@ interface Props {
 }
 
 export function Offers({ context, day, units }: Props): ReactElement {
-  const offers = offersFor(context, MOST_OFFERS);
+  const offers = offersFor(context, MAX_OFFERS);
   const isTraining = day.position?.daysToRace !== null || day.sessions.length > 0;
   return (
     <>
       {offers.map((offer) => (
         <OfferNotice key={offer.key} context={context} offer={offer} units={units} />
       ))}
-      {offers.length < MOST_OFFERS && isTraining && <ProgressOffers />}
+      {offers.length < MAX_OFFERS && isTraining && <ProgressOffers />}
     </>
   );
 }

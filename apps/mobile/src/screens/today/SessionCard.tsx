@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { SessionDetail } from '@/components/day/SessionDetail';
 import { Button, Row } from '@/components/ui';
-import { choose, isOpen, restoreSession } from '@/domain/day/choices';
+import { setSessionChoice, isChangeable, restoreSession } from '@/domain/day/choices';
 import { nextSession } from '@/domain/day/state';
 import type { DaySession } from '@/domain/day/types';
-import { isMovable } from '@/domain/schedule/board';
-import { isRace } from '@/domain/schedule/placed';
+import { isMovable } from '@/domain/schedule/calendarIndex';
+import { isRace } from '@/domain/schedule/sessionSpec';
 import { sessionName } from '@/i18n/phrases/day';
-import { saveWithUndo } from '@/store/journal';
-import { space } from '@/theme';
+import { saveWithUndo } from '@/store/records';
+import { spacing } from '@/theme';
 
 import { saveUndone } from './AdjustmentBar';
 import type { DayProps } from './DayHero';
@@ -30,18 +30,18 @@ function SessionLinks({
   onMove,
 }: Pick<Props, 'context' | 'session' | 'onMove'>): ReactElement {
   const { t } = useTranslation();
-  const { journal, today } = context;
+  const { records, today } = context;
   const { suggested, adjustment, reliefs, cleared } = session;
   const name = sessionName(session);
   const isOwnChoice =
     cleared === 'rest' || reliefs.some((relief) => ['cut', 'sore', 'capped'].includes(relief));
   const skip = (): void =>
     void saveWithUndo(
-      [choose(journal, session, { relief: 'rest' })],
+      [setSessionChoice(records, session, { relief: 'rest' })],
       t('today.saved.skipped', { name }),
     );
   const restore = (): void =>
-    void saveWithUndo(restoreSession(journal, session), t('today.saved.restored', { name }));
+    void saveWithUndo(restoreSession(records, session), t('today.saved.restored', { name }));
 
   return (
     <Row wrap gap="none" style={styles.links}>
@@ -55,10 +55,12 @@ function SessionLinks({
         />
       )}
       {isOwnChoice && <Button kind="link" label={t('today.action.restore')} onPress={restore} />}
-      {isMovable(journal, today, session.id) && (
+      {isMovable(records, today, session.id) && (
         <Button kind="link" label={t('today.action.move')} onPress={onMove} />
       )}
-      {isOpen(session) && <Button kind="link" label={t('today.action.skip')} onPress={skip} />}
+      {isChangeable(session) && (
+        <Button kind="link" label={t('today.action.skip')} onPress={skip} />
+      )}
     </Row>
   );
 }
@@ -88,5 +90,5 @@ export function SessionCard({ context, day, session, paces, units, onMove }: Pro
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: space.roomy, marginVertical: -space.tight },
+  links: { columnGap: spacing.xl, marginVertical: -spacing.sm },
 });

@@ -4,15 +4,15 @@ import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testin
 import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { athleteOn, dayIn, liftOn, TUE, waking } from '@/domain/day/testing/scenes';
-import { liftEdit, startLift, withSet } from '@/domain/logging/liftLog';
+import { athleteOn, dayIn, liftOn, TUE, withRecovery } from '@/domain/day/testing/scenes';
+import { liftLogEdit, startLift, withSet } from '@/domain/logging/liftLog';
 import { i18n } from '@/i18n';
-import { saveEdits } from '@/store/journal';
+import { saveEdits } from '@/store/records';
 import { openAthlete } from '@/store/testing/openAthlete';
 
 import { TodayScreen } from './TodayScreen';
 
-const red = waking('red', athleteOn(dayIn(1, TUE)));
+const red = withRecovery('red', athleteOn(dayIn(1, TUE)));
 const rendered = jest.fn();
 const hero = () => within(screen.getByLabelText('Your day'));
 const press = (name: string) =>
@@ -49,10 +49,10 @@ it('does not render under the Lift Logger, and catches up on the way back', asyn
   await press('Start lift');
   expect(screen).toHavePathname('/lift');
   rendered.mockClear();
-  let log = startLift(red.journal, liftOn(red), { id: derivedId('SessionLog'), date: red.today });
+  let log = startLift(red.records, liftOn(red), { id: derivedId('SessionLog'), date: red.today });
   for (const index of [0, 1]) {
     log = withSet(log, { exercise: 'squat', index, reps: 5, kg: 40 });
-    await act(() => saveEdits([liftEdit(log)]));
+    await act(() => saveEdits([liftLogEdit(log)]));
   }
   expect(rendered).not.toHaveBeenCalled();
 

@@ -3,23 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
-import { SPORT_LOOK } from '@/components/day/SessionMarks';
+import { SPORT_STYLE } from '@/components/day/SessionHeading';
 import { Card, DrawnLater, IconButton, ListRow, Page } from '@/components/ui';
-import { dayOf } from '@/domain/day/day';
-import { remarksOn } from '@/domain/recovery/remarks';
+import { trainingDayOn } from '@/domain/day/day';
+import { insightsOn } from '@/domain/recovery/insights';
 import { pacesFor } from '@/domain/running/paces';
 import { unitsOf } from '@/domain/units/units';
 import { useDayContext } from '@/hooks/useDay';
 import { useDayPart } from '@/hooks/useDayPart';
 import { dateText } from '@/i18n/phrases/dates';
-import { dotted, extraTitle, logSummary } from '@/i18n/phrases/day';
+import { joinWithDots, extraTitle, logSummary } from '@/i18n/phrases/day';
 
 import { MoveSheet } from '../move/MoveSheet';
-import { Gate } from '../paywall/Gate';
+import { SubscriptionGate } from '../paywall/SubscriptionGate';
 import { RaceCard } from '../race/RaceCard';
 import { RecoveryDetails } from '../recovery/RecoveryDetails';
 import { SyncNote } from '../welcome/SyncNote';
-import { Tomorrow, WeekSoFar } from './Ahead';
+import { Tomorrow, WeekSoFar } from './UpcomingCards';
 import { CheckIn } from './CheckIn';
 import { Countdown } from './Countdown';
 import { DayHero } from './DayHero';
@@ -32,20 +32,20 @@ function DayPlan(): ReactElement {
   const context = useDayContext();
   // Held here, since the sheet still has things to say after its session has left the day.
   const [movingId, setMovingId] = useState<string | null>(null);
-  const { journal, today } = context;
-  const [user] = journal.User;
-  const day = dayOf(context, today);
+  const { records, today } = context;
+  const [user] = records.User;
+  const day = trainingDayOn(context, today);
   const units = unitsOf(user);
-  const shared = { context, day, units, paces: pacesFor(journal, day.position?.race) };
+  const shared = { context, day, units, paces: pacesFor(records, day.position?.race) };
   // A warning that the score hides has to be read before the sessions, not after them.
-  const hasWarning = remarksOn(journal.HealthDaily, today, context.healthAccess).some(
+  const hasWarning = insightsOn(records.HealthDaily, today, context.healthAccess).some(
     ({ kind }) => kind === 'slump' || kind === 'shortSleep',
   );
   const greeting = t(`today.greeting.${useDayPart()}`);
   const addRun = (
     <IconButton
       filled
-      glyph="add"
+      icon="add"
       label={t('today.action.addRun')}
       onPress={() => router.navigate({ pathname: '/run', params: { date: today } })}
     />
@@ -54,16 +54,16 @@ function DayPlan(): ReactElement {
   return (
     // A new day, or one that an absence has just changed, starts again at the top.
     <Page
-      key={`${today} ${day.disruption?.absence.id}`}
+      key={`${today} ${day.absenceEffect?.absence.id}`}
       title={t('common.today')}
-      subtitle={dotted(greeting, dateText(today))}
+      subtitle={joinWithDots(greeting, dateText(today))}
       aside={addRun}
     >
       <DayHero {...shared} />
       <SyncNote />
       <DrawnLater>
         <Offers context={context} day={day} units={units} />
-        <RaceCard journal={journal} day={day} />
+        <RaceCard records={records} day={day} />
         {day.position && <Countdown position={day.position} today={today} />}
         {hasWarning && <RecoveryDetails />}
         {day.sessions.map((session) => (
@@ -77,7 +77,7 @@ function DayPlan(): ReactElement {
         {day.extraLogs.map((log) => (
           <Card key={log.id}>
             <ListRow
-              {...SPORT_LOOK[log.kind]}
+              {...SPORT_STYLE[log.kind]}
               title={extraTitle(log)}
               note={logSummary(log, units)}
               onPress={() => openLog(log)}
@@ -97,8 +97,8 @@ function DayPlan(): ReactElement {
 
 export function TodayScreen(): ReactElement {
   return (
-    <Gate>
+    <SubscriptionGate>
       <DayPlan />
-    </Gate>
+    </SubscriptionGate>
   );
 }

@@ -5,11 +5,11 @@ import type { HeroAction } from '@/components/ui';
 import { nextSession, type DayState } from '@/domain/day/state';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { endAbsence } from '@/domain/offers/absence';
-import { isRace } from '@/domain/schedule/placed';
+import { isRace } from '@/domain/schedule/sessionSpec';
 import { plusDays, weekOf } from '@/domain/time/civil';
 import { t } from '@/i18n';
 import { dayContext } from '@/store/day';
-import { saveWithUndo } from '@/store/journal';
+import { saveWithUndo } from '@/store/records';
 
 import { openDay, openSession } from './routes';
 
@@ -17,31 +17,31 @@ export function sessionAction(session: DaySession): HeroAction {
   const onPress = (): void => openSession(session);
   if (session.kind === 'run') {
     const label = t(isRace(session.planned) ? 'today.action.logRace' : 'today.action.logRun');
-    return { label, glyph: 'create-outline', onPress };
+    return { label, icon: 'create-outline', onPress };
   }
   const label = t(session.log ? 'today.action.resumeLift' : 'today.action.startLift');
-  return { label, glyph: 'play', onPress };
+  return { label, icon: 'play', onPress };
 }
 
 const leadTo = (label: string, onPress: () => void): HeroAction => ({
   label,
-  glyph: 'arrow-forward',
+  icon: 'arrow-forward',
   onPress,
 });
 
-/** The coral bar. Every kind of day has a next step. `comingOn` is the next day with work. */
+/** The hero's main button. Every kind of day has one. `comingOn` is the next day with work. */
 export function heroAction(day: TrainingDay, state: DayState, comingOn?: CivilDate): HeroAction {
   const next = nextSession(day);
   if (next) return sessionAction(next);
 
-  const absence = day.disruption?.absence;
+  const absence = day.absenceEffect?.absence;
   if (absence && (state === 'ill' || state === 'away')) {
     const better = absence.from < day.date ? 'today.saved.better' : 'today.saved.neverIll';
     const message = t(state === 'ill' ? better : 'today.saved.back');
     return {
       label: t(state === 'ill' ? 'today.action.feelBetter' : 'today.action.back'),
       onPress: () =>
-        void saveWithUndo(endAbsence(dayContext().journal, absence, day.date), message),
+        void saveWithUndo(endAbsence(dayContext().records, absence, day.date), message),
     };
   }
   const endsWeek = state === 'finished' && (!comingOn || comingOn > weekOf(day.date).to);

@@ -1,7 +1,7 @@
 import type { Absence, CivilDate, SessionLog } from '@rlt/records';
 import { router } from 'expo-router';
 
-import type { Saved } from '@/domain/journal/journal';
+import type { Saved } from '@/domain/records/recordSet';
 
 // These navigate, where a push would open the page twice on a double tap.
 

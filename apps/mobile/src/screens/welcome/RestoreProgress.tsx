@@ -22,14 +22,14 @@ export function RestoreProgress(): ReactElement {
         <>
           <Notice
             tone="warning"
-            glyph={trouble === 'connection' ? 'cloud-offline-outline' : undefined}
+            icon={trouble === 'connection' ? 'cloud-offline-outline' : undefined}
             title={t(`account.restore.trouble.${trouble}`)}
             message={t('account.restore.paused')}
           />
           <Button label={t('common.retry')} onPress={syncNow} />
         </>
       ) : (
-        <Row role="status" gap="snug">
+        <Row role="status" gap="md">
           <ActivityIndicator aria-hidden size="large" color={palette.coral.mark} />
           <Column grow>
             <Txt ink="muted">{progress}</Txt>

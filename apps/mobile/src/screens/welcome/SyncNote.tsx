@@ -14,7 +14,7 @@ export function SyncNote(): ReactElement {
     <>
       {waiting && (
         <Row role="status">
-          <Icon glyph="cloud-offline-outline" size={16} ink="muted" />
+          <Icon icon="cloud-offline-outline" size={16} ink="muted" />
           <Txt as="note">{t('account.sync.later')}</Txt>
         </Row>
       )}

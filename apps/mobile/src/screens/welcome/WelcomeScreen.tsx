@@ -4,11 +4,11 @@ import { Image, StyleSheet } from 'react-native';
 
 import { Column, Page, Txt } from '@/components/ui';
 import { useAccount } from '@/store/account';
-import { corner, space } from '@/theme';
+import { radius, spacing } from '@/theme';
 
-import { DepartureNotice } from './DepartureNotice';
-import { EntryForm } from './EntryForm';
-import { Pitch } from './Pitch';
+import { SignOutNotice } from './SignOutNotice';
+import { SignInForm } from './SignInForm';
+import { Introduction } from './Introduction';
 import { RestoreProgress } from './RestoreProgress';
 import { UpdateNeeded } from './UpdateNeeded';
 
@@ -21,7 +21,7 @@ export function WelcomeScreen(): ReactElement {
   const Waiting = stage === 'outdated' ? UpdateNeeded : RestoreProgress;
   return (
     <Page>
-      <Column gap="hair" style={styles.masthead}>
+      <Column gap="xs" style={styles.masthead}>
         <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.mark} />
         <Txt as="heading" role="heading" aria-level={1} center>
           {t('common.appName')}
@@ -30,19 +30,19 @@ export function WelcomeScreen(): ReactElement {
           {t('account.tagline')}
         </Txt>
       </Column>
-      {signedOut && <DepartureNotice />}
-      {signedOut ? <EntryForm /> : <Waiting />}
-      {signedOut && <Pitch />}
+      {signedOut && <SignOutNotice />}
+      {signedOut ? <SignInForm /> : <Waiting />}
+      {signedOut && <Introduction />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  masthead: { alignItems: 'center', paddingTop: space.wide, paddingBottom: space.page },
+  masthead: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.lg },
   mark: {
     width: MARK_SIZE,
     height: MARK_SIZE,
-    marginBottom: space.snug,
-    borderRadius: corner.hero,
+    marginBottom: spacing.md,
+    borderRadius: radius.hero,
   },
 });

@@ -114,7 +114,7 @@ export async function callServer<Reply>(ports: HttpPorts, call: Call<Reply>): Pr
   try {
     json = status === 204 ? undefined : JSON.parse(text);
   } catch {
-    // A gym's Wi-Fi login page, or a proxy: not our server's word, so it signs no one out.
+    // A gym's Wi-Fi login page, or a proxy: not a reply from our server, so it signs no one out.
     throw fail(status < 500 || status === WIFI_LOGIN_NEEDED ? 'unreachable' : 'server');
   }
   if (status >= 300) {

@@ -10,11 +10,11 @@ import { z } from 'zod';
 import type { TokenVault } from '../tokens/vault';
 import { callServer, type HttpPorts } from './request';
 
-export type EntryKind = 'signin' | 'signup';
+export type SignInKind = 'signin' | 'signup';
 
 export const requestTokens = (
   ports: HttpPorts,
-  kind: EntryKind,
+  kind: SignInKind,
   body: Credentials,
 ): Promise<TokenReply> =>
   callServer(ports, { method: 'POST', path: `/auth/${kind}`, body, reply: tokenReply });

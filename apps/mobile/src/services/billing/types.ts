@@ -1,6 +1,6 @@
 import type { Entitlement } from '@rlt/records';
 
-export interface Offer {
+export interface SubscriptionOffer {
   productId: string;
   period: 'month' | 'year';
   /** In the local currency. */
@@ -18,7 +18,7 @@ export class BillingFailure extends Error {
 
 /** Every call may reject with a `BillingFailure`. Null means that nothing was ever bought. */
 export interface BillingService {
-  getOffers(): Promise<Offer[]>;
+  getOffers(): Promise<SubscriptionOffer[]>;
   purchase(productId: string): Promise<Entitlement>;
   restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement | null>;

@@ -2,19 +2,19 @@ import { reporter } from './reporter';
 
 const EMAIL_OR_TOKEN = /[^\s"'<>@]+@[^\s"'<>@/]+\.[a-z]{2,}|eyJ[\w.-]+/gi;
 
-const anonymous = (text: string): string => text.replace(EMAIL_OR_TOKEN, '[removed]');
+const redact = (text: string): string => text.replace(EMAIL_OR_TOKEN, '[removed]');
 
 /** A copy with no cause or other fields, and with no address or token in its message. */
-function reportOf(thrown: unknown): Error {
+function redactedError(thrown: unknown): Error {
   if (!(thrown instanceof Error)) {
-    return new Error(typeof thrown === 'string' ? anonymous(thrown) : `A thrown ${typeof thrown}`);
+    return new Error(typeof thrown === 'string' ? redact(thrown) : `A thrown ${typeof thrown}`);
   }
-  const message = anonymous(thrown.message);
+  const message = redact(thrown.message);
   const stack = thrown.stack?.replace(thrown.message, () => message);
   return Object.assign(new Error(message), { name: thrown.name, stack });
 }
 
-async function quietly(report: () => unknown): Promise<void> {
+async function ignoreErrors(report: () => unknown): Promise<void> {
   try {
     await report();
   } catch {
@@ -23,10 +23,10 @@ async function quietly(report: () => unknown): Promise<void> {
 }
 
 export function recordError(error: unknown): void {
-  void quietly(() => reporter.record(reportOf(error)));
+  void ignoreErrors(() => reporter.record(redactedError(error)));
 }
 
 /** The account id is all that a report knows of the person. */
 export function setCrashUser(accountId: string | null): void {
-  void quietly(() => reporter.identify(accountId ?? ''));
+  void ignoreErrors(() => reporter.identify(accountId ?? ''));
 }

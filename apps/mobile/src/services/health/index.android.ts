@@ -11,7 +11,7 @@ import {
 } from 'react-native-health-connect';
 
 import type { Interval } from '@/domain/readings/nights';
-import { plausibleHeartRate, type StoreWorkout } from '@/domain/readings/workouts';
+import { plausibleHeartRate, type HealthWorkout } from '@/domain/readings/workouts';
 
 import type { HealthReader } from './types';
 
@@ -80,7 +80,10 @@ function asleepIn(session: RecordResult<'SleepSession'>): Interval[] {
 }
 
 /** Totals are asked of the run's own app only, or a second app's distance could be added in. */
-async function runOf(run: RecordResult<'ExerciseSession'>, allowed: Kind[]): Promise<StoreWorkout> {
+async function runOf(
+  run: RecordResult<'ExerciseSession'>,
+  allowed: Kind[],
+): Promise<HealthWorkout> {
   const time = intervalOf(run);
   const timeRangeFilter = filterOf(time);
   const origin = run.metadata?.dataOrigin;

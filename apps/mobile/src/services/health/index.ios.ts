@@ -2,7 +2,7 @@ import { Linking, NativeModules } from 'react-native';
 import type { HealthValue, HKWorkoutQueriedSampleType } from 'react-native-health';
 
 import type { Interval } from '@/domain/readings/nights';
-import { plausibleHeartRate, type StoreWorkout } from '@/domain/readings/workouts';
+import { plausibleHeartRate, type HealthWorkout } from '@/domain/readings/workouts';
 import { meanOf } from '@/domain/recovery/baseline';
 import { toKm } from '@/domain/units/units';
 
@@ -15,7 +15,7 @@ const ASLEEP = ['ASLEEP', 'CORE', 'DEEP', 'REM'];
 type SleepSample = Omit<HealthValue, 'value'> & { value: string };
 
 /** Calls the native module itself, so that nothing rests on the package's own export. */
-function ask<Result>(method: string, ...options: object[]): Promise<Result> {
+function callHealthKit<Result>(method: string, ...options: object[]): Promise<Result> {
   return new Promise((resolve, reject) => {
     NativeModules.AppleHealthKit[method](
       ...options,
@@ -34,9 +34,9 @@ const between = ({ start, end }: Interval): { startDate: string; endDate: string
 });
 
 /** A workout carries no heart rate, and its distance is in miles whatever unit is asked for. */
-async function runOf(workout: HKWorkoutQueriedSampleType): Promise<StoreWorkout> {
+async function runOf(workout: HKWorkoutQueriedSampleType): Promise<HealthWorkout> {
   const span = between({ start: timeOf(workout.start), end: timeOf(workout.end) });
-  const beats = await ask<HealthValue[]>('getHeartRateSamples', span).catch(() => []);
+  const beats = await callHealthKit<HealthValue[]>('getHeartRateSamples', span).catch(() => []);
   return {
     id: workout.id,
     start: span.startDate,
@@ -50,17 +50,17 @@ async function runOf(workout: HKWorkoutQueriedSampleType): Promise<StoreWorkout>
 export const healthReader: HealthReader = {
   platform: 'ios',
   reachDays: Infinity,
-  isAvailable: async () => !!NativeModules.AppleHealthKit && ask<boolean>('isAvailable'),
-  prompt: () => ask('initHealthKit', { permissions: { read: READ, write: [] } }),
+  isAvailable: async () => !!NativeModules.AppleHealthKit && callHealthKit<boolean>('isAvailable'),
+  prompt: () => callHealthKit('initHealthKit', { permissions: { read: READ, write: [] } }),
   // iOS never tells: a refusal looks like having no data.
   isAllowed: async () => true,
   openSettings: () => Linking.openURL('x-apple-health://'),
 
   async readSamples(window) {
     const [hrv, restingHr, sleep] = await Promise.all([
-      ask<HealthValue[]>('getHeartRateVariabilitySamples', between(window)),
-      ask<HealthValue[]>('getRestingHeartRateSamples', between(window)),
-      ask<SleepSample[]>('getSleepSamples', between(window)),
+      callHealthKit<HealthValue[]>('getHeartRateVariabilitySamples', between(window)),
+      callHealthKit<HealthValue[]>('getRestingHeartRateSamples', between(window)),
+      callHealthKit<SleepSample[]>('getSleepSamples', between(window)),
     ]);
     return {
       hrvMethod: 'sdnn',
@@ -74,7 +74,7 @@ export const healthReader: HealthReader = {
   },
 
   async readRuns(window) {
-    const { data } = await ask<{ data: HKWorkoutQueriedSampleType[] }>(
+    const { data } = await callHealthKit<{ data: HKWorkoutQueriedSampleType[] }>(
       'getAnchoredWorkouts',
       between(window),
     );

@@ -1,6 +1,6 @@
 import type { Interval } from '@/domain/readings/nights';
-import type { StoreSamples } from '@/domain/readings/samples';
-import type { StoreWorkout } from '@/domain/readings/workouts';
+import type { HealthSamples } from '@/domain/readings/samples';
+import type { HealthWorkout } from '@/domain/readings/workouts';
 
 export type HealthPlatform = 'ios' | 'android';
 
@@ -15,6 +15,6 @@ export interface HealthReader {
   /** Whether anything may be read, once the prompt has been shown. */
   isAllowed(): Promise<boolean>;
   openSettings(): Promise<void>;
-  readSamples(window: Interval): Promise<StoreSamples>;
-  readRuns(window: Interval): Promise<StoreWorkout[]>;
+  readSamples(window: Interval): Promise<HealthSamples>;
+  readRuns(window: Interval): Promise<HealthWorkout[]>;
 }

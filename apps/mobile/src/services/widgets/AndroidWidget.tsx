@@ -10,9 +10,9 @@ import {
 } from 'react-native-android-widget';
 
 import type { WidgetContent } from '@/domain/widgets/content';
-import { space } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
-import { COLOURS, todayLink } from './look';
+import { COLOURS, todayLink } from './style';
 
 const line = (text: string, style: TextWidgetStyle, maxLines = 1): ReactElement | null =>
   text ? <TextWidget text={text} style={style} maxLines={maxLines} truncate="END" /> : null;
@@ -61,13 +61,13 @@ const boxes = {
     width: 'match_parent',
     height: 'match_parent',
     flexDirection: 'row',
-    padding: space.snug,
+    padding: spacing.md,
     borderRadius: 18,
     backgroundColor: COLOURS.ground,
   },
   sessions: { flex: 1, width: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', marginTop: space.hair },
-  bar: { width: 4, height: 30, borderRadius: 2, marginRight: space.tight },
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
+  bar: { width: 4, height: 30, borderRadius: 2, marginRight: spacing.sm },
   countdown: { height: 'match_parent', justifyContent: 'center', alignItems: 'flex-end' },
 } satisfies Record<string, FlexWidgetStyle>;
 

@@ -15,7 +15,7 @@ import type { ReactElement } from 'react';
 
 import type { WidgetContent } from '@/domain/widgets/content';
 
-import type { COLOURS } from './look';
+import type { COLOURS } from './style';
 
 /** Both are absent while iOS draws its placeholder. */
 export interface IosWidgetProps {

@@ -1,7 +1,7 @@
 import { createWidget } from 'expo-widgets';
 
 import { IosWidget, type IosWidgetProps } from './IosWidget';
-import { COLOURS, todayLink } from './look';
+import { COLOURS, todayLink } from './style';
 import type { HomeWidgets } from './types';
 
 /** iOS is handed the whole timeline, and turns the day over by itself. */

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Change, CivilDate } from '@rlt/records';
 
-import { put, type Edit } from '@/domain/journal/journal';
+import { putRecord, type Edit } from '@/domain/records/recordSet';
 import { civilDateOf, plusDays } from '@/domain/time/civil';
 
 export const daysFromNow = (days: number): CivilDate => plusDays(civilDateOf(new Date()), days);
 
 export const runEdit = (km: number, date = daysFromNow(0), id: string = randomUUID()): Edit =>
-  put('SessionLog', {
+  putRecord('SessionLog', {
     id,
     date,
     kind: 'run',
@@ -20,7 +20,7 @@ export const runEdit = (km: number, date = daysFromNow(0), id: string = randomUU
 export function planEdits(dates: CivilDate[], newId: () => string = randomUUID): Edit[] {
   const enrollmentId = newId();
   const sessions = dates.map((date) =>
-    put('PlannedSession', {
+    putRecord('PlannedSession', {
       id: newId(),
       enrollmentId,
       date,
@@ -32,7 +32,7 @@ export function planEdits(dates: CivilDate[], newId: () => string = randomUUID):
       status: 'planned',
     }),
   );
-  const enrollment = put('Enrollment', {
+  const enrollment = putRecord('Enrollment', {
     id: enrollmentId,
     raceId: newId(),
     runPlanId: 'm-intermediate-18',
@@ -59,5 +59,5 @@ export const changeFrom = ({ type, id, data }: Edit, stampedAt = Date.now()): Ch
 export const dailyHistory = (days: number): Edit[] =>
   Array.from({ length: days }, (_, day) => daysFromNow(day + 1 - days)).flatMap((date) => [
     runEdit(10, date),
-    put('HealthDaily', { id: randomUUID(), date, hrvMs: 62, source: 'typed' }),
+    putRecord('HealthDaily', { id: randomUUID(), date, hrvMs: 62, source: 'typed' }),
   ]);

@@ -1,6 +1,6 @@
 import { derivedId, type Credentials, type RunLog } from '@rlt/records';
 
-import { drop, put, type Saved } from '@/domain/journal/journal';
+import { deleteRecord, putRecord, type Saved } from '@/domain/records/recordSet';
 
 import type { OpenAccount } from '../openAccount';
 import { Dice } from './dice';
@@ -11,7 +11,7 @@ import { UnreliableNetwork } from './unreliableNetwork';
 
 const MINUTE = 60_000;
 const CLOCK_ERRORS = [0, 24 * 60 * MINUTE, -24 * 60 * MINUTE, 4 * MINUTE, -4 * MINUTE];
-/** Days from now: in the journal, long out of it, and in other years. */
+/** Days from now: in the record set, long out of it, and in other years. */
 const DATES = [0, 0, -1, -35, 40, -200, -420, 300];
 const PLAN_DATES = [0, 31, 62];
 const CONTESTED_IDS = [1, 2, 3, 4].map((n) => derivedId('SessionLog', 'contested', n));
@@ -41,7 +41,7 @@ export class Simulation {
   async run(steps: number): Promise<void> {
     for (const [index, phone] of this.phones.entries()) {
       phone.clockErrorMs = this.dice.pick(CLOCK_ERRORS);
-      await phone.enter(index === 0 ? 'signup' : 'signin', this.credentials);
+      await phone.signInOrUp(index === 0 ? 'signup' : 'signin', this.credentials);
       phone.network = this.network.send;
     }
     for (let step = 0; step < steps; step++) {
@@ -65,7 +65,7 @@ export class Simulation {
       [2, () => phone.fireTimers()],
       [4, () => this.write(phone, this.newId())],
       [14, () => this.write(phone, this.dice.pick(CONTESTED_IDS))],
-      [6, () => this.mirror(account)],
+      [6, () => this.derivedRecord(account)],
       [2, () => this.plan(account)],
       [4, () => (phone.writesUntilKill = soon)],
       [1, () => (phone.writesUntilFull = soon)],
@@ -87,7 +87,7 @@ export class Simulation {
       this.events.signIns++;
       phone.writesUntilFull = Infinity;
       phone.network = this.server;
-      const entered = phone.device.enter('signin', this.credentials);
+      const entered = phone.device.signInOrUp('signin', this.credentials);
       await Promise.race([entered.then(() => phone.sync()), phone.killed]);
       phone.network = this.network.send;
     }
@@ -104,22 +104,24 @@ export class Simulation {
     const deletes = !!seen && this.dice.random() < 0.25;
     const attempt = this.ledger.begin(phone, id, deletes, seen && serialOf(seen));
     const date = daysFromNow(this.dice.pick(DATES));
-    account.save([deletes ? drop('SessionLog', id) : runEdit(attempt.serial / 10, date, id)]).then(
-      () => (attempt.outcome = 'saved'),
-      () => {
-        attempt.outcome = 'failed';
-        this.events.failedSaves++;
-      },
-    );
+    account
+      .save([deletes ? deleteRecord('SessionLog', id) : runEdit(attempt.serial / 10, date, id)])
+      .then(
+        () => (attempt.outcome = 'saved'),
+        () => {
+          attempt.outcome = 'failed';
+          this.events.failedSaves++;
+        },
+      );
   }
 
   /** Rewrites a record with the distance that this phone sees, which may be out of date. */
-  private mirror(account: OpenAccount): void {
-    const logs = account.replica.journal.SessionLog as Saved<RunLog>[];
+  private derivedRecord(account: OpenAccount): void {
+    const logs = account.replica.records.SessionLog as Saved<RunLog>[];
     const log = this.dice.pick(logs.filter(({ id }) => CONTESTED_IDS.includes(id)));
     if (!log) return;
     const run = { ...log.run, effort: (log.run.effort % 10) + 1 };
-    account.save([put('SessionLog', { ...log, run })], true).catch(() => {});
+    account.save([putRecord('SessionLog', { ...log, run })], true).catch(() => {});
   }
 
   private plan(account: OpenAccount): void {
@@ -136,8 +138,8 @@ export class Simulation {
     phone.kill();
     const keys = [...phone.disk.keys()];
     if (keys.some((key) => key.includes('/redo/'))) return;
-    const spare = keys.filter((key) => /\/(SessionLog|head)/.test(key));
-    const key = this.dice.pick(spare.filter((it) => !phone.disk.get(it)!.includes('"floor"')));
+    const backup = keys.filter((key) => /\/(SessionLog|head)/.test(key));
+    const key = this.dice.pick(backup.filter((it) => !phone.disk.get(it)!.includes('"floor"')));
     if (!key) return;
     if (this.dice.random() < 0.3) phone.disk.delete(key);
     else phone.disk.set(key, phone.disk.get(key)!.slice(0, -1));
@@ -146,9 +148,9 @@ export class Simulation {
   }
 
   private expectWholePlans(phone: TestPhone): void {
-    const journal = phone.device.state.account?.replica.journal;
-    for (const { id } of journal?.Enrollment ?? []) {
-      const sessions = journal!.PlannedSession.filter((session) => session.enrollmentId === id);
+    const records = phone.device.state.account?.replica.records;
+    for (const { id } of records?.Enrollment ?? []) {
+      const sessions = records!.PlannedSession.filter((session) => session.enrollmentId === id);
       if (sessions.length !== PLAN_DATES.length) throw new Error('A plan lacks its sessions');
     }
   }

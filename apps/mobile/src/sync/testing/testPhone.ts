@@ -75,9 +75,9 @@ export class TestPhone {
   }
 
   /** Launches, signs in or up, and waits for the first sync. */
-  async enter(kind: 'signin' | 'signup', credentials: Credentials): Promise<this> {
+  async signInOrUp(kind: 'signin' | 'signup', credentials: Credentials): Promise<this> {
     if (!this.alive) await this.launch();
-    await this.device.enter(kind, credentials);
+    await this.device.signInOrUp(kind, credentials);
     await this.sync();
     return this;
   }

@@ -12,22 +12,22 @@ import type { Tap } from '@rlt/watch';
 
 import { runPlanById } from '@/data/runPlans';
 import { enroll } from '@/domain/builder/enroll';
-import { dayOf } from '@/domain/day/day';
+import { trainingDayOn } from '@/domain/day/day';
 import type { DayContext, DayLift } from '@/domain/day/types';
-import { drop, put, type Edit, type Saved } from '@/domain/journal/journal';
+import { deleteRecord, putRecord, type Edit, type Saved } from '@/domain/records/recordSet';
 import { applyChange, applySet } from '@/domain/logging/applySet';
 import { finishLift, nextIndex, withoutSet, withSet } from '@/domain/logging/liftLog';
-import { linesOf } from '@/domain/logging/lines';
+import { setLinesOf } from '@/domain/logging/setLines';
 import { newRunLog, unloggedRunOn } from '@/domain/logging/runLog';
-import { currentChoices } from '@/domain/running/change';
-import { onEveryCopy } from '@/domain/schedule/timeline';
+import { currentChoices } from '@/domain/running/changePlan';
+import { applyToDuplicates } from '@/domain/schedule/timeline';
 import { datesIn, plusDays } from '@/domain/time/civil';
 import { applyTap } from '@/domain/watch/applyTap';
 import { basisText } from '@/domain/watch/basis';
-import { liftForWatch, openSetsOf, type OpenSet } from '@/domain/watch/watchLift';
+import { liftForWatch, remainingSetsOf, type RemainingSet } from '@/domain/watch/watchLift';
 
 import { newAthlete } from '../../../../../tools/sample/athlete';
-import { morningOf } from '../../../../../tools/sample/readings';
+import { readingsForBand } from '../../../../../tools/sample/readings';
 import { Dice } from './dice';
 import { daysFromNow } from './edits';
 import { OFFLINE, settle, TestPhone, type Network } from './testPhone';
@@ -52,7 +52,7 @@ export class TrainingSimulation {
   private readonly network: UnreliableNetwork;
   private readonly firstDay = daysFromNow(0);
   private readonly ranKm = new Map<CivilDate, number>();
-  private shown: { session: string; basis?: string; sets: OpenSet[] } | undefined;
+  private shown: { session: string; basis?: string; sets: RemainingSet[] } | undefined;
   private taps: { name: string; tap: Tap }[] = [];
   private serial = 0;
 
@@ -90,7 +90,7 @@ export class TrainingSimulation {
   logsOn(phone: TestPhone): Saved<SessionLog>[] {
     const context = this.contextOf(phone);
     return datesIn({ from: this.firstDay, to: context.today }).flatMap((date) => {
-      const { sessions, extraLogs } = dayOf(context, date);
+      const { sessions, extraLogs } = trainingDayOn(context, date);
       return [...sessions.flatMap(({ log }) => log ?? []), ...extraLogs];
     });
   }
@@ -107,16 +107,16 @@ export class TrainingSimulation {
 
   private async signUp(): Promise<void> {
     const [first, ...others] = this.phones;
-    await first!.enter('signup', this.credentials);
+    await first!.signInOrUp('signup', this.credentials);
     const athlete = newAthlete({
       startedOn: this.firstDay,
       planId: '5k-advanced-5',
       liftProgram: this.dice.pick(LIFT_PROGRAM_IDS),
     });
-    const edits = RECORD_TYPES.flatMap((type) => athlete[type].map((one) => put(type, one)));
+    const edits = RECORD_TYPES.flatMap((type) => athlete[type].map((one) => putRecord(type, one)));
     await this.save(first!, edits);
     await first!.sync();
-    for (const phone of others) await phone.enter('signin', this.credentials);
+    for (const phone of others) await phone.signInOrUp('signin', this.credentials);
     for (const phone of this.phones) phone.network = this.network.send;
   }
 
@@ -126,7 +126,7 @@ export class TrainingSimulation {
     for (const phone of this.phones.filter(({ device }) => !device.state.account)) {
       const { network } = phone;
       phone.network = this.server;
-      await phone.enter('signin', this.credentials);
+      await phone.signInOrUp('signin', this.credentials);
       phone.network = network;
     }
   }
@@ -146,7 +146,7 @@ export class TrainingSimulation {
       [2, () => this.edit(phone)],
       [1.5, () => this.delete(phone)],
       [1.5, () => this.rebuild(phone)],
-      [1, () => this.save(phone, morningOf(dice.pick(BANDS), daysFromNow(0)))],
+      [1, () => this.save(phone, readingsForBand(dice.pick(BANDS), daysFromNow(0)))],
       [2, () => this.briefWatch()],
       [6, () => this.tapWatch()],
       [1, () => this.deliverTaps()],
@@ -154,11 +154,11 @@ export class TrainingSimulation {
   }
 
   private contextOf({ account }: TestPhone): DayContext {
-    return { journal: account.replica.journal, today: daysFromNow(0), healthAccess: 'unavailable' };
+    return { records: account.replica.records, today: daysFromNow(0), healthAccess: 'unavailable' };
   }
 
   private async save({ account }: TestPhone, edits: Edit[]): Promise<void> {
-    await account.save(onEveryCopy(account.replica.journal, edits));
+    await account.save(applyToDuplicates(account.replica.records, edits));
   }
 
   private async syncFully(phone: TestPhone): Promise<void> {
@@ -177,7 +177,7 @@ export class TrainingSimulation {
     const durationSec = 1800 + this.serial;
     const run = { km: session ? this.ranKm.get(date)! : 4, durationSec, effort: 5 };
     const log = newRunLog(this.newId(), { date, run, session });
-    await this.save(phone, [put('SessionLog', log)]);
+    await this.save(phone, [putRecord('SessionLog', log)]);
     this.diary.entered(session ? `${date} run` : `${date} extra ${log.id}`, entriesIn(log)[0]!);
   }
 
@@ -190,7 +190,7 @@ export class TrainingSimulation {
     const lift = this.openLift(phone);
     if (!lift) return;
     const sheet = lift.log ?? { prescribed: lift.sets, sets: [] };
-    const { planned, index, n } = linesOf(sheet)[nextIndex(sheet) ?? -1] ?? {};
+    const { planned, index, n } = setLinesOf(sheet)[nextIndex(sheet) ?? -1] ?? {};
     if (!planned) return;
     const report = { ...planned, id: this.newId(), at: Date.now(), index: index! };
     await this.save(phone, applySet(this.contextOf(phone), { sessionId: lift.id }, report)!.edits);
@@ -221,7 +221,7 @@ export class TrainingSimulation {
     if (!entry) return;
     const figure = this.dice.pick([2, 3, 4, 6, 7]);
     await (log.kind === 'run'
-      ? this.save(phone, [put('SessionLog', { ...log, run: { ...log.run, effort: figure } })])
+      ? this.save(phone, [putRecord('SessionLog', { ...log, run: { ...log.run, effort: figure } })])
       : this.change(phone, log.id, (lift) => ({
           ...lift,
           sets: lift.sets.map((set) => (set.id === entry ? { ...set, reps: figure } : set)),
@@ -237,22 +237,22 @@ export class TrainingSimulation {
     const isWhole = log.kind === 'run' || this.dice.random() < 0.25;
     const gone = isWhole ? entries : entries.slice(-1);
     await (isWhole
-      ? this.save(phone, [drop('SessionLog', log.id)])
+      ? this.save(phone, [deleteRecord('SessionLog', log.id)])
       : this.change(phone, log.id, (lift) => withoutSet(lift, entries.length - 1)));
     gone.forEach((entry) => this.diary.deleted(entry));
     this.events.deletions++;
   }
 
   private async rebuild(phone: TestPhone): Promise<void> {
-    const { journal, today } = this.contextOf(phone);
-    const choices = currentChoices(journal, runPlanById)!;
+    const { records, today } = this.contextOf(phone);
+    const choices = currentChoices(records, runPlanById)!;
     const change = this.dice.pick([
       { liftProgram: this.dice.pick(LIFT_PROGRAM_IDS) },
       { preferences: { longRunDay: this.dice.pick([2, 5, 6]) } },
       { race: { ...choices.race, date: plusDays(choices.race.date, 1) } },
     ]);
     const builtAt = new Date().toISOString();
-    const built = enroll(journal, { ...choices, ...change, today, builtAt });
+    const built = enroll(records, { ...choices, ...change, today, builtAt });
     if (!built.ok) return;
     await this.save(phone, built.edits);
     this.events.rebuilds++;
@@ -265,8 +265,8 @@ export class TrainingSimulation {
     const lift = this.openLift(phone);
     this.shown = lift && {
       session: lift.id,
-      basis: basisText(phone.account.replica.journal, lift),
-      sets: openSetsOf(lift, 'kg'),
+      basis: basisText(phone.account.replica.records, lift),
+      sets: remainingSetsOf(lift, 'kg'),
     };
   }
 

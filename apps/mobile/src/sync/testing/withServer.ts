@@ -20,8 +20,8 @@ export function withServer() {
     direct: (phone: TestPhone) => directClient(standIn, phone),
     async signUp() {
       const credentials = newCredentials();
-      const phone = await new TestPhone(online).enter('signup', credentials);
-      const signIn = () => new TestPhone(online).enter('signin', credentials);
+      const phone = await new TestPhone(online).signInOrUp('signup', credentials);
+      const signIn = () => new TestPhone(online).signInOrUp('signin', credentials);
       return { credentials, phone, signIn };
     },
   };

@@ -10,19 +10,19 @@ import { runPlanById } from '@/data/runPlans';
 
 import {
   applyEdits,
-  drop,
-  EMPTY_JOURNAL,
-  put,
-  type Journal,
+  deleteRecord,
+  EMPTY_RECORDS,
+  putRecord,
+  type RecordSet,
   type Saved,
-} from '../../journal/journal';
-import { isHardRun, runWork, type Work } from '../../schedule/placed';
+} from '../../records/recordSet';
+import { isHardRun, runSpec, type SessionSpec } from '../../schedule/sessionSpec';
 import { calendarOf, currentEnrollment } from '../../schedule/timeline';
 import { datesIn, isWithin, plusDays, weekOf } from '../../time/civil';
-import { enroll, type BuildOutcome, type Built } from '../enroll';
-import { sessionRecords } from '../records';
+import { enroll, type BuildOutcome, type BuildSuccess } from '../enroll';
+import { sessionRecords } from '../buildEdits';
 
-export interface Wish {
+export interface BuildOptions {
   today: CivilDate;
   raceDate: CivilDate;
   planId: string;
@@ -31,7 +31,7 @@ export interface Wish {
 }
 
 /** Week 1 starts on this Monday, and the race is on the Sunday of week 18. */
-export const USUAL: Wish = {
+export const DEFAULT_BUILD: BuildOptions = {
   today: '2027-02-01',
   raceDate: '2027-06-06',
   planId: 'm-intermediate-18',
@@ -39,53 +39,53 @@ export const USUAL: Wish = {
   preferences: {},
 };
 
-export function attempt(wish: Partial<Wish> = {}, journal = EMPTY_JOURNAL): BuildOutcome {
-  const { today, raceDate, planId, ...rest } = { ...USUAL, ...wish };
+export function tryBuild(wish: Partial<BuildOptions> = {}, records = EMPTY_RECORDS): BuildOutcome {
+  const { today, raceDate, planId, ...rest } = { ...DEFAULT_BUILD, ...wish };
   const plan = runPlanById(planId)!;
-  const id = currentEnrollment(journal, today)?.raceId ?? derivedId('Race');
+  const id = currentEnrollment(records, today)?.raceId ?? derivedId('Race');
   const race = { id, distance: plan.distance, date: raceDate };
-  return enroll(journal, { today, builtAt: `${today}T08:00:00.000Z`, race, plan, ...rest });
+  return enroll(records, { today, builtAt: `${today}T08:00:00.000Z`, race, plan, ...rest });
 }
 
 export function build(
-  wish: Partial<Wish> = {},
-  before = EMPTY_JOURNAL,
-): Built & { journal: Journal } {
-  const outcome = attempt(wish, before);
+  wish: Partial<BuildOptions> = {},
+  before = EMPTY_RECORDS,
+): BuildSuccess & { records: RecordSet } {
+  const outcome = tryBuild(wish, before);
   if (!outcome.ok) throw new Error(`Refused: ${JSON.stringify(outcome.problem)}`);
-  return { ...outcome, journal: applyEdits(before, outcome.edits) };
+  return { ...outcome, records: applyEdits(before, outcome.edits) };
 }
 
-export const nameOf = (work: Work): string =>
-  work.kind === 'run' ? work.detail.type : work.detail.lifts.join('/');
+export const nameOf = (spec: SessionSpec): string =>
+  spec.kind === 'run' ? spec.detail.type : spec.detail.lifts.join('/');
 
 /** A week as seven strings, such as `tempo squat/bench`. */
-export const weekIn = (journal: Journal, date: CivilDate): string[] =>
+export const weekIn = (records: RecordSet, date: CivilDate): string[] =>
   datesIn(weekOf(date)).map((day) =>
-    calendarOf(journal)
+    calendarOf(records)
       .filter((session) => session.date === day)
       .map(nameOf)
       .join(' '),
   );
 
 export const sessionOn = (
-  journal: Journal,
+  records: RecordSet,
   date: CivilDate,
-  kind: Work['kind'],
+  kind: SessionSpec['kind'],
 ): Saved<PlannedSession> =>
-  calendarOf(journal).find((session) => session.date === date && session.kind === kind)!;
+  calendarOf(records).find((session) => session.date === date && session.kind === kind)!;
 
-function workNamed(name: string): Work {
+function workNamed(name: string): SessionSpec {
   if (name === 'squat' || name === 'deadlift' || name === 'bench' || name === 'press') {
     return { kind: 'lift', detail: { lifts: [name] }, lowerBody: /squat|deadlift/.test(name) };
   }
   const type = name as 'easy' | 'long' | 'tempo' | 'interval';
-  return runWork({ type, km: 8, zone: isHardRun({ type }) ? 4 : 2 });
+  return runSpec({ type, km: 8, zone: isHardRun({ type }) ? 4 : 2 });
 }
 
 /** The edits that replace a week with one written as `weekIn` gives it. */
-export function weekEdits(journal: Journal, monday: CivilDate, days: readonly string[]) {
-  const enrollmentId = currentEnrollment(journal)!.id;
+export function weekEdits(records: RecordSet, monday: CivilDate, days: readonly string[]) {
+  const enrollmentId = currentEnrollment(records)!.id;
   const sessions = days.flatMap((names, weekday) =>
     (names ? names.split(' ') : []).map((name) => ({
       ...workNamed(name),
@@ -93,16 +93,21 @@ export function weekEdits(journal: Journal, monday: CivilDate, days: readonly st
     })),
   );
   return [
-    ...calendarOf(journal)
+    ...calendarOf(records)
       .filter(({ date }) => isWithin(date, weekOf(monday)))
-      .map(({ id }) => drop('PlannedSession', id)),
-    ...sessionRecords(sessions, enrollmentId).map((session) => put('PlannedSession', session)),
+      .map(({ id }) => deleteRecord('PlannedSession', id)),
+    ...sessionRecords(sessions, enrollmentId).map((session) =>
+      putRecord('PlannedSession', session),
+    ),
   ];
 }
 
 /** Logs every session that matches. */
-export function withLogs(journal: Journal, matches: (session: PlannedSession) => boolean): Journal {
-  const logs = calendarOf(journal)
+export function withLogs(
+  records: RecordSet,
+  matches: (session: PlannedSession) => boolean,
+): RecordSet {
+  const logs = calendarOf(records)
     .filter(matches)
     .map((session) => {
       const { id, date } = session;
@@ -113,16 +118,16 @@ export function withLogs(journal: Journal, matches: (session: PlannedSession) =>
         source: 'manual' as const,
       };
       return session.kind === 'run'
-        ? put('SessionLog', {
+        ? putRecord('SessionLog', {
             ...log,
             kind: 'run',
             run: { km: session.detail.km, durationSec: 3000, effort: 5 },
           })
-        : put('SessionLog', {
+        : putRecord('SessionLog', {
             ...log,
             kind: 'lift',
             sets: [{ exercise: 'squat', reps: 5, kg: 60 }],
           });
     });
-  return applyEdits(journal, logs);
+  return applyEdits(records, logs);
 }

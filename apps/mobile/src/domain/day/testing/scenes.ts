@@ -1,13 +1,13 @@
 import { derivedId, type Absence, type Band, type CivilDate, type LoggedRun } from '@rlt/records';
 
 import { newAthlete, type AthleteChoices } from '../../../../../../tools/sample/athlete';
-import { morningOf } from '../../../../../../tools/sample/readings';
-import { put, type Edit } from '../../journal/journal';
-import { finishLift, liftEdit, startLift, withRestAsPlanned } from '../../logging/liftLog';
+import { readingsForBand } from '../../../../../../tools/sample/readings';
+import { putRecord, type Edit } from '../../records/recordSet';
+import { finishLift, liftLogEdit, startLift, completeRemainingSets } from '../../logging/liftLog';
 import { saveAbsence } from '../../offers/absence';
 import { sessionsIn, withEdits } from '../../offers/preview';
 import { plusDays } from '../../time/civil';
-import { dayOf } from '../day';
+import { trainingDayOn } from '../day';
 import type { DayContext, DayLift, DayRun, DaySession } from '../types';
 
 export const START = '2027-02-01';
@@ -22,28 +22,28 @@ export const dayIn = (week: number, weekday: number): CivilDate =>
 export const [MON, TUE, WED, THU, FRI, SAT, SUN] = [0, 1, 2, 3, 4, 5, 6];
 
 export function athleteOn(today: CivilDate, choices: Partial<AthleteChoices> = {}): DayContext {
-  const journal = newAthlete({ startedOn: START, ...choices });
-  return { journal, today, healthAccess: 'unavailable' };
+  const records = newAthlete({ startedOn: START, ...choices });
+  return { records, today, healthAccess: 'unavailable' };
 }
 
-export const waking = (band: Band, context: DayContext): DayContext =>
-  withEdits(context, morningOf(band, context.today));
+export const withRecovery = (band: Band, context: DayContext): DayContext =>
+  withEdits(context, readingsForBand(band, context.today));
 
 export function runOn(context: DayContext, date = context.today): DayRun {
-  const run = dayOf(context, date).sessions.find((session) => session.kind === 'run');
+  const run = trainingDayOn(context, date).sessions.find((session) => session.kind === 'run');
   if (!run) throw new Error(`No run on ${date}`);
   return run;
 }
 
 export function liftOn(context: DayContext, date = context.today): DayLift {
-  const lift = dayOf(context, date).sessions.find((session) => session.kind === 'lift');
+  const lift = trainingDayOn(context, date).sessions.find((session) => session.kind === 'lift');
   if (!lift) throw new Error(`No lift on ${date}`);
   return lift;
 }
 
 export function runLogged(date: CivilDate, run: Partial<LoggedRun>, session?: DayRun): Edit {
   const km = run.km ?? session?.run.km ?? 5;
-  return put('SessionLog', {
+  return putRecord('SessionLog', {
     id: derivedId('SessionLog', session?.id ?? date),
     kind: 'run',
     source: 'manual',
@@ -54,14 +54,14 @@ export function runLogged(date: CivilDate, run: Partial<LoggedRun>, session?: Da
   });
 }
 
-export function doneAsAsked({ journal }: DayContext, session: DaySession): Edit {
+export function doneAsAsked({ records }: DayContext, session: DaySession): Edit {
   if (session.kind === 'run') return runLogged(session.date, {}, session);
   const start = { id: derivedId('SessionLog', session.id), date: session.date };
-  return liftEdit(finishLift(withRestAsPlanned(startLift(journal, session, start))));
+  return liftLogEdit(finishLift(completeRemainingSets(startLift(records, session, start))));
 }
 
 /** Logs every session before today as it was asked for, apart from those on the given days. */
-export function trained(context: DayContext, missing: CivilDate[] = []): DayContext {
+export function withPastLogged(context: DayContext, missing: CivilDate[] = []): DayContext {
   return sessionsIn(context, { from: START, to: plusDays(context.today, -1) })
     .filter(({ date }) => !missing.includes(date))
     .reduce((sofar, { kind, date }) => {
@@ -70,7 +70,7 @@ export function trained(context: DayContext, missing: CivilDate[] = []): DayCont
     }, context);
 }
 
-export function absent(context: DayContext, absence: Absence): DayContext {
+export function withAbsence(context: DayContext, absence: Absence): DayContext {
   const id = derivedId('Absence', absence.from, absence.reason);
-  return withEdits(context, saveAbsence(context.journal, { ...absence, id }));
+  return withEdits(context, saveAbsence(context.records, { ...absence, id }));
 }

@@ -3,9 +3,9 @@ import { derivedId, LIFT_PROGRAM_IDS, type CivilDate, type WeekPreferences } fro
 import { allRunPlans, runPlansFor } from '@/data/runPlans';
 
 import { enroll } from '../../builder/enroll';
-import { put, type Edit } from '../../journal/journal';
+import { putRecord, type Edit } from '../../records/recordSet';
 import { liftsPerWeekOptions } from '../../lifting/rotation';
-import { finishLift, liftEdit, startLift, withRestAsPlanned } from '../../logging/liftLog';
+import { finishLift, liftLogEdit, startLift, completeRemainingSets } from '../../logging/liftLog';
 import { saveAbsence } from '../../offers/absence';
 import { offersFor } from '../../offers/offers';
 import { withEdits } from '../../offers/preview';
@@ -14,8 +14,8 @@ import { conflictsIn } from '../../schedule/conflicts';
 import { proposeMove } from '../../schedule/moves';
 import { calendarOf, currentEnrollment, raceOf } from '../../schedule/timeline';
 import { plusDays, weekdayOf } from '../../time/civil';
-import { isOpen, setAdjustmentUndone } from '../choices';
-import { dayOf } from '../day';
+import { isChangeable, setAdjustmentUndone } from '../choices';
+import { trainingDayOn } from '../day';
 import type { DayContext, DaySession } from '../types';
 import { athleteOn, runLogged, START } from './scenes';
 
@@ -45,8 +45,8 @@ export class Season {
   }
 
   get raceDate(): CivilDate {
-    const { journal } = this.context;
-    return raceOf(journal, currentEnrollment(journal))?.date ?? '';
+    const { records } = this.context;
+    return raceOf(records, currentEnrollment(records))?.date ?? '';
   }
 
   private below(limit: number): number {
@@ -68,14 +68,14 @@ export class Season {
   }
 
   private rebuild(planId: string, liftProgram: (typeof LIFT_PROGRAM_IDS)[number], delay = 0): void {
-    const { journal, today } = this.context;
-    const race = raceOf(journal, currentEnrollment(journal))!;
+    const { records, today } = this.context;
+    const race = raceOf(records, currentEnrollment(records))!;
     const preferences: WeekPreferences = {
       longRunDay: this.pick([5, 6, 6, 2]),
       daysOff: this.pick([[], [], [0], [4], [0, 4]]),
       liftsPerWeek: this.pick(liftsPerWeekOptions(liftProgram)),
     };
-    const built = enroll(journal, {
+    const built = enroll(records, {
       today,
       builtAt: `${today}T07:00:00.000Z`,
       race: { ...race, date: plusDays(race.date, delay) },
@@ -86,14 +86,14 @@ export class Season {
     if (!built.ok) return;
     this.save(built.edits);
     // The builder warns once for each weekday.
-    for (const { lift } of conflictsIn(calendarOf(this.context.journal))) {
+    for (const { lift } of conflictsIn(calendarOf(this.context.records))) {
       const isWarned = built.warnings.some(({ date }) => weekdayOf(date) === weekdayOf(lift.date));
       if (isWarned) this.warned.add(lift.date);
     }
   }
 
   private changePlan(): void {
-    const { distance } = dayOf(this.context, this.context.today).position!.race;
+    const { distance } = trainingDayOn(this.context, this.context.today).position!.race;
     const plan = this.pick(runPlansFor(distance));
     const before = this.context;
     this.rebuild(plan.id, this.pick(LIFT_PROGRAM_IDS), this.pick([0, 0, 7]));
@@ -101,21 +101,23 @@ export class Season {
   }
 
   private move(): void {
-    const { journal, today } = this.context;
-    const [session] = dayOf(this.context, plusDays(today, this.below(5))).sessions.slice(-1);
-    const move = session && proposeMove(journal, today, session.id, plusDays(today, this.below(7)));
+    const { records, today } = this.context;
+    const [session] = trainingDayOn(this.context, plusDays(today, this.below(5))).sessions.slice(
+      -1,
+    );
+    const move = session && proposeMove(records, today, session.id, plusDays(today, this.below(7)));
     if (!move || move.verdict === 'refused') return;
     for (const { lift } of move.warnings) this.warned.add(lift.date);
     this.save(move.edits, `${move.verdict} move`);
   }
 
   private fallAbsent(): void {
-    const { journal, today: from } = this.context;
+    const { records, today: from } = this.context;
     const reason = this.pick(['ill', 'away'] as const);
     const mode = this.pick(['clear', 'lighten'] as const);
     const id = derivedId('Absence', from);
     const to = plusDays(from, this.below(8));
-    this.save(saveAbsence(journal, { id, reason, mode, from, to }), reason);
+    this.save(saveAbsence(records, { id, reason, mode, from, to }), reason);
   }
 
   /** The morning: readings, whatever life brings, and answers to the day's offers. */
@@ -131,40 +133,40 @@ export class Season {
     if (this.happens(1)) this.fallAbsent();
     if (this.happens(6)) this.move();
 
-    const { sessions } = dayOf(this.context, this.context.today);
+    const { sessions } = trainingDayOn(this.context, this.context.today);
     const isEased = sessions.some(({ adjustment }) => adjustment === 'eased');
     if (isEased) this.events.add('red day');
     if (this.happens(10))
-      this.save(setAdjustmentUndone(this.context.journal, sessions, true), 'undo');
+      this.save(setAdjustmentUndone(this.context.records, sessions, true), 'undo');
     if ((isEased || this.hasMissed) && this.happens(60)) {
       const [offer] = offersFor(this.context, 1);
-      if (offer?.remedies.length) this.save(this.pick(offer.remedies).edits, offer.kind);
+      if (offer?.actions.length) this.save(this.pick(offer.actions).edits, offer.kind);
     }
   }
 
   private logOf(session: DaySession): Edit {
     if (session.kind === 'run') return runLogged(session.date, {}, session);
     const start = { id: derivedId('SessionLog', session.id), date: session.date };
-    const log = finishLift(withRestAsPlanned(startLift(this.context.journal, session, start)));
+    const log = finishLift(completeRemainingSets(startLift(this.context.records, session, start)));
     const struggles = this.happens(15);
     const sets = log.sets.map((set) => (struggles ? { ...set, reps: set.reps - 1 } : set));
-    return liftEdit({ ...log, sets });
+    return liftLogEdit({ ...log, sets });
   }
 
-  /** Does most of the day's work. Gives true after a hard run that the plan did not ask for. */
+  /** Does most of the day's work. Returns true after a hard run that the plan did not ask for. */
   train(): boolean {
-    const { today, journal } = this.context;
-    const { sessions } = dayOf(this.context, today);
-    const open = sessions.filter(isOpen);
+    const { today, records } = this.context;
+    const { sessions } = trainingDayOn(this.context, today);
+    const open = sessions.filter(isChangeable);
     const done = open.filter(() => this.happens(85));
     const racesAFriend = !sessions.some(({ kind }) => kind === 'run') && this.happens(3);
     const extra = racesAFriend ? [runLogged(today, { km: 8, effort: 9 })] : [];
     this.save([...done.map((session) => this.logOf(session)), ...extra]);
     this.hasMissed = done.length < open.length || racesAFriend;
     if (this.below(400) === 0) {
-      const user = journal.User[0]!;
+      const user = records.User[0]!;
       const units = user.units === 'metric' ? 'imperial' : 'metric';
-      this.save([put('User', { ...user, units })], 'unit change');
+      this.save([putRecord('User', { ...user, units })], 'unit change');
     }
     return racesAFriend;
   }

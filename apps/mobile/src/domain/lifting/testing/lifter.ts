@@ -10,19 +10,19 @@ import {
 
 import {
   applyEdits,
-  EMPTY_JOURNAL,
-  put,
+  EMPTY_RECORDS,
+  putRecord,
   type Edit,
-  type Journal,
+  type RecordSet,
   type Saved,
-} from '../../journal/journal';
+} from '../../records/recordSet';
 import { calendarOf } from '../../schedule/timeline';
 import { plusDays } from '../../time/civil';
 import { fromKg, roundTo, type WeightUnit } from '../../units/units';
 import { startingMaxes } from '../maxes';
 import { prescribeLifts, type LiftPrescription } from '../prescribe';
 import { weeklyLifts } from '../rotation';
-import { changeMax, standingsOf, type MaxChange } from '../standings';
+import { changeMax, currentLoadsOf, type MaxChange } from '../currentLoads';
 
 export const START = '2027-02-01';
 const WEEKDAYS: Record<number, number[]> = { 2: [0, 3], 3: [0, 2, 4], 4: [0, 1, 3, 4] };
@@ -47,7 +47,7 @@ export const short =
 
 /** An athlete with lifts only, who goes through them one by one. */
 export class Lifter {
-  journal: Journal = EMPTY_JOURNAL;
+  records: RecordSet = EMPTY_RECORDS;
   today = START;
   readonly unit: WeightUnit;
 
@@ -64,24 +64,24 @@ export class Lifter {
       createdAt: `${START}T06:00:00Z`,
     };
     this.apply(
-      put('User', { ...account, ...body, units: 'metric', weightUnit: this.unit }),
+      putRecord('User', { ...account, ...body, units: 'metric', weightUnit: this.unit }),
       ...startingMaxes(program, maxes, START, this.unit),
     );
     this.enrol(program);
   }
 
   apply(...edits: Edit[]): void {
-    this.journal = applyEdits(this.journal, edits);
+    this.records = applyEdits(this.records, edits);
   }
 
   enrol(program: LiftProgramId, taper = this.options.taper): void {
-    const count = this.journal.Enrollment.length;
+    const count = this.records.Enrollment.length;
     const enrollmentId = derivedId('Enrollment', count);
     const week = weeklyLifts(program, this.options.days);
     const slots = Array.from({ length: this.options.weeks ?? 12 }).flatMap((_, index) =>
       week.map(({ lifts, lowerBody }, day) => {
         const date = plusDays(this.today, index * 7 + (WEEKDAYS[week.length]?.[day] ?? 0));
-        return put('PlannedSession', {
+        return putRecord('PlannedSession', {
           id: derivedId('PlannedSession', enrollmentId, date),
           enrollmentId,
           date,
@@ -96,7 +96,7 @@ export class Lifter {
     );
     this.apply(
       ...slots,
-      put('Enrollment', {
+      putRecord('Enrollment', {
         id: enrollmentId,
         raceId: derivedId('Race'),
         runPlanId: 'none',
@@ -112,9 +112,9 @@ export class Lifter {
 
   /** The sessions from today on that have no log, with their sets. */
   ahead(): ({ slot: Slot } & LiftPrescription)[] {
-    const prescriptions = prescribeLifts(this.journal, this.today);
-    const logged = new Set(this.journal.SessionLog.map((log) => log.plannedSessionId));
-    return calendarOf(this.journal)
+    const prescriptions = prescribeLifts(this.records, this.today);
+    const logged = new Set(this.records.SessionLog.map((log) => log.plannedSessionId));
+    return calendarOf(this.records)
       .filter((slot) => slot.kind === 'lift')
       .filter(({ id, date }) => date >= this.today && !logged.has(id))
       .map((slot) => ({ slot, ...prescriptions.get(slot.id)! }));
@@ -152,7 +152,7 @@ export class Lifter {
       sets,
       ...fields,
     };
-    this.apply(put('SessionLog', log));
+    this.apply(putRecord('SessionLog', log));
     this.today = plusDays(slot.date, 1);
     return log;
   }
@@ -165,16 +165,16 @@ export class Lifter {
     this.today = plusDays(this.ahead()[0]!.slot.date, 1);
   }
 
-  standing(exercise: string) {
-    return standingsOf(this.journal, this.today).find((lift) => lift.exercise === exercise)!;
+  liftState(exercise: string) {
+    return currentLoadsOf(this.records, this.today).find((lift) => lift.exercise === exercise)!;
   }
 
   load(exercise: string): number {
-    return this.shown(this.standing(exercise).kg);
+    return this.shown(this.liftState(exercise).kg);
   }
 
   set(exercise: string, change: Partial<MaxChange>): Edit {
-    const edit = changeMax(this.journal, this.today, { ...this.standing(exercise), ...change });
+    const edit = changeMax(this.records, this.today, { ...this.liftState(exercise), ...change });
     this.apply(edit);
     return edit;
   }

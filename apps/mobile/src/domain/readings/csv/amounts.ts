@@ -1,5 +1,5 @@
-import { readNumber } from '../../units/typed';
-import { isPossible } from '../types';
+import { readNumber } from '../../units/parseInput';
+import { isPlausibleReading } from '../types';
 import { SLEEP_UNITS, type Cell, type FileQuestion, type SleepUnit } from './types';
 
 const MINUTES_PER: Record<SleepUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
@@ -9,18 +9,18 @@ const USUAL_NIGHT_MIN = { min: 120, max: 960 };
 export const isBlank = (text: string): boolean => /^([-–—]*|#?n\/?a|nan|null|none)$/i.test(text);
 
 /** Takes a decimal point or comma, an exponent, and marks between thousands before the decimals. */
-function readFigure(text: string): number | null {
+function readDecimal(text: string): number | null {
   const plain = text.replace(/(\d)[ '’](?=\d{3})/g, '$1').replace(/[.,](?=\d{3}[.,]\d+$)/, '');
   const [, digits = plain, exponent = 0] = /^(.+)e([+-]?\d+)$/i.exec(plain) ?? [];
   const value = readNumber(digits);
   return value === null ? null : value * 10 ** Number(exponent);
 }
 
-export const isFigure = (text: string): boolean => !!readFigure(text);
+export const isDecimal = (text: string): boolean => !!readDecimal(text);
 
 /** HRV or resting HR, with or without its unit. */
 export const readVital = (text: string): number | null =>
-  readFigure(text.replace(/\s*(ms|bpm)$/i, ''));
+  readDecimal(text.replace(/\s*(ms|bpm)$/i, ''));
 
 /** "7:27", "7:27:00", "7h 27m", "7.5 h" or "447 min", whatever the column's unit. */
 function readSpelledSleep(text: string): number | null {
@@ -39,15 +39,15 @@ function readSpelledSleep(text: string): number | null {
 export function readSleep(text: string, unit: SleepUnit): number | null {
   // 26,820 or 26.820 is thousands if that many can be a night's sleep.
   const grouped = /^[1-9]\d?[.,]\d{3}$/.test(text) && +text.replace(/\D/, '') * MINUTES_PER[unit];
-  if (grouped && isPossible('sleepMin', grouped)) return grouped;
-  const figure = readFigure(text);
+  if (grouped && isPlausibleReading('sleepMin', grouped)) return grouped;
+  const figure = readDecimal(text);
   return figure === null ? readSpelledSleep(text) : figure * MINUTES_PER[unit];
 }
 
 /** In minutes. A bare number is hours when a night can be that long, and otherwise minutes. */
 export function readTypedSleep(typed: string): number | null {
   const text = typed.trim();
-  const minutes = readSleep(text, (readFigure(text) ?? 0) <= 24 ? 'hours' : 'minutes');
+  const minutes = readSleep(text, (readDecimal(text) ?? 0) <= 24 ? 'hours' : 'minutes');
   return minutes === null ? null : Math.round(minutes);
 }
 
@@ -57,7 +57,7 @@ export function sleepUnitOf(
   heading: string,
   stated: SleepUnit | undefined,
 ): SleepUnit | FileQuestion {
-  const figures = cells.filter(({ text }) => isFigure(text));
+  const figures = cells.filter(({ text }) => isDecimal(text));
   const nightsIn = (unit: SleepUnit): Cell[] =>
     figures.filter(({ text }) => {
       const minutes = readSleep(text, unit) ?? 0;

@@ -1,7 +1,7 @@
 import { HRV_METHODS, type HrvMethod } from '@rlt/records';
 
 import { READING_FIELDS, type ReadingField } from '../types';
-import type { SleepUnit, UnderstoodFile } from './types';
+import type { SleepUnit, ParsedFile } from './types';
 
 type Role = ReadingField | 'date' | 'cycleStart';
 
@@ -27,7 +27,7 @@ const HEADINGS: Record<Role, RegExp[]> = {
 export interface Columns {
   /** Each role's position in a row. */
   at: Partial<Record<Role, number>>;
-  format: UnderstoodFile['format'];
+  format: ParsedFile['format'];
   /** Where the headings state them. */
   hrvMethod?: HrvMethod;
   sleepUnit?: SleepUnit;
@@ -40,7 +40,7 @@ function statedUnit(heading: string): SleepUnit | undefined {
 }
 
 /** Null unless the row names a date and at least one reading. */
-export function columnsIn(row: readonly string[]): Columns | null {
+export function findColumns(row: readonly string[]): Columns | null {
   const headings = row.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ''));
   const at: Columns['at'] = {};
   for (const role of Object.keys(HEADINGS) as Role[]) {

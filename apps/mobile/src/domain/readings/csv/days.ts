@@ -2,7 +2,7 @@ import type { CivilDate } from '@rlt/records';
 
 import { byDate, plusDays } from '../../time/civil';
 import {
-  isPossible,
+  isPlausibleReading,
   READING_FIELDS,
   storedPrecision,
   type DatedReadings,
@@ -47,7 +47,7 @@ function readRow(texts: RowTexts, rules: RowRules, notes: RowNote[]): DatedReadi
     const text = texts[field];
     if (isBlank(text)) continue;
     const value = field === 'sleepMin' ? readSleep(text, rules.sleepUnit) : readVital(text);
-    if (isPossible(field, value)) day[field] = storedPrecision(field, value);
+    if (isPlausibleReading(field, value)) day[field] = storedPrecision(field, value);
     else notes.push({ kind: value === null ? 'notANumber' : 'impossible', row, field, text });
   }
   return day;

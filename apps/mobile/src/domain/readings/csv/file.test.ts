@@ -4,7 +4,7 @@ import { fileProblemText, rowNoteText } from '@/i18n/phrases/readingsFile';
 
 import { plusDays } from '../../time/civil';
 import { readTypedSleep } from './amounts';
-import { understandFile } from './file';
+import { parseReadingsFile } from './file';
 import type { FileAnswers } from './types';
 
 const lines = (...rows: string[]) => rows.join('\n');
@@ -17,7 +17,7 @@ const DAYS = [
 ];
 
 const outcomeOf = (text: string, answers?: FileAnswers, today?: string) =>
-  understandFile(new TextEncoder().encode(text), answers, today);
+  parseReadingsFile(new TextEncoder().encode(text), answers, today);
 
 function fileOf(...args: Parameters<typeof outcomeOf>) {
   const outcome = outcomeOf(...args);
@@ -121,7 +121,7 @@ describe('a file as people save it', () => {
 
   it('reads a spreadsheet that was saved as Unicode text', () => {
     const bytes = Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le');
-    expect(understandFile(bytes)).toMatchObject({ file: { days: DAYS, notes: [] } });
+    expect(parseReadingsFile(bytes)).toMatchObject({ file: { days: DAYS, notes: [] } });
   });
 });
 

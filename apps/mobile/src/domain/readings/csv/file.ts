@@ -1,9 +1,9 @@
 import type { CivilDate } from '@rlt/records';
 
-import { isFigure, sleepUnitOf } from './amounts';
+import { isDecimal, sleepUnitOf } from './amounts';
 import { dateOrderOf } from './dates';
 import { daysOfRows, type RowTexts } from './days';
-import { tableIn, tidyCell, type Table } from './table';
+import { findTable, normalizeCell, type Table } from './table';
 import { FILE_LIMITS, type FileAnswers, type FileOutcome, type FileProblem } from './types';
 
 /** Asked before a file is read, so that a huge one never reaches memory. */
@@ -22,7 +22,7 @@ function decode(bytes: Uint8Array): string {
 
 function textsOf({ columns: { at }, headings, rows }: Table): RowTexts[] {
   return rows.map(({ row, cells }) => {
-    const cell = (index: number | undefined): string => tidyCell(cells[index ?? -1]);
+    const cell = (index: number | undefined): string => normalizeCell(cells[index ?? -1]);
     const date = cell(at.date);
     return {
       row,
@@ -38,12 +38,12 @@ function textsOf({ columns: { at }, headings, rows }: Table): RowTexts[] {
 }
 
 /** Reads a plain, Whoop or Oura CSV. With `today`, later days are left out. */
-export function understandFile(
+export function parseReadingsFile(
   bytes: Uint8Array,
   answers: FileAnswers = {},
   today?: CivilDate,
 ): FileOutcome {
-  const table = sizeProblem(bytes.length) ?? tableIn(decode(bytes));
+  const table = sizeProblem(bytes.length) ?? findTable(decode(bytes));
   if ('kind' in table) return { ok: false, problem: table };
   const { at, format, hrvMethod, sleepUnit: statedUnit } = table.columns;
   const headingAt = (index: number | undefined): string | undefined => table.headings[index ?? -1];
@@ -68,7 +68,7 @@ export function understandFile(
   const file = {
     format,
     headings,
-    sleepUnit: sleeps.some(({ text }) => isFigure(text)) ? sleepUnit : undefined,
+    sleepUnit: sleeps.some(({ text }) => isDecimal(text)) ? sleepUnit : undefined,
     hrvMethod,
     days: days.map((day) => ({ ...day, hrvMethod })),
     notes,

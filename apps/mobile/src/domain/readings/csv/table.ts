@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
-import { columnsIn, type Columns } from './columns';
+import { findColumns, type Columns } from './columns';
 import { FILE_LIMITS, type FileProblem } from './types';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down the headings may be, under a title and details of the export. */
-const TOP = { rows: 50, characters: 50_000 };
+const MAX_HEADING_ROW = { rows: 50, characters: 50_000 };
 /** No date or reading is this long, and a cell of megabytes would stall the patterns that read it. */
 const LONGEST_CELL = 100;
 const INVISIBLE = /[\u0000-\u001f\u200b-\u200f\u202a-\u202e\ufeff]/g;
@@ -18,7 +18,7 @@ export interface Table {
 }
 
 /** Makes full-width digits and odd spaces plain, and drops quotes that a stray space kept in. */
-export const tidyCell = (cell = ''): string =>
+export const normalizeCell = (cell = ''): string =>
   cell
     .trim()
     .slice(0, LONGEST_CELL)
@@ -32,14 +32,18 @@ const parse = (text: string, delimiter: string, preview: number): Papa.ParseResu
   Papa.parse<string[]>(text, { delimiter, newline: '\n', preview, fastMode: false });
 
 /** The separator is the one that reveals the headings: a guess from counts is misled by titles. */
-export function tableIn(raw: string): Table | FileProblem {
+export function findTable(raw: string): Table | FileProblem {
   const text = raw.trimEnd().replace(/\r\n?/g, '\n');
   if (!text) return { kind: 'empty' };
   for (const separator of SEPARATORS) {
-    const top = parse(text.slice(0, TOP.characters), separator, TOP.rows).data;
+    const top = parse(
+      text.slice(0, MAX_HEADING_ROW.characters),
+      separator,
+      MAX_HEADING_ROW.rows,
+    ).data;
     for (const [index, cells] of top.entries()) {
-      const headings = cells.map(tidyCell);
-      const columns = columnsIn(headings);
+      const headings = cells.map(normalizeCell);
+      const columns = findColumns(headings);
       if (!columns) continue;
 
       const above = index + 1;

@@ -39,7 +39,7 @@ export type RowNote =
   | { kind: 'extraCells'; row: number }
   | { kind: 'repeated'; row: number; keptRow: number; date: CivilDate };
 
-export interface UnderstoodFile {
+export interface ParsedFile {
   format: 'whoop' | 'oura' | 'plain';
   /** The heading that each thing was read from. */
   headings: Partial<Record<ReadingField | 'date', string>>;
@@ -51,6 +51,6 @@ export interface UnderstoodFile {
   notes: RowNote[];
 }
 
-export type FileOutcome = { ok: true; file: UnderstoodFile } | { ok: false; problem: FileProblem };
+export type FileOutcome = { ok: true; file: ParsedFile } | { ok: false; problem: FileProblem };
 
 export const isQuestion = (problem: FileProblem): problem is FileQuestion => 'options' in problem;

@@ -21,16 +21,18 @@ const hasMouse = (): boolean => Platform.OS === 'web' && matchMedia('(pointer: f
 /** Holding it drags the session, and tapping it does the same job without a drag. */
 export function DragHandle({ drag, session, label, onPress }: Props): ReactElement {
   const pick = (): DaySession => session;
-  const held = drag.gesture(pick);
+  const dragged = drag.gesture(pick);
   return (
-    <GestureDetector gesture={hasMouse() ? Gesture.Race(held, drag.gesture(pick, true)) : held}>
+    <GestureDetector
+      gesture={hasMouse() ? Gesture.Race(dragged, drag.gesture(pick, true)) : dragged}
+    >
       <View collapsable={false}>
         <Tappable
           aria-label={label}
           onPress={() => drag.unlessDragged(onPress)}
           style={styles.handle}
         >
-          <Icon glyph="reorder-three" size={24} ink="muted" />
+          <Icon icon="reorder-three" size={24} ink="muted" />
         </Tappable>
       </View>
     </GestureDetector>

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useGridRoom } from '@/components/calendar/useGridRoom';
-import { space } from '@/theme';
+import { useGridMargins } from '@/components/calendar/useGridMargins';
+import { spacing } from '@/theme';
 
 import type { SessionDrag } from './sessionDrag';
 
 /** The scrolling part of a view. A day that has scrolled out of it cannot be dropped on. */
 export function DragScroller(props: { drag: SessionDrag; children: ReactNode }): ReactElement {
-  const room = useGridRoom();
+  const room = useGridMargins();
   return (
     <View ref={props.drag.viewRef('scroller')} collapsable={false} style={[styles.window, room]}>
       <ScrollView contentContainerStyle={styles.content}>{props.children}</ScrollView>
@@ -18,5 +18,5 @@ export function DragScroller(props: { drag: SessionDrag; children: ReactNode }):
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  content: { gap: space.snug, paddingBottom: space.page },
+  content: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -6,33 +6,41 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Ratings } from '@/components/calendar/ratingLook';
+import type { Ratings } from '@/components/calendar/ratingStyle';
 import type { DaySession } from '@/domain/day/types';
 import { rateDay } from '@/domain/schedule/moves';
 import { dayContext } from '@/store/day';
 
-import { boxOf, targetAt, targetsOf, zonesOn, type Box, type Target, type Zone } from './zones';
+import {
+  boxOf,
+  targetAt,
+  targetsOf,
+  zonesOn,
+  type Box,
+  type DropTarget,
+  type DropZone,
+} from './dropZones';
 
 /** A session that is under the finger. */
-export interface Held {
+export interface DraggedSession {
   session: DaySession;
   ratings: Ratings;
-  targets: Target[];
+  targets: DropTarget[];
   /** The screen's own box in the window. */
   stage: Box;
 }
 
 /** Says which session a hold picks up, given the day under it and how far down that day it is. */
-export type Choose = (date: CivilDate | undefined, depth: number) => DaySession | undefined;
+export type PickSession = (date: CivilDate | undefined, depth: number) => DaySession | undefined;
 
 export interface SessionDrag {
   /** Changes when a session is picked up and when it is dropped, and never between. */
-  state: StoreApi<{ held: Held | null }>;
+  state: StoreApi<{ dragged: DraggedSession | null }>;
   finger: SharedValue<{ x: number; y: number }>;
   viewRef: (name: 'stage' | 'scroller') => RefCallback<View>;
-  zoneRef: (zone: Zone) => RefCallback<View>;
+  zoneRef: (zone: DropZone) => RefCallback<View>;
   /** Starts after a long press, or with `atOnce` as soon as the pointer moves. */
-  gesture: (pick: Choose, atOnce?: boolean) => PanGesture;
+  gesture: (pick: PickSession, atOnce?: boolean) => PanGesture;
   /** A browser follows a drag with a click, which must not count as a tap. */
   unlessDragged: (tap: () => void) => void;
   ignoreNextClick: () => void;
@@ -42,9 +50,9 @@ const HOLD_MS = 250;
 const CLICK_FOLLOWS_MS = 100;
 
 export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => void): SessionDrag {
-  const state = createStore<{ held: Held | null }>(() => ({ held: null }));
+  const state = createStore<{ dragged: DraggedSession | null }>(() => ({ dragged: null }));
   const finger = makeMutable({ x: 0, y: 0 });
-  const zones = new Map<View, Zone>();
+  const zones = new Map<View, DropZone>();
   const views: Record<'stage' | 'scroller', View | null> = { stage: null, scroller: null };
   let ignoresTaps = false;
 
@@ -53,7 +61,7 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
     setTimeout(() => (ignoresTaps = false), CLICK_FOLLOWS_MS);
   }
 
-  function pickUp(pick: Choose, x: number, y: number): void {
+  function pickUp(pick: PickSession, x: number, y: number): void {
     if (!views.stage) return;
     const stage = boxOf(views.stage);
     const shown = zonesOn(stage, zones);
@@ -61,22 +69,22 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
     const under = targets[targetAt(targets, x, y)];
     const session = pick(under?.date, y - (under?.origin ?? y));
     if (!session) return;
-    const { journal, today } = dayContext();
+    const { records, today } = dayContext();
     const dates = shown.flatMap((zone) => zone.dates);
-    const ratings = new Map(dates.map((to) => [to, rateDay(journal, today, session.id, to)]));
-    state.setState({ held: { session, ratings, targets, stage } });
+    const ratings = new Map(dates.map((to) => [to, rateDay(records, today, session.id, to)]));
+    state.setState({ dragged: { session, ratings, targets, stage } });
   }
 
   function letGo(x: number, y: number, completed: boolean): void {
-    const { held } = state.getState();
-    state.setState({ held: null });
-    if (!held) return;
+    const { dragged } = state.getState();
+    state.setState({ dragged: null });
+    if (!dragged) return;
     ignoreNextClick();
-    const target = held.targets[targetAt(held.targets, x, y)];
-    if (target && completed) onDrop(held.session.id, target.date);
+    const target = dragged.targets[targetAt(dragged.targets, x, y)];
+    if (target && completed) onDrop(dragged.session.id, target.date);
   }
 
-  function gesture(pick: Choose, atOnce = false): PanGesture {
+  function gesture(pick: PickSession, atOnce = false): PanGesture {
     const start = (x: number, y: number): void => pickUp(pick, x, y);
     const pan = atOnce ? Gesture.Pan() : Gesture.Pan().activateAfterLongPress(HOLD_MS);
     return pan

@@ -3,39 +3,41 @@ import { useTranslation } from 'react-i18next';
 
 import { DayLines } from '@/components/running/DayLines';
 import { Button, Card, Column, Notice, Sheet, Txt } from '@/components/ui';
-import type { BuildOutcome, Built } from '@/domain/builder/enroll';
-import { dayOf } from '@/domain/day/day';
-import { applyEdits } from '@/domain/journal/journal';
-import { workAhead, type Choices } from '@/domain/running/change';
+import type { BuildOutcome, BuildSuccess } from '@/domain/builder/enroll';
+import { trainingDayOn } from '@/domain/day/day';
+import { applyEdits } from '@/domain/records/recordSet';
+import { remainingTraining, type PlanChoices } from '@/domain/running/changePlan';
 import { datesIn, plusDays } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
-import { choiceTexts, workAheadText } from '@/i18n/phrases/plans';
+import { choiceTexts, remainingTrainingText } from '@/i18n/phrases/plans';
 
 import { saveChange } from './saveChange';
 
 export interface Proposal {
-  choices: Choices;
+  choices: PlanChoices;
   outcome: BuildOutcome;
 }
 
 interface Props extends Proposal {
-  current: Choices;
+  current: PlanChoices;
   onClose: () => void;
   onSaved: () => void;
 }
 
 const CHOICES = ['race', 'running', 'lifting', 'days'] as const;
 
-function Differences(props: Pick<Props, 'choices' | 'current'> & { built: Built }): ReactElement {
+function Differences(
+  props: Pick<Props, 'choices' | 'current'> & { built: BuildSuccess },
+): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   // Held still, so that saving does not redraw the preview against the new plan.
   const [{ context, current }] = useState({ context: useDayContext(), current: props.current });
   const { built } = props;
   const { today } = context;
-  const after = { ...context, journal: applyEdits(context.journal, built.edits) };
+  const after = { ...context, records: applyEdits(context.records, built.edits) };
   const [was, now] = [choiceTexts(current), choiceTexts(props.choices)];
   const rows = [
     ...CHOICES.map((name) => ({
@@ -45,12 +47,14 @@ function Differences(props: Pick<Props, 'choices' | 'current'> & { built: Built 
     })),
     {
       label: t('plans.change.ahead'),
-      before: workAheadText(workAhead(context.journal, today), units.distance),
-      text: workAheadText(workAhead(after.journal, today), units.distance),
+      before: remainingTrainingText(remainingTraining(context.records, today), units.distance),
+      text: remainingTrainingText(remainingTraining(after.records, today), units.distance),
     },
   ].filter((row) => row.before !== row.text);
   const { kept, dropped } = built.moves;
-  const days = datesIn({ from: today, to: plusDays(today, 6) }).map((date) => dayOf(after, date));
+  const days = datesIn({ from: today, to: plusDays(today, 6) }).map((date) =>
+    trainingDayOn(after, date),
+  );
   return (
     <>
       {built.warnings.map((warning) => (

@@ -6,42 +6,48 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
-import { currentChoices, type Choices } from '@/domain/running/change';
+import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
 import { hasRaced } from '@/domain/running/results';
-import { useJournal, useToday } from '@/hooks/useAthlete';
+import { useRecords, useToday } from '@/hooks/useAthlete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 import { goBack } from '../../shell/goBack';
-import type { Backdrop, GoalAnswers } from '../form/answers';
-import { FormFault } from '../form/FormFault';
+import type { FormContext, GoalAnswers } from '../form/answers';
+import { FormErrorSummary } from '../form/FormErrorSummary';
 import { resolverFor } from '../form/resolver';
 import { WrongClockNotice } from '../WrongClockNotice';
-import { answersFor, changedChoices, PARTS, rulesFor, type Part } from './changeAnswers';
+import {
+  answersFor,
+  changedChoices,
+  PLAN_SECTIONS,
+  rulesFor,
+  type PlanSection,
+} from './changeAnswers';
 import { ChangePreview, type Proposal } from './ChangePreview';
-import { PartFields } from './PartFields';
-import { tryChange } from './saveChange';
+import { SectionFields } from './SectionFields';
+import { previewChange } from './saveChange';
 
-interface Props extends Backdrop {
-  asked: Part;
-  current: Choices;
+interface Props extends FormContext {
+  asked: PlanSection;
+  current: PlanChoices;
 }
 
-function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
+function ChangeForm({ asked, current, ...formContext }: Props): ReactElement {
   const { t } = useTranslation();
   // Once the race is run, the only change left is the next one.
   const [part] = useState(
-    hasRaced(backdrop.journal, current.race, backdrop.today) ? 'next' : asked,
+    hasRaced(formContext.records, current.race, formContext.today) ? 'next' : asked,
   );
-  const [filled] = useState(() => answersFor(part, current, backdrop));
+  const [filled] = useState(() => answersFor(part, current, formContext));
   const [proposal, setProposal] = useState<Proposal>();
   const form = useForm<GoalAnswers>({
     defaultValues: filled,
-    resolver: resolverFor((answers) => rulesFor(part, answers, backdrop)),
+    resolver: resolverFor((answers) => rulesFor(part, answers, formContext)),
   });
   const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const preview = form.handleSubmit((answers) => {
-    const choices = changedChoices(answers, filled, current, backdrop);
-    setProposal({ choices, outcome: tryChange(choices) });
+    const choices = changedChoices(answers, filled, current, formContext);
+    setProposal({ choices, outcome: previewChange(choices) });
   });
 
   function onSaved(): void {
@@ -49,17 +55,17 @@ function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
     guard.leave(goBack);
   }
 
-  const dock = (
+  const bottomBar = (
     <>
-      <FormFault {...backdrop} />
+      <FormErrorSummary {...formContext} />
       <Button label={t('plans.change.preview')} onPress={() => void preview()} />
     </>
   );
   return (
     <FormProvider {...form}>
-      <Page title={t(`plans.change.${part}`)} onBack={goBack} dock={dock}>
+      <Page title={t(`plans.change.${part}`)} onBack={goBack} bottomBar={bottomBar}>
         <WrongClockNotice />
-        <PartFields part={part} {...backdrop} />
+        <SectionFields part={part} {...formContext} />
       </Page>
       {proposal && (
         <ChangePreview
@@ -76,9 +82,9 @@ function ChangeForm({ asked, current, ...backdrop }: Props): ReactElement {
 
 export function ChangeScreen(): ReactElement {
   const { part } = useLocalSearchParams<{ part: string }>();
-  const backdrop = { journal: useJournal(), today: useToday() };
-  const asked = PARTS.find((name) => name === part);
-  const current = currentChoices(backdrop.journal, runPlanById, backdrop.today);
+  const formContext = { records: useRecords(), today: useToday() };
+  const asked = PLAN_SECTIONS.find((name) => name === part);
+  const current = currentChoices(formContext.records, runPlanById, formContext.today);
   if (!asked || !current) return <Redirect href="/plans" />;
-  return <ChangeForm key={asked} asked={asked} current={current} {...backdrop} />;
+  return <ChangeForm key={asked} asked={asked} current={current} {...formContext} />;
 }

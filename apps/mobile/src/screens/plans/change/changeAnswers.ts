@@ -1,35 +1,35 @@
 import type { z } from 'zod';
 
 import { weeklyLifts } from '@/domain/lifting/rotation';
-import { longRunDayOf, type Choices } from '@/domain/running/change';
-import { runningFromLogs } from '@/domain/running/choose';
-import { figuresOf } from '@/domain/running/volume';
+import { longRunDayOf, type PlanChoices } from '@/domain/running/changePlan';
+import { volumeFromLogs } from '@/domain/running/choosePlan';
+import { planStats } from '@/domain/running/volume';
 import { logsOf } from '@/domain/schedule/timeline';
 import { unitsOf } from '@/domain/units/units';
 import { clockText, distanceFigure } from '@/i18n/phrases/measures';
 
-import { isSameRace, suggestedRaceDate, type Backdrop, type GoalAnswers } from '../form/answers';
+import { isSameRace, suggestedRaceDate, type FormContext, type GoalAnswers } from '../form/answers';
 import { choicesFrom, liftDayRules, raceRules, runningRules } from '../form/goalRules';
 
 /** The pages that change a plan. `next` is all of them, for the race after this one. */
-export const PARTS = ['race', 'running', 'lifting', 'days', 'next'] as const;
-export type Part = (typeof PARTS)[number];
+export const PLAN_SECTIONS = ['race', 'running', 'lifting', 'days', 'next'] as const;
+export type PlanSection = (typeof PLAN_SECTIONS)[number];
 
 /** The form, filled with what the athlete is on now. */
 export function answersFor(
-  part: Part,
-  current: Choices,
-  { journal, today }: Backdrop,
+  part: PlanSection,
+  current: PlanChoices,
+  { records, today }: FormContext,
 ): GoalAnswers {
   const { race, plan, liftProgram, preferences = {} } = current;
-  const units = unitsOf(journal.User[0]);
-  const { firstWeekKm, firstLongKm } = figuresOf(plan);
+  const units = unitsOf(records.User[0]);
+  const { firstWeekKm, firstLongKm } = planStats(plan);
   const { weeklyKm = firstWeekKm, longestKm = firstLongKm } =
-    runningFromLogs(logsOf(journal), today) ?? preferences;
+    volumeFromLogs(logsOf(records), today) ?? preferences;
   const goal =
     part === 'next'
       ? {
-          raceDate: suggestedRaceDate(race.distance, { journal, today }),
+          raceDate: suggestedRaceDate(race.distance, { records, today }),
           targetTime: '',
           planId: '',
         }
@@ -54,10 +54,14 @@ export function answersFor(
 }
 
 /** A page checks only the fields that it shows; the builder speaks for the rest. */
-export function rulesFor(part: Part, answers: GoalAnswers, backdrop: Backdrop): z.ZodRawShape {
-  const { daysOff, ...now } = runningRules(answers, backdrop);
-  const race = raceRules(answers, backdrop);
-  const lifts = liftDayRules(answers, backdrop);
+export function rulesFor(
+  part: PlanSection,
+  answers: GoalAnswers,
+  formContext: FormContext,
+): z.ZodRawShape {
+  const { daysOff, ...now } = runningRules(answers, formContext);
+  const race = raceRules(answers, formContext);
+  const lifts = liftDayRules(answers, formContext);
   return {
     race: { ...race, ...now },
     running: { ...now, daysOff },
@@ -71,12 +75,12 @@ export function rulesFor(part: Part, answers: GoalAnswers, backdrop: Backdrop): 
 export function changedChoices(
   answers: GoalAnswers,
   filled: GoalAnswers,
-  current: Choices,
-  backdrop: Backdrop,
-): Choices {
-  const choices = choicesFrom(answers, backdrop, current.race.id);
+  current: PlanChoices,
+  formContext: FormContext,
+): PlanChoices {
+  const choices = choicesFrom(answers, formContext, current.race.id);
   const isSameRunning =
-    isSameRace(answers, backdrop) &&
+    isSameRace(answers, formContext) &&
     choices.plan === current.plan &&
     answers.weeklyDistance === filled.weeklyDistance &&
     answers.longestRun === filled.longestRun;

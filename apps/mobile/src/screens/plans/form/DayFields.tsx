@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { WeekdayChips } from '@/components/running/WeekdayChips';
 import { Heading } from '@/components/ui';
 
-import { useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
-import { weekFaults } from './goalRules';
+import { useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
+import { weekErrors } from './goalRules';
 
-export function DayFields(backdrop: Backdrop): ReactElement {
+export function DayFields(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field: longRun } = useController({ control, name: 'longRunDay' });
@@ -30,7 +30,7 @@ export function DayFields(backdrop: Backdrop): ReactElement {
       <WeekdayChips
         label={t('plans.days.off')}
         hint={t('plans.days.offHint')}
-        error={weekFaults(answers, backdrop).daysOff}
+        error={weekErrors(answers, formContext).daysOff}
         chosen={off.value}
         onPress={(day) => off.onChange(toggled(day))}
       />

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EveryWeek } from '@/components/running/EveryWeek';
+import { AllWeeksLink } from '@/components/running/AllWeeksLink';
 import { VolumeChart } from '@/components/running/VolumeChart';
 import { ChoiceCard, Column, Heading, Hero, Notice, Picker, Pill, Row, Txt } from '@/components/ui';
-import { planAsPlaced } from '@/domain/builder/preview';
-import { longestOfEachLevel } from '@/domain/running/choose';
+import { planAsScheduled } from '@/domain/builder/preview';
+import { longestOfEachLevel } from '@/domain/running/choosePlan';
 import { pacesFrom } from '@/domain/running/paces';
 import {
-  adviceText,
+  planAdviceText,
   methodText,
   planLengthText,
   planStartText,
@@ -18,26 +18,32 @@ import {
   stepUpText,
 } from '@/i18n/phrases/plans';
 
-import { planMenuFor, resultOf, useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
+import {
+  planOptionsFrom,
+  resultOf,
+  useGoalAnswers,
+  type FormContext,
+  type GoalAnswers,
+} from './answers';
 import { raceFrom } from './goalRules';
 
 /** The chosen plan with its chart, over the others that fit. Nothing while no plan does. */
-export function PlanChooser(backdrop: Backdrop): ReactElement | null {
+export function PlanChooser(formContext: FormContext): ReactElement | null {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field } = useController({ control, name: 'planId' });
   const answers = useGoalAnswers();
-  const { situation, offers, advice, chosen } = planMenuFor(answers, backdrop);
+  const { criteria, offers, advice, chosen } = planOptionsFrom(answers, formContext);
   if (!chosen || !advice) return null;
 
   const { plan } = chosen;
   const unit = answers.units.distance;
   const isAdvised = chosen === advice.offer;
-  const stepUp = stepUpText(chosen, situation, unit);
+  const stepUp = stepUpText(chosen, criteria, unit);
   const lengths = offers.filter((offer) => offer.plan.level === plan.level);
   const race = raceFrom(answers);
-  const paces = pacesFrom(resultOf(answers, backdrop.journal), race);
-  const placed = planAsPlaced(plan, race, answers.program, answers);
+  const paces = pacesFrom(resultOf(answers, formContext.records), race);
+  const placed = planAsScheduled(plan, race, answers.program, answers);
   const recommended = <Pill hue="green" label={t('plans.choose.recommended')} />;
   return (
     <>
@@ -46,13 +52,13 @@ export function PlanChooser(backdrop: Backdrop): ReactElement | null {
           {isAdvised ? recommended : <Pill label={t('plans.choose.yourChoice')} />}
           <Pill label={t('plans.after', { method: plan.method })} />
         </Row>
-        <Column gap="hair">
+        <Column gap="xs">
           <Txt as="figure">{planTitle(plan)}</Txt>
-          <Txt>{isAdvised ? adviceText(advice, situation, unit) : methodText(plan)}</Txt>
+          <Txt>{isAdvised ? planAdviceText(advice, criteria, unit) : methodText(plan)}</Txt>
         </Column>
         <VolumeChart plan={placed} unit={unit} />
-        <Txt ink="muted">{planStartText(chosen, situation)}</Txt>
-        <EveryWeek plan={placed} paces={paces} units={answers.units} />
+        <Txt ink="muted">{planStartText(chosen, criteria)}</Txt>
+        <AllWeeksLink plan={placed} paces={paces} units={answers.units} />
       </Hero>
       {stepUp && (
         <Notice
@@ -63,7 +69,7 @@ export function PlanChooser(backdrop: Backdrop): ReactElement | null {
       )}
       {chosen.cutsRecovery && <Notice tone="warning" message={t('plans.choose.cutsRecovery')} />}
       <Heading title={t('plans.choose.fitting')} />
-      <Column gap="tight" role="radiogroup" aria-label={t('plans.choose.fitting')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('plans.choose.fitting')}>
         {longestOfEachLevel(offers).map(({ plan: longest }) => {
           const shown = [plan, advice.offer.plan].find((p) => p.level === longest.level) ?? longest;
           return (

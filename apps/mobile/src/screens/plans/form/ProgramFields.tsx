@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceCard, Column, Labelled, Segments } from '@/components/ui';
+import { ChoiceCard, Column, Labelled, SegmentedButtons } from '@/components/ui';
 import { liftsPerWeekOptions, weeklyLifts } from '@/domain/lifting/rotation';
 import { programAbout, programName } from '@/i18n/phrases/lifting';
 
-import { useGoalAnswers, type Backdrop, type GoalAnswers } from './answers';
-import { weekFaults } from './goalRules';
+import { useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
+import { weekErrors } from './goalRules';
 
 export function ProgramFields(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ProgramFields(): ReactElement {
   }
 
   return (
-    <Column gap="tight" role="radiogroup" aria-label={t('plans.program')}>
+    <Column gap="sm" role="radiogroup" aria-label={t('plans.program')}>
       {LIFT_PROGRAM_IDS.map((program) => (
         <ChoiceCard
           key={program}
@@ -35,7 +35,7 @@ export function ProgramFields(): ReactElement {
   );
 }
 
-export function LiftsPerWeekField(backdrop: Backdrop): ReactElement {
+export function LiftsPerWeekField(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field } = useController({ control, name: 'liftsPerWeek' });
@@ -43,8 +43,8 @@ export function LiftsPerWeekField(backdrop: Backdrop): ReactElement {
   const counts = [...liftsPerWeekOptions(answers.program)].sort();
   const label = t('plans.days.lifts');
   return (
-    <Labelled label={label} error={weekFaults(answers, backdrop).liftsPerWeek}>
-      <Segments
+    <Labelled label={label} error={weekErrors(answers, formContext).liftsPerWeek}>
+      <SegmentedButtons
         label={label}
         options={counts.map((value) => ({ value, label: String(value) }))}
         value={field.value}

@@ -4,9 +4,9 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
-import { OutlookNotice } from '@/components/running/OutlookNotice';
+import { PredictionNotice } from '@/components/running/PredictionNotice';
 import { Card, DateField, Notice, Picker } from '@/components/ui';
-import { raceDateSpan } from '@/domain/running/fit';
+import { raceDateSpan } from '@/domain/running/planDates';
 import { daysBetween } from '@/domain/time/civil';
 import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
 
@@ -16,33 +16,33 @@ import {
   suggestedRaceDate,
   targetSecOf,
   useGoalAnswers,
-  type Backdrop,
+  type FormContext,
   type GoalAnswers,
 } from './answers';
 import { finishTimeInput } from './finishTime';
-import { raceDateFault } from './goalRules';
+import { raceDateError } from './goalRules';
 
-export function RaceFields(backdrop: Backdrop): ReactElement {
+export function RaceFields(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<GoalAnswers>();
   const { field, fieldState } = useController({ control, name: 'raceDate' });
   const answers = useGoalAnswers();
   const { distance, raceDate } = answers;
-  const { today } = backdrop;
+  const { today } = formContext;
   const span = raceDateSpan(today);
 
   function pickDistance(picked: RaceDistance): void {
     // A date that the athlete has not set follows the distance.
-    const isSuggested = raceDate === suggestedRaceDate(distance, backdrop);
-    if (isSuggested && !isSameRace(answers, backdrop)) {
-      field.onChange(suggestedRaceDate(picked, backdrop));
+    const isSuggested = raceDate === suggestedRaceDate(distance, formContext);
+    if (isSuggested && !isSameRace(answers, formContext)) {
+      field.onChange(suggestedRaceDate(picked, formContext));
     }
     setValue('distance', picked, { shouldDirty: true });
   }
 
   // A whole date is judged at once; one that is half typed waits for the button.
   const isWhole = civilDate.safeParse(raceDate).success;
-  const fault = isWhole || fieldState.error ? raceDateFault(answers, backdrop) : undefined;
+  const fault = isWhole || fieldState.error ? raceDateError(answers, formContext) : undefined;
   return (
     <Card>
       <Picker
@@ -70,11 +70,11 @@ export function RaceFields(backdrop: Backdrop): ReactElement {
   );
 }
 
-export function LiveOutlook({ journal }: Pick<Backdrop, 'journal'>): ReactElement {
+export function LivePrediction({ records }: Pick<FormContext, 'records'>): ReactElement {
   const { t } = useTranslation();
   const answers = useGoalAnswers();
   const race = { distance: answers.distance, targetTimeSec: targetSecOf(answers) };
-  const result = resultOf(answers, journal);
+  const result = resultOf(answers, records);
   if (race.targetTimeSec && !result) return <Notice message={t('plans.outlook.targetOnly')} />;
-  return <OutlookNotice race={race} result={result} />;
+  return <PredictionNotice race={race} result={result} />;
 }

@@ -14,7 +14,7 @@ export function ResultFields(): ReactElement {
   const { control } = useFormContext<ResultAnswers>();
   const { field } = useController({ control, name: 'resultDistance' });
   return (
-    <Row gap="snug" align="flex-start">
+    <Row gap="md" align="flex-start">
       <Picker
         grow
         label={t('plans.result.distance')}

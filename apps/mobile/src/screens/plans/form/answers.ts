@@ -2,21 +2,26 @@ import type { CivilDate, LiftProgramId, RaceDistance, RaceResult } from '@rlt/re
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { runPlansFor } from '@/data/runPlans';
-import type { Journal } from '@/domain/journal/journal';
+import type { RecordSet } from '@/domain/records/recordSet';
 import {
-  adviceFor,
-  offersFor,
-  type Advice,
-  type PlanOffer,
-  type Situation,
-} from '@/domain/running/choose';
-import { earliestRaceFor, isUnderWayFor, raceDateProblem, restedOn } from '@/domain/running/fit';
+  recommendPlan,
+  planOptionsFor,
+  type PlanAdvice,
+  type PlanOption,
+  type PlanCriteria,
+} from '@/domain/running/choosePlan';
+import {
+  earliestRaceFor,
+  isUnderWayFor,
+  raceDateProblem,
+  recoveredOn,
+} from '@/domain/running/planDates';
 import { latestResult } from '@/domain/running/paces';
 import { RACE_KM } from '@/domain/running/runs';
-import { readFinishTime } from '@/domain/running/target';
+import { readFinishTime } from '@/domain/running/targetTime';
 import { currentEnrollment, raceOf } from '@/domain/schedule/timeline';
 import { plusDays } from '@/domain/time/civil';
-import { readNumber } from '@/domain/units/typed';
+import { readNumber } from '@/domain/units/parseInput';
 import { toKm, type Units } from '@/domain/units/units';
 
 /** What onboarding and Plans both ask, as it was typed. */
@@ -37,9 +42,9 @@ export interface GoalAnswers {
   liftsPerWeek: number;
 }
 
-/** What the answers are judged against. */
-export interface Backdrop {
-  journal: Journal;
+/** What the form needs to validate its answers. */
+export interface FormContext {
+  records: RecordSet;
   today: CivilDate;
 }
 
@@ -50,19 +55,22 @@ export function useGoalAnswers(): GoalAnswers {
 }
 
 /** The first Sunday that leaves room for any recovery, and then for the distance's usual plan. */
-export function suggestedRaceDate(distance: RaceDistance, { journal, today }: Backdrop): CivilDate {
+export function suggestedRaceDate(
+  distance: RaceDistance,
+  { records, today }: FormContext,
+): CivilDate {
   const [usual] = runPlansFor(distance);
-  return plusDays(earliestRaceFor(usual?.weeks ?? 0, restedOn(journal, today)), 6);
+  return plusDays(earliestRaceFor(usual?.weeks ?? 0, recoveredOn(records, today)), 6);
 }
 
 /** Whether the answers still name the race that the athlete is enrolled for. */
-export function isSameRace(answers: GoalAnswers, { journal, today }: Backdrop): boolean {
-  const race = raceOf(journal, currentEnrollment(journal, today));
+export function isSameRace(answers: GoalAnswers, { records, today }: FormContext): boolean {
+  const race = raceOf(records, currentEnrollment(records, today));
   return race?.date === answers.raceDate && race.distance === answers.distance;
 }
 
-export const hasUsableDate = (answers: GoalAnswers, backdrop: Backdrop): boolean =>
-  isSameRace(answers, backdrop) || !raceDateProblem(backdrop.today, answers.raceDate);
+export const hasUsableDate = (answers: GoalAnswers, formContext: FormContext): boolean =>
+  isSameRace(answers, formContext) || !raceDateProblem(formContext.today, answers.raceDate);
 
 export const targetSecOf = (answers: GoalAnswers): number | null =>
   readFinishTime(answers.targetTime, answers.distance);
@@ -76,35 +84,35 @@ export function typedResultOf({ resultTime, resultDistance }: ResultAnswers): Ef
   return timeSec ? { km: RACE_KM[resultDistance], timeSec } : undefined;
 }
 
-export const resultOf = (answers: GoalAnswers, journal: Journal): Effort | undefined =>
-  typedResultOf(answers) ?? latestResult(journal.RaceResult);
+export const resultOf = (answers: GoalAnswers, records: RecordSet): Effort | undefined =>
+  typedResultOf(answers) ?? latestResult(records.RaceResult);
 
-export interface PlanMenu {
-  situation: Situation;
-  offers: PlanOffer[];
-  advice: Advice | null;
+export interface PlanOptions {
+  criteria: PlanCriteria;
+  offers: PlanOption[];
+  advice: PlanAdvice | null;
   /** Missing when no plan fits. */
-  chosen?: PlanOffer;
+  chosen?: PlanOption;
 }
 
-export function planMenuFor(answers: GoalAnswers, backdrop: Backdrop): PlanMenu {
-  const { journal, today } = backdrop;
+export function planOptionsFrom(answers: GoalAnswers, formContext: FormContext): PlanOptions {
+  const { records, today } = formContext;
   const km = (text: string): number =>
     toKm(Math.max(0, readNumber(text) ?? 0), answers.units.distance);
-  const underWay = isUnderWayFor(journal, today, answers.distance);
-  const situation: Situation = {
+  const underWay = isUnderWayFor(records, today, answers.distance);
+  const criteria: PlanCriteria = {
     today,
     raceDate: answers.raceDate,
     weeklyKm: km(answers.weeklyDistance),
     longestKm: km(answers.longestRun),
     longRunDay: answers.longRunDay,
     daysOff: answers.daysOff,
-    restedOn: restedOn(journal, today),
-    underWay: underWay ? currentEnrollment(journal, today) : undefined,
+    recoveredOn: recoveredOn(records, today),
+    underWay: underWay ? currentEnrollment(records, today) : undefined,
   };
-  const plans = hasUsableDate(answers, backdrop) ? runPlansFor(answers.distance) : [];
-  const offers = offersFor(plans, situation);
-  const advice = adviceFor(offers, situation);
+  const plans = hasUsableDate(answers, formContext) ? runPlansFor(answers.distance) : [];
+  const offers = planOptionsFor(plans, criteria);
+  const advice = recommendPlan(offers, criteria);
   const chosen = offers.find((offer) => offer.plan.id === answers.planId) ?? advice?.offer;
-  return { situation, offers, advice, chosen };
+  return { criteria, offers, advice, chosen };
 }

@@ -2,10 +2,10 @@ import type { RaceDistance } from '@rlt/records';
 import { z } from 'zod';
 
 import type { FieldRule } from '@/components/forms/fieldRules';
-import { FINISH_SEC, readFinishTime } from '@/domain/running/target';
+import { FINISH_SEC, readFinishTime } from '@/domain/running/targetTime';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/phrases/measures';
-import { raceWords } from '@/i18n/phrases/plans';
+import { raceDistanceText } from '@/i18n/phrases/plans';
 
 const EXAMPLES: Record<RaceDistance, string> = {
   '5K': '27:30',
@@ -23,14 +23,14 @@ export const finishTimeInput = (
   autoCorrect: false,
 });
 
-/** Gives seconds. */
+/** Returns seconds. */
 export const finishTimeRule = (distance: RaceDistance): FieldRule =>
   z.string().transform((text, context) => {
     const seconds = readFinishTime(text, distance);
     if (seconds !== null) return seconds;
     const { min, max } = FINISH_SEC[distance];
     const range = { min: clockText(min), max: clockText(max), example: EXAMPLES[distance] };
-    const message = t('plans.race.badTime', { race: raceWords(distance), ...range });
+    const message = t('plans.race.badTime', { race: raceDistanceText(distance), ...range });
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
   });

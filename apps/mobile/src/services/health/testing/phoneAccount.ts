@@ -1,5 +1,5 @@
 import { useClock } from '@/store/clock';
-import { useJournalStore } from '@/store/journal';
+import { useRecordStore } from '@/store/records';
 import { openLocalAccount } from '@/store/testing/openLocalAccount';
 
 export async function openNewAccount(today: string) {
@@ -7,4 +7,4 @@ export async function openNewAccount(today: string) {
   await openLocalAccount();
 }
 
-export const storedReadings = () => useJournalStore.getState().journal.HealthDaily;
+export const storedReadings = () => useRecordStore.getState().records.HealthDaily;

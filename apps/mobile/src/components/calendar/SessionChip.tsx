@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { ICON_FONT, typography, NO_LAYER, usePalette } from '@/theme';
+
+import { iconCharacter } from '../ui';
+import type { SessionChipData } from './sessionChips';
+
+export const CHIP_HEIGHT = 18;
+
+/**
+ * One piece of text, since a month holds forty of these and each view adds to every frame. It does
+ * not scale, as Android would scale its line past any cap and out of its box.
+ */
+export function SessionChip({ hue, solid, icons, figure }: SessionChipData): ReactElement {
+  const palette = usePalette();
+  const { text, tint } = palette[hue];
+  const colors = { color: solid ? palette.card : text, backgroundColor: solid ? text : tint };
+  const iconText = icons.map(iconCharacter).join('');
+  return (
+    <Text
+      aria-hidden={!figure}
+      allowFontScaling={false}
+      style={[figure ? styles.figure : styles.iconText, styles.chip, colors]}
+    >
+      {figure && iconText ? <Text style={styles.iconText}>{iconText}</Text> : iconText}
+      {figure}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    ...NO_LAYER,
+    height: CHIP_HEIGHT,
+    lineHeight: CHIP_HEIGHT,
+    alignSelf: 'stretch',
+    textAlign: 'center',
+    borderRadius: 5,
+  },
+  figure: typography.label,
+  iconText: { ...NO_LAYER, fontFamily: ICON_FONT, fontSize: 13 },
+});

@@ -1,8 +1,0 @@
-/** An empty animation counts from the next painted frame, and runs on when the clock is stopped. */
-export function afterShown(ms: number, act: () => void): () => void {
-  const wait = document.body.animate(null, ms);
-  wait.onfinish = act;
-  return () => {
-    wait.onfinish = null;
-  };
-}

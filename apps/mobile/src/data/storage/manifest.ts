@@ -1,0 +1,145 @@
+import {
+  changeSchema,
+  isRecordType,
+  RECORD_TYPES,
+  SCHEMA_EDITION,
+  type RecordType,
+} from '@rlt/records';
+import { z } from 'zod';
+
+import { parseStored } from './keyValue';
+import { MIGRATIONS } from './migrations';
+import { monthOfShard, typeOfShard, type Shard, type ShardName } from './shard';
+
+export const latestFormat = (): number => MIGRATIONS.length + 1;
+
+/** Enough for the months in the record set; older month revisions are merged. */
+const MONTH_REVISIONS_KEPT = 24;
+
+/** The one small value that describes an account's store. Writing it is what commits a change. */
+const manifestSchema = z.object({
+  format: z.int().min(1),
+  deviceId: z.string(),
+  revision: z.int(),
+  /** How many parts of the redo log still have to be copied into the shards. */
+  redoParts: z.int(),
+  /** The record types that the app knew when it last pulled. */
+  types: z.array(z.string()),
+  /** The types that pulls have passed over, since only a newer app knows them. */
+  unknownTypes: z.array(z.string()).default([]),
+  cursor: z.string(),
+  /** True once a pull has reached the end of the account. */
+  restored: z.boolean(),
+  /** Pulled, but held back until the pull's last page. */
+  held: z.array(changeSchema),
+  /** The server's clock minus this device's. */
+  clockOffsetMs: z.number(),
+  /** The shards that exist, by type and year, one bit a month. An undated type has the year ''. */
+  shards: z.record(z.string(), z.record(z.string(), z.int())),
+  /** The shards that hold changes which the server lacks. */
+  queue: z.record(z.string(), z.object({ unsent: z.int(), rejected: z.int() })),
+  /** By type: the revision that last changed each month, rising in both month and revision. */
+  marks: z.record(z.string(), z.array(z.tuple([z.string(), z.int()]))),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export class NewerFormatError extends Error {}
+
+export const emptyManifest = (deviceId: string): Manifest => ({
+  format: latestFormat(),
+  deviceId,
+  revision: 0,
+  redoParts: 0,
+  types: RECORD_TYPES,
+  unknownTypes: [],
+  cursor: '',
+  restored: false,
+  held: [],
+  clockOffsetMs: 0,
+  shards: {},
+  queue: {},
+  marks: {},
+});
+
+/** Undefined for a missing or damaged manifest. A newer app's store is refused, never rewritten. */
+export function parseManifest(text: string | undefined): Manifest | undefined {
+  const stored = parseStored(text) as { format?: number } | undefined;
+  if (Number(stored?.format) > latestFormat())
+    throw new NewerFormatError('A newer app wrote this store');
+  const manifest = manifestSchema.safeParse(stored).data;
+  if (!manifest) return undefined;
+  // Earlier pulls passed over the types that the app has only now learnt.
+  const knewAll = RECORD_TYPES.every((type) => manifest.types.includes(type));
+  const unknownTypes = unknownTypesAfter(manifest, []);
+  return { ...manifest, types: RECORD_TYPES, unknownTypes, cursor: knewAll ? manifest.cursor : '' };
+}
+
+export function unknownTypesAfter(
+  manifest: Manifest,
+  pulled: readonly { type: string }[],
+): string[] {
+  const types = new Set([...manifest.unknownTypes, ...pulled.map(({ type }) => type)]);
+  return [...types].filter((type) => !isRecordType(type));
+}
+
+function placeOf(name: ShardName): { type: RecordType; year: string; bit: number } {
+  const month = monthOfShard(name);
+  return { type: typeOfShard(name), year: month.slice(0, 4), bit: 1 << Number(month.slice(5)) };
+}
+
+export function hasShard(manifest: Manifest, name: ShardName): boolean {
+  const { type, year, bit } = placeOf(name);
+  return ((manifest.shards[type]?.[year] ?? 0) & bit) !== 0;
+}
+
+export const yearsOf = (manifest: Manifest, type: RecordType): string[] =>
+  Object.keys(manifest.shards[type] ?? {}).sort();
+
+function monthRevisionsAfter(manifest: Manifest, name: ShardName): Manifest['marks'] {
+  const [type, month] = [typeOfShard(name), monthOfShard(name)];
+  const marks = (manifest.marks[type] ?? []).filter(([earlier]) => earlier < month);
+  marks.push([month, manifest.revision]);
+  if (marks.length > MONTH_REVISIONS_KEPT) marks.splice(0, 2, [marks[0]![0], marks[1]![1]]);
+  return { ...manifest.marks, [type]: marks };
+}
+
+/** The manifest, updated for a shard's new content. */
+export function withShard(
+  manifest: Manifest,
+  name: ShardName,
+  shard: Shard,
+  edited: boolean,
+): Manifest {
+  const counts = { unsent: 0, rejected: 0 };
+  for (const { unsent } of shard.values()) {
+    if (unsent) counts[unsent.rejected ? 'rejected' : 'unsent']++;
+  }
+  const queue = { ...manifest.queue, [name]: counts };
+  if (counts.unsent + counts.rejected === 0) delete queue[name];
+
+  const { type, year, bit } = placeOf(name);
+  const years = { ...manifest.shards[type], [year]: (manifest.shards[type]?.[year] ?? 0) | bit };
+  const shards = { ...manifest.shards, [type]: years };
+  return {
+    ...manifest,
+    queue,
+    shards,
+    marks: edited ? monthRevisionsAfter(manifest, name) : manifest.marks,
+  };
+}
+
+/** Changes whenever a record of the type does, in a month before `month`, or how it is read. */
+export function revisionBefore(manifest: Manifest, type: RecordType, month: string): string {
+  const earlier = (manifest.marks[type] ?? []).filter(([marked]) => marked < month);
+  return `${manifest.deviceId}:${SCHEMA_EDITION}:${earlier.at(-1)?.[1] ?? 0}`;
+}
+
+export function queueTotals(manifest: Manifest): Manifest['queue'][string] {
+  return Object.values(manifest.queue).reduce(
+    (sum, { unsent, rejected }) => ({
+      unsent: sum.unsent + unsent,
+      rejected: sum.rejected + rejected,
+    }),
+    { unsent: 0, rejected: 0 },
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  MAIN_LIFTS,
+  type CivilDate,
+  type Enrollment,
+  type PlannedSession,
+  type SessionLog,
+} from '@rlt/records';
+
+import type { RecordSet, Saved } from '../records/recordSet';
+import { isLowerBody } from '../lifting/exercises';
+import { weeklyLifts } from '../lifting/rotation';
+import { recoveredOn } from '../running/planDates';
+import { hasRaced } from '../running/results';
+import { easyRun } from '../running/runs';
+import { dayProblem } from '../schedule/dayProblem';
+import { plannedDate, runSpec, type DatedSession } from '../schedule/sessionSpec';
+import { calendarOf, currentEnrollment, logsOf, raceOf } from '../schedule/timeline';
+import { plusDays, weekdayOf } from '../time/civil';
+import { DAYS_IN_WEEK } from './daySets';
+import type { ExistingSessions } from './partialBlock';
+
+/** What a rebuild takes over from the calendar that it replaces. */
+export interface CarryOver extends ExistingSessions {
+  /** The first day to plan: today, or later while the athlete recovers from the last race. */
+  from: CivilDate;
+  recoveryEnd?: CivilDate;
+  /** Sessions to copy into the new build as they are. */
+  carried: DatedSession[];
+  /** Moves to make again, where they still make sense. */
+  moved: DatedSession[];
+  /** Missed sessions that were moved up, and that the new build has no place for. */
+  givenUp: Saved<PlannedSession>[];
+  /** How many sessions from today on the athlete had moved. */
+  moveCount: number;
+}
+
+type NewBuild = Pick<Enrollment, 'runPlanId' | 'liftProgramId' | 'preferences'> & {
+  raceDate: CivilDate;
+  weekOne: CivilDate;
+};
+
+function unplannedSession(log: SessionLog): DatedSession {
+  if (log.kind === 'run') return { ...runSpec(easyRun(log.run.km)), date: log.date };
+  const lifts = MAIN_LIFTS.filter((lift) => log.sets.some((set) => set.exercise === lift));
+  return { kind: 'lift', detail: { lifts }, lowerBody: lifts.some(isLowerBody), date: log.date };
+}
+
+/** A day off that the athlete has just asked for. One that they trained on knowingly is not. */
+export function isNewDayOff(
+  date: CivilDate,
+  old: Enrollment,
+  next: Pick<NewBuild, 'preferences'>,
+): boolean {
+  const isOff = ({ preferences }: typeof next): boolean =>
+    preferences.daysOff?.includes(weekdayOf(date)) ?? false;
+  return isOff(next) && !isOff(old);
+}
+
+export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild): CarryOver {
+  const since = plusDays(today, -DAYS_IN_WEEK - 1);
+  const calendar = calendarOf(records).filter((session) => session.date >= since);
+  const logs = logsOf(records).filter((log) => log.date >= since);
+  const logged = new Set(logs.map((log) => log.plannedSessionId));
+  const planned = new Set<unknown>(calendar.map((session) => session.id));
+
+  const done = [
+    ...calendar.filter((session) => logged.has(session.id)),
+    ...logs.filter((log) => !planned.has(log.plannedSessionId)).map(unplannedSession),
+  ];
+  const unlogged = calendar.filter((session) => !logged.has(session.id));
+  const ahead = unlogged.filter((session) => session.date >= today);
+  const moved = ahead.filter((session) => session.movedFrom);
+
+  const old = currentEnrollment(records, today);
+  const oldRace = raceOf(records, old);
+  const isSameRace = oldRace?.date === next.raceDate;
+
+  // The next race's lead-in waits for the recovery from the last one, though its week 1 does not.
+  const keepsRaceJustRun = isSameRace && !!oldRace && hasRaced(records, oldRace, today);
+  const rested = keepsRaceJustRun ? today : recoveredOn(records, today);
+  const resumes = rested < next.weekOne ? rested : next.weekOne;
+  const from = resumes > today ? resumes : today;
+  const recovery = ahead.filter((session) => session.date < from);
+
+  const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): number =>
+    weeklyLifts(liftProgramId, preferences.liftsPerWeek).length;
+  const stillFits = (session: DatedSession): boolean =>
+    old !== undefined &&
+    !dayProblem(session, session.date, next.raceDate) &&
+    (isSameRace || from === today) &&
+    (session.kind === 'run'
+      ? old.runPlanId === next.runPlanId
+      : old.liftProgramId === next.liftProgramId && liftsAWeek(old) === liftsAWeek(next));
+
+  // A session that was moved here from a day that is not planned again has no twin in the new build.
+  const movedLater = moved.filter((session) => session.date >= from);
+  const madeUp = movedLater.filter((session) => plannedDate(session) < from);
+  const carried = [...recovery, ...madeUp.filter(stillFits)].filter(
+    ({ date }) => old && !isNewDayOff(date, old, next),
+  );
+
+  return {
+    from,
+    recoveryEnd: from > today ? plusDays(from, -1) : undefined,
+    carried,
+    moved: movedLater.filter((session) => !madeUp.includes(session)),
+    givenUp: moved.filter((session) => plannedDate(session) < today && !carried.includes(session)),
+    moveCount: moved.length,
+    counted: [...done, ...carried],
+    keptSessions: [...unlogged.filter((session) => session.date < today), ...done, ...carried],
+  };
+}

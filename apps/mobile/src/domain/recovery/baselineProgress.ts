@@ -1,0 +1,37 @@
+import type { CivilDate } from '@rlt/records';
+
+import { readingsIn, readingsOn, seriesOn, type ReadingDays } from '../readings/merge';
+import { hasReadings, type HrvSeries } from '../readings/types';
+import { plusDays } from '../time/civil';
+import { BASELINE_DAYS, BASELINE_MINIMUM, baselineDays, hrvValues } from './baseline';
+import type { BuildingCause, BuildingRecovery } from './types';
+
+/** With a reading every morning from here on. Old readings leave the baseline meanwhile. */
+function daysToFirstScore(days: ReadingDays, date: CivilDate, series: HrvSeries): number {
+  for (let wait = 1; wait < BASELINE_MINIMUM; wait++) {
+    const kept = readingsIn(days, { from: plusDays(date, wait - BASELINE_DAYS), to: date });
+    if (hrvValues(kept, series).length + wait - 1 >= BASELINE_MINIMUM) return wait;
+  }
+  return BASELINE_MINIMUM;
+}
+
+/** How far the baseline has come on a day with no score, and what is holding the score up. */
+export function baselineProgressOn(days: ReadingDays, date: CivilDate): BuildingRecovery {
+  const today = readingsOn(days, date);
+  const baseline = baselineDays(days, date);
+  const recent = today ? [...baseline, today] : baseline;
+  const series = seriesOn(days, date);
+
+  function cause(): BuildingCause {
+    if (!series) return { kind: 'noHrv', hasOtherReadings: recent.some(hasReadings) };
+    if (!today?.series) return { kind: 'noHrvToday' };
+    const switched = baseline.some((day) => day.series && !day.hrvBySeries[series]);
+    return {
+      kind: switched ? 'newMethod' : 'tooFewDays',
+      daysToFirstScore: daysToFirstScore(days, date, series),
+    };
+  }
+
+  const count = Math.min(BASELINE_MINIMUM, hrvValues(recent, series).length);
+  return { state: 'building', days: count, cause: cause() };
+}

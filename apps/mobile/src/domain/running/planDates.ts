@@ -1,0 +1,80 @@
+import {
+  LIMITS,
+  civilDate,
+  type CivilDate,
+  type RaceDistance,
+  type RunPlanTemplate,
+} from '@rlt/records';
+
+import type { RecordSet } from '../records/recordSet';
+import { currentEnrollment, raceOf } from '../schedule/timeline';
+import { daysBetween, mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
+import { RECOVERY_WEEKS } from './extraWeeks';
+import { hasRaced } from './results';
+import { RACE_KM } from './runs';
+
+/** The Monday of week 1, for a plan whose last week holds the race. */
+export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
+  plusDays(mondayOf(raceDate), -7 * (weeks - 1));
+
+/**
+ * A plan is written for a Sunday race after Sunday long runs. When the race falls two or more weekdays
+ * before the long-run day, every long run would be that much too close to it, so the plan runs a
+ * week ahead.
+ */
+export const weeksAheadFor = (raceDate: CivilDate, longRunDay: number): 0 | 1 =>
+  longRunDay - weekdayOf(raceDate) >= 2 ? 1 : 0;
+
+export const planFits = (
+  plan: Pick<RunPlanTemplate, 'weeks'>,
+  raceDate: CivilDate,
+  today: CivilDate,
+): boolean => weekOneOf(raceDate, plan.weeks) >= today;
+
+/** Part-way through a plan for this distance or a longer one, the athlete can join a plan late. */
+export function isUnderWayFor(
+  records: RecordSet,
+  today: CivilDate,
+  distance: RaceDistance,
+): boolean {
+  const enrollment = currentEnrollment(records, today);
+  const race = raceOf(records, enrollment);
+  return (
+    race !== undefined &&
+    RACE_KM[race.distance] >= RACE_KM[distance] &&
+    !hasRaced(records, race, today) &&
+    (enrollment?.weekOne ?? today) < today
+  );
+}
+
+/** The first day on which a new plan should start: today, or the day after a race's recovery. */
+export function recoveredOn(records: RecordSet, today: CivilDate): CivilDate {
+  const enrollment = currentEnrollment(records, today);
+  const race = raceOf(records, enrollment);
+  const recoveryEnd =
+    race && hasRaced(records, race, today)
+      ? plusDays(race.date, 7 * RECOVERY_WEEKS[race.distance])
+      : enrollment?.recoveryEnd;
+  return recoveryEnd && recoveryEnd >= today ? plusDays(recoveryEnd, 1) : today;
+}
+
+/** The length of the longest plan that would fit. */
+export const weeksLeftFor = (raceDate: CivilDate, today: CivilDate): number =>
+  Math.max(0, Math.floor(daysBetween(today, mondayOf(raceDate)) / 7) + 1);
+
+/** The first race day that a plan of this length fits. */
+export const earliestRaceFor = (weeks: number, today: CivilDate): CivilDate =>
+  plusDays(mondayOf(plusDays(today, 6)), 7 * (weeks - 1));
+
+export const raceDateSpan = (today: CivilDate): DateSpan => ({
+  from: plusDays(today, 7 * LIMITS.raceWeeks.min),
+  to: plusDays(today, 7 * LIMITS.raceWeeks.max),
+});
+
+export type RaceDateProblem = 'notADate' | 'tooSoon' | 'tooFar';
+
+export function raceDateProblem(today: CivilDate, date: CivilDate): RaceDateProblem | null {
+  if (!civilDate.safeParse(date).success) return 'notADate';
+  const { from, to } = raceDateSpan(today);
+  return date < from ? 'tooSoon' : date > to ? 'tooFar' : null;
+}

@@ -1,0 +1,108 @@
+import { civilDate, type CivilDate, type PlannedSession } from '@rlt/records';
+
+import { clearedBy } from '../day/conditions';
+import { absenceEffectOn } from '../day/absenceEffect';
+import type { RecordSet, Saved } from '../records/recordSet';
+import { memoizeLast } from '../records/memoize';
+import { isWithin, weekdayOf, weekOf } from '../time/civil';
+import { dayProblem, type DayProblem } from './dayProblem';
+import { groupByDate, isRace } from './sessionSpec';
+import { calendarOf, currentEnrollment, logsOf, raceOf } from './timeline';
+
+export type Session = Saved<PlannedSession>;
+
+/** The calendar, indexed for checking moves. */
+export interface CalendarIndex {
+  today: CivilDate;
+  enrollmentId: string;
+  raceDate: CivilDate;
+  /** The Sunday of the calendar's last week. */
+  lastDay: CivilDate;
+  /** The sessions that were planned for the current race. */
+  season: readonly Session[];
+  byId: (id: string) => Session | undefined;
+  /** A day's sessions, without those that were missed, skipped or cleared. */
+  on: (date: CivilDate) => readonly Session[];
+  isLogged: (id: string) => boolean;
+  hasLog: (date: CivilDate) => boolean;
+  /** A weekly day off, or a day that an absence has cleared. */
+  isOff: (date: CivilDate) => boolean;
+  /** Whether a session comes from a race or a lifting program that the athlete has left. */
+  isOutdated: (session: Session) => boolean;
+}
+
+export const calendarIndexOf = memoizeLast(
+  (records: RecordSet, today: CivilDate): CalendarIndex | null => {
+    const enrollment = currentEnrollment(records, today);
+    const race = raceOf(records, enrollment);
+    if (!enrollment || !race) return null;
+
+    const calendar = calendarOf(records);
+    const byId = new Map(calendar.map((session) => [session.id, session]));
+    const logged = new Set(logsOf(records).map((log) => log.plannedSessionId));
+    const logDays = new Set(logsOf(records).map((log) => log.date));
+    const byDay = groupByDate(calendar);
+    const takesPlace = (session: Session): boolean => {
+      const { id, date } = session;
+      if (logged.has(id)) return true;
+      if (date < today) return false;
+      const choice = records.SessionChoice.find(
+        (c) => c.plannedSessionId === id && c.date === date,
+      );
+      return (
+        isRace(session) ||
+        !clearedBy({ absenceEffect: absenceEffectOn(records.Absence, date), choice })
+      );
+    };
+    const builds = new Map(records.Enrollment.map((one) => [one.id, one]));
+    const isForRace = (session: Session): boolean =>
+      builds.get(session.enrollmentId)?.raceId === race.id;
+
+    return {
+      today,
+      enrollmentId: enrollment.id,
+      raceDate: race.date,
+      lastDay: weekOf(calendar.at(-1)?.date ?? race.date).to,
+      season: calendar.filter(isForRace),
+      byId: (id) => byId.get(id),
+      on: (date) => byDay.get(date)?.filter(takesPlace) ?? [],
+      isLogged: (id) => logged.has(id),
+      hasLog: (date) => logDays.has(date),
+      isOff: (date) =>
+        (enrollment.preferences.daysOff?.includes(weekdayOf(date)) ?? false) ||
+        records.Absence.some((absence) => absence.mode === 'clear' && isWithin(date, absence)),
+      isOutdated: (session) =>
+        !isForRace(session) ||
+        (session.kind === 'lift' &&
+          builds.get(session.enrollmentId)?.liftProgramId !== enrollment.liftProgramId),
+    };
+  },
+);
+
+type LockReason = 'logged' | 'isRace' | 'oldPlan';
+export type MoveRefusal = LockReason | DayProblem | 'gone' | 'sameDay' | 'past' | 'beyondPlan';
+
+/** Why a session cannot move to any day; null when it can. */
+export function lockReasonOf(calendar: CalendarIndex, session: Session): LockReason | null {
+  if (calendar.isLogged(session.id)) return 'logged';
+  if (isRace(session)) return 'isRace';
+  return calendar.isOutdated(session) ? 'oldPlan' : null;
+}
+
+export function moveRefusalOf(
+  calendar: CalendarIndex,
+  session: Session,
+  to: CivilDate,
+): MoveRefusal | null {
+  const lockReason = lockReasonOf(calendar, session);
+  if (lockReason) return lockReason;
+  if (to === session.date) return 'sameDay';
+  if (to > calendar.lastDay || !civilDate.safeParse(to).success) return 'beyondPlan';
+  return to < calendar.today ? 'past' : dayProblem(session, to, calendar.raceDate);
+}
+
+export function isMovable(records: RecordSet, today: CivilDate, sessionId: string): boolean {
+  const calendar = calendarIndexOf(records, today);
+  const session = calendar?.byId(sessionId);
+  return !!calendar && !!session && today <= calendar.lastDay && !lockReasonOf(calendar, session);
+}

@@ -1,0 +1,135 @@
+import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
+
+import type { Saved } from '../records/recordSet';
+import { byDate } from '../time/civil';
+import { mergeDuplicateLogs, primaryFirst } from './duplicateLogs';
+import { groupByDate, plannedDate, roleOf } from './sessionSpec';
+
+type Log = Saved<SessionLog>;
+type Session = Saved<PlannedSession>;
+
+export interface LogMatches {
+  calendar: readonly Session[];
+  logs: readonly Log[];
+  /** The log that counts, by the id of any of its copies, or of any session that it stands for. */
+  logAt: ReadonlyMap<string, Log>;
+  /** The stored copies of a log that has several, in the order in which they count. */
+  copiesOf: ReadonlyMap<Log, readonly Log[]>;
+}
+
+/** The logs that name one session. A rebuild on another phone may have removed that session. */
+interface LogGroup {
+  logs: [Log, ...Log[]];
+  session?: Session;
+}
+
+/** One session as it was trained, and the session of the plan whose place it fills. */
+interface TrainedSession {
+  claims: [LogGroup, ...LogGroup[]];
+  fills?: Session;
+}
+
+/** Two distances further apart than this are not two entries of one run. */
+const SAME_RUN_SHARE = 2 / 3;
+
+/** Whether logs of two sessions, on one day, tell of the same training. */
+function areAlike(
+  { logs: [a], session: ofA }: LogGroup,
+  { logs: [b], session: ofB }: LogGroup,
+): boolean {
+  if (a.date !== b.date || (ofA && ofA.enrollmentId === ofB?.enrollmentId)) return false;
+  if (a.kind !== 'run' || b.kind !== 'run') return a.kind === b.kind;
+  if (ofA && ofB && roleOf(ofA) === roleOf(ofB)) return true;
+  return Math.min(a.run.km, b.run.km) >= Math.max(a.run.km, b.run.km) * SAME_RUN_SHARE;
+}
+
+/** The day's sessions that can have taken over from a replaced one, the likeliest first. */
+function replacementsOf({ logs: [log], session }: LogGroup, day: readonly Session[]): Session[] {
+  const rankOf = (heir: Session): string =>
+    [session && roleOf(heir) === roleOf(session) ? 0 : 1, heir.movedFrom ? 1 : 0, heir.id].join();
+  return day
+    .filter(({ kind }) => kind === log.kind)
+    .filter(({ movedFrom }) => !movedFrom || !session || movedFrom === plannedDate(session))
+    .sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : 1));
+}
+
+function groupLogs(sessions: readonly Session[], logs: readonly Log[]): LogGroup[] {
+  const stored = new Map(sessions.map((session) => [session.id, session]));
+  const claims = new Map<string, LogGroup>();
+  for (const log of [...logs].sort(primaryFirst)) {
+    if (!log.plannedSessionId) continue;
+    const claim = claims.get(log.plannedSessionId);
+    if (claim) claim.logs.push(log);
+    else
+      claims.set(log.plannedSessionId, { logs: [log], session: stored.get(log.plannedSessionId) });
+  }
+  return [...claims.values()];
+}
+
+function trainedSessions(
+  claims: readonly LogGroup[],
+  planned: readonly Session[],
+  isReplaced: (claim: LogGroup) => boolean,
+): TrainedSession[] {
+  const trained: TrainedSession[] = claims
+    .filter((claim) => !isReplaced(claim))
+    .map((claim) => ({ claims: [claim], fills: claim.session }));
+  const days = groupByDate(planned);
+  for (const claim of claims.filter(isReplaced)) {
+    const heirs = replacementsOf(claim, days.get(claim.logs[0].date) ?? []);
+    const twin = trained.find(
+      ({ claims: others, fills }) =>
+        (fills ? heirs.includes(fills) : isReplaced(others[0])) &&
+        others.every((other) => areAlike(claim, other)),
+    );
+    const free = heirs.find((heir) => !trained.some(({ fills }) => fills === heir));
+    if (twin && (!free || twin.fills === heirs[0])) twin.claims.push(claim);
+    else trained.push({ claims: [claim], fills: free });
+  }
+  return trained;
+}
+
+/**
+ * Says which logs count, and which session each belongs to. Logs of one session are one log. A log
+ * whose session a rebuild replaced fills the place of the like session of its day.
+ */
+export function matchLogs(
+  sessions: readonly Session[],
+  stored: readonly Log[],
+  buildOn: (date: CivilDate) => string | undefined,
+): LogMatches {
+  const planned = sessions.filter(({ date, enrollmentId }) => buildOn(date) === enrollmentId);
+  const isReplaced = ({ logs: [log], session }: LogGroup): boolean =>
+    !session || ![session.date, log.date].some((date) => buildOn(date) === session.enrollmentId);
+
+  const logs = stored.filter((log) => !log.plannedSessionId);
+  const logAt = new Map(logs.map((log) => [log.id, log]));
+  const copiesOf = new Map<Log, Log[]>();
+  const done: Session[] = [];
+  const filled = new Set<Session | undefined>();
+  for (const { claims, fills } of trainedSessions(
+    groupLogs(sessions, stored),
+    planned,
+    isReplaced,
+  )) {
+    const copies = claims.flatMap((claim) => claim.logs).sort(primaryFirst);
+    const joined = mergeDuplicateLogs(copies);
+    // The session that was trained shows for as long as it is stored, so that the day reads as it did.
+    const session = claims.find((claim) => claim.logs[0].id === joined.id)?.session ?? fills;
+    const isRelinked = session && session.id !== joined.plannedSessionId;
+    const log = isRelinked ? { ...joined, plannedSessionId: session.id } : joined;
+
+    logs.push(log);
+    filled.add(fills);
+    if (session) done.push(session.date === log.date ? session : { ...session, date: log.date });
+    if (copies.length > 1) copiesOf.set(log, copies);
+    const names = [fills?.id, ...copies.flatMap((copy) => [copy.id, copy.plannedSessionId])];
+    for (const name of names) if (name) logAt.set(name, log);
+  }
+
+  const calendar = [...done, ...planned.filter((session) => !filled.has(session))].sort(
+    (a, b) =>
+      byDate(a, b) || (a.kind === b.kind ? (a.id < b.id ? -1 : 1) : a.kind === 'run' ? -1 : 1),
+  );
+  return { calendar, logs, logAt, copiesOf };
+}

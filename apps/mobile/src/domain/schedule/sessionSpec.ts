@@ -1,0 +1,48 @@
+import type { CivilDate, LiftDetail, RunDetail } from '@rlt/records';
+
+export interface RunSpec {
+  kind: 'run';
+  detail: RunDetail;
+  lowerBody: boolean;
+}
+
+export interface LiftSpec {
+  kind: 'lift';
+  detail: LiftDetail;
+  lowerBody: boolean;
+}
+
+/** A session to be placed: what it is, without a date. */
+export type SessionSpec = RunSpec | LiftSpec;
+
+/** A session with its date: all that the placing rules need. Every PlannedSession is one. */
+export type DatedSession = SessionSpec & { date: CivilDate; movedFrom?: CivilDate };
+
+export const plannedDate = (session: DatedSession): CivilDate => session.movedFrom ?? session.date;
+
+export const runSpec = (detail: RunDetail): RunSpec => ({ kind: 'run', detail, lowerBody: false });
+
+export const isRace = (spec: SessionSpec): boolean =>
+  spec.kind === 'run' && spec.detail.type === 'race';
+
+export const isHardRun = ({ type }: Pick<RunDetail, 'type'>): boolean =>
+  type === 'tempo' || type === 'interval';
+
+/** What a session is for. One session can stand in for another with the same role. */
+export function roleOf(spec: SessionSpec): string {
+  if (spec.kind === 'lift') return `lift ${spec.detail.lifts.join(' ')}`;
+  const { type } = spec.detail;
+  return isHardRun(spec.detail) ? 'hard' : type === 'long' || type === 'race' ? type : 'easy';
+}
+
+export function groupByDate<Dated extends { date: CivilDate }>(
+  items: readonly Dated[],
+): Map<CivilDate, Dated[]> {
+  const days = new Map<CivilDate, Dated[]>();
+  for (const item of items) {
+    const day = days.get(item.date);
+    if (day) day.push(item);
+    else days.set(item.date, [item]);
+  }
+  return days;
+}

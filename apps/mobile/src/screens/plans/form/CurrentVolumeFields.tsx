@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/forms/FormField';
+import { Card, Row } from '@/components/ui';
+
+import type { GoalAnswers } from './answers';
+
+export function CurrentVolumeFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<GoalAnswers>();
+  const unit = useWatch({ control, name: 'units.distance' });
+  const shared = {
+    control,
+    grow: true,
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+    end: t(`common.unit.${unit}`),
+  } as const;
+  return (
+    <Card title={t('plans.now.title')}>
+      <Row gap="md" align="flex-start">
+        <FormField
+          name="weeklyDistance"
+          affects="longestRun"
+          label={t('plans.now.weekly')}
+          {...shared}
+        />
+        <FormField name="longestRun" label={t('plans.now.longest')} {...shared} />
+      </Row>
+    </Card>
+  );
+}

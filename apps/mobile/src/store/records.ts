@@ -1,0 +1,121 @@
+import { RECORD_TYPES, type CivilDate, type RecordType } from '@rlt/records';
+import { create } from 'zustand';
+
+import { revisionBefore } from '@/data/storage/manifest';
+import { EMPTY_RECORDS, type Edit, type RecordSet } from '@/domain/records/recordSet';
+import { undoEditsOn } from '@/domain/records/merge';
+import { applyToDuplicates } from '@/domain/schedule/timeline';
+import type { DateSpan } from '@/domain/time/civil';
+import { t } from '@/i18n';
+import { recordError } from '@/services/crash';
+import { firstLoadedDayOn } from '@/sync/openAccount';
+import { InvalidEditError, NewerRecordError } from '@/sync/parsedRecords';
+
+import { useClock } from './clock';
+import { thisDevice } from './device';
+import { hideToast, showToast, useToast, type Toast } from './toast';
+
+export const useRecordStore = create<{ records: RecordSet }>(() => ({ records: EMPTY_RECORDS }));
+
+/** The record set holds every daily record from this day on, and all records of the other types. */
+export const firstLoadedDay = (): CivilDate => firstLoadedDayOn(useClock.getState().today);
+
+/** The last toast that a save put up, and whether a later save makes it untrue. */
+let saveToast: { toast: Toast; isOutdatedBy: (edits: readonly Edit[]) => boolean } | undefined;
+
+function showSaveToast(toast: Toast, isOutdatedBy: (edits: readonly Edit[]) => boolean): void {
+  saveToast = { toast, isOutdatedBy };
+  showToast(toast);
+}
+
+const asStored = (edits: readonly Edit[]): Edit[] =>
+  applyToDuplicates(useRecordStore.getState().records, edits);
+
+function whyNotSaved(error: unknown): string {
+  if (error instanceof NewerRecordError) return t('account.update.notSaved');
+  return t(error instanceof InvalidEditError ? 'account.invalidEdit' : 'common.saveFailed');
+}
+
+async function save(edits: readonly Edit[], derived = false): Promise<Edit[] | undefined> {
+  if (!derived && saveToast?.toast === useToast.getState().toast && saveToast.isOutdatedBy(edits)) {
+    hideToast();
+  }
+  try {
+    return await thisDevice.state.account?.save(edits, derived);
+  } catch (error) {
+    recordError(error);
+    const message = whyNotSaved(error);
+    // Left up after a retry that worked, it would invite a second one.
+    showSaveToast({ message, failure: true }, (later) =>
+      later.some(({ type }) => type === edits[0]?.type),
+    );
+    return undefined;
+  }
+}
+
+/**
+ * The one place where a change is saved and queued. It is stored whole or not at all, and shows
+ * at once unless it holds a log. `derived` is for derived records, which any real edit beats.
+ */
+export async function saveEdits(
+  edits: readonly Edit[],
+  options?: { derived?: boolean },
+): Promise<boolean> {
+  return edits.length === 0 || (await save(asStored(edits), options?.derived)) !== undefined;
+}
+
+export async function saveWithUndo(edits: readonly Edit[], message: string): Promise<boolean> {
+  const { account } = thisDevice.state;
+  const stored = asStored(edits);
+  const undo = await save(stored);
+  if (!undo) return false;
+  const run = (): void => {
+    // The toast can outlast the sign-in.
+    if (thisDevice.state.account !== account) return;
+    void save(undoEditsOn(useRecordStore.getState().records, stored, undo));
+  };
+  const ids = new Set(undo.map(({ id }) => id));
+  // After a later save to those records, it would be unclear what Undo takes back.
+  showSaveToast({ message, action: { label: t('common.undo'), run } }, (later) =>
+    later.some(({ id }) => ids.has(id)),
+  );
+  return true;
+}
+
+/** Brings older months into the record set, where they stay until the app restarts. */
+export async function loadSpan(span: DateSpan): Promise<void> {
+  await thisDevice.state.account?.replica.openSpan(span).catch(recordError);
+}
+
+/** Reads from storage without growing the record set. */
+export async function readHistory<Type extends RecordType>(
+  type: Type,
+  span?: DateSpan,
+): Promise<RecordSet[Type]> {
+  return thisDevice.state.account?.replica.history(type, span) ?? EMPTY_RECORDS[type];
+}
+
+/** A fingerprint that changes when any record of the type does, in a month before that of `before`. */
+export function historyRevision(type: RecordType, before: CivilDate): string {
+  const manifest = thisDevice.state.account?.replica.store.manifest;
+  return manifest ? revisionBefore(manifest, type, before.slice(0, 7)) : '';
+}
+
+/**
+ * Calls back when a `historyRevision` may have changed, which the record set alone would not show.
+ */
+export function onHistoryChange(listener: () => void): () => void {
+  const marks = () => thisDevice.state.account?.replica.store.manifest.marks;
+  let seen = marks();
+  return thisDevice.subscribe(() => {
+    if (seen === marks()) return;
+    seen = marks();
+    listener();
+  });
+}
+
+/** Every record of the account, by type. */
+export async function exportRecords(): Promise<RecordSet> {
+  const tables = RECORD_TYPES.map(async (type) => [type, await readHistory(type)]);
+  return Object.fromEntries(await Promise.all(tables));
+}

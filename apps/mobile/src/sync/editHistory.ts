@@ -1,0 +1,65 @@
+// Each version says whose edits it holds, and each phone remembers its own. So a phone can tell
+// which of them a version lacks, even after the server has taken them, and can make them again.
+import type { RecordType } from '@rlt/records';
+
+import { timeOf, type Entry, type LocalEdit } from '@/data/storage/shard';
+import { mergeChange } from '@/domain/records/merge';
+import { diffRecords, revertDiff } from '@/domain/records/diff';
+
+/** Only a push that crossed with ours can bury a sent edit, so the last few are enough. */
+const SENT_EDITS_KEPT = 40;
+
+type EditHistory = Pick<Entry, 'holds' | 'trail'>;
+
+export const lastEditByDevice = (steps: readonly LocalEdit[]): Record<string, number> =>
+  Object.fromEntries(steps.map(({ by, at }) => [by, at]));
+
+/** An unsent change of format 1 has no trail. It counts as having written the whole record. */
+export function localEditsOf(entry: Entry | undefined): LocalEdit[] {
+  if (!entry?.unsent || entry.holds) return entry?.trail ?? [];
+  const isEdit = entry.unsent.floor < timeOf(entry) && !!entry.data;
+  return isEdit ? [{ by: entry.deviceId, at: timeOf(entry), undo: [[[]]] }] : [];
+}
+
+/** A derived record is no edit of the athlete's, so it adds no step. */
+export function editHistoryOf(
+  version: Entry,
+  previous: Entry | undefined,
+  derived: boolean,
+): EditHistory {
+  const trail = [...localEditsOf(previous)];
+  const undo = derived ? [] : diffRecords(previous?.data ?? null, version.data);
+  const by = version.deviceId;
+  const last = Math.max(previous?.holds?.[by] ?? 0, lastEditByDevice(trail)[by] ?? 0);
+  if (undo.length > 0) trail.push({ by, at: Math.max(timeOf(version), last + 1), undo });
+  return { holds: { ...previous?.holds, ...lastEditByDevice(trail) }, trail };
+}
+
+export const markAsSent = (trail: readonly LocalEdit[]): LocalEdit[] =>
+  trail.slice(-SENT_EDITS_KEPT).map((step) => ({ ...step, sent: true }));
+
+/** A version from an older app does not say what it holds, and is taken to hold all that was sent. */
+export const editsMissingFrom = (local: Entry, { holds }: Entry): LocalEdit[] =>
+  localEditsOf(local).filter(({ by, at, sent }) => (holds ? at > (holds[by] ?? 0) : !sent));
+
+/** Whether `local` was built on everything that is in `remote`. */
+export function isBuiltOn(local: Entry, remote: Entry): boolean {
+  if (!remote.holds) return timeOf(remote) <= (local.unsent?.floor ?? timeOf(local));
+  return Object.entries(remote.holds).every(([by, at]) => at <= (local.holds?.[by] ?? 0));
+}
+
+/** The remote data with the steps made again, each winning a clash only if it is the later. */
+export function replayEdits(
+  type: RecordType,
+  steps: readonly LocalEdit[],
+  local: Entry,
+  remote: Entry,
+): object | null {
+  const states = [local.data];
+  for (const { undo } of [...steps].reverse()) states.unshift(revertDiff(states[0] ?? null, undo));
+  return steps.reduce((data, { by, at }, index) => {
+    const revision = { before: states[index] ?? null, after: states[index + 1] ?? null };
+    const isLater = at === timeOf(remote) ? by > remote.deviceId : at > timeOf(remote);
+    return mergeChange(type, revision, data, isLater);
+  }, remote.data);
+}
