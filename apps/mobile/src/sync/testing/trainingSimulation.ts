@@ -18,7 +18,7 @@ import { deleteRecord, putRecord, type Edit, type Saved } from '@/domain/records
 import { applyChange, applySet } from '@/domain/logging/applySet';
 import { finishLift, nextIndex, withoutSet, withSet } from '@/domain/logging/liftLog';
 import { setLinesOf } from '@/domain/logging/setLines';
-import { newRunLog, unloggedRunOn } from '@/domain/logging/runLog';
+import { newRunLog } from '@/domain/logging/runLog';
 import { currentChoices } from '@/domain/running/changePlan';
 import { applyToDuplicates } from '@/domain/schedule/timeline';
 import { datesIn, plusDays } from '@/domain/time/civil';
@@ -171,7 +171,8 @@ export class TrainingSimulation {
   private async logRun(phone: TestPhone, kind: 'planned' | 'extra'): Promise<void> {
     const context = this.contextOf(phone);
     const date = context.today;
-    const session = kind === 'planned' ? unloggedRunOn(context, date) : undefined;
+    const runs = trainingDayOn(context, date).sessions.filter((one) => one.kind === 'run');
+    const session = kind === 'planned' ? runs.find(({ log }) => !log) : undefined;
     if (kind === 'planned' && !session) return;
     if (session && !this.ranKm.has(date)) this.ranKm.set(date, session.run.km);
     const durationSec = 1800 + this.serial;
