@@ -177,17 +177,17 @@ test("yesterday's unfinished lift is gone by morning", async () => {
 
 describe('a lift that begins out of reach', () => {
   const briefing: Briefing = example('briefing-ready');
-  const { sets, basis, unit } = briefing.lift!;
+  const { sets, prescription, unit } = briefing.lift!;
   const [first, second] = sets as [ShownSet, ShownSet];
 
-  test('gives each tap the basis that it showed, and sends that text once', async () => {
+  test('gives each tap the prescription that it showed, and sends that text once', async () => {
     const { complete, skipRest, reports } = await watch(briefing);
     complete(first, 5);
     jest.advanceTimersByTime(1000);
     skipRest();
-    expect(reports.at(-1)!.taps.map((tap) => tap.basis)).toEqual([basis, undefined]);
+    expect(reports.at(-1)!.taps.map((tap) => tap.prescription)).toEqual([prescription, undefined]);
     expect(readTaps(JSON.stringify(reports.at(-1)))).toMatchObject({
-      content: [{ basis }, { basis }],
+      content: [{ prescription }, { prescription }],
     });
   });
 
@@ -195,7 +195,7 @@ describe('a lift that begins out of reach', () => {
     const { complete, hear, face } = await watch(briefing);
     complete(first, 5);
     const eased = sets.map((set) => ({ ...set, kg: 80, load: '80 kg' }));
-    hear({ ...briefing, lift: { ...briefing.lift, basis: '{}', sets: eased } });
+    hear({ ...briefing, lift: { ...briefing.lift, prescription: '{}', sets: eased } });
     expect(face()).toMatchObject({ next: second });
   });
 
@@ -203,7 +203,7 @@ describe('a lift that begins out of reach', () => {
     const { complete, face, unsent } = await watch(briefing);
     complete(stepLoad(first, -1, unit!)!, 4);
     expect(face()).toMatchObject({ next: { index: 1, kg: 97.5, load: '97.5 kg' } });
-    expect(unsent()).toMatchObject([{ set: example('taps-with-basis').taps[0].set }]);
+    expect(unsent()).toMatchObject([{ set: example('taps-with-prescription').taps[0].set }]);
   });
 
   test('steps in pounds, and stays within what a log can hold', () => {

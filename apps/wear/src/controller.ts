@@ -98,10 +98,10 @@ export function createWatchController(device: WatchDevice): WatchController {
 
   function tap(deed: TapDetails): void {
     const account = memory.briefing?.account;
-    const { session, basis } = memory.briefing?.lift ?? {};
+    const { session, prescription } = memory.briefing?.lift ?? {};
     if (!account || !session || isSettling()) return;
     tappedAt = Date.now();
-    const made = { ...deed, id: device.newId(), account, session, basis, at: tappedAt };
+    const made = { ...deed, id: device.newId(), account, session, prescription, at: tappedAt };
     remember({ ...memory, taps: [...memory.taps, made] });
     report();
   }

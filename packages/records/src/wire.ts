@@ -46,7 +46,7 @@ export const changeSchema = z.object({
   /** Null or absent in a tombstone. */
   data: z.unknown().optional(),
   /** By device, the last edit that this version holds. Phones merge by it; the server only keeps it. */
-  holds: z.record(uuid, z.number()).optional(),
+  lastEditByDevice: z.record(uuid, z.number()).optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 

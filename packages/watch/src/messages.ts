@@ -37,7 +37,7 @@ const loadUnitSchema = z.object({
 export type LoadUnit = z.infer<typeof loadUnitSchema>;
 
 /** The prescription and adjustment that a lift is shown from. Only the phone reads it. */
-const basis = z.string().optional();
+const prescription = z.string().optional();
 
 const shownLiftSchema = z.object({
   session: uuid,
@@ -47,7 +47,7 @@ const shownLiftSchema = z.object({
   /** The sets still to do, in order. */
   sets: z.array(shownSetSchema),
   unit: loadUnitSchema.optional(),
-  basis,
+  prescription,
 });
 export type ShownLift = z.infer<typeof shownLiftSchema>;
 
@@ -71,9 +71,9 @@ export const briefingSchema = z.object({
 });
 export type Briefing = z.infer<typeof briefingSchema>;
 
-const tapped = { id: uuid, account: uuid, session: uuid, at: epochMs, basis };
+const tapped = { id: uuid, account: uuid, session: uuid, at: epochMs, prescription };
 
-/** One thing that the athlete did on the watch, with the basis of the lift that it showed. */
+/** One thing that the athlete did on the watch, with the prescription of the lift that it showed. */
 export const tapSchema = z.discriminatedUnion('kind', [
   z.object({ ...tapped, kind: z.enum(['set', 'skipSet']), set: liftedSetSchema }),
   z.object({ ...tapped, kind: z.enum(['skipRest', 'finish']) }),
@@ -87,13 +87,13 @@ export interface TapReport {
   taps: Tap[];
 }
 
-/** A basis is long, so a report leaves it out of a tap that has the same one as the tap before. */
+/** A prescription is long, so a report leaves it out of a tap that has the same one as the tap before. */
 export const reportOf = (taps: readonly Tap[]): TapReport => ({
   v: WATCH_FORMAT,
   type: 'taps',
   taps: taps.map((tap, i) => {
     const before = taps[i - 1];
-    const repeats = before?.session === tap.session && before.basis === tap.basis;
-    return repeats ? { ...tap, basis: undefined } : tap;
+    const repeats = before?.session === tap.session && before.prescription === tap.prescription;
+    return repeats ? { ...tap, prescription: undefined } : tap;
   }),
 });

@@ -32,9 +32,9 @@ export const readableTaps = z
 function withBases(taps: Tap[]): Tap[] {
   const latest = new Map<string, string | undefined>();
   return taps.map((tap) => {
-    const basis = tap.basis ?? latest.get(tap.session);
-    latest.set(tap.session, basis);
-    return { ...tap, basis };
+    const prescription = tap.prescription ?? latest.get(tap.session);
+    latest.set(tap.session, prescription);
+    return { ...tap, prescription };
   });
 }
 

@@ -12,7 +12,7 @@ import type { SignInKind } from '@/services/api/signIns';
 import { recordError, setCrashUser } from '@/services/crash';
 import { onForeground } from '@/services/lifecycle';
 import { onConnection } from '@/services/network';
-import { isDeletion, type DeviceState } from '@/sync/device';
+import type { DeviceState, SignOutReason } from '@/sync/device';
 
 import { thisDevice } from './device';
 import { useRecordStore } from './records';
@@ -41,8 +41,7 @@ export const useAccount = create<AccountState>(() => ({
 
 export interface SignOutEvent {
   userId: string;
-  /** `deleted` also when that was done on another phone. */
-  reason: 'signedOut' | 'deleted';
+  reason: SignOutReason;
 }
 
 const signOutListeners = new Set<(event: SignOutEvent) => void>();
@@ -84,7 +83,7 @@ function showDeviceState(): void {
   setCrashUser(userId);
   if (!before) return;
   hideToast();
-  const reason = isDeletion(lastSignOut?.reason) ? 'deleted' : 'signedOut';
+  const reason = lastSignOut?.reason ?? 'signedOut';
   signOutListeners.forEach((listener) => listener({ userId: before, reason }));
 }
 
@@ -150,7 +149,7 @@ export async function deleteAccount(): Promise<boolean> {
     const failure = failureOf(error);
     // The server has deleted it; the wipe that failed here is finished at the next start.
     if (!failure && !thisDevice.state.account) return true;
-    const reason = failure === 'refused' ? 'signIn' : troubleOf(error);
+    const reason = failure === 'unauthorized' ? 'signIn' : troubleOf(error);
     showToast({ message: t(`account.notDeleted.${reason}`), failure: true });
     return false;
   }

@@ -148,7 +148,7 @@ function tapsFor(count: number, kind: 'set' | 'skipSet' = 'set'): Tap[] {
     account: account!,
     session: lift!.session,
     at: Date.now(),
-    basis: lift!.basis,
+    prescription: lift!.prescription,
     set: { index, exercise, reps, kg },
   }));
 }

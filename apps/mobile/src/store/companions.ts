@@ -1,6 +1,7 @@
 import { stopAll } from '@/domain/stopAll';
 import { recordError } from '@/services/crash';
 import { push } from '@/services/push';
+import { isDeletion } from '@/sync/device';
 
 import { onSignOut, useAccount } from './account';
 import { startPermissionChecks } from './reminders';
@@ -19,7 +20,7 @@ export function startCompanions(): () => void {
   answerWidgetRequests();
   return stopAll([
     listenToWatch(),
-    onSignOut(({ userId, reason }) => clearAll(reason === 'deleted' ? userId : undefined)),
+    onSignOut(({ userId, reason }) => clearAll(isDeletion(reason) ? userId : undefined)),
     // A first launch, or the one after a sign-out that a kill cut short.
     useAccount.subscribe(({ stage }, before) => {
       if (stage === 'signedOut' && before.stage === 'starting') clearAll();

@@ -25,14 +25,14 @@ function wantedReminders(): LocalNotification[] {
 /** Keeps one notification waiting for each training morning of the next two weeks. */
 export function startMorningReminders(): () => void {
   /** What the system holds for each id: its text, or '' for nothing. Unknown at the start. */
-  const held = new Map<string, string>();
+  const scheduledText = new Map<string, string>();
 
   async function update(id: string, reminder?: LocalNotification): Promise<void> {
     const text = reminder ? JSON.stringify(reminder) : '';
-    if (held.get(id) === text) return;
-    held.set(id, text);
+    if (scheduledText.get(id) === text) return;
+    scheduledText.set(id, text);
     if (!reminder) await push.cancel(id);
-    else if (!(await push.schedule(reminder))) held.delete(id);
+    else if (!(await push.schedule(reminder))) scheduledText.delete(id);
   }
 
   function publish(): Promise<unknown> {

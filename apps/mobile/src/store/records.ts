@@ -105,11 +105,11 @@ export function historyRevision(type: RecordType, before: CivilDate): string {
  * Calls back when a `historyRevision` may have changed, which the record set alone would not show.
  */
 export function onHistoryChange(listener: () => void): () => void {
-  const marks = () => thisDevice.state.account?.replica.store.manifest.marks;
-  let seen = marks();
+  const monthRevisions = () => thisDevice.state.account?.replica.store.manifest.monthRevisions;
+  let seen = monthRevisions();
   return thisDevice.subscribe(() => {
-    if (seen === marks()) return;
-    seen = marks();
+    if (seen === monthRevisions()) return;
+    seen = monthRevisions();
     listener();
   });
 }

@@ -43,7 +43,10 @@ describe('a 401', () => {
     server.faults().failWith = 401;
     await syncUntilSignedOut(phone);
     expect(paths).toEqual(['/sync/pull', '/auth/refresh']);
-    expect(phone.device.state.lastSignOut).toEqual({ reason: 'refused', email: credentials.email });
+    expect(phone.device.state.lastSignOut).toEqual({
+      reason: 'unauthorized',
+      email: credentials.email,
+    });
     expect(phone.keychain).toBeNull();
     server.faults().failWith = null;
 
@@ -136,7 +139,7 @@ describe('deleting the account', () => {
       expect(each.keychain).toBeNull();
     }
     expect(second.device.state.lastSignOut?.reason).toBe('accountGone');
-    expect(await second.signInOrUp('signin', credentials).catch(failureOf)).toBe('refused');
+    expect(await second.signInOrUp('signin', credentials).catch(failureOf)).toBe('unauthorized');
     await second.signInOrUp('signup', credentials);
     expect(await server.direct(second).records()).toEqual([]);
   });

@@ -16,7 +16,12 @@ import { forcedSignOutReason, OpenAccount, type ForcedSignOutReason } from './op
 import type { DevicePorts } from './ports';
 
 /** Why the app signed the athlete out; absent when they signed out themselves. */
-export type SignOutReason = ForcedSignOutReason | 'deleted' | 'storageFailed' | 'newerFormat';
+/** `signedOut` and `deleted` were asked for here; `accountGone` means deleted on another phone. */
+export type SignOutReason =
+  'signedOut' | ForcedSignOutReason | 'deleted' | 'storageFailed' | 'newerFormat';
+
+/** The reasons that the welcome screen explains. */
+type ExplainedReason = Exclude<SignOutReason, 'signedOut'>;
 
 export const isDeletion = (reason: SignOutReason | undefined): boolean =>
   reason === 'deleted' || reason === 'accountGone';
@@ -25,7 +30,7 @@ export interface DeviceState {
   started: boolean;
   account: OpenAccount | undefined;
   /** `email` is that of a sign-in that the server ended. */
-  lastSignOut?: { reason: SignOutReason; email?: string };
+  lastSignOut?: { reason: ExplainedReason; email?: string };
 }
 
 /**
@@ -105,7 +110,7 @@ export class Device {
       await account.api.deleteAccount();
     } catch (error) {
       const reason = forcedSignOutReason(error);
-      if (reason === 'refused') await this.leave(account, reason);
+      if (reason === 'unauthorized') await this.leave(account, reason);
       // Already gone means that the reply to an earlier try was lost.
       if (reason !== 'accountGone') throw error;
     }
@@ -129,7 +134,7 @@ export class Device {
   }
 
   /** The account's records stay on the device only while some of them may exist nowhere else. */
-  private leave(account: OpenAccount, reason?: SignOutReason): Promise<void> {
+  private leave(account: OpenAccount, reason?: ExplainedReason): Promise<void> {
     const { storage, vault, report } = this.ports;
     const { identity } = account;
     return this.withLock(async () => {
@@ -139,7 +144,7 @@ export class Device {
       if (accounts.signedIn?.userId !== identity.userId) return this.show({ account: undefined });
 
       // Closed first, so that no save can slip in between the count and the wipe.
-      const email = reason === 'refused' ? identity.email : undefined;
+      const email = reason === 'unauthorized' ? identity.email : undefined;
       this.show({ account: undefined, lastSignOut: reason && { reason, email } });
       const counted = await account.replica.catchUp().then(
         () => true,
@@ -147,7 +152,7 @@ export class Device {
       );
       const unsent = account.progress.unsent + account.progress.rejected;
       // A server that has forgotten the sign-in may have lost records that it once acknowledged.
-      const keep = !isDeletion(reason) && (reason === 'refused' || unsent > 0 || !counted);
+      const keep = !isDeletion(reason) && (reason === 'unauthorized' || unsent > 0 || !counted);
       const next = {
         signedIn: null,
         kept: keep ? [...accounts.kept, identity] : accounts.kept,

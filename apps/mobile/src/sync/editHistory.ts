@@ -6,58 +6,68 @@ import { timeOf, type Entry, type LocalEdit } from '@/data/storage/shard';
 import { mergeChange } from '@/domain/records/merge';
 import { diffRecords, revertDiff } from '@/domain/records/diff';
 
-/** Only a push that crossed with ours can bury a sent edit, so the last few are enough. */
+/** Only a push that crossed with ours can overwrite a sent edit, so the last few are enough. */
 const SENT_EDITS_KEPT = 40;
 
-type EditHistory = Pick<Entry, 'holds' | 'trail'>;
+type EditHistory = Pick<Entry, 'lastEditByDevice' | 'localEdits'>;
 
-export const lastEditByDevice = (steps: readonly LocalEdit[]): Record<string, number> =>
-  Object.fromEntries(steps.map(({ by, at }) => [by, at]));
+export const lastEditTimesOf = (edits: readonly LocalEdit[]): Record<string, number> =>
+  Object.fromEntries(edits.map(({ by, at }) => [by, at]));
 
-/** An unsent change of format 1 has no trail. It counts as having written the whole record. */
+/** An unsent change of format 1 has no edit history. It counts as having written the whole record. */
 export function localEditsOf(entry: Entry | undefined): LocalEdit[] {
-  if (!entry?.unsent || entry.holds) return entry?.trail ?? [];
+  if (!entry?.unsent || entry.lastEditByDevice) return entry?.localEdits ?? [];
   const isEdit = entry.unsent.floor < timeOf(entry) && !!entry.data;
   return isEdit ? [{ by: entry.deviceId, at: timeOf(entry), undo: [[[]]] }] : [];
 }
 
-/** A derived record is no edit of the athlete's, so it adds no step. */
+/** A derived record is not the athlete's doing, so it adds no edit. */
 export function editHistoryOf(
   version: Entry,
   previous: Entry | undefined,
   derived: boolean,
 ): EditHistory {
-  const trail = [...localEditsOf(previous)];
+  const localEdits = [...localEditsOf(previous)];
   const undo = derived ? [] : diffRecords(previous?.data ?? null, version.data);
   const by = version.deviceId;
-  const last = Math.max(previous?.holds?.[by] ?? 0, lastEditByDevice(trail)[by] ?? 0);
-  if (undo.length > 0) trail.push({ by, at: Math.max(timeOf(version), last + 1), undo });
-  return { holds: { ...previous?.holds, ...lastEditByDevice(trail) }, trail };
+  const last = Math.max(
+    previous?.lastEditByDevice?.[by] ?? 0,
+    lastEditTimesOf(localEdits)[by] ?? 0,
+  );
+  if (undo.length > 0) localEdits.push({ by, at: Math.max(timeOf(version), last + 1), undo });
+  return {
+    lastEditByDevice: { ...previous?.lastEditByDevice, ...lastEditTimesOf(localEdits) },
+    localEdits,
+  };
 }
 
-export const markAsSent = (trail: readonly LocalEdit[]): LocalEdit[] =>
-  trail.slice(-SENT_EDITS_KEPT).map((step) => ({ ...step, sent: true }));
+export const markAsSent = (localEdits: readonly LocalEdit[]): LocalEdit[] =>
+  localEdits.slice(-SENT_EDITS_KEPT).map((edit) => ({ ...edit, sent: true }));
 
 /** A version from an older app does not say what it holds, and is taken to hold all that was sent. */
-export const editsMissingFrom = (local: Entry, { holds }: Entry): LocalEdit[] =>
-  localEditsOf(local).filter(({ by, at, sent }) => (holds ? at > (holds[by] ?? 0) : !sent));
+export const editsMissingFrom = (local: Entry, { lastEditByDevice }: Entry): LocalEdit[] =>
+  localEditsOf(local).filter(({ by, at, sent }) =>
+    lastEditByDevice ? at > (lastEditByDevice[by] ?? 0) : !sent,
+  );
 
 /** Whether `local` was built on everything that is in `remote`. */
 export function isBuiltOn(local: Entry, remote: Entry): boolean {
-  if (!remote.holds) return timeOf(remote) <= (local.unsent?.floor ?? timeOf(local));
-  return Object.entries(remote.holds).every(([by, at]) => at <= (local.holds?.[by] ?? 0));
+  if (!remote.lastEditByDevice) return timeOf(remote) <= (local.unsent?.floor ?? timeOf(local));
+  return Object.entries(remote.lastEditByDevice).every(
+    ([by, at]) => at <= (local.lastEditByDevice?.[by] ?? 0),
+  );
 }
 
-/** The remote data with the steps made again, each winning a clash only if it is the later. */
+/** The remote data with the edits made again, each winning a conflict only if it is the later. */
 export function replayEdits(
   type: RecordType,
-  steps: readonly LocalEdit[],
+  edits: readonly LocalEdit[],
   local: Entry,
   remote: Entry,
 ): object | null {
   const states = [local.data];
-  for (const { undo } of [...steps].reverse()) states.unshift(revertDiff(states[0] ?? null, undo));
-  return steps.reduce((data, { by, at }, index) => {
+  for (const { undo } of [...edits].reverse()) states.unshift(revertDiff(states[0] ?? null, undo));
+  return edits.reduce((data, { by, at }, index) => {
     const revision = { before: states[index] ?? null, after: states[index + 1] ?? null };
     const isLater = at === timeOf(remote) ? by > remote.deviceId : at > timeOf(remote);
     return mergeChange(type, revision, data, isLater);

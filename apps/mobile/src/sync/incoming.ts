@@ -13,13 +13,13 @@ export const entryFromChange = ({
   deviceId,
   deleted,
   data,
-  holds,
+  lastEditByDevice,
 }: Change): Entry => ({
   id,
   updatedAt,
   deviceId,
   data: !deleted && isPlainObject(data) ? data : null,
-  ...(holds && { holds }),
+  ...(lastEditByDevice && { lastEditByDevice }),
 });
 
 /** The clock offset to keep, given a reply that has just arrived. */

@@ -14,7 +14,7 @@ async function loseServer(phone: TestPhone): Promise<void> {
   phone.network = restored.online;
   expect(await phone.sync()).toBe(false);
   await settle();
-  expect(phone.device.state.lastSignOut?.reason).toBe('refused');
+  expect(phone.device.state.lastSignOut?.reason).toBe('unauthorized');
 }
 
 async function syncedAccount() {
@@ -40,7 +40,7 @@ it('gives an account that the server lost to the next one with that email, and t
   expect(await restored.direct(phone).records()).toEqual([]);
   await phone.device.signOut();
 
-  expect(await phone.signInOrUp('signin', credentials).catch(failureOf)).toBe('refused');
+  expect(await phone.signInOrUp('signin', credentials).catch(failureOf)).toBe('unauthorized');
   await phone.signInOrUp('signup', credentials);
   expect(phone.account.replica.records.User).toMatchObject([{ id: phone.account.identity.userId }]);
   expect(await restored.direct(phone).records()).toHaveLength(4);

@@ -178,7 +178,9 @@ it('keeps the sets of an unsent change of format 1, which has no base', async ()
   await logSets(a, 2, 3);
   for (const [key, text] of a.disk) {
     if (!key.includes('/SessionLog/') || key.includes('/ids/')) continue;
-    const entries = JSON.parse(text).map(({ holds: _h, trail: _t, ...entry }: any) => entry);
+    const entries = JSON.parse(text).map(
+      ({ lastEditByDevice: _last, localEdits: _edits, ...entry }: any) => entry,
+    );
     a.disk.set(key, JSON.stringify(entries));
   }
   await logSets(b, 4);

@@ -38,7 +38,7 @@ export interface SyncProgress {
   clockOffsetMs: number;
 }
 
-export type ForcedSignOutReason = 'refused' | 'accountGone';
+export type ForcedSignOutReason = 'unauthorized' | 'accountGone';
 
 interface Listeners {
   onChange(): void;
@@ -47,7 +47,7 @@ interface Listeners {
 
 export function forcedSignOutReason(error: unknown): ForcedSignOutReason | undefined {
   const failure = failureOf(error);
-  return failure === 'refused' || failure === 'accountGone' ? failure : undefined;
+  return failure === 'unauthorized' || failure === 'accountGone' ? failure : undefined;
 }
 
 export const firstLoadedDayOn = (today: CivilDate): CivilDate =>

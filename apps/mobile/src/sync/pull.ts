@@ -21,15 +21,15 @@ const isDeferred = (change: Change): boolean => change.type === 'Enrollment';
 async function storePage(replica: Replica, page: Page): Promise<boolean> {
   const { store } = replica;
   const clockOffsetMs = clockCorrection(store.manifest, page.serverTime, page.arrivedAt);
-  const { cursor, restored, held: heldBefore } = store.manifest;
+  const { cursor, restored, deferredChanges: deferredBefore } = store.manifest;
   if (cursor !== page.since) return false;
-  const nothingNew = page.cursor === cursor && restored && heldBefore.length === 0;
+  const nothingNew = page.cursor === cursor && restored && deferredBefore.length === 0;
   if (nothingNew && clockOffsetMs === store.manifest.clockOffsetMs) return true;
 
   // A type from a newer app stays on the server, and is pulled once the app knows it.
-  const known = [...heldBefore, ...page.changes].filter((change) => isRecordType(change.type));
+  const known = [...deferredBefore, ...page.changes].filter((change) => isRecordType(change.type));
   const changes = [...new Map(known.map((it) => [`${it.type}/${it.id}`, it])).values()];
-  const held = page.more ? changes.filter(isDeferred) : [];
+  const deferredChanges = page.more ? changes.filter(isDeferred) : [];
   const incoming = changes
     .filter((change) => !(page.more && isDeferred(change)))
     .map((change) => {
@@ -50,7 +50,7 @@ async function storePage(replica: Replica, page: Page): Promise<boolean> {
     manifest.cursor === page.since
       ? {
           cursor: page.cursor,
-          held,
+          deferredChanges,
           unknownTypes,
           clockOffsetMs,
           restored: manifest.restored || !page.more,

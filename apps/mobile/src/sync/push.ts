@@ -32,14 +32,17 @@ interface Outgoing {
   entry: Entry;
 }
 
-const changeOf = ({ type, entry: { id, updatedAt, deviceId, data, holds } }: Outgoing): Change => ({
+const changeOf = ({
+  type,
+  entry: { id, updatedAt, deviceId, data, lastEditByDevice },
+}: Outgoing): Change => ({
   type,
   id,
   updatedAt,
   deviceId,
   deleted: !data,
   data,
-  holds,
+  lastEditByDevice,
 });
 
 /** Enrollments go last, so that the server never has a plan without its sessions. */

@@ -8,7 +8,7 @@ import { isUnreadable } from './parsedRecords';
 import {
   isBuiltOn,
   editHistoryOf,
-  lastEditByDevice,
+  lastEditTimesOf,
   replayEdits,
   markAsSent,
   editsMissingFrom,
@@ -56,7 +56,7 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 }
 
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry =>
-  entry.trail ? { ...entry, trail: markAsSent(entry.trail) } : entry;
+  entry.localEdits ? { ...entry, localEdits: markAsSent(entry.localEdits) } : entry;
 
 /** Unsent again, with its stamp unchanged, so that it wins only where it should. */
 export const requeued = (entry: Entry): Entry => ({
@@ -88,21 +88,21 @@ export function mergeRemote(
   // A newer app's version is never replaced whole.
   if (!isMergeable(type) && isUnreadable(type, remote)) return remote;
 
-  const steps = isMergeable(type) ? editsMissingFrom(local, remote) : [];
+  const edits = isMergeable(type) ? editsMissingFrom(local, remote) : [];
   // An earlier edit of our own is ahead only because the clock was put right in between.
   const isOwn = local.deviceId === stamper.deviceId && remote.deviceId === stamper.deviceId;
-  if (local.unsent && isOwn && (!remote.holds || isBuiltOn(local, remote))) {
+  if (local.unsent && isOwn && (!remote.lastEditByDevice || isBuiltOn(local, remote))) {
     return isAhead ? restamped(local, stamper, timeOf(remote)) : undefined;
   }
-  const trail = remote.holds ? (local.trail ?? steps) : steps;
-  if (steps.length === 0) {
+  const localEdits = remote.lastEditByDevice ? (local.localEdits ?? edits) : edits;
+  if (edits.length === 0) {
     // What a newer app wrote is not replaced by a phone that cannot read it.
     const isReadable = !remote.data || !!parseRecord(type, remote);
     if (!isAhead && isReadable) return undefined;
-    return trail.length > 0 ? { ...remote, trail: markAsSent(trail) } : remote;
+    return localEdits.length > 0 ? { ...remote, localEdits: markAsSent(localEdits) } : remote;
   }
   const { checked: _, ...version } = local;
-  const data = replayEdits(type, steps, local, remote);
-  const holds = { ...remote.holds, ...lastEditByDevice(steps) };
-  return placedAfter({ ...version, data, holds, trail }, remote, stamper);
+  const data = replayEdits(type, edits, local, remote);
+  const lastEditByDevice = { ...remote.lastEditByDevice, ...lastEditTimesOf(edits) };
+  return placedAfter({ ...version, data, lastEditByDevice, localEdits }, remote, stamper);
 }

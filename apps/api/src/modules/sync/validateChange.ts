@@ -28,7 +28,7 @@ const isCanonical = (stamp: string): boolean => stamp[23] === 'Z';
 export function validateChange(raw: unknown, now: number): StoredChange | string {
   const checked = checkChange(raw);
   if (!checked.ok) return checked.reason;
-  const { type, deleted, data, holds, updatedAt: sent } = checked.change;
+  const { type, deleted, data, lastEditByDevice, updatedAt: sent } = checked.change;
   const stamp = Date.parse(sent);
   if (stamp > now + MAX_CLOCK_LEAD_MS) {
     return `${CLOCK_AHEAD}: updatedAt is over ${MAX_CLOCK_LEAD_MS / 60_000} minutes in the future`;
@@ -42,7 +42,7 @@ export function validateChange(raw: unknown, now: number): StoredChange | string
   const body =
     `{"type":"${type}","id":"${id}","updatedAt":"${updatedAt}","deviceId":"${deviceId}",` +
     `"deleted":${deleted},"data":${deleted ? null : JSON.stringify(data)}` +
-    `${holds ? `,"holds":${JSON.stringify(holds)}` : ''}}`;
+    `${lastEditByDevice ? `,"lastEditByDevice":${JSON.stringify(lastEditByDevice)}` : ''}}`;
   const bytes = Buffer.byteLength(body);
   if (bytes > MAX_RECORD_BYTES) return `data: over ${MAX_RECORD_BYTES / 1024} KB`;
   return {

@@ -19,7 +19,7 @@ export function RatingHighlight({
 }): ReactElement {
   const palette = usePalette();
   const left = `${weekday * DAY_PERCENT}%` as const;
-  if (rating === 'closed') {
+  if (rating === 'unavailable') {
     return <View style={[styles.day, styles.veil, { left, backgroundColor: palette.card }]} />;
   }
   const { hue, icon } = RATING_STYLE[rating];

@@ -12,5 +12,5 @@ export const RATING_STYLE: Record<DayRating, { hue: HueName; icon: IconId }> = {
   good: { hue: 'green', icon: 'checkmark-circle' },
   caution: { hue: 'amber', icon: 'alert-circle' },
   conflict: { hue: 'red', icon: 'warning' },
-  closed: { hue: 'grey', icon: 'remove-circle-outline' },
+  unavailable: { hue: 'grey', icon: 'remove-circle-outline' },
 };

@@ -9,8 +9,8 @@ const ICONS: Record<Insight['kind'], IconId> = {
   redStreak: 'bed-outline',
   veryLow: 'bed-outline',
   shortSleep: 'moon-outline',
-  disagreement: 'swap-vertical-outline',
-  slump: 'trending-down-outline',
+  mixedSignals: 'swap-vertical-outline',
+  lowHrvTrend: 'trending-down-outline',
 };
 
 export function InsightList({ insights }: { insights: readonly Insight[] }): ReactElement {
@@ -19,7 +19,7 @@ export function InsightList({ insights }: { insights: readonly Insight[] }): Rea
       {insights.map((insight) => (
         <Notice
           key={insight.kind}
-          tone={insight.kind === 'disagreement' ? 'info' : 'warning'}
+          tone={insight.kind === 'mixedSignals' ? 'info' : 'warning'}
           icon={ICONS[insight.kind]}
           {...insightText(insight)}
         />

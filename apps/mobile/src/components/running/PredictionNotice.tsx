@@ -15,8 +15,8 @@ interface Props {
 const TONES = {
   alone: 'info',
   withinReach: 'good',
-  stretch: 'info',
-  farBeyond: 'warning',
+  ambitious: 'info',
+  unrealistic: 'warning',
 } as const;
 
 /** The finish that a result predicts, and how the target compares. Nothing without a result. */

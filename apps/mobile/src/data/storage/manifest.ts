@@ -31,7 +31,7 @@ const manifestSchema = z.object({
   /** True once a pull has reached the end of the account. */
   restored: z.boolean(),
   /** Pulled, but held back until the pull's last page. */
-  held: z.array(changeSchema),
+  deferredChanges: z.array(changeSchema),
   /** The server's clock minus this device's. */
   clockOffsetMs: z.number(),
   /** The shards that exist, by type and year, one bit a month. An undated type has the year ''. */
@@ -39,7 +39,7 @@ const manifestSchema = z.object({
   /** The shards that hold changes which the server lacks. */
   queue: z.record(z.string(), z.object({ unsent: z.int(), rejected: z.int() })),
   /** By type: the revision that last changed each month, rising in both month and revision. */
-  marks: z.record(z.string(), z.array(z.tuple([z.string(), z.int()]))),
+  monthRevisions: z.record(z.string(), z.array(z.tuple([z.string(), z.int()]))),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
@@ -54,19 +54,27 @@ export const emptyManifest = (deviceId: string): Manifest => ({
   unknownTypes: [],
   cursor: '',
   restored: false,
-  held: [],
+  deferredChanges: [],
   clockOffsetMs: 0,
   shards: {},
   queue: {},
-  marks: {},
+  monthRevisions: {},
 });
+
+/** Two fields keep the names that format 1 stores them under. */
+export const serializeManifest = ({ monthRevisions, deferredChanges, ...rest }: Manifest): string =>
+  JSON.stringify({ ...rest, marks: monthRevisions, held: deferredChanges });
 
 /** Undefined for a missing or damaged manifest. A newer app's store is refused, never rewritten. */
 export function parseManifest(text: string | undefined): Manifest | undefined {
-  const stored = parseStored(text) as { format?: number } | undefined;
+  const stored = parseStored(text) as Record<string, unknown> | undefined;
   if (Number(stored?.format) > latestFormat())
     throw new NewerFormatError('A newer app wrote this store');
-  const manifest = manifestSchema.safeParse(stored).data;
+  const manifest = manifestSchema.safeParse({
+    ...stored,
+    monthRevisions: stored?.marks,
+    deferredChanges: stored?.held,
+  }).data;
   if (!manifest) return undefined;
   // Earlier pulls passed over the types that the app has only now learnt.
   const knewAll = RECORD_TYPES.every((type) => manifest.types.includes(type));
@@ -95,12 +103,13 @@ export function hasShard(manifest: Manifest, name: ShardName): boolean {
 export const yearsOf = (manifest: Manifest, type: RecordType): string[] =>
   Object.keys(manifest.shards[type] ?? {}).sort();
 
-function monthRevisionsAfter(manifest: Manifest, name: ShardName): Manifest['marks'] {
+function monthRevisionsAfter(manifest: Manifest, name: ShardName): Manifest['monthRevisions'] {
   const [type, month] = [typeOfShard(name), monthOfShard(name)];
-  const marks = (manifest.marks[type] ?? []).filter(([earlier]) => earlier < month);
-  marks.push([month, manifest.revision]);
-  if (marks.length > MONTH_REVISIONS_KEPT) marks.splice(0, 2, [marks[0]![0], marks[1]![1]]);
-  return { ...manifest.marks, [type]: marks };
+  const revisions = (manifest.monthRevisions[type] ?? []).filter(([earlier]) => earlier < month);
+  revisions.push([month, manifest.revision]);
+  if (revisions.length > MONTH_REVISIONS_KEPT)
+    revisions.splice(0, 2, [revisions[0]![0], revisions[1]![1]]);
+  return { ...manifest.monthRevisions, [type]: revisions };
 }
 
 /** The manifest, updated for a shard's new content. */
@@ -124,13 +133,13 @@ export function withShard(
     ...manifest,
     queue,
     shards,
-    marks: edited ? monthRevisionsAfter(manifest, name) : manifest.marks,
+    monthRevisions: edited ? monthRevisionsAfter(manifest, name) : manifest.monthRevisions,
   };
 }
 
 /** Changes whenever a record of the type does, in a month before `month`, or how it is read. */
 export function revisionBefore(manifest: Manifest, type: RecordType, month: string): string {
-  const earlier = (manifest.marks[type] ?? []).filter(([marked]) => marked < month);
+  const earlier = (manifest.monthRevisions[type] ?? []).filter(([changed]) => changed < month);
   return `${manifest.deviceId}:${SCHEMA_EDITION}:${earlier.at(-1)?.[1] ?? 0}`;
 }
 

@@ -7,7 +7,7 @@ import { isPlainObject, parseStored } from './keyValue';
 /** One edit that this device made to a record. */
 export interface LocalEdit {
   by: string;
-  /** In epoch ms. It rises with each step, and is never restamped. */
+  /** In epoch ms. It rises with each edit, and is never restamped. */
   at: number;
   /** Leads back to the version that the edit was based on. */
   undo: FieldDiff[];
@@ -25,10 +25,10 @@ export interface Entry {
   checked?: number;
   /** Set until the server has this version. A restamp must stay after `floor`, in epoch ms. */
   unsent?: { floor: number; rejected?: string };
-  /** By device, the `at` of the last step that this version holds. It travels with the version. */
-  holds?: Record<string, number>;
-  /** This device's last steps, oldest first. */
-  trail?: LocalEdit[];
+  /** By device, the `at` of the last edit that this version holds. It travels with the version. */
+  lastEditByDevice?: Record<string, number>;
+  /** This device's last edits, oldest first. */
+  localEdits?: LocalEdit[];
 }
 
 /** `User`, or `SessionLog/2027-01`: a type, or one month of a daily type. Also its storage key. */

@@ -1,5 +1,12 @@
 import { ShardIndex, isShardIndexKey } from './shardIndex';
-import { emptyManifest, hasShard, parseManifest, withShard, type Manifest } from './manifest';
+import {
+  emptyManifest,
+  hasShard,
+  parseManifest,
+  serializeManifest,
+  withShard,
+  type Manifest,
+} from './manifest';
 import type { KeyValue } from './keyValue';
 import { readRedoLog, redoKeys, writeRedoLog } from './redoLog';
 import {
@@ -108,7 +115,7 @@ export class ShardStore {
   }
 
   private async writeManifest(manifest: Manifest): Promise<void> {
-    const text = JSON.stringify(manifest);
+    const text = serializeManifest(manifest);
     await this.folder.write([[MANIFEST_KEY, text]]);
     this.manifest = manifest;
     this.manifestText = text;

@@ -111,6 +111,6 @@ it.each(Array.from({ length: ATHLETES / GROUP }, (_, group) => group * GROUP))(
 it('met every kind of event on the way', () => {
   const life = ['red day', 'undo', 'ill', 'away', 'plan change', 'unit change'];
   const moves = ['clear move', 'relocated move', 'conflict move'];
-  const offers = ['rest', 'lostWorkout', 'missed', 'cap', 'conflict'];
+  const offers = ['rest', 'keyRunEased', 'missed', 'cap', 'conflict'];
   expect([...seen]).toEqual(expect.arrayContaining([...life, ...moves, ...offers]));
 });

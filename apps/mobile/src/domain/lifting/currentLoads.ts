@@ -73,13 +73,13 @@ export function progressOffers(loads: LoadOrigin[], today: CivilDate): ProgressO
   ];
 }
 
-export type OfferAnswer = 'hold' | 'cut' | 'carryOn';
+export type OfferAnswer = 'hold' | 'cut' | 'continue';
 
 /** In 5/3/1, a hold and a cut both give up the rise at the end of this cycle. */
 export function answeredLoad(records: RecordSet, lift: LoadOrigin, answer: OfferAnswer): MaxChange {
   const { exercise, program } = lift;
   const unit = unitsOf(records.User[0]).weight;
   const kg = answer === 'cut' ? loadToStore(program, lift.kg * LOAD_CUT_SHARE, unit) : lift.kg;
-  const holds = program === '5/3/1' && answer !== 'carryOn';
+  const holds = program === '5/3/1' && answer !== 'continue';
   return { exercise, program, kg, hold: lift.hold ?? (holds ? 'cycle' : undefined) };
 }

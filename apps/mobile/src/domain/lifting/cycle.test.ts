@@ -92,7 +92,7 @@ describe('5/3/1', () => {
   it.each<[OfferAnswer, number]>([
     ['hold', 126],
     ['cut', 113.4],
-    ['carryOn', 131],
+    ['continue', 131],
   ])('after missed reps, "%s" leads to a next cycle at %d kg', (answer, kg) => {
     const athlete = lifter();
     athlete.lift(short('squat'));

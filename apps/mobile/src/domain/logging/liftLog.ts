@@ -55,12 +55,12 @@ export function frozenPrescriptionOf(records: RecordSet, lift: DayLift): FrozenP
 }
 
 export const startFrom = (
-  basis: FrozenPrescription,
+  prescription: FrozenPrescription,
   session: string,
   start: LogStart,
 ): Saved<LiftLog> => ({
   ...unplannedLiftLog(start),
-  ...basis,
+  ...prescription,
   plannedSessionId: session,
   inProgress: true,
 });

@@ -67,14 +67,14 @@ describe('on a red day', () => {
   const red = withRecovery('red', tuesday);
 
   it('moves the lost workout, at full length, to the best later day', () => {
-    const after = take(red, 'lostWorkout', 'move');
+    const after = take(red, 'keyRunEased', 'move');
     expect(runOn(after, dayIn(5, FRI)).run).toEqual(runOn(tuesday).run);
     expect(kindsOf(after)).toEqual([]);
   });
 
   it('says that the move makes a double day', () => {
     const units = unitsOf(red.records.User[0]);
-    expect(offerText(offerOf(red, 'lostWorkout'), red.today, units).message).toContain(
+    expect(offerText(offerOf(red, 'keyRunEased'), red.today, units).message).toContain(
       'That makes it a double day (Deadlift)',
     );
   });
@@ -95,7 +95,7 @@ describe('on a red day', () => {
         for (const { date, id, planned } of sessionsIn(start, weekOf(start.today))) {
           if (!planned.isHard) continue;
           const morning = withRecovery('red', { ...start, today: date });
-          for (const { edits } of offerOf(morning, 'lostWorkout').actions) {
+          for (const { edits } of offerOf(morning, 'keyRunEased').actions) {
             const after = withEdits(morning, edits);
             expect(clashes(after)).toBeLessThanOrEqual(clashes(morning));
             expect(daySessionOf(after, id)).toMatchObject({
@@ -112,7 +112,7 @@ describe('on a red day', () => {
 
   it('swaps it with an easy run when that day is the best left', () => {
     const start = withPastLogged(athleteOn(dayIn(5, TUE), { planId: 'm-advanced-18' }));
-    const after = take(withRecovery('red', start), 'lostWorkout', 'move');
+    const after = take(withRecovery('red', start), 'keyRunEased', 'move');
     expect(runOn(after).run).toEqual(runOn(start, dayIn(5, THU)).run);
     expect(runOn(after, dayIn(5, THU)).run).toEqual(runOn(start).run);
   });
@@ -120,13 +120,13 @@ describe('on a red day', () => {
   it('says so when no day is good', () => {
     const trip = { from: dayIn(5, WED), to: dayIn(5, FRI) };
     const busy = withAbsence(red, { reason: 'away', mode: 'clear', ...trip });
-    expect(offerOf(busy, 'lostWorkout').actions).toEqual([]);
+    expect(offerOf(busy, 'keyRunEased').actions).toEqual([]);
   });
 
   it('offers no rescue once the easing is undone, or the offer turned down', () => {
     const undo = setAdjustmentUndone(red.records, [runOn(red)], true);
     expect(kindsOf(withEdits(red, undo))).toEqual([]);
-    expect(kindsOf(withEdits(red, declineOffer(red, offerOf(red, 'lostWorkout'))))).toEqual([]);
+    expect(kindsOf(withEdits(red, declineOffer(red, offerOf(red, 'keyRunEased'))))).toEqual([]);
   });
 
   it('offers to cut a long run to 70%, and to move it where the week has room', () => {
@@ -149,10 +149,10 @@ describe('on a red day', () => {
   it('suggests rest first at a score of 10 or less, and still saves the workout', () => {
     const reading = { date: red.today, hrvMs: 35, restingHr: 56, sleepMin: 360 };
     const wrecked = withEdits(red, addReadings(red.records.HealthDaily, [reading], 'typed'));
-    expect(kindsOf(wrecked)).toEqual(['rest', 'lostWorkout']);
+    expect(kindsOf(wrecked)).toEqual(['rest', 'keyRunEased']);
     const resting = take(wrecked, 'rest', 'rest');
     expect(dayStateOf(resting.records, trainingDayOn(resting, red.today))).toBe('restChosen');
-    const moved = take(resting, 'lostWorkout', 'move');
+    const moved = take(resting, 'keyRunEased', 'move');
     expect(runOn(moved, dayIn(5, FRI))).toMatchObject({ status: 'planned', cleared: undefined });
   });
 });

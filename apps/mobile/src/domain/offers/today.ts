@@ -41,7 +41,7 @@ export function redDayOffers(context: DayContext): Offer[] {
     }
     const key = `rescue ${session.id} ${session.date}`;
     if (session.cleared === 'rest' || (isChangeable(session) && session.adjustment === 'eased')) {
-      return [{ kind: 'lostWorkout', key, session, actions: betterDayActions(context, session) }];
+      return [{ kind: 'keyRunEased', key, session, actions: betterDayActions(context, session) }];
     }
     const isEased = session.reliefs.some((relief) => relief !== 'capped');
     if (!isChangeable(session) || session.run.type !== 'long' || isEased) return [];

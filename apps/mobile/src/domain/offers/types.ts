@@ -14,7 +14,7 @@ export type OfferAction = { edits: Edit[] } & (
 export type OfferCause =
   | { kind: 'unfinishedLift'; log: Saved<LiftLog> }
   | { kind: 'rest'; advice: RestAdvice }
-  | { kind: 'lostWorkout'; session: DayRun }
+  | { kind: 'keyRunEased'; session: DayRun }
   | { kind: 'redLongRun'; session: DayRun }
   | { kind: 'soreLegs' }
   | { kind: 'conflict'; log: Saved<RunLog>; lift: DayLift }

@@ -49,14 +49,14 @@ describe('insights', () => {
     expect(insights(morning({ hrvMs: hrvAt(3), sleepMin: 359 }))).toEqual([
       { kind: 'shortSleep', sleepMin: 359 },
     ]);
-    expect(kinds(morning({ hrvMs: hrvAt(3), sleepMin: 360 }))).toEqual(['disagreement']);
+    expect(kinds(morning({ hrvMs: hrvAt(3), sleepMin: 360 }))).toEqual(['mixedSignals']);
   });
 
   it('sees a long slump that the 14-day baseline has absorbed', () => {
     const slump = usualDays(21, {}, 0).map((day) => ({ ...day, hrvMs: day.hrvMs! * 0.8 }));
     const table = [...usualDays(50, {}, 21), ...slump];
     expect(scored(table).band).toBe('yellow');
-    expect(kinds(table)).toEqual(['slump']);
+    expect(kinds(table)).toEqual(['lowHrvTrend']);
     expect(kinds(usualDays(71, {}, 0))).toEqual([]);
   });
 

@@ -16,8 +16,8 @@ export type RestAdvice = { kind: 'veryLow'; score: number } | { kind: 'redStreak
 export type Insight =
   | RestAdvice
   | { kind: 'shortSleep'; sleepMin: number }
-  | { kind: 'disagreement'; better: ScoreInput; worse: ScoreInput }
-  | { kind: 'slump'; weekMean: number; range: NormalRange };
+  | { kind: 'mixedSignals'; better: ScoreInput; worse: ScoreInput }
+  | { kind: 'lowHrvTrend'; weekMean: number; range: NormalRange };
 
 const isOutsideRange = ({ value, range }: ScoreInput): boolean =>
   rangePositionOf(value, range) !== 'within';
@@ -45,7 +45,7 @@ function mixedSignals({ band, inputs }: ScoredRecovery): Insight | null {
   const outside = inputs.filter(isOutsideRange);
   const better = outside.find(({ z }) => z > 0);
   const worse = outside.find(({ z }) => z < 0);
-  return better && worse ? { kind: 'disagreement', better, worse } : null;
+  return better && worse ? { kind: 'mixedSignals', better, worse } : null;
 }
 
 /** The most pressing first. */
@@ -61,7 +61,7 @@ export function insightsOn(
     restAdviceOn(healthDays, date, access),
     recovery.state === 'scored' ? mixedSignals(recovery) : null,
     weekMean && range && rangePositionOf(weekMean, range) === 'below'
-      ? { kind: 'slump', weekMean, range }
+      ? { kind: 'lowHrvTrend', weekMean, range }
       : null,
   ];
   return insights.filter((insight) => insight !== null);

@@ -113,7 +113,7 @@ describe('the step up to week 1', () => {
     const little = { weeklyKm: 10, longestKm: 5 };
     expect(menu('M', little).offer('m-beginner-18')?.step).toBe('steep');
     expect(menu('M', { ...little, raceDate: '2027-08-15' }).offer('m-beginner-18')?.step).toBe(
-      'bridged',
+      'needsLeadIn',
     );
   });
 
@@ -154,7 +154,7 @@ it('judges a plan that runs a week ahead by the week that it really starts on', 
     const { start, step } = menu('M', { weeklyKm: 20, ...changes }).offer('m-beginner-18')!;
     return [start.weeklyKm, step];
   };
-  expect(startFor({ raceDate: '2027-05-16' })).toEqual([25, 'noticeable']);
+  expect(startFor({ raceDate: '2027-05-16' })).toEqual([25, 'moderate']);
   expect(startFor({ raceDate: '2027-05-10' })).toEqual([28, 'steep']);
-  expect(startFor({ raceDate: '2027-05-10', longRunDay: 1 })).toEqual([25, 'noticeable']);
+  expect(startFor({ raceDate: '2027-05-10', longRunDay: 1 })).toEqual([25, 'moderate']);
 });

@@ -32,10 +32,10 @@ export interface PlanOption {
   /** Week 1 would start before the athlete has recovered from the last race. */
   cutsRecovery: boolean;
   /**
-   * How that week compares with their running now. `bridged` is far above it, but with a lead-in
+   * How that week compares with their running now. `needsLeadIn` is far above it, but with a lead-in
    * that is long enough to get there safely.
    */
-  step: 'comfortable' | 'noticeable' | 'bridged' | 'steep';
+  step: 'comfortable' | 'moderate' | 'needsLeadIn' | 'steep';
 }
 
 /** Even someone who does not run walks about this much. */
@@ -83,10 +83,10 @@ function planOptionOf(
 
   function step(): PlanOption['step'] {
     if (carriesOn || within(1)) return 'comfortable';
-    if (within(2)) return 'noticeable';
+    if (within(2)) return 'moderate';
     if (leadIn === 0) return 'steep';
     const [first = runsInWeek(plan, 1)] = leadInWeeks(plan, leadIn - ahead, criteria);
-    return within(1, demandOf(first)) ? 'bridged' : 'steep';
+    return within(1, demandOf(first)) ? 'needsLeadIn' : 'steep';
   }
 
   const enoughDays = planStats(plan).runDays <= 7 - criteria.daysOff.length;

@@ -74,13 +74,13 @@ describe('a target', () => {
   it.each([
     ['4:10:00', 'withinReach'],
     ['3:45:00', 'withinReach'],
-    ['3:37:00', 'stretch'],
-    ['3:15:00', 'farBeyond'],
+    ['3:37:00', 'ambitious'],
+    ['3:15:00', 'unrealistic'],
   ])('of %s is %s for a 50-minute 10K runner', (target, verdict) => {
     const prediction = racePredictionFor({ ...marathon, targetTimeSec: sec(target) }, tenK)!;
     expect(prediction.verdict).toBe(verdict);
     expect(prediction.goalSec).toBe(
-      verdict === 'farBeyond' ? prediction.predictedSec : sec(target),
+      verdict === 'unrealistic' ? prediction.predictedSec : sec(target),
     );
   });
 });

@@ -31,7 +31,7 @@ export interface RacePrediction {
   /** The finish that the latest result predicts. */
   predictedSec?: number;
   /** Only with both a result and a target. */
-  verdict?: 'withinReach' | 'stretch' | 'farBeyond';
+  verdict?: 'withinReach' | 'ambitious' | 'unrealistic';
   /** The time to pace the race for: the target, unless that is far beyond the prediction. */
   goalSec: number;
 }
@@ -48,10 +48,10 @@ export function racePredictionFor(
 
   const gain = 1 - target / predicted;
   const verdict =
-    gain <= WITHIN_REACH ? 'withinReach' : gain <= AMBITIOUS ? 'stretch' : 'farBeyond';
+    gain <= WITHIN_REACH ? 'withinReach' : gain <= AMBITIOUS ? 'ambitious' : 'unrealistic';
   return {
     predictedSec: predicted,
     verdict,
-    goalSec: verdict === 'farBeyond' ? predicted : target,
+    goalSec: verdict === 'unrealistic' ? predicted : target,
   };
 }

@@ -80,7 +80,7 @@ export const calendarIndexOf = memoizeLast(
 );
 
 type LockReason = 'logged' | 'isRace' | 'oldPlan';
-export type MoveRefusal = LockReason | DayProblem | 'gone' | 'sameDay' | 'past' | 'beyondPlan';
+export type MoveRefusal = LockReason | DayProblem | 'notFound' | 'sameDay' | 'past' | 'beyondPlan';
 
 /** Why a session cannot move to any day; null when it can. */
 export function lockReasonOf(calendar: CalendarIndex, session: Session): LockReason | null {

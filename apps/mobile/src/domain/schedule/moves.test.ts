@@ -122,7 +122,7 @@ test('what only a coach would mind is advice, and moves nothing', () => {
   expect(move(records, WED, 'run', SAT).advice).toContain('keyRunsInARow');
   const { id } = sessionOn(records, day(MON), 'lift');
   expect([MON, TUE, WED, THU].map((to) => rateDay(records, MONDAY, id, day(to)))).toEqual([
-    'closed',
+    'unavailable',
     'caution',
     'good',
     'conflict',

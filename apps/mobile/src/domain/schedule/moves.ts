@@ -129,7 +129,7 @@ export function proposeMove(
 ): MoveOutcome {
   const calendar = calendarIndexOf(records, today);
   const session = calendar?.byId(sessionId);
-  if (!calendar || !session) return { verdict: 'refused', reason: 'gone' };
+  if (!calendar || !session) return { verdict: 'refused', reason: 'notFound' };
   const reason = moveRefusalOf(calendar, session, to);
   if (reason) return { verdict: 'refused', reason };
 
@@ -146,7 +146,7 @@ export function proposeMove(
 }
 
 /** How a day would take a session: `caution` is allowed, but comes with advice. */
-export type DayRating = 'good' | 'caution' | 'conflict' | 'closed';
+export type DayRating = 'good' | 'caution' | 'conflict' | 'unavailable';
 
 /** The verdict on a move without its edits, cheap enough for every day of a month. */
 export function rateDay(
@@ -157,7 +157,7 @@ export function rateDay(
 ): DayRating {
   const calendar = calendarIndexOf(records, today);
   const session = calendar?.byId(sessionId);
-  if (!calendar || !session || moveRefusalOf(calendar, session, to)) return 'closed';
+  if (!calendar || !session || moveRefusalOf(calendar, session, to)) return 'unavailable';
   const { verdict, changed } = resolveConflicts(calendar, session, to);
   if (verdict !== 'clear') return 'conflict';
   return moveAdviceFor(changed, daysWith(calendar, changed), calendar).length ? 'caution' : 'good';

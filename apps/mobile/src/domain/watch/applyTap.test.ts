@@ -26,8 +26,8 @@ const hearing = (context: DayContext, taps: Tap[]) =>
 
 /** Every set that the watch shows, done as shown, and then Finish. */
 function wholeLift(context: DayContext): Tap[] {
-  const { session, basis, sets } = shownIn(context);
-  const made = { account: derivedId('User'), session, basis, at };
+  const { session, prescription, sets } = shownIn(context);
+  const made = { account: derivedId('User'), session, prescription, at };
   return [
     ...sets.map(({ index, exercise, reps, kg }) => ({
       ...made,
@@ -70,8 +70,8 @@ test('a whole 5×5 raises every lift', () => {
 });
 
 describe.each([
-  ['with its basis', (tap: Tap) => tap],
-  ['from a watch that sends no basis', (tap: Tap) => ({ ...tap, basis: undefined })],
+  ['with its prescription', (tap: Tap) => tap],
+  ['from a watch that sends no prescription', (tap: Tap) => ({ ...tap, prescription: undefined })],
 ])('a lift done out of reach, %s,', (_, sent) => {
   const taps = wholeLift(morning).map(sent);
 
@@ -100,8 +100,8 @@ test('a lift keeps its prescription when its session has left the plan', () => {
   expectEachOnItsRow(logOf(after), taps.length - 1);
 });
 
-test('a basis that cannot be read costs no set', () => {
-  const taps = wholeLift(morning).map((tap) => ({ ...tap, basis: '{"prescribed":7' }));
+test('a prescription that cannot be read costs no set', () => {
+  const taps = wholeLift(morning).map((tap) => ({ ...tap, prescription: '{"prescribed":7' }));
   expectEachOnItsRow(logOf(hearing(morning, taps)), taps.length - 1);
 });
 

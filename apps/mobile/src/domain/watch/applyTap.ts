@@ -16,12 +16,12 @@ import {
 } from '../logging/liftLog';
 import { findLift, liftLogAt } from '../logging/logTarget';
 import { civilDateOf } from '../time/civil';
-import { readBasis } from './basis';
+import { readPrescription } from './prescription';
 
 type Log = Saved<LiftLog>;
 type SetTap = Extract<Tap, { set: unknown }>;
 
-/** For a tap with no basis: a load from before the day was eased shows that it began before. */
+/** For a tap with no prescription: a load from before the day was eased shows that it began before. */
 function likelyLift(lift: DayLift, { index, kg }: SetTap['set']): DayLift {
   const beganUneased =
     lift.adjustment === 'eased' && lift.sets[index]?.kg !== kg && lift.prescribed[index]?.kg === kg;
@@ -39,13 +39,15 @@ function startedBy(context: DayContext, tap: SetTap, shown?: FrozenPrescription)
     startedAt: moment.toISOString(),
   };
   const lift = shown ? undefined : findLift(context, { sessionId: tap.session }).session;
-  const basis = lift ? frozenPrescriptionOf(context.records, likelyLift(lift, tap.set)) : shown;
-  if (basis) return startFrom(basis, tap.session, start);
+  const prescription = lift
+    ? frozenPrescriptionOf(context.records, likelyLift(lift, tap.set))
+    : shown;
+  if (prescription) return startFrom(prescription, tap.session, start);
   return { ...unplannedLiftLog(start), plannedSessionId: tap.session };
 }
 
 /**
- * The log may have begun from another basis, in which the second work set is on another row, or on
+ * The log may have begun from another prescription, in which the second work set is on another row, or on
  * none. Then it gains the rows that the watch showed.
  */
 function linedUp(log: Log, shown: PrescribedSet[], index: number): { log: Log; index?: number } {
@@ -59,7 +61,7 @@ function linedUp(log: Log, shown: PrescribedSet[], index: number): { log: Log; i
   return { log: { ...log, prescribed }, index: rows[upToIt.length - 1] };
 }
 
-/** For a tap with no basis: a green day's extra set may have moved its row by one. */
+/** For a tap with no prescription: a green day's extra set may have moved its row by one. */
 function likelyRow(
   { prescribed = [], sets }: LiftLog,
   { index, exercise, kg }: SetTap['set'],
@@ -79,7 +81,7 @@ export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
     const finishes = tap.kind === 'finish' && begun?.inProgress;
     return { edits: finishes ? [liftLogEdit(finishLift(begun))] : [], restSec: 0 };
   }
-  const shown = readBasis(tap.basis);
+  const shown = readPrescription(tap.prescription);
   const found = begun ?? startedBy(context, tap, shown);
   const inItsUnit = shown?.unit ? inUnit(found, shown.unit) : found;
   const { log, index } = shown?.prescribed

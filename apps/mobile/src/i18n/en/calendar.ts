@@ -55,7 +55,7 @@ export const calendar = {
     effort: 'Effort {{effort}} of 10',
     heartRate: '{{bpm}} bpm on average',
   },
-  rating: { good: 'Good', caution: 'Not ideal', conflict: 'Conflict', closed: 'Not possible' },
+  rating: { good: 'Good', caution: 'Not ideal', conflict: 'Conflict', unavailable: 'Not possible' },
   move: {
     open: 'Move to…',
     handle: 'Move {{session}}',
@@ -86,7 +86,7 @@ export const calendar = {
     legsBeforeKeyRun: 'That puts heavy legs the day before a hard or long run.',
   },
   refused: {
-    gone: 'This session is no longer in your plan.',
+    notFound: 'This session is no longer in your plan.',
     logged: 'A session with a log stays on its day. Edit or delete the log first.',
     isRace: 'To move the race, change its date in Plans.',
     oldPlan: 'This session is from a plan that you have since changed.',

@@ -163,7 +163,7 @@ export const lifting = {
       '{{lift}}: three weeks or more since you last lifted. Hold where you were, or cut to {{cut}}.',
     hold: 'Hold',
     cut: 'Cut 10%',
-    carryOn: 'Carry on',
-    answered: { hold: 'Held.', cut: 'Cut by 10%.', carryOn: 'Carrying on as planned.' },
+    continue: 'Carry on',
+    answered: { hold: 'Held.', cut: 'Cut by 10%.', continue: 'Carrying on as planned.' },
   },
 };

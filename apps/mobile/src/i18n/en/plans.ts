@@ -46,8 +46,9 @@ export const plans = {
     targetOnly: 'With no result, your training paces come from this target. Keep it honest.',
     alone: 'From your result, once you have trained for the distance.',
     withinReach: 'Your target of {{target}} is within reach.',
-    stretch: 'Your target of {{target}} is a stretch, but a good block of training can get there.',
-    farBeyond:
+    ambitious:
+      'Your target of {{target}} is a stretch, but a good block of training can get there.',
+    unrealistic:
       'Your target of {{target}} is far beyond your current fitness. Training and race pace will follow your result until a faster one shows more.',
   },
   now: {
@@ -86,7 +87,7 @@ export const plans = {
     steepTitle: 'A big step up',
     step: 'Week {{week}} is {{start}} with a long run of {{long}}. You run {{now}} a week now, and {{longest}} at most.',
     steep: 'That jump risks injury. A gentler plan, a later date or a shorter race is safer.',
-    bridged: 'The lead-in builds you up to it, so do not skip it.',
+    needsLeadIn: 'The lead-in builds you up to it, so do not skip it.',
     cutsRecovery:
       'This plan starts before you have recovered from your last race. A later date or a shorter plan is safer.',
     everyWeek: 'See every week',

@@ -77,11 +77,11 @@ export const recovery = {
     shortSleepTitle: 'Green, but on little sleep',
     shortSleep:
       'You slept {{sleep}}. Your heart looks ready, but focus and form may not be, so treat anything extra as optional.',
-    disagreementTitle: 'Your readings disagree',
-    disagreement:
+    mixedSignalsTitle: 'Your readings disagree',
+    mixedSignals:
       'In your favour, {{better}}. Against that, {{worse}}. Let the warm-up have the last word.',
-    slumpTitle: 'HRV has been low all week',
-    slump:
+    lowHrvTrendTitle: 'HRV has been low all week',
+    lowHrvTrend:
       'Your 7-day mean is {{mean}}, below your 60-day range of {{range}}. The score looks back only 14 days, so it can miss a long slump.',
   },
   explainer: {

@@ -32,7 +32,7 @@ export const todayOffers = {
     redStreak: 'That is {{days}} red days in a row.',
     veryLow: 'A score of {{score}} is very low.',
   },
-  lostWorkout: {
+  keyRunEased: {
     title: 'Save the workout',
     message: 'Do it fresh on {{day}} instead.',
     noDayTitle: 'No better day this week',

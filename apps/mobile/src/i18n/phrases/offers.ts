@@ -46,10 +46,10 @@ function causeText(offer: Offer, today: CivilDate, units: Units): OfferText {
         title: t('today.offer.rest.title'),
         message: t(`today.offer.rest.${offer.advice.kind}`, { ...offer.advice }),
       };
-    case 'lostWorkout':
+    case 'keyRunEased':
       return {
-        title: t(move ? 'today.offer.lostWorkout.title' : 'today.offer.lostWorkout.noDayTitle'),
-        message: t(`today.offer.lostWorkout.${line}`, { day }),
+        title: t(move ? 'today.offer.keyRunEased.title' : 'today.offer.keyRunEased.noDayTitle'),
+        message: t(`today.offer.keyRunEased.${line}`, { day }),
       };
     case 'redLongRun':
       return {

@@ -105,7 +105,7 @@ export function stepUpText(
   unit: DistanceUnit,
 ): string | null {
   const { start, step } = offer;
-  if (step !== 'steep' && step !== 'bridged') return null;
+  if (step !== 'steep' && step !== 'needsLeadIn') return null;
   const gap = t('plans.choose.step', {
     week: start.week,
     start: volumeText(start.weeklyKm, unit),

@@ -81,18 +81,18 @@ export function insightText(insight: Insight): { title: string; message: string 
         title: t('recovery.insight.shortSleepTitle'),
         message: t('recovery.insight.shortSleep', { sleep: minutesText(insight.sleepMin) }),
       };
-    case 'disagreement':
+    case 'mixedSignals':
       return {
-        title: t('recovery.insight.disagreementTitle'),
-        message: t('recovery.insight.disagreement', {
+        title: t('recovery.insight.mixedSignalsTitle'),
+        message: t('recovery.insight.mixedSignals', {
           better: causeText(insight.better),
           worse: causeText(insight.worse),
         }),
       };
-    case 'slump':
+    case 'lowHrvTrend':
       return {
-        title: t('recovery.insight.slumpTitle'),
-        message: t('recovery.insight.slump', {
+        title: t('recovery.insight.lowHrvTrendTitle'),
+        message: t('recovery.insight.lowHrvTrend', {
           mean: readingText('hrvMs', insight.weekMean),
           range: normalRangeText('hrvMs', insight.range),
         }),

@@ -5,7 +5,7 @@ import type { RecordSet } from '@/domain/records/recordSet';
 import { isTracked } from '@/domain/lifting/exercises';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { LOAD_STEP, toKg, unitsOf } from '@/domain/units/units';
-import { basisText } from '@/domain/watch/basis';
+import { prescriptionText } from '@/domain/watch/prescription';
 import { remainingSetsOf, type RemainingSet, type TypedLoad } from '@/domain/watch/watchLift';
 import { t } from '@/i18n';
 
@@ -28,7 +28,7 @@ export function toShownLift(lift: DayLift, records: RecordSet, typed?: TypedLoad
     started: lift.status === 'started',
     finished: lift.status === 'done',
     unit: { name: t(`common.unit.${unit}`), kg: toKg(1, unit), step: LOAD_STEP[unit] },
-    basis: basisText(records, lift),
+    prescription: prescriptionText(records, lift),
     sets: remainingSetsOf(lift, unit, typed).map((set) => ({
       index: set.index,
       exercise: set.exercise,

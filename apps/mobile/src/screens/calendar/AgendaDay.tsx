@@ -97,7 +97,7 @@ export function AgendaDay(props: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const rating = useStore(drag.state, ({ dragged }) => dragged?.ratings.get(date));
-  const marked = rating === 'closed' ? undefined : rating;
+  const marked = rating === 'unavailable' ? undefined : rating;
   const tinted = marked && { backgroundColor: palette[RATING_STYLE[marked].hue].tint };
   const isEmpty = sessions.length + extraLogs.length === 0;
   const ink = date === context.today ? 'coral' : undefined;

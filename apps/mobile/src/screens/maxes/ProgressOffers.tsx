@@ -35,7 +35,7 @@ function Offer({ reason, lifts }: ProgressOffer): ReactElement {
   };
   // Only in 5/3/1 does holding differ from carrying on.
   const answers: OfferAnswer[] =
-    lifts[0]?.program === '5/3/1' ? ['hold', 'cut', 'carryOn'] : ['hold', 'cut'];
+    lifts[0]?.program === '5/3/1' ? ['hold', 'cut', 'continue'] : ['hold', 'cut'];
   return (
     <Notice
       tone="warning"

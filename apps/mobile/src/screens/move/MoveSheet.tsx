@@ -40,17 +40,17 @@ function DayOption({
   const rating = rateDay(records, today, sessionId, day.date);
   const forecast = moveOutcomeText(proposeMove(records, today, sessionId, day.date));
   const holds = day.sessions.map((session) => sessionTitle(session, units)).join(', ');
-  const isClosed = rating === 'closed';
+  const isUnavailable = rating === 'unavailable';
   return (
-    <Tappable disabled={isClosed} onPress={() => onPick(day.date)} style={styles.option}>
+    <Tappable disabled={isUnavailable} onPress={() => onPick(day.date)} style={styles.option}>
       <Row spread>
         <Txt as="strong" style={styles.date}>
           {dateText(day.date, 'long')}
         </Txt>
-        {!isClosed && <RatingPill rating={rating} />}
+        {!isUnavailable && <RatingPill rating={rating} />}
       </Row>
       <Column gap="none">
-        {!isClosed && <Txt as="note">{holds || t('calendar.rest')}</Txt>}
+        {!isUnavailable && <Txt as="note">{holds || t('calendar.rest')}</Txt>}
         {forecast ? (
           <Txt as="note" ink="body">
             {forecast}
@@ -86,7 +86,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
   if (!session) {
     return (
       <Sheet title={t('calendar.move.open')} onClose={onClose}>
-        <Notice message={t('calendar.refused.gone')} />
+        <Notice message={t('calendar.refused.notFound')} />
       </Sheet>
     );
   }

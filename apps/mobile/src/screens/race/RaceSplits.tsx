@@ -29,7 +29,7 @@ export function RaceSplits({ race, onFinish }: Props): ReactElement {
             <Tile bare label={t('running.racePace')} value={paceText(secPerKm, unit)} />
             <Tile bare label={t('plans.raceDay.goal')} value={clockText(prediction.goalSec)} />
           </Row>
-          {prediction.verdict === 'farBeyond' && (
+          {prediction.verdict === 'unrealistic' && (
             <Txt ink="muted">{t('plans.raceDay.fromResult')}</Txt>
           )}
           <SplitTable distance={race.distance} secPerKm={secPerKm} unit={unit} />

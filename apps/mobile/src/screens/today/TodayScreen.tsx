@@ -39,7 +39,7 @@ function DayPlan(): ReactElement {
   const shared = { context, day, units, paces: pacesFor(records, day.position?.race) };
   // A warning that the score hides has to be read before the sessions, not after them.
   const hasWarning = insightsOn(records.HealthDaily, today, context.healthAccess).some(
-    ({ kind }) => kind === 'slump' || kind === 'shortSleep',
+    ({ kind }) => kind === 'lowHrvTrend' || kind === 'shortSleep',
   );
   const greeting = t(`today.greeting.${useDayPart()}`);
   const addRun = (

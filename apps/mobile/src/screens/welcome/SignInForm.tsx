@@ -44,7 +44,7 @@ export function SignInForm(): ReactElement {
     setBusy(true);
     const outcome = await signInOrUp(sentAs, credentials);
     setBusy(false);
-    const bothFailed = sentAs !== kind && (outcome === 'taken' || outcome === 'refused');
+    const bothFailed = sentAs !== kind && (outcome === 'emailTaken' || outcome === 'unauthorized');
     if (bothFailed) setKind('signin');
     setProblem(bothFailed ? 'wrongPassword' : outcome);
   }

@@ -32,19 +32,19 @@ export function SignInProblemNotice({
     );
   }
   // The server keeps nothing of a deleted account, so it cannot tell one from a wrong password.
-  if (problem === 'refused' || problem === 'accountGone') {
+  if (problem === 'unauthorized' || problem === 'accountGone') {
     return (
       <Notice
         tone="error"
-        message={`${t('account.problem.refused')}\n\n${t('account.freshFor', { email: email.trim() })}`}
+        message={`${t('account.problem.unauthorized')}\n\n${t('account.freshFor', { email: email.trim() })}`}
       >
         <Button kind="link" label={t('account.startFresh')} onPress={() => onSubmitAs('signup')} />
       </Notice>
     );
   }
-  if (problem === 'taken') {
+  if (problem === 'emailTaken') {
     return (
-      <Notice tone="error" message={t('account.problem.taken')}>
+      <Notice tone="error" message={t('account.problem.emailTaken')}>
         <Button
           kind="link"
           label={t('account.signInInstead')}

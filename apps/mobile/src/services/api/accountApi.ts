@@ -49,7 +49,7 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
 
   async function currentTokens(): Promise<TokenReply> {
     const tokens = await storedTokens(ports.vault, userId);
-    if (!tokens) throw new ServerError('refused', 'No tokens');
+    if (!tokens) throw new ServerError('unauthorized', 'No tokens');
     return tokens;
   }
 
@@ -82,7 +82,7 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
     try {
       return await attempt(call, tokens);
     } catch (error) {
-      if (failureOf(error) !== 'refused') throw error;
+      if (failureOf(error) !== 'unauthorized') throw error;
       return attempt(call, await locks.refresh(() => refreshed(tokens, call.drop)));
     }
   }

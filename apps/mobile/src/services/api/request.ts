@@ -2,13 +2,13 @@ import { ACCOUNT_GONE, errorReply } from '@rlt/records';
 import type { z } from 'zod';
 
 export type ServerFailure =
-  | 'noAddress'
+  | 'noServerUrl'
   | 'unreachable'
   | 'timeout'
-  | 'refused'
+  | 'unauthorized'
   | 'accountGone'
-  | 'taken'
-  | 'tooMany'
+  | 'emailTaken'
+  | 'rateLimited'
   | 'invalid'
   | 'server';
 
@@ -64,10 +64,10 @@ const WIFI_LOGIN_NEEDED = 511;
 
 const FAILURES: Record<number, ServerFailure> = {
   400: 'invalid',
-  401: 'refused',
-  409: 'taken',
+  401: 'unauthorized',
+  409: 'emailTaken',
   413: 'invalid',
-  429: 'tooMany',
+  429: 'rateLimited',
 };
 
 async function send(ports: HttpPorts, call: Call<unknown>, route: string) {
@@ -106,7 +106,7 @@ async function send(ports: HttpPorts, call: Call<unknown>, route: string) {
 
 export async function callServer<Reply>(ports: HttpPorts, call: Call<Reply>): Promise<Reply> {
   const route = `${call.method} ${call.path.split('?')[0]}`;
-  if (!ports.serverUrl) throw new ServerError('noAddress', route);
+  if (!ports.serverUrl) throw new ServerError('noServerUrl', route);
   const { status, text } = await send(ports, call, route);
   const fail = (failure: ServerFailure) => new ServerError(failure, `${route} gave ${status}`);
 

@@ -23,7 +23,7 @@ import { currentChoices } from '@/domain/running/changePlan';
 import { applyToDuplicates } from '@/domain/schedule/timeline';
 import { datesIn, plusDays } from '@/domain/time/civil';
 import { applyTap } from '@/domain/watch/applyTap';
-import { basisText } from '@/domain/watch/basis';
+import { prescriptionText } from '@/domain/watch/prescription';
 import { liftForWatch, remainingSetsOf, type RemainingSet } from '@/domain/watch/watchLift';
 
 import { newAthlete } from '../../../../../tools/sample/athlete';
@@ -52,7 +52,7 @@ export class TrainingSimulation {
   private readonly network: UnreliableNetwork;
   private readonly firstDay = daysFromNow(0);
   private readonly ranKm = new Map<CivilDate, number>();
-  private shown: { session: string; basis?: string; sets: RemainingSet[] } | undefined;
+  private shown: { session: string; prescription?: string; sets: RemainingSet[] } | undefined;
   private taps: { name: string; tap: Tap }[] = [];
   private serial = 0;
 
@@ -266,7 +266,7 @@ export class TrainingSimulation {
     const lift = this.openLift(phone);
     this.shown = lift && {
       session: lift.id,
-      basis: basisText(phone.account.replica.records, lift),
+      prescription: prescriptionText(phone.account.replica.records, lift),
       sets: remainingSetsOf(lift, 'kg'),
     };
   }
@@ -274,10 +274,10 @@ export class TrainingSimulation {
   private tapWatch(): void {
     const set = this.shown?.sets.shift();
     if (!set) return;
-    const { session, basis } = this.shown!;
+    const { session, prescription } = this.shown!;
     const { index, exercise, reps, kg } = set;
     const account = this.phones[0]!.account.identity.userId;
-    const made = { id: this.newId(), account, session, basis, at: Date.now() };
+    const made = { id: this.newId(), account, session, prescription, at: Date.now() };
     this.taps.push({
       name: setName(daysFromNow(0), set, set.n),
       tap: { ...made, kind: 'set', set: { index, exercise, reps, kg } },

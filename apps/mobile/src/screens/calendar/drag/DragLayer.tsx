@@ -38,7 +38,7 @@ function useDayUnder({ dragged, finger }: HeldProps): { target?: DropTarget; rat
     },
   );
   const target = targets[over]?.date === session.date ? undefined : targets[over];
-  return { target, rating: (target && ratings.get(target.date)) ?? 'closed' };
+  return { target, rating: (target && ratings.get(target.date)) ?? 'unavailable' };
 }
 
 function Outline(props: HeldProps): ReactElement | null {

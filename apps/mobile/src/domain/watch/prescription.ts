@@ -1,4 +1,4 @@
-// A watch hands back, with each tap, the basis of the lift that it was showing.
+// A watch hands back, with each tap, the prescription of the lift that it was showing.
 import { sessionLogSchema, type LiftLog } from '@rlt/records';
 import { z } from 'zod';
 
@@ -9,17 +9,25 @@ import { unitsOf } from '../units/units';
 
 const { prescribed, adjustment, reliefs, neutral, program, taper, unit } =
   sessionLogSchema.options[1].shape;
-const basisSchema = z.object({ prescribed, adjustment, reliefs, neutral, program, taper, unit });
+const prescriptionSchema = z.object({
+  prescribed,
+  adjustment,
+  reliefs,
+  neutral,
+  program,
+  taper,
+  unit,
+});
 
 const frozenIn = (log: LiftLog, records: RecordSet): FrozenPrescription | undefined =>
-  basisSchema.safeParse(inUnit(log, unitsOf(records.User[0]).weight)).data;
+  prescriptionSchema.safeParse(inUnit(log, unitsOf(records.User[0]).weight)).data;
 
-export const basisText = (records: RecordSet, lift: DayLift): string | undefined =>
+export const prescriptionText = (records: RecordSet, lift: DayLift): string | undefined =>
   JSON.stringify(lift.log ? frozenIn(lift.log, records) : frozenPrescriptionOf(records, lift));
 
-export function readBasis(text = ''): FrozenPrescription | undefined {
+export function readPrescription(text = ''): FrozenPrescription | undefined {
   try {
-    return basisSchema.parse(JSON.parse(text));
+    return prescriptionSchema.parse(JSON.parse(text));
   } catch {
     return undefined;
   }
