@@ -2,5 +2,5 @@ import { useState } from 'react';
 
 import { newId } from '@/services/device';
 
-/** The id of the record that a form is making. It lasts, so a double tap saves one record. */
+/** The id of the record that a form is making. It is stable, so a double tap saves one record. */
 export const useNewId = (): string => useState(newId)[0];

@@ -7,7 +7,7 @@ import { NewerFormatError } from '@/data/storage/manifest';
 import { EMPTY_RECORDS } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
 import { t } from '@/i18n';
-import { failureOf, troubleOf, type ServerFailure } from '@/services/api/request';
+import { failureOf, failureCauseOf, type ServerFailure } from '@/services/api/request';
 import type { SignInKind } from '@/services/api/signIns';
 import { recordError, setCrashUser } from '@/services/crash';
 import { onForeground } from '@/services/lifecycle';
@@ -92,7 +92,7 @@ thisDevice.subscribe(showDeviceState);
 /** Opens the account that is signed in on this device, without waiting for the network. */
 export const resumeAccount = (): Promise<void> => thisDevice.resume();
 
-/** Another tab writes several times for one save; a single look covers all that are waiting. */
+/** Another tab writes several times for one save; one reload covers them all. */
 function followOtherTabs(): (() => void) | undefined {
   let looks = 0;
   return deviceStorage.onOtherTabWrite?.(() => {
@@ -139,7 +139,7 @@ export async function signInOrUp(
 /** Works offline. Unsent changes stay on the device, for that account's next sign-in. */
 export const signOut = (): Promise<void> => thisDevice.signOut().catch(recordError);
 
-/** Needs a connection. On a failure it says why and gives false. */
+/** Needs a connection. On a failure it shows why and returns false. */
 export async function deleteAccount(): Promise<boolean> {
   try {
     await thisDevice.deleteAccount();
@@ -149,7 +149,7 @@ export async function deleteAccount(): Promise<boolean> {
     const failure = failureOf(error);
     // The server has deleted it; the wipe that failed here is finished at the next start.
     if (!failure && !thisDevice.state.account) return true;
-    const reason = failure === 'unauthorized' ? 'signIn' : troubleOf(error);
+    const reason = failure === 'unauthorized' ? 'signIn' : failureCauseOf(error);
     showToast({ message: t(`account.notDeleted.${reason}`), failure: true });
     return false;
   }

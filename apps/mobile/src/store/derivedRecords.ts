@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 1000;
  */
 const MAX_WRITES_PER_VALUE = 2;
 
-/** Keeps the stored scores, targets and session states in step with what `trainingDayOn` gives. */
+/** Keeps the stored scores, targets and session states in step with what `trainingDayOn` returns. */
 export function startSavingDerivedRecords(): () => void {
   let written = new Map<string, { value: string; times: number }>();
   let timer: ReturnType<typeof setTimeout> | undefined;

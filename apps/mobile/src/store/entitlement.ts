@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { putRecord } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
-import type { Trouble } from '@/services/api/request';
+import type { FailureCause } from '@/services/api/request';
 import { createLocalBilling, type BillingMode } from '@/services/billing/localBilling';
 import { openSubscriptionSettings } from '@/services/billing/systemSettings';
 import { BillingFailure } from '@/services/billing/types';
@@ -19,7 +19,7 @@ export { BILLING_MODES } from '@/services/billing/localBilling';
 export type { SubscriptionOffer } from '@/services/billing/types';
 
 export type BillingOutcome =
-  'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'] | `unchecked.${Trouble}`;
+  'entitled' | 'nothing' | 'unsaved' | BillingFailure['kind'] | `unchecked.${FailureCause}`;
 
 /** The local store's switch. Only development builds can change it. */
 export const useBillingMode = create<{ mode: BillingMode }>(() => ({ mode: 'normal' }));

@@ -20,7 +20,7 @@ import { readLocal, writeLocal } from './local';
 import { showToast } from './toast';
 
 export interface HealthState {
-  /** This device's, for this account. */
+  /** Stored on this device, for this account. */
   access: HealthAccess;
   platform: HealthPlatform | null;
   /** What the newest read found; null before the first. */

@@ -68,7 +68,7 @@ export async function scheduleRestAlert(at: number | null): Promise<void> {
 const opener = (open?: () => Promise<void>): (() => void) | undefined =>
   open && (() => void open().catch(recordError));
 
-/** The way back after a refusal. Undefined in a browser. */
+/** Lets the athlete allow notifications after refusing them. Undefined in a browser. */
 export const openNotificationSettings = opener(systemPages.notifications);
 
 /** Undefined except on Android 12 and later, where alerts come late without this access. */

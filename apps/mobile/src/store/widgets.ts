@@ -15,7 +15,7 @@ const DELAY_MS = 500;
 
 let shown = '';
 
-/** In turn, so that a slow update cannot land on top of the sign-out after it. */
+/** One update at a time, so that a slow update cannot land on top of the sign-out after it. */
 function show(timeline: WidgetEntry[]): Promise<void> {
   return deviceStorage.exclusive(KEY, async () => {
     const text = JSON.stringify(timeline);

@@ -15,7 +15,6 @@ import { findDeletedAccounts, mergeLostAccounts } from './keptAccounts';
 import { forcedSignOutReason, OpenAccount, type ForcedSignOutReason } from './openAccount';
 import type { DevicePorts } from './ports';
 
-/** Why the app signed the athlete out; absent when they signed out themselves. */
 /** `signedOut` and `deleted` were asked for here; `accountGone` means deleted on another phone. */
 export type SignOutReason =
   'signedOut' | ForcedSignOutReason | 'deleted' | 'storageFailed' | 'newerFormat';
@@ -77,7 +76,7 @@ export class Device {
   async signInOrUp(kind: SignInKind, credentials: Credentials): Promise<void> {
     const { storage, vault } = this.ports;
     const email = credentials.email.trim().toLowerCase();
-    // First, or the records of a deleted account would be taken for those of a lost one.
+    // This comes first, so that a deleted account's records are not merged into the new account.
     await this.forgetDeleted(email);
     const tokens = await requestTokens(this.ports, kind, credentials);
     const identity = { userId: tokens.userId, email, signInId: tokens.signInId };

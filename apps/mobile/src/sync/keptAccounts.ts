@@ -50,8 +50,8 @@ async function copyRecords(ports: DevicePorts, from: Identity, to: OpenAccount):
 }
 
 /**
- * The same email under another id, and not deleted: the server lost that account, as in a restore
- * from an older backup. Its records join the new one. A copy that is cut short is done again.
+ * Copies into `account` the records of kept accounts with the same email, then wipes those. The
+ * server lost them, as in a restore from an older backup. An interrupted copy is done again.
  */
 export async function mergeLostAccounts(
   ports: DevicePorts,

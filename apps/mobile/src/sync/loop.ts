@@ -3,7 +3,7 @@ import type { DevicePorts } from './ports';
 export const POLL_MS = 5000;
 /** Lets the saves of one action go in one push. */
 const AFTER_SAVE_MS = 200;
-/** The longest, after a request that hung for its 15 s, still has a change arrive within 30 s. */
+/** Even after a 15 s timeout, the longest delay lets a change arrive within 30 s. */
 const RETRY_MS = { first: 1000, longest: 10_000 };
 
 type Ports = Pick<DevicePorts, 'later' | 'random' | 'isForeground'>;
@@ -16,7 +16,7 @@ export class SyncLoop {
   private running: Promise<boolean> | undefined;
   private queued: Promise<boolean> | undefined;
 
-  /** `round` never throws; it gives false for a failure. */
+  /** `round` never throws; it returns false for a failure. */
   constructor(
     private readonly ports: Ports,
     private readonly round: () => Promise<boolean>,

@@ -10,7 +10,7 @@ import { rewriteShards } from '@/data/storage/upgrade';
 import type { Edit } from '@/domain/records/recordSet';
 import { civilDateOf, firstOfMonth, plusMonths } from '@/domain/time/civil';
 import type { AccountApi } from '@/services/api/accountApi';
-import { DroppedError, failureOf, troubleOf, type Trouble } from '@/services/api/request';
+import { DroppedError, failureOf, failureCauseOf, type FailureCause } from '@/services/api/request';
 
 import { SyncLoop } from './loop';
 import type { DevicePorts } from './ports';
@@ -24,7 +24,7 @@ export interface SyncProgress {
   /** `waiting` after a failure, until a later try succeeds. */
   state: 'synced' | 'syncing' | 'waiting';
   /** Why it is waiting. */
-  trouble: Trouble | undefined;
+  trouble: FailureCause | undefined;
   unsent: number;
   /** Refused by the server, and kept on this device. */
   rejected: number;
@@ -59,7 +59,7 @@ export class OpenAccount {
   readonly local: LocalValues;
   readonly loop: SyncLoop;
   private lastFailure: string | undefined;
-  private trouble: Trouble | undefined;
+  private trouble: FailureCause | undefined;
   private unreadable: readonly string[] = [];
   private lastSyncedAt: string | null = null;
   private pulled = 0;
@@ -127,7 +127,7 @@ export class OpenAccount {
     const { replica, api, ports } = this;
     try {
       if (!this.lastSyncedAt && this.progress.rejected > 0) await requeueRejected(replica);
-      // Pulling first lets our changes be carried over the other phones' before they are sent.
+      // Pull first, so that our changes are merged with the other phones' before they are sent.
       await pullChanges(replica, api, ports.now, (records) => {
         this.pulled += records;
         this.listeners.onChange();
@@ -138,11 +138,11 @@ export class OpenAccount {
     } catch (error) {
       if (this.loop.stopped) return false;
       if (error instanceof DroppedError) return this.round();
-      // An hour in a basement is one report, not a hundred.
+      // A long outage is reported once, not at every retry.
       const failure = failureOf(error) ?? String(error);
       if (failure !== this.lastFailure) ports.report(error);
       this.lastFailure = failure;
-      this.trouble = troubleOf(error);
+      this.trouble = failureCauseOf(error);
       const reason = forcedSignOutReason(error);
       if (reason) this.listeners.onForcedSignOut(reason);
     }

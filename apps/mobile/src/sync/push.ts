@@ -23,7 +23,7 @@ import { acknowledged, mergeRemote, restamped, type Stamper } from './versions';
 
 /** Well under the server's limits, and under the 1 MB that proxies allow by default. */
 const BATCH = { changes: 1000, length: 500_000 };
-/** A version is sent again after a restamp, but a server that keeps refusing must not spin us. */
+/** A version is sent again after a restamp, but a server that keeps refusing must not cause a loop. */
 const MAX_STALLED_PUSHES = 4;
 
 interface Outgoing {

@@ -31,7 +31,7 @@ function reuseUnchangedRecords(type: RecordType, before: Shard, after: Shard): v
 }
 
 /**
- * The record set: the shards of the open months, with the saves that are on their way laid over.
+ * The record set: the shards of the open months, plus the saves that are still being written.
  */
 export class RecordView {
   records: RecordSet = EMPTY_RECORDS;

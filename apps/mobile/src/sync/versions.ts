@@ -42,7 +42,7 @@ export function nextVersion(
     ...record,
     updatedAt: new Date(time).toISOString(),
     deviceId: stamper.deviceId,
-    // The floor rises with each version, so that a restamp never repeats an earlier stamp.
+    // `unsent.floor` rises with each version, so that a restamp never repeats an earlier stamp.
     unsent: { floor: previous?.unsent ? previous.unsent.floor + 1 : timeOf(previous) },
   };
   if (!isMergeable(type)) return version;
@@ -58,7 +58,7 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry =>
   entry.localEdits ? { ...entry, localEdits: markAsSent(entry.localEdits) } : entry;
 
-/** Unsent again, with its stamp unchanged, so that it wins only where it should. */
+/** Queues a version again. It keeps its stamp, so it cannot overwrite a later edit. */
 export const requeued = (entry: Entry): Entry => ({
   ...entry,
   unsent: { floor: entry.unsent?.floor ?? timeOf(entry) },
@@ -74,7 +74,7 @@ function placedAfter(entry: Entry, remote: Entry, stamper: Stamper): Entry {
   return isTaken ? restamped(entry, { ...stamper, now: timeOf(entry) + 1 }, floor) : placed;
 }
 
-/** What to store now that the server has shown its version; undefined to leave things be. */
+/** What to store now that the server has shown its version; undefined for no change. */
 export function mergeRemote(
   type: RecordType,
   local: Entry | undefined,

@@ -1,6 +1,6 @@
 // A missing account was either deleted, or made after the backup that this database came from. The
 // phones must wipe the first and keep the second, yet nothing of a deleted account may be stored.
-// So sign-ins are numbered, and the database keeps only how far the numbering has come.
+// So a sign-in's id is `series.number`, and the database keeps each series' highest number.
 import { randomBytes } from 'node:crypto';
 
 import type { Knex } from 'knex';
@@ -14,7 +14,7 @@ const TAKE_NUMBER = `
   on conflict (id) do update set issued = sign_in_series.issued + 1
   returning issued`;
 
-/** Each start begins a new series, so that numbers which a restore lost are never used again. */
+/** A series is a random id, new at each server start, so no id is issued twice after a restore. */
 const seriesOf = new WeakMap<Knex, string>();
 
 export async function nextSignInId(db: Knex): Promise<string> {
@@ -24,7 +24,7 @@ export async function nextSignInId(db: Knex): Promise<string> {
   return `${series}.${rows[0]!.issued}`;
 }
 
-/** If so, the sign-in's account has been in this database too. */
+/** True if this database issued the id. Its account, if missing, was then deleted, not lost. */
 export async function wasIssuedHere(db: Knex, signInId: string): Promise<boolean> {
   const [, id, number] = ID_FORMAT.exec(signInId) ?? [];
   if (!id) return false;

@@ -52,7 +52,7 @@ export async function endSignIn(db: Knex, { signInId }: Caller): Promise<void> {
 
 /**
  * The row holds the newest generation that has been used. That one stays good, so a lost reply
- * signs no one out. An older one means that two parties hold the chain, and ends the sign-in.
+ * signs no one out. An older one means that someone else has the token too, and ends the sign-in.
  */
 export async function rotateSignIn(db: Knex, claims: RefreshClaims): Promise<RefreshClaims> {
   const now = Date.now();

@@ -12,7 +12,7 @@ export const PAGE_POSITIONS = 5000;
 /** Small enough for the allocator to reuse; a page built whole costs more than reading it. */
 const CHUNK_CHARACTERS = 100_000;
 
-/** A position, then the account's era once it has been restored from a backup. */
+/** `position` or `position.era`. A restore from a backup changes the era, which voids old cursors. */
 export const CURSOR_FORMAT = /^(\d{1,15}(\.\d{1,15})?)?$/;
 
 const READ_BOUNDS = `
@@ -22,8 +22,8 @@ const READ_BOUNDS = `
   from accounts where ${CALLERS_ACCOUNT}`;
 
 /**
- * The range is what bounds the work, whatever the planner thinks of the account's size. The limit
- * cuts nothing: as PostgreSQL cannot read it in advance, it walks the index instead of sorting.
+ * The position range sets the page's size. The limit never drops a row: it is a subquery, whose
+ * value PostgreSQL's planner cannot see, and that makes it walk the index instead of sorting.
  */
 const READ_BODIES = `
   select body from records where account_id = ? and position between ? and ?

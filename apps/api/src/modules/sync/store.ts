@@ -52,7 +52,7 @@ function upsert(db: Knex, caller: Caller, changes: StoredChange[]): Promise<numb
   return pushOf(rows)(db, [taken, ...callerValues(caller)], values);
 }
 
-/** The left join gives a row for as long as the caller is signed in, even with no record. */
+/** With the left join a valid sign-in always gets a row, so no rows means that it has ended. */
 async function storedBodies(
   db: Knex,
   caller: Caller,
@@ -66,7 +66,7 @@ async function storedBodies(
   return new Map(rows.map(({ name, body }) => [name, body]));
 }
 
-/** Stores the changes that win, and gives the body that each of their records now holds. */
+/** Stores the changes that win, and returns the stored body of each record. */
 export async function storeChanges(
   db: Knex,
   caller: Caller,

@@ -8,7 +8,7 @@ const KEY = 'roster';
 const identitySchema = z.object({
   userId: z.string(),
   email: z.string(),
-  /** With it the server can be asked, after a sign-out, whether the account has been deleted. */
+  /** Used after a sign-out to ask the server whether the account has been deleted. */
   signInId: z.string().optional(),
 });
 export type Identity = z.infer<typeof identitySchema>;

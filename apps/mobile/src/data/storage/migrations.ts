@@ -4,7 +4,7 @@ import type { Entry } from './shard';
 
 export interface Migration {
   types: readonly RecordType[];
-  /** Returns the same object to leave an entry be. After a kill it may be given its own result. */
+  /** Returns the same object for no change. After a kill it may be given its own result. */
   change(entry: Entry, type: RecordType): Entry;
 }
 

@@ -10,7 +10,7 @@ const SHORTEST_ILLNESS_RAMP = 2;
 /** Fitness does not fade over a weekend away. */
 const AWAY_DAYS_WITHOUT_RAMP = 2;
 
-/** How many days the way back takes: a day for each day ill, and one for every two away. */
+/** The ramp's length: a day for each day ill, and one for every two away. */
 export function rampDays({ reason, from, to }: Pick<Absence, 'reason' | 'from' | 'to'>): number {
   const days = daysBetween(from, to) + 1;
   if (reason === 'ill') return Math.min(Math.max(days, SHORTEST_ILLNESS_RAMP), LONGEST_RAMP.ill);

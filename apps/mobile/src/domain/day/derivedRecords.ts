@@ -115,7 +115,7 @@ function spanToDerive(context: DayContext): DateSpan {
 }
 
 /**
- * The records that copy what `trainingDayOn` gives, each with the edit that brings it up to date. A
+ * The records that copy what `trainingDayOn` returns, each with the edit that updates it. A
  * phone that is denied health access has no score, so it leaves alone whatever follows from one.
  */
 export function derivedRecordsOf(

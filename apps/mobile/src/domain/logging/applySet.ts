@@ -18,7 +18,7 @@ import { findLift, liftLogAt, type LogTarget } from './logTarget';
 
 type Log = Saved<LiftLog>;
 
-/** When the athlete acted, in ms, and a new UUID. A log that the act starts takes that id too. */
+/** When the athlete acted, in ms, and a new UUID. A log that the action starts takes that id too. */
 export interface UserAction {
   id: string;
   at: number;
@@ -26,7 +26,7 @@ export interface UserAction {
 
 export interface LiftOutcome {
   edits: Edit[];
-  /** Once the edits are stored, a rest of this length runs from the act. 0 ends the rest. */
+  /** Once the edits are stored, a rest of this length runs from the action. 0 ends the rest. */
   restSec?: number;
 }
 

@@ -113,7 +113,7 @@ export const withSkipped = <Log extends LiftLog>(log: Log, index: number): Log =
     ? { ...log, skipped: [...(log.skipped ?? []), index] }
     : log;
 
-/** The skip that led to the set now in hand, if no set has been done since. */
+/** The skip that led to the current set, if no set has been done since. */
 export function skipBefore({ sets, skipped }: LiftSets, current: number): number | undefined {
   const skip = skipped?.at(-1) ?? -1;
   return skip > (sets.at(-1)?.index ?? -1) && skip < current ? skip : undefined;

@@ -47,7 +47,7 @@ export function workoutsToOffer(
     .sort((a, b) => gap(a) - gap(b));
 }
 
-/** The fields that tie a log to its planned run, or with none untie it. */
+/** The fields that link a log to its planned run, or unlink it if there is none. */
 export const plannedRunLink = (
   session?: DayRun,
 ): Pick<RunLog, 'plannedSessionId' | 'adjustment' | 'reliefs' | 'asked'> => ({

@@ -47,7 +47,7 @@ export const extendAbsence = (absence: Saved<Absence>): Saved<Absence> => ({
   to: plusDays(absence.to, USUAL_DAYS),
 });
 
-/** A first day that passes the last takes it along. */
+/** If the new first day is after the last day, the last day moves with it. */
 export const withFirstDay = (absence: Saved<Absence>, from: CivilDate): Saved<Absence> => ({
   ...absence,
   from,
@@ -80,8 +80,8 @@ const affectedSpan = (absence: Absence): DateSpan => ({
 });
 
 /**
- * A log of format 1 does not say what its session asked, so it is told before an absence changes
- * that. No score bears on a logged session, and neither does today's date.
+ * A format 1 log does not store its session's targets, so they are added before an absence changes
+ * them. No score bears on a logged session, and neither does today's date.
  */
 function keepingLogs(records: RecordSet, absence: Saved<Absence>, edit: Edit): Edit[] {
   const context: DayContext = { records, today: absence.from, healthAccess: 'unavailable' };
@@ -111,7 +111,7 @@ export const removeAbsence = (records: RecordSet, absence: Saved<Absence>): Edit
 export interface AbsencePreviewData {
   during: SessionDiff[];
   ramp: SessionDiff[];
-  /** The day of a race that falls within its reach, and stays. */
+  /** The day of a race during the absence or its ramp. A race is never cleared. */
   raceDate?: CivilDate;
 }
 

@@ -67,8 +67,8 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
   if (sum(kmRun(records, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
     return { cause: 'missedWeek', unloggedId: unlogged(lastLong.id) };
   }
-  // It counts whichever day it was run on, and whether or not it was logged against the session.
-  // So an earlier miss stands until a later run covers it, which a cutback week's may not.
+  // Any long enough run since then covers a long run, on whatever day and however it was logged.
+  // A cutback week's long run may be too short to cover an earlier one, which then stays missed.
   const isCovered = (date: CivilDate, km: number): boolean =>
     longestRun(records, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
   const missed = longRuns.findLast(({ date, detail }) => !isCovered(date, detail.km));

@@ -48,7 +48,7 @@ function missedOffers(context: DayContext): Offer[] {
     ...missed.filter(({ kind, date }) => kind === 'lift' && date === yesterday),
   ].flatMap((session): Offer[] => {
     const actions = betterDayActions(context, session);
-    // That no day is good is worth saying once, of a key run, on the morning after.
+    // With no good day to offer, mention only a key run, and only on the morning after.
     if (actions.length === 0 && (session.kind === 'lift' || session.date < yesterday)) return [];
     return [{ kind: 'missed', key: `missed ${session.id} ${session.date}`, session, actions }];
   });

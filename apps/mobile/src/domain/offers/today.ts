@@ -31,7 +31,7 @@ export function restOffers(context: DayContext): Offer[] {
   return [{ kind: 'rest', key: `rest ${today}`, advice, actions: [{ kind: 'rest', edits }] }];
 }
 
-/** A red day would cost a key run, or leaves a long run at its full length. */
+/** Offers for a red day that eases or clears a key run, or leaves a long run at full length. */
 export function redDayOffers(context: DayContext): Offer[] {
   const { recovery, sessions, absenceEffect } = trainingDayOn(context, context.today);
   if (!isRed(recovery) || absenceEffect) return [];

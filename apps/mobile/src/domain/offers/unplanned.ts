@@ -19,7 +19,7 @@ const wasHardOrLong = ({ run }: RunLog, plannedKm = 0): boolean =>
 
 /**
  * An extra run, an easy one that turned into more, or a key run that was logged on another day than
- * its own. A key run on its own day has had its warning.
+ * its own. A key run on its planned day is left out: the calendar has already checked it.
  */
 export function unplannedHardRunOn(
   context: DayContext,

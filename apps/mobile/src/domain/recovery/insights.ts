@@ -36,7 +36,7 @@ export function restAdviceOn(
     : null;
 }
 
-/** A green day on little sleep is the sharper case of disagreement, so it is said in its place. */
+/** A green day on little sleep is a special case of mixed signals, and is shown instead. */
 function mixedSignals({ band, inputs }: ScoredRecovery): Insight | null {
   const sleep = inputs.find(({ field }) => field === 'sleepMin');
   if (band === 'green' && sleep && sleep.value < SHORT_SLEEP_MIN) {

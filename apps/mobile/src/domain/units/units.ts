@@ -30,7 +30,7 @@ export const fromKg = (kg: number, unit: WeightUnit): number => kg / KG_PER[unit
 export const toKm = (distance: number, unit: DistanceUnit): number => distance * KM_PER[unit];
 export const fromKm = (km: number, unit: DistanceUnit): number => km / KM_PER[unit];
 
-/** Halves go up, also when floating point leaves one a hair short. */
+/** Halves go up, also when floating point leaves one slightly short. */
 export const roundTo = (value: number, step: number): number =>
   Number((Math.floor(value / step + 0.5 + 1e-9) * step).toFixed(6));
 

@@ -21,7 +21,7 @@ import { readPrescription } from './prescription';
 type Log = Saved<LiftLog>;
 type SetTap = Extract<Tap, { set: unknown }>;
 
-/** For a tap with no prescription: a load from before the day was eased shows that it began before. */
+/** For a tap with no prescription: an uneased load means that the lift began before the easing. */
 function likelyLift(lift: DayLift, { index, kg }: SetTap['set']): DayLift {
   const beganUneased =
     lift.adjustment === 'eased' && lift.sets[index]?.kg !== kg && lift.prescribed[index]?.kg === kg;
@@ -47,8 +47,8 @@ function startedBy(context: DayContext, tap: SetTap, shown?: FrozenPrescription)
 }
 
 /**
- * The log may have begun from another prescription, in which the second work set is on another row, or on
- * none. Then it gains the rows that the watch showed.
+ * The log may have begun from another prescription, in which the tapped set is on another row or
+ * is missing. If it is missing, the log gains the rows that the watch showed.
  */
 function linedUp(log: Log, shown: PrescribedSet[], index: number): { log: Log; index?: number } {
   const set = shown[index];

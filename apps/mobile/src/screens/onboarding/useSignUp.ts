@@ -19,11 +19,11 @@ export interface SignUpProgress {
   answers: SignUpAnswers;
 }
 
-export const saveProgress = (place: SignUpProgress): void => void writeLocal(KEY, place);
+export const saveProgress = (progress: SignUpProgress): void => void writeLocal(KEY, progress);
 
-/** The answers as last typed. Midnight can end a step before they are handed on. */
-export const latestAnswers = (handedOn: SignUpAnswers): SignUpAnswers => ({
-  ...handedOn,
+/** The answers as last typed. At midnight a step can close before it has submitted them. */
+export const latestAnswers = (submitted: SignUpAnswers): SignUpAnswers => ({
+  ...submitted,
   ...readLocal<SignUpProgress>(KEY)?.answers,
 });
 

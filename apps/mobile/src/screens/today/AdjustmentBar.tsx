@@ -23,7 +23,7 @@ function AppliedTag({ session }: { session: DaySession | undefined }): ReactElem
   return <Pill hue={skip ? 'amber' : 'green'} icon="arrow-up" label={label} />;
 }
 
-/** What the score did to the day, with the way to take it back or to have it again. */
+/** What the score did to the day, with a button to undo or reapply it. */
 export function AdjustmentBar({ sessions }: { sessions: DaySession[] }): ReactElement | null {
   const { t } = useTranslation();
   const open = adjustableSessions(sessions);

@@ -28,7 +28,7 @@ export function CheckIn({ context, units }: Props): ReactElement {
   const sore = !!noteOn(records, today)?.soreLegs;
   const [offer] = soreOffers(context);
   const absences = currentAbsences(records, today);
-  // An illness that is under way is lengthened from its own row, not reported again.
+  // An illness that is under way is extended from its own row, not reported again.
   const isIll = absences.some((each) => each.reason === 'ill' && isWithin(today, each));
   const lingering = isIll ? undefined : illnessJustEnded(records, today);
   const reasons = isIll || lingering ? (['away'] as const) : (['ill', 'away'] as const);

@@ -23,7 +23,7 @@ interface Props extends DayProps {
   onMove: () => void;
 }
 
-/** The quiet ways to change a session that has not begun. */
+/** The secondary actions for a session that has not begun. */
 function SessionLinks({
   context,
   session,

@@ -30,7 +30,7 @@ import { SessionCard } from './SessionCard';
 function DayPlan(): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
-  // Held here, since the sheet still has things to say after its session has left the day.
+  // Kept here, not in the card: a moved session's card unmounts while the sheet is still open.
   const [movingId, setMovingId] = useState<string | null>(null);
   const { records, today } = context;
   const [user] = records.User;

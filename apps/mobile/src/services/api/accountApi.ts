@@ -24,7 +24,7 @@ const LONGEST_DOWNLOAD_MS = 120_000;
 export interface AccountApi {
   push(changes: Change[]): Promise<PushReply>;
   pull(since: string): Promise<PullReply>;
-  /** Ends the pushes and pulls that are out, each with a `DroppedError`. */
+  /** Ends the pushes and pulls in flight, each with a `DroppedError`. */
   dropSyncRequests(): void;
   deleteAccount(): Promise<void>;
 }
@@ -42,7 +42,7 @@ interface Locks {
   refresh: VaultLock;
 }
 
-/** The calls of one account. A 401 gets one refresh; a second is thrown as `refused`. */
+/** The calls of one account. A 401 gets one refresh; a second is thrown as `unauthorized`. */
 export function accountApi(ports: Ports, userId: string, locks: Locks): AccountApi {
   let downloadMs = TIMEOUT_MS;
   let syncing = new AbortController();

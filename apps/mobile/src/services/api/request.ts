@@ -28,10 +28,10 @@ export const failureOf = (error: unknown): ServerFailure | undefined =>
 /** Its caller gave the request up, which is no fault of the connection or the server. */
 export class DroppedError extends Error {}
 
-/** Where the fault lies, as the athlete is told. */
-export type Trouble = 'connection' | 'server' | 'device';
+/** The cause of a failure, as shown to the athlete. */
+export type FailureCause = 'connection' | 'server' | 'device';
 
-export function troubleOf(error: unknown): Trouble {
+export function failureCauseOf(error: unknown): FailureCause {
   const failure = failureOf(error);
   if (!failure) return 'device';
   return failure === 'unreachable' || failure === 'timeout' ? 'connection' : 'server';
@@ -40,7 +40,7 @@ export function troubleOf(error: unknown): Trouble {
 export interface HttpPorts {
   serverUrl: string | undefined;
   fetch(url: string, init: RequestInit): Promise<Pick<Response, 'status' | 'text'>>;
-  /** Returns the way to cancel. */
+  /** Returns a function that cancels it. */
   later(work: () => void, ms: number): () => void;
 }
 

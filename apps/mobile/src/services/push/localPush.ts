@@ -8,7 +8,7 @@ export function createLocalPush(notifier: Notifier): PushService {
   let queue: Promise<unknown> = Promise.resolve();
   let prepared = false;
 
-  /** In turn, so that a cancel never overtakes the schedule before it. */
+  /** One call at a time, so that a cancel never overtakes the schedule before it. */
   function inTurn<Result>(work: () => Promise<Result>, onFailure: Result): Promise<Result> {
     const result = queue
       .then(async () => {

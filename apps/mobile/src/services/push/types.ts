@@ -35,7 +35,7 @@ export interface PushService {
   sent(): readonly LocalNotification[];
 }
 
-/** The ways to the system's settings that this platform has. */
+/** Opens the system settings pages that this platform has. */
 export interface SystemPages {
   notifications?: () => Promise<void>;
   exactAlarms?: () => Promise<void>;

@@ -4,7 +4,7 @@ import { DARK, LIGHT } from '@/theme/palette';
 
 type Hex = `#${string}`;
 
-/** A widget is the navy hero in small, by day and by night. */
+/** Widgets use the navy of Today's hero, in both light and dark mode. */
 export const COLOURS = {
   ground: LIGHT.hero as Hex,
   ink: DARK.ink as Hex,

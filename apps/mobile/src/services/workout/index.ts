@@ -22,7 +22,7 @@ export async function soundRestOver(): Promise<void> {
   chime.play();
 }
 
-/** Returns the way to let the screen sleep again. A browser may refuse, which does no harm. */
+/** Returns a function that lets the screen sleep again. A browser may refuse, harmlessly. */
 export function keepScreenAwake(): () => void {
   const asked = activateKeepAwakeAsync(AWAKE_TAG);
   asked.catch(ignore);
