@@ -92,9 +92,9 @@ export const subscribeTo = (productId: string): Promise<BillingOutcome> =>
 /** Syncs first, since the purchase may have been made on another phone a moment ago. */
 export async function restorePurchase(): Promise<BillingOutcome> {
   await syncNow();
-  const { trouble } = useSyncState.getState();
+  const { failureCause } = useSyncState.getState();
   const outcome = await storeEntitlement(billing.restore());
-  return outcome === 'nothing' && trouble ? `unchecked.${trouble}` : outcome;
+  return outcome === 'nothing' && failureCause ? `unchecked.${failureCause}` : outcome;
 }
 
 function refreshEntitlement(): void {

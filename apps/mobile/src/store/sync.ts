@@ -8,7 +8,7 @@ import { thisDevice } from './device';
 
 export const NOTHING_TO_SYNC: SyncProgress = {
   state: 'synced',
-  trouble: undefined,
+  failureCause: undefined,
   unsent: 0,
   rejected: 0,
   lastSyncedAt: null,

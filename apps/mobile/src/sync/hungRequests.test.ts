@@ -90,11 +90,11 @@ it.each([
   ['server', 502, '<html>Bad gateway</html>'],
   ['connection', 200, '<html>Join our Wi-Fi</html>'],
   ['connection', 511, '<html>Join our Wi-Fi</html>'],
-])('blames the %s for a %i of %s', async (trouble, status, text) => {
+])('blames the %s for a %i of %s', async (failureCause, status, text) => {
   const { phone } = await server.signUp();
   phone.network = async () => ({ status, text: async () => text });
   await phone.sync();
-  expect(phone.account.progress).toMatchObject({ state: 'waiting', trouble });
+  expect(phone.account.progress).toMatchObject({ state: 'waiting', failureCause });
 });
 
 it('blames the device for a full disk', async () => {
@@ -102,5 +102,5 @@ it('blames the device for a full disk', async () => {
   await phone.account.save([runEdit(8)]);
   phone.writesUntilFull = 0;
   await phone.sync();
-  expect(phone.account.progress.trouble).toBe('device');
+  expect(phone.account.progress.failureCause).toBe('device');
 });

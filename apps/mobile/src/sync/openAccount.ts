@@ -24,7 +24,7 @@ export interface SyncProgress {
   /** `waiting` after a failure, until a later try succeeds. */
   state: 'synced' | 'syncing' | 'waiting';
   /** Why it is waiting. */
-  trouble: FailureCause | undefined;
+  failureCause: FailureCause | undefined;
   unsent: number;
   /** Refused by the server, and kept on this device. */
   rejected: number;
@@ -59,7 +59,7 @@ export class OpenAccount {
   readonly local: LocalValues;
   readonly loop: SyncLoop;
   private lastFailure: string | undefined;
-  private trouble: FailureCause | undefined;
+  private failureCause: FailureCause | undefined;
   private unreadable: readonly string[] = [];
   private lastSyncedAt: string | null = null;
   private pulled = 0;
@@ -79,17 +79,17 @@ export class OpenAccount {
   }
 
   get progress(): SyncProgress {
-    const { trouble, lastSyncedAt, pulled } = this;
+    const { failureCause, lastSyncedAt, pulled } = this;
     const { manifest } = this.replica.store;
     const queue = queueTotals(manifest);
     const busy = queue.unsent > 0 || !lastSyncedAt;
-    const state = trouble ? 'waiting' : busy ? 'syncing' : 'synced';
+    const state = failureCause ? 'waiting' : busy ? 'syncing' : 'synced';
     const kinds = [...this.replica.unreadable, ...manifest.unknownTypes].sort();
     // Kept while it is the same, so that nothing is drawn again for it.
     if (kinds.join() !== this.unreadable.join()) this.unreadable = kinds;
     const { unreadable } = this;
     const { clockOffsetMs } = manifest;
-    return { state, trouble, ...queue, lastSyncedAt, pulled, unreadable, clockOffsetMs };
+    return { state, failureCause, ...queue, lastSyncedAt, pulled, unreadable, clockOffsetMs };
   }
 
   /** A brand-new account has nothing to restore. */
@@ -133,7 +133,7 @@ export class OpenAccount {
         this.listeners.onChange();
       });
       await pushQueue(replica, api, ports.now);
-      this.lastFailure = this.trouble = undefined;
+      this.lastFailure = this.failureCause = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {
       if (this.loop.stopped) return false;
@@ -142,7 +142,7 @@ export class OpenAccount {
       const failure = failureOf(error) ?? String(error);
       if (failure !== this.lastFailure) ports.report(error);
       this.lastFailure = failure;
-      this.trouble = failureCauseOf(error);
+      this.failureCause = failureCauseOf(error);
       const reason = forcedSignOutReason(error);
       if (reason) this.listeners.onForcedSignOut(reason);
     }

@@ -49,7 +49,7 @@ export const account = {
     starting: 'Fetching your plan and your history…',
     count_one: '{{records}} record so far',
     count_other: '{{records}} records so far',
-    trouble: {
+    failureCause: {
       connection: 'Waiting for a connection',
       server: 'The server is having trouble',
       device: 'This device’s storage can’t be used just now',

@@ -10,7 +10,7 @@ import { usePalette } from '@/theme';
 export function RestoreProgress(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const trouble = useSyncState((sync) => sync.trouble);
+  const failureCause = useSyncState((sync) => sync.failureCause);
   const count = useSyncState((sync) => sync.pulled);
   const progress =
     count > 0
@@ -18,12 +18,12 @@ export function RestoreProgress(): ReactElement {
       : t('account.restore.starting');
   return (
     <Card title={t('account.restore.title')}>
-      {trouble ? (
+      {failureCause ? (
         <>
           <Notice
             tone="warning"
-            icon={trouble === 'connection' ? 'cloud-offline-outline' : undefined}
-            title={t(`account.restore.trouble.${trouble}`)}
+            icon={failureCause === 'connection' ? 'cloud-offline-outline' : undefined}
+            title={t(`account.restore.failureCause.${failureCause}`)}
             message={t('account.restore.paused')}
           />
           <Button label={t('common.retry')} onPress={syncNow} />
