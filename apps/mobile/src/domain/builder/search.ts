@@ -1,3 +1,5 @@
+import QuickLRU from 'quick-lru';
+
 import { singleDay, DAY_COUNTS, dayCount, subsetsOf, DAYS_IN_WEEK, type DaySet } from './daySets';
 
 /** Key runs that are free to move, other runs, lower-body lifts and upper-body lifts. */
@@ -163,15 +165,13 @@ function searchLayouts(constraints: BlockConstraints): Layout[] {
   return [...best.values()];
 }
 
-const LAYOUT_CACHE_SIZE = 5000;
-const layoutCache = new Map<string, Layout[]>();
+const layoutCache = new QuickLRU<string, Layout[]>({ maxSize: 5000 });
 
 /** The best layout for each pair of edges, so that neighbouring blocks can be fitted together. */
 export function layoutsOf(constraints: BlockConstraints): readonly Layout[] {
   const name = JSON.stringify(constraints);
   const known = layoutCache.get(name);
   if (known) return known;
-  if (layoutCache.size >= LAYOUT_CACHE_SIZE) layoutCache.clear();
   const layouts = searchLayouts(constraints);
   layoutCache.set(name, layouts);
   return layouts;

@@ -1,7 +1,7 @@
 import type { Absence, CivilDate } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { RecordSet } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { daysBetween, isWithin, plusDays } from '../time/civil';
 import type { AbsenceEffect } from './types';
 
@@ -27,7 +27,7 @@ const severity = ({ mode, reason }: Absence): number =>
   (mode === 'clear' ? 2 : 0) + (reason === 'ill' ? 1 : 0);
 
 // The order is total, so that two phones pick the same one of two that overlap.
-const mostSevereFirst = memoizeLast((absences: RecordSet['Absence']) =>
+const mostSevereFirst = memoizeOne((absences: RecordSet['Absence']) =>
   [...absences]
     .sort((a, b) => severity(b) - severity(a) || (a.to + a.id < b.to + b.id ? 1 : -1))
     .map((absence) => ({ absence, rampEnd: lastRampDay(absence) })),

@@ -1,7 +1,7 @@
 import type { CivilDate, PlannedSession, SessionChoice, SessionLog } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { RecordSet, Saved } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { prescribeLifts, type LiftPrescription } from '../lifting/prescribe';
 import { groupByDate } from '../schedule/sessionSpec';
 import { calendarOf, logsOf } from '../schedule/timeline';
@@ -19,11 +19,11 @@ interface Lookups {
   lifts: () => Map<string, LiftPrescription>;
 }
 
-const sessionsByDate = memoizeLast(groupByDate<Saved<PlannedSession>>);
-const choicesByDate = memoizeLast(groupByDate<SessionChoice>);
+const sessionsByDate = memoizeOne(groupByDate<Saved<PlannedSession>>);
+const choicesByDate = memoizeOne(groupByDate<SessionChoice>);
 
 // Sorted, so that every phone lists a day's logs in the same order.
-const logsByDate = memoizeLast((logs: RecordSet['SessionLog']) =>
+const logsByDate = memoizeOne((logs: RecordSet['SessionLog']) =>
   groupByDate([...logs].sort((a, b) => (a.id < b.id ? -1 : 1))),
 );
 

@@ -1,14 +1,14 @@
 import type { CivilDate, NutritionTarget } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { RecordSet } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { bodyProfileOn } from './bodyProfile';
 import { nutritionFor, PROTEIN_G_PER_KG, trainingKcal, type Workload } from './targets';
 
 /** A day's targets, with the weight and the training that they were worked out from. */
 export type DayTargets = Required<NutritionTarget>;
 
-const targetsByDate = memoizeLast(
+const targetsByDate = memoizeOne(
   (targets: RecordSet['NutritionTarget']) => new Map(targets.map((each) => [each.date, each])),
 );
 

@@ -1,6 +1,6 @@
 import { READING_SOURCES, type CivilDate, type HealthDaily } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
-import { memoizeLast } from '../records/memoize';
 import type { DateSpan } from '../time/civil';
 import { isPlausibleReading, READING_FIELDS, type DayReadings, type HrvSeries } from './types';
 
@@ -45,7 +45,7 @@ export function mergeReadings(table: readonly HealthDaily[]): ReadingDays {
   });
 }
 
-export const readingDaysOf = memoizeLast(mergeReadings);
+export const readingDaysOf = memoizeOne(mergeReadings);
 
 /** How many days, counted from the oldest, pass a test that later days fail. */
 function countLeading(days: ReadingDays, passes: (date: CivilDate) => boolean): number {

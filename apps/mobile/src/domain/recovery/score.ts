@@ -1,6 +1,6 @@
 import type { Band, CivilDate, HealthDaily } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
-import { memoizeLast } from '../records/memoize';
 import { readingDaysOf, readingsOn, type ReadingDays } from '../readings/merge';
 import { READING_FIELDS, type ReadingField } from '../readings/types';
 import { roundTo } from '../units/units';
@@ -66,7 +66,7 @@ export function scoreDay(days: ReadingDays, date: CivilDate): ScoredRecovery | B
 
 const DENIED: Recovery = { state: 'denied' };
 
-const knownScores = memoizeLast((_days: ReadingDays) => new Map<CivilDate, Recovery>());
+const knownScores = memoizeOne((_days: ReadingDays) => new Map<CivilDate, Recovery>());
 
 /** The same object comes back for as long as the readings stay the same. */
 export function recoveryOn(

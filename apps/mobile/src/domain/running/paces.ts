@@ -1,7 +1,7 @@
 import type { Race, RaceResult, RunDetail, RunStep, Zone } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { RecordSet } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { RACE_KM, stepKm, stepsOf } from './runs';
 import { racePredictionFor } from './targetTime';
@@ -64,11 +64,11 @@ export function pacesFrom(result: Effort | undefined, race: Race | undefined): P
 const resultOrder = ({ date, raceId, id }: RecordSet['RaceResult'][number]): string =>
   `${date}|${raceId ? 1 : 0}|${id}`;
 
-export const latestResult = memoizeLast((results: RecordSet['RaceResult']) =>
+export const latestResult = memoizeOne((results: RecordSet['RaceResult']) =>
   [...results].sort((a, b) => (resultOrder(a) < resultOrder(b) ? -1 : 1)).at(-1),
 );
 
-const rememberedPaces = memoizeLast(pacesFrom);
+const rememberedPaces = memoizeOne(pacesFrom);
 
 /** The athlete's paces; `race` defaults to the one that they are training for. */
 export const pacesFor = (records: RecordSet, race?: Race): Paces | null =>
@@ -77,7 +77,7 @@ export const pacesFor = (records: RecordSet, race?: Race): Paces | null =>
     race ?? raceOf(records, currentEnrollment(records)),
   );
 
-const typicalZones = memoizeLast(() => zonesAt(TYPICAL_VDOT));
+const typicalZones = memoizeOne(() => zonesAt(TYPICAL_VDOT));
 
 function stepSeconds(step: RunStep, zones: Paces['zones']): number {
   const pace = (zone: Zone): number => (zones[zone].fast + zones[zone].slow) / 2;

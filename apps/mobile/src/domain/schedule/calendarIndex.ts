@@ -1,9 +1,9 @@
 import { civilDate, type CivilDate, type PlannedSession } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import { clearedBy } from '../day/conditions';
 import { absenceEffectOn } from '../day/absenceEffect';
 import type { RecordSet, Saved } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
 import { groupByDate, isRace } from './sessionSpec';
@@ -31,7 +31,7 @@ export interface CalendarIndex {
   isOutdated: (session: Session) => boolean;
 }
 
-export const calendarIndexOf = memoizeLast(
+export const calendarIndexOf = memoizeOne(
   (records: RecordSet, today: CivilDate): CalendarIndex | null => {
     const enrollment = currentEnrollment(records, today);
     const race = raceOf(records, enrollment);

@@ -1,7 +1,7 @@
 import type { CivilDate, Enrollment, PlannedSession, Race, SessionLog } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { Edit, RecordSet, Saved } from '../records/recordSet';
-import { memoizeLast } from '../records/memoize';
 import { plusDays } from '../time/civil';
 import { editsOnCopies } from './duplicateLogs';
 import { matchLogs, type LogMatches } from './matchLogs';
@@ -9,7 +9,7 @@ import { matchLogs, type LogMatches } from './matchLogs';
 const buildOrder = (enrollment: Saved<Enrollment>): string =>
   `${enrollment.builtAt ?? enrollment.startDate}|${enrollment.id}`;
 
-const newestFirst = memoizeLast((enrollments: RecordSet['Enrollment']) =>
+const newestFirst = memoizeOne((enrollments: RecordSet['Enrollment']) =>
   [...enrollments].sort((a, b) => (buildOrder(a) < buildOrder(b) ? 1 : -1)),
 );
 
@@ -49,7 +49,7 @@ export function seasonBuilds(records: RecordSet, today?: CivilDate): Saved<Enrol
   return builds;
 }
 
-const cachedMatches = memoizeLast(
+const cachedMatches = memoizeOne(
   (
     sessions: RecordSet['PlannedSession'],
     enrollments: RecordSet['Enrollment'],

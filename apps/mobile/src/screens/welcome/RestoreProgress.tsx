@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Button, Card, Column, Notice, Row, Txt } from '@/components/ui';
+import { thousandsText } from '@/i18n/phrases/measures';
 import { signOut } from '@/store/account';
 import { syncNow, useSyncState } from '@/store/sync';
 import { usePalette } from '@/theme';
@@ -14,7 +15,7 @@ export function RestoreProgress(): ReactElement {
   const count = useSyncState((sync) => sync.pulled);
   const progress =
     count > 0
-      ? t('account.restore.count', { count, records: count.toLocaleString() })
+      ? t('account.restore.count', { count, records: thousandsText(count) })
       : t('account.restore.starting');
   return (
     <Card title={t('account.restore.title')}>

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { CivilDate } from '@rlt/records';
 
 import { isDecimal, sleepUnitOf } from './amounts';
@@ -9,16 +10,6 @@ import { FILE_LIMITS, type FileAnswers, type FileOutcome, type FileProblem } fro
 /** Asked before a file is read, so that a huge one never reaches memory. */
 export const sizeProblem = (bytes: number): FileProblem | null =>
   bytes > FILE_LIMITS.megabytes * 1024 * 1024 ? { kind: 'tooBig' } : null;
-
-/** Excel's "Unicode text" is UTF-16, which a phone's TextDecoder does not read. */
-function decode(bytes: Uint8Array): string {
-  if (bytes[0] !== 0xff || bytes[1] !== 0xfe) return new TextDecoder().decode(bytes);
-  let text = '';
-  for (let at = 2; at + 1 < bytes.length; at += 2) {
-    text += String.fromCharCode(bytes[at]! | (bytes[at + 1]! << 8));
-  }
-  return text;
-}
 
 function textsOf({ columns: { at }, headings, rows }: Table): RowTexts[] {
   return rows.map(({ row, cells }) => {
@@ -43,7 +34,9 @@ export function parseReadingsFile(
   answers: FileAnswers = {},
   today?: CivilDate,
 ): FileOutcome {
-  const table = sizeProblem(bytes.length) ?? findTable(decode(bytes));
+  // UTF-8, unless a byte order mark says UTF-16, as in Excel's "Unicode text". A phone's own
+  // TextDecoder reads only UTF-8.
+  const table = sizeProblem(bytes.length) ?? findTable(legacyHookDecode(bytes, 'utf-8'));
   if ('kind' in table) return { ok: false, problem: table };
   const { at, format, hrvMethod, sleepUnit: statedUnit } = table.columns;
   const headingAt = (index: number | undefined): string | undefined => table.headings[index ?? -1];
