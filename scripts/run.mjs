@@ -28,6 +28,7 @@ const COMMANDS = {
     await build();
     await typeScript('tools/sample/demo.ts', []);
   },
+  dev: () => typeScript('tools/dev/main.ts', []),
   async test() {
     await node('node_modules/jest/bin/jest.js');
     await build();

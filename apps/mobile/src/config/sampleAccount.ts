@@ -1,8 +1,9 @@
 import type { Credentials } from '@rlt/records';
 
 const tag = globalThis.document?.querySelector('meta[name="sample-account"]');
-const [email, password] = tag?.getAttribute('content')?.split(' ') ?? [];
+const signIn = __DEV__ ? process.env.EXPO_PUBLIC_SAMPLE_ACCOUNT : tag?.getAttribute('content');
+const [email, password] = signIn?.split(' ') ?? [];
 
-/** Only the page that `npm run demo` serves names one. */
+/** Set only by `npm run dev`, and by the page that `npm run demo` serves. */
 export const SAMPLE_ACCOUNT: Credentials | undefined =
   email && password ? { email, password } : undefined;

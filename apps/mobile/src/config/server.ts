@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { chooseServerUrl } from './serverUrl';
@@ -6,5 +7,6 @@ import { chooseServerUrl } from './serverUrl';
 export const SERVER_URL = chooseServerUrl({
   setting: process.env.EXPO_PUBLIC_API_URL,
   pageOrigin: Platform.OS === 'web' ? globalThis.location?.origin : undefined,
+  devServerHost: Constants.expoConfig?.hostUri,
   release: !__DEV__,
 });

@@ -11,3 +11,9 @@ it.each([
 ])('setting %p, page %p, release %p gives %p', (setting, pageOrigin, release, url) => {
   expect(chooseServerUrl({ setting, pageOrigin, release })).toBe(url);
 });
+
+it('takes the development server on a phone, but never in a release build', () => {
+  const phone = { setting: '', pageOrigin: undefined, devServerHost: '192.168.1.20:8081' };
+  expect(chooseServerUrl({ ...phone, release: false })).toBe('http://192.168.1.20:8081');
+  expect(chooseServerUrl({ ...phone, release: true })).toBeUndefined();
+});
