@@ -96,6 +96,7 @@ test('a day is trained, and a session moved, by keyboard alone', async ({ page, 
 
   await tabTo(page.getByRole('tab', { name: 'Calendar' }), 'Enter');
   await tabTo(button(page, /^Move Easy run/).first(), 'Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await tabTo(button(page, /^Move Easy run/).first(), 'Enter');

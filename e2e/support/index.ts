@@ -51,6 +51,11 @@ async function arrive(page: Page, athlete: Athlete) {
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 }
 
+/** The app polls, so a routed request can still be on its way when a test ends. */
+const dropRoutes = async (page: Page) => {
+  if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
+};
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
   async server({}, provide) {
@@ -65,6 +70,7 @@ export const test = base.extend<Fixtures>({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await provide(page);
+    await dropRoutes(page);
     expect(errors).toEqual([]);
   },
 
@@ -96,6 +102,7 @@ export const test = base.extend<Fixtures>({
       await (athlete ? arrive(page, athlete) : page.goto('/'));
       return page;
     });
+    await Promise.all(pages.map(dropRoutes));
     await Promise.all(pages.map((page) => page.context().close()));
   },
 });
