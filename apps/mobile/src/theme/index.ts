@@ -1,4 +1,3 @@
-export * from './layers';
 export * from './typography';
 export * from './metrics';
 export * from './palette';

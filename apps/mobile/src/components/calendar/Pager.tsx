@@ -3,28 +3,21 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { OWN_LAYER } from '@/theme';
-
 import type { Paging, PagerPosition } from './usePaging';
 
 interface LeafProps extends PagerPosition {
   page: number;
   isAside: boolean;
-  isInert: boolean;
   children: ReactNode;
 }
 
-function PagerPage({ page, isAside, isInert, position, width, children }: LeafProps): ReactElement {
+function PagerPage({ page, isAside, position, width, children }: LeafProps): ReactElement {
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (page - position.get()) * width.get() }],
   }));
-  const inert = Platform.OS === 'web' && { inert: isInert };
+  const inert = Platform.OS === 'web' && { inert: isAside };
   return (
-    <Animated.View
-      aria-hidden={isAside}
-      {...inert}
-      style={[OWN_LAYER, isAside && styles.aside, slide]}
-    >
+    <Animated.View aria-hidden={isAside} {...inert} style={[isAside && styles.aside, slide]}>
       {children}
     </Animated.View>
   );
@@ -38,7 +31,7 @@ interface Props {
 /** An endless row of numbered pages to swipe through. */
 export function Pager({ paging, children }: Props): ReactElement {
   const { page, position, width, swipe } = paging;
-  // The pages on either side are drawn, dropped and made inert after a turn, in time that is left over.
+  // The pages on either side are out of sight, so drawing them must not hold up a swipe or a tap.
   const settled = useDeferredValue(page, NaN);
   const pages = Math.abs(page - settled) <= 1 ? [settled - 1, settled, settled + 1] : [page];
 
@@ -51,14 +44,7 @@ export function Pager({ paging, children }: Props): ReactElement {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && width.set(layout.width)}
       >
         {pages.map((one) => (
-          <PagerPage
-            key={one}
-            page={one}
-            isAside={one !== page}
-            isInert={one !== page && one !== settled}
-            position={position}
-            width={width}
-          >
+          <PagerPage key={one} page={one} isAside={one !== page} position={position} width={width}>
             {children(one)}
           </PagerPage>
         ))}

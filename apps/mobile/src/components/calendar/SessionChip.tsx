@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { ICON_FONT, typography, NO_LAYER, usePalette } from '@/theme';
+import { ICON_FONT, typography, usePalette } from '@/theme';
 
 import { iconCharacter } from '../ui';
 import type { SessionChipData } from './sessionChips';
@@ -31,7 +31,6 @@ export function SessionChip({ hue, solid, icons, figure }: SessionChipData): Rea
 
 const styles = StyleSheet.create({
   chip: {
-    ...NO_LAYER,
     height: CHIP_HEIGHT,
     lineHeight: CHIP_HEIGHT,
     alignSelf: 'stretch',
@@ -39,5 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: 5,
   },
   figure: typography.label,
-  iconText: { ...NO_LAYER, fontFamily: ICON_FONT, fontSize: 13 },
+  iconText: { fontFamily: ICON_FONT, fontSize: 13 },
 });

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { ICON_FONT, NO_LAYER } from '@/theme';
+import { ICON_FONT } from '@/theme';
 
 import { useInks, type Ink } from './Txt';
 
@@ -35,4 +35,4 @@ export function Icon({ icon, size = 20, ink = 'body' }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ icon: { ...NO_LAYER, fontFamily: ICON_FONT } });
+const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { NO_LAYER, spacing, stylesFor, themedStyles } from '@/theme';
+import { spacing, stylesFor, themedStyles } from '@/theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof gaps;
@@ -16,7 +16,7 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...view }: ColumnProps): ReactElement {
-  return <View style={[styles.column, gaps[gap], grow && styles.grow, style]} {...view} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...view} />;
 }
 
 export function Row({ align = 'center', spread, wrap, style, ...rest }: RowProps): ReactElement {
@@ -44,11 +44,10 @@ const alignments = StyleSheet.create({
 });
 
 const useThemed = themedStyles(({ line }) => ({
-  divider: { ...NO_LAYER, height: 1, backgroundColor: line },
+  divider: { height: 1, backgroundColor: line },
 }));
 
 const styles = StyleSheet.create({
-  column: { ...NO_LAYER },
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },

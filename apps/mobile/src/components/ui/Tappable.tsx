@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { NO_LAYER, size } from '@/theme';
+import { size } from '@/theme';
 
 import { singleTap } from './doubleTap';
 
@@ -50,7 +50,7 @@ export function Tappable(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { ...NO_LAYER, minHeight: size.touch, justifyContent: 'center' },
+  target: { minHeight: size.touch, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, NO_LAYER, stylesFor, themedStyles, type HueName } from '@/theme';
+import { typography, stylesFor, themedStyles, type HueName } from '@/theme';
 
 export type Ink = 'ink' | 'body' | 'muted' | 'onAction' | HueName;
 
@@ -35,6 +35,6 @@ export function Txt({ as = 'plain', ink, center, style, ...text }: Props): React
 }
 
 const styles = StyleSheet.create({
-  ...stylesFor(typography, (style) => ({ ...NO_LAYER, ...style })),
+  ...typography,
   center: { textAlign: 'center' },
 });

@@ -5,7 +5,6 @@ export * from './Choices';
 export * from './DateField';
 export * from './BottomBar';
 export * from './doubleTap';
-export * from './DrawnLater';
 export * from './Field';
 export * from './Hero';
 export * from './Icon';

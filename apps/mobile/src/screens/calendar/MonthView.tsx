@@ -8,7 +8,6 @@ import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
 import { Pager } from '@/components/calendar/Pager';
 import { PagerHeader } from '@/components/calendar/PagerHeader';
-import { useIncrementalList } from '@/components/calendar/useIncrementalList';
 import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { Card, Row, Txt } from '@/components/ui';
@@ -19,7 +18,7 @@ import { mondaysIn, weekPosition } from '@/domain/schedule/overview';
 import { BY_MONTH } from '@/domain/schedule/pages';
 import { positionText, totalsText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { radius, NO_LAYER, spacing, themedStyles } from '@/theme';
+import { radius, spacing, themedStyles } from '@/theme';
 
 import { DropHighlights } from './drag/DropHighlights';
 import { DragScroller } from './drag/DragScroller';
@@ -62,10 +61,10 @@ const MonthWeek = memo(function MonthWeek(props: WeekProps): ReactElement {
   );
 });
 
-function MonthPage(props: CalendarViewProps & { page: number; isInView: boolean }): ReactElement[] {
-  const { page, isInView, ...parts } = props;
+function MonthPage(props: CalendarViewProps & { page: number }): ReactElement[] {
+  const { page, ...parts } = props;
   const span = BY_MONTH.spanOf(page);
-  return useIncrementalList(mondaysIn(span), isInView).map((monday) => (
+  return mondaysIn(span).map((monday) => (
     <MonthWeek key={monday} {...parts} monday={monday} month={span.from.slice(0, 7)} />
   ));
 }
@@ -95,9 +94,7 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
         <WeekdayNames />
         <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
           <View collapsable={false}>
-            <Pager paging={paging}>
-              {(one) => <MonthPage {...parts} page={one} isInView={one === page} />}
-            </Pager>
+            <Pager paging={paging}>{(one) => <MonthPage {...parts} page={one} />}</Pager>
           </View>
         </GestureDetector>
       </Card>
@@ -111,7 +108,7 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
 
 const useStyles = themedStyles((palette) => ({
   month: { gap: spacing.xs, padding: spacing.xs },
-  week: { ...NO_LAYER, gap: 2, paddingBottom: spacing.xs },
+  week: { gap: 2, paddingBottom: spacing.xs },
   caption: {
     rowGap: 0,
     marginHorizontal: 2,

@@ -1,55 +1,30 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { RestPanel } from '@/components/lifting/RestPanel';
 import { Button, Row, TapBlocker } from '@/components/ui';
-import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
-import { useProfile } from '@/hooks/useAthlete';
 import { useSecondsUntil } from '@/hooks/useWorkout';
 import { setRestLength, skipRest, useRestTimer } from '@/store/restTimer';
 
 import type { SetEntry } from './useSetEntry';
 
-/** It waits out of sight with the coming rest drawn, so that a finished set only has to show it. */
-function Resting({ comingSec, onSkip }: { comingSec: number; onSkip: () => void }): ReactElement {
-  const endsAt = useRestTimer((state) => state.endsAt);
-  const totalSec = useRestTimer((state) => state.totalSec) || comingSec;
-  const untilEnd = Math.max(0, useSecondsUntil(endsAt));
-  const leftSec = endsAt === null ? totalSec : Math.min(totalSec, untilEnd);
+function Resting({ endsAt, onSkip }: { endsAt: number; onSkip: () => void }): ReactElement {
+  const totalSec = useRestTimer((state) => state.totalSec);
+  const leftSec = Math.min(totalSec, Math.max(0, useSecondsUntil(endsAt)));
   return (
     <RestPanel leftSec={leftSec} totalSec={totalSec} onResize={setRestLength} onSkip={onSkip} />
   );
 }
 
-interface SwapProps {
-  rest: ReactElement;
-  children: ReactNode;
-  /** Whether to draw the coming rest ahead of its start. */
-  drawsAhead: boolean;
-}
-
-/** Both views are rendered by the parent, so the start of a rest renders neither again. */
-function UnlessResting({ rest, children, drawsAhead }: SwapProps): ReactElement {
-  const resting = useRestTimer((state) => state.endsAt !== null);
-  return (
-    <>
-      <View style={!resting && styles.hidden}>{(resting || drawsAhead) && rest}</View>
-      <Row style={resting && styles.hidden}>{children}</Row>
-    </>
-  );
-}
-
-interface Props extends Pick<SwapProps, 'drawsAhead'> {
+interface Props {
   entry: SetEntry;
-  exercise?: string;
   onFinish: () => void;
 }
 
-function Controls(props: Props): ReactElement {
-  const { entry, exercise = '', drawsAhead, onFinish } = props;
+function Controls({ entry, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
-  const comingSec = restSecAfter(exercise, restLengthsOf(useProfile()));
+  const restEndsAt = useRestTimer((state) => state.endsAt);
   const closingKeyboard = (act: () => unknown) => (): void => {
     Keyboard.dismiss();
     act();
@@ -65,11 +40,10 @@ function Controls(props: Props): ReactElement {
       />
     );
   }
+  if (restEndsAt !== null)
+    return <Resting endsAt={restEndsAt} onSkip={closingKeyboard(skipRest)} />;
   return (
-    <UnlessResting
-      drawsAhead={drawsAhead}
-      rest={<Resting comingSec={comingSec} onSkip={closingKeyboard(skipRest)} />}
-    >
+    <Row>
       <Button
         big
         kind="outline"
@@ -84,7 +58,7 @@ function Controls(props: Props): ReactElement {
         label={t('lifting.logger.complete')}
         onPress={closingKeyboard(entry.complete)}
       />
-    </UnlessResting>
+    </Row>
   );
 }
 
@@ -98,7 +72,3 @@ export function LiftBottomBar(props: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-});

@@ -1,5 +1,5 @@
 import type { CivilDate, LiftLog } from '@rlt/records';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
@@ -47,9 +47,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   const [openedAt] = useState(() => new Date());
   const isLive = log ? isLiveAt(log, openedAt) : date === today;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
-  // The first paint holds what the first set needs. The list, the ring and the chime follow it.
-  const hasOpened = useDeferredValue(true, false);
-  useWorkoutDevice(isLive && hasOpened);
+  useWorkoutDevice(isLive);
 
   const liftSets: LiftSets = log ? inUnit(log, unit) : { prescribed: session?.sets, sets: [] };
   const lines = setLinesOf(liftSets);
@@ -91,12 +89,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       bottomBar={
         <>
           <LiftProgressBar lines={lines} storage={entry.storage} />
-          <LiftBottomBar
-            entry={entry}
-            exercise={current?.exercise}
-            drawsAhead={hasOpened}
-            onFinish={() => void finish()}
-          />
+          <LiftBottomBar entry={entry} onFinish={() => void finish()} />
         </>
       }
     >
@@ -126,14 +119,12 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
           onPress={() => void changeLift(target, completeRemainingSets)}
         />
       )}
-      {hasOpened && (
-        <EditableSets
-          target={target}
-          liftSets={liftSets}
-          currentIndex={entry.index}
-          onChoose={entry.choose}
-        />
-      )}
+      <EditableSets
+        target={target}
+        liftSets={liftSets}
+        currentIndex={entry.index}
+        onChoose={entry.choose}
+      />
       {asking && (
         <ConfirmSheet
           title={t('lifting.logger.finishTitle')}

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 
 import {
   draftOf,
@@ -61,9 +61,8 @@ export function useSetEntry(
       showFields();
       return false;
     }
-    const show = (state: SetEntry['storage']): void => startTransition(() => setStorage(state));
-    show('saving');
-    void logTypedSet(target, index, read.values).then((ok) => show(ok ? 'saved' : 'failed'));
+    setStorage('saving');
+    void logTypedSet(target, index, read.values).then((ok) => setStorage(ok ? 'saved' : 'failed'));
     return true;
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLines } from '@/components/running/DayLines';
-import { Card, DrawnLater, ListRow, Notice, Page } from '@/components/ui';
+import { Card, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { trainingDayOn } from '@/domain/day/day';
 import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
@@ -75,18 +75,16 @@ export function PlansScreen(): ReactElement {
         <PlanHero choices={choices} position={position} weekOne={weekOne} isOver={isOver} />
       )}
       <ChangeRows choices={choices} isOver={isOver} />
-      <DrawnLater>
-        <SeasonCard records={records} today={today} />
-        <Card title={t('plans.overview.thisWeek')}>
-          <DayLines
-            days={days.filter((day) => day.position)}
-            today={today}
-            units={units}
-            onOpen={(date) => router.push(`/day/${date}`)}
-          />
-        </Card>
-        <PacesCard records={records} race={race} />
-      </DrawnLater>
+      <SeasonCard records={records} today={today} />
+      <Card title={t('plans.overview.thisWeek')}>
+        <DayLines
+          days={days.filter((day) => day.position)}
+          today={today}
+          units={units}
+          onOpen={(date) => router.push(`/day/${date}`)}
+        />
+      </Card>
+      <PacesCard records={records} race={race} />
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplainerSheet } from '@/components/recovery/ExplainerSheet';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { EmptyNotice, Card, DrawnLater, Hero, IconButton, Page } from '@/components/ui';
+import { EmptyNotice, Card, Hero, IconButton, Page } from '@/components/ui';
 import { historySpan, recoveryHistory } from '@/domain/recovery/history';
 import { recoveryOn } from '@/domain/recovery/score';
 import { TREND_DAYS } from '@/domain/recovery/trend';
@@ -67,10 +67,10 @@ export function RecoveryScreen(): ReactElement {
       {access !== 'denied' && <AddReadingsButtons />}
       <HistoryStats history={history} span={span} page={page} onPage={setPage} />
       {history.days.some(({ readings }) => readings) ? (
-        <DrawnLater>
+        <>
           <HistoryCharts history={history} onPick={setPicked} />
           <DayList days={history.days} onPick={setPicked} />
-        </DrawnLater>
+        </>
       ) : (
         <Card>
           <EmptyNotice

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DrawnLater, Page } from '@/components/ui';
+import { Page } from '@/components/ui';
 
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { AccountCard } from './AccountCard';
@@ -18,10 +18,8 @@ export function SettingsScreen(): ReactElement {
       <ProfileCard />
       <NotificationsCard />
       <HealthAccessCard />
-      <DrawnLater>
-        <DataCard />
-        <AccountCard />
-      </DrawnLater>
+      <DataCard />
+      <AccountCard />
     </Page>
   );
 }

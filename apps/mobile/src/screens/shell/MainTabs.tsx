@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,25 +15,6 @@ const TABS = [
   { route: 'plans', name: 'plans', icon: 'clipboard' },
   { route: 'settings', name: 'settings', icon: 'person' },
 ] as const;
-
-const PRELOAD_AFTER_MS = 1000;
-const PRELOAD_EVERY_MS = 300;
-
-/** Draws the other tabs one by one while the athlete reads Today, so that a first visit is quick. */
-function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
-  useEffect(() => {
-    const timers = TABS.map(({ route }, index) =>
-      setTimeout(
-        () => {
-          const { routes, index: shown } = navigation.getState();
-          if (routes[shown]?.name !== route) navigation.preload(route);
-        },
-        PRELOAD_AFTER_MS + index * PRELOAD_EVERY_MS,
-      ),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [navigation]);
-}
 
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   tab: (typeof TABS)[number];
@@ -62,7 +43,6 @@ function Tab({ tab: { route, name, icon }, active, navigation }: TabProps): Reac
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const shown = state.routes[state.index]?.name;
-  usePreloadedTabs(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
 import { SPORT_STYLE } from '@/components/day/SessionHeading';
-import { Card, DrawnLater, IconButton, ListRow, Page } from '@/components/ui';
+import { Card, IconButton, ListRow, Page } from '@/components/ui';
 import { trainingDayOn } from '@/domain/day/day';
 import { insightsOn } from '@/domain/recovery/insights';
 import { pacesFor } from '@/domain/running/paces';
@@ -61,36 +61,34 @@ function DayPlan(): ReactElement {
     >
       <DayHero {...shared} />
       <SyncNote />
-      <DrawnLater>
-        <Offers context={context} day={day} units={units} />
-        <RaceCard records={records} day={day} />
-        {day.position && <Countdown position={day.position} today={today} />}
-        {hasWarning && <RecoveryDetails />}
-        {day.sessions.map((session) => (
-          <SessionCard
-            key={session.id}
-            session={session}
-            onMove={() => setMovingId(session.id)}
-            {...shared}
+      <Offers context={context} day={day} units={units} />
+      <RaceCard records={records} day={day} />
+      {day.position && <Countdown position={day.position} today={today} />}
+      {hasWarning && <RecoveryDetails />}
+      {day.sessions.map((session) => (
+        <SessionCard
+          key={session.id}
+          session={session}
+          onMove={() => setMovingId(session.id)}
+          {...shared}
+        />
+      ))}
+      {day.extraLogs.map((log) => (
+        <Card key={log.id}>
+          <ListRow
+            {...SPORT_STYLE[log.kind]}
+            title={extraTitle(log)}
+            note={logSummary(log, units)}
+            onPress={() => openLog(log)}
           />
-        ))}
-        {day.extraLogs.map((log) => (
-          <Card key={log.id}>
-            <ListRow
-              {...SPORT_STYLE[log.kind]}
-              title={extraTitle(log)}
-              note={logSummary(log, units)}
-              onPress={() => openLog(log)}
-            />
-          </Card>
-        ))}
-        <NutritionStrip day={day} />
-        {!hasWarning && <RecoveryDetails />}
-        <CheckIn context={context} units={units} />
-        <Tomorrow {...shared} />
-        <WeekSoFar {...shared} />
-        {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
-      </DrawnLater>
+        </Card>
+      ))}
+      <NutritionStrip day={day} />
+      {!hasWarning && <RecoveryDetails />}
+      <CheckIn context={context} units={units} />
+      <Tomorrow {...shared} />
+      <WeekSoFar {...shared} />
+      {movingId && <MoveSheet sessionId={movingId} onClose={() => setMovingId(null)} />}
     </Page>
   );
 }

@@ -13,7 +13,7 @@ import type { DayRating } from '@/domain/schedule/moves';
 import { useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots, sessionTitle } from '@/i18n/phrases/day';
-import { radius, DARK, OWN_LAYER, PaletteContext, spacing, usePalette } from '@/theme';
+import { radius, DARK, PaletteContext, spacing, usePalette } from '@/theme';
 
 import type { DraggedSession, SessionDrag } from './sessionDrag';
 import { targetAt, type DropTarget } from './dropZones';
@@ -105,9 +105,8 @@ export function DragLayer({ drag }: { drag: SessionDrag }): ReactElement | null 
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  outline: { ...OWN_LAYER, position: 'absolute', borderWidth: 2, borderRadius: radius.tag },
+  outline: { position: 'absolute', borderWidth: 2, borderRadius: radius.tag },
   card: {
-    ...OWN_LAYER,
     position: 'absolute',
     width: CARD_WIDTH,
     flexDirection: 'row',
