@@ -189,3 +189,22 @@ it('keeps the sets of an unsent change of format 1, which has no base', async ()
   await b.sync();
   expect(indexesOf(only(b, 'SessionLog'))).toEqual([0, 1, 2, 3, 4]);
 });
+
+it('keeps a set that a pull was storing at the moment that another was logged', async () => {
+  const { a, b } = await phonesWith(liftOfTwo());
+  await logSets(b, 2);
+  await b.sync();
+
+  const { store } = a.account.replica;
+  const commit = store.commit.bind(store);
+  let saved;
+  jest.spyOn(store, 'commit').mockImplementationOnce((...args) => {
+    const seen = only(a, 'SessionLog');
+    saved = a.account.save([putRecord('SessionLog', { ...seen, sets: [...seen.sets, setAt(3)] })]);
+    return commit(...args);
+  });
+  await a.sync();
+  await saved;
+  for (const phone of [a, b]) await phone.sync();
+  for (const phone of [a, b]) expect(indexesOf(only(phone, 'SessionLog'))).toEqual([0, 1, 2, 3]);
+});

@@ -3,6 +3,7 @@ import { RECORD_TYPES, SCHEMA_EDITION, uuid, type CivilDate, type RecordType } f
 import { locateRecords, shardsOf, writesFor, type RecordRef } from '@/data/storage/records';
 import { shardFor, type Entry, type ShardWrite } from '@/data/storage/shard';
 import type { ShardStore } from '@/data/storage/shardStore';
+import { isMergeable, mergeChange } from '@/domain/records/merge';
 import type { Edit, RecordSet } from '@/domain/records/recordSet';
 import { isWithin, type DateSpan } from '@/domain/time/civil';
 
@@ -41,6 +42,23 @@ function recordsByKey(records: RecordSet, edits: RecordRef[]): Map<string, Parse
       records[type].map((parsed) => [keyOf({ type, id: parsed.id }), parsed]),
     ),
   );
+}
+
+/** A pull can be stored while a save waits its turn. The save then changes only what it meant to. */
+function overStored(
+  { type, id, data }: RecordRef,
+  seen: ParsedRecord,
+  stored?: Entry,
+): object | null {
+  const now = stored && parseRecord(type, stored);
+  if (now === seen) return data;
+  const merged = mergeChange(
+    type,
+    { before: seen, after: data && { ...data, id } },
+    now ?? null,
+    true,
+  );
+  return merged && checkedData(type, id, merged);
 }
 
 /** This device's copy of one account: its store, and the record set that shows the recent part. */
@@ -88,10 +106,13 @@ export class Replica {
   /** Stores all the edits or none, and gives those that undo them. All but logs show at once. */
   async save(edits: readonly Edit[], derived = false): Promise<Edit[]> {
     const checked = checkedEdits(edits);
-    const basis = derived ? recordsByKey(this.records, checked) : undefined;
+    const basis = recordsByKey(
+      this.records,
+      derived ? checked : checked.filter(({ type }) => isMergeable(type)),
+    );
     this.view.setSaving(checked, true);
     // Queued before listeners are called, so that a listener's own save goes after this one.
-    const saved = this.transact(() => this.write(checked, basis));
+    const saved = this.transact(() => this.write(checked, basis, derived));
     this.publish();
     try {
       return await saved;
@@ -126,10 +147,14 @@ export class Replica {
     return home && this.view.covers(home) ? markedAsChecked(type, entry) : entry;
   }
 
-  /** `basis` holds the records that a derived record was worked out from. */
-  private async write(edits: RecordRef[], basis?: Map<string, ParsedRecord>): Promise<Edit[]> {
+  /** `basis` holds the records that the edits were worked out from. */
+  private async write(
+    edits: RecordRef[],
+    basis: Map<string, ParsedRecord>,
+    derived: boolean,
+  ): Promise<Edit[]> {
     const found = await locateRecords(this.store, edits);
-    const stamper = { ...this.stamper, derived: !!basis };
+    const stamper = { ...this.stamper, derived };
     const writes: ShardWrite[] = [];
     const undo: Edit[] = [];
     edits.forEach((edit, index) => {
@@ -138,15 +163,17 @@ export class Replica {
       const old = before?.entry.data ?? null;
       if (!edit.data && !old) return;
       if (isUnreadable(type, before?.entry)) {
-        if (basis) return;
+        if (derived) return;
         throw new NewerRecordError(`A newer app wrote this ${type}`);
       }
       // A derived record must not overwrite an edit that arrived while it was queued.
       const visible = before && this.view.covers(before.shard);
       const parsed = visible ? parseRecord(type, before.entry) : undefined;
-      if (basis && parsed !== basis.get(keyOf(edit))) return;
+      const seen = basis.get(keyOf(edit));
+      if (derived && parsed !== seen) return;
 
-      const data = edit.data && old ? withNewerFields(type, id, edit.data, old) : edit.data;
+      const wanted = seen ? overStored(edit, seen, before?.entry) : edit.data;
+      const data = wanted && old ? withNewerFields(type, id, wanted, old) : wanted;
       const version = nextVersion(type, { id, data }, before?.entry, stamper);
       writes.push(...writesFor(type, { ...version, checked: SCHEMA_EDITION }, before));
       undo.push({ type, id, data: old } as Edit);
