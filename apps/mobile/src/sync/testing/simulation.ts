@@ -46,7 +46,9 @@ export class Simulation {
     }
     for (let step = 0; step < steps; step++) {
       const phone = this.dice.pick(this.phones);
-      if (await this.revive(phone)) await this.act(phone, phone.account);
+      // A forced sign-out can land in the tick after `revive` has answered.
+      const account = (await this.revive(phone)) && phone.device.state.account;
+      if (account) await this.act(phone, account);
       // Left unsettled, the next action lands in the middle of this one's writes.
       if (this.dice.random() < 0.7) await settle();
       jest.setSystemTime(Date.now() + Math.floor(this.dice.random() ** 4 * 3000));
