@@ -1,8 +1,8 @@
 import type { LiftProgramId, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
 import { weekOneOf } from '../running/planDates';
-import { daysBetween, plusDays, weekdayOf } from '../time/civil';
-import { DAYS_IN_WEEK } from './daySets';
+import { plusDays, weekdayOf } from '../time/civil';
+import { weekNumberOn } from '../time/weeks';
 import { placeBlocks } from './placeBlocks';
 import { findRoutine } from './routine';
 import { seasonOf } from './season';
@@ -27,8 +27,7 @@ export function planAsScheduled(
   });
   const sessions = placed.flatMap(({ kind, detail, date }) => {
     if (kind !== 'run' || date >= race.date) return [];
-    const week = Math.floor(daysBetween(weekOne, date) / DAYS_IN_WEEK) + 1;
-    return { ...detail, week, dayIndex: weekdayOf(date) };
+    return { ...detail, week: weekNumberOn(weekOne, date), dayIndex: weekdayOf(date) };
   });
   return { ...plan, phases, sessions };
 }

@@ -4,7 +4,8 @@ import { leadInWeeks, SHORTEST_RUN_KM, weeksAfterRace } from '../running/extraWe
 import { weekOneOf, weeksAheadFor } from '../running/planDates';
 import { easyRun, shortenRun, totalKm, type WeekRun } from '../running/runs';
 import { isHardRun, isRace, runSpec, type SessionSpec } from '../schedule/sessionSpec';
-import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
+import { mondayOf, plusDays, weekdayOf } from '../time/civil';
+import { weeksBetween } from '../time/weeks';
 import { fillBlock, constraintsOf, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { DAYS_IN_WEEK } from './daySets';
@@ -67,7 +68,7 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
   const planWeeks = weeksOf(plan);
   const lastWeek = planWeeks.pop() ?? [];
 
-  const leadIn = Math.max(0, daysBetween(mondayOf(since), weekOne) / DAYS_IN_WEEK);
+  const leadIn = Math.max(0, weeksBetween(mondayOf(since), weekOne));
   const weeks = [
     ...leadInWeeks(plan, Math.max(0, leadIn - ahead), preferences),
     ...(ahead && leadIn ? planWeeks.slice(0, 1).map(withoutWorkouts) : []),

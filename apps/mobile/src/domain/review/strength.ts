@@ -9,7 +9,8 @@ import {
 import type { RecordSet } from '../records/recordSet';
 import { estimateOneRepMax } from '../lifting/maxes';
 import { logsOf } from '../schedule/timeline';
-import { daysBetween, isWithin, plusDays } from '../time/civil';
+import { isWithin, plusDays } from '../time/civil';
+import { weeksBetween } from '../time/weeks';
 import { wasEased } from './load';
 
 export const TREND_WEEKS = 12;
@@ -74,7 +75,7 @@ export function strengthTrends(records: RecordSet, monday: CivilDate): StrengthT
   const logs = logsOf(records)
     .filter((log) => log.kind === 'lift')
     .filter((log) => isWithin(log.date, span))
-    .map((log) => ({ log, week: Math.floor(daysBetween(span.from, log.date) / 7) }));
+    .map((log) => ({ log, week: weeksBetween(span.from, log.date) }));
 
   return MAIN_LIFTS.map((exercise) => {
     const weeks = Array<number | null>(TREND_WEEKS).fill(null);

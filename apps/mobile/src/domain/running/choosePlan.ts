@@ -2,6 +2,7 @@ import { RUN_LEVELS, type CivilDate, type Enrollment, type RunPlanTemplate } fro
 
 import type { RecordSet } from '../records/recordSet';
 import { daysBetween, plusDays } from '../time/civil';
+import { weekNumberOn } from '../time/weeks';
 import { leadInWeeks } from './extraWeeks';
 import { weekOneOf, weeksAheadFor, weeksLeftFor } from './planDates';
 import { totalKm } from './runs';
@@ -70,8 +71,7 @@ function planOptionOf(
   const leadIn = Math.max(0, weeksLeft - plan.weeks);
   const { today, recoveredOn = today } = criteria;
   const weekOne = weekOneOf(criteria.raceDate, plan.weeks);
-  const daysIn = daysBetween(weekOne, today);
-  const week = Math.max(1, Math.floor(daysIn / 7) + 1);
+  const week = Math.max(1, weekNumberOn(weekOne, today));
   const ahead = weeksAheadFor(criteria.raceDate, criteria.longRunDay);
   const start = demandOf(runsInWeek(plan, Math.min(plan.weeks, week + ahead)));
   const within = (steps: number, demand = start): boolean =>

@@ -8,7 +8,8 @@ import {
 
 import type { RecordSet } from '../records/recordSet';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
-import { daysBetween, mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
+import { mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
+import { weekNumberOn } from '../time/weeks';
 import { RECOVERY_WEEKS } from './extraWeeks';
 import { hasRaced } from './results';
 import { RACE_KM } from './runs';
@@ -60,7 +61,7 @@ export function recoveredOn(records: RecordSet, today: CivilDate): CivilDate {
 
 /** The length of the longest plan that would fit. */
 export const weeksLeftFor = (raceDate: CivilDate, today: CivilDate): number =>
-  Math.max(0, Math.floor(daysBetween(today, mondayOf(raceDate)) / 7) + 1);
+  Math.max(0, weekNumberOn(today, mondayOf(raceDate)));
 
 /** The first race day that a plan of this length fits. */
 export const earliestRaceFor = (weeks: number, today: CivilDate): CivilDate =>

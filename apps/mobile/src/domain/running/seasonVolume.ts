@@ -4,7 +4,8 @@ import type { RecordSet } from '../records/recordSet';
 import { isRace } from '../schedule/sessionSpec';
 import { positionOn } from '../schedule/position';
 import { calendarOf, logsOf, raceOf, seasonBuilds } from '../schedule/timeline';
-import { daysBetween, mondayOf, plusDays, type DateSpan } from '../time/civil';
+import { mondayOf, plusDays, type DateSpan } from '../time/civil';
+import { weekNumberOn, weeksBetween } from '../time/weeks';
 
 export interface WeekVolume {
   plannedKm: number;
@@ -19,7 +20,7 @@ export function seasonVolume(records: RecordSet, weekOne: CivilDate, weeks: numb
   const raceDate = calendar.findLast((session) => isRace(session) && session.date < end)?.date;
   function add(date: CivilDate, key: keyof WeekVolume, km: number): void {
     if (date < weekOne || (raceDate && date > raceDate)) return;
-    const week = volumes[Math.floor(daysBetween(weekOne, date) / 7)];
+    const week = volumes[weeksBetween(weekOne, date)];
     if (week) week[key] += km;
   }
 
@@ -55,7 +56,7 @@ export function seasonWeeks(
 ): (WeekVolume & { week: number | null })[] {
   const span = seasonSpan(records, today);
   if (!span) return [];
-  const weeks = Math.floor(daysBetween(span.from, span.to) / 7) + 1;
+  const weeks = weekNumberOn(span.from, span.to);
   return seasonVolume(records, span.from, weeks).map((volume, index) => {
     const lastDay = index === weeks - 1 ? span.to : plusDays(span.from, index * 7 + 6);
     return { ...volume, week: positionOn(records, lastDay)?.week ?? null };

@@ -1,6 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
-import { daysBetween, plusDays, plusMonths, type DateSpan } from '../time/civil';
+import { plusDays, plusMonths, type DateSpan } from '../time/civil';
+import { weeksBetween } from '../time/weeks';
 
 /** Numbers the weeks or months, so that the calendar can page through them. */
 export interface Paging {
@@ -12,7 +13,7 @@ export interface Paging {
 const PAGE_ZERO = '2024-01-01';
 
 export const BY_WEEK: Paging = {
-  pageOf: (date) => Math.floor(daysBetween(PAGE_ZERO, date) / 7),
+  pageOf: (date) => weeksBetween(PAGE_ZERO, date),
   spanOf: (page) => ({
     from: plusDays(PAGE_ZERO, page * 7),
     to: plusDays(PAGE_ZERO, page * 7 + 6),

@@ -2,6 +2,7 @@ import type { CivilDate, Phase, Race } from '@rlt/records';
 
 import type { RecordSet, Saved } from '../records/recordSet';
 import { daysBetween } from '../time/civil';
+import { weekNumberOn } from '../time/weeks';
 import { enrollmentOn, raceOf } from './timeline';
 
 export interface PlanPosition {
@@ -27,7 +28,7 @@ export function positionOn(records: RecordSet, date: CivilDate): PlanPosition | 
   const daysToRace = daysBetween(date, race.date);
   if (date <= recoveryEnd) return { ...plan, daysToRace, week: null, phase: 'recovery' };
 
-  const index = Math.floor(daysBetween(weekOne, date) / 7);
-  const phase = phases[index];
-  return { ...plan, daysToRace, week: phase ? index + 1 : null, phase: phase ?? 'leadIn' };
+  const week = weekNumberOn(weekOne, date);
+  const phase = phases[week - 1];
+  return { ...plan, daysToRace, week: phase ? week : null, phase: phase ?? 'leadIn' };
 }
