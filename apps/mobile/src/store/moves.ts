@@ -1,7 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
 import { daySessionOf } from '@/domain/day/day';
-import { invertEdits, type Edit } from '@/domain/records/recordSet';
 import { proposeMove, type AllowedMove } from '@/domain/schedule/moves';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/phrases/dates';
@@ -9,14 +8,14 @@ import { sessionName } from '@/i18n/phrases/day';
 import { moveAdviceText } from '@/i18n/phrases/moves';
 
 import { dayContext } from './day';
-import { saveEdits, saveWithUndo } from './records';
+import { saveUndoable, saveWithUndo, type Undo } from './records';
 import { hideToast, showToast } from './toast';
 
 /** A move that the athlete must confirm: it is saved with a lift relocated, or not saved yet. */
 export interface MovePrompt {
   move: AllowedMove;
-  /** Empty while nothing is saved. */
-  undo: Edit[];
+  /** Absent while nothing is saved. */
+  undo?: Undo;
 }
 
 function propose(sessionId: string, to: CivilDate): AllowedMove | null {
@@ -47,18 +46,18 @@ export async function requestMove(sessionId: string, to: CivilDate): Promise<Mov
   }
   // An earlier move's Undo would no longer mean what it says.
   hideToast();
-  if (move.verdict === 'conflict') return { move, undo: [] };
-  const undo = invertEdits(dayContext().records, move.edits);
-  return (await saveEdits(move.edits)) ? { move, undo } : null;
+  if (move.verdict === 'conflict') return { move };
+  const undo = await saveUndoable(move.edits);
+  return undo && { move, undo };
 }
 
 export async function undoMove({ undo }: MovePrompt): Promise<void> {
-  if (await saveEdits(undo)) showToast({ message: t('calendar.move.undone') });
+  if (!undo || (await undo())) showToast({ message: t('calendar.move.undone') });
 }
 
 /** Puts the session on the day that was asked for, conflict and all. */
 export async function moveDespiteConflict({ move, undo }: MovePrompt): Promise<void> {
-  if (!(await saveEdits(undo))) return;
+  if (undo && !(await undo())) return;
   // The calendar may have changed while the question was open.
   const again = propose(move.session.id, move.to);
   if (again) await saveAsAsked(again);

@@ -64,21 +64,36 @@ export async function saveEdits(
   return edits.length === 0 || (await save(asStored(edits), options?.derived)) !== undefined;
 }
 
-export async function saveWithUndo(edits: readonly Edit[], message: string): Promise<boolean> {
+/** Takes a save back. False if nothing was saved. */
+export type Undo = () => Promise<boolean>;
+
+/**
+ * Saves, and returns the one way to undo it, or null if saving failed. The undo restores the
+ * replaced records and keeps what has changed since, unless the caller brings its own `revert`.
+ */
+export async function saveUndoable(edits: readonly Edit[], revert?: Undo): Promise<Undo | null> {
   const { account } = thisDevice.state;
   const stored = asStored(edits);
-  const undo = await save(stored);
+  const replaced = await save(stored);
+  if (!replaced) return null;
+  const restore: Undo = async () =>
+    !!(await save(undoEditsOn(useRecordStore.getState().records, stored, replaced)));
+  // An Undo button can outlast the sign-in.
+  return async () => thisDevice.state.account === account && (revert ?? restore)();
+}
+
+/** Saves, and shows a toast with an Undo button. */
+export async function saveWithUndo(
+  edits: readonly Edit[],
+  message: string,
+  revert?: Undo,
+): Promise<boolean> {
+  const ids = new Set(asStored(edits).map(({ id }) => id));
+  const undo = await saveUndoable(edits, revert);
   if (!undo) return false;
-  const run = (): void => {
-    // The toast can outlast the sign-in.
-    if (thisDevice.state.account !== account) return;
-    void save(undoEditsOn(useRecordStore.getState().records, stored, undo));
-  };
-  const ids = new Set(undo.map(({ id }) => id));
+  const action = { label: t('common.undo'), run: () => void undo() };
   // After a later save to those records, it would be unclear what Undo takes back.
-  showSaveToast({ message, action: { label: t('common.undo'), run } }, (later) =>
-    later.some(({ id }) => ids.has(id)),
-  );
+  showSaveToast({ message, action }, (later) => later.some(({ id }) => ids.has(id)));
   return true;
 }
 

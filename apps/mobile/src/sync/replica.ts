@@ -103,7 +103,7 @@ export class Replica {
     return this.transact(async () => {});
   }
 
-  /** Stores all the edits or none, and gives those that undo them. All but logs show at once. */
+  /** Stores all the edits or none, and returns what they replaced. All but logs show at once. */
   async save(edits: readonly Edit[], derived = false): Promise<Edit[]> {
     const checked = checkedEdits(edits);
     const basis = recordsByKey(
@@ -156,7 +156,7 @@ export class Replica {
     const found = await locateRecords(this.store, edits);
     const stamper = { ...this.stamper, derived };
     const writes: ShardWrite[] = [];
-    const undo: Edit[] = [];
+    const replaced: Edit[] = [];
     edits.forEach((edit, index) => {
       const { type, id } = edit;
       const before = found[index];
@@ -176,10 +176,10 @@ export class Replica {
       const data = wanted && old ? withNewerFields(type, id, wanted, old) : wanted;
       const version = nextVersion(type, { id, data }, before?.entry, stamper);
       writes.push(...writesFor(type, { ...version, checked: SCHEMA_EDITION }, before));
-      undo.push({ type, id, data: old } as Edit);
+      replaced.push({ type, id, data: old } as Edit);
     });
     if (writes.length > 0) await this.store.commit(writes);
-    return undo;
+    return replaced;
   }
 
   private async showOpenMonths(): Promise<void> {

@@ -2,7 +2,8 @@ import { LIFT_PROGRAM_IDS } from '@rlt/records';
 import fc from 'fast-check';
 
 import { setSessionChoice } from '../day/choices';
-import { applyEdits, invertEdits, type RecordSet } from '../records/recordSet';
+import { applyEdits, type RecordSet } from '../records/recordSet';
+import { invertEdits } from '../records/testing/invertEdits';
 import { conflictsIn } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
 import type { SessionSpec } from '../schedule/sessionSpec';

@@ -24,7 +24,7 @@ import {
   WED,
 } from '../day/testing/scenes';
 import type { DayContext } from '../day/types';
-import { invertEdits } from '../records/recordSet';
+import { invertEdits } from '../records/testing/invertEdits';
 import { addReadings } from '../readings/edits';
 import { conflictsIn, isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';

@@ -105,13 +105,13 @@ export function withSeenSets<Log extends LiftLog>(
   return (changed as Log | null) ?? { ...log, sets: [] };
 }
 
-/** Takes `edits` back and leaves what has changed since. `undo` holds the records from before. */
+/** The edits that undo a save and keep later changes. `replaced` is what the save overwrote. */
 export function undoEditsOn(
   records: RecordSet,
   edits: readonly Edit[],
-  undo: readonly Edit[],
+  replaced: readonly Edit[],
 ): Edit[] {
-  return undo.map((edit) => {
+  return replaced.map((edit) => {
     const { type, id } = edit;
     const shown = records[type].find((record) => record.id === id);
     const done = edits.findLast((each) => each.type === type && each.id === id);

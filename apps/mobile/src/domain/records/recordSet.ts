@@ -42,13 +42,3 @@ export function applyEdits(records: RecordSet, edits: readonly Edit[]): RecordSe
   const edited = [...tables].map(([type, table]) => [type, [...table.values()]]);
   return { ...records, ...Object.fromEntries(edited) };
 }
-
-/** The edits that take `edits` back, given the record set from before they were applied. */
-export function invertEdits(before: RecordSet, edits: readonly Edit[]): Edit[] {
-  return edits
-    .map(({ type, id }) => {
-      const previous = before[type].find((record) => record.id === id);
-      return previous ? putRecord(type, previous) : deleteRecord(type, id);
-    })
-    .reverse();
-}

@@ -2,7 +2,8 @@ import { derivedId, plannedSessionSchema } from '@rlt/records';
 import fc from 'fast-check';
 
 import { build, sessionOn, weekEdits, weekIn, withLogs } from '../builder/testing/athletes';
-import { applyEdits, invertEdits, putRecord, type RecordSet } from '../records/recordSet';
+import { applyEdits, putRecord, type RecordSet } from '../records/recordSet';
+import { invertEdits } from '../records/testing/invertEdits';
 import { plusDays } from '../time/civil';
 import { conflictsIn } from './conflicts';
 import { proposeMove, rateDay, type AllowedMove } from './moves';

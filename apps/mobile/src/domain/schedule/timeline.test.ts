@@ -1,10 +1,5 @@
-import {
-  applyEdits,
-  deleteRecord,
-  EMPTY_RECORDS,
-  invertEdits,
-  putRecord,
-} from '../records/recordSet';
+import { applyEdits, deleteRecord, EMPTY_RECORDS, putRecord } from '../records/recordSet';
+import { invertEdits } from '../records/testing/invertEdits';
 import { calendarOf, currentEnrollment } from './timeline';
 
 const enrollment = (id, startDate, builtAt) => putRecord('Enrollment', { id, startDate, builtAt });
