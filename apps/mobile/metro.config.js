@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { withSourceHash } = require('./plugins/sourceHash');
+
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so start-up pays only for the screen that it shows.
@@ -19,4 +21,4 @@ if (process.env.DEV_API) {
   config.server.enhanceMiddleware = (metro) => withApiProxy(metro, JSON.parse(process.env.DEV_API));
 }
 
-module.exports = config;
+module.exports = withSourceHash(config);

@@ -1,8 +1,9 @@
-import { deleteRecord } from '@/domain/records/recordSet';
+import { deleteRecord, putRecord } from '@/domain/records/recordSet';
 import { currentLoadsOf } from '@/domain/lifting/currentLoads';
 import { Lifter } from '@/domain/lifting/testing/lifter';
 import { openAt, advanceTime, restart } from '@/screens/lift/testing/liftSetup';
 
+import { readLocal, writeLocal } from './local';
 import { saveEdits, useRecordStore } from './records';
 import { startLiftCheckpoint, useLiftCheckpoint } from './liftCheckpoint';
 
@@ -35,4 +36,43 @@ it('folds old logs once, is ready at once after a restart, and follows a change 
   await advanceTime();
   expect(squatKg()).toBe(110);
   stop();
+});
+
+describe('a stored checkpoint', () => {
+  let stop;
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    const athlete = new Lifter('5x5', { weeks: 1 });
+    athlete.repeat(3);
+    await openAt(TODAY, athlete.records);
+    stop = startLiftCheckpoint();
+    await advanceTime();
+  });
+  afterEach(() => stop());
+
+  it('is not used by other code', async () => {
+    stop();
+    await writeLocal('liftCheckpoint', {
+      ...readLocal<object>('liftCheckpoint'),
+      sourceHash: 'older',
+    });
+    stop = startLiftCheckpoint();
+    expect(useLiftCheckpoint.getState().ready).toBe(false);
+    await advanceTime();
+    expect(squatKg()).toBe(115);
+  });
+
+  it('follows any field of an old max, and ignores a new max', async () => {
+    const { checkpoint } = useLiftCheckpoint.getState();
+    const { TrainingMax } = useRecordStore.getState().records;
+    const old = TrainingMax.find(({ exercise }) => exercise === 'squat')!;
+    const id = '00000000-0000-4000-8000-000000000001';
+    await saveEdits([putRecord('TrainingMax', { ...old, id, since: TODAY })]);
+    await advanceTime();
+    expect(useLiftCheckpoint.getState().checkpoint).toBe(checkpoint);
+
+    await saveEdits([putRecord('TrainingMax', { ...old, oneRepMaxKg: 300 })]);
+    await advanceTime();
+    expect(useLiftCheckpoint.getState().checkpoint?.progress.lifts.squat?.oneRepMaxKg).toBe(300);
+  });
 });

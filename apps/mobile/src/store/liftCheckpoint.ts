@@ -1,6 +1,9 @@
+import { derivedId, isDailyType, RECORD_TYPES, type CivilDate } from '@rlt/records';
 import { create } from 'zustand';
 
-import { checkpointOf, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { CHECKPOINT_TYPES, checkpointOf, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { foldInputsOf } from '@/domain/lifting/fold';
+import type { RecordSet } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
 import { plusDays } from '@/domain/time/civil';
 import { recordError } from '@/services/crash';
@@ -13,6 +16,7 @@ import {
   useRecordStore,
 } from './records';
 import { readLocal, writeLocal } from './local';
+import { SOURCE_HASH } from './sourceHash';
 
 interface CheckpointState {
   checkpoint?: LiftCheckpoint;
@@ -21,56 +25,65 @@ interface CheckpointState {
 }
 
 interface Cached {
-  mark: string;
+  sourceHash: string;
+  key: string;
   checkpoint: LiftCheckpoint;
 }
 
-const KEY = 'liftCheckpoint';
-/** Raise it when the fold's rules or its shape change. */
-const VERSION = 3;
+const STORAGE_KEY = 'liftCheckpoint';
+const UNDATED_TYPES = RECORD_TYPES.filter((type) => !isDailyType(type));
 
 export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
 
-/** Changes when anything that the checkpoint was folded from does. */
-function cacheKeyOf(before: string): string {
-  const maxes = useRecordStore
-    .getState()
-    .records.TrainingMax.filter(({ since = '' }) => since < before)
-    .map(({ id, kg, hold = '' }) => `${id.slice(0, 8)}${kg}${hold}`);
-  return [VERSION, before, historyRevision('SessionLog', before), ...maxes.sort()].join('|');
+/** The stored checkpoint, unless other code folded it. */
+function readCached(): Cached | undefined {
+  const cached = readLocal<Cached>(STORAGE_KEY);
+  return cached?.sourceHash === SOURCE_HASH ? cached : undefined;
+}
+
+function hashInputs(before: CivilDate): string {
+  const inputs = foldInputsOf(useRecordStore.getState().records, before);
+  return derivedId('SessionLog', JSON.stringify(inputs));
+}
+
+async function foldHistory(before: CivilDate): Promise<LiftCheckpoint> {
+  // Taken before waiting, so that they are the inputs that the key was made from.
+  const { records } = useRecordStore.getState();
+  const span = { from: '0001-01-01', to: plusDays(before, -1) };
+  const tables = CHECKPOINT_TYPES.map(async (type) => [type, await readHistory(type, span)]);
+  const history: RecordSet = { ...records, ...Object.fromEntries(await Promise.all(tables)) };
+  return checkpointOf(history, history.SessionLog, before);
 }
 
 /**
- * Keeps the fold of the logs that are older than the record set. It reads them only when they
- * change.
+ * Keeps a checkpoint of the lifts that are older than the loaded records. Old logs are read again
+ * only when they, the fold's other inputs or the app's code change.
  */
 export function startLiftCheckpoint(): () => void {
   let wanted: string | undefined;
+  // Every save checks the key, so the inputs are hashed only when they can have changed.
+  let hashed: { before: CivilDate; hash: string } | undefined;
 
   async function refresh(): Promise<void> {
     const before = firstLoadedDay();
-    const mark = cacheKeyOf(before);
-    if (mark === wanted) return;
-    wanted = mark;
-    const cached = readLocal<Cached>(KEY);
-    if (cached?.mark === mark) {
+    if (hashed?.before !== before) hashed = { before, hash: hashInputs(before) };
+    const revisions = CHECKPOINT_TYPES.map((type) => historyRevision(type, before));
+    const key = [before, hashed.hash, ...revisions].join('|');
+    if (key === wanted) return;
+    wanted = key;
+    const cached = readCached();
+    if (cached?.key === key) {
       return useLiftCheckpoint.setState({ checkpoint: cached.checkpoint, ready: true });
     }
     try {
-      const span = { from: '0001-01-01', to: plusDays(before, -1) };
-      const [logs, PlannedSession] = await Promise.all([
-        readHistory('SessionLog', span),
-        readHistory('PlannedSession', span),
-      ]);
-      if (mark !== wanted) return;
-      const records = { ...useRecordStore.getState().records, PlannedSession };
-      const checkpoint = checkpointOf(records, logs, before);
+      const checkpoint = await foldHistory(before);
+      if (key !== wanted) return;
       useLiftCheckpoint.setState({ checkpoint, ready: true });
-      await writeLocal(KEY, { mark, checkpoint } satisfies Cached);
+      await writeLocal(STORAGE_KEY, { sourceHash: SOURCE_HASH, key, checkpoint } satisfies Cached);
     } catch (error) {
       recordError(error);
-      if (mark !== wanted) return;
-      // A stale fold is nearer the truth than none, and the next change tries again.
+      if (key !== wanted) return;
+      // Storage could not be read. The last checkpoint beats none, and the next change tries again.
       wanted = undefined;
       useLiftCheckpoint.setState({ checkpoint: cached?.checkpoint, ready: true });
     }
@@ -80,7 +93,9 @@ export function startLiftCheckpoint(): () => void {
   const stopListening = stopAll([
     onHistoryChange(() => void refresh()),
     useRecordStore.subscribe(({ records }, previous) => {
-      if (records.TrainingMax !== previous.records.TrainingMax) void refresh();
+      if (UNDATED_TYPES.every((type) => records[type] === previous.records[type])) return;
+      hashed = undefined;
+      void refresh();
     }),
   ]);
   return () => {

@@ -1,32 +1,28 @@
 import type { CivilDate } from '@rlt/records';
 
-import type { RecordSet } from '../records/recordSet';
+import { EMPTY_RECORDS, type RecordSet } from '../records/recordSet';
 import { logsOf } from '../schedule/timeline';
-import { unitsOf } from '../units/units';
-import { afterEvent, eventsOf, liftLogsOf } from './history';
-import { NO_PROGRESS, type LiftProgress } from './progress';
+import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
 
-/** Lifting progress folded from every log before a day, so that daily use reads only recent logs. */
-export interface LiftCheckpoint {
-  before: CivilDate;
-  progress: LiftProgress;
-}
+export type { LiftCheckpoint };
+
+/** The daily records that a checkpoint is folded from. Sessions decide which logs are duplicates. */
+export const CHECKPOINT_TYPES = ['SessionLog', 'PlannedSession'] as const;
 
 /**
- * `logs` must hold every log before that day, and the record set their sessions. Its own logs are
- * not read.
+ * Folds what happened before a day. `logs` must hold every log before it, and `records` their
+ * sessions. Only `foldInputsOf` and `CHECKPOINT_TYPES` get through, since they make the cache key.
  */
 export function checkpointOf(
   records: RecordSet,
   logs: RecordSet['SessionLog'],
   before: CivilDate,
 ): LiftCheckpoint {
-  const defaults = { enrollments: records.Enrollment, unit: unitsOf(records.User[0]).weight };
-  const progress = eventsOf(
-    liftLogsOf(logsOf({ ...records, SessionLog: logs })),
-    records.TrainingMax,
-  )
-    .filter((event) => event.date < before)
-    .reduce((sofar, event) => afterEvent(sofar, event, defaults), NO_PROGRESS);
-  return { before, progress };
+  const inputs = foldInputsOf(records, before);
+  const history: Pick<RecordSet, (typeof CHECKPOINT_TYPES)[number]> = {
+    SessionLog: logs.filter(({ date }) => date < before),
+    PlannedSession: records.PlannedSession,
+  };
+  const counted = logsOf({ ...EMPTY_RECORDS, ...history, Enrollment: inputs.enrollments });
+  return { before, progress: progressAfter(foldLifts(counted, inputs, before)) };
 }

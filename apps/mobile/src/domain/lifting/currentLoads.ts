@@ -4,12 +4,12 @@ import type { Edit, RecordSet } from '../records/recordSet';
 import { currentEnrollment, logsOf } from '../schedule/timeline';
 import { daysBetween } from '../time/civil';
 import { unitsOf } from '../units/units';
-import type { LiftCheckpoint } from './checkpoint';
-import { afterEvent, eventsOf, isUnderWay, liftLogsOf } from './history';
+import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
+import { liftLogsOf } from './history';
 import { loadToStore, putMax } from './maxes';
 import { loadOriginOf, type LoadOrigin } from './loadOrigins';
 import { LOAD_CUT_SHARE } from './programs';
-import { inProgram, NO_PROGRESS } from './progress';
+import { inProgram } from './progress';
 
 /** Today's load for each lift of the athlete's program. */
 export function currentLoadsOf(
@@ -19,18 +19,11 @@ export function currentLoadsOf(
 ): LoadOrigin[] {
   const program = currentEnrollment(records, today)?.liftProgramId;
   if (!program) return [];
-  const unit = unitsOf(records.User[0]).weight;
-  const defaults = { enrollments: records.Enrollment, unit };
-  const reached = eventsOf(liftLogsOf(logsOf(records)), records.TrainingMax)
-    .filter((event) => event.date >= (checkpoint?.before ?? ''))
-    .filter((event) => !('log' in event && isUnderWay(event.log, today)))
-    .reduce(
-      (sofar, event) => afterEvent(sofar, event, defaults),
-      checkpoint?.progress ?? NO_PROGRESS,
-    );
-  const progress = inProgram(reached, program);
+  const inputs = foldInputsOf(records);
+  const steps = foldLifts(logsOf(records), inputs, today, checkpoint);
+  const progress = inProgram(progressAfter(steps), program);
   const lifts = program === '5x5' ? TRACKED_LIFTS : MAIN_LIFTS;
-  return lifts.map((lift) => loadOriginOf(program, progress, lift, unit));
+  return lifts.map((lift) => loadOriginOf(program, progress, lift, inputs.unit));
 }
 
 export type MaxChange = Pick<LoadOrigin, 'exercise' | 'program' | 'kg' | 'hold'>;

@@ -1,18 +1,14 @@
-import type { CivilDate, LiftLog, LiftProgramId, TrainingMax } from '@rlt/records';
+import type { CivilDate, LiftLog, TrainingMax } from '@rlt/records';
 
 import type { RecordSet, Saved } from '../records/recordSet';
-import { enrollmentOn } from '../schedule/timeline';
 import { byDate } from '../time/civil';
-import type { WeightUnit } from '../units/units';
-import { afterMax, type LiftProgress } from './progress';
-import { afterLog } from './progression';
 
-/** Something that moved a load. */
+/** A lift log, or an edit of a training max or working load. */
 export type LiftEvent = { date: CivilDate } & ({ log: Saved<LiftLog> } | { max: TrainingMax });
 
 const startOrder = (log: Saved<LiftLog>): string => `${log.date}|${log.startedAt ?? ''}|${log.id}`;
 
-/** The lifts among the logs that count, oldest first. */
+/** The lift logs that have sets, oldest first. */
 export const liftLogsOf = (logs: RecordSet['SessionLog']): Saved<LiftLog>[] =>
   logs
     .filter((log) => log.kind === 'lift')
@@ -33,28 +29,6 @@ export function eventsOf(logs: Saved<LiftLog>[], maxes: RecordSet['TrainingMax']
   return [...logs.map((log, place) => ({ date: log.date, log, place })), ...edits].sort(
     (a, b) => byDate(a, b) || a.place - b.place,
   );
-}
-
-/** For records that do not name their own program or unit. */
-export interface FoldDefaults {
-  enrollments: RecordSet['Enrollment'];
-  unit: WeightUnit;
-}
-
-export function afterEvent(
-  progress: LiftProgress,
-  event: LiftEvent,
-  { enrollments, unit }: FoldDefaults,
-): LiftProgress {
-  const program: LiftProgramId =
-    ('log' in event ? event.log : event.max).program ??
-    enrollmentOn(enrollments, event.date)?.liftProgramId ??
-    progress.program ??
-    enrollments[0]?.liftProgramId ??
-    '5/3/1';
-  return 'log' in event
-    ? afterLog(progress, program, event.log, event.log.unit ?? unit)
-    : afterMax(progress, program, event.max);
 }
 
 /** A lift that was left unfinished on an earlier day is over, and counts as it stands. */

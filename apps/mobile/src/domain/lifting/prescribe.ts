@@ -2,13 +2,12 @@ import type { CivilDate, LiftProgramId, PlannedLift, PrescribedSet } from '@rlt/
 
 import type { RecordSet, Saved } from '../records/recordSet';
 import { calendarOf, currentEnrollment, logsOf } from '../schedule/timeline';
-import { unitsOf, type WeightUnit } from '../units/units';
-import type { LiftCheckpoint } from './checkpoint';
+import type { WeightUnit } from '../units/units';
 import { isTracked } from './exercises';
-import { afterEvent, eventsOf, isUnderWay, liftLogsOf, type LiftEvent } from './history';
+import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
 import { loadOriginOf, type LoadOrigin } from './loadOrigins';
 import { taperPausesProgress } from './programs';
-import { inProgram, NO_PROGRESS, liftStateIn, withLiftState, type LiftProgress } from './progress';
+import { inProgram, liftStateIn, withLiftState, type LiftProgress } from './progress';
 import { afterWorkout, nextStep } from './progression';
 import { accessorySets, exercisesOf, liftSets } from './sets';
 
@@ -20,9 +19,9 @@ export interface LiftPrescription {
 
 export interface PrescribeOptions {
   checkpoint?: LiftCheckpoint;
-  /** Marks sessions still to come that will not count. */
+  /** True for an upcoming session that will move no load. */
   isNeutral?: (session: Saved<PlannedLift>) => boolean;
-  /** Marks those that will not take place, so that the next one takes their turn. */
+  /** True for one that will not take place, so the next session gets its exercises. */
   isCleared?: (session: Saved<PlannedLift>) => boolean;
 }
 
@@ -63,54 +62,40 @@ export function prescribeLifts(
   today: CivilDate,
   { checkpoint, isNeutral, isCleared }: PrescribeOptions = {},
 ): Map<string, LiftPrescription> {
-  const unit = unitsOf(records.User[0]).weight;
-  const defaults = { enrollments: records.Enrollment, unit };
+  const inputs = foldInputsOf(records);
+  const { unit } = inputs;
   const programs = new Map(records.Enrollment.map((plan) => [plan.id, plan.liftProgramId]));
   const usual = currentEnrollment(records, today)?.liftProgramId ?? '5/3/1';
   const programOf = (session: PlannedLift): LiftProgramId =>
     programs.get(session.enrollmentId) ?? usual;
 
-  const logs = liftLogsOf(logsOf(records));
-  const events = eventsOf(logs, records.TrainingMax).filter(
-    (event) => !('log' in event && isUnderWay(event.log, today)),
-  );
-  const logged = new Set(events.map((event) => 'log' in event && event.log.plannedSessionId));
+  const steps = foldLifts(logsOf(records), inputs, today, checkpoint);
   const sessions = calendarOf(records).filter((session) => session.kind === 'lift');
-  const byId = new Map(sessions.map((session) => [session.id, session]));
-  const open = sessions.filter((session) => !logged.has(session.id));
-  const missed = open.filter((session) => session.date < today);
+  const logged = new Map(
+    steps.flatMap(({ event, before }) =>
+      'log' in event
+        ? [[event.log.plannedSessionId, { before, unit: event.log.unit }] as const]
+        : [],
+    ),
+  );
 
   const result = new Map<string, LiftPrescription>();
-  let progress = NO_PROGRESS;
-  let unused = checkpoint;
-  function prescribePast(session: Saved<PlannedLift>, unitThen = unit): void {
-    const program = programOf(session);
-    result.set(session.id, prescription(program, inProgram(progress, program), session, unitThen));
-  }
-  // Older months may be in the record set in part, so the checkpoint replaces what they add up to.
-  function reach(date: CivilDate): void {
-    if (unused && date >= unused.before) [progress, unused] = [unused.progress, undefined];
-  }
-  function passMissed(before?: LiftEvent): void {
-    for (let first = missed[0]; first && (!before || first.date < before.date); first = missed[0]) {
-      reach(first.date);
-      prescribePast(first);
-      missed.shift();
+  const upcoming: Saved<PlannedLift>[] = [];
+  for (const session of sessions) {
+    const done = logged.get(session.id);
+    if (!done && session.date >= today) {
+      upcoming.push(session);
+      continue;
     }
+    const program = programOf(session);
+    const then = inProgram(done?.before ?? progressAfter(steps, session.date), program);
+    result.set(session.id, prescription(program, then, session, done?.unit ?? unit));
   }
-  for (const event of events) {
-    passMissed(event);
-    reach(event.date);
-    const session = 'log' in event && byId.get(event.log.plannedSessionId ?? '');
-    if (session) prescribePast(session, event.log.unit);
-    progress = afterEvent(progress, event, defaults);
-  }
-  passMissed();
-  reach(today);
 
-  // The rest assume that each session before them gets done.
+  // Each upcoming session assumes that those before it get done.
+  let progress = progressAfter(steps);
   let assumed: string[] = [];
-  for (const session of open.filter(({ date }) => date >= today)) {
+  for (const session of upcoming) {
     const program = programOf(session);
     progress = inProgram(progress, program);
     result.set(session.id, prescription(program, progress, session, unit, assumed));

@@ -1,0 +1,86 @@
+import type { CivilDate, LiftProgramId } from '@rlt/records';
+
+import type { RecordSet } from '../records/recordSet';
+import { enrollmentOn } from '../schedule/timeline';
+import { unitsOf, type WeightUnit } from '../units/units';
+import { eventsOf, isUnderWay, liftLogsOf, type LiftEvent } from './history';
+import { afterMax, NO_PROGRESS, type LiftProgress } from './progress';
+import { afterLog } from './progression';
+
+/**
+ * All that the fold reads besides the logs. Give a new rule its input here, as plain JSON: the
+ * stored checkpoint is keyed by this value, so it is folded again when any of it changes.
+ */
+export interface FoldInputs {
+  maxes: RecordSet['TrainingMax'];
+  enrollments: RecordSet['Enrollment'];
+  /** For records that do not name their own program or unit. */
+  defaultProgram: LiftProgramId;
+  unit: WeightUnit;
+}
+
+/** With `before`, it leaves out what took effect on that day or later. */
+export function foldInputsOf(records: RecordSet, before?: CivilDate): FoldInputs {
+  const isIncluded = (date = ''): boolean => !before || date < before;
+  return {
+    maxes: records.TrainingMax.filter(({ since }) => isIncluded(since)),
+    enrollments: records.Enrollment.filter(({ startDate }) => isIncluded(startDate)),
+    defaultProgram: records.Enrollment[0]?.liftProgramId ?? '5/3/1',
+    unit: unitsOf(records.User[0]).weight,
+  };
+}
+
+/** The result of folding every log before a day, so that daily use reads only recent logs. */
+export interface LiftCheckpoint {
+  before: CivilDate;
+  progress: LiftProgress;
+}
+
+export interface FoldStep {
+  event: LiftEvent | { date: CivilDate; checkpoint: LiftCheckpoint };
+  before: LiftProgress;
+  after: LiftProgress;
+}
+
+function afterEvent(
+  progress: LiftProgress,
+  event: FoldStep['event'],
+  { enrollments, defaultProgram, unit }: FoldInputs,
+): LiftProgress {
+  // Older months may be loaded only in part, so the checkpoint replaces what they add up to.
+  if ('checkpoint' in event) return event.checkpoint.progress;
+  const program =
+    ('log' in event ? event.log : event.max).program ??
+    enrollmentOn(enrollments, event.date)?.liftProgramId ??
+    progress.program ??
+    defaultProgram;
+  return 'log' in event
+    ? afterLog(progress, program, event.log, event.log.unit ?? unit)
+    : afterMax(progress, program, event.max);
+}
+
+/** Applies each finished lift and each load edit in order. `logs` come from `logsOf`. */
+export function foldLifts(
+  logs: RecordSet['SessionLog'],
+  inputs: FoldInputs,
+  today: CivilDate,
+  checkpoint?: LiftCheckpoint,
+): FoldStep[] {
+  const events: FoldStep['event'][] = eventsOf(liftLogsOf(logs), inputs.maxes).filter(
+    (event) => !('log' in event && isUnderWay(event.log, today)),
+  );
+  if (checkpoint) {
+    const place = events.findLastIndex(({ date }) => date < checkpoint.before) + 1;
+    events.splice(place, 0, { date: checkpoint.before, checkpoint });
+  }
+  let progress = NO_PROGRESS;
+  return events.map((event) => {
+    const before = progress;
+    progress = afterEvent(before, event, inputs);
+    return { event, before, after: progress };
+  });
+}
+
+/** Progress at the end of a day, or after the last step. */
+export const progressAfter = (steps: readonly FoldStep[], date?: CivilDate): LiftProgress =>
+  steps.findLast(({ event }) => !date || event.date <= date)?.after ?? NO_PROGRESS;
