@@ -21,7 +21,7 @@ export interface Block extends Pick<
   /** Runs follow their order from this day on, around the end of the block. */
   firstRunDay?: number;
   fixed?: ByKind;
-  needed?: number;
+  requiredDay?: number;
 }
 
 export const perKind = (value: (kind: keyof ByKind) => number): ByKind => ({
@@ -46,7 +46,7 @@ export function constraintsOf(block: Block): BlockConstraints {
     isFullWeek,
     anchor,
     fixed = NOTHING,
-    needed = 0,
+    requiredDay = 0,
   } = block;
   const count = { ...NOTHING };
   for (const spec of block.specs) count[kindOf(spec)]++;
@@ -57,7 +57,7 @@ export function constraintsOf(block: Block): BlockConstraints {
     preferredDays,
     fixed,
     anchor: singleDay(anchor?.day ?? -1),
-    needed,
+    requiredDay,
     isFullWeek,
   };
 }

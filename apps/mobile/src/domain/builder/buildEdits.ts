@@ -85,8 +85,8 @@ function leftOn(records: RecordSet, session: Saved<PlannedSession>, date: CivilD
 }
 
 /**
- * A build plans nothing that is already done, so it keeps a place for each such session in case its
- * log is deleted: a copy of its own, or for one that was done early, the day on which it was done.
+ * A build leaves out sessions that are already done. This stores a planned session for each, so
+ * that it returns if its log is deleted: in the new build, or on the log's day if it was done early.
  */
 function placesOfDone(records: RecordSet, { id, startDate }: Saved<Enrollment>): Edit[] {
   const idOf = idsUnder(id);

@@ -45,7 +45,7 @@ function unplannedSession(log: SessionLog): DatedSession {
   return { kind: 'lift', detail: { lifts }, lowerBody: lifts.some(isLowerBody), date: log.date };
 }
 
-/** A day off that the athlete has just asked for. One that they trained on knowingly is not. */
+/** True for a weekday that the new build makes a day off and the old one did not. */
 export function isNewDayOff(
   date: CivilDate,
   old: Enrollment,
@@ -92,7 +92,7 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
       ? old.runPlanId === next.runPlanId
       : old.liftProgramId === next.liftProgramId && liftsAWeek(old) === liftsAWeek(next));
 
-  // A session that was moved here from a day that is not planned again has no twin in the new build.
+  // The new build has no matching session for one that was moved here from a day before `from`.
   const movedLater = moved.filter((session) => session.date >= from);
   const madeUp = movedLater.filter((session) => plannedDate(session) < from);
   const carried = [...recovery, ...madeUp.filter(stillFits)].filter(

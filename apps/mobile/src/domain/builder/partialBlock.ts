@@ -75,8 +75,8 @@ export function partialBlock(block: Block, part: BlockPart): Block {
   const allowedDays = perKind(
     (kind) => block.allowedDays[kind] & (kind === 'key' || kind === 'easy' ? runDays : liftDays),
   );
-  const needed: DaySet = needsFirstDay ? singleDay(first) & allowedDays.easy : 0;
-  if (needed && !sessions.some((session) => dayIndexOf(session) === first)) {
+  const requiredDay: DaySet = needsFirstDay ? singleDay(first) & allowedDays.easy : 0;
+  if (requiredDay && !sessions.some((session) => dayIndexOf(session) === first)) {
     const spare = remaining.findLast(
       (session) => dayIndexOf(session) < first && kindOf(session) === 'easy',
     );
@@ -103,8 +103,8 @@ export function partialBlock(block: Block, part: BlockPart): Block {
     anchor: keepsDay ? block.anchor : undefined,
     specs: sessions.filter((session) => !keepsDay || session !== anchored).map(withoutDate),
     allowedDays,
-    preferredDays: { ...usualDays, easy: usualDays.easy | needed },
+    preferredDays: { ...usualDays, easy: usualDays.easy | requiredDay },
     fixed,
-    needed,
+    requiredDay,
   };
 }

@@ -41,7 +41,7 @@ export function placeBlocks(season: readonly Block[], input: PlaceInput): DatedS
     const first = Math.max(0, daysBetween(block.start, from));
     const needsFirstDay = isFirstDay && span.from <= from;
     const part = partialBlock(block, { first, last, needsFirstDay, keptSessions, counted });
-    // A plan that starts on a Monday owes its first week in full.
+    // A plan that starts on a Monday keeps every session of its first week.
     return { ...part, isFullWeek: needsFirstDay && first === 0 && block.isFullWeek };
   });
 

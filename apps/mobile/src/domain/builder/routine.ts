@@ -71,7 +71,7 @@ function routineAround(
   if (!(allowedDays & singleDay(longRunDay)))
     return { code: 'longRunOnDayOff', weekday: longRunDay };
 
-  // The plan is written around a Sunday long run, and turns with it.
+  // The plan assumes a Sunday long run, so its other days shift along with the long-run day.
   const turned = (some: readonly WeekRun[]): DaySet =>
     daySetOf(some.map((run) => (run.dayIndex + longRunDay + 1) % DAYS_IN_WEEK));
   const preferredDays = {

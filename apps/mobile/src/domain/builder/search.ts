@@ -17,7 +17,7 @@ export interface BlockConstraints {
   /** The day of the long run or the race. */
   anchor: DaySet;
   /** A day that must hold a session. */
-  needed: DaySet;
+  requiredDay: DaySet;
   /** A whole training week keeps every session; a part of one drops a lift to avoid a conflict. */
   isFullWeek: boolean;
 }
@@ -121,7 +121,7 @@ function hardSessionLayouts(constraints: BlockConstraints): Layout[] {
 
 /** Adds the easy runs and upper-body lifts where they suit best. */
 function addEasySessions(constraints: BlockConstraints, hardLayout: Layout): Layout {
-  const { count, allowedDays, preferredDays, fixed, anchor, needed } = constraints;
+  const { count, allowedDays, preferredDays, fixed, anchor, requiredDay } = constraints;
   const { key, legs } = hardLayout.days;
   const penalty = unusualDayPenalty(constraints);
   // A key run that found no day of its own is run easy.
@@ -140,7 +140,7 @@ function addEasySessions(constraints: BlockConstraints, hardLayout: Layout): Lay
       const cost =
         runCost +
         (count.upper - DAY_COUNTS[upper]!) * COST.leftOut +
-        (needed & ~(runs | lifts) ? COST.shortfall : 0) +
+        (requiredDay & ~(runs | lifts) ? COST.shortfall : 0) +
         (DAY_COUNTS[runs | lifts] === DAYS_IN_WEEK ? COST.noRestDay : 0) +
         DAY_COUNTS[upper & anchor]! * COST.upperOnLongRun +
         DAY_COUNTS[upper & ~preferredDays.upper]! * COST.liftOffItsDay * penalty +

@@ -60,7 +60,10 @@ function lastTrainingBlock(week: Block, last: number, raceWeek: Block): Block {
   return { ...part, anchor, specs: part.specs.map(shortened) };
 }
 
-/** Lays the plan along the calendar. When it runs a week ahead, its first week joins the lead-in. */
+/**
+ * Gives the plan's weeks their dates. If `weeksAheadFor` starts the plan a week early, its first
+ * week counts as lead-in.
+ */
 export function seasonOf({ race, plan, preferences, routine, since }: SeasonInput): Season {
   const raceWeekday = weekdayOf(race.date);
   const ahead = weeksAheadFor(race.date, routine.longRunDay);
@@ -73,7 +76,7 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
     ...leadInWeeks(plan, Math.max(0, leadIn - ahead), preferences),
     ...(ahead && leadIn ? planWeeks.slice(0, 1).map(withoutWorkouts) : []),
     ...planWeeks.slice(ahead),
-    // The few days before the run-in repeat the start of the last taper week.
+    // Starting early leaves a few days before race week, which repeat the last taper week's start.
     ...(ahead ? planWeeks.slice(-1) : []),
   ];
   const blocks = weeks.map((runs, index) =>

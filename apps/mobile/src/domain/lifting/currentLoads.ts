@@ -68,7 +68,7 @@ export function progressOffers(loads: LoadOrigin[], today: CivilDate): ProgressO
 
 export type OfferAnswer = 'hold' | 'cut' | 'continue';
 
-/** In 5/3/1, a hold and a cut both give up the rise at the end of this cycle. */
+/** In 5/3/1, a hold and a cut both skip the training max's increase at the end of this cycle. */
 export function answeredLoad(records: RecordSet, lift: LoadOrigin, answer: OfferAnswer): MaxChange {
   const { exercise, program } = lift;
   const unit = unitsOf(records.User[0]).weight;

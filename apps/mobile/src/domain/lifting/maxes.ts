@@ -13,7 +13,7 @@ import type { WeightUnit } from '../units/units';
 import { plateLoad } from './exercises';
 import { ROW_SHARE_OF_BENCH, START_SHARE } from './programs';
 
-/** Epley's formula. One rep is its own 1RM, and no reps show nothing. */
+/** Epley's formula. A single rep is the 1RM itself, and zero reps give no estimate. */
 export const estimateOneRepMax = (kg: number, reps: number): number =>
   reps < 1 ? 0 : reps === 1 ? kg : kg * (1 + reps / 30);
 

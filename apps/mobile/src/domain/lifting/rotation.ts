@@ -17,7 +17,7 @@ const CYCLE_DAYS: Record<number, MainLift[][]> = {
   4: [['press'], ['deadlift'], ['bench'], ['squat']],
 };
 
-/** Only nominal: which of A and B falls on a day is decided from the logs. */
+/** Placeholders: whether a day holds workout A or B is decided from the logs. */
 const ALTERNATING_DAYS: MainLift[][] = [
   ['squat', 'bench'],
   ['squat', 'press', 'deadlift'],

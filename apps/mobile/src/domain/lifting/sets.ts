@@ -35,7 +35,7 @@ export function exercisesOf(
   const workout = workoutExercises(program, progress.next, progress.workoutsDone).filter(
     (exercise) => slot.lowerBody || !isLowerBody(exercise),
   );
-  // Without its leg work a workout can be a single lift, which is no session.
+  // Without its leg work a workout may have one exercise left, which is too little for a session.
   return workout.length > 1 ? workout : cycleLifts(slot);
 }
 

@@ -3,7 +3,7 @@ import type { LoggedSet } from '@rlt/records';
 
 export type FieldTree = Record<string, unknown>;
 
-/** Where a record differs from an earlier self, and what stood there. No value: nothing did. */
+/** The path of a changed field, and its earlier value. The value is left out if the field is new. */
 export type FieldDiff = [path: string[], was?: unknown];
 
 /** Lists whose items come and go one by one. Any other list is a single value. */
@@ -33,7 +33,7 @@ function byIdentity(items: unknown[]): FieldTree {
   const parts: FieldTree = {};
   for (const item of items) {
     let key = identityOf(item);
-    // Equal sets that have no id are told apart by their turn.
+    // Identical sets without an id are numbered in order.
     while (key in parts) key += '+';
     parts[key] = item;
   }

@@ -15,7 +15,7 @@ export interface Revision {
   after: object | null;
 }
 
-/** Each of these is one decision or one computed copy, so half of it means nothing. */
+/** Each of these is a single decision or a computed value, so its fields are never mixed. */
 const UNMERGEABLE_TYPES: readonly RecordType[] = [
   'Entitlement',
   'TrainingMax',

@@ -27,9 +27,9 @@ export function currentChoices(
 }
 
 /**
- * Takes a change back by enrolling again with the old choices, so that it wins on every phone as
- * any rebuild does. It builds on the calendar from before the change: the old race may by now be
- * too near to choose afresh, and moves that the change dropped should return.
+ * Undoes a plan change by enrolling again with the old choices, because the newest build wins on
+ * every phone. It starts from the calendar before the change, so that dropped moves return and the
+ * old race is accepted even if it is now too near for a new plan.
  */
 export function undoPlanChange(
   before: RecordSet,

@@ -117,7 +117,7 @@ export interface PlanAdvice {
   reason: 'current' | 'matches' | 'roomToLift' | 'gentlest' | 'fitsDays';
 }
 
-/** The most that the athlete is ready for today, over as many weeks as there are. */
+/** Recommends the hardest plan that the athlete is ready for, at the longest length that fits. */
 export function recommendPlan(
   offers: readonly PlanOption[],
   criteria: PlanCriteria,

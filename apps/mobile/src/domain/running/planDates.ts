@@ -19,9 +19,9 @@ export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
   plusDays(mondayOf(raceDate), -7 * (weeks - 1));
 
 /**
- * A plan is written for a Sunday race after Sunday long runs. When the race falls two or more weekdays
- * before the long-run day, every long run would be that much too close to it, so the plan runs a
- * week ahead.
+ * How many weeks early the plan starts. Plans assume a Sunday race and Sunday long runs. If the race
+ * falls two or more weekdays before the athlete's long-run day, the last long runs would be too
+ * close to it, so the whole plan moves one week earlier.
  */
 export const weeksAheadFor = (raceDate: CivilDate, longRunDay: number): 0 | 1 =>
   longRunDay - weekdayOf(raceDate) >= 2 ? 1 : 0;

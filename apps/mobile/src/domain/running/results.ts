@@ -11,7 +11,7 @@ import { isFinishTime } from './targetTime';
 export const typedResultEdit = (result: RaceResult): Edit =>
   putRecord('RaceResult', { ...result, id: derivedId('RaceResult', result.date) });
 
-/** Whatever was run on that day over the race's distance, however it was entered. */
+/** The result for the race's day and distance, however it was entered. */
 export const resultOfRace = (records: RecordSet, race: Race): Saved<RaceResult> | undefined =>
   records.RaceResult.find(({ date, km }) => date === race.date && km === RACE_KM[race.distance]);
 

@@ -19,7 +19,7 @@ export function paceAtShare(vdot: number, share: number): number {
   return 60_000 / ((root - COST_1) / (2 * COST_2));
 }
 
-/** The race time that a fitness predicts, found by halving: a slower time always shows less. */
+/** The race time that a fitness predicts, found by bisection. */
 export function predictedSec(vdot: number, km: number): number {
   let [fast, slow] = [km * 60, km * 3600];
   while (slow - fast > 0.05) {

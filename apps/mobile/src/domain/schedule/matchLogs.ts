@@ -32,7 +32,7 @@ interface TrainedSession {
 /** Two distances further apart than this are not two entries of one run. */
 const SAME_RUN_SHARE = 2 / 3;
 
-/** Whether logs of two sessions, on one day, tell of the same training. */
+/** Whether two logs of one day, linked to different sessions, record the same workout. */
 function areAlike(
   { logs: [a], session: ofA }: LogGroup,
   { logs: [b], session: ofB }: LogGroup,
@@ -90,8 +90,8 @@ function trainedSessions(
 }
 
 /**
- * Says which logs count, and which session each belongs to. Logs of one session are one log. A log
- * whose session a rebuild replaced fills the place of the like session of its day.
+ * Matches logs to planned sessions, and merges the duplicates of one session. If a rebuild replaced
+ * a log's session, the log counts for the most similar session of that day.
  */
 export function matchLogs(
   sessions: readonly Session[],

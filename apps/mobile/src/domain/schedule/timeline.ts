@@ -14,8 +14,8 @@ const newestFirst = memoizeOne((enrollments: RecordSet['Enrollment']) =>
 );
 
 /**
- * The plan that the athlete is on: the one built last, so two phones that both rebuilt agree on it.
- * Given the day, it passes over a build from a clock that was ahead by more than a time zone can be.
+ * The athlete's current plan: the one built last, so two phones that both rebuilt agree on it.
+ * With `today`, a build that starts after tomorrow is ignored, as that phone's clock was wrong.
  */
 export function currentEnrollment(
   records: RecordSet,
@@ -36,7 +36,7 @@ export function raceOf(records: RecordSet, enrollment?: Enrollment): Saved<Race>
   return records.Race.find((race) => race.id === enrollment?.raceId);
 }
 
-/** The builds that have governed the training for the current race, wherever it lay then. Newest first. */
+/** Every build for the current race, even if its date has changed since. Newest first. */
 export function seasonBuilds(records: RecordSet, today?: CivilDate): Saved<Enrollment>[] {
   const builds: Saved<Enrollment>[] = [];
   for (let build = currentEnrollment(records, today); build;) {
@@ -73,7 +73,7 @@ export const calendarOf = (records: RecordSet): readonly Saved<PlannedSession>[]
  */
 export const logsOf = (records: RecordSet): RecordSet['SessionLog'] => logMatchesOf(records).logs;
 
-/** The log that counts, by the id of a log or a planned session, also one that it has absorbed. */
+/** The merged log, found by the id of any of its duplicates or of their planned sessions. */
 export const countedLog = (records: RecordSet, id = ''): Saved<SessionLog> | undefined =>
   logMatchesOf(records).logAt.get(id);
 
