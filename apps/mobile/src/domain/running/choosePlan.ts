@@ -1,7 +1,7 @@
 import { RUN_LEVELS, type CivilDate, type Enrollment, type RunPlanTemplate } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
-import { daysBetween, plusDays } from '../time/civil';
+import { plusDays } from '../time/civil';
 import { weekNumberOn } from '../time/weeks';
 import { leadInWeeks } from './extraWeeks';
 import { weekOneOf, weeksAheadFor, weeksLeftFor } from './planDates';
