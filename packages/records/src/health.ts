@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { civilDate, extensibleObject, within } from './fields';
+import { importedReadingsFields } from './imports';
 import { LIMITS } from './limits';
 
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
@@ -17,6 +18,7 @@ export const healthDailySchema = extensibleObject({
   sleepMin: within(LIMITS.sleepMin).int().nullish(),
   hrvMethod: z.enum(HRV_METHODS).optional(),
   source: z.enum(READING_SOURCES).default('typed'),
+  ...importedReadingsFields,
 });
 export type HealthDaily = z.infer<typeof healthDailySchema>;
 

@@ -2,6 +2,7 @@ export * from './athlete';
 export * from './daily';
 export * from './fields';
 export * from './health';
+export * from './imports';
 export * from './lifting';
 export * from './limits';
 export * from './registry';

@@ -5,6 +5,7 @@ import { entitlementSchema, userSchema } from './athlete';
 import { absenceSchema, dayNoteSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
 import { fingerprintOf } from './fingerprint';
 import { healthDailySchema, recoveryScoreSchema } from './health';
+import { importSchema } from './imports';
 import { trainingMaxSchema } from './lifting';
 import { raceResultSchema, raceSchema } from './running';
 import { enrollmentSchema, plannedSessionSchema } from './schedule';
@@ -29,6 +30,7 @@ export const RECORD_SCHEMAS = {
   Enrollment: enrollmentSchema,
   TrainingMax: trainingMaxSchema,
   Absence: absenceSchema,
+  Import: importSchema,
   ...DAILY_SCHEMAS,
 };
 

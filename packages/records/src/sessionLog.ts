@@ -24,6 +24,8 @@ const logged = {
   adjustment: z.enum(ADJUSTMENTS).optional(),
   reliefs: z.array(z.enum(RELIEFS)).max(RELIEFS.length).optional(),
   startedAt: instant.optional(),
+  /** The import that brought it from another app. */
+  importId: uuid.optional(),
 };
 
 export const sessionLogSchema = z.discriminatedUnion('kind', [
