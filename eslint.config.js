@@ -41,7 +41,8 @@ function importRules(folder, allowed) {
   const closed = Object.keys(LAYERS).filter((name) => name !== layer && !allowed.includes(name));
   const patterns = [
     {
-      regex: `^(@/|(\\.\\./)+)(${closed.join('|')})(/|$)`,
+      // The bundled plans are constants, which any layer may read.
+      regex: `^(?!@/data/runPlans$)(@/|(\\.\\./)+)(${closed.join('|')})(/|$)`,
       message: `${layer} may import only ${allowed.join(', ') || 'itself'}.`,
     },
     ...Object.entries(NATIVE_HOMES)

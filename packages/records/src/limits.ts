@@ -9,6 +9,7 @@ export const LIMITS = {
   heightCm: { min: 120, max: 230 },
   birthYear: { min: 1900, max: 2100 },
   raceWeeks: { min: 3, max: 52 },
+  runsPerWeek: { min: 2, max: 7 },
   reps: { min: 0, max: 50 },
   loadKg: { min: 0, max: 500 },
   rpe: { min: 1, max: 10 },

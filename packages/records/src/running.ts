@@ -37,14 +37,20 @@ export const raceResultSchema = extensibleObject({
 });
 export type RaceResult = z.infer<typeof raceResultSchema>;
 
+/** Run at the goal race's pace. Its zone is the nearest one. */
+const racePace = z.boolean().optional();
+
 const runStepSchema = z.discriminatedUnion('kind', [
-  extensibleObject({ kind: z.literal('steady'), km, zone }),
+  extensibleObject({ kind: z.literal('steady'), km, zone, racePace }),
   extensibleObject({
     kind: z.literal('repeats'),
     count: z.int().positive(),
     km,
     zone,
     jogSec: seconds,
+    racePace,
+    /** Short efforts that are run by feel, with no pace. */
+    drill: z.enum(['strides', 'hills']).optional(),
   }),
   extensibleObject({ kind: z.literal('runWalk'), km, runSec: seconds, walkSec: seconds }),
 ]);
@@ -56,6 +62,8 @@ export const runDetailSchema = extensibleObject({
   km,
   zone: zone.default(2),
   steps: z.array(runStepSchema).max(30).optional(),
+  /** Its fast step is run all out, and gives a result. */
+  timeTrial: z.boolean().optional(),
 });
 export type RunDetail = z.infer<typeof runDetailSchema>;
 

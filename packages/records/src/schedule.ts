@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { civilDate, instant, extensibleObject, shortText, uuid, weekday } from './fields';
+import { civilDate, instant, extensibleObject, shortText, uuid, weekday, within } from './fields';
 import { LIFT_PROGRAM_IDS, liftDetailSchema } from './lifting';
+import { LIMITS } from './limits';
 import { PHASES, runDetailSchema } from './running';
 
 export const ADJUSTMENTS = ['none', 'eased', 'pushed'] as const;
@@ -11,9 +12,12 @@ const weekPreferencesSchema = extensibleObject({
   longRunDay: weekday.optional(),
   daysOff: z.array(weekday).max(7).optional(),
   liftsPerWeek: z.int().min(2).max(4).optional(),
-  /** What the athlete ran before the plan; the lead-in starts from it. */
+  /** What the athlete ran when the plan was fitted to them. */
   weeklyKm: z.number().min(0).max(500).optional(),
   longestKm: z.number().min(0).max(500).optional(),
+  runsPerWeek: within(LIMITS.runsPerWeek).int().optional(),
+  /** A peak below or above the usual one for their weekly distance. */
+  peak: z.enum(['gentler', 'bigger']).optional(),
 });
 export type WeekPreferences = z.infer<typeof weekPreferencesSchema>;
 
@@ -22,7 +26,8 @@ export type WeekPreferences = z.infer<typeof weekPreferencesSchema>;
  * `startDate` on. Of two that cover a day, the one built later wins.
  */
 export const enrollmentSchema = extensibleObject({
-  raceId: uuid,
+  /** Left out in base training, which has no race. */
+  raceId: uuid.optional(),
   runPlanId: shortText,
   liftProgramId: z.enum(LIFT_PROGRAM_IDS),
   startDate: civilDate,
@@ -35,6 +40,10 @@ export const enrollmentSchema = extensibleObject({
   recoveryEnd: civilDate.optional(),
   /** The phase of each numbered week. */
   phases: z.array(z.enum(PHASES)).max(60).default([]),
+  /** The Mondays of the lighter running weeks, the taper included. */
+  cutbacks: z.array(civilDate).max(60).optional(),
+  /** The day on which the athlete ran what `preferences` says. Plans of format 1 were not fitted. */
+  fittedOn: civilDate.optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 

@@ -1,6 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
+import { isAfterRace } from '../schedule/position';
 import { isRace } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import type { DaySession, TrainingDay } from './types';
@@ -39,7 +40,7 @@ export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
     return absenceEffect.absence.reason;
   if (sessions.some(({ cleared }) => cleared)) return 'restChosen';
   if (!position) return 'beforePlan';
-  if (position.daysToRace !== null) return 'rest';
+  if (!isAfterRace(position)) return 'rest';
   return day.date > (calendarEnd(records) ?? '') ? 'planEnded' : 'afterRace';
 }
 
@@ -47,7 +48,8 @@ export function dayNoticeOf({ position, absenceEffect }: TrainingDay): DayNotice
   if (position?.daysToRace === 0) return null;
   if (absenceEffect) return absenceEffect.ramp ? 'ramp' : 'lightened';
   if (!position) return null;
-  if (position.daysToRace === null) return 'afterRace';
+  if (isAfterRace(position)) return 'afterRace';
+  if (position.daysToRace === null) return null;
   if (position.daysToRace === 1) return 'raceEve';
   if (position.daysToRace < 7) return 'raceWeek';
   return position.phase === 'leadIn' ? 'leadIn' : null;

@@ -13,7 +13,7 @@ export function carbLoading(
   position: PlanPosition | null,
   weightKg: number,
 ): { fromG: number; toG: number } | null {
-  const loading = position && LOADING[position.race.distance];
+  const loading = position?.race && LOADING[position.race.distance];
   if (!loading || !position.daysToRace || position.daysToRace > loading.days) return null;
   const [low, high] = loading.gPerKg;
   return { fromG: roundTo(low * weightKg, 10), toG: roundTo(high * weightKg, 10) };

@@ -44,7 +44,7 @@ function rowOf(session: DaySession, units: Units): WidgetRow {
 
 function countdownOf({ position }: TrainingDay): Countdown {
   const count = position?.daysToRace ?? null;
-  if (!position || count === null) return NO_COUNTDOWN;
+  if (!position?.race || count === null) return NO_COUNTDOWN;
   const { distance } = position.race;
   if (count === 0) {
     return {

@@ -16,7 +16,7 @@ interface Props {
 /** Today's card from race day on: the splits, then the result, then the next race. */
 export function RaceCard({ records, day: { date, position } }: Props): ReactElement | null {
   const [asking, setAsking] = useState(false);
-  const hasNext = !!position && position.race.date > date;
+  const hasNext = !!position && (!position.race || position.race.date > date);
   const race = hasNext ? recentRace(records, date) : position?.race;
   if (!race) return null;
   const ask = (): void => setAsking(true);

@@ -13,9 +13,10 @@ interface Props {
 }
 
 /** The days to the race, and the week and phase of the plan. */
-export function Countdown({ position, today }: Props): ReactElement {
+export function Countdown({ position, today }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { race, daysToRace, week, weeks } = position;
+  if (!race) return null;
   const name = t(`common.race.${race.distance}`);
   const phase = t(`common.phase.${position.phase}`);
   const days = t('common.days', { count: Math.abs(daysBetween(today, race.date)) });
