@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { civilDate, extensibleObject, within } from './fields';
 import { importedReadingsFields } from './imports';
+import { civilDate, extensibleObject, shortText, uuid, within } from './fields';
 import { LIMITS } from './limits';
 
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
@@ -19,6 +19,17 @@ export const healthDailySchema = extensibleObject({
   hrvMethod: z.enum(HRV_METHODS).optional(),
   source: z.enum(READING_SOURCES).default('typed'),
   ...importedReadingsFields,
+  /** What measured the HRV, as a short name in lower case such as `whoop`. */
+  wearable: shortText.optional(),
+  /** The wearable was known by this name before, so its baseline carries on. */
+  sameAs: shortText.optional(),
+  /** The HRV that the athlete said was real, though it looks like a glitch. */
+  confirmedHrvMs: within(LIMITS.hrvMs).optional(),
+  /** Readings that the athlete left out. They stay stored, and count as missing. */
+  leftOut: z
+    .array(z.enum(['hrvMs', 'restingHr', 'sleepMin']))
+    .max(3)
+    .optional(),
 });
 export type HealthDaily = z.infer<typeof healthDailySchema>;
 

@@ -1,7 +1,7 @@
 import { LIFT_PROGRAM_IDS } from '@rlt/records';
 
 import { allRunPlans } from '@/data/runPlans';
-import { offerText } from '@/i18n/phrases/offers';
+import { offerText } from '@/i18n/phrases/offerTexts';
 
 import { setAdjustmentUndone } from '../day/choices';
 import { trainingDayOn, daySessionOf } from '../day/day';
@@ -31,10 +31,10 @@ import { proposeMove } from '../schedule/moves';
 import { calendarOf } from '../schedule/timeline';
 import { datesIn, plusDays, weekOf } from '../time/civil';
 import { unitsOf } from '../units/units';
-import { declineOffer, offersFor, reportSoreLegs } from './offers';
+import { declineOffer, offersFor, type Offer } from './offers';
 import { previewOf, sessionsIn, withEdits } from './preview';
-import { soreOffers } from './today';
-import type { Offer, OfferAction } from './types';
+import { reportSoreLegs, soreOffers } from './today';
+import type { OfferAction } from './types';
 
 const kindsOf = (context: DayContext): string[] => offersFor(context).map(({ kind }) => kind);
 
@@ -248,7 +248,7 @@ describe('an unplanned run on the day before leg work', () => {
     ['long', { km: 20, effort: 4 }],
   ])('brings up the conflict rule when it is %s', (_, run) => {
     const ran = withEdits(monday, [runLogged(monday.today, run)]);
-    expect(offerOf(ran, 'conflict')).toMatchObject({ lift: { date: dayIn(5, TUE) } });
+    expect(offerOf(ran, 'conflict')).toMatchObject({ session: { date: dayIn(5, TUE) } });
     expect(kindsOf({ ...ran, today: dayIn(5, TUE) })).toContain('conflict');
     expect(liftOn(take(ran, 'conflict', 'ease'), dayIn(5, TUE)).reliefs).toEqual(['sore']);
   });
@@ -257,7 +257,7 @@ describe('an unplanned run on the day before leg work', () => {
     const thursday = withPastLogged(athleteOn(dayIn(5, THU)), [dayIn(5, TUE)]);
     const late = runLogged(thursday.today, { effort: 9 }, runOn(thursday, dayIn(5, TUE)));
     expect(offerOf(withEdits(thursday, [late]), 'conflict')).toMatchObject({
-      lift: { date: dayIn(5, FRI) },
+      session: { date: dayIn(5, FRI) },
     });
   });
 

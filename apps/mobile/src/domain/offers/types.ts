@@ -1,30 +1,39 @@
-import type { CivilDate, LiftLog, RunLog } from '@rlt/records';
+import type { CivilDate } from '@rlt/records';
 
-import type { DayLift, DayRun, DaySession } from '../day/types';
-import type { Edit, Saved } from '../records/recordSet';
-import type { RestAdvice } from '../recovery/insights';
-import type { LongRunCap } from './longRunCap';
+import type { DayContext, DaySession } from '../day/types';
+import type { Edit } from '../records/recordSet';
 
-/** An action that an offer proposes. `shared` is the other sport's session on that day. */
-export type OfferAction = { edits: Edit[] } & (
-  | { kind: 'move'; to: CivilDate; shared?: DaySession }
-  | { kind: 'cut' | 'cap' | 'ease' | 'rest' | 'drop' }
-);
+/** One way to take an offer. Its edits are previewed, saved with one tap, and undone together. */
+export interface OfferAction {
+  /** Unique within its offer. It picks the button's words. */
+  kind: string;
+  edits: Edit[];
+  /** The day that the session goes to. */
+  to?: CivilDate;
+  /** The other sport's session on that day. */
+  shared?: DaySession;
+}
 
-export type OfferCause =
-  | { kind: 'unfinishedLift'; log: Saved<LiftLog> }
-  | { kind: 'rest'; advice: RestAdvice }
-  | { kind: 'keyRunEased'; session: DayRun }
-  | { kind: 'redLongRun'; session: DayRun }
-  | { kind: 'soreLegs' }
-  | { kind: 'conflict'; log: Saved<RunLog>; lift: DayLift }
-  | { kind: 'backToBack'; log: Saved<RunLog>; session: DayRun }
-  | { kind: 'missed'; session: DaySession }
-  | ({ kind: 'cap' } & LongRunCap);
+/** A page that answers the offer: a session's logger, a log, or any other by its path. */
+export type OfferLink =
+  { to: 'session' | 'log'; id: string; kind: 'run' | 'lift' } | { to: 'page'; path: string };
 
-/** Nothing changes until an action's edits are saved. With no action, the offer only informs. */
-export type Offer = OfferCause & {
-  /** Names the offer in a day's list of those that were turned down. */
+/** What every offer has. A finder adds the figures that its words need. */
+export interface OfferOf<Kind extends string> {
+  kind: Kind;
+  /** Names the offer in the list of those that were turned down. */
   key: string;
+  /** The session that it is about, which its words name. None if it is about a day or the plan. */
+  session?: DaySession;
+  /** The best first. With none, the offer only informs. */
   actions: OfferAction[];
-};
+  link?: OfferLink;
+  /** Turning it down carries a risk. */
+  warns?: boolean;
+  /** How many days it stays away once turned down; 7 if not given. */
+  quietDays?: number;
+  /** What turning it down saves, in place of a note of its key. */
+  declineEdits?: Edit[];
+}
+
+export type OfferFinder = (context: DayContext) => OfferOf<string>[];

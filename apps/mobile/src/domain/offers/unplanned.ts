@@ -8,7 +8,7 @@ import { calendarIndexOf } from '../schedule/calendarIndex';
 import { isKeySession } from '../schedule/conflicts';
 import { nearestFreeDay, proposeMove } from '../schedule/moves';
 import { plusDays } from '../time/civil';
-import type { Offer, OfferAction } from './types';
+import type { OfferAction, OfferOf } from './types';
 
 const HARD = { effort: 7, leastSec: 15 * 60 };
 const LONG = { leastSec: 90 * 60, ofPlanned: 1.3 };
@@ -44,19 +44,28 @@ function moveAway({ records, today }: DayContext, lift: DayLift): OfferAction[] 
   return move?.verdict === 'clear' ? [{ kind: 'move', to: move.to, edits: move.edits }] : [];
 }
 
+type ConflictOffer = OfferOf<'conflict'> & { log: Saved<RunLog>; session: DayLift };
+
 /** The conflict rule, for a hard or long run that the plan did not know of. */
-export function conflictOffers(context: DayContext): Offer[] {
+export function conflictOffers(context: DayContext): ConflictOffer[] {
   return [context.today, plusDays(context.today, 1)].flatMap((date) => {
     const log = unplannedHardRunOn(context, plusDays(date, -1));
     if (!log) return [];
     return trainingDayOn(context, date)
       .sessions.filter((session) => session.kind === 'lift')
       .filter((lift) => lift.planned.lowerBody && isChangeable(lift) && lift.reliefs.length === 0)
-      .map((lift): Offer => {
+      .map((lift): ConflictOffer => {
         const edits = [setSessionChoice(context.records, lift, { relief: 'sore' })];
         const ease: OfferAction[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];
         const actions = [...moveAway(context, lift), ...ease];
-        return { kind: 'conflict', key: `conflict ${log.id} ${lift.id}`, log, lift, actions };
+        return {
+          kind: 'conflict',
+          key: `conflict ${log.id} ${lift.id}`,
+          log,
+          session: lift,
+          actions,
+          warns: true,
+        };
       });
   });
 }

@@ -21,7 +21,7 @@ const byDateFrom = (stored: Stored, source: ReadingSource): Map<CivilDate, Store
     stored.filter((record) => record.source === source).map((record) => [record.date, record]),
   );
 
-const COMPARED = [...READING_FIELDS, 'hrvMethod'] as const;
+const COMPARED = [...READING_FIELDS, 'hrvMethod', 'wearable'] as const;
 
 const isSame = (a: HealthDaily, b: HealthDaily): boolean =>
   COMPARED.every((field) => (a[field] ?? null) === (b[field] ?? null));
@@ -40,6 +40,7 @@ export function addReadings(
       if (day[field] !== undefined) after[field] = day[field];
     }
     if (day.hrvMs !== undefined && day.hrvMethod) after.hrvMethod = day.hrvMethod;
+    if (day.hrvMs !== undefined && day.wearable) after.wearable = day.wearable;
     if (before && isSame(before, after)) return [];
     return [putRecord('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, source) })];
   });

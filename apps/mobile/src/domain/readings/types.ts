@@ -11,6 +11,7 @@ export type ReadingValues = Partial<Record<ReadingField, number>>;
 export interface DatedReadings extends ReadingValues {
   date: CivilDate;
   hrvMethod?: HrvMethod;
+  wearable?: string;
 }
 
 /** The series that an HRV reading belongs to. Only readings of one series are ever compared. */

@@ -6,6 +6,7 @@ export const todayOffers = {
   cleared: 'Left out',
   doubleDay: 'That makes it a double day ({{name}}): run first, lift six hours later.',
   action: {
+    take: 'Do it',
     move: 'Move to {{day}}',
     cut: 'Cut to 70%',
     cap: 'Cap it',
@@ -14,6 +15,7 @@ export const todayOffers = {
     drop: 'Leave it out',
   },
   done: {
+    take: 'Done.',
     move: 'Moved to {{day}}.',
     cut: 'Long run cut to 70%.',
     cap: 'Long run capped.',
@@ -33,9 +35,9 @@ export const todayOffers = {
     veryLow: 'A score of {{score}} is very low.',
   },
   keyRunEased: {
-    title: 'Save the workout',
+    title: 'Save the workout: {{name}}',
     message: 'Do it fresh on {{day}} instead.',
-    noDayTitle: 'No better day this week',
+    noDayTitle: 'No better day: {{name}}',
     noDay:
       'No later day has room for it between your other hard days. One workout will not decide your race.',
   },
@@ -46,14 +48,14 @@ export const todayOffers = {
   },
   soreLegs: { title: 'Go easy on your legs?', message: 'Only today changes.' },
   conflict: {
-    title: 'Leg work after a big run',
+    title: '{{name}} after a big run',
     message: '{{runDay}}’s run was hard or long, and heavy legs come the day after.',
     noDay:
       '{{runDay}}’s run was hard or long, and heavy legs come the day after. No other day this week is free.',
     keep: 'Keep it',
   },
   backToBack: {
-    title: 'Two big runs in a row',
+    title: '{{name}} after a big run',
     message: '{{runDay}}’s run was hard or long, and so is today’s. Your legs need a day between.',
   },
   missed: {

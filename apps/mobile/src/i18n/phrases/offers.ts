@@ -2,8 +2,8 @@ import type { CivilDate } from '@rlt/records';
 
 import { topSetOf } from '@/domain/day/liftSets';
 import type { DaySession } from '@/domain/day/types';
+import type { Offer } from '@/domain/offers/offers';
 import type { SessionDiff } from '@/domain/offers/preview';
-import type { Offer, OfferAction } from '@/domain/offers/types';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -12,94 +12,29 @@ import { changeLines, joinWithDots, sessionName, sessionTitle, type ChangeLine }
 import { relativeDayText } from './dayState';
 import { distanceText, weightText } from './measures';
 
-const weekdayOrToday = (date: CivilDate, today: CivilDate): string =>
-  date === today ? t('today.offer.today') : dateText(date, 'weekday');
-
-const actionDay = (action: OfferAction | undefined, today: CivilDate): string =>
-  action?.kind === 'move' ? weekdayOrToday(action.to, today) : '';
-
-export const actionLabel = (action: OfferAction, today: CivilDate): string =>
-  t(`today.offer.action.${action.kind}`, { day: actionDay(action, today) });
-
-export const actionDoneText = (action: OfferAction, today: CivilDate): string =>
-  t(`today.offer.done.${action.kind}`, { day: actionDay(action, today) });
-
-interface OfferText {
+/** An offer in words. Only `title` and `message` are needed. */
+export interface OfferText {
   title: string;
   message: string;
+  /** Each action's button and toast, by its kind, where the usual ones do not fit. */
+  actions?: Record<string, { label: string; done: string }>;
+  /** The button of the offer's link. */
+  link?: string;
+  decline?: string;
+  /** Shown in place of the list of this week's sessions that would change. */
+  lines?: ChangeLine[];
 }
 
-function causeText(offer: Offer, today: CivilDate, units: Units): OfferText {
-  const move = offer.actions.find((action) => action.kind === 'move');
-  const day = actionDay(move, today);
-  const line = move ? 'message' : 'noDay';
-  switch (offer.kind) {
-    case 'unfinishedLift':
-      return {
-        title: t('today.offer.unfinishedLift.title', {
-          day: relativeDayText(offer.log.date, today),
-        }),
-        message: t(`today.offer.unfinishedLift.${offer.log.sets.length ? 'message' : 'noSets'}`),
-      };
-    case 'rest':
-      return {
-        title: t('today.offer.rest.title'),
-        message: t(`today.offer.rest.${offer.advice.kind}`, { ...offer.advice }),
-      };
-    case 'keyRunEased':
-      return {
-        title: t(move ? 'today.offer.keyRunEased.title' : 'today.offer.keyRunEased.noDayTitle'),
-        message: t(`today.offer.keyRunEased.${line}`, { day }),
-      };
-    case 'redLongRun':
-      return {
-        title: t('today.offer.redLongRun.title'),
-        message: t(`today.offer.redLongRun.${line}`),
-      };
-    case 'soreLegs':
-      return { title: t('today.offer.soreLegs.title'), message: t('today.offer.soreLegs.message') };
-    case 'conflict':
-      return {
-        title: t('today.offer.conflict.title'),
-        message: t(`today.offer.conflict.${line}`, {
-          runDay: relativeDayText(offer.log.date, today),
-        }),
-      };
-    case 'backToBack':
-      return {
-        title: t('today.offer.backToBack.title'),
-        message: t('today.offer.backToBack.message', {
-          runDay: relativeDayText(offer.log.date, today),
-        }),
-      };
-    case 'missed':
-      return {
-        title: t('today.offer.missed.title', {
-          day: relativeDayText(offer.session.date, today),
-          name: sessionName(offer.session),
-        }),
-        message: t(`today.offer.missed.${line}`, { day }),
-      };
-    case 'cap': {
-      const distance = distanceText(offer.longestKm, units.distance);
-      const basis = t(offer.longestKm ? 'today.offer.cap.longest' : 'today.offer.cap.noRuns', {
-        distance,
-      });
-      return {
-        title: t('today.offer.cap.title', { day: weekdayOrToday(offer.session.date, today) }),
-        message: `${t(`today.offer.cap.${offer.cause}`)} ${basis}`,
-      };
-    }
-  }
-}
+export type OfferPhrase<Kind extends Offer['kind']> = (
+  offer: Extract<Offer, { kind: Kind }>,
+  today: CivilDate,
+  units: Units,
+) => OfferText;
 
-/** A move that makes a double day says so, as its preview lists only what changes. */
-export function offerText(offer: Offer, today: CivilDate, units: Units): OfferText {
-  const { title, message } = causeText(offer, today, units);
-  const shared = offer.actions.find((action) => action.kind === 'move')?.shared;
-  const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
-  return { title, message: double ? `${message} ${double}` : message };
-}
+export type OfferPhrases = { [Kind in Offer['kind']]: OfferPhrase<Kind> };
+
+export const weekdayOrToday = (date: CivilDate, today: CivilDate): string =>
+  date === today ? t('today.offer.today') : dateText(date, 'weekday');
 
 /** The preview of one session: where it goes, that it is left out, or how it gets lighter. */
 export function diffLines(

@@ -1,6 +1,7 @@
 import type { Absence, CivilDate, SessionLog } from '@rlt/records';
 import { router } from 'expo-router';
 
+import type { OfferLink } from '@/domain/offers/types';
 import type { Saved } from '@/domain/records/recordSet';
 
 // These navigate, where a push would open the page twice on a double tap.
@@ -9,8 +10,13 @@ import type { Saved } from '@/domain/records/recordSet';
 export const openSession = ({ id, kind }: { id: string; kind: 'run' | 'lift' }): void =>
   router.navigate({ pathname: `/${kind}`, params: { session: id } });
 
-export const openLog = ({ id, kind }: Saved<SessionLog>): void =>
+export const openLog = ({ id, kind }: Pick<Saved<SessionLog>, 'id' | 'kind'>): void =>
   router.navigate({ pathname: `/${kind}`, params: { log: id } });
+
+export function openLink(link: OfferLink): void {
+  if (link.to === 'page') router.navigate(link.path);
+  else (link.to === 'log' ? openLog : openSession)(link);
+}
 
 export const openDay = (date: CivilDate): void =>
   router.navigate({ pathname: '/day/[date]', params: { date } });

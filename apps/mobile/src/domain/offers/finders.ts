@@ -1,0 +1,15 @@
+import { capOffers, missedOffers, unfinishedOffers } from './missed';
+import { backToBackOffers, redDayOffers, restOffers } from './today';
+import type { OfferFinder } from './types';
+import { conflictOffers } from './unplanned';
+
+/** The most urgent first. Each kind of offer has its words in `i18n/phrases/offerTexts`. */
+export const OFFER_FINDERS = [
+  unfinishedOffers,
+  restOffers,
+  redDayOffers,
+  backToBackOffers,
+  conflictOffers,
+  capOffers,
+  missedOffers,
+] satisfies OfferFinder[];

@@ -1,0 +1,40 @@
+import type { CivilDate } from '@rlt/records';
+
+import type { Offer } from '@/domain/offers/offers';
+import type { OfferAction } from '@/domain/offers/types';
+import type { Units } from '@/domain/units/units';
+import { t } from '@/i18n';
+
+import { sessionName } from './day';
+import { dayOfferPhrases } from './dayOffers';
+import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
+
+const PHRASES: OfferPhrases = {
+  ...dayOfferPhrases,
+};
+
+/** A move that makes a double day says so, as its preview lists only what changes. */
+export function offerText(offer: Offer, today: CivilDate, units: Units): OfferText {
+  const text = (PHRASES[offer.kind] as OfferPhrase<Offer['kind']>)(offer, today, units);
+  const shared = offer.actions[0]?.shared;
+  const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
+  return double ? { ...text, message: `${text.message} ${double}` } : text;
+}
+
+const USUAL_ACTIONS = ['move', 'cut', 'cap', 'ease', 'rest', 'drop'] as const;
+
+/** An action's button, and the toast once it is taken. */
+export function actionText(
+  text: OfferText,
+  { kind, to }: OfferAction,
+  today: CivilDate,
+): { label: string; done: string } {
+  const usual = USUAL_ACTIONS.find((each) => each === kind) ?? 'take';
+  const day = to ? weekdayOrToday(to, today) : '';
+  return (
+    text.actions?.[kind] ?? {
+      label: t(`today.offer.action.${usual}`, { day }),
+      done: t(`today.offer.done.${usual}`, { day }),
+    }
+  );
+}
