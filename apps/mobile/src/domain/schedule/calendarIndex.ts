@@ -7,7 +7,7 @@ import type { RecordSet, Saved } from '../records/recordSet';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
 import { groupByDate, isRace } from './sessionSpec';
-import { calendarOf, currentEnrollment, logsOf, raceOf } from './timeline';
+import { calendarOf, currentEnrollment, logsOf, raceOf, seasonBuilds } from './timeline';
 
 export type Session = Saved<PlannedSession>;
 
@@ -55,8 +55,11 @@ export const calendarIndexOf = memoizeOne(
       );
     };
     const builds = new Map(records.Enrollment.map((one) => [one.id, one]));
-    const isForRace = (session: Session): boolean =>
-      builds.get(session.enrollmentId)?.raceId === race.id;
+    const raceIds = new Set(seasonBuilds(records, today).map(({ raceId }) => raceId));
+    const isForRace = (session: Session): boolean => {
+      const build = builds.get(session.enrollmentId);
+      return !!build && raceIds.has(build.raceId);
+    };
 
     return {
       today,

@@ -55,6 +55,19 @@ describe('a run that two phones logged', () => {
     expect(summary(saved(twice, [deleteRecord('SessionLog', 'a')]))).toEqual(['run planned']);
   });
 
+  test('is two runs when their days differ: the one on the planned day is the session', () => {
+    const friday = { ...phone, today: plusDays(phone.today, 1) };
+    const late = (id) => ran(friday, id, 6, runOn(phone));
+    const synced = withEdits(friday, [late('a'), late('b'), ran(phone, 'c', 10)]);
+    const extrasIn = (context) => trainingDayOn(context, friday.today).extraLogs;
+    expect(summary({ ...synced, today: phone.today })).toEqual(['run done']);
+    expect(extrasIn(synced)).toMatchObject([{ id: 'a', run: { km: 6 } }]);
+    expect(weekTotalsOf(synced, dayIn(1, 0)).km.done).toBe(16);
+
+    const deleted = saved(synced, [deleteRecord('SessionLog', 'a')]);
+    expect(logsOf(deleted.records).map(({ id }) => id)).toEqual(['c']);
+  });
+
   test('stays one run when it is untied from its session', () => {
     const untied = putRecord('SessionLog', { ...runOn(twice).log, plannedSessionId: null });
     expect(summary(saved(twice, [untied]))).toEqual(['run planned', 'extra']);

@@ -53,17 +53,27 @@ function replacementsOf({ logs: [log], session }: LogGroup, day: readonly Sessio
     .sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : 1));
 }
 
-function groupLogs(sessions: readonly Session[], logs: readonly Log[]): LogGroup[] {
+/**
+ * Groups the logs by the session that they name. Runs of different days are different runs: the one
+ * on the session's own day claims it, or else the first copy, and the others are extras.
+ */
+function groupLogs(sessions: readonly Session[], logs: readonly Log[]) {
   const stored = new Map(sessions.map((session) => [session.id, session]));
-  const claims = new Map<string, LogGroup>();
+  const named = new Map<string, Log[]>();
   for (const log of [...logs].sort(primaryFirst)) {
-    if (!log.plannedSessionId) continue;
-    const claim = claims.get(log.plannedSessionId);
-    if (claim) claim.logs.push(log);
-    else
-      claims.set(log.plannedSessionId, { logs: [log], session: stored.get(log.plannedSessionId) });
+    const id = log.plannedSessionId;
+    if (id) named.set(id, [...(named.get(id) ?? []), log]);
   }
-  return [...claims.values()];
+  const claims: LogGroup[] = [];
+  const extras: Log[][] = [];
+  for (const [id, copies] of named) {
+    const session = stored.get(id);
+    const days = copies[0]!.kind === 'run' ? [...groupByDate(copies).values()] : [copies];
+    const own = days.find(([log]) => log!.date === session?.date) ?? days[0];
+    claims.push({ logs: own as LogGroup['logs'], session });
+    extras.push(...days.filter((day) => day !== own));
+  }
+  return { claims, extras };
 }
 
 function trainedSessions(
@@ -71,22 +81,31 @@ function trainedSessions(
   planned: readonly Session[],
   isReplaced: (claim: LogGroup) => boolean,
 ): TrainedSession[] {
-  const trained: TrainedSession[] = claims
-    .filter((claim) => !isReplaced(claim))
-    .map((claim) => ({ claims: [claim], fills: claim.session }));
+  const trained = new Map<CivilDate, TrainedSession[]>();
+  const filled = new Set<Session | undefined>();
+  const add = (claim: LogGroup, fills?: Session): void => {
+    const { date } = claim.logs[0];
+    trained.set(date, [...(trained.get(date) ?? []), { claims: [claim], fills }]);
+    filled.add(fills);
+  };
+  for (const claim of claims) if (!isReplaced(claim)) add(claim, claim.session);
+
   const days = groupByDate(planned);
   for (const claim of claims.filter(isReplaced)) {
-    const heirs = replacementsOf(claim, days.get(claim.logs[0].date) ?? []);
-    const twin = trained.find(
-      ({ claims: others, fills }) =>
-        (fills ? heirs.includes(fills) : isReplaced(others[0])) &&
-        others.every((other) => areAlike(claim, other)),
-    );
-    const free = heirs.find((heir) => !trained.some(({ fills }) => fills === heir));
+    const { date } = claim.logs[0];
+    const heirs = replacementsOf(claim, days.get(date) ?? []);
+    const twin = trained
+      .get(date)
+      ?.find(
+        ({ claims: others, fills }) =>
+          (fills ? heirs.includes(fills) : isReplaced(others[0])) &&
+          others.every((other) => areAlike(claim, other)),
+      );
+    const free = heirs.find((heir) => !filled.has(heir));
     if (twin && (!free || twin.fills === heirs[0])) twin.claims.push(claim);
-    else trained.push({ claims: [claim], fills: free });
+    else add(claim, free);
   }
-  return trained;
+  return [...trained.values()].flat();
 }
 
 /**
@@ -107,11 +126,14 @@ export function matchLogs(
   const copiesOf = new Map<Log, Log[]>();
   const done: Session[] = [];
   const filled = new Set<Session | undefined>();
-  for (const { claims, fills } of trainedSessions(
-    groupLogs(sessions, stored),
-    planned,
-    isReplaced,
-  )) {
+  const groups = groupLogs(sessions, stored);
+  for (const copies of groups.extras) {
+    const log = { ...mergeDuplicateLogs(copies), plannedSessionId: null };
+    logs.push(log);
+    if (copies.length > 1) copiesOf.set(log, copies);
+    for (const { id } of copies) logAt.set(id, log);
+  }
+  for (const { claims, fills } of trainedSessions(groups.claims, planned, isReplaced)) {
     const copies = claims.flatMap((claim) => claim.logs).sort(primaryFirst);
     const joined = mergeDuplicateLogs(copies);
     // The session that was trained shows for as long as it is stored, so that the day reads as it did.

@@ -166,6 +166,12 @@ test('a session missed before a rebuild can still be made up after it', () => {
   expect(move(records, MON, 'lift', WED, today).week[WED]).toContain('press');
 });
 
+test('a session missed before the race moved can still be made up', () => {
+  const today = day(THU);
+  const { records } = build({ today, raceDate: '2027-06-05' }, plan);
+  expect(move(records, TUE, 'run', THU, today).verdict).not.toBe('refused');
+});
+
 test('any moves lose no session, make no conflict unannounced, and can be undone', () => {
   const anyMove = fc.tuple(fc.nat(30), fc.integer({ min: -6, max: 6 }));
   fc.assert(
