@@ -8,6 +8,22 @@ import { PHASES, runDetailSchema } from './running';
 export const ADJUSTMENTS = ['none', 'eased', 'pushed'] as const;
 export type Adjustment = (typeof ADJUSTMENTS)[number];
 
+export const OWN_RUN_TYPES = ['easy', 'tempo', 'interval', 'long'] as const;
+/** The types that an athlete can give a run. */
+export type OwnRunType = (typeof OWN_RUN_TYPES)[number];
+
+/** A run that the athlete does every week, such as a club night. */
+export const fixedRunSchema = extensibleObject({
+  weekday,
+  type: z.enum([...OWN_RUN_TYPES, 'recovery']),
+  km: within(LIMITS.ownRunKm),
+});
+export type FixedRun = z.infer<typeof fixedRunSchema>;
+
+/** A race on the way to the goal. */
+export const tuneUpSchema = extensibleObject({ distance: z.enum(RACE_DISTANCES), date: civilDate });
+export type TuneUp = z.infer<typeof tuneUpSchema>;
+
 const weekPreferencesSchema = extensibleObject({
   longRunDay: weekday.optional(),
   daysOff: z.array(weekday).max(7).optional(),
