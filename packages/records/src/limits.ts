@@ -16,6 +16,8 @@ export const LIMITS = {
   effort: { min: 1, max: 10 },
   restSec: { min: 30, max: 600 },
   runKm: { min: 0, max: 500 },
+  /** A fixed run, or a planned run that the athlete edits. */
+  ownRunKm: { min: 1, max: 50 },
   durationSec: { min: 0, max: 360_000 },
   avgHr: { min: 30, max: 250 },
   hrvMs: { min: 1, max: 500 },

@@ -62,6 +62,10 @@ export const runDetailSchema = extensibleObject({
   km,
   zone: zone.default(2),
   steps: z.array(runStepSchema).max(30).optional(),
+  /** One of the athlete's fixed weekly runs. */
+  fixed: z.boolean().optional(),
+  /** A race that is not the goal. */
+  tuneUp: z.boolean().optional(),
   /** Its fast step is run all out, and gives a result. */
   timeTrial: z.boolean().optional(),
 });

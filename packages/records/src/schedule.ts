@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { civilDate, instant, extensibleObject, shortText, uuid, weekday, within } from './fields';
 import { LIFT_PROGRAM_IDS, liftDetailSchema } from './lifting';
 import { LIMITS } from './limits';
-import { PHASES, runDetailSchema } from './running';
+import { PHASES, RACE_DISTANCES, runDetailSchema } from './running';
 
 export const ADJUSTMENTS = ['none', 'eased', 'pushed'] as const;
 export type Adjustment = (typeof ADJUSTMENTS)[number];
@@ -28,6 +28,11 @@ const weekPreferencesSchema = extensibleObject({
   longRunDay: weekday.optional(),
   daysOff: z.array(weekday).max(7).optional(),
   liftsPerWeek: z.int().min(2).max(4).optional(),
+  /** The weekdays on which the athlete can lift. None means any. */
+  liftDays: z.array(weekday).max(7).optional(),
+  oneSessionADay: z.boolean().optional(),
+  fixedRuns: z.array(fixedRunSchema).max(7).optional(),
+  tuneUps: z.array(tuneUpSchema).max(200).optional(),
   /** What the athlete ran when the plan was fitted to them. */
   weeklyKm: z.number().min(0).max(500).optional(),
   longestKm: z.number().min(0).max(500).optional(),
@@ -76,7 +81,13 @@ const placement = {
 };
 
 export const plannedSessionSchema = z.discriminatedUnion('kind', [
-  extensibleObject({ ...placement, kind: z.literal('run'), detail: runDetailSchema }),
+  extensibleObject({
+    ...placement,
+    kind: z.literal('run'),
+    detail: runDetailSchema,
+    /** The run that the builder chose, once the athlete has changed its type or distance. */
+    editedFrom: runDetailSchema.optional(),
+  }),
   extensibleObject({ ...placement, kind: z.literal('lift'), detail: liftDetailSchema }),
 ]);
 export type PlannedSession = z.infer<typeof plannedSessionSchema>;

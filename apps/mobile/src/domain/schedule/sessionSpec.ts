@@ -25,6 +25,8 @@ export const runSpec = (detail: RunDetail): RunSpec => ({ kind: 'run', detail, l
 export const isRace = (spec: SessionSpec): boolean =>
   spec.kind === 'run' && spec.detail.type === 'race';
 
+export const isTuneUp = (spec: SessionSpec): boolean => spec.kind === 'run' && !!spec.detail.tuneUp;
+
 export const isHardRun = ({ type }: Pick<RunDetail, 'type'>): boolean =>
   type === 'tempo' || type === 'interval';
 
