@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { civilDate, instant, extensibleObject, shortText, uuid, weekday, within } from './fields';
-import { LIFT_PROGRAM_IDS, liftDetailSchema } from './lifting';
+import { liftDetailSchema, liftPreferencesShape, liftProgramId } from './lifting';
 import { LIMITS } from './limits';
 import { PHASES, RACE_DISTANCES, runDetailSchema } from './running';
 
@@ -27,12 +27,12 @@ export type TuneUp = z.infer<typeof tuneUpSchema>;
 const weekPreferencesSchema = extensibleObject({
   longRunDay: weekday.optional(),
   daysOff: z.array(weekday).max(7).optional(),
-  liftsPerWeek: z.int().min(2).max(4).optional(),
   /** The weekdays on which the athlete can lift. None means any. */
   liftDays: z.array(weekday).max(7).optional(),
   oneSessionADay: z.boolean().optional(),
   fixedRuns: z.array(fixedRunSchema).max(7).optional(),
   tuneUps: z.array(tuneUpSchema).max(200).optional(),
+  ...liftPreferencesShape,
   /** What the athlete ran when the plan was fitted to them. */
   weeklyKm: z.number().min(0).max(500).optional(),
   longestKm: z.number().min(0).max(500).optional(),
@@ -50,7 +50,7 @@ export const enrollmentSchema = extensibleObject({
   /** Left out in base training, which has no race. */
   raceId: uuid.optional(),
   runPlanId: shortText,
-  liftProgramId: z.enum(LIFT_PROGRAM_IDS),
+  liftProgramId: liftProgramId,
   startDate: civilDate,
   status: z.enum(['active', 'ended']),
   builtAt: instant.optional(),

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { civilDate, instant, extensibleObject, uuid } from './fields';
 import {
-  LIFT_PROGRAM_IDS,
   LIFT_TAPERS,
+  liftProgramId,
   loggedSetSchema,
   MAX_SETS,
   prescribedSetSchema,
+  programPlaceSchema,
   setIndex,
 } from './lifting';
 import { loggedRunSchema, runDetailSchema } from './running';
@@ -50,7 +51,8 @@ export const sessionLogSchema = z.discriminatedUnion('kind', [
     /** Counts neither as a rise nor as a failure: an eased or lightened session. */
     neutral: z.boolean().optional(),
     /** As they stood at the start, so that a later change of plan or unit leaves progress as it was. */
-    program: z.enum(LIFT_PROGRAM_IDS).optional(),
+    program: liftProgramId.optional(),
+    place: programPlaceSchema.optional(),
     taper: z.enum(LIFT_TAPERS).optional(),
     unit: z.enum(['kg', 'lb']).optional(),
   }),

@@ -83,7 +83,7 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
   const recovery = ahead.filter((session) => session.date < from);
 
   const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): number =>
-    weeklyLifts(liftProgramId, preferences.liftsPerWeek).length;
+    weeklyLifts(liftProgramId, preferences).length;
   const stillFits = (session: DatedSession): boolean =>
     old !== undefined &&
     !dayProblem(session, session.date, next.raceDate) &&

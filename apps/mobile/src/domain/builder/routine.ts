@@ -107,9 +107,11 @@ export function findRoutine(
   preferences: WeekPreferences,
 ): Routine | BuildProblem {
   const allowedDays = dayRange(0) & ~daySetOf(preferences.daysOff ?? []);
-  const lifts = weeklyLifts(program, preferences.liftsPerWeek).map(
-    ({ lifts, lowerBody }): LiftSpec => ({ kind: 'lift', detail: { lifts }, lowerBody }),
-  );
+  const lifts = weeklyLifts(program, preferences).map(({ lifts, lowerBody }): LiftSpec => ({
+    kind: 'lift',
+    detail: { lifts },
+    lowerBody,
+  }));
   const weeks = weeksOf(plan);
   const runDays = Math.max(...weeks.map((runs) => runs.length));
   const left = dayCount(allowedDays);

@@ -134,7 +134,7 @@ function faultsIn(
       (hasLiftDay ? 'raceWeek' : ''),
   );
 
-  const slots = weeklyLifts(wish.liftProgram, preferences.liftsPerWeek).length;
+  const slots = weeklyLifts(wish.liftProgram, preferences).length;
   for (
     let monday = mondayOf(plusDays(today, 6));
     plusDays(monday, 12) <= raceDate;
@@ -148,9 +148,9 @@ function faultsIn(
 }
 
 function fewestFor(plan: RunPlanTemplate, { liftProgram, preferences }: BuildOptions): number[] {
-  const { daysOff = [], longRunDay = 6, liftsPerWeek } = preferences;
+  const { daysOff = [], longRunDay = 6 } = preferences;
   const days = WEEKDAYS.filter((day) => !daysOff.includes(day));
-  const slots = weeklyLifts(liftProgram, liftsPerWeek);
+  const slots = weeklyLifts(liftProgram, preferences);
   return weeksOf(plan)
     .slice(0, -1)
     .map((runs) =>

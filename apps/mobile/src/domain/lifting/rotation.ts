@@ -1,4 +1,4 @@
-import type { LiftProgramId, MainLift } from '@rlt/records';
+import type { LiftPreferences, LiftProgramId, MainLift } from '@rlt/records';
 
 import { isLowerBody } from './exercises';
 
@@ -29,7 +29,10 @@ export const liftsPerWeekOptions = (program: LiftProgramId): number[] =>
   program === '5/3/1' ? [3, 2, 4] : [3, 2];
 
 /** A week's lifts in order. A number of days that the program lacks gives its default. */
-export function weeklyLifts(program: LiftProgramId, liftsPerWeek?: number): LiftSlot[] {
+export function weeklyLifts(
+  program: LiftProgramId,
+  { liftsPerWeek }: LiftPreferences = {},
+): LiftSlot[] {
   const options = liftsPerWeekOptions(program);
   const count = options.find((option) => option === liftsPerWeek) ?? options[0] ?? 0;
   const days = program === '5/3/1' ? (CYCLE_DAYS[count] ?? []) : ALTERNATING_DAYS.slice(0, count);

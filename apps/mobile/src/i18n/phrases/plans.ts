@@ -140,7 +140,7 @@ export function choiceTexts(
 ): Record<'race' | 'running' | 'lifting' | 'days', string> {
   const { race, plan, liftProgram, preferences = {} } = choices;
   const { targetTimeSec } = race;
-  const count = weeklyLifts(liftProgram, preferences.liftsPerWeek).length;
+  const count = weeklyLifts(liftProgram, preferences).length;
   return {
     race: joinWithDots(
       raceText(race),

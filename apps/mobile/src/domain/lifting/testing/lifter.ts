@@ -77,7 +77,7 @@ export class Lifter {
   enrol(program: LiftProgramId, taper = this.options.taper): void {
     const count = this.records.Enrollment.length;
     const enrollmentId = derivedId('Enrollment', count);
-    const week = weeklyLifts(program, this.options.days);
+    const week = weeklyLifts(program, { liftsPerWeek: this.options.days });
     const slots = Array.from({ length: this.options.weeks ?? 12 }).flatMap((_, index) =>
       week.map(({ lifts, lowerBody }, day) => {
         const date = plusDays(this.today, index * 7 + (WEEKDAYS[week.length]?.[day] ?? 0));

@@ -49,7 +49,7 @@ export function answersFor(
     longRunDay: longRunDayOf(preferences),
     daysOff: preferences.daysOff ?? [],
     program: liftProgram,
-    liftsPerWeek: weeklyLifts(liftProgram, preferences.liftsPerWeek).length,
+    liftsPerWeek: weeklyLifts(liftProgram, preferences).length,
   };
 }
 

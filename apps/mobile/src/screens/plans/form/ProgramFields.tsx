@@ -17,7 +17,7 @@ export function ProgramFields(): ReactElement {
 
   function pick(program: LiftProgramId): void {
     field.onChange(program);
-    setValue('liftsPerWeek', weeklyLifts(program, getValues('liftsPerWeek')).length);
+    setValue('liftsPerWeek', weeklyLifts(program, getValues()).length);
   }
 
   return (
