@@ -1,10 +1,12 @@
 // Prints what the training engine decides, as JSON lines.
 import { InputProblem } from './output';
 
-const USAGE = 'Usage: inspect recovery FILE | inspect plans | inspect build < requests.jsonl';
+const USAGE =
+  'Usage: inspect recovery FILE | inspect exercises | inspect plans | inspect build < requests.jsonl';
 
 const COMMANDS = new Map<string, () => Promise<{ inspect: (args: string[]) => unknown }>>([
   ['recovery', () => import('./recovery')],
+  ['exercises', () => import('./exercises')],
   ['plans', () => import('./plans')],
   ['build', () => import('./build')],
 ]);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { equipmentSchema } from './exercise';
 import { civilDate, instant, extensibleObject, shortText, within } from './fields';
 import { LIMITS } from './limits';
 
@@ -24,7 +25,11 @@ export const userSchema = extensibleObject({
   restSec: extensibleObject({
     main: within(LIMITS.restSec).int(),
     accessory: within(LIMITS.restSec).int(),
+    /** After a warm-up set. Without it, that rest is `main`. */
+    warmup: within(LIMITS.restSec).int().optional(),
   }).optional(),
+  /** The athlete's own bar and plates, to which barbell loads round. */
+  equipment: equipmentSchema.optional(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;

@@ -1,5 +1,6 @@
 export * from './athlete';
 export * from './daily';
+export * from './exercise';
 export * from './fields';
 export * from './health';
 export * from './imports';

@@ -135,6 +135,8 @@ export const loggedSetSchema = extensibleObject({
   id: shortText.optional(),
   /** Which of the log's prescribed sets it was. A set that the athlete added has none. */
   index: setIndex.optional(),
+  /** Marks a warm-up that has no prescribed set. */
+  role: z.literal('warmup').optional(),
   at: instant.optional(),
   /** A lift that began on the phone can still have sets from the watch. */
   source: z.literal('watch').optional(),

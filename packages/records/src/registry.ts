@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { entitlementSchema, userSchema } from './athlete';
 import { absenceSchema, dayNoteSchema, nutritionTargetSchema, sessionChoiceSchema } from './daily';
+import { exerciseSchema } from './exercise';
 import { fingerprintOf } from './fingerprint';
 import { healthDailySchema, recoveryScoreSchema } from './health';
 import { importSchema } from './imports';
@@ -29,6 +30,7 @@ export const RECORD_SCHEMAS = {
   RaceResult: raceResultSchema,
   Enrollment: enrollmentSchema,
   TrainingMax: trainingMaxSchema,
+  Exercise: exerciseSchema,
   Absence: absenceSchema,
   Import: importSchema,
   ...DAILY_SCHEMAS,

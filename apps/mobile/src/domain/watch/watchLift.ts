@@ -50,7 +50,7 @@ export function remainingSetsOf(
   // A typed load carries on to the like sets after it, as it will once its set is done.
   const planned = liftSets.prescribed?.[inHand?.index ?? -1];
   const ahead = planned
-    ? { ...liftSets, sets: [...liftSets.sets, { ...planned, ...inHand }] }
+    ? { ...liftSets, sets: [...liftSets.sets, { ...planned, ...inHand, role: undefined }] }
     : liftSets;
   return [...open.slice(first), ...open.slice(0, first)].flatMap((index) => {
     const [set, line] = [suggestedSet(ahead, index), lines[index]];

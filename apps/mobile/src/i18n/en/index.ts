@@ -2,6 +2,7 @@ import { account } from './account';
 import { calendar } from './calendar';
 import { common } from './common';
 import { companions } from './companions';
+import { exercises } from './exercises';
 import { lifting } from './lifting';
 import { onboarding } from './onboarding';
 import { paywall } from './paywall';
@@ -17,6 +18,7 @@ export const en = {
   calendar,
   common,
   companions,
+  exercises,
   lifting,
   onboarding,
   paywall,

@@ -1,17 +1,4 @@
 export const lifting = {
-  exercise: {
-    squat: 'Squat',
-    bench: 'Bench press',
-    deadlift: 'Deadlift',
-    press: 'Press',
-    row: 'Barbell row',
-    chinUp: 'Chin-ups',
-    dumbbellRow: 'Dumbbell row',
-    legRaise: 'Hanging leg raises',
-    calfRaise: 'Calf raises',
-    curl: 'Curls',
-    tricepsExtension: 'Triceps extensions',
-  },
   short: { squat: 'squat', bench: 'bench', deadlift: 'deadlift', press: 'press', row: 'row' },
   lift: 'Lift',
   and: '{{list}} and {{last}}',

@@ -1,6 +1,6 @@
 import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
 
-import { isAccessory, isTracked, SAME_LOAD_KG } from '@/domain/lifting/exercises';
+import { isTracked, SAME_LOAD_KG } from '@/domain/lifting/exercises';
 import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import {
   FAILURES_BEFORE_CUT,
@@ -16,9 +16,7 @@ import { weightText } from './measures';
 
 type SetFigures = Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'allOut'>;
 
-/** An exercise that this version does not know keeps the name that it was logged under. */
-export const exerciseName = (exercise: string): string =>
-  isTracked(exercise) || isAccessory(exercise) ? t(`lifting.exercise.${exercise}`) : exercise;
+export { exerciseName } from './exercises';
 
 export const programName = (program: LiftProgramId): string => t(`lifting.program.${program}`);
 

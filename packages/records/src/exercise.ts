@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { extensibleObject, within } from './fields';
+import { LIMITS } from './limits';
+
+export const EQUIPMENT_KINDS = [
+  'barbell',
+  'dumbbell',
+  'machine',
+  'cable',
+  'bodyweight',
+  'other',
+] as const;
+export type EquipmentKind = (typeof EQUIPMENT_KINDS)[number];
+
+/** The athlete's own exercise, which has a `name`, or their note on a bundled one. */
+export const exerciseSchema = extensibleObject({
+  name: z.string().min(1).max(LIMITS.exerciseName.max).optional(),
+  equipment: z.enum(EQUIPMENT_KINDS).optional(),
+  /** Heavy leg work, which the conflict rule keeps away from key runs. */
+  lowerBody: z.boolean().optional(),
+  /** How much its load rises at a time. */
+  stepKg: within(LIMITS.stepKg).optional(),
+  note: z.string().max(LIMITS.exerciseNote.max).optional(),
+  /** No longer offered. The record stays, since logs and routines may still name it. */
+  deleted: z.boolean().optional(),
+});
+export type Exercise = z.infer<typeof exerciseSchema>;
+
+export const equipmentSchema = extensibleObject({
+  barKg: within(LIMITS.barKg),
+  /** One entry for each pair. */
+  platesKg: z.array(within(LIMITS.plateKg)).min(LIMITS.platePairs.min).max(LIMITS.platePairs.max),
+});
+export type Equipment = z.infer<typeof equipmentSchema>;
