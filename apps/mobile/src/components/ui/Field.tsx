@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -16,10 +16,28 @@ export interface FieldProps extends LabelProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * Shows what was typed until its owner has drawn. A sheet's content follows its owner one commit
+ * late, and a phone would put the old text back in between and move the cursor.
+ */
+function useTypedText({ value, onChangeText }: TextInputProps): TextInputProps {
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it joins the sheet host's render
+  useLayoutEffect(() => setTyped(undefined), [typed]);
+  return {
+    value: value === undefined ? undefined : (typed ?? value),
+    onChangeText(text) {
+      setTyped(text);
+      onChangeText?.(text);
+    },
+  };
+}
+
 export function Field(props: FieldProps): ReactElement {
   const { label, hint, error, grow, start, end, style, onFocus, onBlur, ...input } = props;
   const box = useInputStyles();
   const palette = usePalette();
+  const text = useTypedText(input);
   const [focused, setFocused] = useState(false);
   return (
     <Labelled label={label} hint={hint} error={error} grow={grow}>
@@ -40,6 +58,7 @@ export function Field(props: FieldProps): ReactElement {
             onBlur?.(event);
           }}
           {...input}
+          {...text}
         />
         {typeof end === 'string' ? (
           <Txt ink="muted" style={box.padded}>

@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, useColorScheme, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, PaletteContext, paletteFor, size, spacing, themedStyles } from '@/theme';
+import { radius, size, spacing, themedStyles } from '@/theme';
 
 import { Button, IconButton } from './Button';
-import { singleTap, DoubleTapBlocker } from './doubleTap';
+import { singleTap } from './doubleTap';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
+import { useHostedSheet } from './SheetHost';
 import { Txt } from './Txt';
 
 interface Props {
@@ -52,25 +54,19 @@ function Panel({ title, onClose, children, actions, busy }: Props): ReactElement
   );
 }
 
-/** The one surface for every choice and notice. It is open for as long as it is rendered. */
-export function Sheet(props: Props): ReactElement {
-  // A sheet that is opened from a hero must not take the hero's dark palette.
-  const palette = paletteFor(useColorScheme());
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.title}
-      onRequestClose={() => props.busy || props.onClose()}
-    >
-      <PaletteContext value={palette}>
-        <Panel {...props} />
-      </PaletteContext>
-      <DoubleTapBlocker />
-    </Modal>
-  );
+/**
+ * The one surface for every choice and notice. It is open for as long as it is rendered.
+ * `SheetHost` draws it, so of the contexts around it only the form's reaches its content.
+ */
+export function Sheet(props: Props): null {
+  const form: UseFormReturn | null = useFormContext();
+  const panel = <Panel {...props} />;
+  useHostedSheet({
+    title: props.title,
+    onBack: () => props.busy || props.onClose(),
+    children: form ? <FormProvider {...form}>{panel}</FormProvider> : panel,
+  });
+  return null;
 }
 
 interface ConfirmProps extends Pick<Props, 'title' | 'onClose' | 'busy'> {

@@ -1,19 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { Modal } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { i18n } from '@/i18n';
+import { pressBack, show } from '@/testing/phone';
 
 import { Button, ConfirmSheet, Stepper, ToggleRow } from '.';
-
-const show = (children) =>
-  render(
-    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-    </SafeAreaInsetsContext>,
-  );
 
 function tap(name, { x = 200, y = 700, role = 'button' } = {}) {
   const nativeEvent = { pageX: x, pageY: y, timestamp: Date.now() };
@@ -77,6 +67,6 @@ test('neither Cancel, Close nor Back closes a confirmation that is under way', (
   tap('Delete');
   tap('Cancel', { y: 780 });
   tap('Close', { y: 500 });
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  pressBack();
   expect(screen.getByText('It is for good.')).toBeOnTheScreen();
 });

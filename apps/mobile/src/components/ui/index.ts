@@ -16,6 +16,7 @@ export * from './Page';
 export * from './Picker';
 export * from './ProgressBar';
 export * from './Sheet';
+export { SheetHost } from './SheetHost';
 export * from './TapBlocker';
 export * from './Tappable';
 export * from './Txt';

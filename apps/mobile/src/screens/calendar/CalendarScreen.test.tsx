@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SheetHost } from '@/components/ui';
 import { build, weekEdits, weekIn } from '@/domain/builder/testing/athletes';
 import { civilDateOf, mondayOf, plusDays } from '@/domain/time/civil';
 import { i18n } from '@/i18n';
@@ -50,7 +51,9 @@ beforeEach(async () => {
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={SCREEN}>
         <GestureHandlerRootView>
-          <CalendarScreen />
+          <SheetHost>
+            <CalendarScreen />
+          </SheetHost>
         </GestureHandlerRootView>
       </SafeAreaProvider>
     </I18nextProvider>,

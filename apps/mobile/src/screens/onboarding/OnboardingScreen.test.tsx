@@ -2,6 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { SheetHost } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { useClock } from '@/store/clock';
 
@@ -17,7 +18,9 @@ it('walks the five steps with the phone’s own pickers, and keeps answers on Ba
   render(
     <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
       <I18nextProvider i18n={i18n}>
-        <OnboardingScreen />
+        <SheetHost>
+          <OnboardingScreen />
+        </SheetHost>
       </I18nextProvider>
     </SafeAreaInsetsContext>,
   );

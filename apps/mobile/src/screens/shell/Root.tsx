@@ -5,7 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 
-import { DoubleTapBlocker } from '@/components/ui';
+import { DoubleTapBlocker, SheetHost } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { startAccount } from '@/store/account';
 import { startClock } from '@/store/clock';
@@ -31,7 +31,9 @@ export function Frame({ children }: { children: ReactNode }): ReactElement | nul
     <I18nextProvider i18n={i18n}>
       <PaletteContext value={palette}>
         <View style={[styles.window, { backgroundColor: palette.line }]}>
-          <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
+          <SheetHost>
+            <View style={[styles.column, { backgroundColor: palette.page }]}>{children}</View>
+          </SheetHost>
           <DoubleTapBlocker />
           <StatusBar style="auto" />
         </View>
@@ -53,6 +55,6 @@ export function Root(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center' },
+  window: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: size.column },
 });

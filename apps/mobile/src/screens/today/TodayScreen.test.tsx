@@ -4,6 +4,7 @@ import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testin
 import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { SheetHost } from '@/components/ui';
 import { athleteOn, dayIn, liftOn, TUE, withRecovery } from '@/domain/day/testing/scenes';
 import { liftLogEdit, startLift, withSet } from '@/domain/logging/liftLog';
 import { i18n } from '@/i18n';
@@ -23,7 +24,9 @@ beforeEach(async () => {
   renderRouter({
     _layout: () => (
       <I18nextProvider i18n={i18n}>
-        <Stack />
+        <SheetHost>
+          <Stack />
+        </SheetHost>
       </I18nextProvider>
     ),
     index: () => (

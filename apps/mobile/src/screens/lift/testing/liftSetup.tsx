@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { I18nextProvider } from 'react-i18next';
 
+import { SheetHost } from '@/components/ui';
 import { deviceStorage } from '@/data/storage/deviceStorage';
 import { readKnownAccounts, writeKnownAccounts } from '@/data/storage/knownAccounts';
 import { putRecord, type RecordSet } from '@/domain/records/recordSet';
@@ -43,7 +44,9 @@ export const advanceTime = (ms = 0): Promise<void> => act(() => jest.advanceTime
 function Layout() {
   return (
     <I18nextProvider i18n={i18n}>
-      <Stack />
+      <SheetHost>
+        <Stack />
+      </SheetHost>
     </I18nextProvider>
   );
 }
