@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { importedReadingsFields } from './imports';
-import { civilDate, extensibleObject, shortText, uuid, within } from './fields';
+import { civilDate, extensibleObject, shortText, within } from './fields';
 import { LIMITS } from './limits';
 
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;

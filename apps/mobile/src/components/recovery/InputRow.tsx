@@ -2,14 +2,14 @@ import type { ReadingSource } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReadingField } from '@/domain/readings/types';
+import type { ReadingField, UncountedReading } from '@/domain/readings/types';
 import { rangePositionOf } from '@/domain/recovery/trend';
 import type { ScoreInput } from '@/domain/recovery/types';
 import { t as phrase } from '@/i18n';
 import { normalRangeText, readingText, signedText } from '@/i18n/phrases/recovery';
 import type { HueName } from '@/theme';
 
-import { Column, IconBadge, Row, Txt } from '../ui';
+import { Button, Column, IconBadge, Row, Txt } from '../ui';
 import { FIELD_ICON } from './recoveryStyle';
 import { RangeGauge } from './RangeGauge';
 
@@ -21,9 +21,17 @@ interface Props {
   /** Whether the day has a score, so that a reading which did not count needs a reason. */
   scored: boolean;
   source?: ReadingSource;
+  uncounted?: UncountedReading;
+  /** Leaves the reading out, or counts one that is not counted. */
+  onCount?: (counts: boolean) => void;
 }
 
-function noteOf({ field, value, input, scored }: Props): string | null {
+function noteOf({ field, value, input, scored, uncounted }: Props): string | null {
+  if (uncounted) {
+    return phrase(`recovery.details.${uncounted.highest ? 'held' : 'leftOut'}`, {
+      value: readingText(field, uncounted.value),
+    });
+  }
   if (input) {
     const baseline = field === 'sleepMin' ? 'sleepGoal' : 'normal';
     return phrase(`recovery.details.${baseline}.${rangePositionOf(input.value, input.range)}`, {
@@ -36,9 +44,10 @@ function noteOf({ field, value, input, scored }: Props): string | null {
 const hueOf = (points: number): HueName => (points > 0 ? 'green' : points < 0 ? 'red' : 'grey');
 
 export function InputRow(props: Props): ReactElement {
-  const { field, value, input, source } = props;
+  const { field, value, input, source, uncounted, onCount } = props;
   const { t } = useTranslation();
   const name = t(`recovery.field.${field}`);
+  const verb = uncounted ? 'count' : 'leaveOut';
   const note = [noteOf(props), source && t(`recovery.source.${source}`)].filter(Boolean);
   return (
     <Row gap="md" align="flex-start" role="group" aria-label={name}>
@@ -63,7 +72,17 @@ export function InputRow(props: Props): ReactElement {
             hue={hueOf(input.points)}
           />
         )}
-        {note.length > 0 && <Txt as="note">{note.join(' · ')}</Txt>}
+        <Row spread>
+          <Column grow>{note.length > 0 && <Txt as="note">{note.join(' · ')}</Txt>}</Column>
+          {onCount && (value || uncounted) && (
+            <Button
+              kind="link"
+              label={t(`recovery.details.${verb}`)}
+              spokenLabel={t(`recovery.details.${verb}Named`, { field: name })}
+              onPress={() => onCount(!!uncounted)}
+            />
+          )}
+        </Row>
       </Column>
     </Row>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { READING_FIELDS, type DayReadings } from '@/domain/readings/types';
+import { READING_FIELDS, type DayReadings, type ReadingField } from '@/domain/readings/types';
 import { STARTING_SCORE } from '@/domain/recovery/score';
 import type { Recovery } from '@/domain/recovery/types';
 import { signedText } from '@/i18n/phrases/recovery';
@@ -34,10 +34,11 @@ interface Props {
   recovery: Recovery;
   readings: DayReadings | undefined;
   showSources?: boolean;
+  onCount?: (field: ReadingField, counts: boolean) => void;
 }
 
 /** The right-hand column adds up to the score. */
-export function ScoreBreakdown({ recovery, readings, showSources }: Props): ReactElement {
+export function ScoreBreakdown({ recovery, readings, showSources, onCount }: Props): ReactElement {
   const { t } = useTranslation();
   const scored = recovery.state === 'scored' ? recovery : null;
   return (
@@ -50,6 +51,8 @@ export function ScoreBreakdown({ recovery, readings, showSources }: Props): Reac
           value={readings?.[field]}
           input={scored?.inputs.find((input) => input.field === field)}
           scored={!!scored}
+          uncounted={readings?.uncounted[field]}
+          onCount={onCount && ((counts) => onCount(field, counts))}
           source={showSources ? readings?.sources[field] : undefined}
         />
       ))}

@@ -87,6 +87,8 @@ export function setTypedReadings(stored: Stored, day: DatedReadings): Edit[] {
     restingHr: day.restingHr ?? null,
     sleepMin: day.sleepMin ?? null,
     hrvMethod: day.hrvMethod,
+    // A value that is typed anew is meant to count.
+    leftOut: before?.leftOut?.filter((field) => before[field] === day[field]),
   };
   if (before && isSame(before, after)) return [];
   return [putRecord('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, 'typed') })];

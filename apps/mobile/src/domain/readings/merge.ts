@@ -2,29 +2,80 @@ import { READING_SOURCES, type CivilDate, type HealthDaily } from '@rlt/records'
 import memoizeOne from 'memoize-one';
 
 import type { DateSpan } from '../time/civil';
-import { isPlausibleReading, READING_FIELDS, type DayReadings, type HrvSeries } from './types';
+import { highestIfGlitch, type MeasuredHrv } from './glitches';
+import { seriesSorter } from './series';
+import {
+  isPlausibleReading,
+  READING_FIELDS,
+  type DayReadings,
+  type HrvSeries,
+  type ReadingField,
+  type UncountedReading,
+} from './types';
 
 /** One entry a day, oldest first. */
 export type ReadingDays = readonly DayReadings[];
 
 const rank = (record: HealthDaily): number => READING_SOURCES.indexOf(record.source);
 
-/** HRV with no stated method joins the day's other HRV, or else the series that came before it. */
-function mergeDay(date: CivilDate, records: HealthDaily[], before: HrvSeries): DayReadings {
-  const day: DayReadings = { date, sources: {}, hrvBySeries: {} };
-  records.sort((a, b) => rank(a) - rank(b));
-  const joined = records.find((record) => record.hrvMs && record.hrvMethod)?.hrvMethod ?? before;
-  for (const record of records) {
+const statedCount = ({ hrvMethod, wearable }: HealthDaily): number =>
+  Number(!!hrvMethod) + Number(!!wearable);
+
+const originOf = ({ hrvMethod, wearable }: HealthDaily): DayReadings['origin'] => ({
+  hrvMethod,
+  wearable,
+});
+
+/** What a merge carries from one day to the next. */
+interface Past {
+  seriesOf: (record: HealthDaily) => HrvSeries;
+  measured: Map<HrvSeries, MeasuredHrv[]>;
+}
+
+function whyUncounted(
+  record: HealthDaily,
+  field: ReadingField,
+  value: number,
+  earlier: readonly MeasuredHrv[],
+): UncountedReading | undefined {
+  if (record.leftOut?.includes(field)) return { value };
+  if (field !== 'hrvMs' || record.confirmedHrvMs === value) return undefined;
+  const highest = highestIfGlitch({ date: record.date, hrvMs: value }, earlier);
+  return highest ? { value, highest } : undefined;
+}
+
+function mergeDay(date: CivilDate, records: HealthDaily[], past: Past): DayReadings {
+  const day: DayReadings = { date, sources: {}, hrvBySeries: {}, uncounted: {} };
+  // HRV with no stated source is sorted last, so that it joins the day's other HRV.
+  const withHrv = records
+    .filter(({ hrvMs }) => isPlausibleReading('hrvMs', hrvMs))
+    .sort((a, b) => statedCount(b) - statedCount(a) || rank(b) - rank(a));
+  const seriesByRecord = new Map(withHrv.map((record) => [record, past.seriesOf(record)]));
+
+  for (const record of records.sort((a, b) => rank(a) - rank(b))) {
+    const series = seriesByRecord.get(record);
     for (const field of READING_FIELDS) {
       const value = record[field];
       if (!isPlausibleReading(field, value)) continue;
-      day[field] ??= value;
-      day.sources[field] ??= record.source;
-      if (field !== 'hrvMs') continue;
-      const series = record.hrvMethod ?? joined;
-      day.series ??= series;
-      day.hrvBySeries[series] ??= value;
+      const uncounted = whyUncounted(record, field, value, past.measured.get(series ?? 0) ?? []);
+      if (uncounted) {
+        if (!day[field]) day.uncounted[field] ??= uncounted;
+        continue;
+      }
+      if (field === 'hrvMs' && series) day.hrvBySeries[series] ??= value;
+      if (day[field]) continue;
+      day[field] = value;
+      day.sources[field] = record.source;
+      if (field === 'hrvMs') Object.assign(day, { series, origin: originOf(record) });
+      if (field === 'restingHr' && record.wearable) day.restingHrSeries = series;
     }
+  }
+
+  for (const [{ hrvMs }, series] of seriesByRecord) {
+    const measured = past.measured.get(series) ?? [];
+    const sameDay = measured.at(-1)?.date === date ? measured.pop() : undefined;
+    measured.push({ date, hrvMs: Math.max(hrvMs ?? 0, sameDay?.hrvMs ?? 0) });
+    past.measured.set(series, measured);
   }
   return day;
 }
@@ -37,12 +88,8 @@ export function mergeReadings(table: readonly HealthDaily[]): ReadingDays {
     if (records) records.push(record);
     else grouped.set(record.date, [record]);
   }
-  let series: HrvSeries = 'unstated';
-  return [...grouped.keys()].sort().map((date) => {
-    const day = mergeDay(date, grouped.get(date) ?? [], series);
-    series = day.series ?? series;
-    return day;
-  });
+  const past: Past = { seriesOf: seriesSorter(table), measured: new Map() };
+  return [...grouped.keys()].sort().map((date) => mergeDay(date, grouped.get(date) ?? [], past));
 }
 
 export const readingDaysOf = memoizeOne(mergeReadings);

@@ -11,7 +11,7 @@ export interface Interval {
 export const HOUR_MS = 3_600_000;
 
 /** Awake for longer than this, and what follows is another sleep. */
-const LONGEST_WAKING_MS = HOUR_MS;
+const LONGEST_WAKING_MS = 2 * HOUR_MS;
 const SHORTEST_LATE_SLEEP_MS = 3 * HOUR_MS;
 const NIGHT_HOURS = { from: 21, to: 7 };
 

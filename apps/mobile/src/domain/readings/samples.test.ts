@@ -32,6 +32,22 @@ describe('sleep', () => {
       ],
       { '09': 450 },
     ],
+    [
+      'it resumes within two hours',
+      [
+        ['08T23:00', '09T05:45'],
+        ['09T07:00', '09T09:30'],
+      ],
+      { '09': 555 },
+    ],
+    [
+      'it resumes after more than two',
+      [
+        ['08T23:00', '09T05:45'],
+        ['09T08:00', '09T09:30'],
+      ],
+      { '09': 405 },
+    ],
     ['only its first part has arrived', [['08T22:30', '08T23:50']], { '09': 80 }],
     [
       'it is broken',

@@ -14,8 +14,15 @@ export interface DatedReadings extends ReadingValues {
   wearable?: string;
 }
 
-/** The series that an HRV reading belongs to. Only readings of one series are ever compared. */
-export type HrvSeries = HrvMethod | 'unstated';
+/** Stands for one method and wearable, counted from 1. Only readings of one series are compared. */
+export type HrvSeries = number;
+
+/** A stored reading that counts as missing. With `highest` it is held out as a likely glitch. */
+export interface UncountedReading {
+  value: number;
+  /** Of the 14 days before. Absent when the athlete left the reading out. */
+  highest?: number;
+}
 
 /** One day over all its sources. */
 export interface DayReadings extends ReadingValues {
@@ -23,6 +30,11 @@ export interface DayReadings extends ReadingValues {
   sources: Partial<Record<ReadingField, ReadingSource>>;
   /** The series of `hrvMs`. */
   series?: HrvSeries;
+  /** The method and the wearable of `hrvMs`, where its record states them. */
+  origin?: Pick<DatedReadings, 'hrvMethod' | 'wearable'>;
+  /** The series of `restingHr`, where its record names a wearable. */
+  restingHrSeries?: HrvSeries;
+  uncounted: Partial<Record<ReadingField, UncountedReading>>;
   /** Each series' best reading, so that a second wearable punches no holes in the first's baseline. */
   hrvBySeries: Partial<Record<HrvSeries, number>>;
 }

@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
-import { readingsIn, seriesOn, type ReadingDays } from '../readings/merge';
+import { readingsIn, readingsOn, seriesOn, type ReadingDays } from '../readings/merge';
 import type { HrvSeries, ReadingField } from '../readings/types';
 import { plusDays } from '../time/civil';
 import type { NormalRange } from './types';
@@ -54,7 +54,7 @@ const SLEEP_BASELINE: Baseline = {
 };
 
 export const hrvValues = (days: ReadingDays, series: HrvSeries | undefined): number[] =>
-  days.flatMap((day) => (series && day.hrvBySeries[series]) ?? []);
+  days.flatMap((day) => day.hrvBySeries[series ?? 0] ?? []);
 
 export const baselineDays = (days: ReadingDays, date: CivilDate): ReadingDays =>
   readingsIn(days, { from: plusDays(date, -BASELINE_DAYS), to: plusDays(date, -1) });
@@ -66,7 +66,11 @@ export function baselinesOn(
 ): Record<ReadingField, Baseline | undefined> {
   const baseline = baselineDays(days, date);
   const hrv = hrvValues(baseline, seriesOn(days, date));
-  const restingHr = baseline.flatMap((day) => day.restingHr ?? []);
+  // Wearables differ in resting HR too, so another's readings are no baseline for it.
+  const own = readingsOn(days, date)?.restingHrSeries;
+  const restingHr = baseline
+    .filter(({ restingHrSeries }) => !own || (restingHrSeries ?? own) === own)
+    .flatMap((day) => day.restingHr ?? []);
   return {
     hrvMs: hrv.length >= BASELINE_MINIMUM ? hrvBaseline(hrv) : undefined,
     restingHr: restingHr.length >= BASELINE_MINIMUM ? restingHrBaseline(restingHr) : undefined,

@@ -23,13 +23,18 @@ export function baselineProgressOn(days: ReadingDays, date: CivilDate): Building
   const series = seriesOn(days, date);
 
   function cause(): BuildingCause {
+    if (today?.uncounted.hrvMs && !today.hrvMs) return { kind: 'hrvUncounted' };
     if (!series) return { kind: 'noHrv', hasOtherReadings: recent.some(hasReadings) };
     if (!today?.series) return { kind: 'noHrvToday' };
-    const switched = baseline.some((day) => day.series && !day.hrvBySeries[series]);
-    return {
-      kind: switched ? 'newMethod' : 'tooFewDays',
-      daysToFirstScore: daysToFirstScore(days, date, series),
-    };
+    const wait = { daysToFirstScore: daysToFirstScore(days, date, series) };
+    const others = baseline.filter((day) => day.series && !day.hrvBySeries[series]);
+    if (others.length === 0) return { kind: 'tooFewDays', ...wait };
+    const named = (list: ReadingDays) => list.findLast((day) => day.origin?.wearable)?.origin;
+    const [was, now] = [named(others), named(recent.filter((day) => day.series === series))];
+    const isOtherMethod = was?.hrvMethod && now?.hrvMethod && was.hrvMethod !== now.hrvMethod;
+    return was?.wearable && now?.wearable && !isOtherMethod
+      ? { kind: 'newWearable', from: was.wearable, to: now.wearable, ...wait }
+      : { kind: 'newMethod', ...wait };
   }
 
   const count = Math.min(BASELINE_MINIMUM, hrvValues(recent, series).length);

@@ -36,7 +36,8 @@ export interface ScoredRecovery {
 
 export type BuildingCause =
   | { kind: 'noHrv'; hasOtherReadings: boolean }
-  | { kind: 'noHrvToday' }
+  | { kind: 'noHrvToday' | 'hrvUncounted' }
+  | { kind: 'newWearable'; from: string; to: string; daysToFirstScore: number }
   | { kind: 'tooFewDays' | 'newMethod'; daysToFirstScore: number };
 
 export interface BuildingRecovery {

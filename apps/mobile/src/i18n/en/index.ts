@@ -8,6 +8,7 @@ import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { plans } from './plans';
 import { recovery } from './recovery';
+import { recoveryOffers } from './recoveryOffers';
 import { runLog } from './runLog';
 import { running } from './running';
 import { settings } from './settings';
@@ -24,6 +25,7 @@ export const en = {
   paywall,
   plans,
   recovery,
+  recoveryOffers,
   runLog,
   running,
   settings,

@@ -8,9 +8,11 @@ import { t } from '@/i18n';
 import { sessionName } from './day';
 import { dayOfferPhrases } from './dayOffers';
 import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
+import { recoveryOfferPhrases } from './recoveryOffers';
 
 const PHRASES: OfferPhrases = {
   ...dayOfferPhrases,
+  ...recoveryOfferPhrases,
 };
 
 /** A move that makes a double day says so, as its preview lists only what changes. */

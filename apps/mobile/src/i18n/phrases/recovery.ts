@@ -36,15 +36,16 @@ function causeText({ field, value, range }: ScoreInput): string {
 }
 
 function buildingText(cause: BuildingCause, isPast: boolean): string {
+  if (cause.kind === 'hrvUncounted') return t('recovery.building.hrvUncounted');
   if (isPast) {
     return t(`recovery.building.${'daysToFirstScore' in cause ? 'tooFewThen' : 'noHrvThen'}`);
   }
-  if (cause.kind === 'noHrvToday') return t('recovery.building.noHrvToday');
   if (cause.kind === 'noHrv') {
     return t(`recovery.building.${cause.hasOtherReadings ? 'onlyOthers' : 'noHrv'}`);
   }
+  if (!('daysToFirstScore' in cause)) return t('recovery.building.noHrvToday');
   const wait = t('recovery.building.firstScore', { count: cause.daysToFirstScore });
-  return cause.kind === 'newMethod' ? `${t('recovery.building.newMethod')} ${wait}` : wait;
+  return cause.kind === 'tooFewDays' ? wait : `${t(`recovery.building.${cause.kind}`)} ${wait}`;
 }
 
 export function recoveryHeadline(recovery: Recovery): string {

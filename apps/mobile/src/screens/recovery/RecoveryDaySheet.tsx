@@ -7,10 +7,13 @@ import { RecoverySummary } from '@/components/recovery/RecoverySummary';
 import { InsightList } from '@/components/recovery/InsightList';
 import { ScoreBreakdown } from '@/components/recovery/ScoreBreakdown';
 import { Button, Card, IconButton, Row, Sheet } from '@/components/ui';
+import { countReading, setLeftOut } from '@/domain/readings/control';
+import type { ReadingField } from '@/domain/readings/types';
 import { isWithin, plusDays, type DateSpan } from '@/domain/time/civil';
 import { useToday } from '@/hooks/useAthlete';
-import { useRecovery } from '@/hooks/useRecovery';
+import { useHealthDays, useRecovery } from '@/hooks/useRecovery';
 import { dateText } from '@/i18n/phrases/dates';
+import { saveEdits } from '@/store/records';
 
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { DayTraining } from './DayTraining';
@@ -26,6 +29,12 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const isPast = date < useToday();
   const { recovery, readings, insights } = useRecovery(date);
+  const stored = useHealthDays();
+
+  const count = (field: ReadingField, counts: boolean): void =>
+    void saveEdits(
+      counts ? countReading(stored, date, field) : setLeftOut(stored, date, field, true),
+    );
 
   function leaveFor(pathname: '/readings' | '/day/[date]'): void {
     onPick(null);
@@ -66,7 +75,9 @@ export function RecoveryDaySheet({ date, span, onPick }: Props): ReactElement {
     >
       <Card>
         <RecoverySummary recovery={recovery} isPast={isPast} />
-        {readings && <ScoreBreakdown recovery={recovery} readings={readings} showSources />}
+        {readings && (
+          <ScoreBreakdown recovery={recovery} readings={readings} showSources onCount={count} />
+        )}
       </Card>
       {recovery.state === 'denied' && <HealthAccessCard />}
       {!isPast && <InsightList insights={insights} />}
