@@ -91,7 +91,7 @@ export const exercises = {
     name: 'Name',
     equipment: 'Equipment',
     heavyLegsNote: 'Kept off the day after a key run.',
-    step: 'Load rises by ({{unit}})',
+    step: 'Load step ({{unit}}, optional)',
     empty: 'Give it a name.',
     tooLong: 'Keep the name to {{max}} characters.',
     repeated: 'You already have an exercise with that name.',
