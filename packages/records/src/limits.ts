@@ -28,6 +28,7 @@ export const LIMITS = {
   /** A fixed run, or a planned run that the athlete edits. */
   ownRunKm: { min: 1, max: 50 },
   durationSec: { min: 0, max: 360_000 },
+  paceSec: { min: 120, max: 900 },
   avgHr: { min: 30, max: 250 },
   hrvMs: { min: 1, max: 500 },
   restingHr: { min: 20, max: 150 },

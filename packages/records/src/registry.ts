@@ -8,7 +8,7 @@ import { fingerprintOf } from './fingerprint';
 import { healthDailySchema, recoveryScoreSchema } from './health';
 import { importSchema } from './imports';
 import { trainingMaxSchema } from './lifting';
-import { raceResultSchema, raceSchema } from './running';
+import { paceChangeSchema, raceResultSchema, raceSchema } from './running';
 import { enrollmentSchema, plannedSessionSchema } from './schedule';
 import { sessionLogSchema } from './sessionLog';
 
@@ -28,6 +28,7 @@ export const RECORD_SCHEMAS = {
   Entitlement: entitlementSchema,
   Race: raceSchema,
   RaceResult: raceResultSchema,
+  PaceChange: paceChangeSchema,
   Enrollment: enrollmentSchema,
   TrainingMax: trainingMaxSchema,
   Exercise: exerciseSchema,

@@ -25,20 +25,34 @@ export const raceSchema = extensibleObject({
   distance: z.enum(RACE_DISTANCES),
   date: civilDate,
   targetTimeSec: seconds.positive().nullish(),
+  /** Why it has no result. */
+  outcome: z.enum(['notFinished', 'notStarted']).optional(),
 });
 export type Race = z.infer<typeof raceSchema>;
 
-/** A race or time trial that was really run; the newest one sets the paces. */
+/** A race or time trial that was typed in, or the copy of one that was logged. */
 export const raceResultSchema = extensibleObject({
   date: civilDate,
   km: km.positive(),
   timeSec: seconds.positive(),
+  /** Format 1 only: the goal race that it finished. */
   raceId: uuid.optional(),
+  /** The run log that it is a copy of. */
+  logId: uuid.optional(),
 });
 export type RaceResult = z.infer<typeof raceResultSchema>;
 
 /** Run at the goal race's pace. Its zone is the nearest one. */
 const racePace = z.boolean().optional();
+
+/** New paces that the athlete took after a run of workouts. */
+export const paceChangeSchema = extensibleObject({
+  date: civilDate,
+  vdot: z.number().min(5).max(100),
+  /** The workouts that showed it. */
+  logIds: z.array(uuid).max(20),
+});
+export type PaceChange = z.infer<typeof paceChangeSchema>;
 
 const runStepSchema = z.discriminatedUnion('kind', [
   extensibleObject({ kind: z.literal('steady'), km, zone, racePace }),
@@ -88,6 +102,8 @@ export const loggedRunSchema = extensibleObject({
   km,
   durationSec: seconds,
   avgHr: within(LIMITS.avgHr).int().nullish(),
-  effort: within(LIMITS.effort).int(),
+  effort: within(LIMITS.effort).int().optional(),
+  /** Seconds a km over a workout's fast part, jogs left out. */
+  mainSetPaceSec: within(LIMITS.paceSec).nullish(),
 });
 export type LoggedRun = z.infer<typeof loggedRunSchema>;

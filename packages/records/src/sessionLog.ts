@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civilDate, instant, extensibleObject, uuid } from './fields';
+import { civilDate, instant, extensibleObject, uuid, within } from './fields';
 import {
   LIFT_TAPERS,
   liftProgramId,
@@ -10,6 +10,7 @@ import {
   programPlaceSchema,
   setIndex,
 } from './lifting';
+import { LIMITS } from './limits';
 import { loggedRunSchema, runDetailSchema } from './running';
 import { ADJUSTMENTS } from './schedule';
 
@@ -34,6 +35,8 @@ export const sessionLogSchema = z.discriminatedUnion('kind', [
     ...logged,
     kind: z.literal('run'),
     run: loggedRunSchema,
+    /** It was a race or a time trial over this official distance. Its time is the run's. */
+    race: extensibleObject({ km: within(LIMITS.runKm).positive() }).optional(),
     /** The run that the day asked for when this was logged. */
     asked: runDetailSchema.optional(),
     /** The health store's workout that it came from. */

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { revisionBefore } from '@/data/storage/manifest';
 import { EMPTY_RECORDS, type Edit, type RecordSet } from '@/domain/records/recordSet';
 import { undoEditsOn } from '@/domain/records/merge';
+import { withResultCopies } from '@/domain/running/resultCopies';
 import { applyToDuplicates } from '@/domain/schedule/timeline';
 import type { DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
@@ -28,8 +29,10 @@ function showSaveToast(toast: Toast, isOutdatedBy: (edits: readonly Edit[]) => b
   showToast(toast);
 }
 
-const asStored = (edits: readonly Edit[]): Edit[] =>
-  applyToDuplicates(useRecordStore.getState().records, edits);
+function asStored(edits: readonly Edit[]): Edit[] {
+  const { records } = useRecordStore.getState();
+  return withResultCopies(records, applyToDuplicates(records, edits));
+}
 
 function whyNotSaved(error: unknown): string {
   if (error instanceof NewerRecordError) return t('account.update.notSaved');

@@ -14,7 +14,7 @@ const HARD = { effort: 7, leastSec: 15 * 60 };
 const LONG = { leastSec: 90 * 60, ofPlanned: 1.3 };
 
 const wasHardOrLong = ({ run }: RunLog, plannedKm = 0): boolean =>
-  (run.effort >= HARD.effort && run.durationSec >= HARD.leastSec) ||
+  ((run.effort ?? 0) >= HARD.effort && run.durationSec >= HARD.leastSec) ||
   (run.durationSec >= LONG.leastSec && run.km >= plannedKm * LONG.ofPlanned);
 
 /**

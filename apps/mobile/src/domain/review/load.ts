@@ -8,6 +8,8 @@ import { daysBetween, isWithin, plusDays } from '../time/civil';
 const EARLIER_WEEKS = 4;
 /** Stands in for the effort of a lift in which no set has an RPE. */
 const USUAL_LIFT_EFFORT = { normal: 7, eased: 5 };
+/** Stands in for the effort of an imported run, most of which are easy. */
+const USUAL_RUN_EFFORT = 4;
 const STEADY = { from: -0.2, to: 0.3 };
 
 /** An extra lift is neutral too, but only because it has no loads to raise. */
@@ -15,7 +17,7 @@ export const wasEased = (log: LiftLog): boolean => !!log.neutral && !!log.planne
 
 /** Effort from 1 to 10, times minutes: one scale for both sports. */
 export function loadOf(log: SessionLog): number {
-  if (log.kind === 'run') return (log.run.effort * log.run.durationSec) / 60;
+  if (log.kind === 'run') return ((log.run.effort ?? USUAL_RUN_EFFORT) * log.run.durationSec) / 60;
   const rated = log.sets.flatMap((set) => set.rpe ?? []);
   const effort = rated.length
     ? rated.reduce((sum, rpe) => sum + rpe) / rated.length

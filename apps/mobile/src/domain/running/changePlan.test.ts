@@ -7,7 +7,7 @@ import { proposeMove } from '../schedule/moves';
 import { roleOf } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import { currentChoices, undoPlanChange, remainingTraining, type PlanChoices } from './changePlan';
-import { finishRace, loggedRaceSec, recentRace, resultAfterEdit, resultOfRace } from './results';
+import { finishRace, recentRace } from './results';
 import { seasonVolume } from './seasonVolume';
 import { weeklyKmOf } from './volume';
 
@@ -92,25 +92,6 @@ describe('finishing the race', () => {
   const { race } = marathon;
   const finished = applyEdits(enrolled, finishRace(enrolled, race, 13_785));
 
-  it('saves the result and logs the run, and a correction replaces both', () => {
-    const corrected = applyEdits(finished, finishRace(finished, race, 13_700));
-    expect(resultOfRace(corrected, race)?.timeSec).toBe(13_700);
-    expect(loggedRaceSec(corrected, race)).toBe(13_700);
-    expect([corrected.RaceResult.length, corrected.SessionLog.length]).toEqual([1, 1]);
-  });
-
-  it('corrects only the time of a log that agreed with the result', () => {
-    const [log] = finished.SessionLog;
-    const afterCorrection = (run) => {
-      const before = { ...finished, SessionLog: [{ ...log, id: 'own', run }] };
-      return applyEdits(before, finishRace(before, race, 13_700)).SessionLog.map((one) => one.run);
-    };
-    const own = { km: 42.6, durationSec: 13_785, avgHr: 162, effort: 10 };
-    expect(afterCorrection(own)).toEqual([{ ...own, durationSec: 13_700 }]);
-    const watchTime = { ...own, durationSec: 13_800 };
-    expect(afterCorrection(watchTime)).toEqual([watchTime]);
-  });
-
   it('knows the race for two weeks, though the next one has been chosen', () => {
     const next = { ...marathon, race: { ...race, id: 'next', date: '2027-11-07' } };
     const records = applied(enrolled, enroll(enrolled, { ...next, ...on('2027-06-07') }));
@@ -121,18 +102,6 @@ describe('finishing the race', () => {
       'race',
       undefined,
     ]);
-  });
-
-  it.each([
-    ['a corrected time', {}, { durationSec: 13_600, km: 42.6 }, 13_600],
-    ['a run that was cut short', {}, { durationSec: 9000, km: 28 }, 13_785],
-    ['a time that nobody has run', {}, { durationSec: 230 }, 13_785],
-    ['a watch time beside a chip time', { durationSec: 13_800 }, { durationSec: 13_810 }, 13_785],
-  ])('keeps the result true when its log is edited to %s', (_, was, now, timeSec) => {
-    const [log] = finished.SessionLog;
-    const withRun = (run) => ({ ...log, run: { ...log.run, ...run } });
-    const edited = applyEdits(finished, resultAfterEdit(finished, withRun(was), withRun(now)));
-    expect(edited.RaceResult).toMatchObject([{ timeSec, raceId: race.id }]);
   });
 
   it('adds nothing to the weekly distances, which follow the plan', () => {

@@ -3,6 +3,7 @@ import memoizeOne from 'memoize-one';
 
 import type { RecordSet } from '../records/recordSet';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
+import { latestResult } from './results';
 import { RACE_KM, stepKm, stepsOf } from './runs';
 import { racePredictionFor } from './targetTime';
 import { paceAtShare, predictedSec, vdotOf } from './vdot';
@@ -60,22 +61,11 @@ export function pacesFrom(result: Effort | undefined, race: Race | undefined): P
   };
 }
 
-/** Of two on one day, the goal race's counts, and the id settles any tie alike on every phone. */
-const resultOrder = ({ date, raceId, id }: RecordSet['RaceResult'][number]): string =>
-  `${date}|${raceId ? 1 : 0}|${id}`;
-
-export const latestResult = memoizeOne((results: RecordSet['RaceResult']) =>
-  [...results].sort((a, b) => (resultOrder(a) < resultOrder(b) ? -1 : 1)).at(-1),
-);
-
 const rememberedPaces = memoizeOne(pacesFrom);
 
 /** The athlete's paces; `race` defaults to the one that they are training for. */
 export const pacesFor = (records: RecordSet, race?: Race): Paces | null =>
-  rememberedPaces(
-    latestResult(records.RaceResult),
-    race ?? raceOf(records, currentEnrollment(records)),
-  );
+  rememberedPaces(latestResult(records), race ?? raceOf(records, currentEnrollment(records)));
 
 const typicalZones = memoizeOne(() => zonesAt(TYPICAL_VDOT));
 

@@ -24,7 +24,8 @@ function LogFacts({ log }: { log: SessionLog }): ReactElement {
   if (log.kind === 'run') {
     const { effort, avgHr } = log.run;
     const heartRate = avgHr ? t('calendar.day.heartRate', { bpm: avgHr }) : null;
-    return <Txt ink="muted">{joinWithDots(t('calendar.day.effort', { effort }), heartRate)}</Txt>;
+    const felt = effort ? t('calendar.day.effort', { effort }) : null;
+    return <Txt ink="muted">{joinWithDots(felt, heartRate)}</Txt>;
   }
   return (
     <Column gap="sm">

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PredictionNotice } from '@/components/running/PredictionNotice';
 import { Button, Card, ListRow, Txt } from '@/components/ui';
-import { deleteRecord, type RecordSet } from '@/domain/records/recordSet';
-import { latestResult, pacesFor } from '@/domain/running/paces';
+import type { RecordSet } from '@/domain/records/recordSet';
+import { pacesFor } from '@/domain/running/paces';
+import { latestResult, removeResult } from '@/domain/running/results';
 import { useToday, useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText } from '@/i18n/phrases/measures';
@@ -23,7 +24,7 @@ export function PacesCard({ records, race }: { records: RecordSet; race: Race })
   const today = useToday();
   const [adding, setAdding] = useState(false);
   const paces = pacesFor(records, race);
-  const result = latestResult(records.RaceResult);
+  const result = latestResult(records);
   const source = result
     ? t('plans.paces.fromResult', {
         distance: resultDistanceText(result.km, units.distance),
@@ -56,7 +57,7 @@ export function PacesCard({ records, race }: { records: RecordSet; race: Race })
           kind="link"
           label={t('plans.result.remove')}
           onPress={() =>
-            void saveWithUndo([deleteRecord('RaceResult', result.id)], t('plans.result.removed'))
+            void saveWithUndo(removeResult(records, result), t('plans.result.removed'))
           }
         />
       )}

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, DateField, Sheet, Txt } from '@/components/ui';
-import { latestResult } from '@/domain/running/paces';
-import { typedResultEdit } from '@/domain/running/results';
+import { addResult, latestResult } from '@/domain/running/results';
 import { isWithin, plusMonths } from '@/domain/time/civil';
 import { useRecords, useToday } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
@@ -22,7 +21,8 @@ type DatedResult = ResultAnswers & { date: CivilDate };
 export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const newest = latestResult(useRecords().RaceResult)?.date ?? '';
+  const records = useRecords();
+  const newest = latestResult(records)?.date ?? '';
   const span = { from: plusMonths(today, -12), to: today };
   const isRecent = (date: string): boolean =>
     civilDate.safeParse(date).success && isWithin(date, span);
@@ -39,7 +39,7 @@ export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement 
   const save = form.handleSubmit(async ({ date, ...answers }) => {
     const result = typedResultOf(answers);
     const message = t(date < newest ? 'plans.result.savedOlder' : 'plans.result.saved');
-    if (result && (await saveWithUndo([typedResultEdit({ ...result, date })], message))) onClose();
+    if (result && (await saveWithUndo(addResult(records, { ...result, date }), message))) onClose();
   });
   return (
     <Sheet

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/forms/FormField';
 import { Button, Sheet } from '@/components/ui';
 import type { Saved } from '@/domain/records/recordSet';
-import { finishRace, loggedRaceSec, resultOfRace } from '@/domain/running/results';
+import { finishRace, raceLogOf, resultOfRace } from '@/domain/running/results';
 import { useRecords } from '@/hooks/useAthlete';
 import { clockText } from '@/i18n/phrases/measures';
 import { raceDistanceText } from '@/i18n/phrases/plans';
@@ -23,7 +23,7 @@ interface Props {
 export function FinishSheet({ race, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const records = useRecords();
-  const known = resultOfRace(records, race)?.timeSec ?? loggedRaceSec(records, race);
+  const known = resultOfRace(records, race)?.timeSec ?? raceLogOf(records, race)?.run.durationSec;
   const rule = finishTimeRule(race.distance);
   const { control, handleSubmit } = useForm({
     defaultValues: { time: known ? clockText(known) : '' },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SplitTable } from '@/components/running/SplitTable';
 import { Button, Card, Row, Tile, Txt } from '@/components/ui';
-import { latestResult } from '@/domain/running/paces';
+import { latestResult } from '@/domain/running/results';
 import { RACE_KM } from '@/domain/running/runs';
 import { racePredictionFor } from '@/domain/running/targetTime';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
@@ -19,7 +19,7 @@ interface Props {
 export function RaceSplits({ race, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
-  const prediction = racePredictionFor(race, latestResult(useRecords().RaceResult));
+  const prediction = racePredictionFor(race, latestResult(useRecords()));
   const secPerKm = (prediction?.goalSec ?? 0) / RACE_KM[race.distance];
   return (
     <Card title={t('plans.raceDay.title')}>

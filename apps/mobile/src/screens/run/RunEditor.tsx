@@ -12,7 +12,6 @@ import { plannedRunLink, newRunLog, paceWarning, workoutDate } from '@/domain/lo
 import { runLinksFor } from '@/domain/logging/runLinks';
 import { findRun, isLoggable } from '@/domain/logging/logTarget';
 import type { HealthWorkout } from '@/domain/readings/workouts';
-import { resultAfterEdit } from '@/domain/running/results';
 import { readNumber } from '@/domain/units/parseInput';
 import { toKm } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
@@ -43,7 +42,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const context = useDayContext();
-  const { records, today } = context;
+  const { today } = context;
   const now = found && (findRun(context, { logId: found.id }).log ?? found);
   const [log, overNow] = useEditBase('SessionLog', now);
   const id = useNewId();
@@ -82,10 +81,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
       ? { ...log, ...(isRetied && plannedRunLink(planned)), date: day, run: { ...log.run, ...run } }
       : newRunLog(id, { date: day, run, session: planned, workout });
     const saved = overNow(typed);
-    const edits = [
-      putRecord('SessionLog', saved),
-      ...(now ? resultAfterEdit(records, now, saved) : []),
-    ];
+    const edits = [putRecord('SessionLog', saved)];
     if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
     guard.leave(() => leaveLogger(!log && date === today));
   }

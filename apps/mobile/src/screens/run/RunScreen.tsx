@@ -32,7 +32,7 @@ function RunRecord({ log: { date, run } }: { log: RunLog }): ReactElement {
           label={t('runLog.pace')}
           value={run.km ? paceText(run.durationSec / run.km, unit) : '–'}
         />
-        <Tile label={t('runLog.effort')} value={String(run.effort)} />
+        <Tile label={t('runLog.effort')} value={String(run.effort ?? '–')} />
       </Row>
       {run.avgHr ? (
         <Row>

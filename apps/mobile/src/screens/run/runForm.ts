@@ -12,7 +12,7 @@ import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 import { clockText, distanceFigure } from '@/i18n/phrases/measures';
 
-export type RunFields = Record<'date' | keyof LoggedRun, string>;
+export type RunFields = Record<'date' | 'km' | 'durationSec' | 'avgHr' | 'effort', string>;
 export type RunValues = LoggedRun & { date: CivilDate };
 
 /** A run of no length has no pace. */

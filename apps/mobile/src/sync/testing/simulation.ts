@@ -122,7 +122,7 @@ export class Simulation {
     const logs = account.replica.records.SessionLog as Saved<RunLog>[];
     const log = this.dice.pick(logs.filter(({ id }) => CONTESTED_IDS.includes(id)));
     if (!log) return;
-    const run = { ...log.run, effort: (log.run.effort % 10) + 1 };
+    const run = { ...log.run, effort: ((log.run.effort ?? 0) % 10) + 1 };
     account.save([putRecord('SessionLog', { ...log, run })], true).catch(() => {});
   }
 

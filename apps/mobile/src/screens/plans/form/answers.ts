@@ -16,7 +16,7 @@ import {
   raceDateProblem,
   recoveredOn,
 } from '@/domain/running/planDates';
-import { latestResult } from '@/domain/running/paces';
+import { latestResult } from '@/domain/running/results';
 import { RACE_KM } from '@/domain/running/runs';
 import { readFinishTime } from '@/domain/running/targetTime';
 import { currentEnrollment, raceOf } from '@/domain/schedule/timeline';
@@ -85,7 +85,7 @@ export function typedResultOf({ resultTime, resultDistance }: ResultAnswers): Ef
 }
 
 export const resultOf = (answers: GoalAnswers, records: RecordSet): Effort | undefined =>
-  typedResultOf(answers) ?? latestResult(records.RaceResult);
+  typedResultOf(answers) ?? latestResult(records);
 
 export interface PlanOptions {
   criteria: PlanCriteria;
