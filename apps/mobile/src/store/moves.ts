@@ -1,7 +1,8 @@
 import type { CivilDate } from '@rlt/records';
 
 import { daySessionOf } from '@/domain/day/day';
-import { proposeMove, type AllowedMove } from '@/domain/schedule/moves';
+import type { ChangeRequest } from '@/domain/schedule/changeRequest';
+import { proposeChange, type AllowedMove } from '@/domain/schedule/moves';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/phrases/dates';
 import { sessionName } from '@/i18n/phrases/day';
@@ -18,9 +19,9 @@ export interface MovePrompt {
   undo?: Undo;
 }
 
-function propose(sessionId: string, to: CivilDate): AllowedMove | null {
+function propose(sessionId: string, request: ChangeRequest): AllowedMove | null {
   const { records, today } = dayContext();
-  const outcome = proposeMove(records, today, sessionId, to);
+  const outcome = proposeChange(records, today, sessionId, request);
   if (outcome.verdict !== 'refused') return outcome;
   if (outcome.reason !== 'sameDay') showToast({ message: t(`calendar.refused.${outcome.reason}`) });
   return null;
@@ -28,17 +29,21 @@ function propose(sessionId: string, to: CivilDate): AllowedMove | null {
 
 async function saveAsAsked(move: AllowedMove): Promise<void> {
   const session = daySessionOf(dayContext(), move.session.id);
-  const moved = t('calendar.move.moved', {
+  const moved = t(`calendar.move.done.${move.request.kind}`, {
     session: session ? sessionName(session) : '',
+    from: dateText(move.session.date, 'long'),
     date: dateText(move.to, 'long'),
   });
   const advice = move.verdict === 'clear' ? moveAdviceText(move) : '';
   await saveWithUndo(move.askedEdits, `${moved} ${advice}`.trim());
 }
 
-/** Checks a move against the conflict rule, and saves it unless the athlete must be asked first. */
-export async function requestMove(sessionId: string, to: CivilDate): Promise<MovePrompt | null> {
-  const move = propose(sessionId, to);
+/** Checks a change against the conflict rule, and saves it unless the athlete must be asked first. */
+export async function requestChange(
+  sessionId: string,
+  request: ChangeRequest,
+): Promise<MovePrompt | null> {
+  const move = propose(sessionId, request);
   if (!move) return null;
   if (move.verdict === 'clear') {
     await saveAsAsked(move);
@@ -51,6 +56,9 @@ export async function requestMove(sessionId: string, to: CivilDate): Promise<Mov
   return undo && { move, undo };
 }
 
+export const requestMove = (sessionId: string, to: CivilDate): Promise<MovePrompt | null> =>
+  requestChange(sessionId, { kind: 'move', to });
+
 export async function undoMove({ undo }: MovePrompt): Promise<void> {
   if (!undo || (await undo())) showToast({ message: t('calendar.move.undone') });
 }
@@ -59,6 +67,6 @@ export async function undoMove({ undo }: MovePrompt): Promise<void> {
 export async function moveDespiteConflict({ move, undo }: MovePrompt): Promise<void> {
   if (undo && !(await undo())) return;
   // The calendar may have changed while the question was open.
-  const again = propose(move.session.id, move.to);
+  const again = propose(move.session.id, move.request);
   if (again) await saveAsAsked(again);
 }

@@ -5,9 +5,9 @@ import { changesOf } from '@/domain/day/changes';
 import type { DaySession } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
-import { dateText } from '@/i18n/phrases/dates';
 import { changeLines, reasonsText, sessionSummary } from '@/i18n/phrases/day';
 import { liftTitle } from '@/i18n/phrases/lifting';
+import { changeNotes } from '@/i18n/phrases/moves';
 import { runName } from '@/i18n/phrases/running';
 import { radius, spacing, themedStyles } from '@/theme';
 
@@ -60,7 +60,6 @@ function Prescription({ session, paces, units }: Props): ReactElement {
 /** One session in full, as a card: what to do, what changed and why, or what was done. */
 export function SessionDetail({ session, paces, units, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { movedFrom } = session.planned;
   const name = session.kind === 'run' ? runName(session.run) : liftTitle(session.sets);
   const isOver = session.status === 'done' || !!session.cleared;
   // A run that is still to do has its figures just below.
@@ -69,9 +68,11 @@ export function SessionDetail({ session, paces, units, children }: Props): React
     <Card role="group" aria-label={t(`today.session.${session.kind}`)}>
       <SessionHeading session={session} name={name}>
         {hasSummary && <Txt ink="muted">{sessionSummary(session, units)}</Txt>}
-        {movedFrom && movedFrom !== session.date && (
-          <Txt as="note">{t('today.session.movedFrom', { day: dateText(movedFrom) })}</Txt>
-        )}
+        {changeNotes(session.planned, units).map((note) => (
+          <Txt key={note} as="note">
+            {note}
+          </Txt>
+        ))}
       </SessionHeading>
       <Differences session={session} units={units} />
       {!isOver && <Prescription session={session} paces={paces} units={units} />}

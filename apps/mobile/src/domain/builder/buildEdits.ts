@@ -36,7 +36,7 @@ function sessionRecord(
   id: string,
   enrollmentId: string,
 ): Saved<PlannedSession> {
-  const { date, movedFrom, lowerBody } = placed;
+  const { date, movedFrom, editedFrom, lowerBody } = placed;
   const placement = {
     id,
     enrollmentId,
@@ -46,7 +46,13 @@ function sessionRecord(
     ...(movedFrom ? { status: 'moved' as const, movedFrom } : { status: 'planned' as const }),
   };
   return placed.kind === 'run'
-    ? { ...placement, kind: 'run', detail: placed.detail, isHard: isHardRun(placed.detail) }
+    ? {
+        ...placement,
+        kind: 'run',
+        detail: placed.detail,
+        isHard: isHardRun(placed.detail),
+        ...(editedFrom && { editedFrom }),
+      }
     : { ...placement, kind: 'lift', detail: placed.detail, isHard: false };
 }
 

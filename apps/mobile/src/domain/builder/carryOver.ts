@@ -13,7 +13,7 @@ import { recoveredOn } from '../running/planDates';
 import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
 import { dayProblem } from '../schedule/dayProblem';
-import { plannedDate, runSpec, type DatedSession } from '../schedule/sessionSpec';
+import { isChanged, plannedDate, runSpec, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, currentEnrollment, logsOf, raceOf } from '../schedule/timeline';
 import { plusDays, weekdayOf } from '../time/civil';
 import { DAYS_IN_WEEK } from './daySets';
@@ -69,7 +69,7 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
   ];
   const unlogged = calendar.filter((session) => !logged.has(session.id));
   const ahead = unlogged.filter((session) => session.date >= today);
-  const moved = ahead.filter((session) => session.movedFrom);
+  const moved = ahead.filter(isChanged);
 
   const old = currentEnrollment(records, today);
   const oldRace = raceOf(records, old);

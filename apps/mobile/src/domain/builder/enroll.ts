@@ -19,7 +19,7 @@ import {
 } from '../running/planDates';
 import { conflictsIn } from '../schedule/conflicts';
 import { taperFor } from '../schedule/liftTaper';
-import type { DatedSession } from '../schedule/sessionSpec';
+import { isChanged, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { byDate, weekdayOf } from '../time/civil';
 import { carryOverOf, isNewDayOff } from './carryOver';
@@ -65,7 +65,7 @@ function requestProblem(records: RecordSet, request: BuildRequest): BuildProblem
 function warningsFor(sessions: readonly DatedSession[], today: CivilDate): BuildWarning[] {
   const byWeekday = new Map<number, BuildWarning>();
   for (const { run, lift } of conflictsIn(sessions)) {
-    if (lift.date < today || run.movedFrom || lift.movedFrom) continue;
+    if (lift.date < today || isChanged(run) || isChanged(lift)) continue;
     const weekday = weekdayOf(lift.date);
     const warning = byWeekday.get(weekday) ?? { code: 'conflict', date: lift.date, weeks: 0 };
     byWeekday.set(weekday, { ...warning, weeks: warning.weeks + 1 });
@@ -95,6 +95,7 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
   const built = replayMoves(placeBlocks(blocks, { ...carryOver, isFirstDay: !old }), {
     ...carryOver,
     before: calendarOf(recordSet),
+    preferences,
     raceDate: race.date,
     isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
   });
@@ -113,7 +114,7 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
     ...(carryOver.recoveryEnd && { recoveryEnd: carryOver.recoveryEnd }),
   };
   const records = sessionRecords(sessions, enrollment.id);
-  const kept = sessions.filter((session) => session.movedFrom).length;
+  const kept = sessions.filter(isChanged).length;
   return {
     ok: true,
     edits: buildEdits(recordSet, race, enrollment, records, carryOver.givenUp),

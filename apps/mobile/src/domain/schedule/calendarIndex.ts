@@ -6,16 +6,28 @@ import { absenceEffectOn } from '../day/absenceEffect';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
+import { datedRace, type DatedRace } from './raceRest';
 import { groupByDate, isRace } from './sessionSpec';
-import { calendarOf, currentEnrollment, logsOf, raceOf, seasonBuilds } from './timeline';
+import {
+  calendarOf,
+  currentEnrollment,
+  enrollmentOn,
+  logsOf,
+  raceOf,
+  seasonBuilds,
+} from './timeline';
 
 export type Session = Saved<PlannedSession>;
 
 /** The calendar, indexed for checking moves. */
 export interface CalendarIndex {
   today: CivilDate;
-  enrollmentId: string;
-  raceDate: CivilDate;
+  /** The id of the build that governs a day. */
+  buildOn: (date: CivilDate) => string;
+  /** Absent in base training. */
+  raceDate?: CivilDate;
+  tuneUps: readonly DatedRace[];
+  oneSessionADay: boolean;
   /** The Sunday of the calendar's last week. */
   lastDay: CivilDate;
   /** The sessions that were planned for the current race. */
@@ -27,6 +39,7 @@ export interface CalendarIndex {
   hasLog: (date: CivilDate) => boolean;
   /** A weekly day off, or a day that an absence has cleared. */
   isOff: (date: CivilDate) => boolean;
+  isGymDay: (date: CivilDate) => boolean;
   /** Whether a session comes from a race or a lifting program that the athlete has left. */
   isOutdated: (session: Session) => boolean;
 }
@@ -35,7 +48,8 @@ export const calendarIndexOf = memoizeOne(
   (records: RecordSet, today: CivilDate): CalendarIndex | null => {
     const enrollment = currentEnrollment(records, today);
     const race = raceOf(records, enrollment);
-    if (!enrollment || !race) return null;
+    if (!enrollment) return null;
+    const { daysOff = [], liftDays = [], tuneUps = [], oneSessionADay } = enrollment.preferences;
 
     const calendar = calendarOf(records);
     const byId = new Map(calendar.map((session) => [session.id, session]));
@@ -63,17 +77,21 @@ export const calendarIndexOf = memoizeOne(
 
     return {
       today,
-      enrollmentId: enrollment.id,
-      raceDate: race.date,
-      lastDay: weekOf(calendar.at(-1)?.date ?? race.date).to,
+      buildOn: (date) =>
+        (date < today && enrollmentOn(records.Enrollment, date)?.id) || enrollment.id,
+      raceDate: race?.date,
+      tuneUps: tuneUps.map(datedRace),
+      oneSessionADay: !!oneSessionADay,
+      lastDay: weekOf(calendar.at(-1)?.date ?? today).to,
       season: calendar.filter(isForRace),
       byId: (id) => byId.get(id),
       on: (date) => byDay.get(date)?.filter(takesPlace) ?? [],
       isLogged: (id) => logged.has(id),
       hasLog: (date) => logDays.has(date),
       isOff: (date) =>
-        (enrollment.preferences.daysOff?.includes(weekdayOf(date)) ?? false) ||
+        daysOff.includes(weekdayOf(date)) ||
         records.Absence.some((absence) => absence.mode === 'clear' && isWithin(date, absence)),
+      isGymDay: (date) => liftDays.length === 0 || liftDays.includes(weekdayOf(date)),
       isOutdated: (session) =>
         !isForRace(session) ||
         (session.kind === 'lift' &&
@@ -83,7 +101,8 @@ export const calendarIndexOf = memoizeOne(
 );
 
 type LockReason = 'logged' | 'isRace' | 'oldPlan';
-export type MoveRefusal = LockReason | DayProblem | 'notFound' | 'sameDay' | 'past' | 'beyondPlan';
+export type MoveRefusal =
+  LockReason | DayProblem | 'notFound' | 'sameDay' | 'past' | 'beyondPlan' | 'badDistance';
 
 /** Why a session cannot move to any day; null when it can. */
 export function lockReasonOf(calendar: CalendarIndex, session: Session): LockReason | null {
@@ -91,6 +110,13 @@ export function lockReasonOf(calendar: CalendarIndex, session: Session): LockRea
   if (isRace(session)) return 'isRace';
   return calendar.isOutdated(session) ? 'oldPlan' : null;
 }
+
+/** Why a day of the plan cannot hold a session; null when it can. */
+export const dayRefusalOf = (
+  { today, raceDate, tuneUps }: CalendarIndex,
+  session: Session,
+  date: CivilDate,
+): MoveRefusal | null => (date < today ? 'past' : dayProblem(session, date, raceDate, tuneUps));
 
 export function moveRefusalOf(
   calendar: CalendarIndex,
@@ -101,7 +127,7 @@ export function moveRefusalOf(
   if (lockReason) return lockReason;
   if (to === session.date) return 'sameDay';
   if (to > calendar.lastDay || !civilDate.safeParse(to).success) return 'beyondPlan';
-  return to < calendar.today ? 'past' : dayProblem(session, to, calendar.raceDate);
+  return dayRefusalOf(calendar, session, to);
 }
 
 export function isMovable(records: RecordSet, today: CivilDate, sessionId: string): boolean {

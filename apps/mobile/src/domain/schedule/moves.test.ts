@@ -119,7 +119,7 @@ test('what only a coach would mind is advice, and moves nothing', () => {
     verdict: 'clear',
     advice: ['legsInARow', 'legsBeforeKeyRun'],
   });
-  expect(move(records, WED, 'run', SUN).advice).toEqual(['twoRuns']);
+  expect(move(records, WED, 'run', SUN).advice).toEqual(['twoKeyRuns']);
   expect(move(records, WED, 'run', SAT).advice).toContain('keyRunsInARow');
   const { id } = sessionOn(records, day(MON), 'lift');
   expect([MON, TUE, WED, THU].map((to) => rateDay(records, MONDAY, id, day(to)))).toEqual([

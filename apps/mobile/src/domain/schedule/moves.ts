@@ -10,6 +10,7 @@ import {
   type MoveRefusal,
   type Session,
 } from './calendarIndex';
+import { onDay, sessionsAskedFor, type ChangeRequest } from './changeRequest';
 import { conflictsIn, isKeySession, type Conflict } from './conflicts';
 import { taperFor } from './liftTaper';
 
@@ -28,6 +29,8 @@ export interface AllowedMove {
   /** `relocated`: a lift went to a free day. `conflict`: none was free, so ask before saving. */
   verdict: 'clear' | 'relocated' | 'conflict';
   session: Session;
+  request: ChangeRequest;
+  /** The day that was asked for. */
   to: CivilDate;
   relocations: Relocation[];
   /** The conflicts that `edits` would leave. */
@@ -40,15 +43,6 @@ export interface AllowedMove {
 
 export type MoveOutcome = AllowedMove | { verdict: 'refused'; reason: MoveRefusal };
 
-function onDay(calendar: CalendarIndex, session: Session, date: CivilDate): Session {
-  const { movedFrom: home = session.date, ...rest } = session;
-  // The old day's recovery adjustment stays behind.
-  const moved = { ...rest, date, enrollmentId: calendar.enrollmentId, adjustment: 'none' as const };
-  return date === home
-    ? { ...moved, status: 'planned' }
-    : { ...moved, status: 'moved', movedFrom: home };
-}
-
 /** What each day would hold with some sessions changed. */
 const daysWith =
   (calendar: CalendarIndex, changed: readonly Session[]) =>
@@ -58,7 +52,7 @@ const daysWith =
   ];
 
 /**
- * The day nearest to `around`, in its week, that is open, empty, no day off and not after a key run.
+ * The day nearest to `around`, in its week, that is open, empty, a gym day and not after a key run.
  * A tie goes later, and the day that the lift is on never counts.
  */
 export function nearestFreeDay(
@@ -72,6 +66,7 @@ export function nearestFreeDay(
     on(date).length === 0 &&
     !calendar.hasLog(date) &&
     !calendar.isOff(date) &&
+    calendar.isGymDay(date) &&
     !on(plusDays(date, -1)).some(isKeySession);
   const away = (date: CivilDate): number => Math.abs(daysBetween(around, date));
   const latestFirst = datesIn(weekOf(around)).reverse();
@@ -80,27 +75,36 @@ export function nearestFreeDay(
 
 /** The edits for the changed sessions, and for any lift whose taper they change. */
 function editsFor(calendar: CalendarIndex, changed: readonly Session[]): Edit[] {
-  const isChanged = ({ id }: Session): boolean => changed.some((one) => one.id === id);
-  const others = calendar.season.filter((session) => !isChanged(session));
-  const tapered = taperFor([...others, ...changed], calendar.raceDate);
-  const movesLongRun = changed.some(({ kind, detail }) => kind === 'run' && detail.type === 'long');
-  const retapered = (movesLongRun ? others : [])
-    .filter((session) => session.date >= calendar.today && !calendar.isLogged(session.id))
+  const { season, raceDate, today } = calendar;
+  const others = season.filter(({ id }) => !changed.some((one) => one.id === id));
+  const tapered: (session: Session) => Session = raceDate
+    ? taperFor([...others, ...changed], raceDate)
+    : (session) => session;
+  const retapered = (changed.some(({ kind }) => kind === 'run') ? others : [])
+    .filter((session) => session.date >= today && !calendar.isLogged(session.id))
     .flatMap((session) => (tapered(session) === session ? [] : tapered(session)));
   return [...changed.map(tapered), ...retapered]
     .sort(byDate)
     .map((session) => putRecord('PlannedSession', session));
 }
 
-function resolveConflicts(calendar: CalendarIndex, session: Session, to: CivilDate) {
-  const asked = onDay(calendar, session, to);
-  const around = [-1, 0, 1].map((days) => plusDays(to, days)).flatMap(daysWith(calendar, [asked]));
-  const others = around.filter((one) => one.kind !== asked.kind);
+/** The conflicts in which the changed sessions have a part, one for each lift. */
+function conflictsOf(calendar: CalendarIndex, asked: readonly Session[]): Conflict<Session>[] {
+  const on = daysWith(calendar, asked);
+  const conflicts = asked
+    .filter(({ date }) => date >= calendar.today)
+    .flatMap((session) => {
+      const around = [-1, 1].flatMap((days) => on(plusDays(session.date, days)));
+      return conflictsIn([session, ...around.filter(({ kind }) => kind !== session.kind)]);
+    });
+  return [...new Map(conflicts.map((conflict) => [conflict.lift.id, conflict])).values()];
+}
 
-  let changed = [asked];
+function resolveConflicts(calendar: CalendarIndex, asked: readonly Session[]) {
+  let changed = asked;
   const relocations: Relocation[] = [];
   const warnings: MoveConflict[] = [];
-  for (const conflict of conflictsIn([asked, ...others])) {
+  for (const conflict of conflictsOf(calendar, asked)) {
     const on = daysWith(calendar, changed);
     const lift = calendar.byId(conflict.lift.id);
     const free = lift && nearestFreeDay(calendar, lift, conflict.lift.date, on);
@@ -117,33 +121,36 @@ function resolveConflicts(calendar: CalendarIndex, session: Session, to: CivilDa
     changed = [...changed.filter(({ id }) => id !== lift.id), onDay(calendar, lift, free)];
   }
   const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';
-  return { verdict, asked, changed, relocations, warnings } as const;
+  const ahead = changed.filter(({ date }) => date >= calendar.today);
+  const advice = moveAdviceFor(ahead, daysWith(calendar, changed), calendar);
+  return { verdict, changed, relocations, warnings, advice } as const;
 }
 
-/** What moving a session would do. Nothing changes until the outcome's edits are saved. */
-export function proposeMove(
+/** What a change to a session would do. Nothing changes until the outcome's edits are saved. */
+export function proposeChange(
   records: RecordSet,
   today: CivilDate,
   sessionId: string,
-  to: CivilDate,
+  request: ChangeRequest,
 ): MoveOutcome {
   const calendar = calendarIndexOf(records, today);
   const session = calendar?.byId(sessionId);
   if (!calendar || !session) return { verdict: 'refused', reason: 'notFound' };
-  const reason = moveRefusalOf(calendar, session, to);
-  if (reason) return { verdict: 'refused', reason };
+  const asked = sessionsAskedFor(calendar, session, request);
+  if (typeof asked === 'string') return { verdict: 'refused', reason: asked };
 
-  const { asked, changed, ...settled } = resolveConflicts(calendar, session, to);
+  const { changed, ...settled } = resolveConflicts(calendar, asked);
   const edits = editsFor(calendar, changed);
-  return {
-    ...settled,
-    session,
-    to,
-    advice: moveAdviceFor(changed, daysWith(calendar, changed), calendar),
-    edits,
-    askedEdits: settled.relocations.length ? editsFor(calendar, [asked]) : edits,
-  };
+  const askedEdits = settled.relocations.length ? editsFor(calendar, asked) : edits;
+  return { ...settled, session, request, to: asked[0]!.date, edits, askedEdits };
 }
+
+export const proposeMove = (
+  records: RecordSet,
+  today: CivilDate,
+  sessionId: string,
+  to: CivilDate,
+): MoveOutcome => proposeChange(records, today, sessionId, { kind: 'move', to });
 
 /** How a day would take a session: `caution` is allowed, but comes with advice. */
 export type DayRating = 'good' | 'caution' | 'conflict' | 'unavailable';
@@ -154,11 +161,12 @@ export function rateDay(
   today: CivilDate,
   sessionId: string,
   to: CivilDate,
+  kind: 'move' | 'swap' = 'move',
 ): DayRating {
   const calendar = calendarIndexOf(records, today);
   const session = calendar?.byId(sessionId);
-  if (!calendar || !session || moveRefusalOf(calendar, session, to)) return 'unavailable';
-  const { verdict, changed } = resolveConflicts(calendar, session, to);
-  if (verdict !== 'clear') return 'conflict';
-  return moveAdviceFor(changed, daysWith(calendar, changed), calendar).length ? 'caution' : 'good';
+  const asked = calendar && session && sessionsAskedFor(calendar, session, { kind, to });
+  if (!asked || typeof asked === 'string') return 'unavailable';
+  const { verdict, advice } = resolveConflicts(calendar, asked);
+  return verdict !== 'clear' ? 'conflict' : advice.length ? 'caution' : 'good';
 }

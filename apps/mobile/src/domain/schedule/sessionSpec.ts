@@ -16,11 +16,23 @@ export interface LiftSpec {
 export type SessionSpec = RunSpec | LiftSpec;
 
 /** A session with its date: all that the placing rules need. Every PlannedSession is one. */
-export type DatedSession = SessionSpec & { date: CivilDate; movedFrom?: CivilDate };
+export type DatedSession = SessionSpec & {
+  date: CivilDate;
+  movedFrom?: CivilDate;
+  editedFrom?: RunDetail;
+};
 
 export const plannedDate = (session: DatedSession): CivilDate => session.movedFrom ?? session.date;
 
 export const runSpec = (detail: RunDetail): RunSpec => ({ kind: 'run', detail, lowerBody: false });
+
+/** What the builder put in a session, before any edit. */
+export const plannedSpec = (session: DatedSession): SessionSpec =>
+  session.editedFrom ? runSpec(session.editedFrom) : session;
+
+/** Whether the athlete has moved or edited a session. */
+export const isChanged = (session: DatedSession): boolean =>
+  plannedDate(session) !== session.date || !!session.editedFrom;
 
 export const isRace = (spec: SessionSpec): boolean =>
   spec.kind === 'run' && spec.detail.type === 'race';

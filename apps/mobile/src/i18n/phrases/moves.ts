@@ -3,10 +3,12 @@ import type { CivilDate } from '@rlt/records';
 import type { Session } from '@/domain/schedule/calendarIndex';
 import type { Conflict } from '@/domain/schedule/conflicts';
 import type { AllowedMove, MoveOutcome } from '@/domain/schedule/moves';
+import { plannedDate, type DatedSession } from '@/domain/schedule/sessionSpec';
+import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { runName } from './running';
+import { runName, runTitle } from './running';
 
 export const weekdayName = (date: CivilDate): string => dateText(date, 'weekday');
 
@@ -29,4 +31,21 @@ export function moveOutcomeText(outcome: MoveOutcome): string {
   return relocation
     ? t('calendar.move.wouldGo', { weekday: weekdayName(relocation.to) })
     : moveAdviceText(outcome);
+}
+
+/** What became of a session since it was planned, or that it is a fixed run. */
+export function changeNotes(session: DatedSession, units: Units): string[] {
+  const { date, movedFrom = date, editedFrom } = session;
+  return [
+    movedFrom !== date && t('today.session.movedFrom', { day: dateText(movedFrom) }),
+    editedFrom && t('calendar.edit.was', { run: runTitle(editedFrom, units).toLowerCase() }),
+    session.kind === 'run' && session.detail.fixed && t('calendar.edit.fixed'),
+  ].filter((note) => typeof note === 'string');
+}
+
+/** The same in a word, for a list. */
+export function changeTag(session: DatedSession): string | undefined {
+  if (plannedDate(session) !== session.date) return t('calendar.tag.moved');
+  if (session.editedFrom) return t('calendar.tag.edited');
+  return session.kind === 'run' && session.detail.fixed ? t('calendar.tag.fixed') : undefined;
 }

@@ -14,6 +14,7 @@ import { conflictingRun } from '@/domain/schedule/overview';
 import { positionOn } from '@/domain/schedule/position';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { changeTag } from '@/i18n/phrases/moves';
 import { size, spacing, usePalette } from '@/theme';
 
 import { DragHandle } from './drag/DragHandle';
@@ -63,7 +64,7 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
         disc={<SessionIcon session={session} />}
         title={title}
         note={joinWithDots(
-          session.status === 'done' && t('today.tag.done'),
+          session.status === 'done' ? t('today.tag.done') : changeTag(session.planned),
           sessionSummary(
             session,
             units,

@@ -14,8 +14,10 @@ import { positionOn } from '@/domain/schedule/position';
 import { useUnits } from '@/hooks/useAthlete';
 import { joinWithDots, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
+import type { MovePrompt } from '@/store/moves';
 
 import { openLog, openSession } from '../today/routes';
+import { ChangeButtons } from './ChangeButtons';
 
 /** What a log holds beyond its one-line summary. */
 function LogFacts({ log }: { log: SessionLog }): ReactElement {
@@ -56,9 +58,10 @@ interface PlannedProps {
   context: DayContext;
   session: DaySession;
   onMove: (sessionId: string) => void;
+  onQuestion: (question: MovePrompt | null) => void;
 }
 
-export function PlannedEntry({ context, session, onMove }: PlannedProps): ReactElement {
+export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { records, today } = context;
@@ -102,6 +105,7 @@ export function PlannedEntry({ context, session, onMove }: PlannedProps): ReactE
           )}
         </Row>
       )}
+      {canMove && <ChangeButtons session={session} onQuestion={onQuestion} />}
     </SessionDetail>
   );
 }

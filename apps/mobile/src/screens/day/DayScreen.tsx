@@ -15,7 +15,9 @@ import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { positionText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots } from '@/i18n/phrases/day';
+import type { MovePrompt } from '@/store/moves';
 
+import { MoveConflictSheet } from '../move/MoveConflictSheet';
 import { MoveSheet } from '../move/MoveSheet';
 import { goBack } from '../shell/goBack';
 import { ExtraEntry, PlannedEntry } from './DayEntries';
@@ -27,6 +29,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
   const [moving, setMoving] = useState<string | null>(null);
+  const [question, setQuestion] = useState<MovePrompt | null>(null);
   useLoadSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
 
   const { today, records } = context;
@@ -59,7 +62,13 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
         </Hero>
       )}
       {sessions.map((session) => (
-        <PlannedEntry key={session.id} context={context} session={session} onMove={setMoving} />
+        <PlannedEntry
+          key={session.id}
+          context={context}
+          session={session}
+          onMove={setMoving}
+          onQuestion={setQuestion}
+        />
       ))}
       {extraLogs.map((log) => (
         <ExtraEntry key={log.id} log={log} />
@@ -89,6 +98,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
       )}
       {position && <NutritionStrip day={day} />}
       {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
+      {question && <MoveConflictSheet question={question} onClose={() => setQuestion(null)} />}
     </Page>
   );
 }

@@ -67,7 +67,7 @@ export function MoveConflictSheet({ question, onClose }: Props): ReactElement {
     );
   }
 
-  const movedLift = move.session.kind === 'lift';
+  const movedLift = move.session.id === relocation.lift.id;
   const title = t(movedLift ? 'calendar.move.movedTo' : 'calendar.move.liftMovedTo', {
     weekday: weekdayName(relocation.to),
   });

@@ -5,10 +5,20 @@ import { StyleSheet } from 'react-native';
 
 import { PagerHeader } from '@/components/calendar/PagerHeader';
 import { RatingPill } from '@/components/calendar/RatingPill';
-import { Card, Column, Divider, Notice, Row, Sheet, Tappable, Txt } from '@/components/ui';
+import {
+  Card,
+  Column,
+  Divider,
+  Notice,
+  Row,
+  SegmentedButtons,
+  Sheet,
+  Tappable,
+  Txt,
+} from '@/components/ui';
 import { daySessionOf } from '@/domain/day/day';
 import type { DayContext, TrainingDay } from '@/domain/day/types';
-import { proposeMove, rateDay } from '@/domain/schedule/moves';
+import { proposeChange, rateDay } from '@/domain/schedule/moves';
 import { daysOfWeek, weekPosition } from '@/domain/schedule/overview';
 import { plusDays, weekOf } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
@@ -17,12 +27,16 @@ import { positionText, spanText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { sessionTitle } from '@/i18n/phrases/day';
 import { moveOutcomeText } from '@/i18n/phrases/moves';
-import { requestMove, type MovePrompt } from '@/store/moves';
+import { requestChange, type MovePrompt } from '@/store/moves';
 import { spacing } from '@/theme';
 
 import { MoveConflictSheet } from './MoveConflictSheet';
 
+const KINDS = ['move', 'swap'] as const;
+type Kind = (typeof KINDS)[number];
+
 interface DayProps {
+  kind: Kind;
   context: DayContext;
   sessionId: string;
   day: TrainingDay;
@@ -32,13 +46,16 @@ interface DayProps {
 function DayOption({
   context: { records, today },
   sessionId,
+  kind,
   day,
   onPick,
 }: DayProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const rating = rateDay(records, today, sessionId, day.date);
-  const forecast = moveOutcomeText(proposeMove(records, today, sessionId, day.date));
+  const rating = rateDay(records, today, sessionId, day.date, kind);
+  const forecast = moveOutcomeText(
+    proposeChange(records, today, sessionId, { kind, to: day.date }),
+  );
   const holds = day.sessions.map((session) => sessionTitle(session, units)).join(', ');
   const isUnavailable = rating === 'unavailable';
   return (
@@ -74,10 +91,11 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
   const session = daySessionOf(context, sessionId);
   const { today } = context;
   const [focus, setFocus] = useState(session && session.date > today ? session.date : today);
+  const [kind, setKind] = useState<Kind>('move');
   const [question, setQuestion] = useState<MovePrompt | null>(null);
 
   async function moveTo(date: CivilDate): Promise<void> {
-    const asked = await requestMove(sessionId, date);
+    const asked = await requestChange(sessionId, { kind, to: date });
     if (asked) setQuestion(asked);
     else onClose();
   }
@@ -101,6 +119,14 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
       title={t('calendar.move.handle', { session: sessionTitle(session, units) })}
       onClose={onClose}
     >
+      {session.date >= today && (
+        <SegmentedButtons
+          label={t('calendar.move.how.label')}
+          options={KINDS.map((value) => ({ value, label: t(`calendar.move.how.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
       <PagerHeader
         unit="week"
         title={positionText(weekPosition(days), true)}
@@ -116,6 +142,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
               <DayOption
                 context={context}
                 sessionId={sessionId}
+                kind={kind}
                 day={day}
                 onPick={(date) => void moveTo(date)}
               />
