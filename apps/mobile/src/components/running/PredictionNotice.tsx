@@ -1,36 +1,43 @@
-import type { Race, RaceResult } from '@rlt/records';
+import type { Race } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { racePredictionFor } from '@/domain/running/targetTime';
-import { clockText } from '@/i18n/phrases/measures';
+import type { Paces } from '@/domain/running/paces';
+import type { DistanceUnit } from '@/domain/units/units';
+import { clockText, distanceText } from '@/i18n/phrases/measures';
 
 import { Notice } from '../ui';
 
 interface Props {
-  race: Pick<Race, 'distance' | 'targetTimeSec'>;
-  result: Pick<RaceResult, 'km' | 'timeSec'> | undefined;
+  race: Pick<Race, 'targetTimeSec'>;
+  paces: Paces | null;
+  unit: DistanceUnit;
 }
 
 const TONES = {
-  alone: 'info',
+  soft: 'info',
   withinReach: 'good',
   ambitious: 'info',
   unrealistic: 'warning',
 } as const;
 
-/** The finish that a result predicts, and how the target compares. Nothing without a result. */
-export function PredictionNotice({ race, result }: Props): ReactElement | null {
+/** The predicted finish with its range, and how the target compares. Nothing without a result. */
+export function PredictionNotice({ race, paces, unit }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const prediction = racePredictionFor(race, result);
-  if (!prediction?.predictedSec) return null;
-  const verdict = prediction.verdict ?? 'alone';
+  const { predicted, verdict } = paces?.outlook ?? {};
+  if (!paces || !predicted) return null;
+  const range = t('paces.outlook.range', {
+    week: distanceText(paces.weeklyKm, unit, 1),
+    low: clockText(predicted.lowSec),
+    high: clockText(predicted.highSec),
+  });
+  const target = clockText(race.targetTimeSec ?? 0);
   return (
     <Notice
-      tone={TONES[verdict]}
+      tone={verdict ? TONES[verdict] : 'info'}
       icon="stopwatch-outline"
-      title={t('plans.outlook.predicted', { time: clockText(prediction.predictedSec) })}
-      message={t(`plans.outlook.${verdict}`, { target: clockText(race.targetTimeSec ?? 0) })}
+      title={t('paces.outlook.predicted', { time: clockText(predicted.timeSec) })}
+      message={verdict ? `${t(`paces.outlook.${verdict}`, { target })} ${range}` : range}
     />
   );
 }

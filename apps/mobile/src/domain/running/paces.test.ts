@@ -2,10 +2,9 @@ import type { Race } from '@rlt/records';
 
 import { applyEdits, EMPTY_RECORDS, putRecord } from '../records/recordSet';
 import { readDuration } from '../units/parseInput';
-import { pacesFor, pacesFrom, runMinutes, zonesAt } from './paces';
+import { pacesFor, pacesFrom, pacesOn, runMinutes, zonesAt } from './paces';
 import { easyRun, RACE_KM, raceRun, withWalkBreaks } from './runs';
 import { splitsFor } from './splits';
-import { racePredictionFor } from './targetTime';
 import { predictedSec, vdotOf } from './vdot';
 import { hardRun } from './workouts';
 
@@ -41,12 +40,15 @@ describe('paces', () => {
     expect(pacesFrom(undefined, marathon)).toBeNull();
   });
 
-  it('follow the newest result, faster or not', () => {
+  it('follow the newest result, faster or not, and older ones less', () => {
     const records = applyEdits(EMPTY_RECORDS, [
       putRecord('RaceResult', { id: 'b', date: '2027-02-01', km: 5, timeSec: sec('30:40') }),
       putRecord('RaceResult', { id: 'c', date: '2027-01-01', ...tenK }),
     ]);
-    expect(pacesFor(records)?.vdot).toBeCloseTo(30, 0);
+    expect(pacesFor(records)?.vdot).toBeCloseTo(32.6, 0);
+    const longAgo = putRecord('RaceResult', { id: 'c', date: '2026-09-01', ...tenK });
+    expect(pacesFor(applyEdits(records, [longAgo]))?.vdot).toBeCloseTo(30, 0);
+    expect(pacesOn(records, '2027-01-31')?.vdot).toBeCloseTo(40, 0);
   });
 
   it('get faster zone by zone for every finish time, and are rough below the tables', () => {
@@ -59,7 +61,7 @@ describe('paces', () => {
   });
 
   it('time a run with its jogs and its walk breaks', () => {
-    const paces = pacesFrom(tenK, { ...marathon, targetTimeSec: sec('4:00:00') });
+    const paces = pacesFrom(tenK, { ...marathon, targetTimeSec: sec('4:00:00') }, 55);
     const repeats = hardRun({ kind: 'repeats', count: 5, km: 1, zone: 5, jogSec: 120 }, 9);
     expect(runMinutes(easyRun(10), paces)).toBe(63);
     expect(runMinutes(repeats, paces)).toBe(57);
@@ -72,16 +74,21 @@ describe('paces', () => {
 
 describe('a target', () => {
   it.each([
-    ['4:10:00', 'withinReach'],
-    ['3:45:00', 'withinReach'],
-    ['3:37:00', 'ambitious'],
-    ['3:15:00', 'unrealistic'],
-  ])('of %s is %s for a 50-minute 10K runner', (target, verdict) => {
-    const prediction = racePredictionFor({ ...marathon, targetTimeSec: sec(target) }, tenK)!;
-    expect(prediction.verdict).toBe(verdict);
-    expect(prediction.goalSec).toBe(
-      verdict === 'unrealistic' ? prediction.predictedSec : sec(target),
-    );
+    ['4:30:00', 'soft', 'target', 'predicted'],
+    ['4:00:00', 'withinReach', 'target', 'target'],
+    ['3:55:00', 'ambitious', 'predicted', 'predicted'],
+    ['3:30:00', 'unrealistic', 'predicted', 'predicted'],
+  ])('of %s is %s for a 50-minute 10K runner', (target, verdict, raceAt, workAt) => {
+    const paces = pacesFrom(tenK, { ...marathon, targetTimeSec: sec(target) }, 55)!;
+    const times = { target: sec(target), predicted: paces.outlook.predicted.timeSec };
+    expect(paces.outlook.verdict).toBe(verdict);
+    expect(paces.race * RACE_KM.M).toBeCloseTo(times[raceAt]);
+    expect(paces.zones[3].fast * RACE_KM.M).toBeCloseTo(times[workAt]);
+  });
+
+  it('does not set the pace of a tune-up', () => {
+    const paces = pacesFrom(tenK, { ...marathon, targetTimeSec: sec('4:00:00') });
+    expect(runMinutes({ ...raceRun('10K'), tuneUp: true }, paces)).toBe(50);
   });
 });
 

@@ -19,6 +19,10 @@ export function paceAtShare(vdot: number, share: number): number {
   return 60_000 / ((root - COST_1) / (2 * COST_2));
 }
 
+/** The fitness at which this pace is that share of it. */
+export const vdotAtPace = (secPerKm: number, share: number): number =>
+  oxygenCost(60_000 / secPerKm) / share;
+
 /** The race time that a fitness predicts, found by bisection. */
 export function predictedSec(vdot: number, km: number): number {
   let [fast, slow] = [km * 60, km * 3600];

@@ -5,6 +5,7 @@ import { companions } from './companions';
 import { exercises } from './exercises';
 import { lifting } from './lifting';
 import { onboarding } from './onboarding';
+import { paces } from './paces';
 import { paywall } from './paywall';
 import { plans } from './plans';
 import { recovery } from './recovery';
@@ -22,6 +23,7 @@ export const en = {
   exercises,
   lifting,
   onboarding,
+  paces,
   paywall,
   plans,
   recovery,

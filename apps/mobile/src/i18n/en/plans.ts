@@ -34,22 +34,13 @@ export const plans = {
     time: 'Result time',
     date: 'Result date',
     add: 'Add a result',
-    newest: 'A race or an all-out run. Your newest result sets the paces of every run to come.',
+    newest: 'A race or an all-out run. It sets your paces, and older results count for less.',
     saved: 'Result saved. Your paces are updated.',
-    savedOlder: 'Result saved. A newer one still sets your paces.',
+    savedOlder: 'Result saved. Newer ones count for more.',
     badDate: 'Pick a day from {{date}} to today.',
-    remove: 'Remove this result',
-    removed: 'Result removed.',
   },
   outlook: {
-    predicted: 'Predicted finish: {{time}}',
     targetOnly: 'With no result, your training paces come from this target. Keep it honest.',
-    alone: 'From your result, once you have trained for the distance.',
-    withinReach: 'Your target of {{target}} is within reach.',
-    ambitious:
-      'Your target of {{target}} is a stretch, but a good block of training can get there.',
-    unrealistic:
-      'Your target of {{target}} is far beyond your current fitness. Training and race pace will follow your result until a faster one shows more.',
   },
   now: {
     title: 'Your running now',
@@ -111,7 +102,8 @@ export const plans = {
     noPace:
       'Run by feel: hold back for the first third, settle in the second, and race the last. Add a target time or a result to get splits.',
     addTarget: 'Set a target time',
-    fromResult: 'These follow your latest result, since your target is far beyond it.',
+    fromResult:
+      'These follow your predicted finish, which is the safer start. If you feel strong with a quarter to go, chase your target.',
     halfway: 'Halfway',
     finish: 'Finish',
     ask: 'How did your {{race}} go?',
@@ -152,13 +144,6 @@ export const plans = {
     longOn: 'Long run on {{day}}',
     maxes: 'Training maxes',
     maxesNote: 'Edit or hold each lift’s load',
-  },
-  paces: {
-    title: 'Your paces',
-    fromResult: 'From your {{distance}} in {{time}} on {{date}}.',
-    fromTarget:
-      'From your target time. If it is ambitious, so are these: a real result makes them safer.',
-    none: 'Run by effort for now. Add a recent race or time trial to get your own paces.',
   },
   change: {
     race: 'Goal race',

@@ -8,10 +8,9 @@ import { RatingPill } from '@/components/calendar/RatingPill';
 import { SessionIcon, SessionTag } from '@/components/day/SessionHeading';
 import { Column, IconBadge, Icon, Row, Tappable, Txt } from '@/components/ui';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
-import { pacesFor } from '@/domain/running/paces';
+import { pacesOn } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/calendarIndex';
 import { conflictingRun } from '@/domain/schedule/overview';
-import { positionOn } from '@/domain/schedule/position';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { changeTag } from '@/i18n/phrases/moves';
@@ -68,7 +67,7 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
           sessionSummary(
             session,
             units,
-            pacesFor(context.records, positionOn(context.records, session.date)?.race),
+            pacesOn(context.records, session.date),
           ),
         )}
         tag={

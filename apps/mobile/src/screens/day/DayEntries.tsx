@@ -7,10 +7,9 @@ import { Button, Card, Column, ListRow, Notice, Row, Txt } from '@/components/ui
 import type { DayContext, DaySession } from '@/domain/day/types';
 import type { Saved } from '@/domain/records/recordSet';
 import { byExercise } from '@/domain/lifting/sets';
-import { pacesFor } from '@/domain/running/paces';
+import { pacesOn } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/calendarIndex';
 import { conflictingRun } from '@/domain/schedule/overview';
-import { positionOn } from '@/domain/schedule/position';
 import { useUnits } from '@/hooks/useAthlete';
 import { joinWithDots, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
@@ -74,7 +73,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
   return (
     <SessionDetail
       session={session}
-      paces={pacesFor(records, positionOn(records, session.date)?.race)}
+      paces={pacesOn(records, session.date)}
       units={units}
     >
       {run && (

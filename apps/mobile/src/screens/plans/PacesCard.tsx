@@ -5,36 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { PredictionNotice } from '@/components/running/PredictionNotice';
 import { Button, Card, ListRow, Txt } from '@/components/ui';
 import type { RecordSet } from '@/domain/records/recordSet';
+import { fitnessEvents } from '@/domain/running/fitness';
 import { pacesFor } from '@/domain/running/paces';
-import { latestResult, removeResult } from '@/domain/running/results';
+import { hasRaced } from '@/domain/running/results';
 import { useToday, useUnits } from '@/hooks/useAthlete';
-import { dateText } from '@/i18n/phrases/dates';
-import { clockText } from '@/i18n/phrases/measures';
-import { resultDistanceText } from '@/i18n/phrases/plans';
+import { paceSourceText } from '@/i18n/phrases/paces';
 import { zonePaceText } from '@/i18n/phrases/running';
-import { saveWithUndo } from '@/store/records';
 
 import { ResultSheet } from './ResultSheet';
+import { ResultsSheet } from './ResultsSheet';
 
 const ZONES = [1, 2, 3, 4, 5] as const;
 
-export function PacesCard({ records, race }: { records: RecordSet; race: Race }): ReactElement {
+export function PacesCard({ records, race }: { records: RecordSet; race?: Race }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const today = useToday();
-  const [adding, setAdding] = useState(false);
+  const [sheet, setSheet] = useState<'add' | 'results'>();
   const paces = pacesFor(records, race);
-  const result = latestResult(records);
-  const source = result
-    ? t('plans.paces.fromResult', {
-        distance: resultDistanceText(result.km, units.distance),
-        time: clockText(result.timeSec),
-        date: dateText(result.date, 'dayMonth'),
-      })
-    : t(paces ? 'plans.paces.fromTarget' : 'plans.paces.none');
   return (
-    <Card title={t('plans.paces.title')}>
-      <Txt ink="muted">{source}</Txt>
+    <Card title={t('paces.title')}>
+      <Txt ink="muted">{paceSourceText(records, paces, today, units.distance)}</Txt>
       {ZONES.map((zone) => (
         <ListRow
           key={zone}
@@ -45,23 +36,20 @@ export function PacesCard({ records, race }: { records: RecordSet; race: Race })
           end={paces && <Txt as="strong">{zonePaceText(zone, paces, units)}</Txt>}
         />
       ))}
-      {race.date >= today && <PredictionNotice race={race} result={result} />}
+      {race && !hasRaced(records, race, today) && (
+        <PredictionNotice race={race} paces={paces} unit={units.distance} />
+      )}
       <Button
         kind="outline"
         icon="add"
         label={t('plans.result.add')}
-        onPress={() => setAdding(true)}
+        onPress={() => setSheet('add')}
       />
-      {result && (
-        <Button
-          kind="link"
-          label={t('plans.result.remove')}
-          onPress={() =>
-            void saveWithUndo(removeResult(records, result), t('plans.result.removed'))
-          }
-        />
+      {fitnessEvents(records).length > 0 && (
+        <Button kind="link" label={t('paces.history.open')} onPress={() => setSheet('results')} />
       )}
-      {adding && <ResultSheet onClose={() => setAdding(false)} />}
+      {sheet === 'add' && <ResultSheet onClose={() => setSheet(undefined)} />}
+      {sheet === 'results' && <ResultsSheet onClose={() => setSheet(undefined)} />}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { useRecords, useToday } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { saveWithUndo } from '@/store/records';
 
+import { useSecondLook } from '../race/useSecondLook';
 import { typedResultOf, type ResultAnswers } from './form/answers';
 import { finishTimeRule } from './form/finishTime';
 import { resolverFor } from './form/resolver';
@@ -23,6 +24,7 @@ export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement 
   const today = useToday();
   const records = useRecords();
   const newest = latestResult(records)?.date ?? '';
+  const secondLook = useSecondLook();
   const span = { from: plusMonths(today, -12), to: today };
   const isRecent = (date: string): boolean =>
     civilDate.safeParse(date).success && isWithin(date, span);
@@ -39,7 +41,10 @@ export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement 
   const save = form.handleSubmit(async ({ date, ...answers }) => {
     const result = typedResultOf(answers);
     const message = t(date < newest ? 'plans.result.savedOlder' : 'plans.result.saved');
-    if (result && (await saveWithUndo(addResult(records, { ...result, date }), message))) onClose();
+    if (!result) return;
+    await secondLook.check({ ...result, date }, async () => {
+      if (await saveWithUndo(addResult(records, { ...result, date }), message)) onClose();
+    });
   });
   return (
     <Sheet
@@ -59,6 +64,7 @@ export function ResultSheet({ onClose }: { onClose: () => void }): ReactElement 
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
+      {secondLook.sheet}
     </Sheet>
   );
 }

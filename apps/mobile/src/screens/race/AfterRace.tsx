@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Txt } from '@/components/ui';
 import type { Saved } from '@/domain/records/recordSet';
-import { resultOfRace } from '@/domain/running/results';
+import { coversCourse, raceLogOf, resultOfRace } from '@/domain/running/results';
+import { RACE_KM } from '@/domain/running/runs';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
-import { clockText, paceText } from '@/i18n/phrases/measures';
+import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { raceDistanceText } from '@/i18n/phrases/plans';
-import { readLocal, writeLocal } from '@/store/local';
+import { readLocal } from '@/store/local';
+
+import { NoFinishSheet } from './NoFinishSheet';
 
 interface Props {
   race: Saved<Race>;
@@ -21,27 +24,39 @@ interface Props {
   onFinish: () => void;
 }
 
-const DECLINED_KEY = 'raceWithoutResult';
+/** Format 1 kept on one phone that a race had no result. */
+const FORMAT_1_DECLINED = 'raceWithoutResult';
 
 /** Asks for the result, then offers the next race. */
 export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactElement | null {
   const { t } = useTranslation();
   const records = useRecords();
   const unit = useUnits().distance;
-  const [declinedId, setDeclinedId] = useState(() => readLocal<string>(DECLINED_KEY));
+  const [isExplaining, setExplaining] = useState(false);
   const result = resultOfRace(records, race);
 
-  function decline(): void {
-    setDeclinedId(race.id);
-    void writeLocal(DECLINED_KEY, race.id);
-  }
-
-  if (!result && declinedId !== race.id) {
+  if (!result && !race.outcome && readLocal(FORMAT_1_DECLINED) !== race.id) {
+    const km = raceLogOf(records, race)?.run.km;
+    const stopped =
+      km !== undefined && km < RACE_KM[race.distance] && !coversCourse(km, RACE_KM[race.distance]);
     return (
       <Card title={t('plans.raceDay.ask', { race: raceDistanceText(race.distance) })}>
-        <Txt>{t('plans.raceDay.askWhy')}</Txt>
-        <Button label={t('plans.raceDay.enter')} onPress={onFinish} />
-        <Button kind="link" label={t('plans.raceDay.noResult')} onPress={decline} />
+        <Txt>
+          {stopped
+            ? t('paces.noFinish.stopped', { distance: distanceText(km, unit) })
+            : t('plans.raceDay.askWhy')}
+        </Txt>
+        <Button
+          kind={stopped ? 'outline' : 'main'}
+          label={t('plans.raceDay.enter')}
+          onPress={onFinish}
+        />
+        <Button
+          kind="link"
+          label={t('plans.raceDay.noResult')}
+          onPress={() => setExplaining(true)}
+        />
+        {isExplaining && <NoFinishSheet race={race} onClose={() => setExplaining(false)} />}
       </Card>
     );
   }

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/forms/FormField';
 import { Button, Sheet } from '@/components/ui';
 import type { Saved } from '@/domain/records/recordSet';
-import { finishRace, raceLogOf, resultOfRace } from '@/domain/running/results';
+import { coversCourse, finishRace, raceLogOf, resultOfRace } from '@/domain/running/results';
+import { RACE_KM } from '@/domain/running/runs';
 import { useRecords } from '@/hooks/useAthlete';
 import { clockText } from '@/i18n/phrases/measures';
 import { raceDistanceText } from '@/i18n/phrases/plans';
@@ -14,6 +15,7 @@ import { saveWithUndo } from '@/store/records';
 
 import { finishTimeInput, finishTimeRule } from '../plans/form/finishTime';
 import { resolverFor } from '../plans/form/resolver';
+import { useSecondLook } from './useSecondLook';
 
 interface Props {
   race: Saved<Race>;
@@ -23,15 +25,22 @@ interface Props {
 export function FinishSheet({ race, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const records = useRecords();
-  const known = resultOfRace(records, race)?.timeSec ?? raceLogOf(records, race)?.run.durationSec;
+  const secondLook = useSecondLook();
+  const km = RACE_KM[race.distance];
+  const run = raceLogOf(records, race)?.run;
+  const whole = run && coversCourse(run.km, km) ? run.durationSec : undefined;
+  const known = resultOfRace(records, race)?.timeSec ?? whole;
   const rule = finishTimeRule(race.distance);
   const { control, handleSubmit } = useForm({
     defaultValues: { time: known ? clockText(known) : '' },
     resolver: resolverFor<{ time: string }>(() => ({ time: rule })),
   });
   const save = handleSubmit(async ({ time }) => {
-    const edits = finishRace(records, race, rule.parse(time));
-    if (await saveWithUndo(edits, t('plans.result.saved'))) onClose();
+    const timeSec = rule.parse(time);
+    await secondLook.check({ date: race.date, km, timeSec }, async () => {
+      if (await saveWithUndo(finishRace(records, race, timeSec), t('plans.result.saved')))
+        onClose();
+    });
   });
   return (
     <Sheet
@@ -46,6 +55,7 @@ export function FinishSheet({ race, onClose }: Props): ReactElement {
         onSubmitEditing={() => void save()}
         {...finishTimeInput(race.distance)}
       />
+      {secondLook.sheet}
     </Sheet>
   );
 }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SplitTable } from '@/components/running/SplitTable';
 import { Button, Card, Row, Tile, Txt } from '@/components/ui';
-import { latestResult } from '@/domain/running/results';
+import { pacesFor } from '@/domain/running/paces';
 import { RACE_KM } from '@/domain/running/runs';
-import { racePredictionFor } from '@/domain/running/targetTime';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
 import { clockText, paceText } from '@/i18n/phrases/measures';
 
@@ -19,7 +18,7 @@ interface Props {
 export function RaceSplits({ race, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
-  const prediction = racePredictionFor(race, latestResult(useRecords()));
+  const prediction = pacesFor(useRecords(), race)?.outlook;
   const secPerKm = (prediction?.goalSec ?? 0) / RACE_KM[race.distance];
   return (
     <Card title={t('plans.raceDay.title')}>
@@ -29,9 +28,9 @@ export function RaceSplits({ race, onFinish }: Props): ReactElement {
             <Tile bare label={t('running.racePace')} value={paceText(secPerKm, unit)} />
             <Tile bare label={t('plans.raceDay.goal')} value={clockText(prediction.goalSec)} />
           </Row>
-          {prediction.verdict === 'unrealistic' && (
+          {race.targetTimeSec && prediction.goalSec !== race.targetTimeSec ? (
             <Txt ink="muted">{t('plans.raceDay.fromResult')}</Txt>
-          )}
+          ) : null}
           <SplitTable distance={race.distance} secPerKm={secPerKm} unit={unit} />
         </>
       ) : (

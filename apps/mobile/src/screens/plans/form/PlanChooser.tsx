@@ -7,7 +7,6 @@ import { VolumeChart } from '@/components/running/VolumeChart';
 import { ChoiceCard, Column, Heading, Hero, Notice, Picker, Pill, Row, Txt } from '@/components/ui';
 import { planAsScheduled } from '@/domain/builder/preview';
 import { longestOfEachLevel } from '@/domain/running/choosePlan';
-import { pacesFrom } from '@/domain/running/paces';
 import {
   planAdviceText,
   methodText,
@@ -18,13 +17,8 @@ import {
   stepUpText,
 } from '@/i18n/phrases/plans';
 
-import {
-  planOptionsFrom,
-  resultOf,
-  useGoalAnswers,
-  type FormContext,
-  type GoalAnswers,
-} from './answers';
+import { planOptionsFrom, useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
+import { formPaces } from './formPaces';
 import { raceFrom } from './goalRules';
 
 /** The chosen plan with its chart, over the others that fit. Nothing while no plan does. */
@@ -42,7 +36,7 @@ export function PlanChooser(formContext: FormContext): ReactElement | null {
   const stepUp = stepUpText(chosen, criteria, unit);
   const lengths = offers.filter((offer) => offer.plan.level === plan.level);
   const race = raceFrom(answers);
-  const paces = pacesFrom(resultOf(answers, formContext.records), race);
+  const paces = formPaces(answers, formContext.records);
   const placed = planAsScheduled(plan, race, answers.program, answers);
   const recommended = <Pill hue="green" label={t('plans.choose.recommended')} />;
   return (

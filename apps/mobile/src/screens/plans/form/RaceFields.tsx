@@ -12,7 +12,6 @@ import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
 
 import {
   isSameRace,
-  resultOf,
   suggestedRaceDate,
   targetSecOf,
   useGoalAnswers,
@@ -20,6 +19,7 @@ import {
   type GoalAnswers,
 } from './answers';
 import { finishTimeInput } from './finishTime';
+import { formPaces } from './formPaces';
 import { raceDateError } from './goalRules';
 
 export function RaceFields(formContext: FormContext): ReactElement {
@@ -74,7 +74,7 @@ export function LivePrediction({ records }: Pick<FormContext, 'records'>): React
   const { t } = useTranslation();
   const answers = useGoalAnswers();
   const race = { distance: answers.distance, targetTimeSec: targetSecOf(answers) };
-  const result = resultOf(answers, records);
-  if (race.targetTimeSec && !result) return <Notice message={t('plans.outlook.targetOnly')} />;
-  return <PredictionNotice race={race} result={result} />;
+  const paces = formPaces(answers, records);
+  if (paces?.source === 'target') return <Notice message={t('plans.outlook.targetOnly')} />;
+  return <PredictionNotice race={race} paces={paces} unit={answers.units.distance} />;
 }
