@@ -23,6 +23,7 @@ import { calendarOf } from '@/domain/schedule/timeline';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 
 import { InputProblem, printLine } from './output';
+import { ownWeekFields, withOwnWeekFields } from './ownWeek';
 
 const requestSchema = z.object({
   today: civilDate.regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999'),
@@ -33,6 +34,7 @@ const requestSchema = z.object({
   longRunDay: weekday.nullish(),
   daysOff: z.array(weekday).nullish(),
   liftsPerWeek: z.int().nullish(),
+  ...ownWeekFields,
 });
 
 type Request = z.infer<typeof requestSchema>;
@@ -79,11 +81,11 @@ function answerOf(request: Request | { error: string }): Answer {
     race: { ...race, id: derivedId('Race', race.distance, race.date) },
     plan: runPlanById(request.runPlanId)!,
     liftProgram,
-    preferences: {
+    preferences: withOwnWeekFields(request, {
       longRunDay: longRunDay ?? undefined,
       daysOff: [...new Set(daysOff)].sort(),
       liftsPerWeek: liftsPerWeek ?? undefined,
-    },
+    }),
   });
   if (!outcome.ok) return { error: buildProblemText(outcome.problem) };
 

@@ -1,12 +1,24 @@
 import type { CivilDate, RunDetail } from '@rlt/records';
 
-import { easyRun } from '../running/runs';
+import { easyRun, totalKm } from '../running/runs';
 import { isKeySession } from '../schedule/conflicts';
-import { runSpec, type DatedSession, type SessionSpec } from '../schedule/sessionSpec';
+import {
+  isRace,
+  runSpec,
+  type DatedSession,
+  type RunSpec,
+  type SessionSpec,
+} from '../schedule/sessionSpec';
 import { byDate, plusDays } from '../time/civil';
 import { roundTo } from '../units/units';
 import { daysInSet, singleDay, DAYS_IN_WEEK } from './daySets';
 import type { ByKind, Layout, BlockConstraints } from './search';
+
+/** A run that has its day in a block already. */
+export interface Pin {
+  day: number;
+  spec: RunSpec;
+}
 
 /** Up to seven consecutive days, and the sessions that they should hold. */
 export interface Block extends Pick<
@@ -14,8 +26,13 @@ export interface Block extends Pick<
   'length' | 'allowedDays' | 'preferredDays' | 'isFullWeek'
 > {
   start: CivilDate;
+  /** An ordinary week from its Monday, whole or cut short: not race week, or the recovery. */
+  isTraining?: boolean;
+  oneSessionADay?: boolean;
   /** The long run or the race, which has its day already. */
   anchor?: { day: number; spec: SessionSpec };
+  /** Fixed runs and tune-ups. */
+  pinned?: readonly Pin[];
   /** The other sessions, each kind in the order in which to do it. */
   specs: readonly SessionSpec[];
   /** Runs follow their order from this day on, around the end of the block. */
@@ -36,29 +53,62 @@ export function kindOf(spec: SessionSpec): keyof ByKind {
   return isKeySession(spec) ? 'key' : 'easy';
 }
 
-const NOTHING = perKind(() => 0);
+export const isRunKind = (kind: keyof ByKind): boolean => kind === 'key' || kind === 'easy';
 
 export function constraintsOf(block: Block): BlockConstraints {
-  const {
-    length,
-    allowedDays,
-    preferredDays,
-    isFullWeek,
-    anchor,
-    fixed = NOTHING,
-    requiredDay = 0,
-  } = block;
-  const count = { ...NOTHING };
+  const { length, preferredDays, isFullWeek, requiredDay = 0, oneSessionADay = false } = block;
+  const count = perKind(() => 0);
   for (const spec of block.specs) count[kindOf(spec)]++;
+  const fixed = perKind((kind) => block.fixed?.[kind] ?? 0);
+  for (const { day, spec } of block.pinned ?? []) fixed[kindOf(spec)] |= singleDay(day);
+
+  const anchor = singleDay(block.anchor?.day ?? -1);
+  const [runs, lifts] = [fixed.key | fixed.easy | anchor, fixed.legs | fixed.upper];
+  const allowedDays = perKind(
+    (kind) =>
+      block.allowedDays[kind] & ~(oneSessionADay ? runs | lifts : isRunKind(kind) ? runs : lifts),
+  );
   return {
     length,
     count,
     allowedDays,
     preferredDays,
     fixed,
-    anchor: singleDay(anchor?.day ?? -1),
+    anchor,
     requiredDay,
     isFullWeek,
+    oneSessionADay,
+  };
+}
+
+/** The runs that have their day, the earliest first. */
+export function pinsOf({ anchor, pinned = [] }: Block): Pin[] {
+  const anchored = anchor?.spec.kind === 'run' ? [{ day: anchor.day, spec: anchor.spec }] : [];
+  return [...anchored, ...pinned].sort((a, b) => a.day - b.day);
+}
+
+/** The runs that the search gives a day. */
+export const freeRunsOf = ({ specs }: Block): RunSpec[] =>
+  specs.filter((spec) => spec.kind === 'run');
+
+/** Every run but the races. */
+export const runsOf = (block: Block): RunDetail[] =>
+  [...pinsOf(block).map(({ spec }) => spec), ...freeRunsOf(block)]
+    .filter((spec) => !isRace(spec))
+    .map(({ detail }) => detail);
+
+export const trainingKm = (block: Block): number => totalKm(runsOf(block));
+
+/** The block with every run but the races changed. */
+export function mapRuns(block: Block, change: (run: RunDetail) => RunDetail): Block {
+  const changed = <Spec extends SessionSpec>(spec: Spec): Spec | RunSpec =>
+    spec.kind === 'run' && !isRace(spec) ? runSpec(change(spec.detail)) : spec;
+  const { anchor, pinned, specs } = block;
+  return {
+    ...block,
+    anchor: anchor && { day: anchor.day, spec: changed(anchor.spec) },
+    pinned: pinned?.map(({ day, spec }) => ({ day, spec: changed(spec) })),
+    specs: specs.map(changed),
   };
 }
 
@@ -71,7 +121,7 @@ export const toEasyRun = ({ km }: RunDetail): RunDetail =>
 
 /** The block's sessions on the days of a layout, oldest first. */
 export function fillBlock(block: Block, { days }: Layout): DatedSession[] {
-  const { start, anchor, specs, firstRunDay = 0 } = block;
+  const { start, specs, firstRunDay = 0 } = block;
   const turn = (day: number): number => (day + DAYS_IN_WEEK - firstRunDay) % DAYS_IN_WEEK;
   const ofKind = (kind: keyof ByKind): SessionSpec[] =>
     specs.filter((spec) => kindOf(spec) === kind);
@@ -88,7 +138,7 @@ export function fillBlock(block: Block, { days }: Layout): DatedSession[] {
   const on = (onDays: number[], inOrder: SessionSpec[]): DatedSession[] =>
     onDays.map((day, index) => ({ ...inOrder[index]!, date: plusDays(start, day) }));
   return [
-    ...(anchor ? on([anchor.day], [anchor.spec]) : []),
+    ...pinsOf(block).flatMap(({ day, spec }) => on([day], [spec])),
     ...on(keyDays, keyRuns),
     ...on(easyDays, easyRuns),
     ...on(daysInSet(days.legs), ofKind('legs')),

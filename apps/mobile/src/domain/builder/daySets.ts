@@ -3,6 +3,9 @@ export type DaySet = number;
 
 export const DAYS_IN_WEEK = 7;
 
+/** For a week that needs no dates in particular. */
+export const ANY_MONDAY = '2024-01-01';
+
 export const singleDay = (day: number): DaySet => (day >= 0 && day < DAYS_IN_WEEK ? 1 << day : 0);
 
 export const daySetOf = (days: readonly number[]): DaySet =>

@@ -29,6 +29,7 @@ import { buildEdits, buildStamp, raceToSave, sessionRecords } from './buildEdits
 import { replayMoves } from './replayMoves';
 import { findRoutine } from './routine';
 import { seasonOf } from './season';
+import { tuneUpProblem } from './tuneUps';
 
 export type { BuildOutcome, BuildProblem, BuildWarning, BuildSuccess } from './outcome';
 
@@ -76,7 +77,10 @@ function warningsFor(sessions: readonly DatedSession[], today: CivilDate): Build
 /** Builds the calendar from today on: the first time, and after every change of plan. */
 export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcome {
   const { today, plan, liftProgram: liftProgramId, preferences: asked = {} } = request;
-  const routine = requestProblem(recordSet, request) ?? findRoutine(plan, liftProgramId, asked);
+  const routine =
+    requestProblem(recordSet, request) ??
+    tuneUpProblem(recordSet, today, asked.tuneUps, request.race.date) ??
+    findRoutine(plan, liftProgramId, asked);
   if ('code' in routine) return { ok: false, problem: routine };
 
   const preferences = { ...asked, longRunDay: routine.longRunDay };

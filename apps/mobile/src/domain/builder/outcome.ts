@@ -1,14 +1,32 @@
-import type { CivilDate, RaceDistance } from '@rlt/records';
+import type { CivilDate, RaceDistance, TuneUp } from '@rlt/records';
 
 import type { Edit } from '../records/recordSet';
 import type { RaceDateProblem } from '../running/planDates';
+
+/** Wishes for the week, or tune-ups, that cannot all hold. */
+export type WeekProblem =
+  | {
+      code: 'longRunOnDayOff' | 'fixedRunOnDayOff' | 'fixedRunOnLongRunDay' | 'twoFixedRuns';
+      weekday: number;
+    }
+  | {
+      code: 'twoLongRuns' | 'fixedRunByLongRun' | 'fixedRunsInARow';
+      weekday: number;
+      other: number;
+    }
+  | { code: 'tooManyFixedRuns' | 'tooManyLegDays' | 'gymDaysTooClose'; needed: number }
+  | { code: 'tooFewGymDays' | 'tooFewSingleDays'; needed: number; left: number }
+  | { code: 'weekTooFull' }
+  | { code: 'tuneUpTooLong'; tuneUp: TuneUp }
+  /** `date` is the nearest that would do. */
+  | { code: 'tuneUpTooSoon' | 'tuneUpNearGoal' | 'tuneUpTooFar'; tuneUp: TuneUp; date: CivilDate };
 
 export type BuildProblem =
   | { code: 'raceDate'; problem: RaceDateProblem }
   | { code: 'wrongDistance'; distance: RaceDistance }
   | { code: 'planTooLong'; weeks: number; weeksLeft: number }
   | { code: 'liftsPerWeek'; options: number[] }
-  | { code: 'longRunOnDayOff'; weekday: number }
+  | WeekProblem
   | { code: 'tooFewRunDays' | 'tooFewLiftDays'; needed: number; left: number }
   | { code: 'keyRunsTooClose' }
   | { code: 'legDaysTooClose'; needed: number };

@@ -1,13 +1,15 @@
 import { isKeySession } from '../schedule/conflicts';
 import {
+  isFixedRun,
   isRace,
   plannedDate,
+  plannedSpec,
   roleOf,
   type DatedSession,
   type SessionSpec,
 } from '../schedule/sessionSpec';
 import { daysBetween } from '../time/civil';
-import { perKind, fillBlock, kindOf, constraintsOf, type Block } from './block';
+import { perKind, fillBlock, kindOf, constraintsOf, pinsOf, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { singleDay, daySetOf, dayRange, type DaySet } from './daySets';
 import type { ByKind } from './search';
@@ -27,7 +29,7 @@ function remainingSessions(
 ): DatedSession[] {
   let remaining = [...usual];
   for (const done of counted) {
-    const alike = remaining.filter((session) => roleOf(session) === roleOf(done));
+    const alike = remaining.filter((session) => roleOf(session) === roleOf(plannedSpec(done)));
     const taken =
       alike.find((session) => session.date === plannedDate(done)) ??
       alike[0] ??
@@ -70,38 +72,43 @@ export function partialBlock(block: Block, part: BlockPart): Block {
   );
 
   const fixed = daysByKind(keptSessions);
-  const runDays = dayRange(first, last) & ~fixed.key & ~fixed.easy;
-  const liftDays = dayRange(first, last) & ~fixed.legs & ~fixed.upper;
-  const allowedDays = perKind(
-    (kind) => block.allowedDays[kind] & (kind === 'key' || kind === 'easy' ? runDays : liftDays),
-  );
-  const requiredDay: DaySet = needsFirstDay ? singleDay(first) & allowedDays.easy : 0;
+  const allowedDays = perKind((kind) => block.allowedDays[kind] & dayRange(first, last));
+  const requiredDay: DaySet = needsFirstDay
+    ? singleDay(first) & allowedDays.easy & ~fixed.key & ~fixed.easy
+    : 0;
   if (requiredDay && !sessions.some((session) => dayIndexOf(session) === first)) {
     const spare = remaining.findLast(
-      (session) => dayIndexOf(session) < first && kindOf(session) === 'easy',
+      (session) =>
+        dayIndexOf(session) < first && kindOf(session) === 'easy' && !isFixedRun(session),
     );
     if (spare) sessions.unshift(spare);
   }
 
-  // The long run gives up its day when a kept run is on it, or a key run is next to it.
-  const anchorDay = block.anchor?.day ?? -1;
-  const anchored = sessions.find(
-    (session) => isKeySession(session) && dayIndexOf(session) === anchorDay,
-  );
-  const isCrowded = keptSessions.some(
-    (session) =>
-      session.kind === 'run' &&
-      Math.abs(dayIndexOf(session) - anchorDay) <= (isKeySession(session) ? 1 : 0),
-  );
-  const keepsDay = anchored && (isRace(anchored) || !isCrowded);
+  // A run gives up its day when a kept run is on it, and a key run also when another is next to it.
+  const isCrowded = (run: DatedSession): boolean =>
+    keptSessions.some(
+      (kept) =>
+        kept.kind === 'run' &&
+        Math.abs(daysBetween(kept.date, run.date)) <=
+          (isKeySession(kept) && isKeySession(run) ? 1 : 0),
+    );
+  const settled = new Map<number, DatedSession>();
+  for (const { day } of pinsOf(block)) {
+    const run = sessions.find((session) => session.kind === 'run' && dayIndexOf(session) === day);
+    if (run && (isRace(run) || !isCrowded(run))) settled.set(day, run);
+  }
+  const free = sessions.filter((session) => settled.get(dayIndexOf(session)) !== session);
 
   const usualDays = daysByKind(sessions);
   return {
     start: block.start,
     length: last + 1,
     isFullWeek: false,
-    anchor: keepsDay ? block.anchor : undefined,
-    specs: sessions.filter((session) => !keepsDay || session !== anchored).map(withoutDate),
+    isTraining: block.isTraining,
+    oneSessionADay: block.oneSessionADay,
+    anchor: block.anchor && settled.has(block.anchor.day) ? block.anchor : undefined,
+    pinned: block.pinned?.filter(({ day }) => settled.has(day)),
+    specs: free.map(withoutDate),
     allowedDays,
     preferredDays: { ...usualDays, easy: usualDays.easy | requiredDay },
     fixed,

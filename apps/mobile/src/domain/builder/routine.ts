@@ -7,16 +7,18 @@ import { runSpec, type LiftSpec, type RunSpec } from '../schedule/sessionSpec';
 import { perKind, constraintsOf, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import {
+  ANY_MONDAY,
   daysInSet,
   singleDay,
   daySetOf,
   dayCount,
   startingOn,
-  dayRange,
   DAYS_IN_WEEK,
   type DaySet,
 } from './daySets';
+import { fixedLongRun, fixedRunProblem, withFixedRuns } from './fixedRuns';
 import type { BuildProblem } from './outcome';
+import { dayCountProblem, trainingDaysOf, withinOwnDays } from './ownDays';
 import type { ByKind } from './search';
 
 /** The athlete's usual week. Every week of the plan stays as close to it as it can. */
@@ -27,9 +29,6 @@ export interface Routine {
   preferredDays: ByKind;
   lifts: LiftSpec[];
 }
-
-/** The routine is the same for any dates, so its week needs none in particular. */
-const ANY_MONDAY = '2024-01-01';
 
 export function toRunSpec({ dayIndex, ...run }: WeekRun): RunSpec {
   return runSpec(run);
@@ -52,6 +51,7 @@ export function trainingWeek(routine: Routine, monday: CivilDate, runs: readonly
     start: monday,
     length: DAYS_IN_WEEK,
     isFullWeek: true,
+    isTraining: true,
     allowedDays: perKind(() => allowedDays),
     preferredDays,
     anchor: long && { day: longRunDay, spec: toRunSpec(long) },
@@ -63,13 +63,32 @@ export function trainingWeek(routine: Routine, monday: CivilDate, runs: readonly
 const demandOf = (runs: readonly WeekRun[]): number =>
   runs.filter(isKeyRun).length * DAYS_IN_WEEK + runs.length;
 
+const KINDS = ['key', 'legs', 'upper', 'easy'] as const;
+
+/** Names the choice that most likely left a kind of session without its days. */
+function shortfallProblem(
+  kind: keyof ByKind,
+  needed: number,
+  { fixedRuns, liftDays, oneSessionADay }: WeekPreferences,
+): BuildProblem {
+  if (oneSessionADay) return { code: 'weekTooFull' };
+  if (kind === 'legs') {
+    return { code: liftDays?.length ? 'gymDaysTooClose' : 'legDaysTooClose', needed };
+  }
+  return { code: fixedRuns?.length ? 'weekTooFull' : 'keyRunsTooClose' };
+}
+
 function routineAround(
   longRunDay: number,
-  { allowedDays, lifts }: Pick<Routine, 'allowedDays' | 'lifts'>,
+  lifts: LiftSpec[],
   runs: readonly WeekRun[],
+  preferences: WeekPreferences,
 ): Routine | BuildProblem {
+  const allowedDays = trainingDaysOf(preferences);
   if (!(allowedDays & singleDay(longRunDay)))
     return { code: 'longRunOnDayOff', weekday: longRunDay };
+  const problem = fixedRunProblem(preferences, longRunDay);
+  if (problem) return problem;
 
   // The plan assumes a Sunday long run, so its other days shift along with the long-run day.
   const turned = (some: readonly WeekRun[]): DaySet =>
@@ -81,14 +100,15 @@ function routineAround(
     upper: allowedDays,
   };
   const draft = { allowedDays, longRunDay, lifts, preferredDays };
-  const constraints = constraintsOf(trainingWeek(draft, ANY_MONDAY, runs));
+  const week = withFixedRuns(trainingWeek(draft, ANY_MONDAY, runs), preferences.fixedRuns);
+  const constraints = constraintsOf(withinOwnDays(week, preferences));
   const { days } = usualLayout(constraints);
+  const { count, fixed, anchor } = constraints;
+  const short = KINDS.find((kind) => dayCount(days[kind]) < count[kind]);
+  if (short) return shortfallProblem(short, count.legs, preferences);
 
-  if (dayCount(days.key) < constraints.count.key) return { code: 'keyRunsTooClose' };
-  if (dayCount(days.legs) < constraints.count.legs) {
-    return { code: 'legDaysTooClose', needed: constraints.count.legs };
-  }
-  return { ...draft, preferredDays: { ...days, easy: days.easy | days.key | constraints.anchor } };
+  const key = days.key | fixed.key;
+  return { ...draft, preferredDays: { ...days, key, easy: days.easy | fixed.easy | key | anchor } };
 }
 
 function conflictCount(routine: Routine | BuildProblem): number {
@@ -106,7 +126,6 @@ export function findRoutine(
   program: LiftProgramId,
   preferences: WeekPreferences,
 ): Routine | BuildProblem {
-  const allowedDays = dayRange(0) & ~daySetOf(preferences.daysOff ?? []);
   const lifts = weeklyLifts(program, preferences).map(({ lifts, lowerBody }): LiftSpec => ({
     kind: 'lift',
     detail: { lifts },
@@ -114,16 +133,16 @@ export function findRoutine(
   }));
   const weeks = weeksOf(plan);
   const runDays = Math.max(...weeks.map((runs) => runs.length));
-  const left = dayCount(allowedDays);
-  if (left < runDays) return { code: 'tooFewRunDays', needed: runDays, left };
-  if (left < lifts.length) return { code: 'tooFewLiftDays', needed: lifts.length, left };
+  const problem = dayCountProblem(runDays, lifts, preferences);
+  if (problem) return problem;
 
   const busiest = weeks.reduce((most, runs) => (demandOf(runs) > demandOf(most) ? runs : most));
   const around = (day: number): Routine | BuildProblem =>
-    routineAround(day, { allowedDays, lifts }, busiest);
-  if (preferences.longRunDay !== undefined) return around(preferences.longRunDay);
+    routineAround(day, lifts, busiest, preferences);
+  const chosenDay = preferences.longRunDay ?? fixedLongRun(preferences)?.weekday;
+  if (chosenDay !== undefined) return around(chosenDay);
 
-  const [latest, ...earlier] = daysInSet(allowedDays).reverse();
+  const [latest, ...earlier] = daysInSet(trainingDaysOf(preferences)).reverse();
   let best = around(latest!);
   for (const day of earlier) {
     if (conflictCount(best) === 0) break;

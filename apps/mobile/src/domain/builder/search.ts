@@ -20,6 +20,7 @@ export interface BlockConstraints {
   requiredDay: DaySet;
   /** A whole training week keeps every session; a part of one drops a lift to avoid a conflict. */
   isFullWeek: boolean;
+  oneSessionADay: boolean;
 }
 
 /** What a block's first or last day holds: the bits below. */
@@ -59,6 +60,9 @@ const COST = {
  */
 const unusualDayPenalty = ({ isFullWeek }: BlockConstraints): number => (isFullWeek ? 1 : 5);
 
+const missingCost = ({ isFullWeek }: BlockConstraints): number =>
+  isFullWeek ? COST.shortfall : COST.leftOut;
+
 /** The cost of the step from one block's last day to the next block's first. */
 export function boundaryCost(last: Edge, first: Edge): number {
   if (last & first) return COST.backToBack;
@@ -74,9 +78,14 @@ const spacedSets = (allowedDays: DaySet, count: number, taken: DaySet): DaySet[]
     (set) => dayCount(set) <= count && !(set & (set << 1)),
   );
 
+const knownSets: DaySet[][] = [];
+
+/** Every way to take `count` of the open days, or all of them. */
 function largestSets(allowedDays: DaySet, count: number): DaySet[] {
-  const size = Math.min(count, dayCount(allowedDays));
-  return subsetsOf(allowedDays).filter((set) => DAY_COUNTS[set] === size);
+  const size = Math.min(count, DAY_COUNTS[allowedDays]!);
+  return (knownSets[allowedDays * 8 + size] ??= subsetsOf(allowedDays).filter(
+    (set) => DAY_COUNTS[set] === size,
+  ));
 }
 
 /**
@@ -84,9 +93,9 @@ function largestSets(allowedDays: DaySet, count: number): DaySet[] {
  * cheapest first.
  */
 function hardSessionLayouts(constraints: BlockConstraints): Layout[] {
-  const { length, count, allowedDays, preferredDays, fixed, anchor, isFullWeek } = constraints;
+  const { length, count, allowedDays, preferredDays, fixed, anchor, oneSessionADay } = constraints;
   const penalty = unusualDayPenalty(constraints);
-  const missing = isFullWeek ? COST.shortfall : COST.leftOut;
+  const missing = missingCost(constraints);
   const legSets = spacedSets(allowedDays.legs, count.legs, fixed.legs);
   const edge = (day: DaySet, keys: DaySet, legs: DaySet): Edge =>
     (keys & day ? KEY_EDGE : 0) | (legs & day ? LEGS_EDGE : 0);
@@ -99,6 +108,7 @@ function hardSessionLayouts(constraints: BlockConstraints): Layout[] {
       (count.key - dayCount(key)) * missing * 2 +
       dayCount(key & ~preferredDays.key) * COST.keyRunOffItsDay * penalty;
     for (const legs of legSets) {
+      if (oneSessionADay && legs & key) continue;
       const allLegs = legs | fixed.legs;
       const cost =
         keyCost +
@@ -121,25 +131,29 @@ function hardSessionLayouts(constraints: BlockConstraints): Layout[] {
 
 /** Adds the easy runs and upper-body lifts where they suit best. */
 function addEasySessions(constraints: BlockConstraints, hardLayout: Layout): Layout {
-  const { count, allowedDays, preferredDays, fixed, anchor, requiredDay } = constraints;
+  const { count, allowedDays, preferredDays, fixed, anchor, requiredDay, oneSessionADay } =
+    constraints;
   const { key, legs } = hardLayout.days;
   const penalty = unusualDayPenalty(constraints);
   // A key run that found no day of its own is run easy.
   const easyCount = count.easy + count.key - dayCount(key);
-  const upperSets = largestSets(allowedDays.upper & ~legs, count.upper);
+  const missing = missingCost(constraints);
+  const easyDays = allowedDays.easy & ~key & ~(oneSessionADay ? legs : 0);
+  const upperDays = allowedDays.upper & ~legs & ~(oneSessionADay ? key : 0);
 
   let best = { cost: Infinity, easy: 0, upper: 0 };
-  for (const easy of largestSets(allowedDays.easy & ~key & ~anchor, easyCount)) {
+  for (const easy of largestSets(easyDays, easyCount)) {
     const runs = easy | key | anchor | fixed.key | fixed.easy;
     const runCost =
-      (easyCount - DAY_COUNTS[easy]!) * COST.leftOut +
+      (easyCount - DAY_COUNTS[easy]!) * missing +
       DAY_COUNTS[easy & ~preferredDays.easy]! * COST.easyRunOffItsDay * penalty +
       DAY_COUNTS[runs & ((runs << 1) | (runs >> (DAYS_IN_WEEK - 1)))]! * COST.runsInARow;
-    for (const upper of upperSets) {
+    if (runCost >= best.cost) continue;
+    for (const upper of largestSets(upperDays & ~(oneSessionADay ? easy : 0), count.upper)) {
       const lifts = upper | legs | fixed.legs | fixed.upper;
       const cost =
         runCost +
-        (count.upper - DAY_COUNTS[upper]!) * COST.leftOut +
+        (count.upper - DAY_COUNTS[upper]!) * missing +
         (requiredDay & ~(runs | lifts) ? COST.shortfall : 0) +
         (DAY_COUNTS[runs | lifts] === DAYS_IN_WEEK ? COST.noRestDay : 0) +
         DAY_COUNTS[upper & anchor]! * COST.upperOnLongRun +

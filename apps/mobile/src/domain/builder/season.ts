@@ -9,6 +9,7 @@ import { weeksBetween } from '../time/weeks';
 import { fillBlock, constraintsOf, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { DAYS_IN_WEEK } from './daySets';
+import { withOwnWeek } from './ownWeek';
 import { recoveryBlocks, raceWeekBlock } from './raceBlocks';
 import { partialBlock } from './partialBlock';
 import { trainingWeek, weeksOf, type Routine } from './routine';
@@ -98,6 +99,10 @@ export function seasonOf({ race, plan, preferences, routine, since }: SeasonInpu
   return {
     weekOne,
     phases: [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])],
-    blocks: [...blocks, raceWeek, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
+    blocks: withOwnWeek(
+      [...blocks, raceWeek, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
+      preferences,
+      race.date,
+    ),
   };
 }

@@ -39,6 +39,9 @@ export const isRace = (spec: SessionSpec): boolean =>
 
 export const isTuneUp = (spec: SessionSpec): boolean => spec.kind === 'run' && !!spec.detail.tuneUp;
 
+export const isFixedRun = (spec: SessionSpec): boolean =>
+  spec.kind === 'run' && !!spec.detail.fixed;
+
 export const isHardRun = ({ type }: Pick<RunDetail, 'type'>): boolean =>
   type === 'tempo' || type === 'interval';
 

@@ -135,8 +135,6 @@ export const calendar = {
     planTooLong:
       'This plan takes {{weeks}} weeks, and you have {{weeksLeft}}. Pick a shorter plan, a later date or a shorter race.',
     liftsPerWeek: 'This program is for {{least}} to {{most}} lifts a week. Pick one of those.',
-    longRunOnDayOff:
-      '{{weekday}} is both your long-run day and a day off. Pick another long-run day, or free {{weekday}}.',
     tooFewRunDays:
       'This plan runs on {{needed}} days a week, and your days off leave {{left}}. Take fewer days off, or pick a plan with fewer runs.',
     tooFewLiftDays:

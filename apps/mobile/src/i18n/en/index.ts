@@ -14,6 +14,7 @@ import { runLog } from './runLog';
 import { running } from './running';
 import { settings } from './settings';
 import { today } from './today';
+import { week } from './week';
 
 export const en = {
   account,
@@ -32,4 +33,5 @@ export const en = {
   running,
   settings,
   today,
+  week,
 };

@@ -8,10 +8,11 @@ import type { DateSpan } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
-import { dateText, weekdayText } from './dates';
+import { dateText } from './dates';
 import { joinWithDots, logSummary, sessionTitle } from './day';
 import { distanceFigure, distanceText } from './measures';
 import { extraText } from './review';
+import { weekProblemText } from './week';
 
 export function buildProblemText(problem: BuildProblem): string {
   switch (problem.code) {
@@ -26,10 +27,13 @@ export function buildProblemText(problem: BuildProblem): string {
         least: Math.min(...problem.options),
         most: Math.max(...problem.options),
       });
-    case 'longRunOnDayOff':
-      return t('calendar.problem.longRunOnDayOff', { weekday: weekdayText(problem.weekday) });
-    default:
+    case 'tooFewRunDays':
+    case 'tooFewLiftDays':
+    case 'keyRunsTooClose':
+    case 'legDaysTooClose':
       return t(`calendar.problem.${problem.code}`, problem);
+    default:
+      return weekProblemText(problem);
   }
 }
 

@@ -3,7 +3,7 @@ import type { CivilDate } from '@rlt/records';
 import type { Session } from '@/domain/schedule/calendarIndex';
 import type { Conflict } from '@/domain/schedule/conflicts';
 import type { AllowedMove, MoveOutcome } from '@/domain/schedule/moves';
-import { plannedDate, type DatedSession } from '@/domain/schedule/sessionSpec';
+import { isFixedRun, plannedDate, type DatedSession } from '@/domain/schedule/sessionSpec';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -39,7 +39,7 @@ export function changeNotes(session: DatedSession, units: Units): string[] {
   return [
     movedFrom !== date && t('today.session.movedFrom', { day: dateText(movedFrom) }),
     editedFrom && t('calendar.edit.was', { run: runTitle(editedFrom, units).toLowerCase() }),
-    session.kind === 'run' && session.detail.fixed && t('calendar.edit.fixed'),
+    isFixedRun(session) && t('calendar.edit.fixed'),
   ].filter((note) => typeof note === 'string');
 }
 
@@ -47,5 +47,5 @@ export function changeNotes(session: DatedSession, units: Units): string[] {
 export function changeTag(session: DatedSession): string | undefined {
   if (plannedDate(session) !== session.date) return t('calendar.tag.moved');
   if (session.editedFrom) return t('calendar.tag.edited');
-  return session.kind === 'run' && session.detail.fixed ? t('calendar.tag.fixed') : undefined;
+  return isFixedRun(session) ? t('calendar.tag.fixed') : undefined;
 }
