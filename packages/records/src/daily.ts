@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { standInSchema } from './exercise';
 import { civilDate, extensibleObject, shortText, uuid, within } from './fields';
 import { LIMITS } from './limits';
 
@@ -27,6 +28,8 @@ export const sessionChoiceSchema = extensibleObject({
   relief: z.enum(['cut', 'sore', 'rest']).optional(),
   /** The most that a long run may be, after missed training. */
   capKm: within(LIMITS.runKm).optional(),
+  /** By planned exercise, what replaces it on this day. Null leaves it out. */
+  swaps: z.record(shortText, standInSchema.nullable()).optional(),
 });
 export type SessionChoice = z.infer<typeof sessionChoiceSchema>;
 

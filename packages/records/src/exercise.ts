@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { extensibleObject, within } from './fields';
+import { extensibleObject, shortText, within } from './fields';
 import { LIMITS } from './limits';
 
 export const EQUIPMENT_KINDS = [
@@ -33,3 +33,7 @@ export const equipmentSchema = extensibleObject({
   platesKg: z.array(within(LIMITS.plateKg)).min(LIMITS.platePairs.min).max(LIMITS.platePairs.max),
 });
 export type Equipment = z.infer<typeof equipmentSchema>;
+
+/** An exercise that replaces another for one day, with the load of its heaviest set. */
+export const standInSchema = extensibleObject({ exercise: shortText, kg: within(LIMITS.loadKg) });
+export type StandIn = z.infer<typeof standInSchema>;

@@ -115,6 +115,8 @@ export const prescribedSetSchema = extensibleObject({
   allOut: z.boolean().optional(),
   /** The green day's extra top set. */
   optional: z.boolean().optional(),
+  /** The planned exercise that it replaces for one day. Such a set moves no load. */
+  standsInFor: shortText.optional(),
 });
 export type PrescribedSet = z.infer<typeof prescribedSetSchema>;
 

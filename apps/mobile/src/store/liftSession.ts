@@ -2,6 +2,7 @@ import type { LiftLog } from '@rlt/records';
 import type { Tap } from '@rlt/watch';
 
 import type { DayContext } from '@/domain/day/types';
+import { swapToday } from '@/domain/exercises/swapToday';
 import type { Saved } from '@/domain/records/recordSet';
 import {
   applyChange,
@@ -60,6 +61,15 @@ export function logTypedSet(
   const report = { ...newUserAction(), index, reps, kg, rpe };
   return runInOrder((context) => applySet(context, target, report), report.at);
 }
+
+/** Swaps an exercise for this lift, or with null leaves it out. A message offers Undo. */
+export const swapExercise = (
+  target: LogTarget,
+  from: string,
+  to: string | null,
+  message?: string,
+): Promise<boolean> =>
+  runInOrder((context) => ({ edits: swapToday(context, target, from, to) }), Date.now(), message);
 
 export const saveTap = (tap: Tap): Promise<boolean> =>
   runInOrder((context) => applyTap(context, tap), tap.at);

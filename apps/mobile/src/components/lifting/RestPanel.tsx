@@ -13,38 +13,42 @@ const STEP_SEC = 15;
 interface Props {
   leftSec: number;
   totalSec: number;
+  /** Names the set that follows. */
+  next: string;
   onResize: (totalSec: number) => void;
   onSkip: () => void;
 }
 
-export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): ReactElement {
+export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const time = clockText(leftSec);
   return (
-    <Row gap="lg" role="group" aria-label={t('lifting.rest.title')}>
+    <Row gap="md" role="group" aria-label={t('lifting.rest.title')}>
       <View accessible role="timer" aria-label={t('lifting.rest.left', { time })}>
         {/* The ring's own clock stops in the background, so it is set from ours each second. */}
         <CountdownCircleTimer
           key={leftSec}
           duration={totalSec}
           initialRemainingTime={leftSec}
-          size={104}
-          strokeWidth={8}
+          size={76}
+          strokeWidth={6}
           colors={palette.coral.mark as ColorHex}
           trailColor={palette.line as ColorHex}
         >
           {() => (
-            <Txt as="figure" maxFontSizeMultiplier={1.2}>
+            <Txt as="heading" maxFontSizeMultiplier={1.2}>
               {time}
             </Txt>
           )}
         </CountdownCircleTimer>
       </View>
-      <Column grow gap="sm">
-        <Row>
+      <Column grow gap="xs">
+        <Txt as="strong" numberOfLines={2}>
+          {next}
+        </Txt>
+        <Row wrap gap="xs">
           <Button
-            grow
             kind="outline"
             repeats
             label={t('lifting.rest.shorter')}
@@ -52,15 +56,14 @@ export function RestPanel({ leftSec, totalSec, onResize, onSkip }: Props): React
             onPress={() => onResize(totalSec - STEP_SEC)}
           />
           <Button
-            grow
             kind="outline"
             repeats
             label={t('lifting.rest.longer')}
             spokenLabel={t('lifting.rest.longerSpoken')}
             onPress={() => onResize(totalSec + STEP_SEC)}
           />
+          <Button kind="outline" label={t('lifting.rest.skip')} onPress={onSkip} />
         </Row>
-        <Button big label={t('lifting.rest.skip')} onPress={onSkip} />
       </Column>
     </Row>
   );

@@ -6,17 +6,25 @@ import { StyleSheet } from 'react-native';
 import type { WeightUnit } from '@/domain/units/units';
 
 import { Field, Row, Stepper } from '../ui';
-import { stepValue, stepLoad, type SetDraft, type SetErrors } from './setDraft';
+import { stepValue, stepLoad, type LoadStepper, type SetDraft, type SetErrors } from './setDraft';
 
 interface Props {
   draft: SetDraft;
   errors?: SetErrors;
   unit: WeightUnit;
   showRpe: boolean;
+  nextLoad?: LoadStepper;
   onChange: (draft: SetDraft) => void;
 }
 
-export function SetFields({ draft, errors, unit, showRpe, onChange }: Props): ReactElement {
+export function SetFields({
+  draft,
+  errors,
+  unit,
+  showRpe,
+  nextLoad,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const change = (part: Partial<SetDraft>): void => onChange({ ...draft, ...part });
   return (
@@ -29,7 +37,7 @@ export function SetFields({ draft, errors, unit, showRpe, onChange }: Props): Re
             value={draft.kg}
             error={errors?.kg}
             onChangeText={(kg) => change({ kg })}
-            onStep={(direction) => change({ kg: stepLoad(draft.kg, direction, unit) })}
+            onStep={(direction) => change({ kg: stepLoad(draft.kg, direction, unit, nextLoad) })}
           />
         </Row>
         <Row align="flex-start" style={styles.reps}>

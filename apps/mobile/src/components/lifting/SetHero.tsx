@@ -2,46 +2,66 @@ import type { LoggedSet } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isBelowBar } from '@/domain/lifting/exercises';
 import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
-import { exerciseName, repsAtLoad, setText } from '@/i18n/phrases/lifting';
+import { doneSetsText } from '@/i18n/phrases/gym';
+import { exerciseName, setText } from '@/i18n/phrases/lifting';
 
-import { Column, Hero, Pill, Row, Txt } from '../ui';
+import { Column, Hero, IconButton, Pill, Row, Txt } from '../ui';
 
 interface Props {
   line: SetLine;
   lastTime: LoggedSet[];
+  /** On an all-out set, the reps that would beat the recent best. */
+  toBeat?: number;
+  note?: string;
   eased: boolean;
   skipAdvised: boolean;
   unit: WeightUnit;
+  onOptions: () => void;
 }
 
-export function SetHero({ line, lastTime, eased, skipAdvised, unit }: Props): ReactElement | null {
+export function SetHero(props: Props): ReactElement | null {
+  const { line, lastTime, toBeat, note, eased, skipAdvised, unit, onOptions } = props;
   const { t } = useTranslation();
   const { planned, exercise, role, n, of } = line;
   if (!planned) return null;
-  const notes = [
-    planned.allOut && t('lifting.logger.allOut'),
-    isBelowBar(planned, unit) && t('lifting.sets.belowBar'),
-  ].filter(Boolean);
   return (
     <Hero label={t('lifting.logger.current')}>
-      <Row wrap>
-        <Pill hue="coral" label={t(`lifting.logger.position.${role}`, { n, of })} />
-        {eased && <Pill hue="amber" label={t('lifting.logger.eased')} />}
-        {planned.optional && <Pill hue="green" label={t('lifting.logger.topSet')} />}
-        {skipAdvised && <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />}
+      <Row align="flex-start">
+        <Column grow gap="sm">
+          <Row wrap>
+            <Pill hue="coral" label={t(`lifting.logger.position.${role}`, { n, of })} />
+            {eased && <Pill hue="amber" label={t('lifting.logger.eased')} />}
+            {planned.optional && <Pill hue="green" label={t('lifting.logger.topSet')} />}
+            {skipAdvised && <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />}
+          </Row>
+          <Txt as="banner">{exerciseName(exercise)}</Txt>
+        </Column>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('gym.menu.openCurrent')}
+          onPress={onOptions}
+        />
       </Row>
       <Column gap="xs">
-        <Txt as="banner">{exerciseName(exercise)}</Txt>
         <Txt as="lead">{t('lifting.logger.planned', { set: setText(planned, unit) })}</Txt>
-        {lastTime.length > 0 && (
-          <Txt ink="muted">
-            {t('lifting.logger.lastTime', { sets: repsAtLoad(lastTime, unit) })}
+        {planned.allOut && (
+          <Txt>
+            {t('lifting.logger.allOut')}
+            {toBeat ? ` ${t('gym.set.toBeat', { count: toBeat })}` : ''}
           </Txt>
         )}
-        {notes.length > 0 && <Txt ink="muted">{notes.join(' ')}</Txt>}
+        {lastTime.length > 0 && (
+          <Txt ink="muted">
+            {t('lifting.logger.lastTime', { sets: doneSetsText(lastTime, unit) })}
+          </Txt>
+        )}
+        {note ? (
+          <Txt ink="amber" numberOfLines={2}>
+            {note}
+          </Txt>
+        ) : null}
       </Column>
     </Hero>
   );

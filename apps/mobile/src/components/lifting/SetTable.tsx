@@ -9,7 +9,7 @@ import { t as phrase } from '@/i18n';
 import { exerciseName, setName, setText } from '@/i18n/phrases/lifting';
 import { radius, size, spacing, themedStyles } from '@/theme';
 
-import { Card, Icon, Tappable, Txt } from '../ui';
+import { Card, Icon, IconButton, Tappable, Txt } from '../ui';
 
 const MARKS = {
   done: { icon: 'checkmark-circle', ink: 'green' },
@@ -58,6 +58,23 @@ function Line({ name, figures, note, state, index, place, onPick }: LineProps): 
   );
 }
 
+function OptionsButton(props: {
+  exercise: string;
+  onOptions: (exercise: string) => void;
+}): ReactElement {
+  const { exercise, onOptions } = props;
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().options}>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('gym.menu.open', { exercise: exerciseName(exercise) })}
+        onPress={() => onOptions(exercise)}
+      />
+    </View>
+  );
+}
+
 function wordsOf(line: SetLine, unit: WeightUnit): Pick<LineProps, 'name' | 'figures' | 'note'> {
   const { planned, done } = line;
   const shown = done ?? planned;
@@ -78,15 +95,20 @@ interface Props extends Pick<LineProps, 'onPick'> {
   lines: SetLine[];
   currentIndex?: number;
   unit: WeightUnit;
+  onOptions?: (exercise: string) => void;
 }
 
-export function SetTable({ lines, currentIndex, unit, onPick }: Props): ReactElement {
+export function SetTable({ lines, currentIndex, unit, onPick, onOptions }: Props): ReactElement {
   const stateOf = ({ done, index, skipped }: SetLine): LineProps['state'] =>
     done ? 'done' : index === currentIndex ? 'current' : skipped ? 'skipped' : 'open';
   return (
     <>
       {byExercise(lines).map(([exercise, own]) => (
-        <Card key={exercise} title={exerciseName(exercise)}>
+        <Card
+          key={exercise}
+          title={exerciseName(exercise)}
+          aside={onOptions && <OptionsButton exercise={exercise} onOptions={onOptions} />}
+        >
           <View>
             {own.map((line) => (
               <Line
@@ -116,6 +138,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.tag,
   },
   current: { backgroundColor: palette.coral.tint },
+  options: { margin: -spacing.md },
   name: { flex: 1 },
   figures: { flexShrink: 1, alignItems: 'flex-end' },
 }));

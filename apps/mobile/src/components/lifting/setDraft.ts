@@ -1,7 +1,7 @@
 import { LIMITS, type LoggedSet } from '@rlt/records';
 
 import { readNumber } from '@/domain/units/parseInput';
-import { fromKg, LOAD_STEP, roundTo, type WeightUnit } from '@/domain/units/units';
+import { fromKg, LOAD_STEP, roundTo, toKg, type WeightUnit } from '@/domain/units/units';
 import { weightFigure } from '@/i18n/phrases/measures';
 
 import {
@@ -52,5 +52,16 @@ export function stepValue(text: string, by: number, max: number): string {
   return String(roundTo(Math.min(Math.floor(max), Math.max(0, value + by)), 0.01));
 }
 
-export const stepLoad = (text: string, direction: number, unit: WeightUnit): string =>
-  stepValue(text, direction * LOAD_STEP[unit], fromKg(LIMITS.loadKg.max, unit));
+/** The next load up or down from one, in kg. */
+export type LoadStepper = (kg: number, direction: 1 | -1) => number;
+
+export function stepLoad(
+  text: string,
+  direction: 1 | -1,
+  unit: WeightUnit,
+  next?: LoadStepper,
+): string {
+  const value = readNumber(text);
+  if (next && value !== null) return weightFigure(next(toKg(value, unit), direction), unit);
+  return stepValue(text, direction * LOAD_STEP[unit], fromKg(LIMITS.loadKg.max, unit));
+}

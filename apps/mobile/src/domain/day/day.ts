@@ -1,6 +1,7 @@
 import type { CivilDate, PlannedSession, SessionLog } from '@rlt/records';
 
 import type { Saved } from '../records/recordSet';
+import { withSwaps } from '../exercises/standIn';
 import type { LiftPrescription } from '../lifting/prescribe';
 import { dayTargetsOn } from '../nutrition/dayTargets';
 import type { Workload } from '../nutrition/targets';
@@ -55,10 +56,17 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
       return adjustRun(planned, logs.filter((log) => log.kind === 'run').find(isOwn), conditions);
     }
     const log = logs.filter((each) => each.kind === 'lift').find(isOwn);
-    return adjustLift(planned, log, conditions, lookups.lifts().get(planned.id) ?? NO_SETS, {
-      unit: unitsOf(user).weight,
-      inTaper: position?.phase === 'taper',
-    });
+    const usual = lookups.lifts().get(planned.id) ?? NO_SETS;
+    return adjustLift(
+      planned,
+      log,
+      conditions,
+      withSwaps(records, usual, conditions.choice?.swaps),
+      {
+        unit: unitsOf(user).weight,
+        inTaper: position?.phase === 'taper',
+      },
+    );
   }
 
   const sessions = lookups.sessionsOn(date).map(sessionFor).map(asLogged);

@@ -1,4 +1,4 @@
-import { LIMITS, type User } from '@rlt/records';
+import { LIMITS, type PrescribedSet, type User } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
 import { fromKg, LOAD_STEP, roundTo, toKg, unitsOf, type WeightUnit } from '../units/units';
@@ -80,4 +80,17 @@ export function barLoadOf(kg: number, exercise: ExerciseInfo, user: Lifter): Bar
     return { kind: 'plates', perSideKg: platesOf(nearest) };
   }
   return user?.equipment && { kind: 'cannotMake', nearestKg: nearest.kg };
+}
+
+/** The heaviest that the athlete's plates make, if some of these sets call for clearly more. */
+export function outgrownLoadKg(
+  records: Pick<RecordSet, 'Exercise' | 'User'>,
+  sets: readonly PrescribedSet[],
+): number | undefined {
+  const equipment = records.User[0]?.equipment;
+  if (!equipment) return undefined;
+  const heaviest = nearestLoading(LIMITS.loadKg.max, equipment).kg;
+  const isOver = ({ exercise, kg, exactKg = kg }: PrescribedSet): boolean =>
+    exactKg > heaviest + LOAD_STEP.kg / 2 && exerciseOf(records, exercise).equipment === 'barbell';
+  return sets.some(isOver) ? heaviest : undefined;
 }

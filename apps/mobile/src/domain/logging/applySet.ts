@@ -3,17 +3,16 @@ import type { LiftLog, LoggedSet } from '@rlt/records';
 import type { DayContext } from '../day/types';
 import type { Edit, Saved } from '../records/recordSet';
 import { civilDateOf } from '../time/civil';
-import { unitsOf } from '../units/units';
 import {
   unplannedLiftLog,
-  inUnit,
+  asLoadable,
   isLiveAt,
   liftLogEdit,
   nextIndex,
   startLift,
   withSet,
 } from './liftLog';
-import { restLengthsOf, restSecAfter } from './rest';
+import { restLengthsOf, restSecAfter, roleOf } from './rest';
 import { findLift, liftLogAt, type LogTarget } from './logTarget';
 
 type Log = Saved<LiftLog>;
@@ -33,7 +32,7 @@ export interface LiftOutcome {
 /** The log that is there, or a new one. Only a lift that is logged as it happens has a start time. */
 function logFor(context: DayContext, target: LogTarget, { id, at }: UserAction): Log {
   const log = liftLogAt(context.records, target);
-  if (log) return inUnit(log, unitsOf(context.records.User[0]).weight);
+  if (log) return asLoadable(log, context.records);
   const { session } = findLift(context, target);
   const doneOn = civilDateOf(new Date(at));
   const plannedOn = session?.date ?? target.date ?? doneOn;
@@ -63,7 +62,7 @@ export function addSet(context: DayContext, before: Log, set: LoggedSet, at: num
   if (log === before) return { edits: [] };
   const edits = [liftLogEdit(log)];
   if (!log.inProgress || !isLive) return { edits };
-  const restSec = restSecAfter(set.exercise, restLengthsOf(context.records.User[0]));
+  const restSec = restSecAfter(roleOf(log, set), restLengthsOf(context.records.User[0]));
   return { edits, restSec: nextIndex(log) === undefined ? 0 : restSec };
 }
 

@@ -14,8 +14,7 @@ import {
   type RecordSet,
   type Saved,
 } from '../records/recordSet';
-import { plateLoad } from '../lifting/exercises';
-import { liftLogsOf } from '../lifting/history';
+import { roundingOf } from '../exercises/loads';
 import { civilDateOf } from '../time/civil';
 import { unitsOf, type WeightUnit } from '../units/units';
 
@@ -68,12 +67,18 @@ export const startFrom = (
 export const startLift = (records: RecordSet, lift: DayLift, start: LogStart): Saved<LiftLog> =>
   startFrom(frozenPrescriptionOf(records, lift), lift.id, start);
 
-/** After a change of unit in mid-lift, the sets still to do are ones that its plates can make. */
-export function inUnit<Log extends LiftLog>(log: Log, unit: WeightUnit): Log {
-  if (!log.inProgress || (log.unit ?? unit) === unit) return log;
+/** After a change of unit or plates in mid-lift, the sets still to do are ones that can be loaded. */
+export function asLoadable<Log extends LiftLog>(
+  log: Log,
+  records: Pick<RecordSet, 'Exercise' | 'User'>,
+  unit: WeightUnit = unitsOf(records.User[0]).weight,
+): Log {
+  const [user] = records.User;
+  if (!log.inProgress || ((log.unit ?? unit) === unit && !user?.equipment)) return log;
+  const round = roundingOf({ ...records, User: user ? [{ ...user, weightUnit: unit }] : [] });
   const open = remainingSetIndexes(log);
   const prescribed = log.prescribed?.map((set, index) =>
-    open.includes(index) ? { ...set, kg: plateLoad(set.kg, unit) } : set,
+    open.includes(index) ? { ...set, kg: round(set.kg, set.exercise) } : set,
   );
   return { ...log, prescribed, unit };
 }
@@ -172,19 +177,3 @@ export const hasRoomForSet = (liftSets: LiftSets): boolean =>
 
 export const volumeKg = (sets: readonly LoggedSet[]): number =>
   sets.reduce((total, { reps, kg }) => total + reps * kg, 0);
-
-/** The heaviest work sets of the last session before a day that held this exercise. */
-export function lastSessionSets(
-  logs: RecordSet['SessionLog'],
-  exercise: string,
-  before: CivilDate,
-): LoggedSet[] {
-  const workOf = (log: LiftLog): LoggedSet[] =>
-    log.sets.filter(
-      (set) => set.exercise === exercise && log.prescribed?.[set.index ?? -1]?.role !== 'warmup',
-    );
-  const last = liftLogsOf(logs).findLast((log) => log.date < before && workOf(log).length > 0);
-  const work = last ? workOf(last) : [];
-  const heaviest = Math.max(...work.map((set) => set.kg));
-  return work.filter((set) => set.kg === heaviest);
-}

@@ -27,7 +27,7 @@ export function setLinesOf({ prescribed = [], sets, skipped = [] }: LiftSets): S
   const added = sets.flatMap((done, place) =>
     prescribed[done.index ?? -1]
       ? []
-      : { exercise: done.exercise, role: 'work' as const, done, place },
+      : { exercise: done.exercise, role: done.role ?? ('work' as const), done, place },
   );
   const lines = [...planned, ...added];
   return lines.map((line) => {

@@ -2,6 +2,7 @@ import type { CivilDate } from '@rlt/records';
 
 import { trainingDayOn } from '../day/day';
 import type { DayContext, DayRun, DaySession, TrainingDay } from '../day/types';
+import { holdsHeavyLegs } from '../exercises/standIn';
 import type { RecordSet } from '../records/recordSet';
 import { datesIn, mondayOf, plusDays, weekOf, type DateSpan } from '../time/civil';
 import { isKeyRun } from './conflicts';
@@ -27,12 +28,17 @@ export function weekPosition(days: readonly TrainingDay[]): PlanPosition | null 
   return (training ?? days.findLast(({ sessions }) => sessions.length > 0))?.position ?? null;
 }
 
-/** The key run on the day before a leg day that is still to do, as both now stand. */
-export function conflictingRun(context: DayContext, session: DaySession): DayRun | undefined {
-  if (!session.planned.lowerBody || session.status !== 'planned') return undefined;
-  return trainingDayOn(context, plusDays(session.date, -1))
+/** The key run of the day before a date, as it now stands. */
+export const keyRunBefore = (context: DayContext, date: CivilDate): DayRun | undefined =>
+  trainingDayOn(context, plusDays(date, -1))
     .sessions.filter((other) => other.kind === 'run')
     .find(({ run, status }) => isKeyRun(run) && status !== 'skipped');
+
+/** The key run on the day before a leg day that is still to do, as both now stand. */
+export function conflictingRun(context: DayContext, session: DaySession): DayRun | undefined {
+  if (session.kind !== 'lift' || session.status !== 'planned') return undefined;
+  const run = keyRunBefore(context, session.date);
+  return run && holdsHeavyLegs(context.records, session.sets) ? run : undefined;
 }
 
 /** The Mondays of the weeks that a span touches. */

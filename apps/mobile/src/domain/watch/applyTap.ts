@@ -8,7 +8,7 @@ import {
   frozenPrescriptionOf,
   finishLift,
   unplannedLiftLog,
-  inUnit,
+  asLoadable,
   liftLogEdit,
   startFrom,
   withSkipped,
@@ -83,7 +83,7 @@ export function applyTap(context: DayContext, tap: Tap): LiftOutcome {
   }
   const shown = readPrescription(tap.prescription);
   const found = begun ?? startedBy(context, tap, shown);
-  const inItsUnit = shown?.unit ? inUnit(found, shown.unit) : found;
+  const inItsUnit = shown?.unit ? asLoadable(found, context.records, shown.unit) : found;
   const { log, index } = shown?.prescribed
     ? linedUp(inItsUnit, shown.prescribed, tap.set.index)
     : { log: inItsUnit, index: likelyRow(inItsUnit, tap.set) };

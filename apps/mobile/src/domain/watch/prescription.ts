@@ -4,8 +4,7 @@ import { z } from 'zod';
 
 import type { DayLift } from '../day/types';
 import type { RecordSet } from '../records/recordSet';
-import { frozenPrescriptionOf, inUnit, type FrozenPrescription } from '../logging/liftLog';
-import { unitsOf } from '../units/units';
+import { frozenPrescriptionOf, asLoadable, type FrozenPrescription } from '../logging/liftLog';
 
 const { prescribed, adjustment, reliefs, neutral, program, taper, unit } =
   sessionLogSchema.options[1].shape;
@@ -20,7 +19,7 @@ const prescriptionSchema = z.object({
 });
 
 const frozenIn = (log: LiftLog, records: RecordSet): FrozenPrescription | undefined =>
-  prescriptionSchema.safeParse(inUnit(log, unitsOf(records.User[0]).weight)).data;
+  prescriptionSchema.safeParse(asLoadable(log, records)).data;
 
 export const prescriptionText = (records: RecordSet, lift: DayLift): string | undefined =>
   JSON.stringify(lift.log ? frozenIn(lift.log, records) : frozenPrescriptionOf(records, lift));

@@ -2,10 +2,10 @@ import type { PrescribedSet } from '@rlt/records';
 
 import { trainingDayOn } from '../day/day';
 import type { DayContext, DayLift } from '../day/types';
-import { inUnit, nextIndex, remainingSetIndexes, suggestedSet } from '../logging/liftLog';
+import { asLoadable, nextIndex, remainingSetIndexes, suggestedSet } from '../logging/liftLog';
 import { setLinesOf, type SetLine } from '../logging/setLines';
+import type { RecordSet } from '../records/recordSet';
 import { localTime, plusDays } from '../time/civil';
-import type { WeightUnit } from '../units/units';
 
 export type RemainingSet = PrescribedSet & Pick<SetLine, 'n' | 'of'> & { index: number };
 
@@ -38,11 +38,11 @@ export function liftForWatch(context: DayContext, now: number): DayLift | undefi
 /** The sets still to do, in the order and at the loads that the Lift Logger would offer them. */
 export function remainingSetsOf(
   lift: DayLift,
-  unit: WeightUnit,
+  records: RecordSet,
   typed?: TypedLoad,
 ): RemainingSet[] {
   if (lift.status === 'done') return [];
-  const liftSets = lift.log ? inUnit(lift.log, unit) : { prescribed: lift.sets, sets: [] };
+  const liftSets = lift.log ? asLoadable(lift.log, records) : { prescribed: lift.sets, sets: [] };
   const open = remainingSetIndexes(liftSets);
   const lines = setLinesOf(liftSets);
   const inHand = typed?.session === lift.id && open.includes(typed.index) ? typed : undefined;

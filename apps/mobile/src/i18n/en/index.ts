@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { companions } from './companions';
 import { exercises } from './exercises';
+import { gym } from './gym';
 import { lifting } from './lifting';
 import { onboarding } from './onboarding';
 import { paces } from './paces';
@@ -22,6 +23,7 @@ export const en = {
   common,
   companions,
   exercises,
+  gym,
   lifting,
   onboarding,
   paces,

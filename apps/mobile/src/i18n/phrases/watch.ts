@@ -2,13 +2,15 @@ import type { ShownLift } from '@rlt/watch';
 
 import type { DayLift } from '@/domain/day/types';
 import type { RecordSet } from '@/domain/records/recordSet';
-import { isTracked } from '@/domain/lifting/exercises';
+import { exerciseOf } from '@/domain/exercises/catalogue';
+import { barLoadOf } from '@/domain/exercises/loads';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { LOAD_STEP, toKg, unitsOf } from '@/domain/units/units';
 import { prescriptionText } from '@/domain/watch/prescription';
 import { remainingSetsOf, type RemainingSet, type TypedLoad } from '@/domain/watch/watchLift';
 import { t } from '@/i18n';
 
+import { platesText } from './gym';
 import { exerciseName, liftTitle } from './lifting';
 import { weightText } from './measures';
 
@@ -16,6 +18,12 @@ function captionOf({ role, allOut, optional, n, of }: RemainingSet, lift: DayLif
   if (optional) return t(`companions.watch.${lift.skipAdvised ? 'skipAdvised' : 'optional'}`);
   if (allOut) return t('companions.watch.allOut');
   return t(`lifting.logger.position.${role}`, { n, of });
+}
+
+function platesOn({ kg, exercise }: RemainingSet, records: RecordSet): string | undefined {
+  const [user] = records.User;
+  const load = barLoadOf(kg, exerciseOf(records, exercise), user);
+  return load?.kind === 'plates' ? platesText(load.perSideKg, unitsOf(user).weight) : undefined;
 }
 
 /** A lift with every word and figure worked out, so that a watch has only to show it. */
@@ -29,7 +37,7 @@ export function toShownLift(lift: DayLift, records: RecordSet, typed?: TypedLoad
     finished: lift.status === 'done',
     unit: { name: t(`common.unit.${unit}`), kg: toKg(1, unit), step: LOAD_STEP[unit] },
     prescription: prescriptionText(records, lift),
-    sets: remainingSetsOf(lift, unit, typed).map((set) => ({
+    sets: remainingSetsOf(lift, records, typed).map((set) => ({
       index: set.index,
       exercise: set.exercise,
       reps: set.reps,
@@ -37,10 +45,11 @@ export function toShownLift(lift: DayLift, records: RecordSet, typed?: TypedLoad
       name: exerciseName(set.exercise),
       caption: captionOf(set, lift),
       load:
-        set.kg === 0 && !isTracked(set.exercise)
+        set.kg === 0 && exerciseOf(records, set.exercise).equipment !== 'barbell'
           ? t('companions.watch.bodyweight')
           : weightText(set.kg, unit),
-      restSec: restSecAfter(set.exercise, restLengthsOf(user)),
+      plates: platesOn(set, records),
+      restSec: restSecAfter(set.role, restLengthsOf(user)),
     })),
   };
 }

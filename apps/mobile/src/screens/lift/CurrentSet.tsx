@@ -1,9 +1,10 @@
-import type { CivilDate } from '@rlt/records';
+import type { CivilDate, LiftLog } from '@rlt/records';
 import type { ReactElement } from 'react';
 
 import { SetHero } from '@/components/lifting/SetHero';
 import type { DayContext } from '@/domain/day/types';
-import { lastSessionSets } from '@/domain/logging/liftLog';
+import { exerciseRecordOf } from '@/domain/exercises/catalogue';
+import { outingsOf, repsToBeat, setsOf } from '@/domain/exercises/history';
 import type { SetLine } from '@/domain/logging/setLines';
 import { findLift, type LogTarget } from '@/domain/logging/logTarget';
 import { logsOf } from '@/domain/schedule/timeline';
@@ -14,17 +15,25 @@ interface Props {
   target: LogTarget;
   line: SetLine;
   date: CivilDate;
+  adjustment: LiftLog['adjustment'];
+  onOptions: (exercise: string) => void;
 }
 
-export function CurrentSet({ context, target, line, date }: Props): ReactElement {
-  const { session, log } = findLift(context, target);
+export function CurrentSet(props: Props): ReactElement {
+  const { context, target, line, date, adjustment, onOptions } = props;
+  const { exercise, planned } = line;
+  const earlier = outingsOf(logsOf(context.records), exercise, date);
   return (
     <SetHero
       line={line}
-      lastTime={lastSessionSets(logsOf(context.records), line.exercise, date)}
-      eased={(log ?? session)?.adjustment === 'eased'}
-      skipAdvised={!!line.planned?.optional && !!session?.skipAdvised}
+      lastTime={earlier.at(-1)?.sets ?? []}
+      toBeat={planned?.allOut ? repsToBeat(planned, setsOf(earlier)) : undefined}
+      note={exerciseRecordOf(context.records, exercise)?.note}
+      eased={adjustment === 'eased'}
+      // Only an optional set has the day worked out, which is too slow for every set.
+      skipAdvised={!!planned?.optional && !!findLift(context, target).session?.skipAdvised}
       unit={useUnits().weight}
+      onOptions={() => onOptions(exercise)}
     />
   );
 }

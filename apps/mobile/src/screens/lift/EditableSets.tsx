@@ -26,13 +26,20 @@ interface Props {
   currentIndex?: number;
   /** Takes a set that is still to do. Without it, that set is filled in on the spot. */
   onChoose?: (index: number) => void;
+  onOptions: (exercise: string) => void;
 }
 
 type Spot = Pick<SetLine, 'index' | 'place'>;
 
 const BLANK_SET: LoggedSet = { exercise: 'squat', reps: 5, kg: 0 };
 
-export function EditableSets({ target, liftSets, currentIndex, onChoose }: Props): ReactElement {
+export function EditableSets({
+  target,
+  liftSets,
+  currentIndex,
+  onChoose,
+  onOptions,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const [picked, setPicked] = useState<Spot & { seen: LiftSets }>();
@@ -77,7 +84,13 @@ export function EditableSets({ target, liftSets, currentIndex, onChoose }: Props
 
   return (
     <>
-      <SetTable lines={lines} currentIndex={currentIndex} unit={unit} onPick={pick} />
+      <SetTable
+        lines={lines}
+        currentIndex={currentIndex}
+        unit={unit}
+        onPick={pick}
+        onOptions={onOptions}
+      />
       {hasRoomForSet(liftSets) && (
         <Button
           kind="outline"

@@ -1,5 +1,5 @@
 import type { CivilDate, LiftLog } from '@rlt/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SetTable } from '@/components/lifting/SetTable';
@@ -15,8 +15,10 @@ import { useEntitled } from '@/store/entitlement';
 import { DeleteLog } from '../logging/DeleteLog';
 import { goBack } from '../shell/goBack';
 import { EditableSets } from './EditableSets';
+import { ExerciseMenu } from './ExerciseMenu';
 import { LiftStats } from './LiftStats';
 import { MissedLifts } from './MissedLifts';
+import { NewRecords } from './NewRecords';
 
 interface Props {
   target: LogTarget;
@@ -30,6 +32,7 @@ export function FinishedLift({ target, log, date }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const entitled = useEntitled();
+  const [optionsFor, setOptionsFor] = useState<string>();
   const liftSets = log ?? { sets: [] };
   return (
     <Page title={liftTitle(liftSets.sets)} subtitle={dateText(date, 'long')} onBack={goBack}>
@@ -38,14 +41,23 @@ export function FinishedLift({ target, log, date }: Props): ReactElement {
       ) : (
         <EmptyNotice icon="barbell-outline" message={t('lifting.logger.empty')} />
       )}
+      {log && <NewRecords log={log} />}
       {log?.neutral && <Notice message={t('lifting.logger.neutral')} />}
       {log && <MissedLifts log={log} />}
       {entitled ? (
-        <EditableSets target={target} liftSets={liftSets} />
+        <EditableSets target={target} liftSets={liftSets} onOptions={setOptionsFor} />
       ) : (
         <SetTable lines={setLinesOf(liftSets).filter((line) => line.done)} unit={unit} />
       )}
       {entitled && log && <DeleteLog log={log} onDeleted={goBack} />}
+      {optionsFor && (
+        <ExerciseMenu
+          target={target}
+          liftSets={{ sets: liftSets.sets }}
+          exercise={optionsFor}
+          onClose={() => setOptionsFor(undefined)}
+        />
+      )}
     </Page>
   );
 }

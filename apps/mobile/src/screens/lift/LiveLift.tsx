@@ -1,4 +1,5 @@
 import type { CivilDate, LiftLog } from '@rlt/records';
+import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
@@ -6,13 +7,18 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 import { EmptyNotice, Button, Card, ConfirmSheet, Page } from '@/components/ui';
 import type { DayContext, DayLift } from '@/domain/day/types';
 import type { Saved } from '@/domain/records/recordSet';
-import { inUnit, isLiveAt, completeRemainingSets, type LiftSets } from '@/domain/logging/liftLog';
+import {
+  asLoadable,
+  isLiveAt,
+  completeRemainingSets,
+  type LiftSets,
+} from '@/domain/logging/liftLog';
 import { setLinesOf } from '@/domain/logging/setLines';
 import type { LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
-import { liftTitle } from '@/i18n/phrases/lifting';
+import { exerciseName, liftTitle, setText } from '@/i18n/phrases/lifting';
 import { changeLift, endLift } from '@/store/liftSession';
 import { showToast } from '@/store/toast';
 
@@ -20,10 +26,13 @@ import { leaveLogger } from '../logging/route';
 import { goBack } from '../shell/goBack';
 import { CurrentSet } from './CurrentSet';
 import { EditableSets } from './EditableSets';
+import { ExerciseMenu } from './ExerciseMenu';
 import { LiftBottomBar } from './LiftBottomBar';
 import { LiftStats } from './LiftStats';
 import { LiftProgressBar } from './LiftProgressBar';
 import { MissedLifts } from './MissedLifts';
+import { NewRecords } from './NewRecords';
+import { PlanNotices } from './PlanNotices';
 import { SetEntryCard } from './SetEntryCard';
 import { useSetEntry } from './useSetEntry';
 
@@ -49,7 +58,8 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   useWorkoutDevice(isLive);
 
-  const liftSets: LiftSets = log ? inUnit(log, unit) : { prescribed: session?.sets, sets: [] };
+  const loadable = log && asLoadable(log, context.records);
+  const liftSets: LiftSets = loadable ?? { prescribed: session?.sets, sets: [] };
   const lines = setLinesOf(liftSets);
   const scroller = useRef<ScrollView>(null);
   const entry = useSetEntry(target, liftSets, unit, () =>
@@ -61,11 +71,24 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
   ).length;
   const skipped = lines.filter((line) => line.skipped && !line.planned?.optional).length;
   const [asking, setAsking] = useState(false);
+  const [optionsFor, setOptionsFor] = useState<string>();
+  const next =
+    entry.set &&
+    t('gym.set.next', {
+      exercise: exerciseName(entry.set.exercise),
+      set: setText(entry.set, unit),
+    });
 
   async function finish(): Promise<void> {
     setAsking(false);
     if (!(await endLift(target))) return;
-    if (liftSets.sets.length > 0) showToast({ message: t('lifting.logger.finished') });
+    if (log?.sets.length) {
+      const run = (): void => router.navigate({ pathname: '/lift', params: { log: log.id } });
+      showToast({
+        message: t('lifting.logger.finished'),
+        action: { label: t('gym.records.summary'), run },
+      });
+    }
     leaveLogger(isLive);
   }
 
@@ -89,15 +112,22 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       bottomBar={
         <>
           <LiftProgressBar lines={lines} storage={entry.storage} />
-          <LiftBottomBar entry={entry} onFinish={() => void finish()} />
+          <LiftBottomBar entry={entry} next={next} onFinish={() => void finish()} />
         </>
       }
     >
       {!isShort && figures}
       {current ? (
         <>
-          <CurrentSet context={context} target={target} line={current} date={date} />
-          <SetEntryCard target={target} entry={entry} exercise={current.exercise} log={log} />
+          <CurrentSet
+            context={context}
+            target={target}
+            line={current}
+            date={date}
+            adjustment={(log ?? session)?.adjustment}
+            onOptions={setOptionsFor}
+          />
+          <SetEntryCard target={target} entry={entry} line={current} log={log} />
         </>
       ) : (
         <Card>
@@ -110,7 +140,9 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
           />
         </Card>
       )}
-      {log && <MissedLifts log={inUnit(log, unit)} />}
+      {log && !current && <NewRecords log={log} />}
+      {loadable && <MissedLifts log={loadable} />}
+      {session && <PlanNotices context={context} session={session} />}
       {isShort && figures}
       {!isLive && left > 0 && (
         <Button
@@ -124,7 +156,16 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
         liftSets={liftSets}
         currentIndex={entry.index}
         onChoose={entry.choose}
+        onOptions={setOptionsFor}
       />
+      {optionsFor && (
+        <ExerciseMenu
+          target={target}
+          liftSets={liftSets}
+          exercise={optionsFor}
+          onClose={() => setOptionsFor(undefined)}
+        />
+      )}
       {asking && (
         <ConfirmSheet
           title={t('lifting.logger.finishTitle')}

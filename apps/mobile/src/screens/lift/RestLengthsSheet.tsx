@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { integerRule } from '@/components/forms/fieldRules';
+import { integerRule, optionalRule } from '@/components/forms/fieldRules';
 import { FormField } from '@/components/forms/FormField';
 import { Button, Sheet } from '@/components/ui';
 import { putRecord } from '@/domain/records/recordSet';
-import { restLengthsOf, restSecAfter, type RestLengths } from '@/domain/logging/rest';
+import { restLengthsOf, restSecAfter, type RestLengths, type SetRole } from '@/domain/logging/rest';
 import { useProfile } from '@/hooks/useAthlete';
 import { useEditBase } from '@/hooks/useEditBase';
 import { saveEdits } from '@/store/records';
@@ -17,25 +17,27 @@ import { setRestLength } from '@/store/restTimer';
 
 interface Props {
   /** What the rest that is under way follows; that rest takes the new length too. */
-  exercise?: string;
+  after?: SetRole;
   onClose: () => void;
 }
 
-export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
+export function RestLengthsSheet({ after, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useProfile();
   const [profile, overNow] = useEditBase('User', now && { ...now, restSec: restLengthsOf(now) });
-  const { main, accessory } = restLengthsOf(profile);
+  const { main, accessory, warmup = '' } = restLengthsOf(profile);
   const seconds = integerRule(LIMITS.restSec);
   const { control, handleSubmit } = useForm({
-    defaultValues: { main: String(main), accessory: String(accessory) },
-    resolver: zodResolver(z.object({ main: seconds, accessory: seconds })),
+    defaultValues: { main: String(main), accessory: String(accessory), warmup: String(warmup) },
+    resolver: zodResolver(
+      z.object({ main: seconds, accessory: seconds, warmup: optionalRule(seconds) }),
+    ),
   });
 
   async function save(restSec: RestLengths): Promise<void> {
     const saved = profile && overNow({ ...profile, restSec });
     if (!saved || !(await saveEdits([putRecord('User', saved)]))) return;
-    if (exercise) setRestLength(restSecAfter(exercise, saved.restSec));
+    if (after) setRestLength(restSecAfter(after, saved.restSec));
     onClose();
   }
 
@@ -50,6 +52,13 @@ export function RestLengthsSheet({ exercise, onClose }: Props): ReactElement {
         control={control}
         name="accessory"
         label={t('lifting.rest.accessory')}
+        inputMode="numeric"
+      />
+      <FormField
+        control={control}
+        name="warmup"
+        label={t('gym.set.warmUpRest')}
+        hint={t('gym.set.warmUpRestHint')}
         inputMode="numeric"
       />
     </Sheet>

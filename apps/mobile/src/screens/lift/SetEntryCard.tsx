@@ -4,35 +4,42 @@ import { useTranslation } from 'react-i18next';
 
 import { SetFields } from '@/components/lifting/SetFields';
 import { Button, Card, Notice, Row } from '@/components/ui';
+import { nextLoadKg } from '@/domain/exercises/loads';
 import { skipBefore, withoutSet, withoutSkip } from '@/domain/logging/liftLog';
-import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
+import { restLengthsOf, restSecAfter, roleOf } from '@/domain/logging/rest';
 import type { LogTarget } from '@/domain/logging/logTarget';
+import type { SetLine } from '@/domain/logging/setLines';
 import { useProfile, useUnits } from '@/hooks/useAthlete';
+import { useExercise } from '@/hooks/useExercises';
 import { clockText } from '@/i18n/phrases/measures';
 import { changeLift } from '@/store/liftSession';
 import { skipRest } from '@/store/restTimer';
 
+import { PlatesLine } from './PlatesLine';
 import { RestLengthsSheet } from './RestLengthsSheet';
 import type { SetEntry } from './useSetEntry';
 
 interface Props {
   target: LogTarget;
   entry: SetEntry;
-  exercise: string;
+  line: SetLine;
   log?: LiftLog;
 }
 
-export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElement | null {
+export function SetEntryCard({ target, entry, line, log }: Props): ReactElement | null {
   const { t } = useTranslation();
   const unit = useUnits().weight;
-  const restSec = restSecAfter(exercise, restLengthsOf(useProfile()));
+  const user = useProfile();
+  const exercise = useExercise(line.exercise);
+  const restSec = restSecAfter(line.role, restLengthsOf(user));
   const [showRpe, setShowRpe] = useState(false);
   const [editingRest, setEditingRest] = useState(false);
-  if (!entry.draft) return null;
+  if (!entry.draft || !entry.set) return null;
+  const lastSet = log?.sets.at(-1);
   const skip = log && skipBefore(log, entry.index ?? -1);
 
   function undoSet(): void {
-    const index = skip ?? log?.sets.at(-1)?.index;
+    const index = skip ?? lastSet?.index;
     if (index !== undefined) entry.choose(index);
     if (skip !== undefined) return void changeLift(target, (saved) => withoutSkip(saved, skip));
     skipRest();
@@ -48,8 +55,10 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
         errors={entry.errors}
         unit={unit}
         showRpe={showRpe}
+        nextLoad={(kg, direction) => nextLoadKg(kg, direction, exercise, user)}
         onChange={entry.type}
       />
+      <PlatesLine exercise={line.exercise} kg={entry.set.kg} />
       <Row spread wrap>
         <Button
           kind="link"
@@ -69,7 +78,7 @@ export function SetEntryCard({ target, entry, exercise, log }: Props): ReactElem
       </Row>
       {editingRest && (
         <RestLengthsSheet
-          exercise={log?.sets.at(-1)?.exercise}
+          after={log && lastSet && roleOf(log, lastSet)}
           onClose={() => setEditingRest(false)}
         />
       )}

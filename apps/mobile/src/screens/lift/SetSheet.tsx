@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { draftOf, readDraft, type SetErrors } from '@/components/lifting/setDraft';
 import { SetFields } from '@/components/lifting/SetFields';
-import { Button, Notice, Picker, Sheet } from '@/components/ui';
-import { EXERCISES } from '@/domain/lifting/exercises';
+import { Button, Card, ListRow, Notice, Sheet } from '@/components/ui';
 import type { WeightUnit } from '@/domain/units/units';
 import { exerciseName } from '@/i18n/phrases/lifting';
+
+import { ExercisePicker } from '../exercises/ExercisePicker';
 
 interface Props {
   title: string;
@@ -24,6 +25,7 @@ export function SetSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const [set, setSet] = useState(props.set);
   const [draft, setDraft] = useState(() => draftOf(set, unit));
+  const [picking, setPicking] = useState(false);
   const [errors, setErrors] = useState<SetErrors>();
   const [stage, setStage] = useState<'typing' | 'saving' | 'failed'>('typing');
 
@@ -39,6 +41,18 @@ export function SetSheet(props: Props): ReactElement {
     if ('values' in read) void store(() => onSave({ ...set, ...read.values }));
   }
 
+  if (picking) {
+    return (
+      <ExercisePicker
+        title={t('lifting.logger.exercise')}
+        onPick={(exercise) => {
+          setSet({ ...set, exercise });
+          setPicking(false);
+        }}
+        onClose={() => setPicking(false)}
+      />
+    );
+  }
   const busy = stage === 'saving';
   const isFree = !onDelete && set.index === undefined;
   const actions = (
@@ -58,12 +72,13 @@ export function SetSheet(props: Props): ReactElement {
     <Sheet title={title} onClose={onClose} actions={actions}>
       {stage === 'failed' && <Notice tone="error" message={t('common.saveFailed')} />}
       {isFree && (
-        <Picker<string>
-          label={t('lifting.logger.exercise')}
-          options={EXERCISES.map((value) => ({ value, label: exerciseName(value) }))}
-          value={set.exercise}
-          onChange={(exercise) => setSet({ ...set, exercise })}
-        />
+        <Card>
+          <ListRow
+            title={exerciseName(set.exercise)}
+            end={t('gym.menu.change')}
+            onPress={() => setPicking(true)}
+          />
+        </Card>
       )}
       <SetFields showRpe draft={draft} errors={errors} unit={unit} onChange={setDraft} />
     </Sheet>

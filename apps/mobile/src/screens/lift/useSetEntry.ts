@@ -1,3 +1,4 @@
+import type { PrescribedSet } from '@rlt/records';
 import { useState } from 'react';
 
 import {
@@ -22,6 +23,8 @@ export interface SetEntry {
   /** The prescribed set that is being entered; none once all are done or skipped. */
   index?: number;
   draft?: SetDraft;
+  /** The draft as figures, or as planned while it cannot be read. */
+  set?: PrescribedSet;
   errors?: SetErrors;
   storage: 'idle' | 'saving' | 'saved' | 'failed';
   type: (draft: SetDraft) => void;
@@ -52,10 +55,11 @@ export function useSetEntry(
   const isLeft = left && left.session === session && left.index === index;
   const suggested = planned && isLeft ? { ...planned, kg: left.kg } : planned;
   const draft = typed[index ?? -1] ?? (suggested && draftOf(suggested, unit));
+  const edited = typed[index ?? -1];
+  const read = suggested && (edited ? readDraft(edited, suggested, unit) : { values: suggested });
 
   function complete(): boolean {
-    if (index === undefined || !suggested || !draft) return false;
-    const read = draft === typed[index] ? readDraft(draft, suggested, unit) : { values: suggested };
+    if (index === undefined || !read) return false;
     if ('errors' in read) {
       setRefused({ index, errors: read.errors });
       showFields();
@@ -69,6 +73,7 @@ export function useSetEntry(
   return {
     index,
     draft,
+    set: suggested && read && 'values' in read ? { ...suggested, ...read.values } : suggested,
     errors: refused?.index === index ? refused?.errors : undefined,
     storage,
     complete,

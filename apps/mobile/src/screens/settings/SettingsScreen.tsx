@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/ui';
 
+import { LiftingCard } from '../exercises/LiftingCard';
 import { HealthAccessCard } from '../readings/HealthAccessCard';
 import { AccountCard } from './AccountCard';
 import { DataCard } from './DataCard';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     <Page title={t('settings.title')}>
       <IdentityCard />
       <ProfileCard />
+      <LiftingCard />
       <NotificationsCard />
       <HealthAccessCard />
       <DataCard />

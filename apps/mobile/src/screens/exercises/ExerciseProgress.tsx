@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts/BarChart';
+import { Button, Card, EmptyNotice, ListRow, Row, Tile } from '@/components/ui';
+import {
+  bestSetOf,
+  heaviestSetOf,
+  setsOf,
+  strengthOf,
+  type Outing,
+} from '@/domain/exercises/history';
+import { fromKg } from '@/domain/units/units';
+import { useUnits } from '@/hooks/useAthlete';
+import { dateText } from '@/i18n/phrases/dates';
+import { doneSetsText } from '@/i18n/phrases/gym';
+import { setText } from '@/i18n/phrases/lifting';
+
+const PAGE = 20;
+
+/** An exercise's bests, its trend and its sessions, newest first. */
+export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactElement {
+  const { t } = useTranslation();
+  const unit = useUnits().weight;
+  const [count, setCount] = useState(PAGE);
+  const sets = setsOf(outings);
+  const [best, heaviest] = [bestSetOf(sets), heaviestSetOf(sets)];
+  if (!best || !heaviest) {
+    return <EmptyNotice icon="barbell-outline" message={t('gym.history.empty')} />;
+  }
+  const isLoaded = heaviest.kg > 0;
+  const measure = isLoaded
+    ? t('gym.history.estimate', { unit: t(`common.unit.${unit}`) })
+    : t('gym.history.reps');
+  const bars = outings.slice(-PAGE).map((outing) => {
+    const top = bestSetOf(outing.sets) ?? { kg: 0, reps: 0 };
+    const value = isLoaded ? Math.round(fromKg(strengthOf(top), unit)) : top.reps;
+    return { value, label: dateText(outing.date, 'short'), hue: 'coral' as const };
+  });
+  const trend = { measure, first: bars[0]?.value, last: bars.at(-1)?.value, count: bars.length };
+  return (
+    <>
+      <Card>
+        <Row align="flex-start">
+          <Tile bare label={t('gym.history.best')} value={setText(best, unit)} />
+          {isLoaded && (
+            <Tile bare label={t('gym.history.heaviest')} value={setText(heaviest, unit)} />
+          )}
+        </Row>
+        {bars.length > 1 && (
+          <BarChart summary={t('gym.history.chart', trend)} unit={measure} bars={bars} />
+        )}
+      </Card>
+      <Card title={t('gym.history.sessions')}>
+        {outings
+          .slice(-count)
+          .reverse()
+          .map((outing) => (
+            <ListRow
+              key={outing.logId}
+              title={doneSetsText(outing.sets, unit)}
+              note={dateText(outing.date, 'full')}
+            />
+          ))}
+        {outings.length > count && (
+          <Button
+            kind="link"
+            label={t('gym.history.older')}
+            onPress={() => setCount(count + PAGE)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
