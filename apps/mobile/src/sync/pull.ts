@@ -1,4 +1,10 @@
-import { isRecordType, type Change, type PullReply, type RecordType } from '@rlt/records';
+import {
+  isRecordType,
+  RECORD_TYPES,
+  type Change,
+  type PullReply,
+  type RecordType,
+} from '@rlt/records';
 
 import { unknownTypesAfter } from '@/data/storage/manifest';
 import { locateRecords, writesFor } from '@/data/storage/records';
@@ -61,6 +67,17 @@ async function storePage(replica: Replica, page: Page): Promise<boolean> {
   return store.manifest.cursor === page.cursor;
 }
 
+/**
+ * Earlier pulls passed over the types that the app has only now learnt, so it pulls from the start
+ * again. That waits for a pull from the old cursor, which alone can show a restored server.
+ */
+async function rewindForNewTypes(replica: Replica): Promise<boolean> {
+  const { store } = replica;
+  if (RECORD_TYPES.every((type) => store.manifest.types.includes(type))) return false;
+  await replica.transact(() => store.commit([], () => ({ cursor: '', types: RECORD_TYPES })));
+  return true;
+}
+
 /** Pulls until the server has no more. The next page is fetched while this one is stored. */
 export async function pullChanges(
   replica: Replica,
@@ -82,5 +99,6 @@ export async function pullChanges(
     next = page.more ? fetchPage(page.cursor) : undefined;
     if (await replica.transact(() => storePage(replica, page))) onPage(page.changes.length);
     else next = fetchPage(replica.store.manifest.cursor);
+    if (!next && (await rewindForNewTypes(replica))) next = fetchPage('');
   }
 }

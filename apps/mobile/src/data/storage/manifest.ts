@@ -76,10 +76,7 @@ export function parseManifest(text: string | undefined): Manifest | undefined {
     deferredChanges: stored?.held,
   }).data;
   if (!manifest) return undefined;
-  // Earlier pulls passed over the types that the app has only now learnt.
-  const knewAll = RECORD_TYPES.every((type) => manifest.types.includes(type));
-  const unknownTypes = unknownTypesAfter(manifest, []);
-  return { ...manifest, types: RECORD_TYPES, unknownTypes, cursor: knewAll ? manifest.cursor : '' };
+  return { ...manifest, unknownTypes: unknownTypesAfter(manifest, []) };
 }
 
 export function unknownTypesAfter(
