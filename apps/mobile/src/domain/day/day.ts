@@ -63,6 +63,7 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
       conditions,
       withSwaps(records, usual, conditions.choice?.swaps),
       {
+        records,
         unit: unitsOf(user).weight,
         inTaper: position?.phase === 'taper',
       },

@@ -1,8 +1,8 @@
 import type { LiftLog, PlannedLift } from '@rlt/records';
 
-import type { Saved } from '../records/recordSet';
+import type { RecordSet, Saved } from '../records/recordSet';
 import type { LiftPrescription } from '../lifting/prescribe';
-import { inUnit } from '../logging/liftLog';
+import { asLoadable } from '../logging/liftLog';
 import type { WeightUnit } from '../units/units';
 import { clearedBy, easeReasonOf, resolveAdjustment, type SessionConditions } from './conditions';
 import { easingOf, RED_DAY, strongerOf, type Easing } from './easing';
@@ -28,7 +28,7 @@ export function adjustLift(
   log: Saved<LiftLog> | undefined,
   conditions: SessionConditions,
   { sets: prescribed, origins }: LiftPrescription,
-  { unit, inTaper }: { unit: WeightUnit; inTaper: boolean },
+  { records, unit, inTaper }: { records: RecordSet; unit: WeightUnit; inTaper: boolean },
 ): DayLift {
   const cleared = log ? undefined : clearedBy(conditions);
   const absenceEffect = cleared ? null : conditions.absenceEffect;
@@ -46,7 +46,7 @@ export function adjustLift(
       ? strongerOf(lighter, RED_DAY)
       : lighter;
   const eased = prescribed.flatMap((set) => easeSet(set, easingFor(set.exercise), unit) ?? []);
-  const frozen = log && !conditions.isPast ? inUnit(log, unit) : log;
+  const frozen = log && !conditions.isPast ? asLoadable(log, records) : log;
   const sets = frozen?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
   const isAbandoned = conditions.isPast && log?.sets.length === 0;
   const unlogged = cleared || conditions.isPast ? 'skipped' : 'planned';

@@ -35,7 +35,7 @@ export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactEleme
   const bars = outings.slice(-PAGE).map((outing) => {
     const top = bestSetOf(outing.sets) ?? { kg: 0, reps: 0 };
     const value = isLoaded ? Math.round(fromKg(strengthOf(top), unit)) : top.reps;
-    return { value, label: dateText(outing.date, 'short'), hue: 'coral' as const };
+    return { value, label: dateText(outing.date, 'dayMonth'), hue: 'coral' as const };
   });
   const trend = { measure, first: bars[0]?.value, last: bars.at(-1)?.value, count: bars.length };
   return (
