@@ -1,10 +1,13 @@
-import type { RunLog } from '@rlt/records';
+import type { Relief, RunLog } from '@rlt/records';
 
 import type { DaySession } from './types';
 
+export const storedReliefs = ({ reliefs }: DaySession): Relief[] =>
+  reliefs.filter((relief) => relief !== 'raced');
+
 /** What a log keeps of its session, so that no later absence or choice rewrites it. */
 export const askedOf = (session: DaySession): Pick<RunLog, 'reliefs' | 'asked'> => ({
-  reliefs: session.reliefs,
+  reliefs: storedReliefs(session),
   ...(session.kind === 'run' && { asked: session.run }),
 });
 

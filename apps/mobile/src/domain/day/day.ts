@@ -9,6 +9,7 @@ import { recoveryOn } from '../recovery/score';
 import { positionOn } from '../schedule/position';
 import { plusDays } from '../time/civil';
 import { unitsOf } from '../units/units';
+import { afterRace } from './afterRace';
 import { asLogged } from './asLogged';
 import { isChangeable } from './choices';
 import type { SessionConditions } from './conditions';
@@ -70,7 +71,9 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
     );
   }
 
-  const sessions = lookups.sessionsOn(date).map(sessionFor).map(asLogged);
+  const sessions = lookups
+    .sessionsOn(date)
+    .map((planned) => asLogged(afterRace(records, sessionFor(planned))));
   return {
     date,
     position,

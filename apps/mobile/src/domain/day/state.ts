@@ -38,7 +38,7 @@ export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
   if (day.extraLogs.length > 0 || sessions.some(({ log }) => log)) return 'finished';
   if (absenceEffect?.absence.mode === 'clear' && !absenceEffect.ramp)
     return absenceEffect.absence.reason;
-  if (sessions.some(({ cleared }) => cleared)) return 'restChosen';
+  if (sessions.some(({ cleared }) => cleared && cleared !== 'raced')) return 'restChosen';
   if (!position) return 'beforePlan';
   if (!isAfterRace(position)) return 'rest';
   return day.date > (calendarEnd(records) ?? '') ? 'planEnded' : 'afterRace';

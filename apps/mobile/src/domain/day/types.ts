@@ -44,9 +44,10 @@ interface DayEntry {
   adjustment: Adjustment;
   /** What the day's recovery asks for, undone or not. */
   suggested: Adjustment;
-  reliefs: Relief[];
+  /** `raced` is worked out from the race's log, and is never stored. */
+  reliefs: (Relief | 'raced')[];
   /** Why the session was taken out of the day on purpose. */
-  cleared?: Absence['reason'] | 'rest';
+  cleared?: Absence['reason'] | 'rest' | 'raced';
 }
 
 export interface DayRun extends DayEntry {

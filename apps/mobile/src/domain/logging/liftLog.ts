@@ -6,6 +6,7 @@ import {
   type PrescribedSet,
 } from '@rlt/records';
 
+import { storedReliefs } from '../day/asLogged';
 import type { DayLift } from '../day/types';
 import {
   deleteRecord,
@@ -45,7 +46,7 @@ export function frozenPrescriptionOf(records: RecordSet, lift: DayLift): FrozenP
   return {
     prescribed: lift.sets.map(({ exactKg: _unrounded, ...set }) => set),
     adjustment: lift.adjustment,
-    reliefs: lift.reliefs,
+    reliefs: storedReliefs(lift),
     neutral: lift.neutral,
     program: records.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
     taper: detail.taper,

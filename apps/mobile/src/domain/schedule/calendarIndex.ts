@@ -6,7 +6,7 @@ import { absenceEffectOn } from '../day/absenceEffect';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
-import { datedRace, type DatedRace } from './raceRest';
+import { datedRace, loggedRaces, type DatedRace } from './raceRest';
 import { groupByDate, isRace } from './sessionSpec';
 import {
   calendarOf,
@@ -26,6 +26,7 @@ export interface CalendarIndex {
   buildOn: (date: CivilDate) => string;
   /** Absent in base training. */
   raceDate?: CivilDate;
+  /** The tune-ups, and every race that was run. */
   tuneUps: readonly DatedRace[];
   oneSessionADay: boolean;
   /** The Sunday of the calendar's last week. */
@@ -80,7 +81,7 @@ export const calendarIndexOf = memoizeOne(
       buildOn: (date) =>
         (date < today && enrollmentOn(records.Enrollment, date)?.id) || enrollment.id,
       raceDate: race?.date,
-      tuneUps: tuneUps.map(datedRace),
+      tuneUps: [...tuneUps.map(datedRace), ...loggedRaces(records)],
       oneSessionADay: !!oneSessionADay,
       lastDay: weekOf(calendar.at(-1)?.date ?? today).to,
       season: calendar.filter(isForRace),

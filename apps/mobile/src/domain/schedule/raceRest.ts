@@ -1,7 +1,10 @@
 import type { CivilDate, TuneUp } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
+import type { RecordSet } from '../records/recordSet';
 import { RACE_KM } from '../running/runs';
 import { plusDays, type DateSpan } from '../time/civil';
+import { logsOf } from './timeline';
 
 /** A race that is planned or was run. */
 export interface DatedRace {
@@ -25,3 +28,14 @@ export const clearSpan = ({ date, km }: DatedRace): DateSpan => ({
   from: plusDays(date, -CLEAR_DAYS_BEFORE),
   to: plusDays(date, recoveryDaysAfter(km)),
 });
+
+const racesIn = memoizeOne((logs: RecordSet['SessionLog']): DatedRace[] =>
+  logs.flatMap((log) =>
+    log.kind === 'run' && log.race && !log.asked?.timeTrial
+      ? { date: log.date, km: log.race.km }
+      : [],
+  ),
+);
+
+/** The races that were run, planned or not. A plan's time trial is a workout, and is not one. */
+export const loggedRaces = (records: RecordSet): readonly DatedRace[] => racesIn(logsOf(records));

@@ -123,7 +123,8 @@ export const calendar = {
   },
   export: {
     action: 'Export to your calendar',
-    name: '{{race}} plan',
+    name: 'Training plan',
+    cancelled: 'No longer in your plan',
     nothing: 'There are no sessions left to export. Set your next race in Plans.',
     failed: 'The calendar file could not be made. Try again.',
   },

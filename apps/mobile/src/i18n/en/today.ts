@@ -34,6 +34,7 @@ export const today = {
     capped: 'Capped',
     cut: 'Cut to 70%',
     sore: 'Legs eased',
+    raced: 'After your race',
   },
   why: {
     easedRun: 'Red day: an easy run at 70% of the distance.',
@@ -46,11 +47,13 @@ export const today = {
     capped: 'Capped against what you have really run.',
     cut: 'Cut to 70% on a red day.',
     sore: 'Eased for sore or tired legs.',
+    raced: 'No hard running or leg work while you recover from your race.',
   },
   cleared: {
     ill: 'Cleared while you are ill.',
     away: 'Cleared while you are away.',
     rest: 'You chose to rest. It is not made up later.',
+    raced: 'Cleared while your legs recover from your race.',
   },
   skipAdvised: {
     deload: 'Skip advised: this is a deload, so save the top set for next week.',

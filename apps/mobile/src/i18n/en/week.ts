@@ -32,7 +32,6 @@ export const week = {
   },
   keep: 'Done',
   remove: 'Remove',
-  afterRace: 'Recovery from your race: no hard running and no leg work yet.',
   problem: {
     longRunOnDayOff:
       '{{weekday}} is both your long-run day and a day off. Pick another long-run day, or free {{weekday}}.',

@@ -7,6 +7,7 @@ import { pacesFor, type Paces } from '@/domain/running/paces';
 import { planSpan } from '@/domain/schedule/overview';
 import { datesIn } from '@/domain/time/civil';
 import { unitsOf, type Units } from '@/domain/units/units';
+import { t } from '@/i18n';
 
 import { positionText } from './calendar';
 import { sessionTitle } from './day';
@@ -19,6 +20,7 @@ export interface CalendarEvent {
   date: CivilDate;
   title: string;
   lines: string[];
+  isCancelled?: boolean;
 }
 
 function linesOf(session: DaySession, paces: Paces | null, units: Units): string[] {
@@ -51,4 +53,20 @@ export function calendarEvents(context: DayContext): CalendarEvent[] {
         lines: [...linesOf(session, paces, units), positionText(position, true)],
       }));
   });
+}
+
+export type ExportedEvent = Pick<CalendarEvent, 'id' | 'date'>;
+
+/** Adds a cancellation of each coming event that an earlier export held and the plan has lost. */
+export function withCancelled(
+  events: readonly CalendarEvent[],
+  exported: readonly ExportedEvent[],
+  today: CivilDate,
+): CalendarEvent[] {
+  const planned = new Set(events.map(({ id }) => id));
+  const title = t('calendar.export.cancelled');
+  const cancelled = exported
+    .filter(({ id, date }) => date >= today && !planned.has(id))
+    .map(({ id, date }) => ({ id, date, title, lines: [], isCancelled: true }));
+  return [...events, ...cancelled];
 }
