@@ -12,7 +12,7 @@ export type TrackedLift = (typeof TRACKED_LIFTS)[number];
 
 /** The bundled programs. The athlete's routine is `own`. */
 export const LIFT_PROGRAM_IDS = ['5/3/1', '5x5', 'RSS'] as const;
-export const liftProgramId = z.enum(LIFT_PROGRAM_IDS);
+export const liftProgramId = z.enum([...LIFT_PROGRAM_IDS, 'own']);
 export type LiftProgramId = z.infer<typeof liftProgramId>;
 
 /**
@@ -84,7 +84,7 @@ export type ProgramPlace = z.infer<typeof programPlaceSchema>;
  * and the logs after it move the load on.
  */
 export const trainingMaxSchema = extensibleObject({
-  exercise: z.enum(TRACKED_LIFTS),
+  exercise: shortText,
   /** The training max of 5/3/1, or the working load of the other programs. */
   kg,
   since: civilDate.optional(),
@@ -99,6 +99,8 @@ export const trainingMaxSchema = extensibleObject({
   hold: z.enum(['cycle', 'always']).optional(),
   /** The last day of the hold, when it ends by itself. */
   holdUntil: civilDate.optional(),
+  /** The week that it was set in, so that a rise which came before it is not made again. */
+  cycle: cycleWeekSchema.optional(),
   track: shortText.optional(),
 });
 export type TrainingMax = z.infer<typeof trainingMaxSchema>;

@@ -6,7 +6,8 @@ import { isBelowBar } from '@/domain/lifting/exercises';
 import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import { byExercise } from '@/domain/lifting/sets';
 import type { Units, WeightUnit } from '@/domain/units/units';
-import { exerciseName, originText, setLines, setText, taperText } from '@/i18n/phrases/lifting';
+import { exerciseName, setLines, setText, taperText } from '@/i18n/phrases/lifting';
+import { originText } from '@/i18n/phrases/loads';
 
 import { Column, IconBadge, Divider, Notice, Pill, Row, Txt } from '../ui';
 
@@ -56,7 +57,7 @@ function PrescribedExercise({
             {t('lifting.sets.optional', { sets: setLines(optional, unit).join(', ') })}
           </Txt>
         )}
-        {origin && <Txt as="note">{originText(origin, unit, usualKg)}</Txt>}
+        {!!origin?.kg && <Txt as="note">{originText(origin, unit, usualKg)}</Txt>}
       </Column>
     </Row>
   );

@@ -7,7 +7,7 @@ import {
 } from '@rlt/records';
 
 import type { RecordSet, Saved } from '../records/recordSet';
-import { isLowerBody } from '../lifting/exercises';
+import { exerciseOf } from '../exercises/catalogue';
 import { weeklyLifts } from '../lifting/rotation';
 import { recoveredOn } from '../running/planDates';
 import { hasRaced } from '../running/results';
@@ -39,10 +39,11 @@ type NewBuild = Pick<Enrollment, 'runPlanId' | 'liftProgramId' | 'preferences'> 
   weekOne: CivilDate;
 };
 
-function unplannedSession(log: SessionLog): DatedSession {
+function unplannedSession(records: RecordSet, log: SessionLog): DatedSession {
   if (log.kind === 'run') return { ...runSpec(easyRun(log.run.km)), date: log.date };
   const lifts = MAIN_LIFTS.filter((lift) => log.sets.some((set) => set.exercise === lift));
-  return { kind: 'lift', detail: { lifts }, lowerBody: lifts.some(isLowerBody), date: log.date };
+  const lowerBody = log.sets.some((set) => exerciseOf(records, set.exercise).lowerBody);
+  return { kind: 'lift', detail: { lifts }, lowerBody, date: log.date };
 }
 
 /** True for a weekday that the new build makes a day off and the old one did not. */
@@ -65,7 +66,9 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
 
   const done = [
     ...calendar.filter((session) => logged.has(session.id)),
-    ...logs.filter((log) => !planned.has(log.plannedSessionId)).map(unplannedSession),
+    ...logs
+      .filter((log) => !planned.has(log.plannedSessionId))
+      .map((log) => unplannedSession(records, log)),
   ];
   const unlogged = calendar.filter((session) => !logged.has(session.id));
   const ahead = unlogged.filter((session) => session.date >= today);
@@ -82,8 +85,10 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
   const from = resumes > today ? resumes : today;
   const recovery = ahead.filter((session) => session.date < from);
 
-  const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): number =>
-    weeklyLifts(liftProgramId, preferences).length;
+  const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): string =>
+    weeklyLifts(liftProgramId, preferences)
+      .map(({ lowerBody }) => lowerBody)
+      .join();
   const stillFits = (session: DatedSession): boolean =>
     old !== undefined &&
     !dayProblem(session, session.date, next.raceDate) &&

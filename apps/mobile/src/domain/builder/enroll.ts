@@ -9,7 +9,9 @@ import {
 } from '@rlt/records';
 
 import type { RecordSet, Saved } from '../records/recordSet';
+import { withOwnLegWork } from '../lifting/problems';
 import { liftsPerWeekOptions } from '../lifting/rotation';
+import { hasWorkIn } from '../lifting/sessionEntries';
 import {
   isUnderWayFor,
   planFits,
@@ -57,7 +59,7 @@ function requestProblem(records: RecordSet, request: BuildRequest): BuildProblem
   if (!joins && !planFits(plan, race.date, today)) {
     return { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
   }
-  const options = liftsPerWeekOptions(liftProgram);
+  const options = liftsPerWeekOptions(liftProgram, request.preferences);
   const isOffered = liftsPerWeek === undefined || options.includes(liftsPerWeek);
   return isOffered ? null : { code: 'liftsPerWeek', options };
 }
@@ -76,7 +78,8 @@ function warningsFor(sessions: readonly DatedSession[], today: CivilDate): Build
 
 /** Builds the calendar from today on: the first time, and after every change of plan. */
 export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcome {
-  const { today, plan, liftProgram: liftProgramId, preferences: asked = {} } = request;
+  const { today, plan, liftProgram: liftProgramId } = request;
+  const asked = withOwnLegWork(recordSet, request.preferences);
   const routine =
     requestProblem(recordSet, request) ??
     tuneUpProblem(recordSet, today, asked.tuneUps, request.race.date) ??
@@ -104,7 +107,9 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
     isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
   });
   const all = [...carryOver.keptSessions, ...built].sort(byDate);
-  const sessions = [...carryOver.carried, ...built.map(taperFor(all, race.date))];
+  const sessions = [...carryOver.carried, ...built.map(taperFor(all, race.date))].filter(
+    hasWorkIn(liftProgramId, preferences),
+  );
 
   const builtAt = buildStamp(request.builtAt, currentEnrollment(recordSet));
   const enrollment: Saved<Enrollment> = {

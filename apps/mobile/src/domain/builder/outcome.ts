@@ -1,5 +1,6 @@
 import type { CivilDate, RaceDistance, TuneUp } from '@rlt/records';
 
+import type { LiftingProblem } from '../lifting/problems';
 import type { Edit } from '../records/recordSet';
 import type { RaceDateProblem } from '../running/planDates';
 
@@ -22,6 +23,7 @@ export type WeekProblem =
   | { code: 'tuneUpTooSoon' | 'tuneUpNearGoal' | 'tuneUpTooFar'; tuneUp: TuneUp; date: CivilDate };
 
 export type BuildProblem =
+  | LiftingProblem
   | { code: 'raceDate'; problem: RaceDateProblem }
   | { code: 'wrongDistance'; distance: RaceDistance }
   | { code: 'planTooLong'; weeks: number; weeksLeft: number }

@@ -1,5 +1,6 @@
 import type { CivilDate, LiftProgramId, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
+import { liftingProblem } from '../lifting/problems';
 import { weeklyLifts } from '../lifting/rotation';
 import type { WeekRun } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
@@ -27,7 +28,10 @@ export interface Routine {
   allowedDays: DaySet;
   longRunDay: number;
   preferredDays: ByKind;
+  /** The week with the most leg days. */
   lifts: LiftSpec[];
+  /** A week's own lifts, which differ where workouts do not divide into the days. */
+  liftsIn?: (monday: CivilDate) => LiftSpec[];
 }
 
 export function toRunSpec({ dayIndex, ...run }: WeekRun): RunSpec {
@@ -45,7 +49,8 @@ export function weeksOf(plan: RunPlanTemplate): WeekRun[][] {
 
 /** A whole week of training, from a Monday. */
 export function trainingWeek(routine: Routine, monday: CivilDate, runs: readonly WeekRun[]): Block {
-  const { allowedDays, longRunDay, preferredDays, lifts } = routine;
+  const { allowedDays, longRunDay, preferredDays } = routine;
+  const lifts = routine.liftsIn?.(monday) ?? routine.lifts;
   const long = runs.findLast((run) => run.type === 'long');
   return {
     start: monday,
@@ -126,19 +131,24 @@ export function findRoutine(
   program: LiftProgramId,
   preferences: WeekPreferences,
 ): Routine | BuildProblem {
-  const lifts = weeklyLifts(program, preferences).map(({ lifts, lowerBody }): LiftSpec => ({
-    kind: 'lift',
-    detail: { lifts },
-    lowerBody,
-  }));
+  const liftsIn = (monday?: CivilDate): LiftSpec[] =>
+    weeklyLifts(program, preferences, monday).map(({ lifts, lowerBody }) => ({
+      kind: 'lift',
+      detail: { lifts },
+      lowerBody,
+    }));
+  const lifts = liftsIn();
   const weeks = weeksOf(plan);
   const runDays = Math.max(...weeks.map((runs) => runs.length));
-  const problem = dayCountProblem(runDays, lifts, preferences);
+  const problem =
+    liftingProblem(program, preferences) ?? dayCountProblem(runDays, lifts, preferences);
   if (problem) return problem;
 
   const busiest = weeks.reduce((most, runs) => (demandOf(runs) > demandOf(most) ? runs : most));
-  const around = (day: number): Routine | BuildProblem =>
-    routineAround(day, lifts, busiest, preferences);
+  const around = (day: number): Routine | BuildProblem => {
+    const routine = routineAround(day, lifts, busiest, preferences);
+    return 'code' in routine ? routine : { ...routine, liftsIn };
+  };
   const chosenDay = preferences.longRunDay ?? fixedLongRun(preferences)?.weekday;
   if (chosenDay !== undefined) return around(chosenDay);
 

@@ -6,8 +6,8 @@ import { isRace } from '../schedule/sessionSpec';
 import { worksLegs } from './liftSets';
 import type { DayLift, DaySession } from './types';
 
-function withoutLegs(lift: DayLift): DayLift {
-  const sets = lift.sets.filter(({ exercise }) => !worksLegs(exercise));
+function withoutLegs(records: RecordSet, lift: DayLift): DayLift {
+  const sets = lift.sets.filter(({ exercise }) => !worksLegs(exercise, records));
   if (sets.some(({ role }) => role === 'work')) {
     const lostTopSet = lift.adjustment === 'pushed' && !sets.some(({ optional }) => optional);
     return {
@@ -31,7 +31,7 @@ export function afterRace(records: RecordSet, session: DaySession): DaySession {
   if (!loggedRaces(records).some((race) => race.date <= date && date <= clearSpan(race).to)) {
     return session;
   }
-  if (session.kind === 'lift') return withoutLegs(session);
+  if (session.kind === 'lift') return withoutLegs(records, session);
   const easy = toEasyRun(session.planned.detail);
   return {
     ...session,

@@ -107,11 +107,9 @@ describe('a green day', () => {
   });
 
   it('advises against the set in a deload and in the taper', () => {
-    const threeWeeksOn = [1, 2, 3].reduce((context, week) => {
-      const day = { ...context, today: dayIn(week, MON) };
-      return withEdits(day, [doneAsAsked(day, liftOn(day))]);
-    }, marathoner);
-    const deload = withRecovery('green', { ...threeWeeksOn, today: dayIn(4, MON) });
+    const build = { ...marathoner.records.Enrollment[0], cutbacks: [dayIn(6, MON)] };
+    const edits = [{ type: 'Enrollment', id: build.id, data: build }];
+    const deload = withRecovery('green', withEdits(on(dayIn(6, MON)), edits));
     expect(liftOn(deload).skipAdvised).toBe('deload');
     expect(liftOn(withRecovery('green', on(dayIn(17, MON)))).skipAdvised).toBe('taper');
   });

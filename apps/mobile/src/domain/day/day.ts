@@ -8,7 +8,6 @@ import type { Workload } from '../nutrition/targets';
 import { recoveryOn } from '../recovery/score';
 import { positionOn } from '../schedule/position';
 import { plusDays } from '../time/civil';
-import { unitsOf } from '../units/units';
 import { afterRace } from './afterRace';
 import { asLogged } from './asLogged';
 import { isChangeable } from './choices';
@@ -19,7 +18,7 @@ import { lookupsFor } from './lookups';
 import { adjustRun } from './runDay';
 import type { DayContext, DayLift, DaySession, TrainingDay } from './types';
 
-const NO_SETS: LiftPrescription = { sets: [], origins: [] };
+const NO_SETS: LiftPrescription = { sets: [], origins: [], place: {} };
 
 /** Every listed set counts, and an optional one once it is done. */
 function countedSets({ sets, log }: DayLift): number {
@@ -39,7 +38,6 @@ export function workloadOf(sessions: readonly DaySession[]): Workload {
 function computeDay(context: DayContext, date: CivilDate): TrainingDay {
   const { records, today, healthAccess } = context;
   const lookups = lookupsFor(context);
-  const [user] = records.User;
   const position = positionOn(records, date);
   const recovery = date > today ? null : recoveryOn(records.HealthDaily, date, healthAccess);
   const absenceEffect = absenceEffectOn(records.Absence, date);
@@ -63,11 +61,7 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
       log,
       conditions,
       withSwaps(records, usual, conditions.choice?.swaps),
-      {
-        records,
-        unit: unitsOf(user).weight,
-        inTaper: position?.phase === 'taper',
-      },
+      { records, inTaper: position?.phase === 'taper' },
     );
   }
 

@@ -1,23 +1,24 @@
 import type { PrescribedSet } from '@rlt/records';
 
-import { isLowerBody, plateLoad } from '../lifting/exercises';
-import type { WeightUnit } from '../units/units';
+import { exerciseOf, type ExerciseRecords } from '../exercises/catalogue';
+import { roundingOf } from '../exercises/loads';
+import type { RecordSet } from '../records/recordSet';
 import type { Easing } from './easing';
 
-export const worksLegs = (exercise: string): boolean =>
-  isLowerBody(exercise) || exercise === 'calfRaise';
+export const worksLegs = (exercise: string, records: ExerciseRecords): boolean =>
+  exerciseOf(records, exercise).worksLegs;
 
 /** An eased set is never all-out, since that would undo the easing. */
 export function easeSet(
   set: PrescribedSet,
   easing: Easing | null,
-  unit: WeightUnit,
+  records: RecordSet,
 ): PrescribedSet | null {
   if (!easing) return set;
   if (set.role === 'accessory') return easing.keepsAccessories ? set : null;
   const { allOut: _allOut, ...rest } = set;
   const exactKg = (set.exactKg ?? set.kg) * easing.load;
-  return { ...rest, exactKg, kg: plateLoad(exactKg, unit) };
+  return { ...rest, exactKg, kg: roundingOf(records)(exactKg, set.exercise) };
 }
 
 /** The last work set of the first main lift. */

@@ -3,6 +3,7 @@ import memoizeOne from 'memoize-one';
 
 import type { RecordSet, Saved } from '../records/recordSet';
 import { prescribeLifts, type LiftPrescription } from '../lifting/prescribe';
+import { recoveryOn } from '../recovery/score';
 import { groupByDate } from '../schedule/sessionSpec';
 import { calendarOf, logsOf } from '../schedule/timeline';
 import { clearedBy } from './conditions';
@@ -27,15 +28,22 @@ const logsByDate = memoizeOne((logs: RecordSet['SessionLog']) =>
   groupByDate([...logs].sort((a, b) => (a.id < b.id ? -1 : 1))),
 );
 
-function buildLookups({ records, today, liftCheckpoint }: DayContext): Lookups {
+function buildLookups({ records, today, healthAccess, liftCheckpoint }: DayContext): Lookups {
   const calendar = calendarOf(records);
   const sessions = sessionsByDate(calendar);
   const logs = logsByDate(logsOf(records));
   const choices = choicesByDate(records.SessionChoice);
   const choiceFor: Lookups['choiceFor'] = ({ id, date }) =>
     choices.get(date)?.find((choice) => choice.plannedSessionId === id);
+  function isEased(session: Saved<PlannedSession>): boolean {
+    if (session.date !== today) return false;
+    const recovery = recoveryOn(records.HealthDaily, today, healthAccess);
+    return recovery.state === 'scored' && recovery.band === 'red' && !choiceFor(session)?.undone;
+  }
   const isNeutral = (session: Saved<PlannedSession>): boolean =>
-    !!absenceEffectOn(records.Absence, session.date) || !!choiceFor(session)?.relief;
+    !!absenceEffectOn(records.Absence, session.date) ||
+    !!choiceFor(session)?.relief ||
+    isEased(session);
   const isCleared = (session: Saved<PlannedSession>): boolean =>
     !!clearedBy({
       absenceEffect: absenceEffectOn(records.Absence, session.date),

@@ -6,6 +6,7 @@ import type {
   PlannedLift,
   PlannedRun,
   PrescribedSet,
+  ProgramPlace,
   Relief,
   RunDetail,
   RunLog,
@@ -65,6 +66,7 @@ export interface DayLift extends DayEntry {
   prescribed: PrescribedSet[];
   /** Where each prescribed load came from. */
   origins: LoadOrigin[];
+  place: ProgramPlace;
   /** The sets to do. */
   sets: PrescribedSet[];
   /** Whether progression should ignore this session. */

@@ -2,9 +2,12 @@ import type { CivilDate, LiftProgramId } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
 import { enrollmentOn } from '../schedule/timeline';
-import { unitsOf, type WeightUnit } from '../units/units';
+import { gymIn, gymOf, type Gym } from './gym';
 import { eventsOf, isUnderWay, liftLogsOf, type LiftEvent } from './history';
-import { afterMax, NO_PROGRESS, type LiftProgress } from './progress';
+import { afterMax } from './loadEdits';
+import { DEFAULT_PROGRAM } from './programs';
+import { NO_PROGRESS, type LiftProgress } from './progress';
+import { inProgram } from './switching';
 import { afterLog } from './progression';
 
 /**
@@ -14,9 +17,9 @@ import { afterLog } from './progression';
 export interface FoldInputs {
   maxes: RecordSet['TrainingMax'];
   enrollments: RecordSet['Enrollment'];
-  /** For records that do not name their own program or unit. */
+  /** For records that do not name their own program. */
   defaultProgram: LiftProgramId;
-  unit: WeightUnit;
+  gym: Gym;
 }
 
 /** With `before`, it leaves out what took effect on that day or later. */
@@ -25,8 +28,8 @@ export function foldInputsOf(records: RecordSet, before?: CivilDate): FoldInputs
   return {
     maxes: records.TrainingMax.filter(({ since }) => isIncluded(since)),
     enrollments: records.Enrollment.filter(({ startDate }) => isIncluded(startDate)),
-    defaultProgram: records.Enrollment[0]?.liftProgramId ?? '5/3/1',
-    unit: unitsOf(records.User[0]).weight,
+    defaultProgram: records.Enrollment[0]?.liftProgramId ?? DEFAULT_PROGRAM,
+    gym: gymOf(records),
   };
 }
 
@@ -45,21 +48,22 @@ export interface FoldStep {
 function afterEvent(
   progress: LiftProgress,
   event: FoldStep['event'],
-  { enrollments, defaultProgram, unit }: FoldInputs,
+  { enrollments, defaultProgram, gym }: FoldInputs,
 ): LiftProgress {
   // Older months may be loaded only in part, so the checkpoint replaces what they add up to.
   if ('checkpoint' in event) return event.checkpoint.progress;
+  const enrollment = enrollmentOn(enrollments, event.date);
   const program =
     ('log' in event ? event.log : event.max).program ??
-    enrollmentOn(enrollments, event.date)?.liftProgramId ??
+    enrollment?.liftProgramId ??
     progress.program ??
     defaultProgram;
-  return 'log' in event
-    ? afterLog(progress, program, event.log, event.log.unit ?? unit)
-    : afterMax(progress, program, event.max);
+  const before = inProgram(progress, program, enrollment);
+  if ('max' in event) return afterMax(before, program, event.max, gym);
+  return afterLog(before, program, event.log, event.log.unit ? gymIn(event.log.unit, gym) : gym);
 }
 
-/** Applies each finished lift and each load edit in order. `logs` come from `logsOf`. */
+/** Applies each finished lift and load edit in order, but no imported lift. `logs` come from `logsOf`. */
 export function foldLifts(
   logs: RecordSet['SessionLog'],
   inputs: FoldInputs,
@@ -67,7 +71,7 @@ export function foldLifts(
   checkpoint?: LiftCheckpoint,
 ): FoldStep[] {
   const events: FoldStep['event'][] = eventsOf(liftLogsOf(logs), inputs.maxes).filter(
-    (event) => !('log' in event && isUnderWay(event.log, today)),
+    (event) => !('log' in event && (event.log.importId || isUnderWay(event.log, today))),
   );
   if (checkpoint) {
     const place = events.findLastIndex(({ date }) => date < checkpoint.before) + 1;

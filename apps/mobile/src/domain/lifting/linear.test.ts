@@ -143,6 +143,12 @@ describe('5×5', () => {
     expect(athlete.load('squat')).toBe(85);
   });
 
+  it('is moved by no imported log', () => {
+    const athlete = new Lifter('5x5');
+    athlete.lift(undefined, { importId: derivedId('Import') });
+    expect(athlete.load('squat')).toBe(100);
+  });
+
   it('holds a load until it is released', () => {
     const athlete = new Lifter('5x5');
     athlete.set('row', { kg: 50, hold: 'always' });
@@ -199,18 +205,17 @@ describe('a change of program', () => {
     expect(athlete.load('squat')).toBe(180);
   });
 
-  it('picks up the place and the load on a return', () => {
+  it('starts 5×5 from the strength reached, and picks up its loads on a return', () => {
     const athlete = new Lifter('5/3/1', { days: 2 });
     athlete.repeat(12);
-    const before = athlete.plan('squat')[0];
     athlete.enrol('5x5');
-    expect([athlete.load('squat'), athlete.load('row')]).toEqual([102.5, 35]);
+    expect([athlete.load('squat'), athlete.load('row')]).toEqual([145, 50]);
     athlete.repeat(3);
     athlete.enrol('5/3/1');
-    expect(athlete.plan('squat')[0]).toBe(before);
+    expect(athlete.load('squat')).toBeCloseTo(185);
     athlete.repeat(2);
     athlete.enrol('5x5');
-    expect(athlete.load('squat')).toBe(117.5);
+    expect(athlete.load('squat')).toBe(160);
     expect(exercisesAhead(athlete)[0]).toBe('squat press deadlift');
   });
 });

@@ -1,16 +1,18 @@
-import type { LiftProgramId, LiftTaper, TrackedLift } from '@rlt/records';
+import type { CycleWeek, LiftProgramId, LiftTaper } from '@rlt/records';
 
-import type { WeightUnit } from '../units/units';
-import { loadToStore } from './maxes';
-import { CYCLE_WEEKS, isDeload } from './programs';
+import { DELOAD_WEEK } from './cycle';
+import { weekOfLift } from './cycleProgress';
+import { loadToStore, type Gym } from './gym';
+import { hasCycle } from './programs';
 import { liftStateIn, type LiftProgress, type LiftState } from './progress';
+import type { Entry } from './workouts';
 
 /** Why a lift's load is what it is. */
 export interface LoadOrigin extends LiftState {
-  exercise: TrackedLift;
   program: LiftProgramId;
-  /** The place in 5/3/1, both counted from 1. */
-  cycle: number;
+  lowerBody: boolean;
+  /** The calendar's week, and the lift's own from 1. They differ only while it is out of step. */
+  cycle?: CycleWeek;
   week: number;
   deload: boolean;
   taper?: LiftTaper;
@@ -19,19 +21,20 @@ export interface LoadOrigin extends LiftState {
 }
 
 export function loadOriginOf(
-  program: LiftProgramId,
   progress: LiftProgress,
-  exercise: TrackedLift,
-  unit: WeightUnit,
+  program: LiftProgramId,
+  entry: Entry,
+  gym: Gym,
 ): LoadOrigin {
-  const liftState = liftStateIn(progress, exercise);
+  const state = liftStateIn(progress, program, entry, gym);
+  const week = weekOfLift(state, progress.cycle);
   return {
-    ...liftState,
-    exercise,
+    ...state,
     program,
-    kg: loadToStore(program, liftState.kg, unit),
-    cycle: Math.floor(liftState.step / CYCLE_WEEKS) + 1,
-    week: (liftState.step % CYCLE_WEEKS) + 1,
-    deload: program === '5/3/1' && isDeload(liftState.step),
+    lowerBody: entry.lowerBody,
+    kg: loadToStore(program, gym, entry.exercise, state.kg),
+    cycle: progress.cycle,
+    week,
+    deload: hasCycle(program) && week === DELOAD_WEEK,
   };
 }

@@ -1,6 +1,5 @@
 import {
   derivedId,
-  LIMITS,
   MAIN_LIFTS,
   type CivilDate,
   type LiftProgramId,
@@ -10,21 +9,18 @@ import {
 
 import { putRecord, type Edit } from '../records/recordSet';
 import type { WeightUnit } from '../units/units';
-import { plateLoad } from './exercises';
-import { ROW_SHARE_OF_BENCH, START_SHARE } from './programs';
+import { gymIn, loadToStore } from './gym';
+import { programOf } from './programs';
+import { loadKey } from './workouts';
 
 /** Epley's formula. A single rep is the 1RM itself, and zero reps give no estimate. */
 export const estimateOneRepMax = (kg: number, reps: number): number =>
   reps < 1 ? 0 : reps === 1 ? kg : kg * (1 + reps / 30);
 
-/** A training max stays unrounded; a working load is one that plates can make. */
-export const loadToStore = (program: LiftProgramId, kg: number, unit: WeightUnit): number =>
-  program === '5/3/1' ? Math.min(kg, LIMITS.loadKg.max) : plateLoad(kg, unit);
-
 export const putMax = (max: TrainingMax): Edit =>
   putRecord('TrainingMax', {
     ...max,
-    id: derivedId('TrainingMax', max.exercise, max.since ?? '', max.order ?? 0),
+    id: derivedId('TrainingMax', loadKey(max), max.since ?? '', max.order ?? 0),
   });
 
 export function startingMaxes(
@@ -33,21 +29,22 @@ export function startingMaxes(
   today: CivilDate,
   unit: WeightUnit,
 ): Edit[] {
+  const { startShare, startsFrom = {} } = programOf(program);
+  const gym = gymIn(unit);
   const start = { since: today, program };
   const loadOf = (lift: MainLift): number =>
-    loadToStore(program, oneRepMaxKg[lift] * START_SHARE[program], unit);
-  const maxes: TrainingMax[] = MAIN_LIFTS.map((exercise) => ({
-    ...start,
-    exercise,
-    kg: loadOf(exercise),
-    oneRepMaxKg: oneRepMaxKg[exercise],
-  }));
-  if (program === '5x5') {
-    maxes.push({
+    loadToStore(program, gym, lift, oneRepMaxKg[lift] * startShare);
+  return [
+    ...MAIN_LIFTS.map((exercise) => ({
       ...start,
-      exercise: 'row',
-      kg: plateLoad(loadOf('bench') * ROW_SHARE_OF_BENCH, unit),
-    });
-  }
-  return maxes.map(putMax);
+      exercise,
+      kg: loadOf(exercise),
+      oneRepMaxKg: oneRepMaxKg[exercise],
+    })),
+    ...Object.entries(startsFrom).map(([exercise, { lift, share }]) => ({
+      ...start,
+      exercise,
+      kg: loadToStore(program, gym, exercise, loadOf(lift) * share),
+    })),
+  ].map(putMax);
 }

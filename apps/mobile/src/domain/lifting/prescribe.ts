@@ -1,20 +1,26 @@
-import type { CivilDate, LiftProgramId, PlannedLift, PrescribedSet } from '@rlt/records';
+import type { CivilDate, Enrollment, PlannedLift, PrescribedSet, ProgramPlace } from '@rlt/records';
 
 import type { RecordSet, Saved } from '../records/recordSet';
 import { calendarOf, currentEnrollment, logsOf } from '../schedule/timeline';
-import type { WeightUnit } from '../units/units';
-import { isTracked } from './exercises';
+import { afterCycleSession, inCycleWeek, weekOfLift } from './cycleProgress';
 import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
+import { gymIn, type Gym } from './gym';
 import { loadOriginOf, type LoadOrigin } from './loadOrigins';
-import { taperPausesProgress } from './programs';
-import { inProgram, liftStateIn, withLiftState, type LiftProgress } from './progress';
-import { afterWorkout, nextStep } from './progression';
-import { accessorySets, exercisesOf, liftSets } from './sets';
+import { hasCycle } from './programs';
+import { liftStateIn, withLiftStates, type LiftProgress, type LiftState } from './progress';
+import { afterWorkout, withHeaviest } from './progression';
+import { progressOnFor } from './progressOn';
+import { sessionEntries, type SessionEntries } from './sessionEntries';
+import { accessoryLoad, setsOf } from './sets';
+import { inProgram } from './switching';
+import { isRaceNear, rowsOf, taperPausesProgress } from './taper';
+import { loadKey, workoutsOf, type Entry } from './workouts';
 
 export interface LiftPrescription {
   readonly sets: PrescribedSet[];
   /** Where each main lift's load came from. */
   readonly origins: LoadOrigin[];
+  readonly place: ProgramPlace;
 }
 
 export interface PrescribeOptions {
@@ -25,35 +31,68 @@ export interface PrescribeOptions {
   isCleared?: (session: Saved<PlannedLift>) => boolean;
 }
 
-/** A screen reads a few sessions out of hundreds, so sets are worked out when first asked for. */
+const entriesFor = (session: PlannedLift, build: Enrollment, at: LiftProgress): SessionEntries =>
+  sessionEntries(
+    build.liftProgramId,
+    workoutsOf(build.liftProgramId, build.preferences),
+    at,
+    session,
+  );
+
+const liftsOf = ({ entries }: SessionEntries): Entry[] => entries.filter((e) => !e.isAccessory);
+
+/** A screen reads a few sessions out of hundreds, so each is worked out when first asked for. */
 function prescription(
-  program: LiftProgramId,
-  progress: LiftProgress,
   session: PlannedLift,
-  unit: WeightUnit,
-  assumed: readonly string[] = [],
+  build: Enrollment,
+  progressThen: () => LiftProgress,
+  gym: Gym,
+  isProvisional?: (origin: LoadOrigin) => boolean,
 ): LiftPrescription {
   const { taper } = session.detail;
-  let sets: PrescribedSet[] | undefined;
-  let origins: LoadOrigin[] | undefined;
+  const program = build.liftProgramId;
+  let known: LiftPrescription | undefined;
+
+  function workOut(): LiftPrescription {
+    const progress = progressThen();
+    const held = entriesFor(session, build, progress);
+    return {
+      sets: held.entries.flatMap((entry) => setsOf(progress, program, entry, gym, taper)),
+      origins: liftsOf(held).map((lift) => {
+        const origin = loadOriginOf(progress, program, lift, gym);
+        return { ...origin, taper, provisional: !!isProvisional?.(origin) };
+      }),
+      place: hasCycle(program) ? { cycle: progress.cycle } : { workout: held.workout },
+    };
+  }
+
   return {
     get sets() {
-      return (sets ??= exercisesOf(program, progress, session).flatMap((exercise) =>
-        isTracked(exercise)
-          ? liftSets(program, exercise, liftStateIn(progress, exercise), unit, taper)
-          : accessorySets(exercise, progress, unit, taper),
-      ));
+      return (known ??= workOut()).sets;
     },
     get origins() {
-      return (origins ??= exercisesOf(program, progress, session)
-        .filter(isTracked)
-        .map((lift) => ({
-          ...loadOriginOf(program, progress, lift, unit),
-          taper,
-          provisional: assumed.includes(lift),
-        })));
+      return (known ??= workOut()).origins;
+    },
+    get place() {
+      return (known ??= workOut()).place;
     },
   };
+}
+
+/** A lift after a session that is still to come. Only a cycle's next loads can be foreseen. */
+function assumedDone(
+  progress: LiftProgress,
+  { liftProgramId: program }: Enrollment,
+  lift: Entry,
+  { detail: { taper } }: PlannedLift,
+  gym: Gym,
+): LiftState {
+  const before = liftStateIn(progress, program, lift, gym);
+  const top = rowsOf(program, lift, weekOfLift(before, progress.cycle) - 1, taper).at(-1);
+  const state = isRaceNear(taper)
+    ? before
+    : withHeaviest(before, (before.kg * (top?.pctTM ?? 0)) / 100);
+  return hasCycle(program) ? afterCycleSession(state, progress.cycle, program, gym) : state;
 }
 
 /** The sets of every lift in the calendar, by session id. */
@@ -62,54 +101,65 @@ export function prescribeLifts(
   today: CivilDate,
   { checkpoint, isNeutral, isCleared }: PrescribeOptions = {},
 ): Map<string, LiftPrescription> {
+  const result = new Map<string, LiftPrescription>();
+  const current = currentEnrollment(records, today);
+  if (!current) return result;
   const inputs = foldInputsOf(records);
-  const { unit } = inputs;
-  const programs = new Map(records.Enrollment.map((plan) => [plan.id, plan.liftProgramId]));
-  const usual = currentEnrollment(records, today)?.liftProgramId ?? '5/3/1';
-  const programOf = (session: PlannedLift): LiftProgramId =>
-    programs.get(session.enrollmentId) ?? usual;
-
+  const { gym } = inputs;
+  const builds = new Map(records.Enrollment.map((build) => [build.id, build]));
+  const progressOn = progressOnFor(records, today, gym);
   const steps = foldLifts(logsOf(records), inputs, today, checkpoint);
-  const sessions = calendarOf(records).filter((session) => session.kind === 'lift');
   const logged = new Map(
     steps.flatMap(({ event, before }) =>
-      'log' in event
-        ? [[event.log.plannedSessionId, { before, unit: event.log.unit }] as const]
-        : [],
+      'log' in event ? [[event.log.plannedSessionId, { before, log: event.log }] as const] : [],
     ),
   );
 
-  const result = new Map<string, LiftPrescription>();
-  const upcoming: Saved<PlannedLift>[] = [];
-  for (const session of sessions) {
-    const done = logged.get(session.id);
-    if (!done && session.date >= today) {
-      upcoming.push(session);
-      continue;
-    }
-    const program = programOf(session);
-    const then = inProgram(done?.before ?? progressAfter(steps, session.date), program);
-    result.set(session.id, prescription(program, then, session, done?.unit ?? unit));
-  }
-
   // Each upcoming session assumes that those before it get done.
   let progress = progressAfter(steps);
+  const now = progressOn(progress, current, today);
   let assumed: string[] = [];
-  for (const session of upcoming) {
-    const program = programOf(session);
-    progress = inProgram(progress, program);
-    result.set(session.id, prescription(program, progress, session, unit, assumed));
-    if (isCleared?.(session)) continue;
-    const exercises = exercisesOf(program, progress, session);
-    progress = afterWorkout(progress, exercises);
-    if (isNeutral?.(session) || taperPausesProgress(program, session.detail.taper)) continue;
-    for (const lift of exercises.filter(isTracked)) {
-      const before = liftStateIn(progress, lift);
-      const after = program === '5/3/1' ? nextStep(before, lift, unit) : before;
-      const known = program === '5/3/1' ? after.kg === before.kg : !!before.hold;
-      if (!known && !assumed.includes(lift)) assumed = [...assumed, lift];
-      if (after !== before) progress = withLiftState(progress, lift, after);
+  for (const session of calendarOf(records)) {
+    if (session.kind !== 'lift') continue;
+    const build = builds.get(session.enrollmentId) ?? current;
+    const program = build.liftProgramId;
+    const done = logged.get(session.id);
+    if (done) {
+      const { place, unit } = done.log;
+      const gymThen = unit ? gymIn(unit, gym) : gym;
+      const then = (): LiftProgress =>
+        inCycleWeek(inProgram(done.before, program, build), place?.cycle, program, gymThen);
+      result.set(session.id, prescription(session, build, then, gymThen));
+      continue;
     }
+    if (session.date < today) {
+      const then = (): LiftProgress =>
+        progressOn(progressAfter(steps, session.date), build, session.date);
+      result.set(session.id, prescription(session, build, then, gym));
+      continue;
+    }
+
+    const [before, earlier] = [progressOn(progress, build, session.date), assumed];
+    const isProvisional = (lift: LoadOrigin): boolean =>
+      earlier.includes(loadKey(lift)) &&
+      (hasCycle(program) ? lift.kg !== now.lifts[loadKey(lift)]?.kg : !lift.hold);
+    result.set(
+      session.id,
+      prescription(session, build, () => before, gym, isProvisional),
+    );
+    progress = before;
+    if (isCleared?.(session)) continue;
+    const held = entriesFor(session, build, before);
+    progress = afterWorkout(before, held.workout);
+    if (isNeutral?.(session) || taperPausesProgress(program, session.detail.taper)) continue;
+    const lifts = liftsOf(held).map((lift) => assumedDone(before, build, lift, session, gym));
+    progress = withLiftStates(progress, lifts);
+    for (const entry of held.entries) {
+      if (!entry.isAccessory || loadKey(entry) in progress.accessoryKg) continue;
+      const first = { [loadKey(entry)]: accessoryLoad(before, program, entry, gym) };
+      progress = { ...progress, accessoryKg: { ...progress.accessoryKg, ...first } };
+    }
+    assumed = [...new Set([...assumed, ...lifts.map(loadKey)])];
   }
   return result;
 }

@@ -1,125 +1,117 @@
 import {
   MAIN_LIFTS,
   type CivilDate,
+  type CycleWeek,
   type LiftProgramId,
-  type TrackedLift,
   type TrainingMax,
 } from '@rlt/records';
 
-import { SAME_LOAD_KG, type Accessory } from './exercises';
+import { exerciseOf } from '../exercises/catalogue';
+import * as estimate from '../exercises/estimate';
+import type { Gym } from './gym';
 import { estimateOneRepMax } from './maxes';
-import { ROW_SHARE_OF_BENCH, START_SHARE, type WorkoutLetter } from './programs';
+import { hasCycle, programOf } from './programs';
+import { loadKey, type Entry } from './workouts';
 
 /** One lift's progress in one program. */
-export interface LiftState {
+export interface LiftState extends Pick<TrainingMax, 'exercise' | 'track' | 'hold' | 'holdUntil'> {
   /** The training max, or the working load, before rounding. */
   kg: number;
   /** What last set the load, and the figure that it was worked out from. */
-  cause: 'start' | 'edit' | 'rise' | 'cut';
+  cause: 'start' | 'estimate' | 'edit' | 'rise' | 'cut';
   fromKg: number;
   /** The strength reached, which is what a change of program carries over. */
   oneRepMaxKg: number;
-  /** 5/3/1 sessions done. */
+  /** The taper goes no higher. */
+  heaviestKg?: number;
+  /** Sessions of this cycle that were neither eased nor the deload. */
+  fullSessions: number;
+  /** Sessions done while out of step with the calendar. */
   step: number;
-  /** Failed sessions in a row; in 5/3/1, those of this cycle. */
+  /** Failed sessions in a row; in a cycle, those of this one. */
   failures: number;
-  hold?: TrainingMax['hold'];
+  /** The last session was a grind, and the athlete has not answered that. */
+  grinding?: boolean;
   /** When it was last lifted or set. */
   touchedOn?: CivilDate;
 }
 
 export interface ProgramProgress {
-  lifts: Partial<Record<TrackedLift, LiftState>>;
+  /** By `loadKey`. */
+  lifts: Partial<Record<string, LiftState>>;
   workoutsDone: number;
-  next: WorkoutLetter;
+  /** The workouts that have been done, the latest last. */
+  turns: number[];
 }
 
 /** All that the logs so far add up to. Never changed in place, and plain enough to be cached. */
 export interface LiftProgress extends ProgramProgress {
   program?: LiftProgramId;
+  /** The last week that a log or an edit named. */
+  cycle?: CycleWeek;
   /** Programs that the athlete has left, kept for a return. */
   parked: Partial<Record<LiftProgramId, ProgramProgress>>;
-  accessoryKg: Partial<Record<Accessory, number>>;
+  accessoryKg: Partial<Record<string, number>>;
 }
 
-const UNSTARTED: ProgramProgress = { lifts: {}, workoutsDone: 0, next: 'A' };
+export const UNSTARTED: ProgramProgress = { lifts: {}, workoutsDone: 0, turns: [] };
 export const NO_PROGRESS: LiftProgress = { ...UNSTARTED, parked: {}, accessoryKg: {} };
 
-const UNSET: LiftState = { kg: 0, cause: 'start', fromKg: 0, oneRepMaxKg: 0, step: 0, failures: 0 };
+export type Lift = Pick<Entry, 'exercise' | 'track'>;
 
-export const liftStateIn = (progress: ProgramProgress, lift: TrackedLift): LiftState =>
-  progress.lifts[lift] ?? UNSET;
+export const startedAt = ({ exercise, track }: Lift, kg: number, oneRepMaxKg = 0): LiftState => ({
+  ...{ exercise, track, kg, cause: 'start', fromKg: oneRepMaxKg, oneRepMaxKg },
+  ...{ fullSessions: 0, step: 0, failures: 0 },
+});
 
-export const withLiftState = (
-  progress: LiftProgress,
-  lift: TrackedLift,
-  liftState: LiftState,
-): LiftProgress => ({ ...progress, lifts: { ...progress.lifts, [lift]: liftState } });
+export const statesIn = ({ lifts }: ProgramProgress): LiftState[] =>
+  Object.values(lifts).flatMap((state) => state ?? []);
+
+export function withLiftStates(progress: LiftProgress, states: readonly LiftState[]): LiftProgress {
+  const lifts = { ...progress.lifts };
+  for (const state of states) lifts[loadKey(state)] = state;
+  return { ...progress, lifts };
+}
+
+/** The best 1RM that any of an exercise's loads stands for. */
+export const strengthIn = (progress: ProgramProgress, exercise: string): number =>
+  statesIn(progress).reduce(
+    (best, state) => (state.exercise === exercise ? Math.max(best, state.oneRepMaxKg) : best),
+    0,
+  );
+
+export const mainMaxesIn = (progress: ProgramProgress): estimate.OneRepMaxes =>
+  Object.fromEntries(MAIN_LIFTS.map((lift) => [lift, strengthIn(progress, lift)]));
 
 /** The 1RM that a training max, or a set of five at a working load, stands for. */
 export const impliedOneRepMax = (program: LiftProgramId, kg: number): number =>
-  program === '5/3/1' ? kg / START_SHARE[program] : estimateOneRepMax(kg, 5);
+  hasCycle(program) ? kg / programOf(program).startShare : estimateOneRepMax(kg, 5);
 
-function carriedOver(program: LiftProgramId, reached: LiftState, left?: LiftState): LiftState {
-  const { oneRepMaxKg, touchedOn } = reached;
-  const kg = oneRepMaxKg * START_SHARE[program];
-  // A working load that was earned before is picked up again, unless strength has fallen since.
-  const resumes =
-    left && program !== '5/3/1' && left.kg >= kg && left.kg <= oneRepMaxKg * START_SHARE['5/3/1'];
-  if (resumes) return { ...left, oneRepMaxKg, touchedOn };
-  const place = { step: left?.step ?? 0, hold: left?.hold };
-  return { ...UNSET, ...place, kg, fromKg: oneRepMaxKg, oneRepMaxKg, touchedOn };
-}
+/** An estimated training max errs on the light side. */
+const ESTIMATE_SHARE = 0.9;
 
-/** Changes program: the strength reached comes along, and the place in each program is kept. */
-export function inProgram(progress: LiftProgress, program: LiftProgramId): LiftProgress {
-  if (progress.program === program) return progress;
-  if (!progress.program) return { ...progress, program };
-
-  const resumed = progress.parked[program] ?? UNSTARTED;
-  const lifts: ProgramProgress['lifts'] = {};
-  for (const lift of MAIN_LIFTS) {
-    lifts[lift] = carriedOver(program, liftStateIn(progress, lift), resumed.lifts[lift]);
-  }
-  if (program === '5x5' && lifts.bench) {
-    const { kg, touchedOn } = lifts.bench;
-    const row = resumed.lifts.row ?? { ...UNSET, kg: kg * ROW_SHARE_OF_BENCH, fromKg: kg };
-    lifts.row = { ...row, touchedOn };
-  }
-  const left = { lifts: progress.lifts, workoutsDone: progress.workoutsDone, next: progress.next };
-  const parked = { ...progress.parked, [progress.program]: left };
-  return { ...progress, ...resumed, lifts, program, parked };
-}
-
-function strengthAfterEdit(program: LiftProgramId, before: LiftState, kg: number): number {
-  const implied = impliedOneRepMax(program, kg);
-  if (program === '5/3/1') return implied;
-  // A working load starts far below the 1RM, so only a cut in it says that strength has fallen.
-  return kg < before.kg
-    ? (before.oneRepMaxKg * kg) / before.kg
-    : Math.max(before.oneRepMaxKg, implied);
-}
-
-/** Sets a lift's load and keeps its place in the program. */
-export function afterMax(
-  from: LiftProgress,
+/** A lift's state. One that has not been done yet starts from its given load, or from an estimate. */
+export function liftStateIn(
+  progress: ProgramProgress,
   program: LiftProgramId,
-  max: TrainingMax,
-): LiftProgress {
-  const progress = inProgram(from, program);
-  const { exercise, kg, hold, since: touchedOn } = max;
-  const before = liftStateIn(progress, exercise);
-  const set = (change: Partial<LiftState>): LiftProgress =>
-    withLiftState(progress, exercise, { ...before, failures: 0, kg, hold, touchedOn, ...change });
+  lift: Lift & Partial<Pick<Entry, 'kg' | 'weeks'>>,
+  gym: Gym,
+): LiftState {
+  const known = progress.lifts[loadKey(lift)];
+  if (known) return known;
+  if (lift.kg !== undefined) return { ...startedAt(lift, lift.kg), cause: 'edit' };
+  const [exercise, maxes] = [exerciseOf(gym, lift.exercise), mainMaxesIn(progress)];
+  const oneRepMaxKg = estimate.estimateOneRepMax(exercise, maxes) * ESTIMATE_SHARE;
+  const kg = lift.track
+    ? estimate.estimateLoad(exercise, maxes, lift.weeks?.[0]?.at(-1)?.reps ?? 5)
+    : oneRepMaxKg * programOf(program).switchShare;
+  return { ...startedAt(lift, kg, oneRepMaxKg), cause: 'estimate' };
+}
 
-  if (before === UNSET || max.oneRepMaxKg !== undefined) {
-    const oneRepMaxKg = max.oneRepMaxKg ?? impliedOneRepMax(program, kg);
-    return set({ cause: 'start', fromKg: oneRepMaxKg, oneRepMaxKg });
-  }
-  if (Math.abs(kg - before.kg) < SAME_LOAD_KG) {
-    // A hold answers missed reps in 5/3/1; elsewhere failures still count towards the cut.
-    return set({ failures: program === '5/3/1' ? 0 : before.failures });
-  }
-  const oneRepMaxKg = strengthAfterEdit(program, before, kg);
-  return set({ cause: 'edit', fromKg: before.kg, oneRepMaxKg });
+/** Ends the holds whose last day is past. */
+export function releasedBy(progress: LiftProgress, date: CivilDate): LiftProgress {
+  const ended = statesIn(progress)
+    .filter(({ holdUntil }) => holdUntil && holdUntil < date)
+    .map((state) => ({ ...state, hold: undefined, holdUntil: undefined }));
+  return ended.length > 0 ? withLiftStates(progress, ended) : progress;
 }

@@ -1,39 +1,31 @@
-import type { LiftLog, LiftProgramId, LoggedSet, PrescribedSet, TrackedLift } from '@rlt/records';
+import type { LiftLog, LiftProgramId, LoggedSet, PrescribedSet } from '@rlt/records';
 
-import type { WeightUnit } from '../units/units';
-import { isAccessory, isTracked, plateLoad, SAME_LOAD_KG } from './exercises';
-import { estimateOneRepMax, loadToStore } from './maxes';
+import { SAME_LOAD_KG } from '../exercises/loads';
+import { afterCycleSession, inCycleWeek } from './cycleProgress';
+import { cutLoad, loadIn, raisedLoad, type Gym } from './gym';
+import { estimateOneRepMax } from './maxes';
+import { hasCycle, programOf } from './programs';
 import {
-  LOAD_CUT_SHARE,
-  FAILURES_BEFORE_CUT,
-  isDeload,
-  isRaceNear,
-  incrementKg,
-  taperPausesProgress,
-} from './programs';
-import {
-  impliedOneRepMax,
-  inProgram,
   liftStateIn,
-  withLiftState,
+  releasedBy,
+  withLiftStates,
   type LiftProgress,
   type LiftState,
 } from './progress';
-import { liftSets } from './sets';
+import { setsOf } from './sets';
+import { isRaceNear, taperPausesProgress } from './taper';
+import { liftsIn, loadKey, workoutsOf } from './workouts';
 
-/** One 5/3/1 session on; the training max rises once the deload is done. */
-export function nextStep(liftState: LiftState, lift: TrackedLift, unit: WeightUnit): LiftState {
-  const stepped = { ...liftState, step: liftState.step + 1 };
-  if (!isDeload(liftState.step)) return stepped;
-  if (liftState.hold) {
-    return { ...stepped, failures: 0, hold: liftState.hold === 'always' ? 'always' : undefined };
-  }
-  const kg = loadToStore('5/3/1', liftState.kg + incrementKg('5/3/1', lift, unit), unit);
-  const oneRepMaxKg = impliedOneRepMax('5/3/1', kg);
-  return { ...stepped, kg, cause: 'rise', fromKg: liftState.kg, oneRepMaxKg, failures: 0 };
+const GRIND_RPE = 9;
+
+/** One lift of a log. */
+interface Attempt {
+  work: PrescribedSet[];
+  done: LoggedSet[];
+  /** The load at which the deciding sets were all made, or null if they were not. */
+  made: number | null;
 }
 
-/** The load at which the deciding sets were all made, or null if they were not. */
 function completedLoad(deciding: PrescribedSet[], done: LoggedSet[]): number | null {
   const [target] = deciding;
   if (!target) return null;
@@ -46,20 +38,21 @@ function completedLoad(deciding: PrescribedSet[], done: LoggedSet[]): number | n
   return loads[deciding.length - 1] ?? null;
 }
 
-/** As `completedLoad`, for one lift of a log. A lift that was left out gives nothing. */
-function completedLoadIn(
+/** A lift that was left out, had no work sets or only stood in for another gives nothing. */
+function attemptIn(
   log: LiftLog,
   program: LiftProgramId,
   lift: string,
   asked: PrescribedSet[],
-): { made: number | null; work: PrescribedSet[] } | undefined {
+): Attempt | undefined {
   const counts = (set?: PrescribedSet): boolean => !set || (set.role === 'work' && !set.optional);
-  const work = asked.filter((set) => set.exercise === lift && counts(set));
+  const work = asked.filter((set) => set.exercise === lift && counts(set) && !set.standsInFor);
   const done = log.sets.filter(
-    (set) => set.exercise === lift && counts(log.prescribed?.[set.index ?? -1]),
+    (set) =>
+      set.exercise === lift && set.role !== 'warmup' && counts(log.prescribed?.[set.index ?? -1]),
   );
   if (work.length === 0 || done.length === 0) return undefined;
-  return { made: completedLoad(program === '5x5' ? work : work.slice(-1), done), work };
+  return { work, done, made: completedLoad(hasCycle(program) ? work.slice(-1) : work, done) };
 }
 
 const movesLoads = (log: LiftLog, program: LiftProgramId): boolean =>
@@ -69,70 +62,94 @@ const movesLoads = (log: LiftLog, program: LiftProgramId): boolean =>
 export function missedLifts(log: LiftLog): string[] {
   const { program, prescribed = [] } = log;
   if (!program || !movesLoads(log, program) || isRaceNear(log.taper)) return [];
-  const lifts = new Set(prescribed.map(({ exercise }) => exercise).filter(isTracked));
-  return [...lifts].filter(
-    (lift) => completedLoadIn(log, program, lift, prescribed)?.made === null,
-  );
+  const lifts = new Set(prescribed.map(({ exercise }) => exercise));
+  return [...lifts].filter((lift) => attemptIn(log, program, lift, prescribed)?.made === null);
 }
 
-function afterLift(
-  liftState: LiftState,
+function afterLinearSession(
+  state: LiftState,
+  { work, done, made }: Attempt,
   program: LiftProgramId,
-  lift: TrackedLift,
-  log: LiftLog,
-  unit: WeightUnit,
+  gym: Gym,
 ): LiftState {
-  const asked = log.prescribed ?? liftSets(program, lift, liftState, unit, log.taper);
-  const attempt = completedLoadIn(log, program, lift, asked);
-  if (!attempt) return liftState;
-
-  const { made, work } = attempt;
-  if (program === '5/3/1') {
-    const missed = made === null && !isRaceNear(log.taper);
-    return nextStep({ ...liftState, failures: liftState.failures + Number(missed) }, lift, unit);
-  }
+  const { exercise } = state;
+  const { reps, kg: askedKg } = work.at(-1)!;
   if (made !== null) {
-    const oneRepMaxKg = Math.max(liftState.oneRepMaxKg, estimateOneRepMax(made, 5));
-    const kept = { ...liftState, oneRepMaxKg, failures: 0 };
-    if (liftState.hold) return kept;
-    const kg = plateLoad(made + incrementKg(program, lift, unit), unit);
-    return { ...kept, kg, cause: 'rise', fromKg: made };
+    const oneRepMaxKg = Math.max(state.oneRepMaxKg, estimateOneRepMax(made, reps));
+    const grinding = state.failures > 0 || done.some(({ rpe }) => (rpe ?? 0) >= GRIND_RPE);
+    const kept = { ...state, oneRepMaxKg, grinding, failures: 0 };
+    if (state.hold) return kept;
+    return { ...kept, kg: raisedLoad(program, gym, exercise, made), cause: 'rise', fromKg: made };
   }
   // Correcting an earlier log can raise the load after the fact. A miss must not lead to more
   // weight.
-  const fromKg = Math.min(plateLoad(liftState.kg, unit), work.at(-1)?.kg ?? Infinity);
-  const failures = liftState.failures + 1;
-  if (failures < FAILURES_BEFORE_CUT[program]) return { ...liftState, kg: fromKg, failures };
-  const kg = plateLoad(fromKg * LOAD_CUT_SHARE, unit);
-  const oneRepMaxKg = Math.min(liftState.oneRepMaxKg, estimateOneRepMax(fromKg, 5));
-  return { ...liftState, kg, cause: 'cut', fromKg, oneRepMaxKg, failures: 0 };
+  const fromKg = Math.min(loadIn(gym, exercise, state.kg), askedKg);
+  const failures = state.failures + 1;
+  if (failures < (programOf(program).missesBeforeCut ?? Infinity)) {
+    return { ...state, kg: fromKg, failures, grinding: true };
+  }
+  const kg = cutLoad(program, gym, exercise, fromKg);
+  const oneRepMaxKg = Math.min(state.oneRepMaxKg, estimateOneRepMax(fromKg, reps));
+  return { ...state, kg, cause: 'cut', fromKg, oneRepMaxKg, failures: 0, grinding: false };
 }
 
-/** A and B take turns. B is the one with the press. */
-export const afterWorkout = (progress: LiftProgress, exercises: string[]): LiftProgress => ({
+export const withHeaviest = (state: LiftState, kg: number): LiftState =>
+  kg > (state.heaviestKg ?? 0) ? { ...state, heaviestKg: kg } : state;
+
+function afterLift(
+  progress: LiftProgress,
+  attempt: Attempt,
+  program: LiftProgramId,
+  log: LiftLog,
+  gym: Gym,
+): LiftState {
+  const { exercise, track, kg } = attempt.work.at(-1)!;
+  // A working load that is new here is the one that was asked for.
+  const given = hasCycle(program) ? undefined : kg;
+  const known = liftStateIn(progress, program, { exercise, track, kg: given }, gym);
+  const heaviest = Math.max(...attempt.done.map((set) => (set.reps > 0 ? set.kg : 0)));
+  const state = { ...withHeaviest(known, heaviest), touchedOn: log.date };
+  if (!movesLoads(log, program)) return state;
+  if (!hasCycle(program)) return afterLinearSession(state, attempt, program, gym);
+  const failures = state.failures + Number(attempt.made === null && !isRaceNear(log.taper));
+  return afterCycleSession({ ...state, failures }, progress.cycle, program, gym);
+}
+
+export const afterWorkout = (progress: LiftProgress, workout = 0): LiftProgress => ({
   ...progress,
   workoutsDone: progress.workoutsDone + 1,
-  next: exercises.includes('press') ? 'A' : 'B',
+  turns: [...progress.turns.filter((turn) => turn !== workout), workout],
 });
 
 export function afterLog(
   from: LiftProgress,
   program: LiftProgramId,
   log: LiftLog,
-  unit: WeightUnit,
+  gym: Gym,
 ): LiftProgress {
-  let progress = inProgram(from, program);
-  const counted = movesLoads(log, program);
+  let progress = inCycleWeek(releasedBy(from, log.date), log.place?.cycle, program, gym);
+  const asked =
+    log.prescribed ??
+    liftsIn(workoutsOf(program)).flatMap((lift) => setsOf(progress, program, lift, gym, log.taper));
+
   // Of an exercise's sets, the map keeps the last.
   for (const [exercise, { kg }] of new Map(log.sets.map((set) => [set.exercise, set]))) {
-    if (isTracked(exercise)) {
-      const before = liftStateIn(progress, exercise);
-      const after = counted ? afterLift(before, program, exercise, log, unit) : before;
-      progress = withLiftState(progress, exercise, { ...after, touchedOn: log.date });
-    } else if (isAccessory(exercise) && !log.neutral) {
-      progress = { ...progress, accessoryKg: { ...progress.accessoryKg, [exercise]: kg } };
+    const planned = asked.find((set) => set.exercise === exercise);
+    const key = loadKey(planned ?? { exercise });
+    const attempt = attemptIn(log, program, exercise, asked);
+    const state = progress.lifts[key];
+    if (attempt && (state || movesLoads(log, program))) {
+      progress = withLiftStates(progress, [afterLift(progress, attempt, program, log, gym)]);
+      continue;
+    }
+    if (state) progress = withLiftStates(progress, [{ ...state, touchedOn: log.date }]);
+    if (!log.neutral && (planned?.role ?? 'accessory') === 'accessory') {
+      progress = { ...progress, accessoryKg: { ...progress.accessoryKg, [key]: kg } };
     }
   }
-  const exercises = (log.prescribed ?? log.sets).map((set) => set.exercise);
-  return exercises.length > 0 ? afterWorkout(progress, exercises) : progress;
+
+  const listed = log.prescribed ?? log.sets;
+  // Format 1 did not name the workout. Its second one was the one with the press.
+  const workout = log.place?.workout ?? Number(listed.some((set) => set.exercise === 'press'));
+  return listed.length > 0 ? afterWorkout(progress, workout) : progress;
 }

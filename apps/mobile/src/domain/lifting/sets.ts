@@ -1,74 +1,62 @@
-import type {
-  LiftProgramId,
-  LiftTaper,
-  MainLift,
-  PlannedLift,
-  PrescribedSet,
-  TrackedLift,
-} from '@rlt/records';
+import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
 
-import type { WeightUnit } from '../units/units';
-import { ACCESSORIES, isLowerBody, plateLoad, type Accessory, type Exercise } from './exercises';
-import { loadToStore } from './maxes';
-import { CYCLE_ACCESSORY, isRaceNear, schemeOf, workoutExercises } from './programs';
-import { liftStateIn, type LiftProgress, type LiftState } from './progress';
+import { exerciseOf } from '../exercises/catalogue';
+import { estimateLoad } from '../exercises/estimate';
+import { weekOfLift } from './cycleProgress';
+import { loadIn, loadToStore, type Gym } from './gym';
+import { programOf } from './programs';
+import { liftStateIn, mainMaxesIn, strengthIn, type LiftProgress } from './progress';
+import { isRaceNear, rowsOf } from './taper';
+import { loadKey, type Entry } from './workouts';
 
-const TAPERED_ACCESSORY_SETS = 2;
-
-function cycleLifts({ detail, lowerBody }: PlannedLift): MainLift[] {
-  const lifts = detail.lifts.filter((lift) => lowerBody || !isLowerBody(lift));
-  if (lowerBody && !lifts.some(isLowerBody)) return ['squat', ...lifts];
-  return lifts.length > 0 ? lifts : ['bench'];
+/** The load last used, or else the one given, or an estimate. */
+export function accessoryLoad(
+  progress: LiftProgress,
+  program: LiftProgramId,
+  entry: Entry,
+  gym: Gym,
+): number {
+  const { exercise, weeks } = entry;
+  const ofPress = programOf(program).ofPress?.[exercise];
+  const kg =
+    progress.accessoryKg[loadKey(entry)] ??
+    entry.kg ??
+    (ofPress
+      ? strengthIn(progress, 'press') * ofPress
+      : estimateLoad(exerciseOf(gym, exercise), mainMaxesIn(progress), weeks[0]?.[0]?.reps ?? 1));
+  return loadIn(gym, exercise, kg);
 }
 
-/** What a slot holds. There are squats or deadlifts exactly when the slot is `lowerBody`. */
-export function exercisesOf(
-  program: LiftProgramId,
+/** One exercise's sets. Close to a race, none is heavier than what was lifted before. */
+export function setsOf(
   progress: LiftProgress,
-  slot: PlannedLift,
-): Exercise[] {
-  if (slot.detail.taper === 'raceWeek') return cycleLifts(slot);
-  if (program === '5/3/1') {
-    const lifts = cycleLifts(slot);
-    return [...lifts, ...lifts.map((lift) => CYCLE_ACCESSORY[lift])];
+  program: LiftProgramId,
+  entry: Entry,
+  gym: Gym,
+  taper?: LiftTaper,
+): PrescribedSet[] {
+  const { exercise, track } = entry;
+  const lift = { exercise, ...(track && { track }) };
+  if (entry.isAccessory) {
+    // The taper is no time for a program's next stage to bring in a new exercise.
+    if (entry.from && isRaceNear(taper) && !(loadKey(entry) in progress.accessoryKg)) return [];
+    const kg = accessoryLoad(progress, program, entry, gym);
+    return rowsOf(program, entry, 0, taper).flatMap(({ sets, reps, role }) =>
+      Array<PrescribedSet>(sets).fill({ ...lift, reps, kg, role }),
+    );
   }
-  const workout = workoutExercises(program, progress.next, progress.workoutsDone).filter(
-    (exercise) => slot.lowerBody || !isLowerBody(exercise),
-  );
-  // Without its leg work a workout may have one exercise left, which is too little for a session.
-  return workout.length > 1 ? workout : cycleLifts(slot);
-}
 
-export function liftSets(
-  program: LiftProgramId,
-  exercise: TrackedLift,
-  liftState: LiftState,
-  unit: WeightUnit,
-  taper?: LiftTaper,
-): PrescribedSet[] {
-  const baseKg = loadToStore(program, liftState.kg, unit);
-  return schemeOf(program, exercise, liftState.step, taper).map(
-    ({ percent, reps, role, allOut }) => ({
-      exercise,
-      reps,
-      kg: plateLoad((baseKg * percent) / 100, unit),
-      exactKg: (baseKg * percent) / 100,
-      role,
-      ...(allOut && { allOut }),
-    }),
-  );
-}
-
-export function accessorySets(
-  exercise: Accessory,
-  progress: LiftProgress,
-  unit: WeightUnit,
-  taper?: LiftTaper,
-): PrescribedSet[] {
-  const { sets, reps, ofPress } = ACCESSORIES[exercise];
-  const kg = progress.accessoryKg[exercise] ?? liftStateIn(progress, 'press').oneRepMaxKg * ofPress;
-  const set: PrescribedSet = { exercise, reps, kg: plateLoad(kg, unit), role: 'accessory' };
-  return Array(isRaceNear(taper) ? TAPERED_ACCESSORY_SETS : sets).fill(set);
+  const state = liftStateIn(progress, program, entry, gym);
+  const baseKg = loadToStore(program, gym, exercise, state.kg);
+  const mostKg = (isRaceNear(taper) && state.heaviestKg) || Infinity;
+  const isBodyweight = baseKg === 0 && exerciseOf(gym, exercise).equipment !== 'barbell';
+  return rowsOf(program, entry, weekOfLift(state, progress.cycle) - 1, taper)
+    .filter(({ role }) => role !== 'warmup' || !isBodyweight)
+    .flatMap(({ sets, reps, pctTM, role, allOut }) => {
+      const exactKg = Math.min((baseKg * pctTM) / 100, mostKg);
+      const set = { ...lift, reps, kg: loadIn(gym, exercise, exactKg), exactKg, role };
+      return Array<PrescribedSet>(sets).fill(allOut ? { ...set, allOut } : set);
+    });
 }
 
 /** Sets gathered by exercise, in the order in which the exercises first come. */

@@ -38,7 +38,7 @@ export const unplannedLiftLog = ({ source = 'manual', ...start }: LogStart): Sav
 /** What a log freezes at its start, so that nothing later changes a lift that has begun. */
 export type FrozenPrescription = Pick<
   LiftLog,
-  'prescribed' | 'adjustment' | 'reliefs' | 'neutral' | 'program' | 'taper' | 'unit'
+  'prescribed' | 'adjustment' | 'reliefs' | 'neutral' | 'program' | 'place' | 'taper' | 'unit'
 >;
 
 export function frozenPrescriptionOf(records: RecordSet, lift: DayLift): FrozenPrescription {
@@ -49,6 +49,7 @@ export function frozenPrescriptionOf(records: RecordSet, lift: DayLift): FrozenP
     reliefs: storedReliefs(lift),
     neutral: lift.neutral,
     program: records.Enrollment.find(({ id }) => id === enrollmentId)?.liftProgramId,
+    place: lift.place,
     taper: detail.taper,
     unit: unitsOf(records.User[0]).weight,
   };

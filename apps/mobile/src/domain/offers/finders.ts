@@ -1,3 +1,4 @@
+import { loadOffers } from '../lifting/loadOffers';
 import { capOffers, missedOffers, unfinishedOffers } from './missed';
 import { heldHrvOffers, newWearableOffers } from './readings';
 import { backToBackOffers, redDayOffers, restOffers } from './today';
@@ -15,4 +16,5 @@ export const OFFER_FINDERS = [
   capOffers,
   missedOffers,
   newWearableOffers,
+  loadOffers,
 ] satisfies OfferFinder[];

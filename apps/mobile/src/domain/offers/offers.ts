@@ -10,7 +10,7 @@ export type Offer = ReturnType<(typeof OFFER_FINDERS)[number] | typeof soreOffer
 
 const QUIET_DAYS = 7;
 
-function isDeclined({ records, today }: DayContext, { key, quietDays }: Offer): boolean {
+export function isDeclined({ records, today }: DayContext, { key, quietDays }: Offer): boolean {
   const since = plusDays(today, -(quietDays ?? QUIET_DAYS));
   return records.DayNote.some((note) => note.date >= since && note.declined?.includes(key));
 }

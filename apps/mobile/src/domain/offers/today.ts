@@ -65,7 +65,7 @@ const legSessions = (context: DayContext): DaySession[] =>
     .filter((each) =>
       each.kind === 'run'
         ? isKeySession(each.planned)
-        : each.sets.some((set) => set.role === 'work' && worksLegs(set.exercise)),
+        : each.sets.some((set) => set.role === 'work' && worksLegs(set.exercise, context.records)),
     );
 
 /** A key run on the morning after an unplanned hard or long one. A red day has its own offers. */

@@ -47,7 +47,9 @@ export const isHardRun = ({ type }: Pick<RunDetail, 'type'>): boolean =>
 
 /** What a session is for. One session can stand in for another with the same role. */
 export function roleOf(spec: SessionSpec): string {
-  if (spec.kind === 'lift') return `lift ${spec.detail.lifts.join(' ')}`;
+  if (spec.kind === 'lift') {
+    return `lift ${spec.detail.lifts.join(' ') || (spec.lowerBody ? 'legs' : 'upper')}`;
+  }
   const { type } = spec.detail;
   return isHardRun(spec.detail) ? 'hard' : type === 'long' || type === 'race' ? type : 'easy';
 }

@@ -6,7 +6,7 @@ import type { DayLift } from '../day/types';
 import type { RecordSet } from '../records/recordSet';
 import { frozenPrescriptionOf, asLoadable, type FrozenPrescription } from '../logging/liftLog';
 
-const { prescribed, adjustment, reliefs, neutral, program, taper, unit } =
+const { prescribed, adjustment, reliefs, neutral, program, place, taper, unit } =
   sessionLogSchema.options[1].shape;
 const prescriptionSchema = z.object({
   prescribed,
@@ -14,6 +14,7 @@ const prescriptionSchema = z.object({
   reliefs,
   neutral,
   program,
+  place,
   taper,
   unit,
 });

@@ -9,6 +9,7 @@ import { onboarding } from './onboarding';
 import { paces } from './paces';
 import { paywall } from './paywall';
 import { plans } from './plans';
+import { programs } from './programs';
 import { recovery } from './recovery';
 import { recoveryOffers } from './recoveryOffers';
 import { runLog } from './runLog';
@@ -29,6 +30,7 @@ export const en = {
   paces,
   paywall,
   plans,
+  programs,
   recovery,
   recoveryOffers,
   runLog,

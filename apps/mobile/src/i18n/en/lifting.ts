@@ -2,11 +2,18 @@ export const lifting = {
   short: { squat: 'squat', bench: 'bench', deadlift: 'deadlift', press: 'press', row: 'row' },
   lift: 'Lift',
   and: '{{list}} and {{last}}',
-  program: { '5/3/1': '5/3/1', '5x5': '5×5', RSS: 'Radically Simple Strength' },
+  more: '{{count}} more',
+  program: {
+    '5/3/1': '5/3/1',
+    '5x5': '5×5',
+    RSS: 'Radically Simple Strength',
+    own: 'My own routine',
+  },
   about: {
     '5/3/1': 'Jim Wendler’s four-week cycle. Slow, steady gains that sit well beside hard running.',
     '5x5': 'Five sets of five, with more weight each time. It starts light and climbs fast.',
     RSS: 'Based on Paul Horn’s program. Short sessions that build to one top set of five.',
+    own: 'Your own workouts, placed around your running, eased and tapered like the others.',
   },
   sets: {
     line: '{{count}} × {{reps}} × {{load}}',
@@ -25,24 +32,6 @@ export const lifting = {
     noMax: 'The race is close: fewer sets, and none all out.',
     upperOnly: 'Upper body only, so your legs are fresh for the race.',
     raceWeek: 'Race week: short and light, just to keep the feel.',
-  },
-  origin: {
-    cycle: 'Cycle {{cycle}}, week {{week}} of 4, from a training max of {{load}}.',
-    deload: 'Cycle {{cycle}}, deload week, from a training max of {{load}}.',
-    light: '{{percent}}% of your usual {{load}}.',
-    eased: 'Lighter than your usual {{load}}.',
-    start: 'Starts at {{percent}}% of your {{from}} 1RM.',
-    rowStart: 'Starts at {{percent}}% of your bench load.',
-    edit: 'You set this load.',
-    rise: 'Up from {{from}}, where you made every rep.',
-    cut: 'Down 10% from {{from}}, after {{limit}} misses in a row.',
-    tooLightToCut:
-      'After {{limit}} misses, 10% off rounds back to this load. You can lower it under Plans.',
-    repeat: 'The same load again after a miss ({{failures}} of {{limit}} before it drops).',
-    held: 'Held until you release it.',
-    heldCycle: 'It stays there for the next cycle.',
-    assumed: 'It assumes that the earlier sessions get done.',
-    provisional: 'Today’s working load. It moves with the sessions before this one.',
   },
   logger: {
     finish: 'Finish',
@@ -125,32 +114,5 @@ export const lifting = {
     lengths: 'Rest between sets',
     main: 'Main lifts (seconds)',
     accessory: 'Accessories (seconds)',
-  },
-  maxes: {
-    title: { cycle: 'Training maxes', linear: 'Working loads' },
-    about: {
-      cycle: 'Every 5/3/1 load is a percentage of these. Each rises when its four-week cycle ends.',
-      linear: 'These are the loads of your next sessions. Each rises when you make every rep.',
-    },
-    field: { cycle: 'Training max ({{unit}})', linear: 'Working load ({{unit}})' },
-    editHint: 'It applies from your next session. You keep your place in the program.',
-    hold: 'Hold this load',
-    holdNote: 'It stops rising until you switch this off.',
-    held: 'Held',
-    week: 'Next: cycle {{cycle}}, week {{week}} of 4.',
-    deload: 'Next: the deload of cycle {{cycle}}.',
-    saved: '{{lift}} is now {{load}}.',
-  },
-  offer: {
-    missedReps: '{{lift}}: missed reps',
-    missedRepsBody:
-      'You fell short at a training max of {{load}}. Hold it for the next cycle, or cut it to {{cut}}.',
-    layoff: 'Back after a break',
-    layoffBody:
-      '{{lift}}: three weeks or more since you last lifted. Hold where you were, or cut to {{cut}}.',
-    hold: 'Hold',
-    cut: 'Cut 10%',
-    continue: 'Carry on',
-    answered: { hold: 'Held.', cut: 'Cut by 10%.', continue: 'Carrying on as planned.' },
   },
 };

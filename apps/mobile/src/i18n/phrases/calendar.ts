@@ -13,11 +13,14 @@ import { joinWithDots, logSummary, sessionTitle } from './day';
 import { distanceFigure, distanceText } from './measures';
 import { extraText } from './review';
 import { weekProblemText } from './week';
+import { liftingProblemText } from './workouts';
 
 export function buildProblemText(problem: BuildProblem): string {
   switch (problem.code) {
     case 'raceDate':
       return t(`calendar.problem.${problem.problem}`, LIMITS.raceWeeks);
+    case 'lifting':
+      return liftingProblemText(problem);
     case 'wrongDistance':
       return t('calendar.problem.wrongDistance', { race: t(`common.race.${problem.distance}`) });
     case 'planTooLong':

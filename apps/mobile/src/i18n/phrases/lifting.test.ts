@@ -1,6 +1,6 @@
 import { Lifter, short } from '@/domain/lifting/testing/lifter';
 
-import { originText } from './lifting';
+import { originText } from './loads';
 
 it.each([
   [200, 'Down 10% from 100 kg, after 3 misses in a row.'],

@@ -1,22 +1,21 @@
-import type { LiftProgramId, LiftTaper, PrescribedSet } from '@rlt/records';
-
-import { isTracked, SAME_LOAD_KG } from '@/domain/lifting/exercises';
-import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import {
-  FAILURES_BEFORE_CUT,
-  RACE_WEEK_PERCENT,
-  ROW_SHARE_OF_BENCH,
-  START_SHARE,
-} from '@/domain/lifting/programs';
+  TRACKED_LIFTS,
+  type LiftProgramId,
+  type LiftTaper,
+  type PrescribedSet,
+} from '@rlt/records';
+
+import { isBundled } from '@/domain/exercises/bundled';
 import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
+import { exerciseName } from './exercises';
 import { weightText } from './measures';
 
 type SetFigures = Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'allOut'>;
 
-export { exerciseName } from './exercises';
+export { exerciseName };
 
 export const programName = (program: LiftProgramId): string => t(`lifting.program.${program}`);
 
@@ -24,10 +23,25 @@ export const programAbout = (program: LiftProgramId): string => t(`lifting.about
 
 export const taperText = (taper: LiftTaper): string => t(`lifting.taper.${taper}`);
 
-/** "Squat, bench and row". */
-export function liftTitle(sets: readonly { exercise: string }[]): string {
-  const lifts = [...new Set(sets.map((set) => set.exercise))].filter(isTracked);
-  const names = lifts.map((lift) => t(`lifting.short.${lift}`));
+const PROPER_NAMES = /^(Romanian|Bulgarian|Nordic|Copenhagen|Pallof)/;
+
+const trackedLift = (id: string): (typeof TRACKED_LIFTS)[number] | undefined =>
+  TRACKED_LIFTS.find((lift) => lift === id);
+
+/** An exercise's name inside a sentence. */
+export function shortName(id: string): string {
+  const lift = trackedLift(id);
+  if (lift) return t(`lifting.short.${lift}`);
+  const name = exerciseName(id);
+  return isBundled(id) && !PROPER_NAMES.test(name) ? name.toLowerCase() : name;
+}
+
+/** "Squat, bench and row", or "Squat, bench and 3 more". It leaves out accessories. */
+export function liftTitle(sets: readonly { exercise: string; role?: string }[], most = 3): string {
+  const main = sets.filter(({ role }) => role !== 'accessory');
+  const all = [...new Set(main.map(({ exercise }) => exercise))].map(shortName);
+  const rest = t('lifting.more', { count: all.length - most + 1 });
+  const names = all.length > most ? [...all.slice(0, most - 1), rest] : all;
   const last = names.pop();
   if (!last) return t('lifting.lift');
   const title = names.length > 0 ? t('lifting.and', { list: names.join(', '), last }) : last;
@@ -35,7 +49,7 @@ export function liftTitle(sets: readonly { exercise: string }[]): string {
 }
 
 const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;
-const isBodyweight = (set: SetFigures): boolean => set.kg === 0 && !isTracked(set.exercise);
+const isBodyweight = (set: SetFigures): boolean => set.kg === 0 && !trackedLift(set.exercise);
 
 /** Sets at one load: "5, 5, 4 × 100 kg", or "8, 7 reps" at bodyweight. */
 export function repsAtLoad(sets: readonly SetFigures[], unit: WeightUnit): string {
@@ -67,45 +81,4 @@ export function setLines(sets: readonly SetFigures[], unit: WeightUnit): string[
       load: weightText(set.kg, unit),
     }),
   );
-}
-
-function causeText(origin: LoadOrigin, unit: WeightUnit): string {
-  const { program, exercise, cause, cycle, week, failures } = origin;
-  const load = weightText(origin.kg, unit);
-  if (origin.taper === 'raceWeek') {
-    return t('lifting.origin.light', { percent: RACE_WEEK_PERCENT, load });
-  }
-  if (program === '5/3/1') {
-    return t(origin.deload ? 'lifting.origin.deload' : 'lifting.origin.cycle', {
-      cycle,
-      week,
-      load,
-    });
-  }
-  if (origin.provisional) return t('lifting.origin.provisional');
-  const limit = FAILURES_BEFORE_CUT[program];
-  if (failures > 0) return t('lifting.origin.repeat', { failures, limit });
-  if (cause === 'start' && exercise === 'row') {
-    return t('lifting.origin.rowStart', { percent: Math.round(ROW_SHARE_OF_BENCH * 100) });
-  }
-  if (cause === 'cut' && origin.kg >= origin.fromKg - SAME_LOAD_KG) {
-    return t('lifting.origin.tooLightToCut', { limit });
-  }
-  const percent = Math.round(START_SHARE[program] * 100);
-  return t(`lifting.origin.${cause}`, { percent, limit, from: weightText(origin.fromKg, unit) });
-}
-
-/** Where a load came from, in a sentence or two. */
-export function originText(origin: LoadOrigin, unit: WeightUnit, usualKg?: number): string {
-  const assumed = origin.provisional && origin.program === '5/3/1';
-  if (usualKg && origin.program !== '5/3/1') {
-    return t('lifting.origin.eased', { load: weightText(usualKg, unit) });
-  }
-  return [
-    causeText(origin, unit),
-    origin.hold && t(origin.hold === 'always' ? 'lifting.origin.held' : 'lifting.origin.heldCycle'),
-    assumed && t('lifting.origin.assumed'),
-  ]
-    .filter(Boolean)
-    .join(' ');
 }

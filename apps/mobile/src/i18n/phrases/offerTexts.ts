@@ -7,11 +7,13 @@ import { t } from '@/i18n';
 
 import { sessionName } from './day';
 import { dayOfferPhrases } from './dayOffers';
+import { loadOfferPhrases } from './loads';
 import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
 import { recoveryOfferPhrases } from './recoveryOffers';
 
 const PHRASES: OfferPhrases = {
   ...dayOfferPhrases,
+  ...loadOfferPhrases,
   ...recoveryOfferPhrases,
 };
 

@@ -54,7 +54,8 @@ export function strengthVerdict(trends: readonly StrengthTrend[]): string {
   const verdicts = trends.flatMap(({ change }) => change?.verdict ?? []);
   if (verdicts.length === 0) return t('today.review.strength.early');
   const slipping = trends.filter(({ change }) => change?.verdict === 'slipping');
-  if (slipping.length > 0) return t('today.review.strength.slips', { lifts: liftTitle(slipping) });
+  if (slipping.length > 0)
+    return t('today.review.strength.slips', { lifts: liftTitle(slipping, Infinity) });
   const rising = verdicts.filter((verdict) => verdict === 'rising').length;
   return t(
     rising > verdicts.length / 2 ? 'today.review.strength.rises' : 'today.review.strength.holds',

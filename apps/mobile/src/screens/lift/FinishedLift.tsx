@@ -35,7 +35,11 @@ export function FinishedLift({ target, log, date }: Props): ReactElement {
   const [optionsFor, setOptionsFor] = useState<string>();
   const liftSets = log ?? { sets: [] };
   return (
-    <Page title={liftTitle(liftSets.sets)} subtitle={dateText(date, 'long')} onBack={goBack}>
+    <Page
+      title={liftTitle(log?.prescribed?.length ? log.prescribed : liftSets.sets)}
+      subtitle={dateText(date, 'long')}
+      onBack={goBack}
+    >
       {log ? (
         <LiftStats sets={log.sets} startedAt={log.startedAt} running={false} unit={unit} />
       ) : (

@@ -1,23 +1,22 @@
-import { LIMITS, type LiftProgramId } from '@rlt/records';
+import { LIMITS } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { weightRule } from '@/components/forms/fieldRules';
 import { stepLoad } from '@/components/lifting/setDraft';
 import { Button, Notice, Sheet, Stepper, ToggleRow } from '@/components/ui';
-import { loadToStore } from '@/domain/lifting/maxes';
+import { gymOf, loadToStore } from '@/domain/lifting/gym';
+import { programOf } from '@/domain/lifting/programs';
 import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import { changeMax } from '@/domain/lifting/currentLoads';
 import { useRecords, useToday, useUnits } from '@/hooks/useAthlete';
 import { exerciseName } from '@/i18n/phrases/lifting';
+import { holdText } from '@/i18n/phrases/loads';
 import { weightFigure, weightText } from '@/i18n/phrases/measures';
 import { saveWithUndo } from '@/store/records';
 
 /** Anything lighter would round to no load at all. */
 const MAX_KG = { ...LIMITS.loadKg, min: 2 };
-
-export const kindOf = (program: LiftProgramId): 'cycle' | 'linear' =>
-  program === '5/3/1' ? 'cycle' : 'linear';
 
 export function MaxSheet({
   lift,
@@ -40,10 +39,10 @@ export function MaxSheet({
     const read = weightRule(MAX_KG, unit, lift.kg).safeParse(text);
     setError(read.error?.issues[0]?.message);
     if (!read.success) return;
-    const kg = loadToStore(lift.program, read.data, unit);
+    const kg = loadToStore(lift.program, gymOf(records), lift.exercise, read.data);
     if (kg === lift.kg && hold === lift.hold) return onClose();
     setStage('saving');
-    const message = t('lifting.maxes.saved', { lift: name, load: weightText(kg, unit) });
+    const message = t('programs.maxes.saved', { lift: name, load: weightText(kg, unit) });
     if (await saveWithUndo([changeMax(records, today, { ...lift, kg, hold })], message)) onClose();
     else setStage('failed');
   }
@@ -58,16 +57,18 @@ export function MaxSheet({
     >
       {stage === 'failed' && <Notice tone="error" message={t('common.saveFailed')} />}
       <Stepper
-        label={t(`lifting.maxes.field.${kindOf(lift.program)}`, { unit: t(`common.unit.${unit}`) })}
-        hint={t('lifting.maxes.editHint')}
+        label={t(`programs.maxes.field.${programOf(lift.program).progression}`, {
+          unit: t(`common.unit.${unit}`),
+        })}
+        hint={t('programs.maxes.editHint')}
         error={error}
         value={text}
         onChangeText={setText}
         onStep={(direction) => setText(stepLoad(text, direction, unit))}
       />
       <ToggleRow
-        title={t('lifting.maxes.hold')}
-        note={t(hold === 'cycle' ? 'lifting.origin.heldCycle' : 'lifting.maxes.holdNote')}
+        title={t('programs.maxes.hold')}
+        note={hold && hold === lift.hold ? holdText(lift) : t('programs.maxes.holdNote')}
         on={!!hold}
         onChange={(on) => setHold(on ? 'always' : undefined)}
       />

@@ -61,7 +61,7 @@ function DayPlan(): ReactElement {
     >
       <DayHero {...shared} />
       <SyncNote />
-      <Offers context={context} day={day} units={units} />
+      <Offers context={context} units={units} />
       <RaceCard records={records} day={day} />
       {day.position && <Countdown position={day.position} today={today} />}
       {hasWarning && <RecoveryDetails />}

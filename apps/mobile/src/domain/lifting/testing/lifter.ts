@@ -1,6 +1,7 @@
 import {
   derivedId,
   type LiftLog,
+  type LiftPreferences,
   type LiftProgramId,
   type LiftTaper,
   type MainLift,
@@ -30,6 +31,9 @@ const WEEKDAYS: Record<number, number[]> = { 2: [0, 3], 3: [0, 2, 4], 4: [0, 1, 
 export interface LifterOptions {
   unit?: WeightUnit;
   days?: number;
+  preferences?: LiftPreferences;
+  /** The lighter running weeks, counted from 1. */
+  cutbacks?: number[];
   weeks?: number;
   oneRepMaxKg?: Partial<Record<MainLift, number>>;
   /** Applied to every slot. */
@@ -77,22 +81,24 @@ export class Lifter {
   enrol(program: LiftProgramId, taper = this.options.taper): void {
     const count = this.records.Enrollment.length;
     const enrollmentId = derivedId('Enrollment', count);
-    const week = weeklyLifts(program, { liftsPerWeek: this.options.days });
+    const preferences = { ...this.options.preferences, liftsPerWeek: this.options.days };
     const slots = Array.from({ length: this.options.weeks ?? 12 }).flatMap((_, index) =>
-      week.map(({ lifts, lowerBody }, day) => {
-        const date = plusDays(this.today, index * 7 + (WEEKDAYS[week.length]?.[day] ?? 0));
-        return putRecord('PlannedSession', {
-          id: derivedId('PlannedSession', enrollmentId, date),
-          enrollmentId,
-          date,
-          kind: 'lift',
-          detail: { lifts, taper },
-          lowerBody: lowerBody && taper !== 'upperOnly' && taper !== 'raceWeek',
-          isHard: false,
-          adjustment: 'none',
-          status: 'planned',
-        });
-      }),
+      weeklyLifts(program, preferences, plusDays(START, index * 7)).map(
+        ({ lifts, lowerBody }, day, week) => {
+          const date = plusDays(this.today, index * 7 + (WEEKDAYS[week.length]?.[day] ?? 0));
+          return putRecord('PlannedSession', {
+            id: derivedId('PlannedSession', enrollmentId, date),
+            enrollmentId,
+            date,
+            kind: 'lift',
+            detail: { lifts, taper },
+            lowerBody: lowerBody && taper !== 'upperOnly' && taper !== 'raceWeek',
+            isHard: false,
+            adjustment: 'none',
+            status: 'planned',
+          });
+        },
+      ),
     );
     this.apply(
       ...slots,
@@ -104,7 +110,8 @@ export class Lifter {
         startDate: this.today,
         builtAt: new Date(Date.parse(this.today) + count).toISOString(),
         status: 'active',
-        preferences: {},
+        preferences,
+        cutbacks: (this.options.cutbacks ?? []).map((week) => plusDays(START, 7 * (week - 1))),
         phases: [],
       }),
     );
@@ -133,8 +140,12 @@ export class Lifter {
   }
 
   /** Does the next session. `effort` changes a set, or leaves it out with null. */
-  lift(effort: Effort = () => ({}), fields: Partial<LiftLog> = {}): Saved<LiftLog> {
-    const { slot, sets: prescribed } = this.ahead()[0]!;
+  lift(
+    effort: Effort = () => ({}),
+    fields: Partial<LiftLog> = {},
+    session = this.ahead()[0]!,
+  ): Saved<LiftLog> {
+    const { slot, sets: prescribed, place } = session;
     const sets = prescribed.flatMap((set, index) => {
       const change = effort(set);
       const { exercise, reps, kg } = { ...set, ...change };
@@ -148,6 +159,7 @@ export class Lifter {
       plannedSessionId: slot.id,
       taper: slot.detail.taper,
       unit: this.unit,
+      place,
       prescribed,
       sets,
       ...fields,
