@@ -24,17 +24,29 @@ export const sessionChoiceSchema = extensibleObject({
   plannedSessionId: uuid,
   /** The recovery adjustment was taken back. */
   undone: z.boolean().optional(),
+  /** Which adjustment that was. Format 1 does not say, and takes back either. */
+  undoneFor: z.enum(['eased', 'pushed']).optional(),
+  /** On a mild red day, a shorter version of the workout in place of the easy run. */
+  shorter: z.boolean().optional(),
   /** `cut`: a red day's long run at 70%. `sore`: lighter leg work. `rest`: left out on purpose. */
   relief: z.enum(['cut', 'sore', 'rest']).optional(),
-  /** The most that a long run may be, after missed training. */
+  /** The leg work was eased because of an unplanned run, not by the check-in. */
+  afterRun: z.boolean().optional(),
+  /** The most that a run may be: a long one after missed training, or one moved to a red day. */
   capKm: within(LIMITS.runKm).optional(),
   /** By planned exercise, what replaces it on this day. Null leaves it out. */
   swaps: z.record(shortText, standInSchema.nullable()).optional(),
 });
 export type SessionChoice = z.infer<typeof sessionChoiceSchema>;
 
+export const TRAINING_PARTS = ['running', 'legs', 'upper'] as const;
+export type TrainingPart = (typeof TRAINING_PARTS)[number];
+
 export const absenceSchema = extensibleObject({
-  reason: z.enum(['ill', 'away']),
+  /** `slump` is the lighter week that a run of low HRV earns. */
+  reason: z.enum(['ill', 'away', 'injured', 'slump']),
+  /** What an injury stops, whatever the mode. The rest carries on. */
+  stops: z.array(z.enum(TRAINING_PARTS)).max(TRAINING_PARTS.length).optional(),
   from: civilDate,
   to: civilDate,
   mode: z.enum(['clear', 'lighten']),
@@ -49,6 +61,9 @@ export type Absence = z.infer<typeof absenceSchema>;
 export const dayNoteSchema = extensibleObject({
   date: civilDate,
   soreLegs: z.boolean().optional(),
+  feeling: z.enum(['fresh', 'fine', 'drained']).optional(),
+  /** The athlete felt drained, and chose to ease the day as if it were red. */
+  eased: z.boolean().optional(),
   declined: z.array(shortText).max(100).optional(),
 });
 export type DayNote = z.infer<typeof dayNoteSchema>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DaySession } from '@/domain/day/types';
+import { reliefKeys } from '@/i18n/phrases/day';
 import { spacing } from '@/theme';
 
 import { Column, IconBadge, Pill, Row, Txt, type IconId } from '../ui';
@@ -27,7 +28,7 @@ export function SessionIcon({ session }: Props): ReactElement {
 /** A session's status tag; nothing for one that is simply planned. */
 export function SessionTag({ session }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { status, cleared, adjustment, reliefs } = session;
+  const { status, cleared, adjustment } = session;
   if (cleared) return <Pill label={t(`today.tag.${cleared}`)} />;
   if (status === 'done') return <Pill hue="green" label={t('today.tag.done')} />;
   if (status === 'started') return <Pill hue="coral" label={t('today.tag.started')} />;
@@ -38,7 +39,8 @@ export function SessionTag({ session }: Props): ReactElement | null {
   if (adjustment === 'pushed') {
     return <Pill hue="green" icon="arrow-up" label={t('today.tag.pushed')} />;
   }
-  return reliefs[0] ? <Pill hue="amber" label={t(`today.tag.${reliefs[0]}`)} /> : null;
+  const [relief] = reliefKeys(session);
+  return relief ? <Pill hue="amber" label={t(`today.tag.${relief}`)} /> : null;
 }
 
 /** A session's name and tag, over lines that have the whole width to themselves. */

@@ -6,6 +6,7 @@ import type { DayLift, DaySession } from './types';
 export type SessionChange =
   | { kind: 'run'; before: RunDetail; after: RunDetail }
   | { kind: 'load'; exercise: string; beforeKg: number; afterKg: number }
+  | { kind: 'stopped'; exercise: string; beforeKg: number }
   | { kind: 'accessories'; before: number; after: number }
   | { kind: 'topSet'; set: PrescribedSet };
 
@@ -20,9 +21,11 @@ function topLoads(sets: readonly PrescribedSet[]): Map<string, number> {
 const accessoryCount = (sets: readonly PrescribedSet[]): number =>
   sets.filter((set) => set.role === 'accessory').length;
 
-function easedParts({ prescribed, sets }: DayLift): SessionChange[] {
+function easedParts({ prescribed, sets, cause }: DayLift): SessionChange[] {
   const loads = topLoads(sets);
   const lighter = [...topLoads(prescribed)].flatMap(([exercise, beforeKg]): SessionChange[] => {
+    if (cause === 'injured' && !loads.has(exercise))
+      return [{ kind: 'stopped', exercise, beforeKg }];
     const afterKg = loads.get(exercise) ?? beforeKg;
     return afterKg < beforeKg ? [{ kind: 'load', exercise, beforeKg, afterKg }] : [];
   });
@@ -31,7 +34,7 @@ function easedParts({ prescribed, sets }: DayLift): SessionChange[] {
 }
 
 export function changesOf(session: DaySession): SessionChange[] {
-  const eased = session.adjustment === 'eased' || session.reliefs.length > 0;
+  const eased = session.adjustment === 'eased' || session.reliefs.length > 0 || !!session.cause;
   if (session.kind === 'run') {
     const [before, after] = [session.planned.detail, session.run];
     return eased && after.km !== before.km ? [{ kind: 'run', before, after }] : [];

@@ -27,12 +27,25 @@ export const setAdjustmentUndone = (
   sessions: readonly DaySession[],
   undone: boolean,
 ): Edit[] =>
-  adjustableSessions(sessions).map((session) => setSessionChoice(records, session, { undone }));
+  adjustableSessions(sessions).map((session) =>
+    setSessionChoice(records, session, {
+      undone,
+      undoneFor: session.suggested === 'eased' ? 'eased' : 'pushed',
+    }),
+  );
 
 /** Takes back what the athlete chose to ease, cap or leave out. */
 export const restoreSession = (records: RecordSet, session: DaySession): Edit[] => [
-  setSessionChoice(records, session, { relief: undefined, capKm: undefined }),
+  setSessionChoice(records, session, {
+    relief: undefined,
+    afterRun: undefined,
+    capKm: undefined,
+    shorter: undefined,
+  }),
 ];
+
+export const choiceOf = (records: RecordSet, { id, date }: DaySession): SessionChoice | undefined =>
+  records.SessionChoice.find((choice) => choice.plannedSessionId === id && choice.date === date);
 
 export const noteOn = (records: RecordSet, date: CivilDate): DayNote | undefined =>
   records.DayNote.find((note) => note.date === date);

@@ -5,15 +5,19 @@ import { withSwaps } from '../exercises/standIn';
 import type { LiftPrescription } from '../lifting/prescribe';
 import { dayTargetsOn } from '../nutrition/dayTargets';
 import type { Workload } from '../nutrition/targets';
+import { readingDaysOf } from '../readings/merge';
 import { recoveryOn } from '../recovery/score';
+import { slumpOn } from '../recovery/trend';
 import { positionOn } from '../schedule/position';
 import { plusDays } from '../time/civil';
 import { afterRace } from './afterRace';
 import { asLogged } from './asLogged';
 import { isChangeable } from './choices';
 import type { SessionConditions } from './conditions';
-import { absenceEffectOn } from './absenceEffect';
+import { absenceEffectOn, PARTS_OF } from './absenceEffect';
+import { dayBandOf } from './dayBand';
 import { adjustLift } from './liftDay';
+import { worksLegs } from './liftSets';
 import { lookupsFor } from './lookups';
 import { adjustRun } from './runDay';
 import type { DayContext, DayLift, DaySession, TrainingDay } from './types';
@@ -42,13 +46,19 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
   const recovery = date > today ? null : recoveryOn(records.HealthDaily, date, healthAccess);
   const absenceEffect = absenceEffectOn(records.Absence, date);
   const logs = lookups.logsOn(date);
+  const dayBand = dayBandOf(recovery, lookups.noteOn(date));
+  const inSlump = dayBand.band === 'green' && !!slumpOn(readingDaysOf(records.HealthDaily), date);
 
   function sessionFor(planned: Saved<PlannedSession>): DaySession {
     const isOwn = (log: SessionLog): boolean => log.plannedSessionId === planned.id;
+    const effect = absenceEffectOn(records.Absence, date, PARTS_OF[planned.kind]);
     const conditions: SessionConditions = {
       isPast: date < today,
-      band: recovery?.state === 'scored' ? recovery.band : null,
-      absenceEffect: absenceEffect?.absence.spared?.includes(planned.id) ? null : absenceEffect,
+      ...dayBand,
+      inSlump,
+      absenceEffect: effect?.absence.spared?.includes(planned.id) ? null : effect,
+      effectOn: (exercise) =>
+        absenceEffectOn(records.Absence, date, [worksLegs(exercise, records) ? 'legs' : 'upper']),
       choice: lookups.choiceFor(planned),
     };
     if (planned.kind === 'run') {
@@ -72,6 +82,7 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
     date,
     position,
     recovery,
+    ...dayBand,
     absenceEffect,
     sessions,
     extraLogs: logs.filter((log) => !sessions.some((session) => session.log === log)),

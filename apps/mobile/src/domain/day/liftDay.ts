@@ -3,8 +3,15 @@ import type { LiftLog, PlannedLift } from '@rlt/records';
 import type { RecordSet, Saved } from '../records/recordSet';
 import type { LiftPrescription } from '../lifting/prescribe';
 import { asLoadable } from '../logging/liftLog';
-import { clearedBy, easeReasonOf, resolveAdjustment, type SessionConditions } from './conditions';
+import {
+  causeOf,
+  clearedBy,
+  easeReasonOf,
+  resolveAdjustment,
+  type SessionConditions,
+} from './conditions';
 import { easingOf, RED_DAY, strongerOf, type Easing } from './easing';
+import { injuryTo, uninjuredSets } from './injuredSets';
 import { easeSet, withTopSet, worksLegs } from './liftSets';
 import type { DayLift } from './types';
 
@@ -15,13 +22,16 @@ interface LiftSetting {
 
 function reasonToSkip(
   lift: Pick<DayLift, 'planned' | 'origins' | 'sets'>,
-  { absenceEffect, choice }: SessionConditions,
+  conditions: SessionConditions,
   { records, inTaper }: LiftSetting,
 ): DayLift['skipAdvised'] {
   const exercise = lift.sets.find((set) => set.optional)?.exercise;
   if (!exercise) return undefined;
+  const { absenceEffect, choice, inSlump } = conditions;
   const { taper } = lift.planned.detail;
   if (absenceEffect?.absence.reason === 'ill') return 'illness';
+  if (injuryTo(exercise, conditions)) return 'injured';
+  if (inSlump || absenceEffect?.absence.reason === 'slump') return 'slump';
   if (inTaper || (taper && (taper !== 'noLegMax' || worksLegs(exercise, records)))) return 'taper';
   if (lift.origins.some((origin) => origin.exercise === exercise && origin.deload)) return 'deload';
   return choice?.relief === 'sore' && worksLegs(exercise, records) ? 'sore' : undefined;
@@ -35,7 +45,11 @@ export function adjustLift(
   setting: LiftSetting,
 ): DayLift {
   const { records } = setting;
-  const cleared = log ? undefined : clearedBy(conditions);
+  const allowed = uninjuredSets(prescribed, conditions);
+  const isStopped = allowed.length === 0 && prescribed.length > 0;
+  const cleared = log ? undefined : (clearedBy(conditions) ?? (isStopped ? 'injured' : undefined));
+  const injuries = prescribed.flatMap(({ exercise }) => injuryTo(exercise, conditions) ?? []);
+  const isRamping = !cleared && injuries.some(({ ramp }) => ramp);
   const absenceEffect = cleared ? null : conditions.absenceEffect;
   const lighter = absenceEffect && easingOf(absenceEffect);
   const sore = !cleared && conditions.choice?.relief === 'sore';
@@ -46,11 +60,15 @@ export function adjustLift(
   const asked = eases ? 'eased' : pushes ? 'pushed' : 'none';
   const { adjustment, suggested } = resolveAdjustment(asked, conditions.choice, log);
 
-  const easingFor = (exercise: string): Easing | null =>
-    adjustment === 'eased' || (sore && worksLegs(exercise, records))
-      ? strongerOf(lighter, RED_DAY)
-      : lighter;
-  const eased = prescribed.flatMap((set) => easeSet(set, easingFor(set.exercise), records) ?? []);
+  function easingFor(exercise: string): Easing | null {
+    const injury = isRamping ? injuryTo(exercise, conditions) : null;
+    const least = injury ? strongerOf(lighter, easingOf(injury)) : lighter;
+    const isEased = adjustment === 'eased' || (sore && worksLegs(exercise, records));
+    return isEased ? strongerOf(least, RED_DAY) : least;
+  }
+  const eased = (isStopped ? prescribed : allowed).flatMap(
+    (set) => easeSet(set, easingFor(set.exercise), records) ?? [],
+  );
   const frozen = log && !conditions.isPast ? asLoadable(log, records) : log;
   const sets = frozen?.prescribed ?? (adjustment === 'pushed' ? withTopSet(eased) : eased);
   const isAbandoned = conditions.isPast && log?.sets.length === 0;
@@ -66,15 +84,17 @@ export function adjustLift(
     adjustment,
     suggested,
     reliefs: [
-      ...(absenceEffect ? [easeReasonOf(absenceEffect)] : []),
+      ...(absenceEffect ? [easeReasonOf(absenceEffect)] : isRamping ? ['ramp' as const] : []),
       ...(sore ? ['sore' as const] : []),
     ],
+    cause: causeOf(injuries[0] ?? absenceEffect),
+    byFeel: conditions.byFeel,
     cleared,
     prescribed,
     origins,
     place,
     sets,
-    neutral: log ? !!log.neutral : adjustment === 'eased' || !!absenceEffect || sore,
+    neutral: log ? !!log.neutral : adjustment === 'eased' || !!absenceEffect || sore || isRamping,
     skipAdvised: reasonToSkip({ planned, origins, sets }, conditions, setting),
   };
 }

@@ -4,12 +4,22 @@ import type { Saved } from '../records/recordSet';
 import { easyRun, shortenRun } from '../running/runs';
 import { isHardRun } from '../schedule/sessionSpec';
 import { roundTo } from '../units/units';
-import { clearedBy, easeReasonOf, resolveAdjustment, type SessionConditions } from './conditions';
+import {
+  causeOf,
+  clearedBy,
+  easeReasonOf,
+  resolveAdjustment,
+  type SessionConditions,
+} from './conditions';
 import { EARLY_RAMP, easingOf, RED_DAY, strongerOf } from './easing';
+import { partOfWorkout } from './partOfWorkout';
 import type { DayRun } from './types';
 
 /** To the metre, which only removes floating-point noise. */
 const shareOf = (run: RunDetail, share: number): number => roundTo(run.km * share, 0.001);
+
+/** Of a workout's fast running, on a mild red day. */
+const SHORTER_SHARE = 0.5;
 
 /** Each reason to run less, with the distance that it allows. */
 function limitsOn(
@@ -18,8 +28,8 @@ function limitsOn(
 ): [Relief, number][] {
   const limits: [Relief, number][] = [];
   if (absenceEffect) {
-    // A long run is the last thing to come back after an illness.
-    const waits = run.type === 'long' && absenceEffect.absence.reason === 'ill';
+    // A long run is the last thing to come back after an illness or an injury.
+    const waits = run.type === 'long' && ['ill', 'injured'].includes(absenceEffect.absence.reason);
     const easing = waits
       ? strongerOf(EARLY_RAMP, easingOf(absenceEffect))
       : easingOf(absenceEffect);
@@ -47,9 +57,15 @@ export function adjustRun(
 
   const hard = isHardRun(detail);
   const redKm = shareOf(detail, RED_DAY.run);
-  const eases = conditions.band === 'red' && hard && !cleared && redKm < allowedKm;
+  const { absenceEffect, choice } = conditions;
+  const keepsPace = limits.length === 1 && !!absenceEffect && !!easingOf(absenceEffect).keepsPace;
+  const eases = conditions.band === 'red' && hard && !cleared && (redKm < allowedKm || keepsPace);
   const settled = resolveAdjustment(eases ? 'eased' : 'none', conditions.choice, log);
-  const km = settled.adjustment === 'eased' && hard ? Math.min(redKm, allowedKm) : allowedKm;
+  const isEased = settled.adjustment === 'eased' && hard;
+  const km = isEased ? Math.min(redKm, allowedKm) : allowedKm;
+  const isShorter = conditions.isMild && choice?.shorter && (limits.length === 0 || keepsPace);
+  const fastShare = isEased ? isShorter && SHORTER_SHARE : hard && keepsPace && km / detail.km;
+  const part = fastShare ? partOfWorkout(detail, km, fastShare) : undefined;
 
   return {
     kind: 'run',
@@ -61,6 +77,8 @@ export function adjustRun(
     ...settled,
     reliefs: limits.map(([relief]) => relief),
     cleared,
-    run: hard && km < detail.km ? easyRun(km) : shortenRun(detail, km),
+    cause: causeOf(given.absenceEffect),
+    byFeel: conditions.byFeel,
+    run: part ?? (hard && km < detail.km ? easyRun(km) : shortenRun(detail, km)),
   };
 }

@@ -4,6 +4,7 @@ import type { RecordSet } from '../records/recordSet';
 import { isAfterRace } from '../schedule/position';
 import { isRace } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
+import { clearedBy } from './conditions';
 import type { DaySession, TrainingDay } from './types';
 
 /** What kind of day it is. Every day has one, so none is blank without a reason. */
@@ -16,6 +17,7 @@ export type DayState =
   | 'restChosen'
   | 'ill'
   | 'away'
+  | 'injured'
   | 'afterRace'
   | 'planEnded'
   | 'beforePlan';
@@ -36,8 +38,9 @@ export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
   if (race) return race.log ? 'raced' : 'raceDay';
   if (nextSession(day)) return 'training';
   if (day.extraLogs.length > 0 || sessions.some(({ log }) => log)) return 'finished';
-  if (absenceEffect?.absence.mode === 'clear' && !absenceEffect.ramp)
-    return absenceEffect.absence.reason;
+  const stopped = clearedBy({ absenceEffect, choice: undefined });
+  if (stopped) return stopped;
+  if (sessions.some(({ cleared }) => cleared === 'injured')) return 'injured';
   if (sessions.some(({ cleared }) => cleared && cleared !== 'raced')) return 'restChosen';
   if (!position) return 'beforePlan';
   if (!isAfterRace(position)) return 'rest';

@@ -1,6 +1,7 @@
 import type {
   Absence,
   Adjustment,
+  Band,
   CivilDate,
   LiftLog,
   PlannedLift,
@@ -36,7 +37,16 @@ export interface AbsenceEffect {
   ramp: { day: number; days: number } | null;
 }
 
-interface DayEntry {
+export interface DayBand {
+  /** What the day is adjusted for. */
+  band: Band | null;
+  /** A red day on which a shorter workout is still sensible. */
+  isMild?: boolean;
+  /** Red by the athlete's word, not by a score. */
+  byFeel?: boolean;
+}
+
+interface DayEntry extends Pick<DayBand, 'byFeel'> {
   id: string;
   date: CivilDate;
   /** A cleared session is `skipped`, also when its day is still to come. */
@@ -47,8 +57,10 @@ interface DayEntry {
   suggested: Adjustment;
   /** `raced` is worked out from the race's log, and is never stored. */
   reliefs: (Relief | 'raced')[];
+  /** An injury or a lighter week changes it. Logs keep these as the nearest `Relief`. */
+  cause?: 'injured' | 'slump';
   /** Why the session was taken out of the day on purpose. */
-  cleared?: Absence['reason'] | 'rest' | 'raced';
+  cleared?: Exclude<Absence['reason'], 'slump'> | 'rest' | 'raced';
 }
 
 export interface DayRun extends DayEntry {
@@ -72,17 +84,18 @@ export interface DayLift extends DayEntry {
   /** Whether progression should ignore this session. */
   neutral: boolean;
   /** Why the green day's top set is better left out. */
-  skipAdvised?: 'deload' | 'taper' | 'illness' | 'sore';
+  skipAdvised?: 'deload' | 'taper' | 'illness' | 'sore' | 'injured' | 'slump';
   log?: Saved<LiftLog>;
 }
 
 export type DaySession = DayRun | DayLift;
 
-export interface TrainingDay {
+export interface TrainingDay extends DayBand {
   date: CivilDate;
   position: PlanPosition | null;
   /** Null for a day that is still to come. */
   recovery: Recovery | null;
+  /** An injury is here only if it stops all training. */
   absenceEffect: AbsenceEffect | null;
   /** In the order in which to do them. */
   sessions: DaySession[];

@@ -21,9 +21,11 @@ export const ABSENCE_LIMITS = { longestDays: 60, daysBack: 28, daysAhead: 365 };
 export type AbsenceProblem =
   | { field: 'from' | 'to'; code: 'notADate' }
   | { field: 'from'; code: 'tooFarBack' | 'tooFarAhead' }
-  | { field: 'to'; code: 'endsFirst' | 'tooLong' };
+  | { field: 'to'; code: 'endsFirst' | 'tooLong' }
+  | { field: 'stops'; code: 'nothingStopped' };
 
 const USUAL_DAYS = 3;
+const USUAL_INJURY_DAYS = 7;
 
 const isDate = (text: string): boolean => civilDate.safeParse(text).success;
 
@@ -32,7 +34,20 @@ export function newAbsence(
   reason: Absence['reason'],
   today: CivilDate,
 ): Saved<Absence> {
-  return { id, reason, from: today, to: plusDays(today, USUAL_DAYS - 1), mode: 'clear' };
+  const days = reason === 'injured' ? USUAL_INJURY_DAYS : USUAL_DAYS;
+  return withReason(
+    { id, reason, from: today, to: plusDays(today, days - 1), mode: 'clear' },
+    reason,
+  );
+}
+
+/** An injury leaves the day open for whatever it does not stop, so its mode is never `clear`. */
+export function withReason(absence: Saved<Absence>, reason: Absence['reason']): Saved<Absence> {
+  if (reason === 'injured') {
+    return { ...absence, reason, mode: 'lighten', stops: absence.stops ?? ['running'] };
+  }
+  const mode = absence.reason === 'injured' ? 'clear' : absence.mode;
+  return { ...absence, reason, mode, stops: undefined };
 }
 
 /** An illness that ended yesterday. Ill again today is the same one, and earns its longer ramp. */
@@ -56,10 +71,11 @@ export const withFirstDay = (absence: Saved<Absence>, from: CivilDate): Saved<Ab
 
 /** `savedFrom` is the first day of an absence that is being edited, which may be long past. */
 export function absenceProblem(
-  { from, to }: DateSpan,
+  { from, to, stops }: DateSpan & Pick<Absence, 'stops'>,
   today: CivilDate,
   savedFrom?: CivilDate,
 ): AbsenceProblem | null {
+  if (stops?.length === 0) return { field: 'stops', code: 'nothingStopped' };
   if (!isDate(from)) return { field: 'from', code: 'notADate' };
   if (!isDate(to)) return { field: 'to', code: 'notADate' };
   if (from < plusDays(today, -ABSENCE_LIMITS.daysBack) && from !== savedFrom) {

@@ -1,18 +1,21 @@
 import type { CivilDate } from '@rlt/records';
 
 import { setSessionChoice, isChangeable } from '../day/choices';
-import { trainingDayOn } from '../day/day';
-import type { DayContext, DaySession } from '../day/types';
+import { daySessionOf, trainingDayOn } from '../day/day';
+import type { DayContext, DayRun, DaySession } from '../day/types';
 import { applyEdits, type Edit } from '../records/recordSet';
-import { isRed } from '../recovery/score';
 import { isKeySession } from '../schedule/conflicts';
 import { proposeMove } from '../schedule/moves';
-import { datesIn, daysBetween, plusDays, weekOf } from '../time/civil';
+import { isHardRun, plannedDate } from '../schedule/sessionSpec';
+import { datesIn, daysBetween, plusDays, weekOf, type DateSpan } from '../time/civil';
+import { sessionsIn, withEdits } from './preview';
 import type { OfferAction } from './types';
 import { unplannedHardRunOn } from './unplanned';
 
 /** Closer to the race than this, making a session up costs more than it gives. */
 const DAYS_CLEAR_OF_RACE = { long: 7, other: 4 };
+
+const MOST_WORKOUTS_A_WEEK = 2;
 
 /** What counts against a day that is allowed. The day with the least wins, and then the sooner. */
 const COST = { legsBefore: 3, liftMoves: 3, dayAfterRed: 2, displacesRun: 1, doubleDay: 1 };
@@ -24,14 +27,18 @@ interface Candidate {
   shared?: DaySession;
 }
 
+/** Nothing stops or lightens it, such as an absence, a ramp or a race's recovery. A lighter week may. */
+const isUnhindered = ({ cleared, reliefs, cause }: DaySession): boolean =>
+  !cleared && cause !== 'injured' && reliefs.length === (cause === 'slump' ? 1 : 0);
+
 function isUsable(context: DayContext, session: DaySession, date: CivilDate): boolean {
-  const { position, absenceEffect, recovery, extraLogs } = trainingDayOn(context, date);
+  const { position, band, extraLogs } = trainingDayOn(context, date);
   const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
   const daysToRace = position?.daysToRace ?? Infinity;
   const loadsLegs = isKeySession(session.planned) || session.planned.lowerBody;
   return (
-    !absenceEffect &&
-    !isRed(recovery) &&
+    date !== session.date &&
+    band !== 'red' &&
     !(loadsLegs && unplannedHardRunOn(context, plusDays(date, -1))) &&
     !extraLogs.some(({ kind }) => kind === session.kind) &&
     daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other']
@@ -39,15 +46,20 @@ function isUsable(context: DayContext, session: DaySession, date: CivilDate): bo
 }
 
 /**
- * An easy run gives its day to a key run. It takes today's place if that is being given up, and
- * is otherwise left out, so that nothing piles up.
+ * An easy run gives its day to a key run. It takes the key run's place if that is still open, and
+ * is otherwise left out, so that nothing piles up. Today it is kept to the run that it replaces.
  */
 function makeRoom(context: DayContext, session: DaySession, easy: DaySession): Edit[] | null {
   const { records, today } = context;
-  if (session.kind !== 'run' || !isChangeable(easy) || isKeySession(easy.planned)) return null;
+  if (session.kind !== 'run' || easy.kind !== 'run') return null;
+  if (!isChangeable(easy) || isKeySession(easy.planned) || easy.run.fixed) return null;
   if (!isChangeable(session)) return [setSessionChoice(records, easy, { relief: 'rest' })];
   const swap = proposeMove(records, today, easy.id, session.date);
-  return swap.verdict === 'refused' ? null : swap.edits;
+  if (swap.verdict === 'refused') return null;
+  const capKm = session.run.km;
+  const isLonger = session.date === today && easy.planned.detail.km > capKm;
+  const cap = isLonger ? [setSessionChoice(records, { id: easy.id, date: today }, { capKm })] : [];
+  return [...swap.edits, ...cap];
 }
 
 function rateCandidate(context: DayContext, session: DaySession, to: CivilDate): Candidate | null {
@@ -59,11 +71,17 @@ function rateCandidate(context: DayContext, session: DaySession, to: CivilDate):
 
   const move = proposeMove(applyEdits(records, room), today, session.id, to);
   if (move.verdict === 'refused' || move.verdict === 'conflict') return null;
+  // The day that a run leaves is free, but no day for a lift that was not there.
+  if (move.relocations.some((lift) => lift.to === today)) return null;
   // Heavy legs on the day before only cost a key run a little.
   const allowed = session.kind === 'run' ? ['legsBeforeKeyRun'] : [];
   if (move.advice.some((advice) => !allowed.includes(advice))) return null;
   const hasKeyRun = present.some(({ planned }) => isKeySession(planned));
   if (session.kind === 'lift' && (move.verdict !== 'clear' || hasKeyRun)) return null;
+
+  const edits = [...room, ...move.edits];
+  const moved = daySessionOf(withEdits(context, edits), session.id);
+  if (!moved || !isUnhindered(moved)) return null;
 
   const shared = present.find(({ kind }) => kind !== session.kind);
   const costs = [
@@ -74,16 +92,64 @@ function rateCandidate(context: DayContext, session: DaySession, to: CivilDate):
     shared && COST.doubleDay,
   ];
   const cost = costs.reduce<number>((sum, each) => sum + (each || 0), 0);
-  return { to, edits: [...room, ...move.edits], cost, shared };
+  return { to, edits, cost, shared };
+}
+
+const candidatesIn = (context: DayContext, session: DaySession, span: DateSpan): Candidate[] =>
+  datesIn(span)
+    .filter((date) => isUsable(context, session, date))
+    .flatMap((date) => rateCandidate(context, session, date) ?? []);
+
+const workoutsIn = (context: DayContext, span: DateSpan): DayRun[] =>
+  sessionsIn(context, span)
+    .filter((each) => each.kind === 'run')
+    .filter((each) => isHardRun(each.planned.detail) && isChangeable(each));
+
+/** One edit for each record: its last. */
+const lastEdits = (edits: Edit[]): Edit[] => [
+  ...new Map(edits.map((edit) => [edit.id, edit])).values(),
+];
+
+/** The days that open up once the week's other workout has moved too. */
+function candidatesAfterSwap(
+  context: DayContext,
+  session: DaySession,
+  span: DateSpan,
+): Candidate[] {
+  const movable = workoutsIn(context, span).filter(({ run }) => !run.fixed);
+  return movable.flatMap((other) =>
+    candidatesIn(context, other, span).flatMap((first) =>
+      candidatesIn(withEdits(context, first.edits), session, span).map((then) => ({
+        ...then,
+        edits: lastEdits([...first.edits, ...then.edits]),
+        cost: first.cost + then.cost,
+      })),
+    ),
+  );
+}
+
+function bestMove(candidates: Candidate[]): OfferAction[] {
+  const [best] = candidates.sort((a, b) => a.cost - b.cost);
+  return best ? [{ kind: 'move', to: best.to, edits: best.edits, shared: best.shared }] : [];
 }
 
 /** The best later day of its week for a session of today, or for a missed one. None if none is good. */
 export function betterDayActions(context: DayContext, session: DaySession): OfferAction[] {
   const { today } = context;
-  const from = session.date < today ? today : plusDays(today, 1);
-  const [best] = datesIn({ from, to: weekOf(today).to })
-    .filter((date) => isUsable(context, session, date))
-    .flatMap((date) => rateCandidate(context, session, date) ?? [])
-    .sort((a, b) => a.cost - b.cost);
-  return best ? [{ kind: 'move', to: best.to, edits: best.edits, shared: best.shared }] : [];
+  const isMissed = session.date < today;
+  const span = { from: isMissed ? today : plusDays(today, 1), to: weekOf(today).to };
+  const direct = candidatesIn(context, session, span);
+  return bestMove(direct.length || isMissed ? direct : candidatesAfterSwap(context, session, span));
+}
+
+/** A day next week for today's workout. It is carried over once, and never into a taper or a full week. */
+export function nextWeekActions(context: DayContext, session: DayRun): OfferAction[] {
+  const { today } = context;
+  const week = weekOf(plusDays(today, 7));
+  const isTaper = trainingDayOn(context, week.to).position?.phase === 'taper';
+  const wasCarried = plannedDate(session.planned) < weekOf(today).from;
+  const isFull = workoutsIn(context, week).length >= MOST_WORKOUTS_A_WEEK;
+  if (!isHardRun(session.planned.detail) || isTaper || wasCarried || isFull) return [];
+  const direct = candidatesIn(context, session, week);
+  return bestMove(direct.length ? direct : candidatesAfterSwap(context, session, week));
 }

@@ -1,7 +1,10 @@
 import { loadOffers } from '../lifting/loadOffers';
 import { capOffers, missedOffers, unfinishedOffers } from './missed';
+import { repeatedLossOffers } from './losses';
+import { drainedOffers, redDayOffers } from './redDay';
+import { lighterWeekOffers } from './slump';
 import { heldHrvOffers, newWearableOffers } from './readings';
-import { backToBackOffers, redDayOffers, restOffers } from './today';
+import { backToBackOffers, restOffers } from './today';
 import type { OfferFinder } from './types';
 import { conflictOffers } from './unplanned';
 
@@ -10,11 +13,14 @@ export const OFFER_FINDERS = [
   unfinishedOffers,
   heldHrvOffers,
   restOffers,
+  drainedOffers,
   redDayOffers,
   backToBackOffers,
   conflictOffers,
+  lighterWeekOffers,
   capOffers,
   missedOffers,
   newWearableOffers,
   loadOffers,
+  repeatedLossOffers,
 ] satisfies OfferFinder[];

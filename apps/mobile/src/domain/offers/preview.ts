@@ -19,7 +19,14 @@ export const sessionsIn = (context: DayContext, span: DateSpan): DaySession[] =>
 
 // Loads are left out: they drift when a neighbour stops counting, which is no change to the session.
 const outline = (session: DaySession): string =>
-  [session.date, session.cleared, session.reliefs, session.kind === 'run' && session.run.km].join();
+  [
+    session.date,
+    session.cleared,
+    session.reliefs,
+    session.cause,
+    session.adjustment === 'eased',
+    session.kind === 'run' && session.run.km,
+  ].join();
 
 export const differs = ({ before, after }: SessionDiff): boolean =>
   outline(before) !== outline(after);

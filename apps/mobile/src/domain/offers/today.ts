@@ -1,31 +1,25 @@
 import type { RunLog } from '@rlt/records';
 
-import { editDayNote, setSessionChoice, isChangeable, noteOn } from '../day/choices';
+import { choiceOf, editDayNote, setSessionChoice, isChangeable, noteOn } from '../day/choices';
 import { trainingDayOn } from '../day/day';
 import { worksLegs } from '../day/liftSets';
 import type { DayContext, DayRun, DaySession } from '../day/types';
 import type { Edit, Saved } from '../records/recordSet';
 import { restAdviceOn, type RestAdvice } from '../recovery/insights';
-import { isRed } from '../recovery/score';
 import { isKeySession } from '../schedule/conflicts';
 import { isRace } from '../schedule/sessionSpec';
 import { plusDays } from '../time/civil';
 import { betterDayActions } from './betterDay';
+import { cutShort } from './redDay';
 import type { OfferAction, OfferOf } from './types';
 import { unplannedHardRunOn } from './unplanned';
 
-type RedDayOffer = (OfferOf<'keyRunEased'> | OfferOf<'redLongRun'>) & { session: DayRun };
 type BackToBackOffer = OfferOf<'backToBack'> & { log: Saved<RunLog>; session: DayRun };
 
 const changeable = (context: DayContext): DaySession[] =>
   trainingDayOn(context, context.today).sessions.filter(
     (each) => isChangeable(each) && !isRace(each.planned),
   );
-
-const cutShort = ({ records }: DayContext, session: DaySession): OfferAction => ({
-  kind: 'cut',
-  edits: [setSessionChoice(records, session, { relief: 'cut' })],
-});
 
 export function restOffers(context: DayContext): (OfferOf<'rest'> & { advice: RestAdvice })[] {
   const { records, today, healthAccess } = context;
@@ -39,29 +33,11 @@ export function restOffers(context: DayContext): (OfferOf<'rest'> & { advice: Re
   ];
 }
 
-/** Offers for a red day that eases or clears a key run, or leaves a long run at full length. */
-export function redDayOffers(context: DayContext): RedDayOffer[] {
-  const { recovery, sessions, absenceEffect } = trainingDayOn(context, context.today);
-  if (!isRed(recovery) || absenceEffect) return [];
-  return sessions.flatMap((session): RedDayOffer[] => {
-    if (session.kind !== 'run' || !isKeySession(session.planned) || isRace(session.planned)) {
-      return [];
-    }
-    const key = `rescue ${session.id} ${session.date}`;
-    if (session.cleared === 'rest' || (isChangeable(session) && session.adjustment === 'eased')) {
-      return [{ kind: 'keyRunEased', key, session, actions: betterDayActions(context, session) }];
-    }
-    const isEased = session.reliefs.some((relief) => relief !== 'capped');
-    if (!isChangeable(session) || session.run.type !== 'long' || isEased) return [];
-    const actions = [...betterDayActions(context, session), cutShort(context, session)];
-    return [{ kind: 'redLongRun', key, session, actions }];
-  });
-}
-
 /** Today's hard or long running, squats and deadlifts, where nothing has eased them yet. */
 const legSessions = (context: DayContext): DaySession[] =>
   changeable(context)
-    .filter((each) => each.adjustment !== 'eased' && each.reliefs.every((r) => r === 'capped'))
+    .filter((each) => each.adjustment !== 'eased' && !each.reliefs.includes('sore'))
+    .filter((each) => each.cause === 'slump' || each.reliefs.every((r) => r === 'capped'))
     .filter((each) =>
       each.kind === 'run'
         ? isKeySession(each.planned)
@@ -72,7 +48,7 @@ const legSessions = (context: DayContext): DaySession[] =>
 export function backToBackOffers(context: DayContext): BackToBackOffer[] {
   const { records, today } = context;
   const log = unplannedHardRunOn(context, plusDays(today, -1));
-  if (!log || isRed(trainingDayOn(context, today).recovery)) return [];
+  if (!log || trainingDayOn(context, today).band === 'red') return [];
   return legSessions(context)
     .filter((session) => session.kind === 'run')
     .map((session): BackToBackOffer => {
@@ -95,10 +71,17 @@ export function backToBackOffers(context: DayContext): BackToBackOffer[] {
     });
 }
 
-/** The check-in. Its offer stands for as long as the legs are reported sore. */
-export const reportSoreLegs = ({ records, today }: DayContext, soreLegs: boolean): Edit[] => [
-  editDayNote(records, today, { soreLegs }),
-];
+/** The check-in. Its offer stands while the legs are reported sore, and its easing goes with it. */
+export function reportSoreLegs(context: DayContext, soreLegs: boolean): Edit[] {
+  const { records, today } = context;
+  const restored = (soreLegs ? [] : changeable(context))
+    .filter((session) => {
+      const choice = choiceOf(records, session);
+      return choice?.relief === 'sore' && !choice.afterRun;
+    })
+    .map((session) => setSessionChoice(records, session, { relief: undefined }));
+  return [editDayNote(records, today, { soreLegs }), ...restored];
+}
 
 export function soreOffers(context: DayContext): OfferOf<'soreLegs'>[] {
   const { records, today } = context;

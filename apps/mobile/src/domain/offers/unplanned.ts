@@ -2,6 +2,7 @@ import type { CivilDate, RunLog } from '@rlt/records';
 
 import { setSessionChoice, isChangeable } from '../day/choices';
 import { trainingDayOn } from '../day/day';
+import { worksLegs } from '../day/liftSets';
 import type { DayContext, DayLift } from '../day/types';
 import type { Saved } from '../records/recordSet';
 import { calendarIndexOf } from '../schedule/calendarIndex';
@@ -54,8 +55,9 @@ export function conflictOffers(context: DayContext): ConflictOffer[] {
     return trainingDayOn(context, date)
       .sessions.filter((session) => session.kind === 'lift')
       .filter((lift) => lift.planned.lowerBody && isChangeable(lift) && lift.reliefs.length === 0)
+      .filter((lift) => lift.sets.some(({ exercise }) => worksLegs(exercise, context.records)))
       .map((lift): ConflictOffer => {
-        const edits = [setSessionChoice(context.records, lift, { relief: 'sore' })];
+        const edits = [setSessionChoice(context.records, lift, { relief: 'sore', afterRun: true })];
         const ease: OfferAction[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];
         const actions = [...moveAway(context, lift), ...ease];
         return {

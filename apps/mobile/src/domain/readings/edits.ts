@@ -94,6 +94,17 @@ export function setTypedReadings(stored: Stored, day: DatedReadings): Edit[] {
   return [putRecord('HealthDaily', { ...after, id: before?.id ?? idOf(day.date, 'typed') })];
 }
 
+/** Adds the morning's HRV to whatever else was typed for the day. It joins the baseline that is there. */
+export function addTypedHrv(stored: Stored, date: CivilDate, hrvMs: number): Edit[] {
+  const { restingHr, sleepMin } = typedReadingsOn(stored, date) ?? {};
+  return setTypedReadings(stored, {
+    date,
+    hrvMs,
+    restingHr: restingHr ?? undefined,
+    sleepMin: sleepMin ?? undefined,
+  });
+}
+
 /** What the day would hold without its typed readings. */
 export const importedReadingsOn = (stored: Stored, date: CivilDate): DayReadings | undefined =>
   mergeReadings(stored.filter((record) => record.date === date && record.source !== 'typed'))[0];

@@ -4,7 +4,7 @@ import { readingsIn, readingsOn, seriesOn, type ReadingDays } from '../readings/
 import { hasReadings, type HrvSeries } from '../readings/types';
 import { plusDays } from '../time/civil';
 import { BASELINE_DAYS, BASELINE_MINIMUM, baselineDays, hrvValues } from './baseline';
-import type { BuildingCause, BuildingRecovery } from './types';
+import type { BuildingCause, BuildingRecovery, Recovery } from './types';
 
 /** With a reading every morning from here on. Old readings leave the baseline meanwhile. */
 function daysToFirstScore(days: ReadingDays, date: CivilDate, series: HrvSeries): number {
@@ -39,4 +39,11 @@ export function baselineProgressOn(days: ReadingDays, date: CivilDate): Building
 
   const count = Math.min(BASELINE_MINIMUM, hrvValues(recent, series).length);
   return { state: 'building', days: count, cause: cause() };
+}
+
+/** What a morning with no score asks for: HRV of those who have had some lately, or else a feeling. */
+export function morningQuestionOf(recovery: Recovery): 'hrv' | 'feeling' | null {
+  if (recovery.state === 'scored') return null;
+  if (recovery.state === 'denied' || recovery.days === 0) return 'feeling';
+  return recovery.cause.kind === 'noHrvToday' ? 'hrv' : null;
 }

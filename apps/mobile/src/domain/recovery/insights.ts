@@ -3,7 +3,7 @@ import type { CivilDate, HealthDaily } from '@rlt/records';
 import { readingDaysOf } from '../readings/merge';
 import { plusDays } from '../time/civil';
 import { isRed, recoveryOn } from './score';
-import { hrvTrendOn, rangePositionOf } from './trend';
+import { rangePositionOf, slumpOn } from './trend';
 import type { HealthAccess, NormalRange, ScoredRecovery, ScoreInput } from './types';
 
 const REST_SCORE = 10;
@@ -56,13 +56,11 @@ export function insightsOn(
 ): Insight[] {
   const recovery = recoveryOn(healthDays, date, access);
   if (recovery.state === 'denied') return [];
-  const { weekMean, range } = hrvTrendOn(readingDaysOf(healthDays), date);
+  const slump = slumpOn(readingDaysOf(healthDays), date);
   const insights: (Insight | null)[] = [
     restAdviceOn(healthDays, date, access),
     recovery.state === 'scored' ? mixedSignals(recovery) : null,
-    weekMean && range && rangePositionOf(weekMean, range) === 'below'
-      ? { kind: 'lowHrvTrend', weekMean, range }
-      : null,
+    slump && { kind: 'lowHrvTrend', ...slump },
   ];
   return insights.filter((insight) => insight !== null);
 }

@@ -40,3 +40,12 @@ export function rangePositionOf(value: number, { low, high }: NormalRange): Rang
   const shown = Math.round(value);
   return shown < Math.round(low) ? 'below' : shown > Math.round(high) ? 'above' : 'within';
 }
+
+export type Slump = Required<HrvTrend>;
+
+/** The trend, if the week's mean is below the 60-day range. */
+export function slumpOn(days: ReadingDays, date: CivilDate): Slump | null {
+  const { weekMean, range } = hrvTrendOn(days, date);
+  const isLow = weekMean && range && rangePositionOf(weekMean, range) === 'below';
+  return isLow ? { weekMean, range } : null;
+}

@@ -2,7 +2,7 @@ import { civilDate, type CivilDate, type PlannedSession } from '@rlt/records';
 import memoizeOne from 'memoize-one';
 
 import { clearedBy } from '../day/conditions';
-import { absenceEffectOn } from '../day/absenceEffect';
+import { absenceEffectOn, PARTS_OF } from '../day/absenceEffect';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
@@ -66,7 +66,10 @@ export const calendarIndexOf = memoizeOne(
       );
       return (
         isRace(session) ||
-        !clearedBy({ absenceEffect: absenceEffectOn(records.Absence, date), choice })
+        !clearedBy({
+          absenceEffect: absenceEffectOn(records.Absence, date, PARTS_OF[session.kind]),
+          choice,
+        })
       );
     };
     const builds = new Map(records.Enrollment.map((one) => [one.id, one]));

@@ -169,6 +169,8 @@ export const recovery = {
     sleepHint: 'Hours and minutes, like 7:30.',
     sleepError: 'Enter a time up to 24 hours, like 7:30 or 7.5.',
     otherSource: '{{source}}: {{value}}. Leave blank to keep it.',
+    replaces: 'Replaces the {{value}} that you typed for this day.',
+    replace: 'Replace',
     needOne: 'Enter at least one reading.',
     method: 'HRV is measured as',
     usualMethod: 'As before',

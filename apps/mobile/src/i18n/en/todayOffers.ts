@@ -12,6 +12,9 @@ export const todayOffers = {
     cap: 'Cap it',
     ease: 'Ease the leg work',
     rest: 'Rest today',
+    shorter: 'Do a shorter one',
+    easeDay: 'Ease today',
+    lighten: 'Lighten my week',
     drop: 'Leave it out',
   },
   done: {
@@ -21,6 +24,9 @@ export const todayOffers = {
     cap: 'Long run capped.',
     ease: 'Leg work eased.',
     rest: 'Resting today.',
+    shorter: 'Workout shortened.',
+    easeDay: 'Today is eased.',
+    lighten: 'The next seven days are lighter.',
     drop: 'Run left out.',
   },
   unfinishedLift: {
@@ -37,12 +43,14 @@ export const todayOffers = {
   keyRunEased: {
     title: 'Save the workout: {{name}}',
     message: 'Do it fresh on {{day}} instead.',
+    either: 'Do it fresh on {{day}}, or a shorter one today.',
+    shorter: 'You are only a little down, so a shorter one is fine today.',
     noDayTitle: 'No better day: {{name}}',
     noDay:
       'No later day has room for it between your other hard days. One workout will not decide your race.',
   },
   redLongRun: {
-    title: 'A long run on a red day',
+    title: 'A long run on a low day',
     message: 'It stays as planned, unless you move it or cut it.',
     noDay: 'No later day this week is good for it. Run it gently, or cut it.',
   },

@@ -5,6 +5,7 @@ import { topSetOf } from '@/domain/day/liftSets';
 import type { DayLift, DaySession } from '@/domain/day/types';
 import { MINUTES_PER_SET } from '@/domain/nutrition/targets';
 import { runMinutes, type Paces } from '@/domain/running/paces';
+import { isHardRun, isRace } from '@/domain/schedule/sessionSpec';
 import { roundTo, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -90,6 +91,12 @@ export function changeLines(session: DaySession, units: Units): ChangeLine[] {
           before: weightText(change.beforeKg, units.weight),
           after: weightText(change.afterKg, units.weight),
         };
+      case 'stopped':
+        return {
+          label: exerciseName(change.exercise),
+          before: weightText(change.beforeKg, units.weight),
+          after: t('today.offer.cleared'),
+        };
       case 'accessories':
         return {
           label: t('today.session.accessories'),
@@ -106,14 +113,44 @@ export function changeLines(session: DaySession, units: Units): ChangeLine[] {
   });
 }
 
+/** The key of each reason that a session is lighter, apart from its recovery adjustment. */
+export function reliefKeys(
+  session: DaySession,
+): (DaySession['reliefs'][number] | 'injured' | 'slump' | 'keptShort')[] {
+  const { cause, reliefs } = session;
+  const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
+  const keys = reliefs.map((relief) => {
+    if (relief === 'capped' && !isLong) return 'keptShort';
+    return relief === (cause === 'slump' ? 'ramp' : 'ill') ? (cause ?? relief) : relief;
+  });
+  const isSpared = cause === 'injured' && !session.cleared && keys.length === 0;
+  return isSpared ? ['injured'] : keys;
+}
+
+function easedText(session: DaySession): string {
+  const day = t(session.byFeel ? 'today.why.drained' : 'today.why.red');
+  if (session.kind === 'lift') return t('today.why.easedLift', { day });
+  return t(isHardRun(session.run) ? 'today.why.shorter' : 'today.why.easedRun', { day });
+}
+
+/** For a warning about a key run: says that it was eased to an easy one. Empty if it was not. */
+export function easedAwayText(session: DaySession | undefined): string {
+  if (session?.kind !== 'run' || !isHardRun(session.planned.detail) || isHardRun(session.run))
+    return '';
+  return t(session.log ? 'today.why.wasEasedAway' : 'today.why.easedAway');
+}
+
 /** Why a session differs from its prescription, or why it does not. */
 export function reasonsText(session: DaySession): string {
-  const { kind, adjustment, suggested, reliefs } = session;
+  const { adjustment, suggested } = session;
+  if (isRace(session.planned) && session.cause) {
+    return session.cause === 'injured' && !session.log ? t('today.why.raceInjured') : '';
+  }
   return [
-    adjustment === 'eased' && t(kind === 'run' ? 'today.why.easedRun' : 'today.why.easedLift'),
+    adjustment === 'eased' && easedText(session),
     adjustment === 'pushed' && t('today.why.pushed'),
     adjustment !== suggested && t('today.why.undone'),
-    ...reliefs.map((relief) => t(`today.why.${relief}`)),
+    ...reliefKeys(session).map((relief) => t(`today.why.${relief}`)),
   ]
     .filter(Boolean)
     .join(' ');

@@ -3,6 +3,7 @@ import type { CivilDate } from '@rlt/records';
 import type { OfferOf } from '@/domain/offers/types';
 import { t } from '@/i18n';
 
+import { dateText } from './dates';
 import { sessionName } from './day';
 import { relativeDayText } from './dayState';
 import { distanceText } from './measures';
@@ -27,12 +28,16 @@ export const dayOfferPhrases = {
     title: t('today.offer.rest.title'),
     message: t(`today.offer.rest.${advice.kind}`, { ...advice }),
   }),
-  keyRunEased: (offer, today) => ({
-    title: t(`today.offer.keyRunEased.${moveOf(offer) ? 'title' : 'noDayTitle'}`, {
-      name: sessionName(offer.session),
-    }),
-    message: t(`today.offer.keyRunEased.${lineOf(offer)}`, { day: dayOf(offer, today) }),
-  }),
+  keyRunEased: (offer, today) => {
+    const canShorten = offer.actions.some(({ kind }) => kind === 'shorter');
+    const line = !canShorten ? lineOf(offer) : moveOf(offer) ? 'either' : 'shorter';
+    return {
+      title: t(`today.offer.keyRunEased.${line === 'noDay' ? 'noDayTitle' : 'title'}`, {
+        name: sessionName(offer.session),
+      }),
+      message: t(`today.offer.keyRunEased.${line}`, { day: dayOf(offer, today) }),
+    };
+  },
   redLongRun: (offer) => ({
     title: t('today.offer.redLongRun.title'),
     message: t(`today.offer.redLongRun.${lineOf(offer)}`),
@@ -65,7 +70,9 @@ export const dayOfferPhrases = {
     const distance = distanceText(longestKm, units.distance);
     const basis = t(`today.offer.cap.${longestKm ? 'longest' : 'noRuns'}`, { distance });
     return {
-      title: t('today.offer.cap.title', { day: weekdayOrToday(session.date, today) }),
+      title: t('today.offer.cap.title', {
+        day: session.date === today ? t('today.offer.today') : dateText(session.date, 'weekday'),
+      }),
       message: `${t(`today.offer.cap.${cause}`)} ${basis}`,
       link: t('today.offer.cap.didIt'),
     };

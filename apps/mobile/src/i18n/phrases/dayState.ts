@@ -54,7 +54,7 @@ export function dayNoticeText(
 ): string | null {
   const notice = dayNoticeOf(day);
   const { absenceEffect } = day;
-  if (!notice || ['ill', 'away', 'afterRace', 'planEnded'].includes(state)) return null;
+  if (!notice || ['ill', 'away', 'injured', 'afterRace', 'planEnded'].includes(state)) return null;
   if (notice === 'lightened') {
     return absenceEffect?.absence.mode === 'lighten'
       ? t(`today.dayNotice.${absenceEffect.absence.reason}`, { until: untilText(day) })

@@ -20,12 +20,22 @@ const PHRASES: OfferPhrases = {
 /** A move that makes a double day says so, as its preview lists only what changes. */
 export function offerText(offer: Offer, today: CivilDate, units: Units): OfferText {
   const text = (PHRASES[offer.kind] as OfferPhrase<Offer['kind']>)(offer, today, units);
-  const shared = offer.actions[0]?.shared;
+  const shared = offer.actions.find((action) => action.shared)?.shared;
   const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
   return double ? { ...text, message: `${text.message} ${double}` } : text;
 }
 
-const USUAL_ACTIONS = ['move', 'cut', 'cap', 'ease', 'rest', 'drop'] as const;
+const USUAL_ACTIONS = [
+  'move',
+  'cut',
+  'cap',
+  'ease',
+  'rest',
+  'drop',
+  'shorter',
+  'easeDay',
+  'lighten',
+] as const;
 
 /** An action's button, and the toast once it is taken. */
 export function actionText(

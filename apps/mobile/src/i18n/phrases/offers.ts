@@ -4,6 +4,7 @@ import { topSetOf } from '@/domain/day/liftSets';
 import type { DaySession } from '@/domain/day/types';
 import type { Offer } from '@/domain/offers/offers';
 import type { SessionDiff } from '@/domain/offers/preview';
+import { mondayOf } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -33,8 +34,11 @@ export type OfferPhrase<Kind extends Offer['kind']> = (
 
 export type OfferPhrases = { [Kind in Offer['kind']]: OfferPhrase<Kind> };
 
-export const weekdayOrToday = (date: CivilDate, today: CivilDate): string =>
-  date === today ? t('today.offer.today') : dateText(date, 'weekday');
+/** A day of another week is given with its date, so that it is not taken for this week's. */
+export function weekdayOrToday(date: CivilDate, today: CivilDate): string {
+  if (date === today) return t('today.offer.today');
+  return dateText(date, mondayOf(date) === mondayOf(today) ? 'weekday' : 'short');
+}
 
 /** The preview of one session: where it goes, that it is left out, or how it gets lighter. */
 export function diffLines(
@@ -78,5 +82,9 @@ export function diffSummary({ before, after }: SessionDiff, units: Units): Chang
     after.kind === 'lift' && after.reliefs.length > 0 && !after.cleared && !before.cleared;
   const was = isLightened ? { ...after, sets: after.prescribed } : before;
   const label = joinWithDots(dateText(after.date), sessionName(was));
+  const [stopped] = after.cause === 'injured' && !after.cleared ? changeLines(after, units) : [];
+  if (stopped && after.kind === 'lift') {
+    return { ...stopped, label: joinWithDots(dateText(after.date), stopped.label) };
+  }
   return { label, before: amount(was), after: amount(after) };
 }

@@ -3,15 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ChoiceCard,
-  Column,
-  DateField,
-  Notice,
-  Page,
-  SegmentedButtons,
-} from '@/components/ui';
+import { Button, DateField, Page, SegmentedButtons } from '@/components/ui';
 import type { Edit } from '@/domain/records/recordSet';
 import {
   ABSENCE_LIMITS,
@@ -22,6 +14,7 @@ import {
   removeAbsence,
   saveAbsence,
   withFirstDay,
+  withReason,
 } from '@/domain/offers/absence';
 import { plusDays } from '@/domain/time/civil';
 import { useDayContext } from '@/hooks/useDay';
@@ -30,10 +23,10 @@ import { useEditBase } from '@/hooks/useEditBase';
 import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
+import { AbsenceKind } from './AbsenceKind';
 import { AbsencePreview } from './AbsencePreview';
 
-const REASONS = ['ill', 'away'] as const;
-const MODES = ['clear', 'lighten'] as const;
+const REASONS = ['ill', 'injured', 'away'] as const;
 
 /** `/absence?reason=ill` starts one, `?id=…` edits one, and `&longer=1` adds days to it. */
 export function AbsenceScreen(): ReactElement {
@@ -48,12 +41,12 @@ export function AbsenceScreen(): ReactElement {
   );
   const [draft, setDraft] = useState(() => {
     if (saved) return params.longer ? extendAbsence(saved) : saved;
-    return newAbsence(id, params.reason === 'away' ? 'away' : 'ill', today);
+    return newAbsence(id, REASONS.find((each) => each === params.reason) ?? 'ill', today);
   });
   const [saving, setSaving] = useState(false);
   const change = (part: Partial<Absence>): void => setDraft({ ...draft, ...part });
   const problem = absenceProblem(draft, today, saved?.from);
-  const errorOf = (field: 'from' | 'to'): string | undefined =>
+  const errorOf = (field: 'from' | 'to' | 'stops'): string | undefined =>
     problem?.field === field
       ? t(`today.absence.problem.${problem.code}`, ABSENCE_LIMITS)
       : undefined;
@@ -64,6 +57,7 @@ export function AbsenceScreen(): ReactElement {
     else setSaving(false);
   }
 
+  const isLighterWeek = draft.reason === 'slump';
   const save = (
     <Button
       label={t('today.absence.save')}
@@ -74,17 +68,19 @@ export function AbsenceScreen(): ReactElement {
   );
   return (
     <Page
-      title={t('today.absence.title')}
+      title={t(isLighterWeek ? 'today.absence.row.slump' : 'today.absence.title')}
       subtitle={t('today.absence.subtitle')}
       onBack={goBack}
       bottomBar={save}
     >
-      <SegmentedButtons
-        label={t('today.absence.reason')}
-        options={REASONS.map((value) => ({ value, label: t(`today.checkIn.${value}`) }))}
-        value={draft.reason}
-        onChange={(reason) => change({ reason })}
-      />
+      {!isLighterWeek && (
+        <SegmentedButtons
+          label={t('today.absence.reason')}
+          options={REASONS.map((value) => ({ value, label: t(`today.absence.reasons.${value}`) }))}
+          value={draft.reason}
+          onChange={(reason) => setDraft(withReason(draft, reason))}
+        />
+      )}
       <DateField
         label={t('today.absence.from')}
         value={draft.from}
@@ -99,27 +95,17 @@ export function AbsenceScreen(): ReactElement {
         error={errorOf('to')}
         onChange={(to) => change({ to })}
       />
-      <Column gap="sm" role="radiogroup" aria-label={t('today.absence.mode')}>
-        {MODES.map((mode) => (
-          <ChoiceCard
-            key={mode}
-            label={t(`today.absence.${mode}`)}
-            note={t(`today.absence.${mode}Note`)}
-            chosen={draft.mode === mode}
-            onPress={() => change({ mode })}
-          />
-        ))}
-      </Column>
-      {draft.reason === 'ill' && draft.mode === 'lighten' && (
-        <Notice tone="warning" message={t('today.absence.illLighten')} />
-      )}
+      <AbsenceKind absence={draft} error={errorOf('stops')} onChange={change} />
       {!problem && <AbsencePreview context={context} absence={draft} />}
-      {saved && saved.to < today && draft.to < today && (
+      {saved && saved.from < today && draft.to === saved.to && (
         <Button
           kind="outline"
-          label={t('today.absence.endRamp')}
+          label={t(saved.to < today ? 'today.absence.endRamp' : 'today.absence.end')}
           onPress={() =>
-            void finish(endAbsence(records, overNow(saved), today), t('today.saved.normal'))
+            void finish(
+              endAbsence(records, overNow(saved), today),
+              t(saved.to < today ? 'today.saved.normal' : 'today.absence.saved'),
+            )
           }
         />
       )}

@@ -7,7 +7,7 @@ import { daySessionOf } from '@/domain/day/day';
 import type { MoveConflict } from '@/domain/schedule/moves';
 import { useDayContext } from '@/hooks/useDay';
 import { dateText } from '@/i18n/phrases/dates';
-import { sessionName } from '@/i18n/phrases/day';
+import { easedAwayText, sessionName } from '@/i18n/phrases/day';
 import { moveAdviceText, conflictText, weekdayName } from '@/i18n/phrases/moves';
 import { moveDespiteConflict, undoMove, type MovePrompt } from '@/store/moves';
 
@@ -20,7 +20,9 @@ function ConflictNotice({
 }): ReactElement {
   const { t } = useTranslation();
   const { occupied } = conflict;
-  const lift = daySessionOf(useDayContext(), conflict.lift.id);
+  const context = useDayContext();
+  const lift = daySessionOf(context, conflict.lift.id);
+  const eased = easedAwayText(daySessionOf(context, conflict.run.id));
   const outcome = to
     ? t('calendar.move.went', { lift: lift ? sessionName(lift) : '', date: dateText(to, 'long') })
     : t('calendar.move.stuck');
@@ -28,7 +30,7 @@ function ConflictNotice({
     <Notice
       tone={occupied || !to ? 'warning' : 'info'}
       title={occupied ? t('calendar.move.occupied', { weekday: weekdayName(occupied) }) : undefined}
-      message={`${conflictText(conflict)} ${outcome}`}
+      message={[conflictText(conflict), eased, outcome].filter(Boolean).join(' ')}
     />
   );
 }

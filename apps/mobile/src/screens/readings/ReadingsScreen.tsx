@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { civilDate, type CivilDate } from '@rlt/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
@@ -19,6 +18,7 @@ import {
 import {
   hasReadings,
   isPlausibleReading,
+  READING_FIELDS,
   type DatedReadings,
   type ReadingField,
 } from '@/domain/readings/types';
@@ -31,7 +31,7 @@ import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
 import { AccessNeededPage } from './AccessNeededPage';
-import { readingsRules, readingsTexts } from './readingsForm';
+import { useReadingsForm } from './useReadingsForm';
 
 export function ReadingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,18 +39,21 @@ export function ReadingsScreen(): ReactElement {
   const healthDays = useHealthDays();
   const access = useHealthAccess();
   const asked = useLocalSearchParams<{ date?: string }>().date;
-  const [date, setDate] = useState<CivilDate>(civilDate.safeParse(asked).data ?? today);
+  const opened = civilDate.safeParse(asked).data;
+  // Until a day is chosen the form is for today, also after midnight.
+  const [chosen, setChosen] = useState<CivilDate | undefined>(
+    opened === today ? undefined : opened,
+  );
+  const date = chosen ?? today;
   const isValidDate = civilDate.safeParse(date).success && date <= today;
   const shownDay = isValidDate ? date : today;
   useLoadSpan({ from: shownDay, to: shownDay });
 
   const typed = typedReadingsOn(healthDays, date);
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(readingsRules()),
-    values: readingsTexts(typed, lastTypedMethod(healthDays)),
-    // What was typed stays when the date is put right afterwards.
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { control, handleSubmit, setError, formState } = useReadingsForm(
+    typed,
+    lastTypedMethod(healthDays),
+  );
   const { field: method } = useController({ control, name: 'hrvMethod' });
   const sleepMin = readTypedSleep(useWatch({ control, name: 'sleepMin' }));
   const guard = useLeaveGuard(formState.isDirty);
@@ -58,7 +61,12 @@ export function ReadingsScreen(): ReactElement {
   if (access === 'denied') return <AccessNeededPage title={title} />;
 
   const others = importedReadingsOn(healthDays, date);
-  function otherSourceText(field: ReadingField): string | undefined {
+  const replaces = (field: ReadingField): boolean =>
+    !!typed?.[field] && !!formState.dirtyFields[field];
+  function hintFor(field: ReadingField): string | undefined {
+    if (replaces(field)) {
+      return t('recovery.form.replaces', { value: readingText(field, typed?.[field] ?? 0) });
+    }
     const [value, source] = [others?.[field], others?.sources[field]];
     if (!value || !source) return undefined;
     return t('recovery.form.otherSource', {
@@ -81,7 +89,11 @@ export function ReadingsScreen(): ReactElement {
   });
 
   const bottomBar = (
-    <Button label={t('common.save')} busy={formState.isSubmitting} onPress={() => void submit()} />
+    <Button
+      label={t(READING_FIELDS.some(replaces) ? 'recovery.form.replace' : 'common.save')}
+      busy={formState.isSubmitting}
+      onPress={() => void submit()}
+    />
   );
   return (
     <Page title={title} onBack={goBack} bottomBar={bottomBar}>
@@ -91,7 +103,7 @@ export function ReadingsScreen(): ReactElement {
           label={t('recovery.form.date')}
           value={date}
           max={today}
-          onChange={setDate}
+          onChange={(day) => setChosen(day === today ? undefined : day)}
           error={isValidDate ? undefined : t('recovery.form.dateError')}
         />
         {(['hrvMs', 'restingHr'] as const).map((name) => (
@@ -101,7 +113,7 @@ export function ReadingsScreen(): ReactElement {
             name={name}
             label={t(`recovery.field.${name}`)}
             end={t(`recovery.unit.${name}`)}
-            hint={otherSourceText(name)}
+            hint={hintFor(name)}
             inputMode={name === 'hrvMs' ? 'decimal' : 'numeric'}
           />
         ))}
@@ -112,7 +124,7 @@ export function ReadingsScreen(): ReactElement {
           end={
             isPlausibleReading('sleepMin', sleepMin) ? readingText('sleepMin', sleepMin) : undefined
           }
-          hint={otherSourceText('sleepMin') ?? t('recovery.form.sleepHint')}
+          hint={hintFor('sleepMin') ?? t('recovery.form.sleepHint')}
           keyboardType="numbers-and-punctuation"
           onSubmitEditing={() => void submit()}
         />
@@ -120,7 +132,7 @@ export function ReadingsScreen(): ReactElement {
       <Card>
         <HrvMethodChoice
           method={method.value ?? undefined}
-          onChange={(chosen) => method.onChange(chosen ?? null)}
+          onChange={(picked) => method.onChange(picked ?? null)}
         />
       </Card>
       {typed && (

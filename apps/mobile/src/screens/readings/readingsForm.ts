@@ -21,9 +21,11 @@ const sleepRule = (): FieldRule =>
     .transform((text) => readTypedSleep(text) ?? 0)
     .refine((minutes) => isPlausibleReading('sleepMin', minutes), t('recovery.form.sleepError'));
 
+export const hrvRule = (): FieldRule => numberRule(LIMITS.hrvMs, t('recovery.unit.hrvMs'));
+
 export const readingsRules = (): z.ZodType<TypedReadings, ReadingsTexts> =>
   z.object({
-    hrvMs: optionalRule(numberRule(LIMITS.hrvMs, t('recovery.unit.hrvMs'))),
+    hrvMs: optionalRule(hrvRule()),
     restingHr: optionalRule(integerRule(LIMITS.restingHr, t('recovery.unit.restingHr'))),
     sleepMin: optionalRule(sleepRule()),
     hrvMethod: z.enum(HRV_METHODS).nullable(),

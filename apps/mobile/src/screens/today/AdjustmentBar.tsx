@@ -16,7 +16,13 @@ function AppliedTag({ session }: { session: DaySession | undefined }): ReactElem
   const { t } = useTranslation();
   if (!session) return <Pill label={t('today.adjustment.undone')} />;
   if (session.adjustment === 'eased') {
-    return <Pill hue="red" icon="arrow-down" label={t('today.adjustment.eased')} />;
+    return (
+      <Pill
+        hue="red"
+        icon="arrow-down"
+        label={t(`today.adjustment.${session.byFeel ? 'easedByFeel' : 'eased'}`)}
+      />
+    );
   }
   const skip = session.kind === 'lift' && session.skipAdvised;
   const label = t(skip ? 'today.adjustment.pushedSkip' : 'today.adjustment.pushed');

@@ -19,7 +19,12 @@ interface Props {
   units: Units;
 }
 
-const ABSENCE_ICONS = { ill: 'thermometer-outline', away: 'airplane-outline' } as const;
+const ABSENCE_ICONS = {
+  ill: 'thermometer-outline',
+  injured: 'bandage-outline',
+  away: 'airplane-outline',
+  slump: 'trending-down-outline',
+} as const;
 
 export function CheckIn({ context, units }: Props): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +35,8 @@ export function CheckIn({ context, units }: Props): ReactElement {
   // An illness that is under way is extended from its own row, not reported again.
   const isIll = absences.some((each) => each.reason === 'ill' && isWithin(today, each));
   const lingering = isIll ? undefined : illnessJustEnded(records, today);
-  const reasons = isIll || lingering ? (['away'] as const) : (['ill', 'away'] as const);
+  const reasons =
+    isIll || lingering ? (['injured', 'away'] as const) : (['ill', 'injured', 'away'] as const);
   return (
     <Card title={t('today.checkIn.title')}>
       <ToggleRow

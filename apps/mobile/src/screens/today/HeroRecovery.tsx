@@ -1,19 +1,21 @@
 import type { CivilDate } from '@rlt/records';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { Button, Column, Icon, Row, Tappable } from '@/components/ui';
+import { Column, Icon, Row, Tappable } from '@/components/ui';
+import { morningQuestionOf } from '@/domain/recovery/baselineProgress';
 import type { Recovery } from '@/domain/recovery/types';
 import { recoveryAccessibilityLabel } from '@/i18n/phrases/recovery';
 
 import { RecoveryDaySheet } from '../recovery/RecoveryDaySheet';
+import { MorningFeeling } from './MorningFeeling';
+import { MorningHrv } from './MorningHrv';
 
 interface Props {
   recovery: Recovery;
   today: CivilDate;
-  /** Whether a score could still change something today. */
+  /** Whether an answer could still change something today. */
   hasWork: boolean;
 }
 
@@ -21,8 +23,7 @@ interface Props {
 export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  // Someone who has never had a reading is not asked for one every morning.
-  const awaitsHrv = recovery.state === 'building' && recovery.cause.kind === 'noHrvToday';
+  const question = morningQuestionOf(recovery);
   return (
     <>
       <Tappable
@@ -37,14 +38,8 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           <Icon icon="chevron-forward" size={20} ink="ink" />
         </Row>
       </Tappable>
-      {awaitsHrv && hasWork && (
-        <Button
-          kind="outline"
-          icon="pulse-outline"
-          label={t('today.action.readings')}
-          onPress={() => router.navigate('/readings')}
-        />
-      )}
+      {question === 'hrv' && <MorningHrv key={today} today={today} />}
+      {question === 'feeling' && hasWork && <MorningFeeling />}
       {open && <RecoveryDaySheet date={today} onPick={(date) => setOpen(!!date)} />}
     </>
   );

@@ -6,7 +6,7 @@ import { Column, Row, Txt } from '@/components/ui';
 import type { DaySession } from '@/domain/day/types';
 import type { Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
-import { changeLines, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { changeLines, reliefKeys, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 
 interface Props {
   session: DaySession;
@@ -18,7 +18,7 @@ interface Props {
 export function HeroSession({ session, paces, units }: Props): ReactElement {
   const { t } = useTranslation();
   const isDone = session.status === 'done';
-  const isLighter = session.adjustment === 'eased' || session.reliefs.length > 0;
+  const isLighter = session.adjustment === 'eased' || reliefKeys(session).length > 0;
   const [change] = isLighter && !isDone ? changeLines(session, units) : [];
   return (
     <Row gap="md" align="flex-start">

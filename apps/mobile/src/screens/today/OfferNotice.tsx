@@ -28,7 +28,7 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
   const { today } = context;
   const { actions, link } = offer;
   const text = offerText(offer, today, units);
-  const reach = { from: mondayOf(today), to: plusDays(today, 7) };
+  const reach = { from: mondayOf(today), to: plusDays(mondayOf(today), 13) };
   const lines =
     text.lines ??
     actions

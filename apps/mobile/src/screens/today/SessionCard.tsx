@@ -82,9 +82,12 @@ export function SessionCard({ context, day, session, paces, units, onMove }: Pro
           />
         </Row>
       )}
-      {!log && !isRace(session.planned) && session.cleared !== 'ill' && (
-        <SessionLinks context={context} session={session} onMove={onMove} />
-      )}
+      {!log &&
+        !isRace(session.planned) &&
+        session.cleared !== 'ill' &&
+        session.cleared !== 'injured' && (
+          <SessionLinks context={context} session={session} onMove={onMove} />
+        )}
     </SessionDetail>
   );
 }
