@@ -8,7 +8,7 @@ import {
 
 import { exerciseOf } from '../exercises/catalogue';
 import { EMPTY_RECORDS } from '../records/recordSet';
-import { programOf, type Slot } from './programs';
+import { isOwnRoutine, programOf, type Slot } from './programs';
 
 /** One exercise of a workout, after the athlete's swaps. */
 export interface Entry extends Pick<Slot, 'exercise' | 'from' | 'until' | 'kg' | 'track'> {
@@ -66,7 +66,9 @@ function resolve(program: LiftProgramId, preferences: LiftPreferences): Workout[
     return { ...entry, exercise, lowerBody, kg: exercise === entry.usual ? entry.kg : undefined };
   }
 
-  return [...new Set(slots.map(({ dayIndex }) => dayIndex % 7))].map((day, index) => {
+  return [...new Set(slots.map(({ dayIndex }) => dayIndex % 7))].map((day, place) => {
+    // A routine that is being written can have an empty workout, which has no slot.
+    const index = isOwnRoutine(program) ? day : place;
     const usual = entriesOf(slots.filter(({ dayIndex }) => dayIndex % 7 === day));
     const chosen = accessories[accessoriesKey(program, index)]?.flatMap(accessoryEntry);
     const all = chosen ? [...usual.filter(({ isAccessory }) => !isAccessory), ...chosen] : usual;
