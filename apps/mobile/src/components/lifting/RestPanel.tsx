@@ -44,10 +44,10 @@ export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props):
         </CountdownCircleTimer>
       </View>
       <Column grow gap="xs">
-        <Txt as="strong" numberOfLines={2}>
+        <Txt as="strong" numberOfLines={1}>
           {next}
         </Txt>
-        <Row wrap gap="xs">
+        <Row>
           <Button
             kind="outline"
             repeats
@@ -62,7 +62,7 @@ export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props):
             spokenLabel={t('lifting.rest.longerSpoken')}
             onPress={() => onResize(totalSec + STEP_SEC)}
           />
-          <Button kind="outline" label={t('lifting.rest.skip')} onPress={onSkip} />
+          <Button grow kind="outline" label={t('lifting.rest.skip')} onPress={onSkip} />
         </Row>
       </Column>
     </Row>

@@ -3,7 +3,7 @@ import type { EquipmentKind, MainLift } from '@rlt/records';
 /** `heavy` leg work falls under the conflict rule. `near` is where else to look for an alternative. */
 export const MOVEMENTS = {
   squat: { legs: 'heavy', near: 'lunge' },
-  hinge: { legs: 'heavy', near: 'hip' },
+  hinge: { legs: 'heavy', near: 'lunge' },
   lunge: { legs: 'heavy', near: 'squat' },
   push: { legs: 'none', near: 'overhead' },
   overhead: { legs: 'none', near: 'push' },

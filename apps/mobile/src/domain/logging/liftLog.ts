@@ -158,11 +158,16 @@ export function remainingSetIndexes({ prescribed = [], sets, skipped = [] }: Lif
   return prescribed.map((_, index) => index).filter((index) => !closed.has(index));
 }
 
-/** The set to do now. After a jump to another exercise it goes on from there, then comes back. */
+/**
+ * The set to do now. After a jump to another exercise it goes on from there, then comes back. An
+ * exercise that was swapped part-way goes on with its stand-in.
+ */
 export function nextIndex(liftSets: LiftSets): number | undefined {
   const open = remainingSetIndexes(liftSets);
-  const last = liftSets.sets.findLast((set) => set.index !== undefined)?.index ?? -1;
-  return open.find((index) => index > last) ?? open[0];
+  const last = liftSets.sets.findLast((set) => set.index !== undefined);
+  const standIn =
+    last && open.find((row) => liftSets.prescribed?.[row]?.standsInFor === last.exercise);
+  return standIn ?? open.find((index) => index > (last?.index ?? -1)) ?? open[0];
 }
 
 /** A planned set, but at the load that the athlete chose for the same set just before. */

@@ -20,7 +20,7 @@ export const gym = {
   },
   set: {
     toBeat: '{{count}} or more beats your recent best.',
-    next: 'Next: {{exercise}} · {{set}}',
+    next: 'Next: {{set}} · {{exercise}}',
     warmUpRest: 'Warm-ups (seconds, optional)',
     warmUpRestHint: 'Left blank, it is the main lifts’ rest.',
   },
