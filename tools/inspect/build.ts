@@ -17,11 +17,13 @@ import { z } from 'zod';
 import { runPlanById } from '@/data/runPlans';
 import { enroll } from '@/domain/builder/enroll';
 import { applyEdits, EMPTY_RECORDS } from '@/domain/records/recordSet';
+import { gymOf } from '@/domain/lifting/gym';
 import { startingMaxes } from '@/domain/lifting/maxes';
 import { prescribeLifts } from '@/domain/lifting/prescribe';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 
+import { equipmentField, plateWarnings, recordsOwning } from './equipment';
 import { InputProblem, printLine } from './output';
 import { ownWeekFields, withOwnWeekFields } from './ownWeek';
 
@@ -35,6 +37,7 @@ const requestSchema = z.object({
   daysOff: z.array(weekday).nullish(),
   liftsPerWeek: z.int().nullish(),
   ...ownWeekFields,
+  ...equipmentField,
 });
 
 type Request = z.infer<typeof requestSchema>;
@@ -89,8 +92,9 @@ function answerOf(request: Request | { error: string }): Answer {
   });
   if (!outcome.ok) return { error: buildProblemText(outcome.problem) };
 
-  const maxes = startingMaxes(liftProgram, request.oneRepMaxKg, today, 'kg');
-  const records = applyEdits(EMPTY_RECORDS, [...maxes, ...outcome.edits]);
+  const owner = recordsOwning(request.equipment);
+  const maxes = startingMaxes(liftProgram, request.oneRepMaxKg, today, 'kg', gymOf(owner));
+  const records = applyEdits(owner, [...maxes, ...outcome.edits]);
   const lifts = prescribeLifts(records, today);
   return {
     sessions: calendarOf(records).map((session) =>
@@ -101,7 +105,10 @@ function answerOf(request: Request | { error: string }): Answer {
           }
         : session,
     ),
-    warnings: outcome.warnings.map((one) => ({ date: one.date, message: buildWarningText(one) })),
+    warnings: [
+      ...outcome.warnings.map((one) => ({ date: one.date, message: buildWarningText(one) })),
+      ...plateWarnings(records, lifts),
+    ],
   };
 }
 

@@ -1,13 +1,9 @@
-import {
-  derivedId,
-  equipmentSchema,
-  type CivilDate,
-  type Equipment,
-  type PrescribedSet,
-} from '@rlt/records';
+import { derivedId, equipmentSchema, type CivilDate, type Equipment } from '@rlt/records';
 
 import { outgrownLoadKg } from '@/domain/exercises/loads';
+import type { LiftPrescription } from '@/domain/lifting/prescribe';
 import { EMPTY_RECORDS, type RecordSet } from '@/domain/records/recordSet';
+import { calendarOf } from '@/domain/schedule/timeline';
 import { tooFewPlatesText } from '@/i18n/phrases/gym';
 
 export const equipmentField = { equipment: equipmentSchema.nullish() };
@@ -21,10 +17,10 @@ export function recordsOwning(equipment?: Equipment | null): RecordSet {
 /** One warning, on the first day that calls for more than the plates make. */
 export function plateWarnings(
   records: RecordSet,
-  lifts: { date: CivilDate; sets?: readonly PrescribedSet[] }[],
+  lifts: Map<string, LiftPrescription>,
 ): { date: CivilDate; message: string }[] {
-  for (const { date, sets = [] } of lifts) {
-    const heaviestKg = outgrownLoadKg(records, sets);
+  for (const { id, date } of calendarOf(records)) {
+    const heaviestKg = outgrownLoadKg(records, lifts.get(id)?.sets ?? []);
     if (heaviestKg !== undefined) return [{ date, message: tooFewPlatesText(heaviestKg, 'kg') }];
   }
   return [];

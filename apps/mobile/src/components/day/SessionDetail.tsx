@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { changesOf } from '@/domain/day/changes';
 import type { DaySession } from '@/domain/day/types';
+import type { LoadRecords } from '@/domain/exercises/loads';
 import type { Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
 import { changeLines, reasonsText, sessionSummary } from '@/i18n/phrases/day';
@@ -21,6 +22,7 @@ interface Props {
   session: DaySession;
   paces: Paces | null;
   units: Units;
+  records: LoadRecords;
   /** Buttons, at the foot of the card. */
   children?: ReactNode;
 }
@@ -40,7 +42,7 @@ function Differences({ session, units }: Pick<Props, 'session' | 'units'>): Reac
   );
 }
 
-function Prescription({ session, paces, units }: Props): ReactElement {
+function Prescription({ session, paces, units, records }: Props): ReactElement {
   const { t } = useTranslation();
   if (session.kind === 'run') return <RunBreakdown run={session.run} paces={paces} units={units} />;
   const { sets, origins, skipAdvised } = session;
@@ -52,13 +54,19 @@ function Prescription({ session, paces, units }: Props): ReactElement {
   return (
     <>
       {skipAdvised && <Notice tone="warning" message={t(`today.skipAdvised.${skipAdvised}`)} />}
-      <ExerciseList sets={sets} origins={origins} easedFrom={easedFrom} units={units} />
+      <ExerciseList
+        sets={sets}
+        origins={origins}
+        easedFrom={easedFrom}
+        records={records}
+        units={units}
+      />
     </>
   );
 }
 
 /** One session in full, as a card: what to do, what changed and why, or what was done. */
-export function SessionDetail({ session, paces, units, children }: Props): ReactElement {
+export function SessionDetail({ session, paces, units, records, children }: Props): ReactElement {
   const { t } = useTranslation();
   const name = session.kind === 'run' ? runName(session.run) : liftTitle(session.sets);
   const isOver = session.status === 'done' || !!session.cleared;
@@ -75,7 +83,7 @@ export function SessionDetail({ session, paces, units, children }: Props): React
         ))}
       </SessionHeading>
       <Differences session={session} units={units} />
-      {!isOver && <Prescription session={session} paces={paces} units={units} />}
+      {!isOver && <Prescription session={session} records={records} paces={paces} units={units} />}
       {children}
     </Card>
   );

@@ -2,10 +2,11 @@ import type { PrescribedSet } from '@rlt/records';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isBelowBar } from '@/domain/lifting/exercises';
+import { isBelowBar, outgrownLoadKg, type LoadRecords } from '@/domain/exercises/loads';
 import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
 import { byExercise } from '@/domain/lifting/sets';
 import type { Units, WeightUnit } from '@/domain/units/units';
+import { tooFewPlatesText } from '@/i18n/phrases/gym';
 import { exerciseName, setLines, setText, taperText } from '@/i18n/phrases/lifting';
 import { originText } from '@/i18n/phrases/loads';
 
@@ -70,14 +71,18 @@ interface Props {
   /** By exercise, the top loads that the day has been eased from. */
   easedFrom?: ReadonlyMap<string, number>;
   units: Units;
+  /** For the athlete's bar and plates. */
+  records: LoadRecords;
 }
 
-export function ExerciseList({ sets, origins, easedFrom, units }: Props): ReactElement {
+export function ExerciseList({ sets, origins, easedFrom, units, records }: Props): ReactElement {
   const { t } = useTranslation();
   const taper = origins?.[0]?.taper;
+  const heaviestKg = outgrownLoadKg(records, sets);
   const footnotes = [
     sets.some((set) => set.allOut) && t('lifting.sets.allOut'),
-    sets.some((set) => isBelowBar(set, units.weight)) && t('lifting.sets.belowBar'),
+    sets.some((set) => isBelowBar(records, set)) && t('lifting.sets.belowBar'),
+    heaviestKg && tooFewPlatesText(heaviestKg, units.weight),
   ].filter(Boolean);
   return (
     <Column>

@@ -8,6 +8,8 @@ import { loadingsAround, nearestLoading, platesOf, USUAL_EQUIPMENT } from './pla
 /** What of the athlete decides which loads can be made. */
 export type Lifter = Pick<User, 'units' | 'weightUnit' | 'equipment'> | undefined;
 
+export type LoadRecords = Pick<RecordSet, 'Exercise' | 'User'>;
+
 /** A load that is typed back in pounds can miss its stored value by this much. */
 export const SAME_LOAD_KG = 0.05;
 
@@ -41,7 +43,7 @@ export function loadableKg(kg: number, exercise: ExerciseInfo, user: Lifter): nu
 export type Rounding = (kg: number, exercise: string) => number;
 
 export const roundingOf =
-  (records: Pick<RecordSet, 'Exercise' | 'User'>): Rounding =>
+  (records: LoadRecords): Rounding =>
   (kg, exercise) =>
     loadableKg(kg, exerciseOf(records, exercise), records.User[0]);
 
@@ -84,7 +86,7 @@ export function barLoadOf(kg: number, exercise: ExerciseInfo, user: Lifter): Bar
 
 /** The heaviest that the athlete's plates make, if some of these sets call for clearly more. */
 export function outgrownLoadKg(
-  records: Pick<RecordSet, 'Exercise' | 'User'>,
+  records: LoadRecords,
   sets: readonly PrescribedSet[],
 ): number | undefined {
   const equipment = records.User[0]?.equipment;
@@ -94,3 +96,6 @@ export function outgrownLoadKg(
     exactKg > heaviest + LOAD_STEP.kg / 2 && exerciseOf(records, exercise).equipment === 'barbell';
   return sets.some(isOver) ? heaviest : undefined;
 }
+
+export const isBelowBar = (records: LoadRecords, { kg, exercise }: PrescribedSet): boolean =>
+  barLoadOf(kg, exerciseOf(records, exercise), records.User[0])?.kind === 'belowBar';

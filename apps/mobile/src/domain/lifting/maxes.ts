@@ -9,7 +9,7 @@ import {
 
 import { putRecord, type Edit } from '../records/recordSet';
 import type { WeightUnit } from '../units/units';
-import { gymIn, loadToStore } from './gym';
+import { gymIn, loadToStore, type Gym } from './gym';
 import { programOf } from './programs';
 import { loadKey } from './workouts';
 
@@ -28,9 +28,10 @@ export function startingMaxes(
   oneRepMaxKg: Record<MainLift, number>,
   today: CivilDate,
   unit: WeightUnit,
+  owned?: Gym,
 ): Edit[] {
   const { startShare, startsFrom = {} } = programOf(program);
-  const gym = gymIn(unit);
+  const gym = gymIn(unit, owned);
   const start = { since: today, program };
   const loadOf = (lift: MainLift): number =>
     loadToStore(program, gym, lift, oneRepMaxKg[lift] * startShare);

@@ -15,7 +15,7 @@ import {
   type RecordSet,
   type Saved,
 } from '../records/recordSet';
-import { roundingOf } from '../exercises/loads';
+import { roundingOf, type LoadRecords } from '../exercises/loads';
 import { civilDateOf } from '../time/civil';
 import { unitsOf, type WeightUnit } from '../units/units';
 
@@ -72,7 +72,7 @@ export const startLift = (records: RecordSet, lift: DayLift, start: LogStart): S
 /** After a change of unit or plates in mid-lift, the sets still to do are ones that can be loaded. */
 export function asLoadable<Log extends LiftLog>(
   log: Log,
-  records: Pick<RecordSet, 'Exercise' | 'User'>,
+  records: LoadRecords,
   unit: WeightUnit = unitsOf(records.User[0]).weight,
 ): Log {
   const [user] = records.User;

@@ -72,6 +72,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
 
   return (
     <SessionDetail
+      records={records}
       session={session}
       paces={pacesOn(records, session.date)}
       units={units}

@@ -57,7 +57,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
       <NotLoggable title={t('lifting.lift')} message={message} plannedOn={session?.date}>
         {session && (
           <Card>
-            <ExerciseList sets={session.sets} units={units} />
+            <ExerciseList sets={session.sets} units={units} records={context.records} />
           </Card>
         )}
       </NotLoggable>

@@ -71,7 +71,7 @@ export function SessionCard({ context, day, session, paces, units, onMove }: Pro
   // The hero's bar already starts the next session.
   const startsHere = status !== 'done' && !session.cleared && session !== nextSession(day);
   return (
-    <SessionDetail session={session} paces={paces} units={units}>
+    <SessionDetail session={session} records={context.records} paces={paces} units={units}>
       {startsHere && <Button kind="outline" {...sessionAction(session)} />}
       {log && status === 'done' && (
         <Row style={styles.links}>
