@@ -187,6 +187,18 @@ describe('damage', () => {
     expect(logs(phone)).toHaveLength(2);
   });
 
+  it('that takes a shard in the middle of a save is mended by the next pull', async () => {
+    const phone = await offlinePhone([runEdit(8)]);
+    phone.network = server.online;
+    await phone.sync();
+    // The redo log and the manifest are written, and the kill comes among the shards.
+    phone.writesUntilKill = 2;
+    await Promise.race([phone.account.save([runEdit(9)]), phone.killed]);
+    phone.disk.delete(keyEnding(phone, `SessionLog/${thisMonth()}`));
+    await (await phone.launch()).sync();
+    expect(logs(phone)).toHaveLength(2);
+  });
+
   it.each(['Enrollment', 'Enrollment head'])(
     'to the plan still opens the app offline, with its unsent rebuild (%s)',
     async (keys) => {

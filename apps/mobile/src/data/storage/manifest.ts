@@ -23,6 +23,8 @@ const manifestSchema = z.object({
   revision: z.int(),
   /** How many parts of the redo log still have to be copied into the shards. */
   redoParts: z.int(),
+  /** The shards that the redo log creates. Any other that is missing has been lost. */
+  redoCreates: z.array(z.string()).optional(),
   /** The record types that the app knew when it last pulled. */
   types: z.array(z.string()),
   /** The types that pulls have passed over, since only a newer app knows them. */
@@ -96,6 +98,11 @@ export function hasShard(manifest: Manifest, name: ShardName): boolean {
   const { type, year, bit } = placeOf(name);
   return ((manifest.shards[type]?.[year] ?? 0) & bit) !== 0;
 }
+
+/** Until the redo log is applied, a shard can be listed and not there. Format 1 may not say which. */
+export const isWritten = (manifest: Manifest, name: ShardName): boolean =>
+  hasShard(manifest, name) &&
+  (manifest.redoParts === 0 || manifest.redoCreates?.includes(name) === false);
 
 export const yearsOf = (manifest: Manifest, type: RecordType): string[] =>
   Object.keys(manifest.shards[type] ?? {}).sort();

@@ -2,6 +2,7 @@ import { ShardIndex, isShardIndexKey } from './shardIndex';
 import {
   emptyManifest,
   hasShard,
+  isWritten,
   parseManifest,
   serializeManifest,
   withShard,
@@ -74,9 +75,7 @@ export class ShardStore {
     const texts = await this.read(wanted);
     for (const [index, name] of wanted.entries()) {
       const text = texts[index];
-      // Until the redo log has been applied, the manifest can name a shard that is not there yet.
-      const lost =
-        text === undefined && this.manifest.redoParts === 0 && hasShard(this.manifest, name);
+      const lost = text === undefined && isWritten(this.manifest, name);
       const shard = lost ? undefined : parseShard(text);
       this.cache.set(name, shard ?? (await this.quarantine(name, text ?? '')));
     }
@@ -101,7 +100,9 @@ export class ShardStore {
       };
       for (const [name, shard] of shards)
         manifest = withShard(manifest, name, shard, edited.has(name));
-      await this.writeManifest({ ...manifest, redoParts: await writeRedoLog(this.folder, writes) });
+      const redoCreates = [...shards.keys()].filter((name) => !hasShard(this.manifest, name));
+      const redoParts = await writeRedoLog(this.folder, writes);
+      await this.writeManifest({ ...manifest, redoParts, redoCreates });
       await this.adopt(shards, values);
     } catch (error) {
       this.shardIndex.forget();
@@ -156,7 +157,7 @@ export class ShardStore {
     const { redoParts } = this.manifest;
     if (redoParts === 0) return;
     await this.folder.write([...this.pendingWrites]);
-    await this.writeManifest({ ...this.manifest, redoParts: 0 });
+    await this.writeManifest({ ...this.manifest, redoParts: 0, redoCreates: undefined });
     this.pendingWrites.clear();
     await this.folder.remove(redoKeys(redoParts));
   }
