@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { Face } from './face';
 import { RestFace } from './faces/RestFace';
+import { RunFace } from './faces/RunFace';
 import { SetFace } from './faces/SetFace';
 import { Dial, WatchButton, Line } from './faces/parts';
 import { notices, strings } from './strings';
@@ -41,11 +42,42 @@ function BetweenSets({ controller, face, now }: Props): ReactElement {
   }
 }
 
-/** One face fills the dial. */
+function AlarmQuestion({ onAnswer }: { onAnswer: (allow: boolean) => void }): ReactElement {
+  return (
+    <>
+      <Line look="step">{strings.alarms}</Line>
+      <WatchButton main label={strings.allow} onPress={() => onAnswer(true)} />
+      <WatchButton label={strings.notNow} onPress={() => onAnswer(false)} />
+    </>
+  );
+}
+
+/** One face fills the dial, and each run another. */
 export function WatchApp({ controller }: { controller: WatchController }): ReactElement {
   useEffect(() => controller.start(), [controller]);
-  const { face, now, unsentSets, settling } = useStore(controller.view);
+  const { face, now, unsentSets, settling, runs, runsFirst, asksForAlarms } = useStore(
+    controller.view,
+  );
   const [height, setHeight] = useState(0);
+  const hasLift = face.kind !== 'notice';
+  const runFaces = runs.map((run, index) => (
+    <RunFace key={index} run={run} height={height} aboveLift={runsFirst && hasLift} />
+  ));
+  const mainFace =
+    face.kind === 'set' ? (
+      <SetFace
+        set={face.set}
+        unit={face.unit}
+        height={height}
+        onComplete={controller.complete}
+        onSkip={controller.skipSet}
+      />
+    ) : (
+      <Dial height={height}>
+        <BetweenSets controller={controller} face={face} now={now} />
+        {unsentSets > 0 && <Line look="note">{strings.unsent(unsentSets)}</Line>}
+      </Dial>
+    );
   return (
     <ScrollView
       // A new set starts at the top, with its own reps and load.
@@ -54,19 +86,16 @@ export function WatchApp({ controller }: { controller: WatchController }): React
       showsVerticalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {face.kind === 'set' ? (
-        <SetFace
-          set={face.set}
-          unit={face.unit}
-          height={height}
-          onComplete={controller.complete}
-          onSkip={controller.skipSet}
-        />
-      ) : (
+      {asksForAlarms ? (
         <Dial height={height}>
-          <BetweenSets controller={controller} face={face} now={now} />
-          {unsentSets > 0 && <Line look="note">{strings.unsent(unsentSets)}</Line>}
+          <AlarmQuestion onAnswer={controller.answerAlarms} />
         </Dial>
+      ) : (
+        <>
+          {runsFirst && runFaces}
+          {mainFace}
+          {!runsFirst && runFaces}
+        </>
       )}
     </ScrollView>
   );

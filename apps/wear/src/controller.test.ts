@@ -14,7 +14,7 @@ const HOUR = 3_600_000;
 beforeEach(() => jest.useFakeTimers({ now: RESTING.sentAt }));
 afterEach(() => jest.useRealTimers());
 
-async function watch(briefing?: Briefing, disk = { text: null as string | null }) {
+async function watch(briefing?: Briefing, disk = { text: null as string | null }, extras = {}) {
   const reports: { taps: Tap[] }[] = [];
   const buzz = jest.fn();
   const keepAwakeUntil = jest.fn();
@@ -29,6 +29,7 @@ async function watch(briefing?: Briefing, disk = { text: null as string | null }
     newId: randomUUID,
     buzz,
     keepAwakeUntil,
+    ...extras,
   });
   const stop = controller.start();
   await jest.advanceTimersByTimeAsync(0);
@@ -212,4 +213,27 @@ describe('a lift that begins out of reach', () => {
     expect(stepLoad({ ...first, kg: 0 }, -1, pounds)).toBeUndefined();
     expect(stepLoad({ ...first, kg: 500 }, 1, unit!)).toBeUndefined();
   });
+});
+
+test('the run comes first until the lift is under way, and goes when its day ends', async () => {
+  const briefing = example('briefing-run-and-lift');
+  const { view, complete } = await watch(briefing);
+  expect(view.getState()).toMatchObject({ runs: briefing.runs, runsFirst: true });
+  complete(briefing.lift.sets[0], 5);
+  expect(view.getState()).toMatchObject({ runs: briefing.runs, runsFirst: false });
+  jest.setSystemTime(briefing.validUntil);
+  jest.advanceTimersByTime(250);
+  expect(view.getState().runs).toEqual([]);
+});
+
+test('a watch that needs leave for exact alarms asks once', async () => {
+  const device = { openAlarmSettings: jest.fn() };
+  const first = await watch(READY, undefined, device);
+  expect(first.view.getState().asksForAlarms).toBe(true);
+  first.answerAlarms(true);
+  expect(device.openAlarmSettings).toHaveBeenCalledTimes(1);
+  first.hear(READY);
+  first.stop();
+  expect((await watch(READY, first.disk, device)).view.getState().asksForAlarms).toBe(false);
+  expect((await watch(READY)).view.getState().asksForAlarms).toBe(false);
 });

@@ -2,16 +2,18 @@ import { readBriefing, reportOf, type ShownSet, type Tap } from '@rlt/watch';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { WatchDevice } from './device/types';
-import { faceOf, type Face } from './face';
+import { faceOf, runsOf, type Face, type RunsShown } from './face';
 import { afterBriefing, restoreWatchState, tapsToSend, type WatchState } from './watchState';
 
-export interface WatchView {
+export interface WatchView extends RunsShown {
   face: Face;
   now: number;
   /** Completed sets that the phone has not stored yet. */
   unsentSets: number;
   /** A press now would be the second half of a double tap. */
   settling: boolean;
+  /** Once, on a watch whose alerts come late without leave to set exact alarms. */
+  asksForAlarms: boolean;
 }
 
 export interface WatchController {
@@ -22,6 +24,7 @@ export interface WatchController {
   skipSet(set: ShownSet): void;
   skipRest(): void;
   finish(): void;
+  answerAlarms(allow: boolean): void;
 }
 
 /** A tap without its id, account, session and time. */
@@ -51,6 +54,8 @@ export function createWatchController(device: WatchDevice): WatchController {
     now: 0,
     unsentSets: 0,
     settling: false,
+    asksForAlarms: false,
+    ...runsOf(memory, 0),
   }));
   const isSettling = (): boolean => Math.abs(Date.now() - tappedAt) < DOUBLE_TAP_MS;
 
@@ -66,7 +71,14 @@ export function createWatchController(device: WatchDevice): WatchController {
     }
     const unsentSets = tapsToSend(memory).filter((tap) => tap.kind === 'set').length;
     // The time moves only during a rest, so that a still screen is not drawn again.
-    const next = { face, now: endsAt ? now : 0, unsentSets, settling: isSettling() };
+    const next = {
+      face,
+      now: endsAt ? now : 0,
+      unsentSets,
+      settling: isSettling(),
+      asksForAlarms: !!device.openAlarmSettings && !memory.askedForAlarms,
+      ...runsOf(memory, now),
+    };
     if (JSON.stringify(next) !== JSON.stringify(view.getState())) view.setState(next);
   }
 
@@ -141,5 +153,9 @@ export function createWatchController(device: WatchDevice): WatchController {
     skipSet: (set) => tapSet('skipSet', set),
     skipRest: () => tap({ kind: 'skipRest' }),
     finish: () => tap({ kind: 'finish' }),
+    answerAlarms(allow) {
+      remember({ ...memory, askedForAlarms: true });
+      if (allow) device.openAlarmSettings?.();
+    },
   };
 }

@@ -1,4 +1,4 @@
-import type { LoadUnit, ShownLift, ShownSet, Tap } from '@rlt/watch';
+import type { LoadUnit, ShownLift, ShownRun, ShownSet, Tap } from '@rlt/watch';
 
 import { atLoad } from './load';
 import { tapsToSend, type WatchState } from './watchState';
@@ -35,15 +35,35 @@ function atCarriedLoad(set: ShownSet, { sets, unit }: ShownLift, taps: Tap[]): S
   return last && unit && isLike ? atLoad(set, last.kg, unit) : set;
 }
 
+/** How far the lift has come, on the phone and in the taps that it has yet to store. */
+function progressOf(memory: WatchState): { taps: Tap[]; finished: boolean; underWay: boolean } {
+  const lift = memory.briefing?.lift;
+  const taps = tapsToSend(memory).filter((tap) => tap.session === lift?.session);
+  const finished = !!lift?.finished || taps.some((tap) => tap.kind === 'finish');
+  return { taps, finished, underWay: !finished && (!!lift?.started || taps.length > 0) };
+}
+
+/** Today's runs, and whether they go above the face or, once a lift is under way, below it. */
+export interface RunsShown {
+  runs: ShownRun[];
+  runsFirst: boolean;
+}
+
+export function runsOf(memory: WatchState, now: number): RunsShown {
+  const { runs = [], entitledUntil = 0, validUntil = 0 } = memory.briefing ?? {};
+  return {
+    runs: now < Math.min(entitledUntil, validUntil) ? runs : [],
+    runsFirst: !progressOf(memory).underWay,
+  };
+}
+
 export function faceOf(memory: WatchState, now: number): Face {
   const { briefing } = memory;
   if (!briefing) return notice('openPhone');
   if (!briefing.account) return notice('signIn');
 
   const { lift } = briefing;
-  const taps = tapsToSend(memory).filter((tap) => tap.session === lift?.session);
-  const finished = lift?.finished || taps.some((tap) => tap.kind === 'finish');
-  const underWay = !finished && (lift?.started || taps.length > 0);
+  const { taps, finished, underWay } = progressOf(memory);
   if (now >= briefing.entitledUntil && !underWay) return notice('subscription');
   if (now >= briefing.validUntil + (underWay ? OVERTIME_MS : 0)) return notice('openPhone');
   if (!lift) return notice('noLift');

@@ -24,5 +24,9 @@ export const strings = {
   next: (name: string): string => `Next: ${name}`,
   allSets: 'No sets left',
   finish: 'Finish lift',
+  liftBelow: 'Lift below',
+  alarms: 'Allow alarms, so that a rest ends on time with the screen off.',
+  allow: 'Open settings',
+  notNow: 'Not now',
   unsent: (count: number): string => `${count} ${count === 1 ? 'set' : 'sets'} to send`,
 };

@@ -5,6 +5,7 @@ import { z } from 'zod';
 export interface WatchState {
   briefing?: Briefing;
   taps: Tap[];
+  askedForAlarms?: boolean;
 }
 
 const CLOCK_SLACK_MS = 60_000;
@@ -23,7 +24,7 @@ export function afterBriefing(memory: WatchState, briefing: Briefing, now: numbe
     !told?.started &&
     !told?.finished &&
     taps.some((tap) => tap.session === told?.session && tap.account === briefing.account);
-  return { briefing: isAhead ? { ...briefing, lift: shown } : briefing, taps };
+  return { ...memory, briefing: isAhead ? { ...briefing, lift: shown } : briefing, taps };
 }
 
 /** Another account's taps wait until it signs in again. */
@@ -33,6 +34,7 @@ export const tapsToSend = ({ briefing, taps }: WatchState): Tap[] =>
 const watchStateSchema = z.object({
   briefing: briefingSchema.optional().catch(undefined),
   taps: readableTaps,
+  askedForAlarms: z.boolean().optional(),
 });
 
 export function restoreWatchState(saved: string | null): WatchState {

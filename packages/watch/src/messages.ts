@@ -51,6 +51,10 @@ const shownLiftSchema = z.object({
 });
 export type ShownLift = z.infer<typeof shownLiftSchema>;
 
+/** Ready to show: a title, and a line for each step. */
+const shownRunSchema = z.object({ title: z.string(), steps: z.array(z.string()) });
+export type ShownRun = z.infer<typeof shownRunSchema>;
+
 /** Phone to watch: all that the watch shows. Each one replaces the last. */
 export const briefingSchema = z.object({
   v: z.literal(WATCH_FORMAT),
@@ -63,6 +67,8 @@ export const briefingSchema = z.object({
   /** The end of the day that it describes. */
   validUntil: epochMs,
   lift: shownLiftSchema.optional(),
+  /** Those still to do. */
+  runs: z.array(shownRunSchema).optional(),
   restEndsAt: epochMs.optional(),
   /** The taps that the phone has stored, which the watch may now forget. */
   stored: z.array(uuid),

@@ -9,6 +9,8 @@ export interface WatchDevice {
   buzz(): void;
   /** Told when a rest starts, changes or ends, to cover a screen that goes dark meanwhile. */
   keepAwakeUntil(endsAt: number | null): void;
+  /** Only where exact alarms are off until the owner allows them. */
+  openAlarmSettings?(): void;
 }
 
 export const MEMORY_KEY = 'run-lift-watch';

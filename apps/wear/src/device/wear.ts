@@ -3,12 +3,14 @@ import { wearLink } from '@rlt/watch';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
-import { Vibration } from 'react-native';
+import { Linking, Platform, Vibration } from 'react-native';
 import { sendMessage, watchEvents } from 'react-native-wear-connectivity';
 
 import { strings } from '../strings';
 import { MEMORY_KEY, REST_OVER_PATTERN, type WatchDevice } from './types';
 
+/** From this version on, exact alarms start out refused. */
+const ANDROID_14 = 34;
 const REST = 'rest';
 /** Android's patterns begin with a pause. */
 const PATTERN = [0, ...REST_OVER_PATTERN];
@@ -36,12 +38,20 @@ async function keepAwakeUntil(endsAt: number | null): Promise<void> {
   });
 }
 
+function openAlarmSettings(): void {
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    // Not every watch has that page.
+    .catch(() => Linking.openSettings())
+    .catch(console.warn);
+}
+
 let guarding = Promise.resolve();
 
 export const wearDevice: WatchDevice = {
   link: wearLink({ sendMessage, watchEvents }),
   load: () => AsyncStorage.getItem(MEMORY_KEY),
   save: (text) => AsyncStorage.setItem(MEMORY_KEY, text),
+  openAlarmSettings: Number(Platform.Version) >= ANDROID_14 ? openAlarmSettings : undefined,
   newId: randomUUID,
   buzz: () => Vibration.vibrate(PATTERN),
   keepAwakeUntil(endsAt) {

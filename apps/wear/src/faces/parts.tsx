@@ -57,6 +57,7 @@ const looks = StyleSheet.create({
   load: { color: DARK.ink, fontSize: 20, lineHeight: 23, fontWeight: '800' },
   title: { color: DARK.ink, fontSize: 15, lineHeight: 19, fontWeight: '700' },
   accent: { color: DARK.coral.text, fontSize: 12, lineHeight: 15, fontWeight: '700' },
+  step: { color: DARK.ink, fontSize: 13, lineHeight: 16 },
   note: { color: DARK.muted, fontSize: 12, lineHeight: 15 },
 });
 
