@@ -46,7 +46,7 @@ afterEach(signOut);
 it('asks only to read, and stores HRV as RMSSD in ms', async () => {
   connect.add('RestingHeartRate', { time: '2027-02-09T06:30', beatsPerMinute: 49 });
   await requestHealthAccess();
-  expect(connect.asked.map(({ accessType }) => accessType)).toEqual(Array(6).fill('read'));
+  expect(connect.asked.map(({ accessType }) => accessType)).toEqual(Array(7).fill('read'));
   expect(storedReadings()).toMatchObject([
     { date: TODAY, source: 'android', hrvMs: 62, hrvMethod: 'rmssd', restingHr: 49 },
   ]);
@@ -129,4 +129,24 @@ it('takes a run’s distance from its own app, and no heart rate for 0', async (
   );
   connect.add('HeartRate', { ...during('09T07:01', '09T07:25'), bpm: 150 }, 'app.b');
   expect(await readWorkouts(DAY)).toMatchObject([{ km: 5, avgHr: 150 }]);
+});
+
+it('leaves a pause out of a run’s time', async () => {
+  const segments = [{ ...during('09T07:10', '09T07:25'), segmentType: 39 }];
+  connect.add('ExerciseSession', { ...during('09T07:00', '09T07:45'), exerciseType: 56, segments });
+  await requestHealthAccess();
+  expect(await readWorkouts(DAY)).toMatchObject([{ durationSec: 1800 }]);
+});
+
+it('names the wearable of a night that only one has measured', async () => {
+  for (const [day, app] of [
+    ['07', 'com.ouraring.oura'],
+    ['08', 'com.ouraring.oura'],
+    ['08', 'com.whoop.android'],
+  ]) {
+    const sample = { time: `2027-02-${day}T03:00`, heartRateVariabilityMillis: 60 };
+    connect.add('HeartRateVariabilityRmssd', sample, app);
+  }
+  await requestHealthAccess();
+  expect(storedReadings().map(({ wearable }) => wearable)).toEqual(['oura', undefined, undefined]);
 });

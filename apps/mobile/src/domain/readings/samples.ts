@@ -11,11 +11,14 @@ import {
   type DatedReadings,
   type ReadingField,
 } from './types';
+import { wearableBehind } from './wearables';
 
 export interface Sample {
   /** When it ended, in ms since the epoch. */
   at: number;
   value: number;
+  /** The app that wrote it. */
+  appId?: string;
 }
 
 /** What a health store holds, in ms and bpm, from every app that writes to it. */
@@ -55,9 +58,9 @@ export function readingsFromSamples(samples: HealthSamples, span: DateSpan): Dat
   function dayOfSamples(date: CivilDate): DatedReadings {
     const evening = +localTime(plusDays(date, -1), 21);
     const noon = +localTime(date);
-    const overnight = hrv.filter(({ at }) => at >= evening && at < noon).map(({ value }) => value);
+    const overnight = hrv.filter(({ at }) => at >= evening && at < noon);
     const found = [
-      ['hrvMs', overnight.length ? geometricMean(overnight) : undefined],
+      ['hrvMs', overnight.length ? geometricMean(overnight.map(({ value }) => value)) : undefined],
       [
         'restingHr',
         restingHr.filter(({ at }) => at > noon - 24 * HOUR_MS && at <= noon).pop()?.value,
@@ -65,6 +68,8 @@ export function readingsFromSamples(samples: HealthSamples, span: DateSpan): Dat
       ['sleepMin', sleep.get(date)],
     ] as const;
     const day: DatedReadings = { date, hrvMethod: samples.hrvMethod };
+    const wearable = wearableBehind(overnight.map(({ appId }) => appId));
+    if (wearable) day.wearable = wearable;
     for (const [field, value] of found) {
       if (isPlausibleReading(field, value)) day[field] = storedPrecision(field, value);
     }

@@ -25,6 +25,8 @@ const READ = [
 ] as const;
 type Kind = (typeof READ)[number];
 
+const IN_BACKGROUND = { accessType: 'read', recordType: 'BackgroundAccessPermission' } as const;
+
 /** Sleeping, light, deep and REM. */
 const ASLEEP_STAGES = [2, 4, 5, 6];
 const UNKNOWN_STAGE = 0;
@@ -88,7 +90,9 @@ async function runOf(
   const timeRangeFilter = filterOf(time);
   const origin = run.metadata?.dataOrigin;
   const own = { timeRangeFilter, dataOriginFilter: origin ? [origin] : [] };
-  const [distance, heart] = await Promise.all([
+  const [active, distance, heart] = await Promise.all([
+    // This total leaves out the pauses.
+    aggregateRecord({ recordType: 'ExerciseSession', ...own }),
     allowed.includes('Distance') ? aggregateRecord({ recordType: 'Distance', ...own }) : null,
     allowed.includes('HeartRate') ? aggregateRecord({ recordType: 'HeartRate', ...own }) : null,
   ]);
@@ -97,20 +101,32 @@ async function runOf(
     start: timeRangeFilter.startTime,
     end: timeRangeFilter.endTime,
     km: distance?.DISTANCE.inKilometers ?? 0,
-    durationSec: Math.round((time.end - time.start) / 1000),
+    durationSec:
+      active.EXERCISE_DURATION_TOTAL.inSeconds || Math.round((time.end - time.start) / 1000),
     avgHr: plausibleHeartRate(heart?.BPM_AVG ?? 0),
   };
 }
 
+const isAvailable = async (): Promise<boolean> =>
+  (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize();
+
+const isAllowed = async (): Promise<boolean> => (await allowedKinds()).length > 0;
+
 export const healthReader: HealthReader = {
   platform: 'android',
   reachDays: 29,
-  isAvailable: async () =>
-    (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize(),
+  isAvailable,
   async prompt() {
     await requestPermission(READ.map((recordType) => ({ accessType: 'read', recordType })));
+    // Asked for by itself, since an older Health Connect does not know it.
+    if (await isAllowed()) await requestPermission([IN_BACKGROUND]).catch(() => []);
   },
-  isAllowed: async () => (await allowedKinds()).length > 0,
+  isAllowed,
+  isAllowedInBackground: async () =>
+    (await isAvailable()) &&
+    (await getGrantedPermissions()).some(
+      ({ recordType }) => recordType === IN_BACKGROUND.recordType,
+    ),
   openSettings: async () => openHealthConnectSettings(),
 
   async readSamples(window) {
@@ -122,7 +138,11 @@ export const healthReader: HealthReader = {
     ]);
     return {
       hrvMethod: 'rmssd',
-      hrv: hrv.map((r) => ({ at: Date.parse(r.time), value: r.heartRateVariabilityMillis })),
+      hrv: hrv.map((r) => ({
+        at: Date.parse(r.time),
+        value: r.heartRateVariabilityMillis,
+        appId: r.metadata?.dataOrigin,
+      })),
       restingHr: restingHr.map((r) => ({ at: Date.parse(r.time), value: r.beatsPerMinute })),
       asleep: sleep.flatMap(asleepIn),
     };

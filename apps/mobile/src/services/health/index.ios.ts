@@ -54,18 +54,26 @@ export const healthReader: HealthReader = {
   prompt: () => callHealthKit('initHealthKit', { permissions: { read: READ, write: [] } }),
   // iOS never tells: a refusal looks like having no data.
   isAllowed: async () => true,
+  isAllowedInBackground: async () => false,
   openSettings: () => Linking.openURL('x-apple-health://'),
 
   async readSamples(window) {
     const [hrv, restingHr, sleep] = await Promise.all([
-      callHealthKit<HealthValue[]>('getHeartRateVariabilitySamples', between(window)),
+      callHealthKit<(HealthValue & { sourceId?: string })[]>(
+        'getHeartRateVariabilitySamples',
+        between(window),
+      ),
       callHealthKit<HealthValue[]>('getRestingHeartRateSamples', between(window)),
       callHealthKit<SleepSample[]>('getSleepSamples', between(window)),
     ]);
     return {
       hrvMethod: 'sdnn',
       // HRV comes in seconds.
-      hrv: hrv.map(({ endDate, value }) => ({ at: timeOf(endDate), value: value * 1000 })),
+      hrv: hrv.map(({ endDate, value, sourceId }) => ({
+        at: timeOf(endDate),
+        value: value * 1000,
+        appId: sourceId,
+      })),
       restingHr: restingHr.map(({ endDate, value }) => ({ at: timeOf(endDate), value })),
       asleep: sleep
         .filter(({ value }) => ASLEEP.includes(value))

@@ -14,6 +14,7 @@ export interface HealthReader {
   prompt(): Promise<void>;
   /** Whether anything may be read, once the prompt has been shown. */
   isAllowed(): Promise<boolean>;
+  isAllowedInBackground(): Promise<boolean>;
   openSettings(): Promise<void>;
   readSamples(window: Interval): Promise<HealthSamples>;
   readRuns(window: Interval): Promise<HealthWorkout[]>;

@@ -4,6 +4,13 @@ type Stored = { time?: string; startTime?: string; metadata: { id: string; dataO
 
 const iso = (time: string) => new Date(time).toISOString();
 
+const PAUSE = 39;
+const secondsIn = (spans) =>
+  spans.reduce(
+    (sum, span) => sum + (Date.parse(span.endTime) - Date.parse(span.startTime)) / 1000,
+    0,
+  );
+
 /**
  * The native module under react-native-health-connect, so that the library's own JavaScript runs.
  * It keeps the order of calls, a permission for each type, paging, and 0 for a missing total.
@@ -53,8 +60,10 @@ export class FakeHealthConnect {
 
   async requestPermission(permissions: Permission[]) {
     if (!this.ready) throw new Error('Health Connect client is not initialized');
-    this.asked = permissions;
-    return (this.granted = permissions.filter(({ recordType }) => this.accepts(recordType)));
+    this.asked = [...this.asked, ...permissions];
+    const accepted = permissions.filter(({ recordType }) => this.accepts(recordType));
+    this.granted = [...this.granted, ...accepted];
+    return accepted;
   }
 
   async getGrantedPermissions() {
@@ -80,6 +89,12 @@ export class FakeHealthConnect {
       ({ metadata }) => origins.length === 0 || origins.includes(metadata.dataOrigin),
     );
     const sum = (field: string) => found.reduce((total, item) => total + Number(item[field]), 0);
+    if (request.recordType === 'ExerciseSession') {
+      const pauses = found
+        .flatMap(({ segments = [] }) => segments)
+        .filter(({ segmentType }) => segmentType === PAUSE);
+      return { EXERCISE_DURATION_TOTAL: { inSeconds: secondsIn(found) - secondsIn(pauses) } };
+    }
     return request.recordType === 'Distance'
       ? { DISTANCE: { inMeters: sum('meters'), inKilometers: sum('meters') / 1000 } }
       : { BPM_AVG: found.length ? Math.floor(sum('bpm') / found.length) : 0 };
