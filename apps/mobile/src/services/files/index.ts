@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { openInCalendar } from './openInCalendar';
 import type { OutgoingFile, PickedFile } from './types';
 
 /** Null when the athlete cancels. Any type is offered, because providers mislabel CSV files. */
@@ -16,5 +17,6 @@ export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
+  if (mimeType === 'text/calendar' && (await openInCalendar(file))) return;
   await shareAsync(file.uri, { mimeType });
 }
