@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-import { recordError, setCrashUser } from '.';
+import { recordError, setCrashUser, startCrashReports } from '.';
 
 const mockCrashlytics = {
   getCrashlytics: jest.fn(() => 'instance'),
@@ -17,9 +17,16 @@ function buildWith(crashReports: boolean): void {
 
 test('a build without the Google services files never touches Firebase', () => {
   buildWith(false);
+  startCrashReports();
   recordError(new Error('Sync failed'));
   setCrashUser('an-id');
   expect(mockCrashlytics.getCrashlytics).not.toHaveBeenCalled();
+});
+
+test('the library, and with it the error handler, is started before anyone signs in', () => {
+  buildWith(true);
+  startCrashReports();
+  expect(mockCrashlytics.getCrashlytics).toHaveBeenCalledTimes(1);
 });
 
 test('a report names the account by its id, and by nothing else', () => {

@@ -22,6 +22,11 @@ async function ignoreErrors(report: () => unknown): Promise<void> {
   }
 }
 
+/** Crashlytics catches uncaught errors only from its first use on. */
+export function startCrashReports(): void {
+  void ignoreErrors(() => reporter.start());
+}
+
 export function recordError(error: unknown): void {
   void ignoreErrors(() => reporter.record(redactedError(error)));
 }

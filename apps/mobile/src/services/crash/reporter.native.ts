@@ -11,6 +11,7 @@ function library(): typeof Crashlytics | null {
 }
 
 export const reporter: CrashReporter = {
+  start: () => void library()?.getCrashlytics(),
   record(error) {
     const crashlytics = library();
     crashlytics?.recordError(crashlytics.getCrashlytics(), error);

@@ -1,4 +1,4 @@
 import type { CrashReporter } from './types';
 
 /** The browser and tests report nothing. */
-export const reporter: CrashReporter = { record() {}, identify() {} };
+export const reporter: CrashReporter = { start() {}, record() {}, identify() {} };

@@ -1,4 +1,5 @@
 export interface CrashReporter {
+  start(): void;
   record(error: Error): void;
   /** An empty id clears it. */
   identify(accountId: string): void | Promise<unknown>;
