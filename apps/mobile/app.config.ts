@@ -6,7 +6,6 @@ import { firebaseFiles } from './plugins/firebaseFiles';
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const { appId, name, version, navy } = identity;
-const SCHEME = 'runlift';
 
 const HEALTH_READS = [
   'HEART_RATE_VARIABILITY',
@@ -15,6 +14,7 @@ const HEALTH_READS = [
   'EXERCISE',
   'DISTANCE',
   'HEART_RATE',
+  'HEALTH_DATA_IN_BACKGROUND',
 ];
 
 const healthPlugins: Plugins = [
@@ -26,8 +26,7 @@ const healthPlugins: Plugins = [
       healthUpdatePermission: `${name} never writes to Health.`,
     },
   ],
-  'react-native-health-connect',
-  ['./plugins/withHealthRationale', { url: `${SCHEME}://privacy` }],
+  './plugins/withHealthRationale',
 ];
 
 const WIDGET_DESCRIPTION = "Today's sessions, and the countdown to your race.";
@@ -42,6 +41,7 @@ const androidWidget = (widget: object): object => ({
 
 /** The names here are the ones that `src/services/widgets` draws to. */
 const widgetPlugins: Plugins = [
+  './plugins/withWidgetPrivacy',
   [
     'expo-widgets',
     {
@@ -99,7 +99,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     name,
     slug: 'running-lifting-training',
     version,
-    scheme: SCHEME,
+    scheme: 'runlift',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
@@ -108,6 +108,15 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       appleTeamId: process.env.APPLE_TEAM_ID,
       googleServicesFile: firebase?.ios,
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+      privacyManifests: {
+        NSPrivacyAccessedAPITypes: [
+          {
+            NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+            // Its own values, and those shared with the widget.
+            NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+          },
+        ],
+      },
     },
     android: {
       package: appId,
@@ -124,7 +133,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: 'single', favicon: './assets/favicon.png', name: 'Running Lifting Training' },
     plugins: [
-      './plugins/withoutRemotePush',
+      './plugins/withoutUnusedRights',
       'expo-router',
       [
         'expo-splash-screen',
@@ -132,7 +141,11 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       ],
       [
         'expo-build-properties',
-        { android: { minSdkVersion: 26 }, ios: firebase ? FIREBASE_PODS : {} },
+        {
+          android: { minSdkVersion: 26 },
+          // An app built with the iOS 27 SDK is stopped at launch without scenes.
+          ios: { enableSceneSupport: true, ...(firebase && FIREBASE_PODS) },
+        },
       ],
       ['./plugins/withStorageSize', { megabytes: 200 }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -145,6 +158,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       ...healthPlugins,
       ...widgetPlugins,
       ...watchPlugins,
+      './plugins/withWatchMessageService',
       ...(firebase ? firebasePlugins : []),
     ],
     extra: { crashReports: firebase !== null },

@@ -1,39 +1,51 @@
-const { withMainActivity } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
-const ON_CREATE = '  override fun onCreate(savedInstanceState: Bundle?) {\n';
+const { title, ...topics } = require('../src/i18n/en/privacy.json');
+const {
+  KOTLIN_PACKAGE,
+  named,
+  putComponent,
+  withKotlinClass,
+  withNativeFile,
+} = require('./nativeFiles');
 
-const members = (
-  url,
-) => `  /** Health Connect's privacy link arrives with no address, so give it the privacy page's. */
-  private fun routeHealthRationale(incoming: android.content.Intent?) {
-    val rationaleActions = listOf(
-      "androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE",
-      "android.intent.action.VIEW_PERMISSION_USAGE"
-    )
-    if (incoming != null && incoming.action in rationaleActions) {
-      incoming.action = android.content.Intent.ACTION_VIEW
-      incoming.data = android.net.Uri.parse("${url}")
-    }
-  }
+const ACTIVITY = `${KOTLIN_PACKAGE}.PrivacyActivity`;
 
-  override fun onNewIntent(intent: android.content.Intent) {
-    routeHealthRationale(intent)
-    super.onNewIntent(intent)
-  }
+const element = (tag, text) =>
+  `<${tag}>${text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</${tag}>\n`;
 
-`;
+const PAGE = [
+  element('h1', title),
+  ...Object.values(topics).map((topic) => element('h3', topic.title) + element('p', topic.body)),
+].join('');
 
-/** Opens `url` when the athlete taps the privacy link in Health Connect's permission dialog. */
-module.exports = (config, { url }) =>
-  withMainActivity(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (contents.includes('routeHealthRationale')) return mod;
-    if (!contents.includes(ON_CREATE)) {
-      throw new Error('withHealthRationale cannot find onCreate in MainActivity.kt.');
-    }
-    mod.modResults.contents = contents.replace(
-      ON_CREATE,
-      `${members(url)}${ON_CREATE}    routeHealthRationale(intent)\n`,
-    );
+/** Shows the privacy text for the link in Health Connect's dialog. It stands in for the library's plugin. */
+module.exports = (config) => {
+  withKotlinClass(config, 'PrivacyActivity');
+  withNativeFile(config, 'android', 'app/src/main/assets/privacy.html', PAGE);
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    // Android 13 and earlier open the activity, and later ones its alias.
+    putComponent(application, 'activity', {
+      ...named(ACTIVITY, {
+        'android:exported': 'true',
+        'android:theme': '@android:style/Theme.Material.NoActionBar',
+      }),
+      'intent-filter': [{ action: [named('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE')] }],
+    });
+    putComponent(application, 'activity-alias', {
+      ...named('ViewPermissionUsageActivity', {
+        'android:exported': 'true',
+        'android:targetActivity': ACTIVITY,
+        'android:permission': 'android.permission.START_VIEW_PERMISSION_USAGE',
+      }),
+      'intent-filter': [
+        {
+          action: [named('android.intent.action.VIEW_PERMISSION_USAGE')],
+          category: [named('android.intent.category.HEALTH_PERMISSIONS')],
+        },
+      ],
+    });
     return mod;
   });
+};

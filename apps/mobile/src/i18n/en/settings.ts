@@ -1,3 +1,6 @@
+// JSON, because the Android build also puts it in the page behind Health Connect's link.
+import privacy from './privacy.json';
+
 export const settings = {
   title: 'Settings',
   account: 'Account',
@@ -48,23 +51,5 @@ export const settings = {
     consequence:
       'This removes your plan, logs and readings from the server and from this device, for good. It does not cancel your subscription: do that in your phone’s subscription settings.',
   },
-  privacy: {
-    title: 'Privacy',
-    health: {
-      title: 'Health data',
-      body: 'With your permission the app reads HRV, resting heart rate, sleep and running workouts, with their distance and heart rate. It uses them for your recovery score and to offer runs to log. It writes nothing to your health store, and never reads your location.',
-    },
-    kept: {
-      title: 'What is stored',
-      body: 'Your email, profile, plan, logs, daily readings and subscription status are kept on this device and on our server, so that your phones agree. Your password is stored only as a hash.',
-    },
-    shared: {
-      title: 'Who else sees it',
-      body: 'Nothing is sold, and there are no adverts. Crash reports go to Firebase Crashlytics with your account id and the device’s technical details, and never your email, readings or logs.',
-    },
-    control: {
-      title: 'Your choices',
-      body: 'In Settings you can export everything as JSON, or delete your account, which removes every record and your email. You can withdraw health access in your phone’s settings at any time.',
-    },
-  },
+  privacy,
 };
