@@ -3,14 +3,14 @@ import { stopAll } from '@/domain/stopAll';
 import { startEntitlementChecks } from './entitlement';
 import { startHealthReads } from './health';
 import { startSavingDerivedRecords } from './derivedRecords';
-import { resumeRestTimer } from './restTimer';
+import { holdRestTimer } from './sharedWork';
 
 /** The work that goes on behind every screen while an athlete with a plan is signed in. */
 export function startBackgroundWork(): () => void {
   return stopAll([
     startEntitlementChecks(),
     startHealthReads(),
-    resumeRestTimer(),
+    holdRestTimer(),
     startSavingDerivedRecords(),
   ]);
 }

@@ -1,10 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 import { AppState, NativeModules } from 'react-native';
 
+import { addReadings } from '@/domain/readings/edits';
+import { recoveryOn } from '@/domain/recovery/score';
+import { localTime, plusDays } from '@/domain/time/civil';
 import { FakeHealthKit } from '@/services/health/testing/FakeHealthKit';
 import { openNewAccount, storedReadings } from '@/services/health/testing/phoneAccount';
 
 import { signOut } from './account';
+import { useClock } from './clock';
 import {
   startHealthReads,
   readWorkouts,
@@ -12,6 +16,11 @@ import {
   requestHealthAccess,
   useHealth,
 } from './health';
+import { saveEdits } from './records';
+import { receiveMessage } from './watch';
+
+jest.mock('@/services/watch', () => ({ watchLink: { send() {} } }));
+jest.mock('@/services/push/notifier', () => jest.requireActual('@/services/push/notifier.ts'));
 
 const TODAY = '2027-02-09';
 const during = (start: string, end = start) => ({
@@ -78,6 +87,43 @@ it('reads again on each return to the foreground', async () => {
   listener('active');
   await waitFor(() => expect(storedReadings()).toMatchObject([{ hrvMs: 62, restingHr: 48 }]));
   stop();
+});
+
+it('is not read for a watch’s messages, nor for a new day on a locked phone', async () => {
+  jest.useFakeTimers({ now: localTime(TODAY), doNotFake: ['nextTick', 'setImmediate'] });
+  await requestHealthAccess();
+  const stop = startHealthReads();
+  await refreshHealth();
+  const read = jest.spyOn(kit, 'getSleepSamples');
+  const poke = () => receiveMessage(JSON.stringify({ v: 1, type: 'taps', taps: [] }));
+  for (let count = 0; count < 10; count++) await poke();
+
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  jest.setSystemTime(localTime(plusDays(TODAY, 1), 1));
+  await poke();
+  AppState.currentState = currentState;
+  expect(useClock.getState().today).toBe(plusDays(TODAY, 1));
+  await refreshHealth();
+  expect(read).toHaveBeenCalledTimes(1);
+  stop();
+  jest.useRealTimers();
+});
+
+it.each([
+  ['sdnn', 'scored'],
+  ['rmssd', 'building'],
+])('after a baseline typed as %s, the store’s first reading is %s', async (hrvMethod, state) => {
+  const typed = [1, 2, 3, 4, 5, 6].map((ago) => ({
+    date: plusDays(TODAY, -ago),
+    hrvMs: 58 + ago,
+    hrvMethod,
+  }));
+  await saveEdits(addReadings([], typed, 'typed'));
+  kit.hrv = [{ ...during('09T03:00'), value: 0.062, source: 'whoop' }];
+  await requestHealthAccess();
+  expect(storedReadings().find(({ date }) => date === TODAY).wearable).toBe('whoop');
+  expect(recoveryOn(storedReadings(), TODAY, 'granted').state).toBe(state);
 });
 
 it('writes nothing after an unchanged, an empty or a failed read', async () => {

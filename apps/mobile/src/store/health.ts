@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
 import { healthReader } from '@/services/health';
 import type { HealthPlatform, HealthReader } from '@/services/health/types';
-import { onForeground } from '@/services/lifecycle';
+import { isForeground, onForeground } from '@/services/lifecycle';
 
 import { useAccount } from './account';
 import { useClock } from './clock';
@@ -108,6 +108,11 @@ export function refreshHealth(): Promise<void> {
   return reads;
 }
 
+/** Reads only where the athlete has let the app do so while it is not in front. */
+export async function refreshHealthInBackground(): Promise<void> {
+  if (await healthReader?.isAllowedInBackground()) await refreshHealth();
+}
+
 function showFailure(error: unknown): void {
   recordError(error);
   showToast({ message: t('recovery.access.couldNotOpen'), failure: true });
@@ -142,7 +147,8 @@ export async function readWorkouts({ from, to }: DateSpan): Promise<HealthWorkou
 }
 
 export function startHealthReads(): () => void {
-  const refresh = (): void => void refreshHealth();
+  // Behind another app, or on a locked phone, the store refuses.
+  const refresh = (): void => void (isForeground() && refreshHealth());
   refresh();
   return stopAll([onForeground(refresh), useClock.subscribe(refresh)]);
 }

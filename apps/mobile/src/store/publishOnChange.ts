@@ -8,6 +8,13 @@ import { onEntitlementChange } from './entitledUntil';
 
 type Subscribe = (listener: () => void) => () => void;
 
+const underWay = new Set<Promise<void>>();
+
+/** Settles once all that was begun in the background has been handed to the system. */
+export async function allPublished(): Promise<void> {
+  while (underWay.size > 0) await Promise.all(underWay);
+}
+
 /**
  * Runs `publish` at the start, and `delayMs` after the day, the entitlement or one of `others`
  * changes: off the tap's path, and once for a burst. Returns a function that stops it.
@@ -31,9 +38,14 @@ export function publishOnChange(
   }
 
   function soon(): void {
+    if (isForeground()) {
+      timer ??= setTimeout(run, delayMs);
+      return;
+    }
     // Timers do not run in the background, where a watch's sets still arrive.
-    if (!isForeground()) void Promise.resolve().then(run);
-    else timer ??= setTimeout(run, delayMs);
+    const running = Promise.resolve().then(run);
+    underWay.add(running);
+    void running.then(() => underWay.delete(running));
   }
 
   const sources = [onDayChange, onEntitlementChange, onForeground, ...others];

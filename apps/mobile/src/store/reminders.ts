@@ -74,9 +74,11 @@ export const openNotificationSettings = opener(systemPages.notifications);
 /** Undefined except on Android 12 and later, where alerts come late without this access. */
 export const openExactAlarmSettings = opener(systemPages.exactAlarms);
 
+export const readNotificationPermission = (): Promise<void> => push.permission().then(show);
+
 /** Reads the permission again on each return, since it is changed in the system's settings. */
 export function startPermissionChecks(): () => void {
-  const refresh = (): void => void push.permission().then(show);
+  const refresh = (): void => void readNotificationPermission();
   void push.register();
   refresh();
   return onForeground(refresh);

@@ -1,13 +1,14 @@
 import { readTaps, WATCH_FORMAT, type Briefing } from '@rlt/watch';
 
-import { civilDateOf, localTime, plusDays } from '@/domain/time/civil';
+import { localTime, plusDays } from '@/domain/time/civil';
 import { liftForWatch } from '@/domain/watch/watchLift';
 import { toShownLift } from '@/i18n/phrases/watch';
+import { shownRunsOf } from '@/i18n/phrases/watchRuns';
 import { recordError } from '@/services/crash';
 import { watchLink } from '@/services/watch';
 
 import { useAccount } from './account';
-import { useClock } from './clock';
+import { turnDay } from './clock';
 import { publishOnChange } from './publishOnChange';
 import { dayContext } from './day';
 import { entitledUntil } from './entitledUntil';
@@ -54,6 +55,7 @@ function sendBriefing(evenIfSame = false): void {
       entitledUntil: entitledUntil(),
       validUntil: localTime(plusDays(context.today, 1), 0).getTime(),
       lift: lift && toShownLift(lift, context.records, useTypedLoad.getState().typed),
+      runs: shownRunsOf(context),
       restEndsAt,
       stored,
       erase,
@@ -65,15 +67,17 @@ function sendBriefing(evenIfSame = false): void {
 /** A message that cannot be read is still answered, with nothing marked as stored. */
 async function answer(message: unknown): Promise<void> {
   // The watch can wake an app whose midnight timer slept.
-  useClock.setState({ today: civilDateOf(new Date()) });
+  turnDay();
   const reading = readTaps(message);
   if (!isUpdating) earlyMessage = message;
   else if (reading.ok && reading.content.length > 0) stored = await storeTaps(reading.content);
   sendBriefing(true);
 }
 
-function receiveMessage(message: unknown): void {
+/** Settles once the watch has been answered. */
+export function receiveMessage(message: unknown): Promise<void> {
   answering = answering.then(() => answer(message)).catch(recordError);
+  return answering;
 }
 
 /** For the life of the app, so that a watch is answered also when nobody is signed in. */
@@ -89,7 +93,7 @@ export function clearWatch(deleted?: string): void {
 
 export function startWatchUpdates(): () => void {
   isUpdating = true;
-  if (earlyMessage !== undefined) receiveMessage(earlyMessage);
+  if (earlyMessage !== undefined) void receiveMessage(earlyMessage);
   earlyMessage = undefined;
   const stop = publishOnChange(sendBriefing, DELAY_MS, [
     useRestTimer.subscribe,

@@ -87,6 +87,8 @@ export function morningReminderText(
   const isRaceDay = day.position?.daysToRace === 0;
   return {
     title: t(isRaceDay ? 'companions.morning.raceDay' : 'companions.morning.title'),
-    body: toDo.map((session) => sessionTitle(session, units)).join('\n'),
+    body: toDo
+      .map((session) => joinWithDots(sessionTitle(session, units), stateText(session)))
+      .join('\n'),
   };
 }

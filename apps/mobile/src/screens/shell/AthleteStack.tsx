@@ -2,16 +2,16 @@ import { Stack } from 'expo-router';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react';
 
 import { startBackgroundWork } from '@/store/background';
-import { startUpdatingCompanions } from '@/store/companions';
-import { startLiftCheckpoint, useLiftCheckpoint } from '@/store/liftCheckpoint';
+import { useLiftCheckpoint } from '@/store/liftCheckpoint';
+import { holdCompanions, holdLiftCheckpoint } from '@/store/sharedWork';
 
 export function AthleteStack(): ReactElement | null {
   // Until older lifting progress is in, every load would be wrong, on screen and on the watch.
   const ready = useLiftCheckpoint((state) => state.ready);
-  useLayoutEffect(() => startLiftCheckpoint(), []);
+  useLayoutEffect(() => holdLiftCheckpoint(), []);
   useEffect(() => (ready ? startBackgroundWork() : undefined), [ready]);
   // Nothing on screen waits for the watch, the widgets or the reminders.
   const painted = useDeferredValue(ready, false);
-  useEffect(() => (painted ? startUpdatingCompanions() : undefined), [painted]);
+  useEffect(() => (painted ? holdCompanions() : undefined), [painted]);
   return ready ? <Stack screenOptions={{ headerShown: false }} /> : null;
 }
