@@ -25,16 +25,40 @@ const NATIVE_HOMES = {
   'data/storage': ['@react-native-async-storage/*', 'idb-keyval'],
   'services/crash': ['@react-native-firebase/*'],
   'services/device': ['expo-crypto', 'expo-localization'],
-  'services/files': ['expo-document-picker', 'expo-file-system', 'expo-sharing'],
+  'services/files': [
+    'expo-document-picker',
+    'expo-file-system',
+    'expo-intent-launcher',
+    'expo-sharing',
+  ],
   'services/health': ['react-native-health', 'react-native-health-connect'],
   'services/network': ['@react-native-community/netinfo'],
   'services/push': ['expo-notifications'],
   'services/tokens': ['expo-secure-store'],
+  'services/wakeUps': ['expo-background-task', 'expo-task-manager'],
   'services/watch': ['react-native-watch-connectivity', 'react-native-wear-connectivity'],
   'services/widgets': ['expo-widgets', 'react-native-android-widget', '@expo/ui'],
   'services/workout': ['expo-audio', 'expo-haptics', 'expo-keep-awake'],
   'components/ui': ['@react-native-community/datetimepicker', 'react-native-element-dropdown'],
 };
+
+/** A browser and Node have these, so only a phone would show that they are missing. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((member) => ({ ...member, message: 'Hermes lacks it.' }));
 
 function importRules(folder, allowed) {
   const layer = folder.split('/')[0];
@@ -86,6 +110,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
+  },
+  {
+    files: ['{apps/mobile,apps/wear,packages}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   { files: ['apps/mobile/app/**'], rules: importRules('app', ['screens']) },
   ...layerConfigs,

@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import identity from '../../apps/mobile/identity.json';
-import { filesIn, linkedLibraries, ROOT, textOf } from './expo';
-import { exactly, hasAll, noneOf, type Finding } from './findings';
+import privacy from '../../apps/mobile/src/i18n/en/privacy.json';
+import { filesIn, linkedLibraries, textOf } from './expo';
+import { exactly, hasAll, holds, noneOf, type Finding } from './findings';
+import { wearMessagePath } from './patches';
 import { syntaxErrors } from './syntax';
 
 const MAIN = 'android/app/src/main';
@@ -55,10 +57,15 @@ export function checkAndroidProject(app: string): Finding[] {
   const { findings, permissions } = checkEither('Android', app);
   const manifest = textOf(app, MAIN, 'AndroidManifest.xml');
   const kotlin = filesIn(join(app, MAIN), '.kt');
-  const wearSource = filesIn(
-    join(ROOT, 'node_modules/react-native-wear-connectivity/android'),
-    '.java',
-  );
+  const component = (name: string): string =>
+    new RegExp(`<(activity|service) android:name="[^"]*\\.${name}".*?</\\1>`, 's').exec(
+      manifest,
+    )?.[0] ?? '';
+  const kotlinOf = (name: string): string =>
+    kotlin
+      .filter((file) => file.endsWith(`${name}.kt`))
+      .map((file) => textOf(file))
+      .join();
   return [
     ...findings,
     exactly(
@@ -71,16 +78,31 @@ export function checkAndroidProject(app: string): Finding[] {
         'EXERCISE',
         'DISTANCE',
         'HEART_RATE',
+        'HEALTH_DATA_IN_BACKGROUND',
       ].map((kind) => `health.READ_${kind}`),
     ),
     hasAll(
-      "Android: Health Connect's privacy link opens the privacy page",
-      manifest + kotlin.map((file) => textOf(file)).join(),
+      "Android: Health Connect's privacy link opens an activity of its own, with the privacy text",
+      component('PrivacyActivity') +
+        kotlinOf('PrivacyActivity') +
+        textOf(app, MAIN, 'assets/privacy.html'),
+      ['ACTION_SHOW_PERMISSIONS_RATIONALE', 'assets.open("privacy.html")', privacy.health.body],
+    ),
+    holds(
+      'Android: on no version does that link lead to the main activity',
+      /targetActivity="[^"]*\.PrivacyActivity"/.test(manifest) &&
+        !component('MainActivity').includes('RATIONALE'),
+    ),
+    hasAll(
+      "Android: a watch's message wakes the app",
+      component('WatchMessageService') +
+        kotlinOf('WatchMessageService') +
+        textOf(app, 'android/app/build.gradle'),
       [
-        '<activity-alias',
-        'routeHealthRationale(intent)',
-        '"runlift://privacy"',
-        'android:scheme="runlift"',
+        'MESSAGE_RECEIVED',
+        `android:path="${wearMessagePath()}"`,
+        '"WatchMessage"',
+        'play-services-wearable',
       ],
     ),
     hasAll('Android: both widgets are declared', manifest, ['.TodaySmall"', '.TodayMedium"']),
@@ -90,10 +112,6 @@ export function checkAndroidProject(app: string): Finding[] {
       textOf(app, 'android/gradle.properties'),
       ['android.minSdkVersion=26', 'AsyncStorage_db_size_in_MB=200'],
     ),
-    hasAll('Android: the watch library is patched', wearSource.map((file) => textOf(file)).join(), [
-      'if (connectedNodes == null) return;',
-      'emitDeviceEvent("message"',
-    ]),
     noneOf(
       'Android: the Kotlin parses',
       kotlin.flatMap((file) => syntaxErrors(file, textOf(file))),

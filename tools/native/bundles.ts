@@ -3,8 +3,9 @@ import { runInNewContext } from 'node:vm';
 
 import { MEDIUM_TEXTS, textsIn, TIMELINE } from '@/services/widgets/testing/timeline';
 
-import { bundle, ROOT, widgetRuntime } from './expo';
+import { bundle, ROOT, textOf, widgetRuntime } from './expo';
 import { exactly, hasAll, noneOf, type Finding } from './findings';
+import { checkWithHermes } from './hermes';
 
 // Each is a text that only a native adapter, or the library behind it, brings into a bundle.
 const EVERY_PHONE = ['ExpoNotificationScheduler', 'NativeRNFBTurboCrashlytics', 'ExpoSecureStore'];
@@ -13,8 +14,18 @@ const ANDROID_ONLY = [
   'HeartRateVariabilityRmssd',
   'WearConnectivityTask',
   'RNWidgetBackgroundTask',
+  'ExpoBackgroundTask',
+  'ExpoIntentLauncher',
+  '"WatchMessage"',
 ];
-const WEAR = ['WearConnectivityTask', 'ExpoNotificationScheduler', 'Subscription needed'];
+// From the libraries that decode a file's text and remember the builder's layouts.
+const PLAIN_LIBRARIES = ['windows-1252', '`maxSize` must be'];
+const WEAR = [
+  'REQUEST_SCHEDULE_EXACT_ALARM',
+  'WearConnectivityTask',
+  'ExpoNotificationScheduler',
+  'Subscription needed',
+];
 
 const found = (code: string, texts: string[]): string[] =>
   texts.filter((text) => code.includes(text));
@@ -46,7 +57,18 @@ export function checkBundles(scratch: string): Finding[] {
   const ios = bundle(join(ROOT, 'apps/mobile'), 'ios', scratch);
   const android = bundle(join(ROOT, 'apps/mobile'), 'android', scratch);
   const wear = bundle(join(ROOT, 'apps/wear'), 'android', scratch);
+  const sourceHash =
+    /'(\w+)';/.exec(textOf(ROOT, 'apps/mobile/.cache/sourceHash.js'))?.[1] ?? 'a hash';
   return [
+    ...Object.entries({ iOS: ios, Android: android }).map(([name, code]) =>
+      hasAll(`The ${name} bundle holds the source hash and the plain libraries`, code, [
+        sourceHash,
+        ...PLAIN_LIBRARIES,
+      ]),
+    ),
+    ...Object.entries({ iOS: ios, Android: android, 'Wear OS': wear }).flatMap(([name, code]) =>
+      checkWithHermes(`The ${name} bundle`, code, scratch),
+    ),
     hasAll('The iOS bundle holds its native adapters', ios, [...EVERY_PHONE, ...IOS_ONLY]),
     noneOf("The iOS bundle holds none of Android's", found(ios, ANDROID_ONLY)),
     checkWidgetLayout(ios, widgetRuntime(join(ROOT, 'apps/mobile'), scratch)),

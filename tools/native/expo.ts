@@ -29,7 +29,7 @@ function run(script: string, app: string, args: string[], env = {}): string {
   });
 }
 
-/** The app's JavaScript for one platform, as text: Hermes's compiler does not run on every CPU. */
+/** The app's JavaScript for one platform, as text that can be searched. */
 export function bundle(app: string, platform: Platform, scratch: string): string {
   const output = join(scratch, `${basename(app)}-${platform}`);
   run('cli', app, ['export', '--platform', platform, '--no-bytecode', '--output-dir', output]);

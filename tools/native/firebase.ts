@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { linkedLibraries, prebuild, textOf } from './expo';
-import { hasAll, noneOf, type Finding } from './findings';
+import { hasAll, holds, noneOf, type Finding } from './findings';
 
 const LIBRARIES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 const PLATFORMS = ['ios', 'android'] as const;
@@ -36,6 +36,10 @@ export function checkWithFirebase(app: string): Finding[] {
       'With them, Crashlytics is linked',
       linked(app),
       PLATFORMS.flatMap((platform) => LIBRARIES.map((name) => `${name} on ${platform}`)),
+    ),
+    holds(
+      'With them, a debug build reports too',
+      JSON.parse(textOf(app, 'firebase.json'))['react-native'].crashlytics_debug_enabled === true,
     ),
     hasAll('With them, Crashlytics is set up', buildFiles(app), [
       'com.google.firebase.crashlytics',

@@ -77,6 +77,10 @@ export function checkIosProject(app: string): Finding[] {
       ],
     ),
     noneOf(
+      "iOS: Android's background libraries are left out",
+      [...libraries.keys()].filter((name) => /background-task|task-manager/.test(name)),
+    ),
+    noneOf(
       "iOS: no pod hides Apple's framework of the same name",
       pods.filter((file) => file === 'WatchConnectivity.podspec'),
     ),

@@ -11,6 +11,8 @@ import { copyApps, prebuild } from './expo';
 import type { Finding } from './findings';
 import { checkWithFirebase, checkWithoutFirebase } from './firebase';
 import { checkIosProject } from './ios';
+import { checkIosManifests } from './iosManifests';
+import { checkPatches } from './patches';
 
 function checkProjects(scratch: string): Finding[] {
   const { mobile, wear } = copyApps(join(scratch, 'plain'));
@@ -18,6 +20,7 @@ function checkProjects(scratch: string): Finding[] {
   prebuild(wear, 'android');
   return [
     ...checkIosProject(mobile),
+    ...checkIosManifests(mobile),
     ...checkAndroidProject(mobile),
     ...checkWearProject(wear),
     ...checkWithoutFirebase(mobile),
@@ -26,7 +29,7 @@ function checkProjects(scratch: string): Finding[] {
 }
 
 const STAGES: Record<string, (scratch: string) => Finding[]> = {
-  sources: checkAppleWatchSource,
+  sources: () => [...checkAppleWatchSource(), ...checkPatches()],
   projects: checkProjects,
   bundles: checkBundles,
 };
