@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 const { join } = require('node:path');
 
-const { serve } = require('../dist/server');
+const { runCommand } = require('../dist/server');
 
-serve({ webRoot: join(__dirname, '../dist/web') }).then(
-  ({ url }) => console.log(`Running Lifting Training is at ${url}`),
+runCommand(process.argv.slice(2), { webRoot: join(__dirname, '../dist/web') }).then(
+  console.log,
   (error) => {
     console.error(error.message);
     process.exitCode = 1;

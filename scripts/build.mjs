@@ -19,7 +19,7 @@ function node(folder, ...args) {
 await rebuildIfStale('dist/server', ['apps/api', ...SHARED], () =>
   build({
     absWorkingDir: ROOT,
-    entryPoints: ['apps/api/src/server.ts'],
+    entryPoints: ['apps/api/src/commands.ts'],
     outfile: 'dist/server/index.js',
     bundle: true,
     platform: 'node',

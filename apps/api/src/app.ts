@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Knex } from 'knex';
 
 import type { Settings } from './config/settings';
+import { DiskSpace } from './db/diskSpace';
 import { requireBearer } from './middlewares/bearer';
 import { serveOpenApi, withSchemas } from './middlewares/openApi';
 import { addRateLimit } from './middlewares/rateLimit';
@@ -12,7 +13,9 @@ import { acceptJsonOnly } from './middlewares/jsonBody';
 import { loggingOptions, type LogSink } from './middlewares/logging';
 import { sendError } from './middlewares/errors';
 import { createAttemptLimiter, UNLIMITED_ATTEMPTS } from './modules/accounts/attempts';
-import { addErasureRoute, addSignInRoutes } from './modules/accounts/routes';
+import { addSignInRoutes } from './modules/accounts/routes';
+import { addAccountRoutes, addResetRoutes } from './modules/accounts/securityRoutes';
+import { tokenSecret } from './modules/accounts/tokenSecret';
 import { createSigner } from './modules/accounts/signer';
 import { scheduleCleanup } from './modules/accounts/cleanup';
 import { addStatusRoute } from './modules/status/routes';
@@ -29,18 +32,41 @@ export interface ServerParts {
   logTo?: LogSink;
 }
 
+/** A connection on which nothing has moved for this long is closed, as when a page is never read. */
+export const STALL_MS = 30_000;
+
+/** Signing in and deleting an account must work on a full disk. */
+function useReserveWhenFull(app: FastifyInstance, disk: DiskSpace): void {
+  app.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = (request, reply) =>
+      disk.evenIfFull(async () => handler.call(app, request, reply));
+  });
+}
+
 async function addApi(api: FastifyInstance, { db, settings }: ServerParts): Promise<void> {
-  const signer = await createSigner(db, settings.TOKEN_SECRET);
+  const disk = new DiskSpace(db);
+  await disk.start();
+  const signer = createSigner(await tokenSecret(db, settings));
   const attempts = settings.RATE_LIMIT ? createAttemptLimiter(db, signer) : UNLIMITED_ATTEMPTS;
+  const services = { db, disk, signer, attempts };
+  scheduleCleanup(api, db, disk);
   addApiHeaders(api);
-  await addRateLimit(api, settings);
+  await addRateLimit(api, settings, signer);
   await serveOpenApi(api);
-  addStatusRoute(withSchemas(api), db);
-  addSignInRoutes(withSchemas(api), db, signer, attempts);
-  await api.register(async (signedIn) => {
-    requireBearer(signedIn, db, signer);
-    addErasureRoute(withSchemas(signedIn), db, signer);
-    addSyncRoutes(withSchemas(signedIn), db);
+  addStatusRoute(withSchemas(api), db, disk);
+  await api.register(async (accounts) => {
+    useReserveWhenFull(accounts, disk);
+    addSignInRoutes(withSchemas(accounts), services);
+    addResetRoutes(withSchemas(accounts), services, settings);
+    await accounts.register(async (signedIn) => {
+      requireBearer(signedIn, db, signer);
+      addAccountRoutes(withSchemas(signedIn), services);
+    });
+  });
+  await api.register(async (sync) => {
+    requireBearer(sync, db, signer);
+    addSyncRoutes(withSchemas(sync), db, disk, settings.QUOTA_MB * 2 ** 20);
   });
 }
 
@@ -53,6 +79,7 @@ export async function assembleServer(parts: ServerParts): Promise<FastifyInstanc
     // Only a push may be larger, and only once its token has been checked.
     bodyLimit: 16 * 1024,
     requestTimeout: 120_000,
+    connectionTimeout: STALL_MS,
     // A request that arrives during a shutdown is served, and its connection then closed.
     return503OnClosing: false,
     frameworkErrors: sendError,
@@ -62,7 +89,6 @@ export async function assembleServer(parts: ServerParts): Promise<FastifyInstanc
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   acceptJsonOnly(app);
-  scheduleCleanup(app, db);
   await allowOrigins(app, settings);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register((api) => addApi(api, parts));

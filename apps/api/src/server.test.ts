@@ -47,7 +47,7 @@ test('a new TOKEN_SECRET signs everyone out, and loses nothing', async () => {
   const paths = [DATA_DIR, ...readdirSync(DATA_DIR).map((name) => join(DATA_DIR, name))];
   const othersRights = paths.map((path) => statSync(path).mode & 0o077);
   await server.close();
-  expect(othersRights).toEqual([0, 0, 0, 0]);
+  expect(othersRights).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 test('SIGTERM lets a push that is under way finish, then exits cleanly', async () => {
@@ -108,7 +108,7 @@ test('it will not open a database that a newer version has migrated', async () =
 
 test('the fault switch is not in the production bundle', () => {
   const { metafile } = buildSync({
-    entryPoints: [join(__dirname, 'server.ts')],
+    entryPoints: [join(__dirname, 'commands.ts')],
     bundle: true,
     packages: 'external',
     platform: 'node',

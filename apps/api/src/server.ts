@@ -49,7 +49,11 @@ export async function serve({
   env = process.env,
 }: { webRoot?: string; env?: Environment } = {}): Promise<RunningServer> {
   const settings = readSettings(env);
-  const app = await assembleServer({ db: await openDatabase(settings), settings, webRoot });
+  const db = await openDatabase(settings);
+  const app = await assembleServer({ db, settings, webRoot }).catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
   const url = await listen(app, settings.HOST, settings.PORT);
 
   let closing: Promise<void> | undefined;

@@ -16,6 +16,25 @@ export const signUpBody = z.object({
 export const signInBody = z.object({ email, password: z.string().max(PASSWORD_LENGTH.max) });
 export type Credentials = z.infer<typeof signInBody>;
 
+const { password: currentPassword } = signInBody.shape;
+const { email: newEmail, password: newPassword } = signUpBody.shape;
+
+export const passwordChangeBody = z.object({ password: currentPassword, newPassword });
+export type PasswordChange = z.infer<typeof passwordChangeBody>;
+export const emailChangeBody = z.object({ password: currentPassword, email: newEmail });
+
+export const resetRequestBody = z.object({ email: newEmail });
+/** The same whether or not the email has an account. `contact` is whom to ask if no mail is sent. */
+export const resetRequestReply = z.object({ mailed: z.boolean(), contact: z.string().optional() });
+export type ResetRequestReply = z.infer<typeof resetRequestReply>;
+
+export const passwordResetBody = z.object({
+  email,
+  code: z.string().trim().min(1).max(40),
+  password: newPassword,
+});
+export type PasswordReset = z.infer<typeof passwordResetBody>;
+
 export const refreshBody = z.object({ refreshToken: z.string().max(2000) });
 
 export const tokenReply = z.object({
@@ -30,7 +49,9 @@ export type TokenReply = z.infer<typeof tokenReply>;
 /** Lets a phone that was signed out ask whether the account whose records it kept was deleted. */
 export const deletionQuestion = z.object({ userId: uuid, signInId: z.string().max(100) });
 export type DeletionQuestion = z.infer<typeof deletionQuestion>;
-export const deletionAnswer = z.object({ deleted: z.boolean() });
+/** With neither true, the server has lost the account, as in a restore from an older backup. */
+export const deletionAnswer = z.object({ deleted: z.boolean(), exists: z.boolean().optional() });
+export type DeletionAnswer = z.infer<typeof deletionAnswer>;
 
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
@@ -64,6 +85,9 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 
 /** Starts the `reason` of a change stamped too far ahead; the phone restamps it. */
 export const CLOCK_AHEAD = 'clock ahead';
+
+/** Starts the `reason` of a change that the account has no room for. */
+export const OVER_QUOTA = 'over quota';
 
 export const pushReply = z.object({ results: z.array(pushResultSchema), serverTime: instant });
 export type PushReply = z.infer<typeof pushReply>;

@@ -5,6 +5,7 @@ test('the defaults are private and limited, and there is no built-in secret', ()
     PORT: 3000,
     HOST: '127.0.0.1',
     DATA_DIR: '.data',
+    QUOTA_MB: 100,
     RATE_LIMIT: true,
     LOG_LEVEL: 'warn',
   });

@@ -25,6 +25,16 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   TOKEN_SECRET: z.string().min(16, 'must be at least 16 characters long').optional(),
+  QUOTA_MB: z
+    .string()
+    .regex(/^[1-9]\d{0,6}$/, 'must be a whole number of megabytes')
+    .transform(Number)
+    .default(100),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  SUPPORT_CONTACT: z.string().max(200, 'must be at most 200 characters long').optional(),
   RATE_LIMIT: z.stringbool({ error: 'must be 1 or 0' }).default(true),
   TRUST_PROXY: list.pipe(proxies).optional(),
   CORS_ORIGINS: list.pipe(origins).optional(),

@@ -1,4 +1,4 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { accessSync, closeSync, constants, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type BetterSqlite3 from 'better-sqlite3';
@@ -75,20 +75,25 @@ async function connect(config: Knex.Config): Promise<Knex> {
   }
 }
 
-export async function openDatabase(
-  settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
-): Promise<Knex> {
-  if (settings.DATABASE_URL) return connect(postgres(settings.DATABASE_URL));
-  const file = join(settings.DATA_DIR, SQLITE_FILE);
+export type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
+
+export function makeDataFolder(folder: string): void {
   try {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    // SQLite would create the file readable by everyone.
-    if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    accessSync(folder, constants.W_OK);
   } catch (cause) {
     throw new Error(`DATA_DIR must be a folder that can be written: ${(cause as Error).message}`, {
       cause,
     });
   }
+}
+
+export async function openDatabase(settings: DatabaseSettings): Promise<Knex> {
+  if (settings.DATABASE_URL) return connect(postgres(settings.DATABASE_URL));
+  const file = join(settings.DATA_DIR, SQLITE_FILE);
+  makeDataFolder(settings.DATA_DIR);
+  // SQLite would create the file readable by everyone.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
   return connect(sqlite(file));
 }
 

@@ -8,7 +8,8 @@ import { aChange, manyChanges } from '../testing/changes';
 import { scratchForEach, startOn, suiteServer } from '../testing/suiteServer';
 import { SQLITE_FILE } from './database';
 
-const original = suiteServer();
+const SECRET = { TOKEN_SECRET: 'a secret that only these tests use' };
+const original = suiteServer(SECRET);
 const target = scratchForEach();
 
 /** Backs up the running server's database, and restores it as the target. */
@@ -22,7 +23,7 @@ async function copyToTarget(): Promise<void> {
   }
 }
 
-test('after a restore a phone stays signed in, misses nothing, and is asked for what was lost', async () => {
+test('after a restore by hand a phone stays signed in, misses nothing, and is asked for what was lost', async () => {
   const member = await TestClient.signUp(original.url);
   const [backedUp, lost] = [aChange(), aChange()];
   await member.push(backedUp);
@@ -32,9 +33,8 @@ test('after a restore a phone stays signed in, misses nothing, and is asked for 
   const { refreshToken: used } = tokenReply.parse((await member.refresh()).json);
   const { refreshToken: newest } = tokenReply.parse((await member.refresh(used)).json);
 
-  const restored = await startOn(target);
+  const restored = await startOn(target, SECRET);
   try {
-    await restored.db('accounts').update({ era: 1_800_000_000 });
     const phone = member.via(restored.url);
     expect((await phone.refresh(newest)).status).toBe(200);
 
@@ -60,15 +60,18 @@ test('a restored server tells a deleted account from one that its backup never h
   await copyToTarget();
   const newer = await TestClient.signUp(original.url);
 
-  const restored = await startOn(target);
+  const restored = await startOn(target, SECRET);
   try {
     await deletedAfter.via(restored.url).ask('DELETE /account');
     for (let more = 0; more < 6; more++) await TestClient.signUp(restored.url);
     const deleted = async ({ tokens }: TestClient) =>
       (await sendRequest(restored.url, 'POST /auth/deleted', { body: tokens })).json;
-    expect(await Promise.all([deletedBefore, deletedAfter, present, newer].map(deleted))).toEqual(
-      [true, true, false, false].map((it) => ({ deleted: it })),
-    );
+    expect(await Promise.all([deletedBefore, deletedAfter, present, newer].map(deleted))).toEqual([
+      { deleted: true },
+      { deleted: true },
+      { deleted: false, exists: true },
+      { deleted: false },
+    ]);
     expect(errorOf(await deletedBefore.via(restored.url).refresh())).toBe('401 account_gone');
     const phone = newer.via(restored.url);
     const answers = [await phone.ask('GET /sync/pull'), await phone.refresh()];

@@ -19,6 +19,12 @@ export interface SqlResult<Row> {
 
 export const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
 
+/** Undefined for PostgreSQL, and for a database in memory. */
+export function sqliteFileOf(db: Knex): string | undefined {
+  const { filename } = db.client.config.connection as { filename?: string };
+  return filename === ':memory:' ? undefined : filename;
+}
+
 const postgresStatement = memoize((sql: string) => {
   let number = 0;
   const text = sql.replaceAll('?', () => `$${++number}`);

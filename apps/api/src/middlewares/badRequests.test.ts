@@ -1,8 +1,9 @@
 import { PUSH_LIMITS } from '@rlt/records';
 
 import { sendRequest, TestClient, errorOf } from '../testing/caller';
+import { manyChanges } from '../testing/changes';
 import { suiteServer } from '../testing/suiteServer';
-import { MAX_DEPTH, MAX_VALUES } from './jsonBody';
+import { MAX_DEPTH, MAX_VALUES } from '../modules/sync/pushBody';
 
 const server = suiteServer();
 let member: TestClient;
@@ -16,6 +17,10 @@ const POSTS = [
   '/auth/refresh',
   '/auth/signout',
   '/auth/deleted',
+  '/auth/reset-code',
+  '/auth/reset',
+  '/account/email',
+  '/account/password',
   '/sync/push',
 ];
 const nested = (depth: number) => `{"changes":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
@@ -62,11 +67,22 @@ test('an oversized body gets 413, on a connection left open so that the sender s
 test('a change with too many values gets 413, however they are grouped', async () => {
   const push = (...changes: unknown[]) => member.ask('POST /sync/push', { changes });
   const fields = (count: number) => ({ ...Array(count).fill(',,,') });
-  const full = { data: fields(MAX_VALUES) };
+  const full = { data: fields(MAX_VALUES - 1) };
   expect((await push(full, full)).status).toBe(200);
-  for (const data of [fields(MAX_VALUES + 1), Array(300).fill(fields(300))]) {
+  for (const data of [fields(MAX_VALUES), Array(300).fill(fields(300))]) {
     expect(errorOf(await push({ data }))).toBe('413 too_large');
   }
+});
+
+test('a push that is read in pieces is whole, or is refused whole', async () => {
+  const changes = manyChanges(1500);
+  const text = JSON.stringify({ note: 'a, [b]', changes, more: [1, 2] }, null, 1);
+  for (const broken of [text.slice(0, -1), text.replace(/\}\s*\],\s*"more"/, '},],"more"')]) {
+    expect(errorOf(await member.ask('POST /sync/push', broken))).toBe('400 bad_request');
+  }
+  expect(await member.everything()).toEqual([]);
+  expect((await member.ask('POST /sync/push', text)).status).toBe(200);
+  expect(await member.everything()).toEqual(changes);
 });
 
 test('unknown routes and broken addresses get the same error shape', async () => {

@@ -2,6 +2,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { PUSH_LIMITS } from '@rlt/records';
 
+import { isDiskFull } from '../db/diskSpace';
+
 /** An error response, with a message that is safe to send to the client. */
 export class HttpError extends Error {
   constructor(
@@ -24,6 +26,12 @@ export const notSignedIn = (
 
 export const notFound = (): HttpError => new HttpError(404, 'not_found', 'There is no such route.');
 
+export const emailTaken = (): HttpError =>
+  new HttpError(409, 'email_taken', 'That email already has an account.');
+
+export const diskFull = (): HttpError =>
+  new HttpError(503, 'disk_full', 'The server has run out of disk space. Try again later.');
+
 const OVERSIZED =
   `The body is too large. A push holds up to ${PUSH_LIMITS.changes} changes and ` +
   `${PUSH_LIMITS.bytes / 2 ** 20} MB.`;
@@ -40,6 +48,7 @@ export function tooManyRequests(waitMs: number): HttpError {
 
 function toHttpError(error: FastifyError): HttpError | undefined {
   if (error instanceof HttpError) return error;
+  if (isDiskFull(error)) return diskFull();
   const { statusCode = 500 } = error;
   if (statusCode >= 500) return undefined;
   if (statusCode === 413) return tooLarge();
@@ -52,7 +61,8 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   // The client went away before the first byte of a streamed answer.
   if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return void reply.raw.destroy();
   const httpError = toHttpError(error);
-  if (!httpError) request.log.error({ err: error, req: request }, 'request failed');
+  if (!httpError || isDiskFull(error))
+    request.log.error({ err: error, req: request }, 'request failed');
   const { status, code, message, headers } =
     httpError ?? new HttpError(500, 'internal', 'The server could not do that. Try again later.');
   // Left behind when a compressed stream fails before its first byte.

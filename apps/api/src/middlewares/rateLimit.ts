@@ -1,22 +1,34 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
 import type { Settings } from '../config/settings';
+import type { Signer } from '../modules/accounts/signer';
+import { accessOf } from './bearer';
 import { tooManyRequests } from './errors';
 
 export const REQUESTS_PER_MINUTE = 3000;
 
 /**
- * A ceiling for each address, counted in this process: it protects this copy, and must not cost a
- * database write. The limits that protect passwords are shared (see `attempts.ts`).
+ * A ceiling for each account, or for each address where there is no token. It is counted in this
+ * process: it protects this copy, and must not cost a database write. The limits that protect
+ * passwords are shared (see `attempts.ts`).
  */
-export async function addRateLimit(app: FastifyInstance, settings: Settings): Promise<void> {
+export async function addRateLimit(
+  app: FastifyInstance,
+  settings: Settings,
+  signer: Signer,
+): Promise<void> {
   if (!settings.RATE_LIMIT) return;
   await app.register(rateLimit, {
+    global: false,
+    allowList: ({ routeOptions }) => routeOptions.url === '/health',
     max: REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
+    keyGenerator: (request) => accessOf(request, signer)?.accountId ?? normalizeIP(request.ip),
     errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
   });
+  // As a hook of its own it comes before the token check, so refused requests are counted too.
+  app.addHook('onRequest', app.rateLimit());
   let shouldWarn = !settings.TRUST_PROXY;
   app.addHook('onRequest', (request, _reply, done) => {
     if (shouldWarn && request.headers['x-forwarded-for']) {

@@ -11,6 +11,7 @@ import type { Environment } from '../config/settings';
 
 export interface ServerProcess {
   url: string;
+  pid: number;
   /** Signals the process, and gives its exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -45,6 +46,7 @@ export async function spawnServer(env: Environment): Promise<ServerProcess> {
   }).finally(() => rmSync(bundle));
   return {
     url,
+    pid: child.pid!,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return exited;

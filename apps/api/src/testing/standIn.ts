@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
 import { assembleServer } from '../app';
-import { readSettings } from '../config/settings';
+import { readSettings, type Environment } from '../config/settings';
 import { openMemoryDatabase } from '../db/database';
 import { HttpError } from '../middlewares/errors';
 import { API_PATH } from '../modules/web/routes';
@@ -28,9 +29,15 @@ export interface StandIn extends RunningServer {
 export async function startStandIn({
   webRoot,
   listen = true,
-}: { webRoot?: string; listen?: boolean } = {}): Promise<StandIn> {
+  env,
+}: { webRoot?: string; listen?: boolean; env?: Environment } = {}): Promise<StandIn> {
   const faults: Faults = { latencyMs: 0 };
-  const settings = readSettings({ RATE_LIMIT: '0', LOG_LEVEL: 'error' });
+  const settings = readSettings({
+    RATE_LIMIT: '0',
+    LOG_LEVEL: 'error',
+    TOKEN_SECRET: randomUUID(),
+    ...env,
+  });
   const app = await assembleServer({ db: await openMemoryDatabase(), settings, webRoot });
   app.addHook('onRequest', async ({ url }) => {
     if (!API_PATH.test(url)) return;

@@ -1,3 +1,5 @@
+import type { Server } from 'node:http';
+
 import type { Knex } from 'knex';
 
 import { assembleServer } from '../app';
@@ -7,6 +9,7 @@ import { type Scratch, scratchDatabase } from './scratch';
 
 export interface SuiteServer {
   url: string;
+  http: Server;
   db: Knex;
   scratch: Scratch;
   logLines: string[];
@@ -28,7 +31,7 @@ export async function startOn(
     app.server.closeAllConnections();
     await app.close();
   }
-  return { url, db, scratch, logLines, close };
+  return { url, http: app.server, db, scratch, logLines, close };
 }
 
 /** A server on an empty database, for the tests of the enclosing file or `describe`. */

@@ -2,9 +2,13 @@ import type { Knex } from 'knex';
 
 import { isPostgres } from '../sql';
 import { accountsAndRecords } from './001-accountsAndRecords';
+import { limitsAndResets } from './002-limitsAndResets';
 
 /** Append only. They are listed in code because the server ships as one bundled file. */
-const MIGRATIONS = { '001-accountsAndRecords': accountsAndRecords };
+const MIGRATIONS = {
+  '001-accountsAndRecords': accountsAndRecords,
+  '002-limitsAndResets': limitsAndResets,
+};
 type MigrationName = keyof typeof MIGRATIONS;
 
 const MIGRATIONS_TABLE = 'applied_migrations';

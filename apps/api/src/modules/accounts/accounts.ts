@@ -4,53 +4,96 @@ import type { Knex } from 'knex';
 
 import { type Credentials, signUpBody } from '@rlt/records';
 
-import { isPostgres, runSql } from '../../db/sql';
+import { runSql } from '../../db/sql';
 import { digestPassword, passwordMatches } from './passwords';
-import type { Caller, Signer } from './signer';
-import { CALLERS_ACCOUNT, callerValues } from './signIns';
+import type { Caller } from './signer';
+import { CALLERS_ACCOUNT, callerValues, expiredTokenError } from './signIns';
 
-/** Returns the new account's id, or nothing if the email is taken. */
+export interface Account {
+  id: string;
+  email: string;
+  password_hash: string;
+  reset_code_hash: string | null;
+}
+
+const UNIQUE_VIOLATIONS = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
+
+/** Returns nothing if the email is taken. */
 export async function addAccount(
   db: Knex,
   { email, password }: Credentials,
-): Promise<string | undefined> {
-  const id = randomUUID();
-  const { count } = await runSql(
+): Promise<Account | undefined> {
+  const { rows } = await runSql<Account>(
     db,
-    'insert into accounts (id, email, password_hash) values (?, ?, ?) on conflict (email) do nothing',
-    [id, email, await digestPassword(password)],
+    `insert into accounts (id, email, password_hash) values (?, ?, ?)
+     on conflict (email) do nothing returning id, email, password_hash, reset_code_hash`,
+    [randomUUID(), email, await digestPassword(password)],
   );
-  return count ? id : undefined;
+  return rows[0];
+}
+
+export async function accountByEmail(db: Knex, email: string): Promise<Account | undefined> {
+  // What could not have signed up is not looked up: PostgreSQL fails on a NUL character.
+  const couldExist = signUpBody.shape.email.safeParse(email).success;
+  return couldExist ? db('accounts').where({ email }).first() : undefined;
 }
 
 export async function findAccountByCredentials(
   db: Knex,
   { email, password }: Credentials,
-): Promise<string | undefined> {
-  // What could not have signed up is not looked up: PostgreSQL fails on a NUL character.
-  const couldExist = signUpBody.shape.email.safeParse(email).success;
-  const account = couldExist
-    ? await db('accounts').where({ email }).first('id', 'password_hash')
-    : undefined;
-  return (await passwordMatches(password, account?.password_hash)) ? account.id : undefined;
+): Promise<Account | undefined> {
+  const account = await accountByEmail(db, email);
+  return (await passwordMatches(password, account?.password_hash)) ? account : undefined;
 }
 
-/** Removes the account; its records and sign-ins cascade. False if the caller is not signed in. */
-export async function eraseAccount(db: Knex, signer: Signer, caller: Caller): Promise<boolean> {
-  const erased = await db.transaction(async (trx) => {
-    const { rows } = await runSql<{ email: string }>(
-      trx,
-      `delete from accounts where ${CALLERS_ACCOUNT} returning email`,
-      callerValues(caller),
-    );
-    const [account] = rows;
-    if (account)
-      await trx('attempts')
-        .where({ subject: signer.hmac(account.email) })
-        .delete();
-    return account !== undefined;
+export async function callersAccount(db: Knex, caller: Caller): Promise<Account> {
+  const account = await db('accounts').whereRaw(CALLERS_ACCOUNT, callerValues(caller)).first();
+  if (!account) throw await expiredTokenError(db, caller);
+  return account;
+}
+
+/** Only while the password is still the one that was checked. A reset code lapses with the change. */
+async function updateChecked(
+  db: Knex,
+  caller: Caller,
+  { id, password_hash }: Account,
+  change: Partial<Account>,
+): Promise<void> {
+  const changed = await db('accounts')
+    .where({ id, password_hash })
+    .update({ ...change, reset_code_hash: null });
+  if (!changed) throw await expiredTokenError(db, caller);
+}
+
+/** Ends every sign-in but the caller's. */
+export async function changePassword(
+  db: Knex,
+  caller: Caller,
+  account: Account,
+  password: string,
+): Promise<void> {
+  const password_hash = await digestPassword(password);
+  await db.transaction(async (trx) => {
+    await updateChecked(trx, caller, account, { password_hash });
+    await trx('sign_ins')
+      .where({ account_id: account.id })
+      .whereNot({ id: caller.signInId })
+      .delete();
   });
-  // SQLite has zeroed the rows, but its write-ahead log still holds earlier copies of them.
-  if (erased && !isPostgres(db)) await db.raw('pragma wal_checkpoint(truncate)');
-  return erased;
+}
+
+/** False if another account has the email. */
+export async function changeEmail(
+  db: Knex,
+  caller: Caller,
+  account: Account,
+  email: string,
+): Promise<boolean> {
+  try {
+    await updateChecked(db, caller, account, { email });
+    return true;
+  } catch (error) {
+    if (UNIQUE_VIOLATIONS.includes((error as NodeJS.ErrnoException).code ?? '')) return false;
+    throw error;
+  }
 }

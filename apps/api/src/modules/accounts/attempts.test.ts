@@ -89,15 +89,27 @@ test('a forwarded address is believed only from a trusted proxy, and only its ow
   expect(prefixed).toEqual({ 401: 5, 429: 2 });
 });
 
-test('a flood from one address is stopped, and others are still served', async () => {
+test('a flood is stopped by account, else by address, and /health never is', async () => {
+  const [flooding, neighbour] = [
+    await TestClient.signUp(server.url),
+    await TestClient.signUp(server.url),
+  ];
   passTime(0);
-  const health = (address: string) =>
-    sendRequest(server.url, 'GET /health', { headers: from(address) });
+  const pull = (address: string, client?: TestClient) =>
+    sendRequest(server.url, 'GET /sync/pull', {
+      headers: from(address),
+      token: client?.tokens.accessToken,
+    });
   for (let sent = 0; sent < REQUESTS_PER_MINUTE; sent += 20) {
-    expect(await statuses(20, () => health('203.0.113.9'))).toEqual({ 200: 20 });
+    expect(await statuses(20, () => pull('203.0.113.9', flooding))).toEqual({ 200: 20 });
+    expect(await statuses(20, () => pull('203.0.113.9'))).toEqual({ 401: 20 });
   }
-  expect(errorOf(await health('203.0.113.9'))).toBe('429 rate_limited');
-  expect((await health('203.0.113.10')).status).toBe(200);
+  expect(errorOf(await pull('203.0.113.10', flooding))).toBe('429 rate_limited');
+  expect(errorOf(await pull('203.0.113.9'))).toBe('429 rate_limited');
+  expect((await pull('203.0.113.9', neighbour)).status).toBe(200);
+  expect((await pull('203.0.113.10')).status).toBe(401);
+  const health = await sendRequest(server.url, 'GET /health', { headers: from('203.0.113.9') });
+  expect(health.status).toBe(200);
 });
 
 test('RATE_LIMIT=0 lifts the limits', async () => {

@@ -9,20 +9,23 @@ import {
   tokenReply,
 } from '@rlt/records';
 
-import { BEARER_SECURITY } from '../../middlewares/bearer';
+import type { DiskSpace } from '../../db/diskSpace';
 import { NO_CONTENT, errorResponses, type Routes } from '../../middlewares/openApi';
-import { notSignedIn, HttpError } from '../../middlewares/errors';
-import { findAccountByCredentials, addAccount, eraseAccount } from './accounts';
+import { emailTaken, notSignedIn, HttpError } from '../../middlewares/errors';
+import { findAccountByCredentials, addAccount } from './accounts';
 import type { AttemptLimiter } from './attempts';
 import type { Signer } from './signer';
-import { beginSignIn, endSignIn, expiredTokenError, rotateSignIn, wasDeleted } from './signIns';
+import { wasIssuedHere } from './signInIds';
+import { accountExists, beginSignIn, endSignIn, rotateSignIn } from './signIns';
 
-export function addSignInRoutes(
-  app: Routes,
-  db: Knex,
-  signer: Signer,
-  attempts: AttemptLimiter,
-): void {
+export interface AccountServices {
+  db: Knex;
+  disk: DiskSpace;
+  signer: Signer;
+  attempts: AttemptLimiter;
+}
+
+export function addSignInRoutes(app: Routes, { db, signer, attempts }: AccountServices): void {
   const signUpContract = {
     summary: 'Create an account and sign in',
     body: signUpBody,
@@ -30,9 +33,9 @@ export function addSignInRoutes(
   };
   app.post('/auth/signup', { schema: signUpContract }, async ({ body, ip }, reply) => {
     await attempts.countSignUp(ip);
-    const accountId = await addAccount(db, body);
-    const claims = accountId && (await beginSignIn(db, accountId));
-    if (!claims) throw new HttpError(409, 'email_taken', 'That email already has an account.');
+    const account = await addAccount(db, body);
+    const claims = account && (await beginSignIn(db, account));
+    if (!claims) throw emailTaken();
     return reply.code(201).send(signer.issue(claims));
   });
 
@@ -42,11 +45,11 @@ export function addSignInRoutes(
     response: { 200: tokenReply, ...errorResponses(400, 401) },
   };
   app.post('/auth/signin', { schema: signInContract }, async ({ body, ip }) => {
-    await attempts.countSignIn(body.email, ip);
-    const accountId = await findAccountByCredentials(db, body);
-    const claims = accountId && (await beginSignIn(db, accountId));
+    await attempts.countTry('password', body.email, ip);
+    const account = await findAccountByCredentials(db, body);
+    const claims = account && (await beginSignIn(db, account));
     if (!claims) throw new HttpError(401, 'wrong_credentials', 'The email or password is wrong.');
-    await attempts.clearFailedSignIn(body.email, ip);
+    await attempts.clearTry('password', body.email, ip);
     return signer.issue(claims);
   });
 
@@ -77,22 +80,9 @@ export function addSignInRoutes(
     body: deletionQuestion,
     response: { 200: deletionAnswer, ...errorResponses(400) },
   };
-  app.post('/auth/deleted', { schema: deletionContract }, async ({ body }) => ({
-    deleted: await wasDeleted(db, {
-      accountId: body.userId.toLowerCase(),
-      signInId: body.signInId,
-    }),
-  }));
-}
-
-export function addErasureRoute(app: Routes, db: Knex, signer: Signer): void {
-  const schema = {
-    summary: 'Delete the account and everything in it',
-    security: BEARER_SECURITY,
-    response: { 204: NO_CONTENT, ...errorResponses(401) },
-  };
-  app.delete('/account', { schema }, async ({ caller }, reply) => {
-    if (!(await eraseAccount(db, signer, caller))) throw await expiredTokenError(db, caller);
-    return reply.code(204).send();
+  app.post('/auth/deleted', { schema: deletionContract }, async ({ body }) => {
+    const accountId = body.userId.toLowerCase();
+    if (await accountExists(db, accountId)) return { deleted: false, exists: true };
+    return { deleted: await wasIssuedHere(db, body.signInId) };
   });
 }

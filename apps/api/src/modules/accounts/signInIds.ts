@@ -9,19 +9,25 @@ import { runSql } from '../../db/sql';
 
 const ID_FORMAT = /^([0-9a-f]{24})\.([1-9]\d{0,8})$/;
 
-const TAKE_NUMBER = `
-  insert into sign_in_series (id, issued) values (?, 1)
-  on conflict (id) do update set issued = sign_in_series.issued + 1
-  returning issued`;
+const TAKE_NUMBER =
+  'update sign_in_series set issued = issued + 1 where id = ? and issued >= ? returning issued';
 
-/** A series is a random id, new at each server start, so no id is issued twice after a restore. */
-const seriesOf = new WeakMap<Knex, string>();
+/**
+ * A series is a random id. A new one begins at each server start, and whenever the database is
+ * behind what this server has issued, so no id is issued twice after a restore.
+ */
+const seriesOf = new WeakMap<Knex, { id: string; issued: number }>();
 
 export async function nextSignInId(db: Knex): Promise<string> {
-  const series = seriesOf.get(db) ?? randomBytes(12).toString('hex');
+  const known = seriesOf.get(db);
+  const taken = known && (await runSql<typeof known>(db, TAKE_NUMBER, [known.id, known.issued]));
+  const issued = taken?.rows[0]?.issued;
+  const series = issued
+    ? { id: known!.id, issued }
+    : { id: randomBytes(12).toString('hex'), issued: 1 };
+  if (!issued) await db('sign_in_series').insert(series);
   seriesOf.set(db, series);
-  const { rows } = await runSql<{ issued: number }>(db, TAKE_NUMBER, [series]);
-  return `${series}.${rows[0]!.issued}`;
+  return `${series.id}.${series.issued}`;
 }
 
 /** True if this database issued the id. Its account, if missing, was then deleted, not lost. */

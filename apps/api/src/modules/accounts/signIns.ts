@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 
 import { ACCOUNT_GONE } from '@rlt/records';
 
-import { runSql } from '../../db/sql';
+import { isPostgres, runSql } from '../../db/sql';
 import { notSignedIn, type HttpError } from '../../middlewares/errors';
 import type { Caller, RefreshClaims } from './signer';
 import { nextSignInId, wasIssuedHere } from './signInIds';
@@ -16,11 +16,11 @@ export const CALLERS_ACCOUNT =
 
 export const callerValues = (caller: Caller): string[] => [caller.signInId, caller.accountId];
 
-const accountExists = async (db: Knex, id: string): Promise<boolean> =>
-  (await db('accounts').where({ id }).first('id')) !== undefined;
+export const accountExists = async (db: Knex, id: string): Promise<boolean> =>
+  (await db('accounts').where({ id, erasing: 0 }).first('id')) !== undefined;
 
 /** False for an account that this database never knew, whose phones may hold its only copy. */
-export const wasDeleted = async (db: Knex, { accountId, signInId }: Caller): Promise<boolean> =>
+const wasDeleted = async (db: Knex, { accountId, signInId }: Caller): Promise<boolean> =>
   !(await accountExists(db, accountId)) && wasIssuedHere(db, signInId);
 
 /** The 401 for a token that we signed, and that is no longer good. */
@@ -29,21 +29,20 @@ export async function expiredTokenError(db: Knex, caller: Caller): Promise<HttpE
   return notSignedIn(ACCOUNT_GONE, 'The account has been deleted.');
 }
 
-/** Returns nothing if the account has just been deleted. */
-export async function beginSignIn(db: Knex, accountId: string): Promise<RefreshClaims | undefined> {
+/** Returns nothing if the account has just been deleted, or its password changed. */
+export async function beginSignIn(
+  db: Knex,
+  { id: accountId, password_hash }: { id: string; password_hash: string },
+): Promise<RefreshClaims | undefined> {
   const signInId = await nextSignInId(db);
-  try {
-    await db('sign_ins').insert({
-      id: signInId,
-      account_id: accountId,
-      generation: 0,
-      expires_at: Date.now() + IDLE_EXPIRY_MS,
-    });
-  } catch (error) {
-    if (await accountExists(db, accountId)) throw error;
-    return undefined;
-  }
-  return { accountId, signInId, generation: 0 };
+  const { count } = await runSql(
+    db,
+    `insert into sign_ins (id, account_id, generation, expires_at)
+     select ?, id, 0, ? from accounts where id = ? and password_hash = ?
+     ${isPostgres(db) ? 'for share' : ''}`,
+    [signInId, Date.now() + IDLE_EXPIRY_MS, accountId, password_hash],
+  );
+  return count ? { accountId, signInId, generation: 0 } : undefined;
 }
 
 export async function endSignIn(db: Knex, { signInId }: Caller): Promise<void> {

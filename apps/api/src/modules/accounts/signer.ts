@@ -1,12 +1,10 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
-import type { Knex } from 'knex';
 import { z } from 'zod';
 
 import { type TokenReply, uuid } from '@rlt/records';
 
-import { storedSecret } from '../../db/storedSecrets';
 import { memoize } from '../../support/memoize';
 
 export const ACCESS_TOKEN_TTL_SEC = 15 * 60;
@@ -41,8 +39,7 @@ const claimsSchema = z.object({
   exp: z.number().default(0),
 });
 
-export async function createSigner(db: Knex, givenSecret?: string): Promise<Signer> {
-  const secret = givenSecret ?? (await storedSecret(db, 'signing secret', 32));
+export function createSigner(secret: string): Signer {
   // Given a string, jsonwebtoken would first try it as a public key, on every call.
   const key = createSecretKey(Buffer.from(secret));
 

@@ -79,8 +79,9 @@ test.each([
 test('a cursor that this database never gave out starts again, and says so', async () => {
   const changes = manyChanges(2);
   await member.push(...changes);
-  for (const since of ['3', '9'.repeat(15), '1.5']) {
-    expect(await member.pull(since)).toMatchObject({ changes, cursor: '2', restarted: true });
+  const { cursor } = await member.pull();
+  for (const since of ['3', '9'.repeat(15), '1.5', '1.0.1']) {
+    expect(await member.pull(since)).toMatchObject({ changes, cursor, restarted: true });
   }
 });
 
@@ -93,6 +94,6 @@ test('positions beyond 32 bits work', async () => {
   await member.push(...changes);
   expect(await member.pull(String(2 ** 40 + 1))).toMatchObject({
     changes: changes.slice(1),
-    cursor: String(2 ** 40 + 2),
+    cursor: expect.stringMatching(`^${2 ** 40 + 2}\\.`),
   });
 });

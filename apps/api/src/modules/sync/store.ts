@@ -11,7 +11,8 @@ import type { StoredChange } from './validateChange';
  * their positions, and a pull can never see a position before an earlier one.
  */
 const TAKE_POSITIONS = `
-  update accounts set last_position = last_position + ? where ${CALLERS_ACCOUNT}
+  update accounts set last_position = last_position + ?, pushes = pushes + 1
+  where ${CALLERS_ACCOUNT} and stored_bytes <= ?
   returning id, last_position`;
 
 const COLUMNS = 4;
@@ -40,7 +41,13 @@ function newestOfEach(changes: StoredChange[]): Map<string, StoredChange> {
   return greatest;
 }
 
-function upsert(db: Knex, caller: Caller, changes: StoredChange[]): Promise<number> {
+/** Stores nothing if the account already holds more than `mostBytes`. */
+function upsert(
+  db: Knex,
+  caller: Caller,
+  changes: StoredChange[],
+  mostBytes: number,
+): Promise<number> {
   const taken = changes.reduce((sum, { span }) => sum + span, 0);
   const rows = paddedSize(changes.length);
   const values: SqlValue[] = [];
@@ -49,36 +56,75 @@ function upsert(db: Knex, caller: Caller, changes: StoredChange[]): Promise<numb
     values.push(name, version, (offset += span), body);
   }
   while (values.length < rows * COLUMNS) values.push(null);
-  return pushOf(rows)(db, [taken, ...callerValues(caller)], values);
+  return pushOf(rows)(db, [taken, ...callerValues(caller), mostBytes], values);
+}
+
+export interface StoredVersion {
+  version: string;
+  bytes: number;
 }
 
 /** With the left join a valid sign-in always gets a row, so no rows means that it has ended. */
-async function storedBodies(
+async function storedVersions(
   db: Knex,
   caller: Caller,
   names: string[],
-): Promise<Map<string, string>> {
-  const rows: { name: string; body: string }[] = await db('accounts')
+): Promise<{ usedBytes: number; versions: Map<string, StoredVersion> }> {
+  const rows: (StoredVersion & { name: string; stored_bytes: unknown })[] = await db('accounts')
     .leftJoin('records', (join) => join.on('account_id', 'accounts.id').onIn('name', names))
     .whereRaw(CALLERS_ACCOUNT, callerValues(caller))
+    .select('stored_bytes', 'name', 'version', db.raw('octet_length(body) as bytes'));
+  if (!rows[0]) throw await expiredTokenError(db, caller);
+  const versions = new Map(rows.map((row) => [row.name, row]));
+  return { usedBytes: Number(rows[0].stored_bytes), versions };
+}
+
+export async function storedBodies(
+  db: Knex,
+  { accountId }: Caller,
+  names: string[],
+): Promise<Map<string, string>> {
+  const rows: { name: string; body: string }[] = await db('records')
+    .where({ account_id: accountId })
+    .whereIn('name', names)
     .select('name', 'body');
-  if (!rows.length) throw await expiredTokenError(db, caller);
   return new Map(rows.map(({ name, body }) => [name, body]));
 }
 
-/** Stores the changes that win, and returns the stored body of each record. */
+/** The winning changes that a nearly full account has room for. A deletion always fits. */
+function withinRoom(
+  changes: StoredChange[],
+  versions: Map<string, StoredVersion>,
+  room: number,
+): { fitting: StoredChange[]; growth: number } {
+  let growth = 0;
+  const fitting = changes.filter(({ name, version, bytes, span, isDeletion }) => {
+    const old = versions.get(name);
+    if (old && old.version >= version) return false;
+    const added = isDeletion && old && span === 1 ? 0 : Math.max(0, bytes - (old?.bytes ?? 0));
+    if (added > 0 && growth + added > room) return false;
+    growth += added;
+    return true;
+  });
+  return { fitting, growth };
+}
+
+/** Stores the changes that win and fit. Unless that is all of them, it says what each record holds. */
 export async function storeChanges(
   db: Knex,
   caller: Caller,
   changes: StoredChange[],
-): Promise<Map<string, string>> {
+  quotaBytes: number,
+): Promise<'all' | Map<string, StoredVersion>> {
   const winners = [...newestOfEach(changes).values()];
-  if (winners.length && (await upsert(db, caller, winners)) === winners.length) {
-    return new Map(winners.map(({ name, body }) => [name, body]));
-  }
-  return storedBodies(
-    db,
-    caller,
-    winners.map(({ name }) => name),
-  );
+  const bytes = winners.reduce((sum, change) => sum + change.bytes, 0);
+  const count = winners.length && (await upsert(db, caller, winners, quotaBytes - bytes));
+  if (count > 0 && count === changes.length) return 'all';
+
+  const names = winners.map(({ name }) => name);
+  const { usedBytes, versions } = await storedVersions(db, caller, names);
+  const { fitting, growth } = withinRoom(winners, versions, quotaBytes - usedBytes);
+  if (fitting.length === 0) return versions;
+  await upsert(db, caller, fitting, growth > 0 ? quotaBytes - growth : Number.MAX_SAFE_INTEGER);
+  return (await storedVersions(db, caller, names)).versions;
 }

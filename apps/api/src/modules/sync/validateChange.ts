@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { changeChecker, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS } from '@rlt/records';
 
+import { hasTooManyUnknown, MAX_UNKNOWN_VALUES } from './unknownFields';
+
 export const MAX_RECORD_BYTES = 128 * 1024;
 
 /** With this, a range of positions limits a page's bytes as well as its number of records. */
-const BYTES_PER_POSITION = 1024;
+export const BYTES_PER_POSITION = 1024;
 
 /** A change as it is stored. */
 export interface StoredChange {
@@ -15,6 +17,8 @@ export interface StoredChange {
   version: string;
   /** The change as pulls send it. JSON escapes the NULs and lone surrogates that text cannot hold. */
   body: string;
+  bytes: number;
+  isDeletion: boolean;
   /** How many positions it takes: one, unless it is large. */
   span: number;
 }
@@ -26,6 +30,7 @@ const isCanonical = (stamp: string): boolean => stamp[23] === 'Z';
 
 /** Checks one change of a push. Returns the row to store, or the reason that it is rejected. */
 export function validateChange(raw: unknown, now: number): StoredChange | string {
+  if (hasTooManyUnknown(raw)) return `data: over ${MAX_UNKNOWN_VALUES} values in unknown fields`;
   const checked = checkChange(raw);
   if (!checked.ok) return checked.reason;
   const { type, deleted, data, lastEditByDevice, updatedAt: sent } = checked.change;
@@ -49,6 +54,8 @@ export function validateChange(raw: unknown, now: number): StoredChange | string
     name: `${id}/${type}`,
     version: updatedAt + deviceId,
     body,
+    bytes,
+    isDeletion: deleted,
     span: Math.ceil(bytes / BYTES_PER_POSITION),
   };
 }
