@@ -120,21 +120,19 @@ export function startAccount(): () => void {
   ]);
 }
 
+export function problemOf(error: unknown): SignInProblem {
+  if (error instanceof NewerFormatError) return 'newerFormat';
+  const failure = failureOf(error);
+  if (!failure || failure === 'server') recordError(error);
+  return failure ?? 'storageFailed';
+}
+
 /** Signs in or up. Returns what went wrong, if anything did. */
-export async function signInOrUp(
+export const signInOrUp = (
   kind: SignInKind,
   credentials: Credentials,
-): Promise<SignInProblem | undefined> {
-  try {
-    await thisDevice.signInOrUp(kind, credentials);
-    return undefined;
-  } catch (error) {
-    if (error instanceof NewerFormatError) return 'newerFormat';
-    const failure = failureOf(error);
-    if (!failure || failure === 'server') recordError(error);
-    return failure ?? 'storageFailed';
-  }
-}
+): Promise<SignInProblem | undefined> =>
+  thisDevice.signInOrUp(kind, credentials).then(() => undefined, problemOf);
 
 /** Works offline. Unsent changes stay on the device, for that account's next sign-in. */
 export const signOut = (): Promise<void> => thisDevice.signOut().catch(recordError);

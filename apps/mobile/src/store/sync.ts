@@ -11,6 +11,7 @@ export const NOTHING_TO_SYNC: SyncProgress = {
   failureCause: undefined,
   unsent: 0,
   rejected: 0,
+  isFull: false,
   lastSyncedAt: null,
   pulled: 0,
   unreadable: [],

@@ -1,4 +1,4 @@
-import type { Credentials } from '@rlt/records';
+import type { Credentials, PasswordReset, ResetRequestReply } from '@rlt/records';
 
 import { NewerFormatError } from '@/data/storage/manifest';
 import {
@@ -9,9 +9,15 @@ import {
   type Identity,
 } from '@/data/storage/knownAccounts';
 import { accountApi, type VaultLock } from '@/services/api/accountApi';
-import { requestTokens, revokeTokens, storedTokens, type SignInKind } from '@/services/api/signIns';
+import {
+  requestResetCode,
+  requestTokens,
+  revokeTokens,
+  storedTokens,
+  type SignInKind,
+} from '@/services/api/signIns';
 
-import { findDeletedAccounts, mergeLostAccounts } from './keptAccounts';
+import { checkKeptAccounts, mergeLostAccounts } from './keptAccounts';
 import { forcedSignOutReason, OpenAccount, type ForcedSignOutReason } from './openAccount';
 import type { DevicePorts } from './ports';
 
@@ -24,6 +30,8 @@ type ExplainedReason = Exclude<SignOutReason, 'signedOut'>;
 
 export const isDeletion = (reason: SignOutReason | undefined): boolean =>
   reason === 'deleted' || reason === 'accountGone';
+
+const normalEmail = ({ email }: Credentials): string => email.trim().toLowerCase();
 
 export interface DeviceState {
   started: boolean;
@@ -73,27 +81,52 @@ export class Device {
     }
   }
 
-  async signInOrUp(kind: SignInKind, credentials: Credentials): Promise<void> {
+  async signInOrUp(
+    kind: SignInKind | 'reset',
+    credentials: Credentials | PasswordReset,
+  ): Promise<void> {
     const { storage, vault } = this.ports;
-    const email = credentials.email.trim().toLowerCase();
+    const email = normalEmail(credentials);
     // This comes first, so that a deleted account's records are not merged into the new account.
-    await this.forgetDeleted(email);
+    const existing = await this.forgetDeleted(email);
     const tokens = await requestTokens(this.ports, kind, credentials);
     const identity = { userId: tokens.userId, email, signInId: tokens.signInId };
     await this.withLock(async () => {
       const { kept, signedIn } = await finishWiping(storage, await readKnownAccounts(storage));
-      const others = [...kept, signedIn ?? identity].filter((it) => it.userId !== identity.userId);
+      const others = [...kept, signedIn ?? identity]
+        .filter((it) => it.userId !== identity.userId)
+        // It has changed its email, so it is not a lost account that this one should take over.
+        .map((it) => (existing.includes(it.userId) ? { ...it, email: '' } : it));
       await vault.write(JSON.stringify(tokens));
       await writeKnownAccounts(storage, { signedIn: identity, kept: others, wiping: [] });
       await this.open(identity, others, kind === 'signup');
     });
   }
 
-  /** Wipes what was kept for signed-out accounts that the server says have been deleted. */
-  async forgetDeleted(email?: string): Promise<void> {
-    const deleted = await findDeletedAccounts(this.ports, email);
+  /** Wipes the kept accounts that the server says have been deleted. Returns those that it still has. */
+  async forgetDeleted(email?: string): Promise<string[]> {
+    const { deleted, existing } = await checkKeptAccounts(this.ports, email);
     if (deleted.length > 0)
       await this.withLock(() => wipeKeptAccounts(this.ports.storage, deleted));
+    return existing;
+  }
+
+  askForResetCode(email: string): Promise<ResetRequestReply> {
+    return requestResetCode(this.ports, email);
+  }
+
+  async changeEmail(credentials: Credentials): Promise<void> {
+    const { storage } = this.ports;
+    const { account } = this.state;
+    if (!account) return;
+    await account.api.changeEmail(credentials);
+    account.identity = { ...account.identity, email: normalEmail(credentials) };
+    this.notify();
+    await this.withLock(async () => {
+      if (this.state.account !== account) return;
+      const accounts = await readKnownAccounts(storage);
+      await writeKnownAccounts(storage, { ...accounts, signedIn: account.identity });
+    });
   }
 
   /** Needs no connection. */

@@ -6,22 +6,25 @@ import { locateRecords, shardsOf, writesFor } from '@/data/storage/records';
 import { wipeKeptAccounts, readKnownAccounts, type Identity } from '@/data/storage/knownAccounts';
 import type { ShardName } from '@/data/storage/shard';
 import { ShardStore } from '@/data/storage/shardStore';
-import { wasDeleted } from '@/services/api/signIns';
+import { askAboutAccount } from '@/services/api/signIns';
 
 import type { OpenAccount } from './openAccount';
 import type { DevicePorts } from './ports';
 import { mergeRemote, requeued } from './versions';
 
-/**
- * Asks the server which kept accounts, or which of one email, have been deleted. Returns their ids.
- */
-export async function findDeletedAccounts(ports: DevicePorts, email?: string): Promise<string[]> {
-  const deleted: string[] = [];
+/** Asks the server about the kept accounts, or those of one email. Returns their ids, by answer. */
+export async function checkKeptAccounts(
+  ports: DevicePorts,
+  email?: string,
+): Promise<Record<'deleted' | 'existing', string[]>> {
+  const found = { deleted: [] as string[], existing: [] as string[] };
   for (const { userId, signInId, ...other } of (await readKnownAccounts(ports.storage)).kept) {
     if (!signInId || (email && email !== other.email)) continue;
-    if (await wasDeleted(ports, { userId, signInId })) deleted.push(userId);
+    const { deleted, exists } = await askAboutAccount(ports, { userId, signInId });
+    if (deleted) found.deleted.push(userId);
+    if (exists) found.existing.push(userId);
   }
-  return deleted;
+  return found;
 }
 
 async function copyRecords(ports: DevicePorts, from: Identity, to: OpenAccount): Promise<void> {

@@ -1,6 +1,10 @@
 import type { DevicePorts } from './ports';
 
 export const POLL_MS = 5000;
+/** Leaves another phone's change 10 s of the 30 that it may take. */
+export const SLOWEST_POLL_MS = 20_000;
+/** The wait doubles each time this many rounds in a row have brought nothing. */
+const QUIET_ROUNDS = 6;
 /** Lets the saves of one action go in one push. */
 const AFTER_SAVE_MS = 200;
 /** Even after a 15 s timeout, the longest delay lets a change arrive within 30 s. */
@@ -8,10 +12,12 @@ const RETRY_MS = { first: 1000, longest: 10_000 };
 
 type Ports = Pick<DevicePorts, 'later' | 'random' | 'isForeground'>;
 
-/** Decides when to sync: soon after a save, every few seconds while open, less often after failures. */
+/** Decides when to sync: soon after a save, every few seconds while open, and less often
+ * when nothing changes or rounds fail. */
 export class SyncLoop {
   stopped = false;
   private failures = 0;
+  private quietRounds = 0;
   private cancelTimer: (() => void) | undefined;
   private running: Promise<boolean> | undefined;
   private queued: Promise<boolean> | undefined;
@@ -34,13 +40,20 @@ export class SyncLoop {
     this.cancelTimer?.();
     return (this.running = this.round().then((succeeded) => {
       this.running = undefined;
+      this.quietRounds++;
       this.failures = succeeded ? 0 : this.failures + 1;
-      if (this.ports.isForeground()) this.wait(succeeded ? POLL_MS : this.backoffMs());
+      if (this.ports.isForeground()) this.wait(succeeded ? this.pollMs() : this.backoffMs());
       return succeeded;
     }));
   }
 
+  /** Something has changed, so more is likely to. */
+  noteActivity(): void {
+    this.quietRounds = 0;
+  }
+
   afterSave(): void {
+    this.noteActivity();
     // Timers stop in the background, where the watch still delivers sets.
     if (!this.ports.isForeground()) void this.now();
     else if (this.running && this.failures === 0) void this.now();
@@ -50,6 +63,10 @@ export class SyncLoop {
   stop(): void {
     this.stopped = true;
     this.cancelTimer?.();
+  }
+
+  private pollMs(): number {
+    return Math.min(SLOWEST_POLL_MS, POLL_MS * 2 ** Math.floor(this.quietRounds / QUIET_ROUNDS));
   }
 
   /** Jitter keeps every phone from returning at once after an outage. */

@@ -1,4 +1,4 @@
-import { SCHEMA_EDITION, type CivilDate } from '@rlt/records';
+import { OVER_QUOTA, SCHEMA_EDITION, type CivilDate } from '@rlt/records';
 
 import { queueTotals } from '@/data/storage/manifest';
 import { accountFolder } from '@/data/storage/keyValue';
@@ -28,6 +28,8 @@ export interface SyncProgress {
   unsent: number;
   /** Refused by the server, and kept on this device. */
   rejected: number;
+  /** Some were refused because the account has used up its space on the server. */
+  isFull: boolean;
   /** Null until the first sync since the app started. */
   lastSyncedAt: string | null;
   /** Records pulled since the app started. */
@@ -63,9 +65,11 @@ export class OpenAccount {
   private unreadable: readonly string[] = [];
   private lastSyncedAt: string | null = null;
   private pulled = 0;
+  private isFull = false;
+  private retriesRejected = true;
 
   constructor(
-    readonly identity: Identity,
+    public identity: Identity,
     readonly api: AccountApi,
     private readonly ports: DevicePorts,
     private readonly listeners: Listeners,
@@ -89,7 +93,17 @@ export class OpenAccount {
     if (kinds.join() !== this.unreadable.join()) this.unreadable = kinds;
     const { unreadable } = this;
     const { clockOffsetMs } = manifest;
-    return { state, failureCause, ...queue, lastSyncedAt, pulled, unreadable, clockOffsetMs };
+    const isFull = this.isFull && queue.rejected > 0;
+    return {
+      state,
+      failureCause,
+      ...queue,
+      isFull,
+      lastSyncedAt,
+      pulled,
+      unreadable,
+      clockOffsetMs,
+    };
   }
 
   /** A brand-new account has nothing to restore. */
@@ -110,6 +124,8 @@ export class OpenAccount {
   /** Syncs without waiting for a request that may be stuck. */
   syncAfresh(): Promise<boolean> {
     this.api.dropSyncRequests();
+    this.loop.noteActivity();
+    this.retriesRejected ||= this.isFull;
     return this.loop.now();
   }
 
@@ -123,16 +139,25 @@ export class OpenAccount {
     );
   }
 
+  private pull(): Promise<void> {
+    return pullChanges(this.replica, this.api, this.ports.now, (records) => {
+      this.pulled += records;
+      if (records > 0) this.loop.noteActivity();
+      this.listeners.onChange();
+    });
+  }
+
   private async round(): Promise<boolean> {
     const { replica, api, ports } = this;
     try {
-      if (!this.lastSyncedAt && this.progress.rejected > 0) await requeueRejected(replica);
+      if (this.retriesRejected && this.progress.rejected > 0) await requeueRejected(replica);
+      this.retriesRejected = false;
       // Pull first, so that our changes are merged with the other phones' before they are sent.
-      await pullChanges(replica, api, ports.now, (records) => {
-        this.pulled += records;
-        this.listeners.onChange();
-      });
-      await pushQueue(replica, api, ports.now);
+      await this.pull();
+      const results = await pushQueue(replica, api, ports.now);
+      this.isFull ||= results.some(({ reason }) => reason?.startsWith(OVER_QUOTA));
+      // The cursor must cover what was pushed, or a server that loses it could not tell.
+      if (results.length > 0) await this.pull();
       this.lastFailure = this.failureCause = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {

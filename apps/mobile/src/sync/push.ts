@@ -74,9 +74,11 @@ function entryAfterPush(
   if (!isSameVersion(entry, sent)) return winner && mergeRemote(type, entry, winner, stamper);
   if (result.status === 'applied') return acknowledged(entry);
   if (result.status === 'stale') {
+    // The answer had no room for the winner, so the change is sent again.
+    if (!winner) return entry;
     // Our own stamp on other data: the version was sent before, and has been edited since.
-    if (winner && isSameVersion(winner, entry)) return restamped(entry, stamper, timeOf(winner));
-    return (winner && mergeRemote(type, entry, winner, stamper)) ?? acknowledged(entry);
+    if (isSameVersion(winner, entry)) return restamped(entry, stamper, timeOf(winner));
+    return mergeRemote(type, entry, winner, stamper) ?? acknowledged(entry);
   }
   if (result.reason?.startsWith(CLOCK_AHEAD)) return restamped(entry, stamper);
   return { ...entry, unsent: { ...entry.unsent!, rejected: result.reason ?? 'No reason given' } };
@@ -107,16 +109,18 @@ async function storePushResults(
   return finished;
 }
 
-/** Sends the queue until it is empty. */
+/** Sends the queue until it is empty. Returns the server's results. */
 export async function pushQueue(
   replica: Replica,
   api: AccountApi,
   now: () => number,
-): Promise<void> {
+): Promise<PushResult[]> {
+  const results: PushResult[] = [];
   for (let stalled = 0; stalled < MAX_STALLED_PUSHES;) {
     const batch = await replica.transact(() => nextBatch(replica.store));
-    if (batch.length === 0) return;
+    if (batch.length === 0) return results;
     const reply = await api.push(batch.map(changeOf));
+    results.push(...reply.results.map(({ current: _, ...result }) => result));
     const correction = clockCorrection(replica.store.manifest, reply.serverTime, now());
     const finished = await replica.transact(() =>
       storePushResults(replica, batch, reply, correction),

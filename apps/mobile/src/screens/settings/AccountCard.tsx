@@ -8,11 +8,12 @@ import { useSyncState } from '@/store/sync';
 import { showToast } from '@/store/toast';
 
 import { BillingSwitch } from '../paywall/BillingSwitch';
+import { SecuritySheet } from './SecuritySheet';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const hasUnsent = useSyncState((sync) => sync.unsent + sync.rejected > 0);
-  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const [asking, setAsking] = useState<'security' | 'signOut' | 'delete' | null>(null);
   const [deleting, setDeleting] = useState(false);
 
   async function manage(): Promise<void> {
@@ -37,6 +38,12 @@ export function AccountCard(): ReactElement {
       />
       <BillingSwitch />
       <ListRow
+        icon="key-outline"
+        hue="grey"
+        title={t('account.security.title')}
+        onPress={() => setAsking('security')}
+      />
+      <ListRow
         icon="log-out-outline"
         hue="grey"
         title={t('settings.signOut.title')}
@@ -48,6 +55,7 @@ export function AccountCard(): ReactElement {
         title={t('settings.delete.title')}
         onPress={() => setAsking('delete')}
       />
+      {asking === 'security' && <SecuritySheet onClose={() => setAsking(null)} />}
       {asking === 'signOut' && (
         <ConfirmSheet
           title={t('settings.signOut.title')}

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconBadge, Hero, Pill, Row, Txt } from '@/components/ui';
 import { civilDateOf } from '@/domain/time/civil';
 import { dateText } from '@/i18n/phrases/dates';
-import { useAccount } from '@/store/account';
 import { useEntitled } from '@/store/entitlement';
 import { useRecordStore } from '@/store/records';
 
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation();
-  const email = useAccount((state) => state.email);
+  const email = useRecordStore((state) => state.records.User[0]?.email);
   const entitlement = useRecordStore((state) => state.records.Entitlement[0]);
   const entitled = useEntitled();
   const subscription =

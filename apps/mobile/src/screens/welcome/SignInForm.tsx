@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { PASSWORD_LENGTH, type Credentials } from '@rlt/records';
+import type { Credentials } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
-import { Button, Card, IconButton, SegmentedButtons } from '@/components/ui';
+import { PasswordField } from '@/components/forms/PasswordField';
+import { Button, Card, SegmentedButtons } from '@/components/ui';
 import { signInOrUp, useAccount, type SignInKind } from '@/store/account';
 import { useConnection } from '@/store/sync';
 
+import { ResetSheet } from './ResetSheet';
 import { SignInProblemNotice, type FormProblem } from './SignInProblemNotice';
-import { signInRules } from './signInRules';
+import { EMAIL_INPUT, signInRules } from './signInRules';
 
 const KINDS = ['signin', 'signup'] as const;
 
@@ -21,7 +23,7 @@ export function SignInForm(): ReactElement {
   const [kind, setKind] = useState<SignInKind>('signin');
   const [problem, setProblem] = useState<FormProblem>();
   const [busy, setBusy] = useState(false);
-  const [revealed, setRevealed] = useState(false);
+  const [resetting, setResetting] = useState(false);
   const { control, handleSubmit, clearErrors, setError, setFocus } = useForm<Credentials>({
     defaultValues: { email: lastEmail ?? '', password: '' },
     resolver: zodResolver(signInRules(kind)),
@@ -63,35 +65,25 @@ export function SignInForm(): ReactElement {
         control={control}
         name="email"
         label={t('account.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+        {...EMAIL_INPUT}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormField
+      <PasswordField
         control={control}
         name="password"
         label={t('account.password')}
-        hint={kind === 'signup' ? t('account.passwordHint', PASSWORD_LENGTH) : undefined}
-        secureTextEntry={!revealed}
-        autoCapitalize="none"
-        autoComplete={kind === 'signup' ? 'new-password' : 'current-password'}
-        autoCorrect={false}
+        isNew={kind === 'signup'}
         enterKeyHint="go"
         onSubmitEditing={() => submitAs(kind)}
-        end={
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={t(revealed ? 'account.hidePassword' : 'account.showPassword')}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
       />
       <SignInProblemNotice problem={problem} online={online} email={email} onSubmitAs={submitAs} />
       <Button label={t(`account.${kind}`)} busy={busy} onPress={() => submitAs(kind)} />
+      {kind === 'signin' && (
+        <Button kind="link" label={t('account.reset.forgot')} onPress={() => setResetting(true)} />
+      )}
+      {resetting && <ResetSheet email={email} onClose={() => setResetting(false)} />}
     </Card>
   );
 }

@@ -53,5 +53,13 @@ export function SignInProblemNotice({
       </Notice>
     );
   }
-  return problem ? <Notice tone="error" message={t(`account.problem.${problem}`)} /> : null;
+  return <AccountProblem problem={problem} />;
+}
+
+export function AccountProblem({ problem }: Pick<Props, 'problem'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (!problem) return null;
+  const said =
+    problem === 'timeout' ? 'unreachable' : problem === 'accountGone' ? 'unauthorized' : problem;
+  return <Notice tone="error" message={t(`account.problem.${said}`)} />;
 }

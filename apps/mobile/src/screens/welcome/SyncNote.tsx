@@ -10,6 +10,7 @@ export function SyncNote(): ReactElement {
   const waiting = useSyncState((sync) => sync.state === 'waiting');
   const outdated = useSyncState((sync) => sync.unreadable.length > 0);
   const rejected = useSyncState((sync) => sync.rejected);
+  const isFull = useSyncState((sync) => sync.isFull);
   return (
     <>
       {waiting && (
@@ -20,7 +21,12 @@ export function SyncNote(): ReactElement {
       )}
       {outdated && <Notice title={t('account.update.title')} message={t('account.update.some')} />}
       {rejected > 0 && (
-        <Notice tone="warning" message={t('account.sync.rejected', { count: rejected })} />
+        <Notice
+          tone="warning"
+          message={
+            isFull ? t('account.sync.full') : t('account.sync.rejected', { count: rejected })
+          }
+        />
       )}
     </>
   );

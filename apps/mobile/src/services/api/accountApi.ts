@@ -2,6 +2,8 @@ import {
   pullReply,
   pushReply,
   type Change,
+  type Credentials,
+  type PasswordChange,
   type PullReply,
   type PushReply,
   type TokenReply,
@@ -26,6 +28,9 @@ export interface AccountApi {
   pull(since: string): Promise<PullReply>;
   /** Ends the pushes and pulls in flight, each with a `DroppedError`. */
   dropSyncRequests(): void;
+  changePassword(change: PasswordChange): Promise<void>;
+  /** `email` is the new one, and `password` the current one. */
+  changeEmail(credentials: Credentials): Promise<void>;
   deleteAccount(): Promise<void>;
 }
 
@@ -107,6 +112,10 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
       syncing.abort();
       syncing = new AbortController();
     },
+    changePassword: (body) =>
+      authorised({ method: 'POST', path: '/account/password', body, reply: z.void() }),
+    changeEmail: (body) =>
+      authorised({ method: 'POST', path: '/account/email', body, reply: z.void() }),
     deleteAccount: () => authorised({ method: 'DELETE', path: '/account', reply: z.void() }),
   };
 }

@@ -7,6 +7,7 @@ export type ServerFailure =
   | 'timeout'
   | 'unauthorized'
   | 'accountGone'
+  | 'forbidden'
   | 'emailTaken'
   | 'rateLimited'
   | 'invalid'
@@ -65,6 +66,7 @@ const WIFI_LOGIN_NEEDED = 511;
 const FAILURES: Record<number, ServerFailure> = {
   400: 'invalid',
   401: 'unauthorized',
+  403: 'forbidden',
   409: 'emailTaken',
   413: 'invalid',
   429: 'rateLimited',

@@ -1,8 +1,12 @@
 import {
   deletionAnswer,
+  resetRequestReply,
   tokenReply,
   type Credentials,
+  type DeletionAnswer,
   type DeletionQuestion,
+  type PasswordReset,
+  type ResetRequestReply,
   type TokenReply,
 } from '@rlt/records';
 import { z } from 'zod';
@@ -14,8 +18,8 @@ export type SignInKind = 'signin' | 'signup';
 
 export const requestTokens = (
   ports: HttpPorts,
-  kind: SignInKind,
-  body: Credentials,
+  kind: SignInKind | 'reset',
+  body: Credentials | PasswordReset,
 ): Promise<TokenReply> =>
   callServer(ports, { method: 'POST', path: `/auth/${kind}`, body, reply: tokenReply });
 
@@ -40,10 +44,19 @@ export const revokeTokens = (ports: HttpPorts, { refreshToken }: TokenReply): Pr
     reply: z.void(),
   });
 
-export async function wasDeleted(ports: HttpPorts, body: DeletionQuestion): Promise<boolean> {
-  const call = { method: 'POST', path: '/auth/deleted', body, reply: deletionAnswer } as const;
-  return (await callServer(ports, call)).deleted;
-}
+export const askAboutAccount = (
+  ports: HttpPorts,
+  body: DeletionQuestion,
+): Promise<DeletionAnswer> =>
+  callServer(ports, { method: 'POST', path: '/auth/deleted', body, reply: deletionAnswer });
+
+export const requestResetCode = (ports: HttpPorts, email: string): Promise<ResetRequestReply> =>
+  callServer(ports, {
+    method: 'POST',
+    path: '/auth/reset-code',
+    body: { email },
+    reply: resetRequestReply,
+  });
 
 /** Never another account's, which a second browser tab may have put there. */
 export async function storedTokens(

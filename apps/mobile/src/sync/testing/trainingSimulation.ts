@@ -267,7 +267,7 @@ export class TrainingSimulation {
     this.shown = lift && {
       session: lift.id,
       prescription: prescriptionText(phone.account.replica.records, lift),
-      sets: remainingSetsOf(lift, 'kg'),
+      sets: remainingSetsOf(lift, phone.account.replica.records),
     };
   }
 
