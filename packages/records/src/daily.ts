@@ -34,6 +34,8 @@ export const sessionChoiceSchema = extensibleObject({
   afterRun: z.boolean().optional(),
   /** The most that a run may be: a long one after missed training, or one moved to a red day. */
   capKm: within(LIMITS.runKm).optional(),
+  /** The athlete chose the planned long run over the safe one. */
+  fullLength: z.boolean().optional(),
   /** By planned exercise, what replaces it on this day. Null leaves it out. */
   swaps: z.record(shortText, standInSchema.nullable()).optional(),
 });

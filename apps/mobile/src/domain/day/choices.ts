@@ -41,6 +41,7 @@ export const restoreSession = (records: RecordSet, session: DaySession): Edit[] 
     afterRun: undefined,
     capKm: undefined,
     shorter: undefined,
+    fullLength: session.reliefs.includes('capped') || undefined,
   }),
 ];
 

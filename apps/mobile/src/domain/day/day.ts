@@ -20,6 +20,7 @@ import { adjustLift } from './liftDay';
 import { worksLegs } from './liftSets';
 import { lookupsFor } from './lookups';
 import { adjustRun } from './runDay';
+import { withSafeLongRun } from './safeLongRun';
 import type { DayContext, DayLift, DaySession, TrainingDay } from './types';
 
 const NO_SETS: LiftPrescription = { sets: [], origins: [], place: {} };
@@ -59,7 +60,7 @@ function computeDay(context: DayContext, date: CivilDate): TrainingDay {
       absenceEffect: effect?.absence.spared?.includes(planned.id) ? null : effect,
       effectOn: (exercise) =>
         absenceEffectOn(records.Absence, date, [worksLegs(exercise, records) ? 'legs' : 'upper']),
-      choice: lookups.choiceFor(planned),
+      choice: withSafeLongRun(context, planned, lookups.choiceFor(planned)),
     };
     if (planned.kind === 'run') {
       return adjustRun(planned, logs.filter((log) => log.kind === 'run').find(isOwn), conditions);

@@ -1,9 +1,17 @@
-import { derivedId, type CivilDate, type LoggedRun, type RunLog } from '@rlt/records';
+import {
+  derivedId,
+  type CivilDate,
+  type LoggedRun,
+  type RunDetail,
+  type RunLog,
+} from '@rlt/records';
 
 import { askedOf } from '../day/asLogged';
 import type { DayRun } from '../day/types';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { distinctRuns, type HealthWorkout } from '../readings/workouts';
+import { mainSetKm } from '../running/mainSet';
+import { courseKmOf, coversCourse } from '../running/results';
 import { civilDateOf } from '../time/civil';
 
 /** Seconds a km: quicker than a 5K world record, and slower than a stroll. */
@@ -76,4 +84,22 @@ export function newRunLog(randomId: string, entry: RunEntry): Saved<RunLog> {
     startedAt: start,
     workout: { id, start, end },
   };
+}
+
+/**
+ * The course that a run's form can count it as a result for: that of a planned race or time trial,
+ * or any other if the log is a result already. A run that stopped short has none.
+ */
+export function courseToCount(
+  km: number,
+  asked?: RunDetail,
+  countedKm?: number,
+): number | undefined {
+  const planned = asked?.timeTrial
+    ? mainSetKm(asked)
+    : asked?.type === 'race'
+      ? asked.km
+      : undefined;
+  const course = [countedKm, planned].find((each) => each && coversCourse(km, each));
+  return course ?? (countedKm ? courseKmOf(km) : undefined);
 }

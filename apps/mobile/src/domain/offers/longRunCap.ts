@@ -1,50 +1,32 @@
-import type { CivilDate } from '@rlt/records';
+import type { CivilDate, SessionChoice } from '@rlt/records';
 
-import { isChangeable } from '../day/choices';
+import { isChangeable, setSessionChoice } from '../day/choices';
 import { daySessionOf } from '../day/day';
+import {
+  ENOUGH_OF_WEEK,
+  LOOKBACK_DAYS,
+  NOTICE_DAYS,
+  safeDistance,
+  type SafeLongRun,
+} from '../day/safeLongRun';
 import type { DayContext, DayRun } from '../day/types';
-import type { RecordSet } from '../records/recordSet';
-import { calendarOf, logsOf } from '../schedule/timeline';
-import { isWithin, plusDays, type DateSpan } from '../time/civil';
-import { fromKm, toKm, unitsOf } from '../units/units';
+import { daysBefore, longestRunIn, runsIn, saidTheyRan } from '../running/recentRuns';
+import { totalKm } from '../running/runs';
+import { calendarOf } from '../schedule/timeline';
+import { isWithin, plusDays } from '../time/civil';
+import { withEdits } from './preview';
+import type { OfferOf } from './types';
 
-const NOTICE_DAYS = 6;
-const LOOKBACK_DAYS = 28;
 /** A long run that covered this share of its plan was not missed. */
 const ENOUGH_OF_LONG_RUN = 0.85;
-/** A week with less than this share of its distance was missed. */
-const ENOUGH_OF_WEEK = 0.3;
-const STEP = { share: 0.1, leastKm: 1.5 };
-const AFTER_MISSED_WEEK = 0.9;
-const SHORTEST_CAP_KM = 4;
-/** With no run to go by, half of the plan, up to this. */
-const NO_HISTORY_CAP_KM = 10;
 
-export interface LongRunCap {
+export interface LongRunCap extends SafeLongRun {
   session: DayRun;
   /** `easedLongRun`: it was run as asked, but a ramp, a cap or a cut had asked for less. */
   cause: 'missedLongRun' | 'shortLongRun' | 'easedLongRun' | 'missedWeek';
   /** The long run that has no log, in case it was run after all. */
   unloggedId?: string;
-  /** The longest run of the last four weeks; 0 when there was none. */
-  longestKm: number;
-  capKm: number;
 }
-
-const kmRun = (records: RecordSet, span: DateSpan): number[] =>
-  logsOf(records).flatMap((log) =>
-    log.kind === 'run' && isWithin(log.date, span) ? log.run.km : [],
-  );
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
-const daysBefore = (date: CivilDate, days: number): DateSpan => ({
-  from: plusDays(date, -days),
-  to: plusDays(date, -1),
-});
-
-const longestRun = (records: RecordSet, span: DateSpan): number =>
-  Math.max(0, ...kmRun(records, span));
 
 /** What was missed lately, if it bears on the next long run. */
 export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'unloggedId'> | null {
@@ -63,14 +45,14 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
     return session?.log || session?.cleared ? undefined : id;
   };
 
-  const weekKm = sum(runs.filter((run) => run.date >= week.from).map((run) => run.detail.km));
-  if (sum(kmRun(records, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
+  const weekKm = totalKm(runs.filter((run) => run.date >= week.from).map((run) => run.detail));
+  if (totalKm(runsIn(records, { ...week, to: today })) < weekKm * ENOUGH_OF_WEEK) {
     return { cause: 'missedWeek', unloggedId: unlogged(lastLong.id) };
   }
   // Any long enough run since then covers a long run, on whatever day and however it was logged.
   // A cutback week's long run may be too short to cover an earlier one, which then stays missed.
   const isCovered = (date: CivilDate, km: number): boolean =>
-    longestRun(records, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
+    longestRunIn(records, { from: plusDays(date, -2), to: today }) >= km * ENOUGH_OF_LONG_RUN;
   const missed = longRuns.findLast(({ date, detail }) => !isCovered(date, detail.km));
   if (!missed) return null;
   const session = daySessionOf(context, missed.id);
@@ -81,28 +63,42 @@ export function trainingGap(context: DayContext): Pick<LongRunCap, 'cause' | 'un
   return { cause: begun ? 'shortLongRun' : 'missedLongRun', unloggedId: unlogged(missed.id) };
 }
 
-function safeDistance(cause: LongRunCap['cause'], longestKm: number, plannedKm: number): number {
-  if (longestKm === 0) return Math.min(plannedKm / 2, NO_HISTORY_CAP_KM);
-  if (cause === 'missedWeek') return longestKm * AFTER_MISSED_WEEK;
-  return longestKm + Math.max(STEP.leastKm, longestKm * STEP.share);
-}
-
-/** After missed training, how far the coming long run can safely go; null if it is fine as it is. */
-export function longRunCap(context: DayContext): LongRunCap | null {
-  const { records, today } = context;
-  const soon = { from: today, to: plusDays(today, NOTICE_DAYS) };
-  const next = calendarOf(records).find(
+function nextLongRun(context: DayContext): DayRun | undefined {
+  const soon = { from: context.today, to: plusDays(context.today, NOTICE_DAYS) };
+  const next = calendarOf(context.records).find(
     (each) => each.kind === 'run' && each.detail.type === 'long' && isWithin(each.date, soon),
   );
   const session = next && daySessionOf(context, next.id);
-  if (session?.kind !== 'run' || !isChangeable(session) || session.reliefs.includes('capped'))
+  return session?.kind === 'run' && isChangeable(session) ? session : undefined;
+}
+
+const choiceOn = ({ records }: DayContext, { id, date }: DayRun): SessionChoice | undefined =>
+  records.SessionChoice.find((choice) => choice.plannedSessionId === id && choice.date === date);
+
+/** After a smaller gap, or one that may be only in the log, the shorter long run is just offered. */
+export function longRunCap(context: DayContext): LongRunCap | null {
+  const { records, today } = context;
+  const session = nextLongRun(context);
+  if (!session || session.reliefs.includes('capped') || choiceOn(context, session)?.fullLength)
     return null;
-  const gap = trainingGap(context);
+  const gap = !saidTheyRan(records, today) && trainingGap(context);
   if (!gap) return null;
 
-  const longestKm = longestRun(records, { ...daysBefore(today, LOOKBACK_DAYS), to: today });
-  const safeKm = safeDistance(gap.cause, longestKm, session.run.km);
-  const unit = unitsOf(records.User[0]).distance;
-  const capKm = toKm(Math.floor(fromKm(Math.max(safeKm, SHORTEST_CAP_KM), unit) * 2) / 2, unit);
-  return capKm <= session.run.km - 1 ? { session, ...gap, longestKm, capKm } : null;
+  const longestKm = longestRunIn(records, { ...daysBefore(today, LOOKBACK_DAYS), to: today });
+  const safe = safeDistance(records, session.run.km, longestKm, gap.cause === 'missedWeek');
+  return safe && { session, ...gap, ...safe };
+}
+
+export type SafeLongRunOffer = OfferOf<'safeLongRun'> & { session: DayRun; fullKm: number };
+
+/** Says that the long run was shortened, and offers the full one. */
+export function safeLongRunOffers(context: DayContext): SafeLongRunOffer[] {
+  const session = nextLongRun(context);
+  if (!session?.reliefs.includes('capped') || choiceOn(context, session)?.capKm !== undefined)
+    return [];
+  const edits = [setSessionChoice(context.records, session, { fullLength: true })];
+  const fullKm = nextLongRun(withEdits(context, edits))?.run.km ?? 0;
+  if (fullKm <= session.run.km) return [];
+  const actions = [{ kind: 'fullLength', edits }];
+  return [{ kind: 'safeLongRun', key: `safeLongRun ${session.id}`, session, actions, fullKm }];
 }

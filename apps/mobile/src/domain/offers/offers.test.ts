@@ -193,9 +193,8 @@ describe('after missed training', () => {
     const flu = { from: dayIn(9, TUE), to: dayIn(9, SUN) };
     const ill = withAbsence(athleteOn(dayIn(11, TUE)), { reason: 'ill', mode: 'clear', ...flu });
     const back = withPastLogged(ill, datesIn(flu));
-    expect(offerOf(back, 'cap')).toMatchObject({ cause: 'missedLongRun', unloggedId: undefined });
     const longestKm = Math.max(...[7, 8, 10].map((week) => runOn(back, dayIn(week, SUN)).run.km));
-    const { run } = runOn(take(back, 'cap', 'cap'), dayIn(11, SUN));
+    const { run } = runOn(back, dayIn(11, SUN));
     expect(run.km).toBeLessThanOrEqual(longestKm * 1.1);
   });
 
@@ -217,12 +216,12 @@ describe('after missed training', () => {
     const { run } = runOn(after, dayIn(7, SUN));
     expect(run.km).toBeGreaterThan(longestKm);
     expect(run.km).toBeLessThanOrEqual(longestKm + Math.max(1.5, longestKm / 10));
-    expect(kindsOf(after)).toEqual([]);
+    expect(kindsOf(after)).toEqual(['refit']);
   });
 
   it('caps it below that after a missed week', () => {
     const missed = withPastLogged(athleteOn(dayIn(7, MON)), datesIn(weekOf(dayIn(6, MON))));
-    const { run } = runOn(take(missed, 'cap', 'cap'), dayIn(7, SUN));
+    const { run } = runOn(missed, dayIn(7, SUN));
     expect(run.km).toBeLessThan(runOn(missed, dayIn(5, SUN)).run.km);
   });
 
@@ -236,7 +235,7 @@ describe('after missed training', () => {
   it('counts a long run that was logged as an extra run', () => {
     const missed = withPastLogged(athleteOn(dayIn(7, TUE)), [dayIn(5, SUN), dayIn(6, SUN)]);
     const { km } = runOn(missed, dayIn(5, SUN)).run;
-    expect(kindsOf(missed)).toEqual(['cap']);
+    expect(kindsOf(missed)).toEqual(['refit', 'cap']);
     expect(kindsOf(withEdits(missed, [runLogged(dayIn(6, SAT), { km })]))).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type { CivilDate } from '@rlt/records';
+import type { CivilDate, WeekPreferences } from '@rlt/records';
 
 import type { DayContext, DaySession } from '../day/types';
 import type { Edit } from '../records/recordSet';
@@ -8,6 +8,8 @@ export interface OfferAction {
   /** Unique within its offer. It picks the button's words. */
   kind: string;
   edits: Edit[];
+  /** In place of edits: the plan is rebuilt with these choices changed. */
+  rebuild?: Partial<WeekPreferences>;
   /** The day that the session goes to. */
   to?: CivilDate;
   /** The other sport's session on that day. */

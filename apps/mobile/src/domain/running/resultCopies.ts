@@ -49,3 +49,22 @@ export function withResultCopies(records: RecordSet, edits: readonly Edit[]): Ed
   });
   return [...edits, ...copies.filter(({ id }) => !written.has(id))];
 }
+
+/**
+ * Saves a log as a result over `raceKm`, or as no result. A typed result that went with the log as it
+ * was moves into it, unless the two times differ, as a chip time and a watch's do.
+ */
+export function withResult(
+  records: RecordSet,
+  edited: Saved<RunLog>,
+  before: RunLog | undefined,
+  { raceKm, isTrial }: { raceKm?: number; isTrial: boolean },
+): { log: Saved<RunLog>; edits: Edit[] } {
+  const typed = before && typedResultFor(records, before);
+  const keepsTyped = !!raceKm && !!typed && typed.timeSec !== before.run.durationSec;
+  const race = raceKm && !keepsTyped ? { km: raceKm } : undefined;
+  const run = race && !isTrial ? { ...edited.run, mainSetPaceSec: undefined } : edited.run;
+  const log = { ...edited, run, race };
+  const dropped = typed && !keepsTyped ? [deleteRecord('RaceResult', typed.id)] : [];
+  return { log, edits: [putRecord('SessionLog', log), ...dropped] };
+}

@@ -20,10 +20,22 @@ export type Performance = Pick<RaceResult, 'km' | 'timeSec'>;
 /** The stored copy of a raced run's result. */
 export const resultCopyId = (logId: string): string => derivedId('RaceResult', 'log', logId);
 
-export const resultOfLog = ({ id, date, race, run }: Saved<RunLog>): Result | undefined =>
-  race && run.durationSec > 0
-    ? { id: resultCopyId(id), logId: id, date, km: race.km, timeSec: run.durationSec }
-    : undefined;
+/** A watch measures a course a little long or short; further off than this is another run. */
+const COURSE_SHARE = 0.05;
+
+export const coversCourse = (km: number, courseKm: number): boolean =>
+  Math.abs(km / courseKm - 1) <= COURSE_SHARE;
+
+/** The race distance that a run covered, if any. */
+export const courseKmOf = (km: number): number | undefined =>
+  Object.values(RACE_KM).find((courseKm) => coversCourse(km, courseKm));
+
+/** A time trial's log holds its warm-up too, so its time is that of the main set. */
+export function resultOfLog({ id, date, race, run }: Saved<RunLog>): Result | undefined {
+  if (!race) return undefined;
+  const timeSec = run.mainSetPaceSec ? Math.round(run.mainSetPaceSec * race.km) : run.durationSec;
+  return timeSec > 0 ? { id: resultCopyId(id), logId: id, date, km: race.km, timeSec } : undefined;
+}
 
 /** On one day a log comes last, then a goal race's result; the id settles ties on every phone. */
 const orderOf = ({ date, logId, raceId, id }: Result): string =>
@@ -59,8 +71,13 @@ function logOfResult(records: RecordSet, result?: Result): Saved<RunLog> | undef
 export function addResult(records: RecordSet, entry: Performance & { date: CivilDate }): Edit[] {
   const known = resultsOf(records).find((result) => isSameRun(result, entry));
   const log = logOfResult(records, known);
-  if (log)
-    return [putRecord('SessionLog', { ...log, run: { ...log.run, durationSec: entry.timeSec } })];
+  if (log) {
+    const { km, timeSec } = entry;
+    const time = log.run.mainSetPaceSec
+      ? { mainSetPaceSec: timeSec / km }
+      : { durationSec: timeSec };
+    return [putRecord('SessionLog', { ...log, run: { ...log.run, ...time } })];
+  }
   return [known ? putRecord('RaceResult', { ...known, ...entry }) : typedResultEdit(entry)];
 }
 
@@ -77,12 +94,6 @@ export function removeResult(records: RecordSet, result: Result): Edit[] {
 /** The result for the race's day and distance, however it was entered. */
 export const resultOfRace = (records: RecordSet, race: Race): Result | undefined =>
   resultsOf(records).find((one) => isSameRun(one, { date: race.date, km: RACE_KM[race.distance] }));
-
-/** A watch measures a course a little long or short; further off than this is another run. */
-const COURSE_SHARE = 0.05;
-
-export const coversCourse = (km: number, courseKm: number): boolean =>
-  Math.abs(km / courseKm - 1) <= COURSE_SHARE;
 
 const raceSessionOn = (records: RecordSet, date: CivilDate): { id: string } | undefined =>
   calendarOf(records).find((session) => isRace(session) && session.date === date);

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { calendar } from './calendar';
+import { coaching } from './coaching';
 import { common } from './common';
 import { companions } from './companions';
 import { exercises } from './exercises';
@@ -21,6 +22,7 @@ import { week } from './week';
 export const en = {
   account,
   calendar,
+  coaching,
   common,
   companions,
   exercises,

@@ -10,11 +10,13 @@ import { dayOfferPhrases } from './dayOffers';
 import { loadOfferPhrases } from './loads';
 import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
 import { recoveryOfferPhrases } from './recoveryOffers';
+import { runningOfferPhrases } from './runningOffers';
 
 const PHRASES: OfferPhrases = {
   ...dayOfferPhrases,
   ...loadOfferPhrases,
   ...recoveryOfferPhrases,
+  ...runningOfferPhrases,
 };
 
 /** A move that makes a double day says so, as its preview lists only what changes. */

@@ -15,6 +15,7 @@ import { joinWithDots, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
 import type { MovePrompt } from '@/store/moves';
 
+import { RunVerdictLine } from '../run/RunVerdictLine';
 import { openLog, openSession } from '../today/routes';
 import { ChangeButtons } from './ChangeButtons';
 
@@ -83,6 +84,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
           message={t('calendar.day.conflict', { run: sessionTitle(run, units) })}
         />
       )}
+      <RunVerdictLine records={records} session={session} />
       {log && status === 'done' && <LogFacts log={log} />}
       {(log || canLog || canMove) && (
         <Row>

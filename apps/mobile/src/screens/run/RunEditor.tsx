@@ -7,11 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { Button, Card, ConfirmSheet, Page, ToggleRow, Txt } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
-import { putRecord, type Saved } from '@/domain/records/recordSet';
-import { plannedRunLink, newRunLog, paceWarning, workoutDate } from '@/domain/logging/runLog';
-import { runLinksFor } from '@/domain/logging/runLinks';
+import type { Saved } from '@/domain/records/recordSet';
+import {
+  courseToCount,
+  plannedRunLink,
+  newRunLog,
+  paceWarning,
+  workoutDate,
+} from '@/domain/logging/runLog';
+import { runLinksFor, type RunLinks } from '@/domain/logging/runLinks';
 import { findRun, isLoggable } from '@/domain/logging/logTarget';
 import type { HealthWorkout } from '@/domain/readings/workouts';
+import { mainSetKm } from '@/domain/running/mainSet';
+import { typedResultFor, withResult } from '@/domain/running/resultCopies';
+import { resultOfLog } from '@/domain/running/results';
 import { readNumber } from '@/domain/units/parseInput';
 import { toKm } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
@@ -21,15 +30,18 @@ import { useNewId } from '@/hooks/useNewId';
 import { useEditBase } from '@/hooks/useEditBase';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
+import { courseName } from '@/i18n/phrases/paces';
 import { runTitle } from '@/i18n/phrases/running';
 import { useHealth } from '@/store/health';
 import { saveWithUndo } from '@/store/records';
 
 import { DeleteLog } from '../logging/DeleteLog';
 import { leaveLogger } from '../logging/route';
+import { useSecondLook } from '../race/useSecondLook';
 import { goBack } from '../shell/goBack';
-import { fieldsOf, runRules, type RunValues } from './runForm';
+import { fieldsOf, runRules, type RunFields, type RunValues } from './runForm';
 import { RunInputs } from './RunInputs';
+import { WorkoutInput } from './WorkoutInput';
 import { WorkoutOffers } from './WorkoutOffers';
 
 interface Props {
@@ -42,7 +54,7 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const context = useDayContext();
-  const { today } = context;
+  const { records, today } = context;
   const now = found && (findRun(context, { logId: found.id }).log ?? found);
   const [log, overNow] = useEditBase('SessionLog', now);
   const id = useNewId();
@@ -50,28 +62,47 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const [picked, setPicked] = useState<HealthWorkout>();
   const [valuesToConfirm, setValuesToConfirm] = useState<RunValues>();
 
+  // A choice holds for the day that it was made for.
+  const [choice, setChoice] = useState<{ date: CivilDate; id?: string }>();
+  const secondLook = useSecondLook();
+  const counted = log && (log.race ?? typedResultFor(records, log));
+  const [isResult, setIsResult] = useState(!log || !!counted);
+
   const unit = units.distance;
+  function plannedFor(
+    day: CivilDate,
+    distance: string,
+  ): { km: number; ties: RunLinks; planned?: DayRun } {
+    const km = toKm(readNumber(distance) ?? 0, unit);
+    const ties = runLinksFor(context, { date: day, km }, { session, log });
+    const chosen = ties.options.find((run) => run.id === choice?.id);
+    return { km, ties, planned: choice?.date === day ? chosen : ties.likely };
+  }
   const filled = log?.run ?? { km: session?.run.km };
-  const { control, handleSubmit, formState, getValues, reset } = useForm({
-    defaultValues: fieldsOf(date, filled, unit),
-    resolver: zodResolver(runRules(today, unit, (picked ?? filled).km)),
+  const { control, handleSubmit, formState, getValues, reset } = useForm<
+    RunFields,
+    unknown,
+    RunValues
+  >({
+    defaultValues: fieldsOf(date, filled, unit, session?.run),
+    resolver: (fields, ...rest) => {
+      const asked = plannedFor(fields.date, fields.km).planned?.run;
+      return zodResolver(runRules(today, unit, (picked ?? filled).km, asked))(fields, ...rest);
+    },
   });
   const typedDate = useWatch({ control, name: 'date' });
   // A run on another day is not that workout, and must leave it to be imported.
   const workout = picked && workoutDate(picked) === typedDate ? picked : undefined;
-  const km = toKm(readNumber(useWatch({ control, name: 'km' })) ?? 0, unit);
-  const ties = runLinksFor(context, { date: typedDate, km }, { session, log });
-  // A choice holds for the day that it was made for.
-  const [choice, setChoice] = useState<{ date: CivilDate; id?: string }>();
-  const isChosen = choice?.date === typedDate;
-  const planned = isChosen ? ties.options.find((run) => run.id === choice.id) : ties.likely;
+  const { km, ties, planned } = plannedFor(typedDate, useWatch({ control, name: 'km' }));
   const isRetied = planned?.id !== session?.id;
-  const guard = useLeaveGuard(formState.isDirty || (!!log && isRetied));
+  const courseKm = courseToCount(km, planned?.run, counted?.km);
+  const guard = useLeaveGuard(formState.isDirty || (!!log && (isRetied || isResult !== !!counted)));
 
   function choose(next?: HealthWorkout): void {
     if (next?.id === workout?.id) return;
     setPicked(next);
-    const fields = { ...fieldsOf(typedDate, next ?? filled, unit), effort: getValues('effort') };
+    const { effort, mainSetPaceSec } = getValues();
+    const fields = { ...fieldsOf(typedDate, next ?? filled, unit), effort, mainSetPaceSec };
     reset(fields, { keepDefaultValues: true });
   }
 
@@ -80,10 +111,19 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
     const typed = log
       ? { ...log, ...(isRetied && plannedRunLink(planned)), date: day, run: { ...log.run, ...run } }
       : newRunLog(id, { date: day, run, session: planned, workout });
-    const saved = overNow(typed);
-    const edits = [putRecord('SessionLog', saved)];
-    if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
-    guard.leave(() => leaveLogger(!log && date === today));
+    const trialKm =
+      planned?.run.timeTrial && run.mainSetPaceSec ? mainSetKm(planned.run) : undefined;
+    const raceKm = trialKm ?? (isResult ? courseKm : undefined);
+    const { log: saved, edits } = withResult(records, overNow(typed), now, {
+      raceKm,
+      isTrial: !!trialKm,
+    });
+    const result = resultOfLog(saved);
+    const isNew = result?.timeSec !== (now && resultOfLog(now))?.timeSec;
+    await secondLook.check(isNew ? result : undefined, async () => {
+      if (!(await saveWithUndo(edits, t('runLog.saved')))) return;
+      guard.leave(() => leaveLogger(!log && date === today));
+    });
   }
 
   const submit = handleSubmit((values) =>
@@ -139,7 +179,20 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
           onChoose={choose}
         />
       )}
-      <RunInputs control={control} />
+      <RunInputs control={control}>
+        {planned && mainSetKm(planned.run) > 0 && (
+          <WorkoutInput control={control} asked={planned.run} date={planned.date} />
+        )}
+        {courseKm ? (
+          <ToggleRow
+            title={t('coaching.form.raced')}
+            note={t('coaching.form.racedNote', { race: courseName(courseKm, unit) })}
+            on={isResult}
+            onChange={setIsResult}
+          />
+        ) : null}
+      </RunInputs>
+      {secondLook.sheet}
       {log && <DeleteLog log={log} onDeleted={() => guard.leave(goBack)} />}
       {warning && (
         <ConfirmSheet

@@ -1,5 +1,5 @@
 import { LIMITS } from '@rlt/records';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +47,7 @@ function Effort({ control }: Props): ReactElement {
   );
 }
 
-export function RunInputs({ control }: Props): ReactElement {
+export function RunInputs({ control, children }: Props & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().distance;
   const today = useToday();
@@ -85,6 +85,7 @@ export function RunInputs({ control }: Props): ReactElement {
           value={km > 0 && seconds ? paceText(seconds / km, unit) : '–'}
         />
       </Row>
+      {children}
       <Effort control={control} />
       <FormField
         control={control}

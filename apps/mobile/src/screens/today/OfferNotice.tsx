@@ -11,10 +11,11 @@ import { mondayOf, plusDays } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { diffLines } from '@/i18n/phrases/offers';
 import { actionText, offerText } from '@/i18n/phrases/offerTexts';
-import { saveEdits, saveWithUndo } from '@/store/records';
+import { saveEdits } from '@/store/records';
 import { spacing } from '@/theme';
 
 import { openLink } from './routes';
+import { takeAction } from './takeAction';
 
 interface Props {
   context: DayContext;
@@ -41,7 +42,7 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
         <Row wrap gap="none" style={styles.answers}>
           {actions.map((action) => {
             const { label, done } = actionText(text, action, today);
-            const take = (): void => void saveWithUndo(action.edits, done);
+            const take = (): void => void takeAction(context, action, done);
             return <Button key={action.kind} kind="link" label={label} onPress={take} />;
           })}
           {link && text.link && (

@@ -13,6 +13,7 @@ import { sessionName } from '@/i18n/phrases/day';
 import { saveWithUndo } from '@/store/records';
 import { spacing } from '@/theme';
 
+import { RunVerdictLine } from '../run/RunVerdictLine';
 import { saveUndone } from './AdjustmentBar';
 import type { DayProps } from './DayHero';
 import { sessionAction } from './heroAction';
@@ -72,6 +73,7 @@ export function SessionCard({ context, day, session, paces, units, onMove }: Pro
   const startsHere = status !== 'done' && !session.cleared && session !== nextSession(day);
   return (
     <SessionDetail session={session} records={context.records} paces={paces} units={units}>
+      <RunVerdictLine records={context.records} session={session} />
       {startsHere && <Button kind="outline" {...sessionAction(session)} />}
       {log && status === 'done' && (
         <Row style={styles.links}>
