@@ -33,7 +33,7 @@ function panel(plan: RunPlanTemplate, mostKm: number): string[] {
   const title = text(
     left,
     24,
-    planTitle(plan),
+    planTitle(plan, plan),
     ` font-weight="700" font-size="14" fill="${LIGHT.ink}"`,
   );
   return [title, ...grid, ...bars];

@@ -37,7 +37,9 @@ test.each([2, 3, 4])(
   'at %i lifts a week, a short first week skips no step of 5/3/1',
   (liftsPerWeek) => {
     for (const today of ['2027-01-05', '2027-01-07', '2027-01-10']) {
-      const sessions = sessionsFor({ today, liftsPerWeek });
+      const sessions = sessionsFor({ today, liftsPerWeek }).filter(
+        ({ date }) => date >= '2027-01-11',
+      );
       const topSets = (lift: string): string[] =>
         sessions
           .flatMap(({ detail }) => detail.sets?.findLast((set) => set.exercise === lift) ?? [])

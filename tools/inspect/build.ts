@@ -22,15 +22,21 @@ import { startingMaxes } from '@/domain/lifting/maxes';
 import { prescribeLifts } from '@/domain/lifting/prescribe';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
+import { shortfallText } from '@/i18n/phrases/planFit';
 
 import { equipmentField, plateWarnings, recordsOwning } from './equipment';
 import { InputProblem, printLine } from './output';
 import { ownWeekFields, withOwnWeekFields } from './ownWeek';
+import { runnerChoices, runnerFields } from './runner';
 
 const requestSchema = z.object({
   today: civilDate.regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999'),
-  race: z.object({ distance: z.enum(RACE_DISTANCES), date: civilDate }),
-  runPlanId: z.string().refine(runPlanById, 'No plan has this id. "inspect plans" lists them.'),
+  race: z.object({ distance: z.enum(RACE_DISTANCES), date: civilDate }).nullable(),
+  runPlanId: z
+    .string()
+    .refine(runPlanById, 'No plan has this id. "inspect plans" lists them.')
+    .nullish(),
+  ...runnerFields,
   liftProgram: z.enum(LIFT_PROGRAM_IDS),
   oneRepMaxKg: z.record(z.enum(MAIN_LIFTS), within(LIMITS.loadKg)),
   longRunDay: weekday.nullish(),
@@ -78,17 +84,20 @@ const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): S
 function answerOf(request: Request | { error: string }): Answer {
   if ('error' in request) return request;
   const { today, race, liftProgram, longRunDay, daysOff, liftsPerWeek } = request;
-  const outcome = enroll(EMPTY_RECORDS, {
-    today,
-    builtAt: `${today}T12:00:00.000Z`,
-    race: { ...race, id: derivedId('Race', race.distance, race.date) },
-    plan: runPlanById(request.runPlanId)!,
-    liftProgram,
-    preferences: withOwnWeekFields(request, {
+  const choices = runnerChoices(
+    request,
+    withOwnWeekFields(request, {
       longRunDay: longRunDay ?? undefined,
       daysOff: [...new Set(daysOff)].sort(),
       liftsPerWeek: liftsPerWeek ?? undefined,
     }),
+  );
+  const outcome = enroll(EMPTY_RECORDS, {
+    today,
+    builtAt: `${today}T12:00:00.000Z`,
+    race: race ? { ...race, id: derivedId('Race', race.distance, race.date) } : undefined,
+    liftProgram,
+    ...choices,
   });
   if (!outcome.ok) return { error: buildProblemText(outcome.problem) };
 
@@ -108,6 +117,7 @@ function answerOf(request: Request | { error: string }): Answer {
     warnings: [
       ...outcome.warnings.map((one) => ({ date: one.date, message: buildWarningText(one) })),
       ...plateWarnings(records, lifts),
+      ...outcome.shortfalls.map((one) => ({ date: today, message: shortfallText(one, 'km') })),
     ],
   };
 }

@@ -10,6 +10,8 @@ export const LIMITS = {
   birthYear: { min: 1900, max: 2100 },
   raceWeeks: { min: 3, max: 52 },
   runsPerWeek: { min: 2, max: 7 },
+  weeklyKm: { min: 0, max: 300 },
+  longestKm: { min: 0, max: 100 },
   reps: { min: 0, max: 50 },
   loadKg: { min: 0, max: 500 },
   sets: { min: 1, max: 10 },

@@ -62,9 +62,13 @@ export const enrollmentSchema = extensibleObject({
   /** The phase of each numbered week. */
   phases: z.array(z.enum(PHASES)).max(60).default([]),
   /** The Mondays of the lighter running weeks, the taper included. */
-  cutbacks: z.array(civilDate).max(60).optional(),
+  cutbacks: z.array(civilDate).max(1000).optional(),
   /** The day on which the athlete ran what `preferences` says. Plans of format 1 were not fitted. */
   fittedOn: civilDate.optional(),
+  /** The athlete was told that this plan could be fitted, and kept it. */
+  keptUnfitted: z.boolean().optional(),
+  /** The enrollment after whose race this base training began by itself. */
+  follows: uuid.optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 

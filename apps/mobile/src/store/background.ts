@@ -1,5 +1,6 @@
 import { stopAll } from '@/domain/stopAll';
 
+import { startBaseTraining } from './baseTraining';
 import { startEntitlementChecks } from './entitlement';
 import { startHealthReads } from './health';
 import { startSavingDerivedRecords } from './derivedRecords';
@@ -11,6 +12,7 @@ export function startBackgroundWork(): () => void {
     startEntitlementChecks(),
     startHealthReads(),
     holdRestTimer(),
+    startBaseTraining(),
     startSavingDerivedRecords(),
   ]);
 }

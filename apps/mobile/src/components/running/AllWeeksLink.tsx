@@ -1,7 +1,8 @@
-import type { RunPlanTemplate } from '@rlt/records';
+import type { Race } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PlanPreview } from '@/domain/builder/preview';
 import type { Paces } from '@/domain/running/paces';
 import { raceRun } from '@/domain/running/runs';
 import { runsInWeek, weeklyKmOf } from '@/domain/running/volume';
@@ -13,17 +14,23 @@ import { runStepsText, runTitle } from '@/i18n/phrases/running';
 import { Button, Card, Column, Pill, Row, Sheet, Txt } from '../ui';
 
 interface Props {
-  plan: RunPlanTemplate;
+  preview: PlanPreview;
+  race: Race | undefined;
   paces: Paces | null;
   units: Units;
 }
 
-function Weeks({ plan, paces, units }: Props): ReactElement[] {
+function Weeks({ preview, race, paces, units }: Props): ReactElement[] {
   const { t } = useTranslation();
+  const { weeks: plan, leadIn, fit } = preview;
   const weeks = weeklyKmOf(plan);
   return plan.phases.map((phase, index) => {
     const km = weeks[index] ?? 0;
-    const isCutback = phase !== 'taper' && km < (weeks[index - 1] ?? 0);
+    const isCutback = fit.stages[index]?.isCutback;
+    const title =
+      index < leadIn
+        ? t('plans.leadIn', { week: index + 1 })
+        : t('plans.week', { week: index + 1 - leadIn });
     const tags = (
       <Row>
         <Pill label={isCutback ? t('plans.cutback') : t(`common.phase.${phase}`)} />
@@ -31,15 +38,15 @@ function Weeks({ plan, paces, units }: Props): ReactElement[] {
       </Row>
     );
     return (
-      <Card key={index} title={t('plans.week', { week: index + 1 })} aside={tags}>
+      <Card key={index} title={title} aside={tags}>
         {runsInWeek(plan, index + 1).map((run) => (
           <Column key={run.dayIndex} gap="none">
             <Txt>{runTitle(run, units)}</Txt>
             {run.steps && <Txt as="note">{runStepsText(run, paces, units)}</Txt>}
           </Column>
         ))}
-        {index === plan.weeks - 1 && (
-          <Txt as="strong">{runTitle(raceRun(plan.distance), units)}</Txt>
+        {race && index === plan.weeks - 1 && (
+          <Txt as="strong">{runTitle(raceRun(race.distance), units)}</Txt>
         )}
       </Card>
     );
@@ -54,8 +61,8 @@ export function AllWeeksLink(props: Props): ReactElement {
     <>
       <Button kind="link" label={t('plans.choose.everyWeek')} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={planTitle(props.plan)} onClose={() => setOpen(false)}>
-          <Txt ink="muted">{methodText(props.plan)}</Txt>
+        <Sheet title={planTitle(props.preview.weeks, props.race)} onClose={() => setOpen(false)}>
+          {props.race && <Txt ink="muted">{methodText(props.preview.weeks)}</Txt>}
           <Weeks {...props} />
         </Sheet>
       )}

@@ -7,8 +7,9 @@ import { runMinutes, type Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
 import { distanceText, minutesText } from '@/i18n/phrases/measures';
 import {
-  paceOrEffortText,
-  racePaceText,
+  fuelText,
+  isAtRacePace,
+  runPaceText,
   runPurposeText,
   runStepLines,
   type StepLine,
@@ -22,8 +23,6 @@ interface Props {
   paces: Paces | null;
   units: Units;
 }
-
-const FUEL_AFTER_MINUTES = 90;
 
 function Steps({ lines }: { lines: StepLine[] }): ReactElement {
   const styles = useStyles();
@@ -73,16 +72,13 @@ export function RunBreakdown({ run, paces, units }: Props): ReactElement {
         {(paces || !isRace) && <Tile bare label={t('running.time')} value={minutesText(minutes)} />}
       </Row>
       <Row wrap>
-        <Pill hue="blue" label={isRace ? t('running.racePace') : zone} />
+        <Pill hue="blue" label={isAtRacePace(run) ? t('running.racePace') : zone} />
         <Txt as="strong" style={styles.pace}>
-          {isRace ? racePaceText(paces, units) : paceOrEffortText(run.zone, paces, units)}
+          {runPaceText(run, paces, units)}
         </Txt>
       </Row>
       {run.steps?.length ? <Steps lines={runStepLines(run, paces, units)} /> : null}
-      <Txt ink="muted">
-        {runPurposeText(run)}
-        {run.type === 'long' && minutes > FUEL_AFTER_MINUTES ? ` ${t('running.fuel')}` : ''}
-      </Txt>
+      <Txt ink="muted">{`${runPurposeText(run)} ${fuelText(run, minutes)}`.trim()}</Txt>
     </Column>
   );
 }

@@ -1,13 +1,16 @@
 import type { RaceDistance, RunPlanTemplate } from '@rlt/records';
 
 import { expandPlan, planIdOf } from '@/domain/running/expand';
+import type { PlanOutline } from '@/domain/running/outline';
 
 import { FIVE_K } from './fiveK';
 import { HALF } from './half';
 import { MARATHON } from './marathon';
 import { TEN_K } from './tenK';
 
-const ENTRIES = [...FIVE_K, ...TEN_K, ...HALF, ...MARATHON].flatMap((outline) =>
+const OUTLINES = [...FIVE_K, ...TEN_K, ...HALF, ...MARATHON];
+
+const ENTRIES = OUTLINES.flatMap((outline) =>
   outline.lengths.map((weeks) => ({ id: planIdOf(outline, weeks), outline, weeks })),
 );
 
@@ -29,3 +32,7 @@ export const runPlansFor = (distance: RaceDistance): RunPlanTemplate[] =>
   ENTRIES.filter(({ outline }) => outline.distance === distance).map(templateOf);
 
 export const allRunPlans = (): RunPlanTemplate[] => ENTRIES.map(templateOf);
+
+/** Every distance has every level, so every plan has its outline. */
+export const outlineOf = (plan: Pick<RunPlanTemplate, 'distance' | 'level'>): PlanOutline =>
+  OUTLINES.find(({ distance, level }) => distance === plan.distance && level === plan.level)!;

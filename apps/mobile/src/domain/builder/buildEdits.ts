@@ -22,7 +22,9 @@ import { calendarOf, countedLog, enrollmentOn } from '../schedule/timeline';
 export function raceToSave(records: RecordSet, race: Saved<Race>): Saved<Race> {
   const stored = records.Race.find(({ id }) => id === race.id);
   const isChanged = stored && (stored.date !== race.date || stored.distance !== race.distance);
-  return isChanged ? { ...race, id: derivedId('Race', race.id, race.distance, race.date) } : race;
+  if (!isChanged) return race;
+  const { outcome, ...toRun } = race;
+  return { ...toRun, id: derivedId('Race', race.id, race.distance, race.date) };
 }
 
 /** The newest build governs, so this one must be newest even on a phone whose clock is behind. */
@@ -116,7 +118,7 @@ function placesOfDone(records: RecordSet, { id, startDate }: Saved<Enrollment>):
  */
 export function buildEdits(
   records: RecordSet,
-  race: Saved<Race>,
+  race: Saved<Race> | undefined,
   enrollment: Saved<Enrollment>,
   sessions: readonly Saved<PlannedSession>[],
   givenUp: readonly Saved<PlannedSession>[],
@@ -129,7 +131,7 @@ export function buildEdits(
   const gone = replaced.filter((session) => session.date > startDate && !givenUp.includes(session));
   const active = records.Enrollment.filter(({ status }) => status === 'active');
   return [
-    putRecord('Race', race),
+    ...(race ? [putRecord('Race', race)] : []),
     ...sessions.map((session) => putRecord('PlannedSession', session)),
     ...placesOfDone(records, enrollment),
     ...carriedChoices(

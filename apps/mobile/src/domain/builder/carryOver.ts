@@ -35,8 +35,9 @@ export interface CarryOver extends ExistingSessions {
 }
 
 type NewBuild = Pick<Enrollment, 'runPlanId' | 'liftProgramId' | 'preferences'> & {
-  raceDate: CivilDate;
-  weekOne: CivilDate;
+  /** Both are missing in base training. */
+  raceDate?: CivilDate;
+  weekOne?: CivilDate;
 };
 
 function unplannedSession(records: RecordSet, log: SessionLog): DatedSession {
@@ -55,6 +56,20 @@ export function isNewDayOff(
   const isOff = ({ preferences }: typeof next): boolean =>
     preferences.daysOff?.includes(weekdayOf(date)) ?? false;
   return isOff(next) && !isOff(old);
+}
+
+/** Training waits for the recovery from the last race, though a plan's week 1 does not. */
+export function firstDayToPlan(
+  records: RecordSet,
+  today: CivilDate,
+  { raceDate, weekOne }: Pick<NewBuild, 'raceDate' | 'weekOne'>,
+): CivilDate {
+  const oldRace = raceOf(records, currentEnrollment(records, today));
+  const keepsRaceJustRun =
+    !!oldRace && oldRace.date === raceDate && hasRaced(records, oldRace, today);
+  const rested = keepsRaceJustRun ? today : recoveredOn(records, today);
+  const resumes = weekOne && weekOne < rested ? weekOne : rested;
+  return resumes > today ? resumes : today;
 }
 
 export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild): CarryOver {
@@ -78,11 +93,7 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
   const oldRace = raceOf(records, old);
   const isSameRace = oldRace?.date === next.raceDate;
 
-  // The next race's lead-in waits for the recovery from the last one, though its week 1 does not.
-  const keepsRaceJustRun = isSameRace && !!oldRace && hasRaced(records, oldRace, today);
-  const rested = keepsRaceJustRun ? today : recoveredOn(records, today);
-  const resumes = rested < next.weekOne ? rested : next.weekOne;
-  const from = resumes > today ? resumes : today;
+  const from = firstDayToPlan(records, today, next);
   const recovery = ahead.filter((session) => session.date < from);
 
   const liftsAWeek = ({ liftProgramId, preferences }: NewBuild | Enrollment): string =>

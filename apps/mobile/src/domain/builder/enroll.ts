@@ -13,9 +13,9 @@ import { withOwnLegWork } from '../lifting/problems';
 import { liftsPerWeekOptions } from '../lifting/rotation';
 import { hasWorkIn } from '../lifting/sessionEntries';
 import {
+  goalDateProblem,
   isUnderWayFor,
   planFits,
-  raceDateProblem,
   weekOneOf,
   weeksLeftFor,
 } from '../running/planDates';
@@ -25,11 +25,11 @@ import { isChanged, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { byDate, weekdayOf } from '../time/civil';
 import { carryOverOf, isNewDayOff } from './carryOver';
+import { fitRequestOf } from './fitRequest';
 import type { BuildOutcome, BuildProblem, BuildWarning } from './outcome';
 import { placeBlocks } from './placeBlocks';
 import { buildEdits, buildStamp, raceToSave, sessionRecords } from './buildEdits';
 import { replayMoves } from './replayMoves';
-import { findRoutine } from './routine';
 import { seasonOf } from './season';
 import { tuneUpProblem } from './tuneUps';
 
@@ -39,26 +39,32 @@ export interface BuildRequest {
   today: CivilDate;
   /** An ISO instant. */
   builtAt: string;
-  race: Saved<Race>;
+  /** None is base training, which takes only its level from the plan. */
+  race?: Saved<Race>;
   plan: RunPlanTemplate;
   liftProgram: LiftProgramId;
   preferences?: WeekPreferences;
+  /** Climb from today, even if the athlete's distances are the same as at the last build. */
+  refits?: boolean;
 }
 
-function requestProblem(records: RecordSet, request: BuildRequest): BuildProblem | null {
-  const { today, race, plan, liftProgram, preferences: { liftsPerWeek } = {} } = request;
-  const current = raceOf(records, currentEnrollment(records, today));
-  const isNewDate = current?.date !== race.date;
-  const problem = isNewDate ? raceDateProblem(today, race.date) : null;
+function raceProblem(records: RecordSet, { today, race, plan }: BuildRequest): BuildProblem | null {
+  if (!race) return null;
+  const problem = goalDateProblem(records, today, race.date);
   if (problem) return { code: 'raceDate', problem };
   if (plan.distance !== race.distance) return { code: 'wrongDistance', distance: race.distance };
 
   // An athlete who is already in training for the distance, or a longer one, joins a plan part-way.
-  const isSameRace = !isNewDate && current?.distance === race.distance;
+  const current = raceOf(records, currentEnrollment(records, today));
+  const isSameRace = current?.date === race.date && current.distance === race.distance;
   const joins = isSameRace || isUnderWayFor(records, today, race.distance);
-  if (!joins && !planFits(plan, race.date, today)) {
-    return { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
-  }
+  return joins || planFits(plan, race.date, today)
+    ? null
+    : { code: 'planTooLong', weeks: plan.weeks, weeksLeft: weeksLeftFor(race.date, today) };
+}
+
+function liftsProblem(request: BuildRequest): BuildProblem | null {
+  const { liftProgram, preferences: { liftsPerWeek } = {} } = request;
   const options = liftsPerWeekOptions(liftProgram, request.preferences);
   const isOffered = liftsPerWeek === undefined || options.includes(liftsPerWeek);
   return isOffered ? null : { code: 'liftsPerWeek', options };
@@ -80,46 +86,48 @@ function warningsFor(sessions: readonly DatedSession[], today: CivilDate): Build
 export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcome {
   const { today, plan, liftProgram: liftProgramId } = request;
   const asked = withOwnLegWork(recordSet, request.preferences);
-  const routine =
-    requestProblem(recordSet, request) ??
-    tuneUpProblem(recordSet, today, asked.tuneUps, request.race.date) ??
-    findRoutine(plan, liftProgramId, asked);
-  if ('code' in routine) return { ok: false, problem: routine };
+  const problem =
+    raceProblem(recordSet, request) ??
+    liftsProblem(request) ??
+    tuneUpProblem(recordSet, today, asked.tuneUps, request.race?.date);
+  if (problem) return { ok: false, problem };
 
-  const preferences = { ...asked, longRunDay: routine.longRunDay };
   const old = currentEnrollment(recordSet, today);
-  const race = raceToSave(recordSet, request.race);
-  const weekOne = weekOneOf(race.date, plan.weeks);
-  const choices = { runPlanId: plan.id, liftProgramId, preferences, weekOne };
-  const carryOver = carryOverOf(recordSet, today, { ...choices, raceDate: race.date });
+  const race = request.race && raceToSave(recordSet, request.race);
+  const weekOne = race && weekOneOf(race.date, plan.weeks);
+  const wanted = { runPlanId: plan.id, liftProgramId, preferences: asked, weekOne };
+  const carryOver = carryOverOf(recordSet, today, { ...wanted, raceDate: race?.date });
+  const fitRequest = fitRequestOf(recordSet, { ...request, preferences: asked });
+  const season = seasonOf(fitRequest);
+  if ('code' in season) return { ok: false, problem: season };
 
-  // A lead-in that is under way carries on, where a new one would start from the bottom again.
-  const since = recordSet.Enrollment.filter((one) => one.runPlanId === plan.id)
-    .filter((one) => one.weekOne === weekOne)
-    .reduce((first, { startDate }) => (startDate < first ? startDate : first), carryOver.from);
-  const { phases, blocks } = seasonOf({ race, plan, preferences, routine, since });
-
+  const { phases, cutbacks, blocks, routine, fit } = season;
+  const preferences = { ...asked, longRunDay: routine.longRunDay };
+  const choices = { ...wanted, preferences };
   const built = replayMoves(placeBlocks(blocks, { ...carryOver, isFirstDay: !old }), {
     ...carryOver,
     before: calendarOf(recordSet),
     preferences,
-    raceDate: race.date,
+    raceDate: race?.date,
     isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
   });
   const all = [...carryOver.keptSessions, ...built].sort(byDate);
-  const sessions = [...carryOver.carried, ...built.map(taperFor(all, race.date))].filter(
-    hasWorkIn(liftProgramId, preferences),
-  );
+  const sessions = [
+    ...carryOver.carried,
+    ...(race ? built.map(taperFor(all, race.date)) : built),
+  ].filter(hasWorkIn(liftProgramId, preferences));
 
   const builtAt = buildStamp(request.builtAt, currentEnrollment(recordSet));
   const enrollment: Saved<Enrollment> = {
-    id: derivedId('Enrollment', race.id, JSON.stringify(choices), today, builtAt),
+    id: derivedId('Enrollment', race?.id ?? 'base', JSON.stringify(choices), today, builtAt),
     ...choices,
-    raceId: race.id,
+    raceId: race?.id,
     startDate: today,
     status: 'active',
     builtAt,
     phases,
+    cutbacks,
+    fittedOn: fitRequest.since,
     ...(carryOver.recoveryEnd && { recoveryEnd: carryOver.recoveryEnd }),
   };
   const records = sessionRecords(sessions, enrollment.id);
@@ -128,6 +136,7 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
     ok: true,
     edits: buildEdits(recordSet, race, enrollment, records, carryOver.givenUp),
     warnings: warningsFor(all, today),
+    shortfalls: fit.shortfalls,
     moves: { kept, dropped: carryOver.moveCount - kept },
   };
 }

@@ -2,6 +2,7 @@ import type { CivilDate, RaceDistance, TuneUp } from '@rlt/records';
 
 import type { LiftingProblem } from '../lifting/problems';
 import type { Edit } from '../records/recordSet';
+import type { Shortfall } from '../running/fit';
 import type { RaceDateProblem } from '../running/planDates';
 
 /** Wishes for the week, or tune-ups, that cannot all hold. */
@@ -30,6 +31,7 @@ export type BuildProblem =
   | { code: 'liftsPerWeek'; options: number[] }
   | WeekProblem
   | { code: 'tooFewRunDays' | 'tooFewLiftDays'; needed: number; left: number }
+  | { code: 'tooFewRuns'; weeklyKm: number; needed: number }
   | { code: 'keyRunsTooClose' }
   | { code: 'legDaysTooClose'; needed: number };
 
@@ -44,6 +46,7 @@ export interface BuildSuccess {
   ok: true;
   edits: Edit[];
   warnings: BuildWarning[];
+  shortfalls: Shortfall[];
   /** What became of the sessions that the athlete had moved. */
   moves: { kept: number; dropped: number };
 }

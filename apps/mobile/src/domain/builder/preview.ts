@@ -1,33 +1,37 @@
-import type { LiftProgramId, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
+import type { RunPlanTemplate } from '@rlt/records';
 
-import { weekOneOf } from '../running/planDates';
+import type { Fit, FitRequest } from '../running/fit';
+import { isRace } from '../schedule/sessionSpec';
 import { plusDays, weekdayOf } from '../time/civil';
 import { weekNumberOn } from '../time/weeks';
 import { placeBlocks } from './placeBlocks';
-import { findRoutine } from './routine';
 import { seasonOf } from './season';
 
-/** A plan with its numbered weeks as the calendar will hold them; as written if the days leave no room. */
-export function planAsScheduled(
-  plan: RunPlanTemplate,
-  race: Race,
-  liftProgram: LiftProgramId,
-  preferences: WeekPreferences,
-): RunPlanTemplate {
-  const routine = findRoutine(plan, liftProgram, preferences);
-  if ('code' in routine) return plan;
+export interface PlanPreview {
+  fit: Fit;
+  /** Every week as the calendar will hold it, the lead-in included. */
+  weeks: RunPlanTemplate;
+  /** How many of them come before week 1; below zero for a plan that is joined part-way. */
+  leadIn: number;
+}
 
-  const weekOne = weekOneOf(race.date, plan.weeks);
-  const { phases, blocks } = seasonOf({ race, plan, preferences, routine, since: weekOne });
-  const placed = placeBlocks(blocks, {
-    from: plusDays(weekOne, -1),
-    isFirstDay: false,
-    keptSessions: [],
-    counted: [],
+/** A plan as it would be built; null if the athlete's wishes leave no room for it. */
+export function previewOf(request: FitRequest): PlanPreview | null {
+  const season = seasonOf(request);
+  if ('code' in season) return null;
+
+  const { race, plan } = request;
+  const { fit, blocks } = season;
+  const from = plusDays(fit.start, -1);
+  const placed = placeBlocks(blocks, { from, isFirstDay: false, keptSessions: [], counted: [] });
+  const sessions = placed.flatMap((session) => {
+    const { kind, detail, date } = session;
+    if (kind !== 'run' || isRace(session) || (race && date >= race.date)) return [];
+    return { ...detail, week: weekNumberOn(fit.start, date), dayIndex: weekdayOf(date) };
   });
-  const sessions = placed.flatMap(({ kind, detail, date }) => {
-    if (kind !== 'run' || date >= race.date) return [];
-    return { ...detail, week: weekNumberOn(weekOne, date), dayIndex: weekdayOf(date) };
-  });
-  return { ...plan, phases, sessions };
+  const leadIn = race ? fit.stages.length - plan.weeks : 0;
+  const phases = fit.stages.map(
+    ({ phase }, week) => season.phases[week - leadIn] ?? (race ? 'leadIn' : phase),
+  );
+  return { fit, leadIn, weeks: { ...plan, weeks: phases.length, phases, sessions } };
 }

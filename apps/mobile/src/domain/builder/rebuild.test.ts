@@ -110,11 +110,13 @@ test("yesterday's long run keeps legs and hard runs off today, across Sunday to 
   }
 });
 
-test('the 3 to 52 week limit applies only to a new race date', () => {
+test('the 3 to 52 week limit applies only to a new race date, and a near race can be put off', () => {
   const today = '2027-05-27';
   expect(tryBuild({ today, liftProgram: 'RSS' }, first).ok).toBe(true);
   expect(tryBuild({ today: '2027-06-09', liftProgram: 'RSS' }, first).ok).toBe(true);
-  expect(tryBuild({ today, raceDate: '2027-06-13' }, first)).toEqual({
+  expect(tryBuild({ today, raceDate: '2027-06-13' }, first).ok).toBe(true);
+  expect(tryBuild({ today, planId: 'hm-intermediate-12' }, first).ok).toBe(true);
+  expect(tryBuild({ today, raceDate: '2027-06-05' }, first)).toEqual({
     ok: false,
     problem: { code: 'raceDate', problem: 'tooSoon' },
   });

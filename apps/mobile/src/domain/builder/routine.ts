@@ -1,4 +1,4 @@
-import type { CivilDate, LiftProgramId, RunPlanTemplate, WeekPreferences } from '@rlt/records';
+import type { CivilDate, LiftProgramId, WeekPreferences } from '@rlt/records';
 
 import { liftingProblem } from '../lifting/problems';
 import { weeklyLifts } from '../lifting/rotation';
@@ -36,15 +36,6 @@ export interface Routine {
 
 export function toRunSpec({ dayIndex, ...run }: WeekRun): RunSpec {
   return runSpec(run);
-}
-
-/** The plan's runs, week by week. */
-export function weeksOf(plan: RunPlanTemplate): WeekRun[][] {
-  const weeks: WeekRun[][] = Array.from({ length: plan.weeks }, () => []);
-  for (const { week, ...run } of plan.sessions) {
-    if (run.type !== 'rest' && run.type !== 'race') weeks[week - 1]?.push(run);
-  }
-  return weeks.map((runs) => runs.sort((a, b) => a.dayIndex - b.dayIndex));
 }
 
 /** A whole week of training, from a Monday. */
@@ -127,7 +118,7 @@ function conflictCount(routine: Routine | BuildProblem): number {
  * they chose its day, the long run takes the latest one that leaves the fewest conflicts.
  */
 export function findRoutine(
-  plan: RunPlanTemplate,
+  weeks: readonly (readonly WeekRun[])[],
   program: LiftProgramId,
   preferences: WeekPreferences,
 ): Routine | BuildProblem {
@@ -138,7 +129,6 @@ export function findRoutine(
       lowerBody,
     }));
   const lifts = liftsIn();
-  const weeks = weeksOf(plan);
   const runDays = Math.max(...weeks.map((runs) => runs.length));
   const problem =
     liftingProblem(program, preferences) ?? dayCountProblem(runDays, lifts, preferences);

@@ -1,40 +1,34 @@
-import type { CivilDate, Phase, Race, RunPlanTemplate, WeekPreferences } from '@rlt/records';
+import type { CivilDate, Phase, Race } from '@rlt/records';
 
-import { leadInWeeks, SHORTEST_RUN_KM, weeksAfterRace } from '../running/extraWeeks';
-import { weekOneOf, weeksAheadFor } from '../running/planDates';
-import { easyRun, shortenRun, totalKm, type WeekRun } from '../running/runs';
-import { isHardRun, isRace, runSpec, type SessionSpec } from '../schedule/sessionSpec';
+import { weeksAfterRace } from '../running/afterRace';
+import { daysToRun, fitWeeks, type Fit, type FitRequest } from '../running/fit';
+import { SHORTEST_RUN_KM } from '../running/growth';
+import { SUNDAY, weeksAheadFor } from '../running/planDates';
+import { fewestRunsFor, volumeOf } from '../running/runner';
+import { shortenRun, totalKm } from '../running/runs';
+import { isRace, runSpec, type SessionSpec } from '../schedule/sessionSpec';
 import { mondayOf, plusDays, weekdayOf } from '../time/civil';
-import { weeksBetween } from '../time/weeks';
 import { fillBlock, constraintsOf, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { DAYS_IN_WEEK } from './daySets';
+import type { BuildProblem } from './outcome';
 import { withOwnWeek } from './ownWeek';
 import { recoveryBlocks, raceWeekBlock } from './raceBlocks';
 import { partialBlock } from './partialBlock';
-import { trainingWeek, weeksOf, type Routine } from './routine';
+import { findRoutine, trainingWeek, type Routine } from './routine';
 
 export interface Season {
-  weekOne: CivilDate;
-  /** One for each numbered week. */
+  fit: Fit;
+  routine: Routine;
+  /** One for each numbered week; none in base training. */
   phases: Phase[];
-  /** Consecutive, from the lead-in to the end of the recovery. */
+  /** The Mondays of the lighter weeks. */
+  cutbacks: CivilDate[];
+  /** Consecutive, from the first week to the end of the recovery. */
   blocks: Block[];
 }
 
-interface SeasonInput {
-  race: Race;
-  plan: RunPlanTemplate;
-  preferences: WeekPreferences;
-  routine: Routine;
-  /** The day on which the athlete took up this plan. */
-  since: CivilDate;
-}
-
 const SATURDAY = 5;
-
-const withoutWorkouts = (runs: readonly WeekRun[]): WeekRun[] =>
-  runs.map((run) => (isHardRun(run) ? { ...easyRun(run.km), dayIndex: run.dayIndex } : run));
 
 const kmOf = (specs: readonly SessionSpec[]): number =>
   totalKm(specs.flatMap((spec) => (spec.kind === 'run' && !isRace(spec) ? spec.detail : [])));
@@ -61,48 +55,76 @@ function lastTrainingBlock(week: Block, last: number, raceWeek: Block): Block {
   return { ...part, anchor, specs: part.specs.map(shortened) };
 }
 
-/**
- * Gives the plan's weeks their dates. If `weeksAheadFor` starts the plan a week early, its first
- * week counts as lead-in.
- */
-export function seasonOf({ race, plan, preferences, routine, since }: SeasonInput): Season {
-  const raceWeekday = weekdayOf(race.date);
-  const ahead = weeksAheadFor(race.date, routine.longRunDay);
-  const weekOne = weekOneOf(race.date, plan.weeks);
-  const planWeeks = weeksOf(plan);
-  const lastWeek = planWeeks.pop() ?? [];
-
-  const leadIn = Math.max(0, weeksBetween(mondayOf(since), weekOne));
-  const weeks = [
-    ...leadInWeeks(plan, Math.max(0, leadIn - ahead), preferences),
-    ...(ahead && leadIn ? planWeeks.slice(0, 1).map(withoutWorkouts) : []),
-    ...planWeeks.slice(ahead),
-    // Starting early leaves a few days before race week, which repeat the last taper week's start.
-    ...(ahead ? planWeeks.slice(-1) : []),
-  ];
-  const blocks = weeks.map((runs, index) =>
-    trainingWeek(routine, plusDays(weekOne, (index - leadIn) * DAYS_IN_WEEK), runs),
-  );
-
+/** The training weeks, the last of them cut short by race week, and then the recovery. */
+function blocksToRace(training: readonly Block[], race: Race, fit: Fit, routine: Routine): Block[] {
   // The last training week ends seven days out; six, to take in its long run or its Sunday.
+  const raceWeekday = weekdayOf(race.date);
   const runsOver = raceWeekday === SATURDAY || routine.longRunDay === raceWeekday + 1;
   const last = raceWeekday + (runsOver ? 1 : 0);
-  const raceWeek = raceWeekBlock(
-    routine,
-    race,
-    plusDays(mondayOf(race.date), last + 1 - DAYS_IN_WEEK),
-    lastWeek,
-  );
-  const closing = blocks.pop();
-  if (closing) blocks.push(lastTrainingBlock(closing, last, raceWeek));
+  const start = plusDays(mondayOf(race.date), last + 1 - DAYS_IN_WEEK);
+  const raceWeek = raceWeekBlock(routine, race, start, fit.weeks.at(-1) ?? []);
+  return [
+    ...training.slice(0, -1),
+    ...training.slice(-1).map((closing) => lastTrainingBlock(closing, last, raceWeek)),
+    raceWeek,
+    ...recoveryBlocks(routine, race.date, weeksAfterRace(race.distance, fit.peak, fit.runs)),
+  ];
+}
 
-  return {
-    weekOne,
-    phases: [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])],
-    blocks: withOwnWeek(
-      [...blocks, raceWeek, ...recoveryBlocks(routine, race.date, weeksAfterRace(plan))],
-      preferences,
-      race.date,
-    ),
-  };
+/** Runs a week that cannot hold the athlete's distance, where their days would allow enough. */
+function runsProblem(request: FitRequest): BuildProblem | null {
+  const { runsPerWeek } = request.preferences;
+  const volume = volumeOf(request.preferences);
+  if (!runsPerWeek || !volume) return null;
+  const needed = fewestRunsFor(volume);
+  return runsPerWeek < needed && needed <= daysToRun(request)
+    ? { code: 'tooFewRuns', weeklyKm: volume.weeklyKm, needed }
+    : null;
+}
+
+function fitWithRoutine(request: FitRequest): Pick<Season, 'fit' | 'routine'> | BuildProblem {
+  const { race, liftProgram, preferences } = request;
+  const fit = fitWeeks(request);
+  const routine = findRoutine(fit.weeks, liftProgram, preferences);
+  if ('code' in routine) {
+    const triesAgain =
+      ['keyRunsTooClose', 'weekTooFull'].includes(routine.code) && !request.oneWorkout;
+    return triesAgain ? fitWithRoutine({ ...request, oneWorkout: true }) : routine;
+  }
+  // The long-run day decides whether the plan starts a week early.
+  const { longRunDay } = routine;
+  const assumed = preferences.longRunDay ?? SUNDAY;
+  return race && weeksAheadFor(race.date, longRunDay) !== weeksAheadFor(race.date, assumed)
+    ? fitWithRoutine({ ...request, preferences: { ...preferences, longRunDay } })
+    : { fit, routine };
+}
+
+/**
+ * Fits the plan to the athlete and gives its weeks their dates. If `weeksAheadFor` starts the plan a
+ * week early, its first week counts as lead-in.
+ */
+export function seasonOf(request: FitRequest): Season | BuildProblem {
+  const fitted = runsProblem(request) ?? fitWithRoutine(request);
+  if ('code' in fitted) return fitted;
+
+  const { race, plan, preferences } = request;
+  const { fit, routine } = fitted;
+  const mondayAt = (week: number): CivilDate => plusDays(fit.start, week * DAYS_IN_WEEK);
+  const training = (race ? fit.weeks.slice(0, -1) : fit.weeks).map((runs, week) =>
+    trainingWeek(routine, mondayAt(week), runs),
+  );
+  const cutbacks = fit.stages.flatMap(({ isCutback, taper }, week) =>
+    isCutback || taper ? mondayAt(week) : [],
+  );
+  const planned = race ? blocksToRace(training, race, fit, routine) : training;
+  const blocks = withOwnWeek(
+    planned,
+    { ...preferences, longRunDay: routine.longRunDay },
+    race?.date,
+  );
+  if (!race) return { ...fitted, phases: [], cutbacks, blocks };
+
+  const ahead = weeksAheadFor(race.date, routine.longRunDay);
+  const phases = [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])];
+  return { ...fitted, phases, cutbacks, blocks };
 }

@@ -6,11 +6,11 @@ import { allRunPlans, runPlanById } from '@/data/runPlans';
 import { applyEdits, EMPTY_RECORDS, type RecordSet } from '../records/recordSet';
 import { liftsPerWeekOptions, weeklyLifts } from '../lifting/rotation';
 import { earliestRaceFor, raceDateSpan } from '../running/planDates';
+import { runsInWeek } from '../running/volume';
 import { conflictsIn, isKeyRun, isKeySession } from '../schedule/conflicts';
 import { isHardRun, isRace, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
-import { weeksOf } from './routine';
 import { tryBuild, build, DEFAULT_BUILD, type BuildOptions } from './testing/athletes';
 import { fewestConflicts } from './testing/exhaustive';
 
@@ -151,7 +151,8 @@ function fewestFor(plan: RunPlanTemplate, { liftProgram, preferences }: BuildOpt
   const { daysOff = [], longRunDay = 6 } = preferences;
   const days = WEEKDAYS.filter((day) => !daysOff.includes(day));
   const slots = weeklyLifts(liftProgram, preferences);
-  return weeksOf(plan)
+  return plan.phases
+    .map((_, week) => runsInWeek(plan, week + 1))
     .slice(0, -1)
     .map((runs) =>
       Math.max(runs.length, slots.length) > days.length

@@ -98,8 +98,8 @@ function derivedSessions(days: TrainingDay[], stored: RecordSet): DerivedRecord[
 }
 
 /** Two phones that both rebuilt each left their own build active. */
-function enrollmentMirrors(stored: RecordSet): DerivedRecord[] {
-  const current = currentEnrollment(stored);
+function enrollmentMirrors(stored: RecordSet, today: CivilDate): DerivedRecord[] {
+  const current = currentEnrollment(stored, today);
   return stored.Enrollment.map((old) => {
     const wanted = { status: old === current ? ('active' as const) : ('ended' as const) };
     return derivedRecord(old.id, wanted, old, () => putRecord('Enrollment', { ...old, ...wanted }));
@@ -127,6 +127,6 @@ export function derivedRecordsOf(
     ...derivedScores(days, stored),
     ...derivedNutrition(days, stored, context),
     ...derivedSessions(days, stored),
-    ...enrollmentMirrors(stored),
+    ...enrollmentMirrors(stored, context.today),
   ];
 }

@@ -39,13 +39,13 @@ function shareOn(context: DayContext, date: string): number {
   return Number((run.km / planned.detail.km).toFixed(2));
 }
 
-it('clears the days, feeds them as rest, and holds lifting progress', () => {
+it('clears the days, feeds them as rest, and leaves the lifting cycle on its weeks', () => {
   expect(sessionsIn(ill, flu).map(({ cleared }) => cleared)).toEqual(['ill', 'ill', 'ill', 'ill']);
   expect(dayStateOf(ill.records, trainingDayOn(ill, ill.today))).toBe('ill');
   expect(trainingDayOn(ill, ill.today).nutrition?.kcal).toBe(
     trainingDayOn(well, dayIn(5, WED)).nutrition?.kcal,
   );
-  expect(liftOn(ill, dayIn(6, FRI)).sets).toEqual(liftOn(well, dayIn(5, FRI)).sets);
+  expect(liftOn(ill, dayIn(6, FRI)).sets).toEqual(liftOn(well, dayIn(6, FRI)).sets);
 });
 
 it('foretells the workout that will really come after cleared ones', () => {

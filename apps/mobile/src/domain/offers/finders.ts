@@ -1,4 +1,5 @@
 import { loadOffers } from '../lifting/loadOffers';
+import { fitOffers } from './fit';
 import { capOffers, missedOffers, unfinishedOffers } from './missed';
 import { repeatedLossOffers } from './losses';
 import { drainedOffers, redDayOffers } from './redDay';
@@ -31,4 +32,5 @@ export const OFFER_FINDERS = [
   newWearableOffers,
   loadOffers,
   repeatedLossOffers,
+  fitOffers,
 ] satisfies OfferFinder[];

@@ -138,13 +138,13 @@ describe('on a red day', () => {
 
     const saturday = withRecovery(
       'red',
-      athleteOn(dayIn(5, SAT), {
+      athleteOn(dayIn(3, SAT), {
         planId: 'm-beginner-18',
         liftProgram: '5x5',
         preferences: { longRunDay: SAT },
       }),
     );
-    expect(runOn(take(saturday, 'redLongRun', 'move'), dayIn(5, SUN)).run.type).toBe('long');
+    expect(runOn(take(saturday, 'redLongRun', 'move'), dayIn(3, SUN)).run.type).toBe('long');
   });
 
   it('suggests rest first at a score of 10 or less, and still saves the workout', () => {
@@ -190,11 +190,11 @@ describe('after missed training', () => {
   });
 
   it('still caps the long run after the cutback that follows an illness', () => {
-    const flu = { from: dayIn(9, TUE), to: dayIn(9, SUN) };
-    const ill = withAbsence(athleteOn(dayIn(11, TUE)), { reason: 'ill', mode: 'clear', ...flu });
+    const flu = { from: dayIn(11, TUE), to: dayIn(11, SUN) };
+    const ill = withAbsence(athleteOn(dayIn(13, TUE)), { reason: 'ill', mode: 'clear', ...flu });
     const back = withPastLogged(ill, datesIn(flu));
-    const longestKm = Math.max(...[7, 8, 10].map((week) => runOn(back, dayIn(week, SUN)).run.km));
-    const { run } = runOn(back, dayIn(11, SUN));
+    const longestKm = Math.max(...[9, 10, 12].map((week) => runOn(back, dayIn(week, SUN)).run.km));
+    const { run } = runOn(back, dayIn(13, SUN));
     expect(run.km).toBeLessThanOrEqual(longestKm * 1.1);
   });
 
@@ -229,7 +229,7 @@ describe('after missed training', () => {
     const idle = athleteOn(dayIn(2, WED));
     expect(kindsOf(idle)).toEqual(['cap']);
     const { run, planned } = runOn(take(idle, 'cap', 'cap'), dayIn(2, SUN));
-    expect(run.km).toBe(planned.detail.km / 2);
+    expect(run.km).toBe(Math.floor(planned.detail.km) / 2);
   });
 
   it('counts a long run that was logged as an extra run', () => {

@@ -6,12 +6,11 @@ import { enroll, type BuildOutcome, type BuildRequest } from '../builder/enroll'
 import { buildStamp } from '../builder/buildEdits';
 import { deleteRecord, putRecord, type RecordSet } from '../records/recordSet';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
-import type { CurrentVolume } from './choosePlan';
+import { SUNDAY } from './planDates';
 import { totalKm } from './runs';
+import type { CurrentVolume } from './volume';
 
 export type PlanChoices = Omit<BuildRequest, 'today' | 'builtAt'>;
-
-const SUNDAY = 6;
 
 /** The builder records the day that it used. Before any build, it is Sunday. */
 export const longRunDayOf = ({ longRunDay = SUNDAY }: WeekPreferences): number => longRunDay;
@@ -25,7 +24,7 @@ export function currentChoices(
   const enrollment = currentEnrollment(records, today);
   const race = raceOf(records, enrollment);
   const plan = enrollment && planById(enrollment.runPlanId);
-  if (!plan || !race) return null;
+  if (!plan || (enrollment.raceId && !race)) return null;
   return { race, plan, liftProgram: enrollment.liftProgramId, preferences: enrollment.preferences };
 }
 
@@ -40,7 +39,7 @@ export function refitPlan(
 ): BuildOutcome | null {
   const choices = currentChoices(records, runPlanById, time.today);
   const preferences = { ...choices?.preferences, ...volume };
-  return choices && enroll(records, { ...choices, ...time, preferences });
+  return choices && enroll(records, { ...choices, ...time, preferences, refits: true });
 }
 
 /**

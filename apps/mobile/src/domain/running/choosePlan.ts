@@ -1,108 +1,77 @@
-import { RUN_LEVELS, type CivilDate, type Enrollment, type RunPlanTemplate } from '@rlt/records';
+import {
+  RUN_LEVELS,
+  type CivilDate,
+  type Enrollment,
+  type Race,
+  type RaceDistance,
+  type RaceResult,
+  type RunLevel,
+  type RunPlanTemplate,
+} from '@rlt/records';
 
-import type { RecordSet } from '../records/recordSet';
-import { plusDays } from '../time/civil';
+import { runPlansFor } from '@/data/runPlans';
+
+import { weeklyLifts } from '../lifting/rotation';
 import { weekNumberOn } from '../time/weeks';
-import { leadInWeeks } from './extraWeeks';
-import { weekOneOf, weeksAheadFor, weeksLeftFor } from './planDates';
-import { totalKm } from './runs';
-import { baseNeededFor, planStats, longestKmOf, longRunStepKm, runsInWeek } from './volume';
+import { daysToRun, type FitRequest } from './fit';
+import { weekOneOf, weeksLeftFor } from './planDates';
+import { runWalkRung } from './runner';
+import { vdotOf } from './vdot';
+import type { CurrentVolume } from './volume';
 
-export interface CurrentVolume {
-  weeklyKm: number;
-  longestKm: number;
-}
-
-export interface PlanCriteria extends CurrentVolume {
+export interface PlanCriteria extends Pick<FitRequest, 'liftProgram'> {
   today: CivilDate;
-  raceDate: CivilDate;
-  longRunDay: number;
-  daysOff: readonly number[];
+  /** None is base training. */
+  race?: Pick<Race, 'distance' | 'date'>;
+  preferences: FitRequest['preferences'] & CurrentVolume;
+  result?: Pick<RaceResult, 'km' | 'timeSec'>;
   /** When the recovery from the last race ends. */
   recoveredOn?: CivilDate;
   /** The plan that the athlete is part-way through, which lets them join any other. */
-  underWay?: Pick<Enrollment, 'runPlanId' | 'weekOne'>;
+  underWay?: Pick<Enrollment, 'runPlanId'>;
 }
 
 export interface PlanOption {
   plan: RunPlanTemplate;
   leadIn: number;
-  /** The week that the athlete would start on, and what it asks. */
-  start: CurrentVolume & { week: number };
-  enoughDays: boolean;
+  /** The week that the athlete would start on. */
+  week: number;
   /** Week 1 would start before the athlete has recovered from the last race. */
   cutsRecovery: boolean;
-  /**
-   * How that week compares with their running now. `needsLeadIn` is far above it, but with a lead-in
-   * that is long enough to get there safely.
-   */
-  step: 'comfortable' | 'moderate' | 'needsLeadIn' | 'steep';
 }
 
-/** Even someone who does not run walks about this much. */
-const NON_RUNNER: CurrentVolume = { weeklyKm: 4, longestKm: 2 };
+/** What onboarding takes someone to run until they say otherwise. */
+export const USUAL_VOLUME: CurrentVolume = { weeklyKm: 25, longestKm: 10 };
 
-function demandOf(runs: readonly { km: number }[]): CurrentVolume {
-  return { weeklyKm: totalKm(runs), longestKm: longestKmOf(runs) };
-}
+/** Base training takes only its level from a plan, and it takes that from this distance's. */
+const BASE_DISTANCE: RaceDistance = '10K';
 
-/** Whether a week lies within so many ordinary steps up from what the athlete runs. */
-function isWithinSteps(
-  steps: number,
-  week: CurrentVolume,
-  now: CurrentVolume,
-  longStep: number,
-): boolean {
-  if (steps === 0) {
-    return (
-      week.weeklyKm <= Math.max(now.weeklyKm, NON_RUNNER.weeklyKm) &&
-      week.longestKm <= Math.max(now.longestKm, NON_RUNNER.longestKm)
-    );
-  }
-  const before = { weeklyKm: baseNeededFor(week.weeklyKm), longestKm: week.longestKm - longStep };
-  return isWithinSteps(steps - 1, before, now, longStep);
-}
-
-function planOptionOf(
-  plan: RunPlanTemplate,
-  criteria: PlanCriteria,
-  weeksLeft: number,
-): PlanOption {
-  const leadIn = Math.max(0, weeksLeft - plan.weeks);
-  const { today, recoveredOn = today } = criteria;
-  const weekOne = weekOneOf(criteria.raceDate, plan.weeks);
-  const week = Math.max(1, weekNumberOn(weekOne, today));
-  const ahead = weeksAheadFor(criteria.raceDate, criteria.longRunDay);
-  const start = demandOf(runsInWeek(plan, Math.min(plan.weeks, week + ahead)));
-  const within = (steps: number, demand = start): boolean =>
-    isWithinSteps(steps, demand, criteria, longRunStepKm(plan));
-
-  // An earlier race would skip weeks of the plan, which is a step up like any other.
-  const { runPlanId, weekOne: began = weekOne } = criteria.underWay ?? {};
-  const carriesOn = plan.id === runPlanId && weekOne >= began;
-
-  function step(): PlanOption['step'] {
-    if (carriesOn || within(1)) return 'comfortable';
-    if (within(2)) return 'moderate';
-    if (leadIn === 0) return 'steep';
-    const [first = runsInWeek(plan, 1)] = leadInWeeks(plan, leadIn - ahead, criteria);
-    return within(1, demandOf(first)) ? 'needsLeadIn' : 'steep';
-  }
-
-  const enoughDays = planStats(plan).runDays <= 7 - criteria.daysOff.length;
-  const cutsRecovery = recoveredOn > today && weekOne < recoveredOn;
-  return { plan, leadIn, start: { ...start, week }, enoughDays, cutsRecovery, step: step() };
-}
+export const basePlanFor = (level: RunLevel): RunPlanTemplate =>
+  runPlansFor(BASE_DISTANCE).find((plan) => plan.level === level)!;
 
 /** The plans that the weeks left allow, in the catalogue's order. */
-export function planOptionsFor(
-  plans: readonly RunPlanTemplate[],
-  criteria: PlanCriteria,
-): PlanOption[] {
-  const weeksLeft = weeksLeftFor(criteria.raceDate, criteria.today);
-  return plans
-    .filter((plan) => criteria.underWay || plan.weeks <= weeksLeft)
-    .map((plan) => planOptionOf(plan, criteria, weeksLeft));
+export function planOptionsFor(criteria: PlanCriteria): PlanOption[] {
+  const { race, today, recoveredOn = today, underWay } = criteria;
+  if (!race) {
+    return RUN_LEVELS.map((level) => ({
+      plan: basePlanFor(level),
+      leadIn: 0,
+      week: 1,
+      cutsRecovery: false,
+    }));
+  }
+  const weeksLeft = weeksLeftFor(race.date, today);
+  return runPlansFor(race.distance)
+    .filter((plan) => underWay || plan.weeks <= weeksLeft)
+    .map((plan) => {
+      const weekOne = weekOneOf(race.date, plan.weeks);
+      return {
+        plan,
+        leadIn: Math.max(0, weeksLeft - plan.weeks),
+        week: Math.max(1, weekNumberOn(weekOne, today)),
+        cutsRecovery: recoveredOn > today && weekOne < recoveredOn,
+      };
+    });
 }
 
 /** The longest offer of each level that lets the athlete recover first, gentlest level first. */
@@ -112,40 +81,75 @@ export const longestOfEachLevel = (offers: readonly PlanOption[]): PlanOption[] 
     return own.find((offer) => !offer.cutsRecovery) ?? own.at(-1) ?? [];
   });
 
+export type PlanReason =
+  | 'current'
+  | 'newRunner'
+  | 'buildFirst'
+  | 'result'
+  | 'timeToBuild'
+  | 'oneWorkout'
+  | 'twoWorkouts'
+  | 'lifting'
+  | 'fewRuns'
+  | 'endurance'
+  | 'fitsTime';
+
 export interface PlanAdvice {
   offer: PlanOption;
-  reason: 'current' | 'matches' | 'roomToLift' | 'gentlest' | 'fitsDays';
+  reason: PlanReason;
 }
 
-/** Recommends the hardest plan that the athlete is ready for, at the longest length that fits. */
+/** The weekly distances that carry a workout every week, and two. */
+const READY_KM: Record<RaceDistance, { one: number; two: number }> = {
+  '5K': { one: 18, two: 45 },
+  '10K': { one: 20, two: 48 },
+  HM: { one: 24, two: 52 },
+  M: { one: 32, two: 58 },
+};
+/** A good result, or months to build, makes up for this much less running. */
+const NEARLY = 0.55;
+const MONTHS_TO_BUILD_WEEKS = 26;
+/** About a 27-minute 5K, and about a 25-minute one. */
+const VDOT = { trained: 35, fast: 38 };
+/** From here on, a runner is used to two workouts whatever they lift. */
+const SEASONED_KM = 80;
+
+function levelFor(criteria: PlanCriteria): [RunLevel, PlanReason] {
+  const { race, today, preferences, result, liftProgram } = criteria;
+  const { weeklyKm, runsPerWeek = daysToRun(criteria) } = preferences;
+  const ready = READY_KM[race?.distance ?? BASE_DISTANCE];
+  const vdot = result && vdotOf(result.km, result.timeSec);
+  if (runWalkRung(preferences) !== undefined) return ['beginner', 'newRunner'];
+
+  if (weeklyKm < ready.one) {
+    const weeksLeft = race ? weeksLeftFor(race.date, today) : 0;
+    const hasTime = weeksLeft >= MONTHS_TO_BUILD_WEEKS;
+    const isNearly = weeklyKm >= ready.one * NEARLY;
+    if (vdot && vdot >= VDOT.trained && (isNearly || hasTime)) return ['intermediate', 'result'];
+    return isNearly && hasTime && !vdot
+      ? ['intermediate', 'timeToBuild']
+      : ['beginner', 'buildFirst'];
+  }
+  if (weeklyKm < ready.two) return ['intermediate', 'oneWorkout'];
+  if (runsPerWeek < 5) return ['intermediate', 'fewRuns'];
+  if (vdot && vdot < VDOT.fast) return ['intermediate', 'endurance'];
+  const legDays = weeklyLifts(liftProgram, preferences).filter(({ lowerBody }) => lowerBody).length;
+  return legDays > 2 && weeklyKm < SEASONED_KM
+    ? ['intermediate', 'lifting']
+    : ['advanced', 'twoWorkouts'];
+}
+
+/** The level that suits the athlete's running, result and lifting, at the longest length that fits. */
 export function recommendPlan(
   offers: readonly PlanOption[],
   criteria: PlanCriteria,
 ): PlanAdvice | null {
   const current = offers.find((offer) => offer.plan.id === criteria.underWay?.runPlanId);
-  if (current?.enoughDays && current.step !== 'steep') return { offer: current, reason: 'current' };
+  if (current) return { offer: current, reason: 'current' };
 
+  const [level, reason] = levelFor(criteria);
   const levels = longestOfEachLevel(offers);
-  const ready = levels.filter((offer) => offer.step === 'comfortable');
-  const offer = ready.findLast(({ enoughDays }) => enoughDays);
-  if (!offer) return levels[0] ? { offer: levels[0], reason: 'gentlest' } : null;
-  if (offer !== ready.at(-1)) return { offer, reason: 'fitsDays' };
-  const lighter = offer.start.weeklyKm < baseNeededFor(criteria.weeklyKm);
-  return { offer, reason: lighter ? 'roomToLift' : 'matches' };
-}
-
-const RECENT_WEEKS = 3;
-
-/** What the logs of the last three weeks show; null until the athlete has logged for that long. */
-export function volumeFromLogs(
-  logs: RecordSet['SessionLog'],
-  today: CivilDate,
-): CurrentVolume | null {
-  const from = plusDays(today, -7 * RECENT_WEEKS);
-  const runs = logs.filter((log) => log.kind === 'run');
-  if (!runs.some((log) => log.date <= from)) return null;
-  const recent = demandOf(
-    runs.filter((log) => log.date >= from && log.date < today).map((log) => log.run),
-  );
-  return { ...recent, weeklyKm: recent.weeklyKm / RECENT_WEEKS };
+  const rank = RUN_LEVELS.indexOf(level);
+  const offer = levels.findLast(({ plan }) => RUN_LEVELS.indexOf(plan.level) <= rank) ?? levels[0];
+  return offer ? { offer, reason: offer.plan.level === level ? reason : 'fitsTime' } : null;
 }

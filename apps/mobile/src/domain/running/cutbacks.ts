@@ -1,25 +1,34 @@
 import type { CivilDate, Enrollment } from '@rlt/records';
 import memoizeOne from 'memoize-one';
 
-import { runPlanById } from '@/data/runPlans';
-
 import type { RecordSet } from '../records/recordSet';
 import { enrollmentOn } from '../schedule/timeline';
 import { plusDays } from '../time/civil';
-import { weeksAheadFor } from './planDates';
-import { weeklyKmOf } from './volume';
+import { SUNDAY, weeksAheadFor } from './planDates';
 
-const SUNDAY = 6;
+/** The cutbacks of format 1's plans, in weeks before race week. Its builds stored none. */
+const UNFITTED_CUTBACKS: Record<string, readonly number[]> = {
+  '5k-beginner': [4],
+  '5k-intermediate': [6, 3],
+  '5k-advanced': [8, 5, 2],
+  '10k-beginner': [6, 3],
+  '10k-intermediate': [8, 4],
+  '10k-advanced': [8, 5, 2],
+  'hm-beginner': [9, 5],
+  'hm-intermediate': [8, 5],
+  'hm-advanced': [12, 8, 5],
+  'm-beginner': [15, 12, 8, 5],
+  'm-intermediate': [15, 12, 8, 5],
+  'm-advanced': [15, 12, 8, 5],
+};
 
-/** A build of format 1 stored none, and followed its bundled plan week by week. */
 function unfittedCutbacks(enrollment: Enrollment, raceDate?: CivilDate): CivilDate[] {
   const { runPlanId, weekOne, phases, preferences } = enrollment;
-  const plan = runPlanById(runPlanId);
-  if (!plan || !weekOne || !raceDate) return [];
+  if (!weekOne || !raceDate) return [];
   const ahead = weeksAheadFor(raceDate, preferences.longRunDay ?? SUNDAY);
-  const km = weeklyKmOf(plan);
+  const cutbacks = UNFITTED_CUTBACKS[runPlanId.replace(/-\d+$/, '')] ?? [];
   return phases.flatMap((phase, week) =>
-    phase === 'taper' || (km[week + ahead] ?? 0) < (km[week + ahead - 1] ?? 0)
+    phase === 'taper' || cutbacks.includes(phases.length - 1 - week - ahead)
       ? plusDays(weekOne, 7 * week)
       : [],
   );

@@ -2,6 +2,7 @@ import {
   LIMITS,
   civilDate,
   type CivilDate,
+  type Race,
   type RaceDistance,
   type RunPlanTemplate,
 } from '@rlt/records';
@@ -10,9 +11,12 @@ import type { RecordSet } from '../records/recordSet';
 import { currentEnrollment, raceOf } from '../schedule/timeline';
 import { mondayOf, plusDays, weekdayOf, type DateSpan } from '../time/civil';
 import { weekNumberOn } from '../time/weeks';
-import { RECOVERY_WEEKS } from './extraWeeks';
+import { RECOVERY_WEEKS } from './afterRace';
 import { hasRaced } from './results';
 import { RACE_KM } from './runs';
+
+/** The long-run day, until the athlete or the builder picks another. */
+export const SUNDAY = 6;
 
 /** The Monday of week 1, for a plan whose last week holds the race. */
 export const weekOneOf = (raceDate: CivilDate, weeks: number): CivilDate =>
@@ -48,14 +52,19 @@ export function isUnderWayFor(
   );
 }
 
+/** A race that was given up still tired the legs for a few days. */
+const DAYS_AFTER = { notStarted: 0, notFinished: 3 };
+
+/** The last day of the recovery from a race. */
+export const recoveryEndOf = ({ date, distance, outcome }: Race): CivilDate =>
+  plusDays(date, outcome ? DAYS_AFTER[outcome] : 7 * RECOVERY_WEEKS[distance]);
+
 /** The first day on which a new plan should start: today, or the day after a race's recovery. */
 export function recoveredOn(records: RecordSet, today: CivilDate): CivilDate {
   const enrollment = currentEnrollment(records, today);
   const race = raceOf(records, enrollment);
   const recoveryEnd =
-    race && hasRaced(records, race, today)
-      ? plusDays(race.date, 7 * RECOVERY_WEEKS[race.distance])
-      : enrollment?.recoveryEnd;
+    race && hasRaced(records, race, today) ? recoveryEndOf(race) : enrollment?.recoveryEnd;
   return recoveryEnd && recoveryEnd >= today ? plusDays(recoveryEnd, 1) : today;
 }
 
@@ -78,4 +87,23 @@ export function raceDateProblem(today: CivilDate, date: CivilDate): RaceDateProb
   if (!civilDate.safeParse(date).success) return 'notADate';
   const { from, to } = raceDateSpan(today);
   return date < from ? 'tooSoon' : date > to ? 'tooFar' : null;
+}
+
+/** The days that the goal race can take. One that is still to come can stay, or be put off by any time. */
+export function goalDateSpan(records: RecordSet, today: CivilDate): DateSpan {
+  const span = raceDateSpan(today);
+  const race = raceOf(records, currentEnrollment(records, today));
+  const isNear = race && race.date < span.from && !hasRaced(records, race, today);
+  return isNear ? { ...span, from: race.date } : span;
+}
+
+/** The limits are for a changed date only. */
+export function goalDateProblem(
+  records: RecordSet,
+  today: CivilDate,
+  date: CivilDate,
+): RaceDateProblem | null {
+  if (date === raceOf(records, currentEnrollment(records, today))?.date) return null;
+  const problem = raceDateProblem(today, date);
+  return problem === 'tooSoon' && date >= goalDateSpan(records, today).from ? null : problem;
 }

@@ -14,7 +14,7 @@ export const RACE_KM: Record<RaceDistance, number> = { '5K': 5, '10K': 10, HM: 2
 export const raceOfLength = (km: number): RaceDistance | undefined =>
   RACE_DISTANCES.find((distance) => RACE_KM[distance] === km);
 
-const RACE_ZONE: Record<RaceDistance, Zone> = { '5K': 5, '10K': 4, HM: 4, M: 3 };
+export const RACE_ZONE: Record<RaceDistance, Zone> = { '5K': 5, '10K': 4, HM: 4, M: 3 };
 
 /** A run on its weekday; 0 is Monday. */
 export type WeekRun = RunDetail & { dayIndex: number };
@@ -56,11 +56,15 @@ export const totalKm = (runs: readonly { km: number }[]): number =>
     0.01,
   );
 
+export const stepsKm = (steps: readonly RunStep[]): number =>
+  totalKm(steps.map((step) => ({ km: stepKm(step) })));
+
 /** The fast part of a workout, with the rest of `km` run easy before and after it. */
-export function withWarmUpAndCoolDown(work: RunStep, km: number): RunStep[] {
-  const easyKm = km - stepKm(work);
+export function withWarmUpAndCoolDown(work: RunStep | readonly RunStep[], km: number): RunStep[] {
+  const fast = [work].flat();
+  const easyKm = km - stepsKm(fast);
   const warmUp = roundTo(easyKm / 2, 0.5);
-  return [steadyStep(warmUp, 2), work, steadyStep(roundTo(easyKm - warmUp, 0.01), 2)];
+  return [steadyStep(warmUp, 2), ...fast, steadyStep(roundTo(easyKm - warmUp, 0.01), 2)];
 }
 
 const MIN_EASY_KM = 2;
@@ -73,7 +77,7 @@ function scaledWork(work: RunStep, share: number): RunStep {
 
 /**
  * The same kind of run over less ground. A workout gives up repeats, and becomes an easy run when
- * too little of it is left. A long run gives up its fast finish.
+ * too little of it is left. A long run gives up its fast finish, and an easy run its strides.
  */
 export function shortenRun(run: RunDetail, km: number): RunDetail {
   if (km >= run.km) return run;
@@ -81,12 +85,15 @@ export function shortenRun(run: RunDetail, km: number): RunDetail {
   const [first] = steps;
   if (first?.kind === 'runWalk') return { ...plain, km, steps: [{ ...first, km }] };
 
-  const fast = steps.find((step) => stepZone(step) > 2);
-  if (!fast || run.type === 'long') return { ...plain, km };
+  const fast = steps.filter((step) => stepZone(step) > 2);
+  if (fast.length === 0 || run.zone <= 2) return { ...plain, km };
 
-  const work = scaledWork(fast, km / run.km);
-  const worthIt = stepKm(work) >= 1 && (work.kind !== 'repeats' || work.count > 1);
-  return worthIt && km - stepKm(work) >= MIN_EASY_KM
+  // A time trial is only worth running in full.
+  const work = run.timeTrial ? fast : fast.map((step) => scaledWork(step, km / run.km));
+  const worthIt =
+    stepsKm(work) >= 1 &&
+    work.every((step) => (step.kind === 'repeats' ? step.count > 1 : step.km));
+  return worthIt && km - stepsKm(work) >= MIN_EASY_KM
     ? { ...plain, km, steps: withWarmUpAndCoolDown(work, km) }
     : easyRun(km);
 }

@@ -1,9 +1,8 @@
 import type { CivilDate } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
-import { isRace } from '../schedule/sessionSpec';
 import { positionOn } from '../schedule/position';
-import { calendarOf, logsOf, raceOf, seasonBuilds } from '../schedule/timeline';
+import { calendarOf, enrollmentOn, logsOf, raceOf, seasonBuilds } from '../schedule/timeline';
 import { mondayOf, plusDays, type DateSpan } from '../time/civil';
 import { weekNumberOn, weeksBetween } from '../time/weeks';
 
@@ -17,7 +16,7 @@ export function seasonVolume(records: RecordSet, weekOne: CivilDate, weeks: numb
   const volumes = Array.from({ length: weeks }, () => ({ plannedKm: 0, runKm: 0 }));
   const calendar = calendarOf(records);
   const end = plusDays(weekOne, weeks * 7);
-  const raceDate = calendar.findLast((session) => isRace(session) && session.date < end)?.date;
+  const raceDate = raceOf(records, enrollmentOn(records.Enrollment, plusDays(end, -7)))?.date;
   function add(date: CivilDate, key: keyof WeekVolume, km: number): void {
     if (date < weekOne || (raceDate && date > raceDate)) return;
     const week = volumes[weeksBetween(weekOne, date)];
@@ -36,10 +35,19 @@ export function seasonVolume(records: RecordSet, weekOne: CivilDate, weeks: numb
   return volumes;
 }
 
+/** The weeks of base training that its chart shows on either side of this one. */
+const BASE_WEEKS_SHOWN = 8;
+
 /** From the first numbered week that the athlete trained in to race week, across changes of plan. */
 export function seasonSpan(records: RecordSet, today: CivilDate): DateSpan | null {
   const builds = seasonBuilds(records, today);
   const race = raceOf(records, builds[0]);
+  const began = builds.at(-1)?.startDate;
+  if (!race && began) {
+    const earliest = plusDays(today, -7 * BASE_WEEKS_SHOWN);
+    const from = mondayOf(began > earliest ? began : earliest);
+    return { from, to: plusDays(from, 14 * BASE_WEEKS_SHOWN - 1) };
+  }
   const starts = builds.flatMap(({ startDate, weekOne = startDate }, index) => {
     const replacedOn = builds[index - 1]?.startDate;
     if (replacedOn && replacedOn <= weekOne) return [];

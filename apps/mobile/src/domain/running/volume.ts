@@ -2,6 +2,11 @@ import type { RunPlanTemplate } from '@rlt/records';
 
 import { totalKm, type WeekRun } from './runs';
 
+export interface CurrentVolume {
+  weeklyKm: number;
+  longestKm: number;
+}
+
 export const runsInWeek = (plan: RunPlanTemplate, week: number): WeekRun[] =>
   plan.sessions.filter((run) => run.week === week);
 
@@ -42,9 +47,3 @@ export function planStats(plan: RunPlanTemplate): PlanStats {
   statsCache.set(plan, figures);
   return figures;
 }
-
-/** The least that a runner should be used to before a week of `km`: it may add 15%, or 3 km. */
-export const baseNeededFor = (km: number): number => Math.max(km - 10, Math.min(km / 1.15, km - 3));
-
-/** How much a long run may add to the longest so far. */
-export const longRunStepKm = (plan: RunPlanTemplate): number => (plan.distance === 'M' ? 3 : 2);

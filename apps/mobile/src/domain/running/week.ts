@@ -1,70 +1,85 @@
 import type { RunDetail, RunStep } from '@rlt/records';
 
 import { roundTo } from '../units/units';
-import type { RunDays } from './outline';
+import { downToHalf, mostBeside, upToHalf } from './growth';
+import type { WeekLoad } from './loads';
 import { easyRun, recoveryRun, type WeekRun } from './runs';
 import { hardRun, minKmFor } from './workouts';
 
-const [TUE, WED, THU, SAT, SUN] = [1, 2, 3, 5, 6];
+const [MON, TUE, WED, THU, FRI, SAT, SUN] = [0, 1, 2, 3, 4, 5, 6];
 
-interface Slot {
-  dayIndex: number;
-  /** Its share of the distance that the long run leaves, in a usual week and in race week. */
-  weight: number;
-  raceWeight: number;
+/** A weekday, its share of the distance that the long run leaves, and whether it is very gentle. */
+type Slot = readonly [dayIndex: number, weight: number, isGentle?: true];
+
+// prettier-ignore
+/** The days besides Sunday, by their number. Monday is the last to be taken. */
+const USUAL_DAYS: readonly (readonly Slot[])[] = [
+  [[WED, 100]],
+  [[TUE, 50], [THU, 50]],
+  [[TUE, 36], [THU, 38], [SAT, 26]],
+  [[TUE, 27], [WED, 24], [THU, 29], [SAT, 20, true]],
+  [[TUE, 21], [WED, 22], [THU, 22], [FRI, 15, true], [SAT, 20]],
+  [[MON, 13, true], [TUE, 18], [WED, 19], [THU, 19], [FRI, 14, true], [SAT, 17]],
+];
+
+// prettier-ignore
+const RACE_WEEK_DAYS: readonly (readonly Slot[])[] = [
+  [[WED, 100]],
+  [[TUE, 57], [THU, 43]],
+  [[TUE, 44], [THU, 34], [SAT, 22, true]],
+  [[TUE, 33], [WED, 29], [THU, 24], [SAT, 14, true]],
+  [[MON, 20, true], [TUE, 28], [WED, 23], [THU, 19], [SAT, 10, true]],
+];
+
+/** The least for an easy run, when a workout takes more than its share. */
+const leastEasyKm = ({ km, longKm, runs }: WeekLoad): number =>
+  Math.min(2, downToHalf((km - longKm) / (longKm ? runs - 1 : runs)));
+
+const mostKm = ({ km, longKm }: WeekLoad): number => (longKm ? mostBeside(longKm) : km);
+
+/** The longest that each of `count` hard runs can be in this week. */
+export function roomForHardRun(load: WeekLoad, count: number): number {
+  const easyRuns = load.runs - (load.longKm ? 1 : 0) - count;
+  const leftKm = load.km - load.longKm - easyRuns * leastEasyKm(load);
+  return easyRuns < 0 ? 0 : Math.min(mostKm(load), downToHalf(leftKm / count));
 }
 
-/** The days besides Sunday's long run. Monday and Friday are always free of running. */
-const LAYOUTS: Record<RunDays, readonly Slot[]> = {
-  3: [
-    { dayIndex: TUE, weight: 50, raceWeight: 57 },
-    { dayIndex: THU, weight: 50, raceWeight: 43 },
-  ],
-  4: [
-    { dayIndex: TUE, weight: 36, raceWeight: 44 },
-    { dayIndex: THU, weight: 38, raceWeight: 34 },
-    { dayIndex: SAT, weight: 26, raceWeight: 22 },
-  ],
-  5: [
-    { dayIndex: TUE, weight: 27, raceWeight: 33 },
-    { dayIndex: WED, weight: 24, raceWeight: 29 },
-    { dayIndex: THU, weight: 29, raceWeight: 24 },
-    { dayIndex: SAT, weight: 20, raceWeight: 14 },
-  ],
-};
-
-const HARD_DAYS = [TUE, THU];
-
-export interface WeekShape {
-  runDays: RunDays;
-  km: number;
-  /** Null in race week. */
-  long: RunDetail | null;
-  /** The fast parts of the week's hard runs. */
-  work?: readonly RunStep[];
-}
-
-/** Shares a week's distance out over its days; the runs add up to it exactly. */
-export function layOutWeek({ runDays, km, long, work = [] }: WeekShape): WeekRun[] {
-  const slots = LAYOUTS[runDays].map(({ dayIndex, weight, raceWeight }) => ({
-    dayIndex,
-    weight: long ? weight : raceWeight,
-    fast: work[HARD_DAYS.indexOf(dayIndex)],
-  }));
-  let kmLeft = km - (long?.km ?? 0);
-  let weightLeft = 100;
-  const step = kmLeft % 1 || kmLeft < 8 ? 0.5 : 1;
+/**
+ * Shares a week's distance out over its days; the runs add up to it exactly. `work` has the fast
+ * part of each hard run.
+ */
+export function layOutWeek(
+  load: WeekLoad,
+  long: RunDetail | null,
+  work: readonly (readonly RunStep[])[],
+): WeekRun[] {
+  const days = (long ? USUAL_DAYS[load.runs - 2] : RACE_WEEK_DAYS[load.runs - 1]) ?? [];
+  const hardDays = days.length === 1 ? [WED] : [TUE, THU];
+  const slots = days.map(([dayIndex, weight, isGentle]) => {
+    const fast = work[hardDays.indexOf(dayIndex)];
+    const least = fast ? upToHalf(minKmFor(fast)) : leastEasyKm(load);
+    return { dayIndex, weight, isGentle, fast, least };
+  });
+  const most = mostKm(load);
+  const left = {
+    km: load.km - load.longKm,
+    weight: 100,
+    least: slots.reduce((sum, { least }) => sum + least, 0),
+    most: most * slots.length,
+  };
+  const step = left.km < 2.5 * slots.length + 1 ? 0.5 : 1;
 
   // Hard runs take what they need first; the easy days share what is left.
   const inTurn = [...slots.filter(({ fast }) => fast), ...slots.filter(({ fast }) => !fast)];
-  const runs = inTurn.map(({ dayIndex, weight, fast }): WeekRun => {
-    const share = weight === weightLeft ? kmLeft : roundTo((kmLeft * weight) / weightLeft, step);
-    const runKm = fast ? Math.max(share, Math.ceil(minKmFor(fast) / step) * step) : share;
-    kmLeft -= runKm;
-    weightLeft -= weight;
-    if (fast) return { ...hardRun(fast, runKm), dayIndex };
-    const gentle = dayIndex === SAT && (!long || runDays === 5);
-    return { ...(gentle ? recoveryRun : easyRun)(runKm), dayIndex };
+  const runs = inTurn.map(({ dayIndex, weight, isGentle, fast, least }): WeekRun => {
+    left.least -= least;
+    left.most -= most;
+    const share = roundTo((left.km * weight) / left.weight, step);
+    const km = Math.min(Math.max(share, least, left.km - left.most), most, left.km - left.least);
+    left.km -= km;
+    left.weight -= weight;
+    const run = fast ? hardRun(fast, km) : isGentle ? recoveryRun(km) : easyRun(km);
+    return { ...run, dayIndex };
   });
 
   runs.sort((a, b) => a.dayIndex - b.dayIndex);

@@ -1,7 +1,9 @@
 import type { RaceDistance, RunDetail, RunLevel, RunStep } from '@rlt/records';
 
+import { roundTo } from '../units/units';
+import { downToHalf } from './growth';
 import type { Workout } from './outline';
-import { withWarmUpAndCoolDown, longRun, steadyStep, stepKm, stepZone } from './runs';
+import { withWarmUpAndCoolDown, longRun, RACE_ZONE, steadyStep, stepsKm, stepZone } from './runs';
 
 export interface WorkoutSetting {
   distance: RaceDistance;
@@ -10,6 +12,8 @@ export interface WorkoutSetting {
   /** How far through the plan's climb the week lies, from 0 to 1. */
   progress: number;
   load: 'full' | 'light' | 'raceWeek';
+  /** The longest that the whole run can be. */
+  roomKm: number;
 }
 
 /** Repeats lengthen through a plan. They stay track distances in miles too. */
@@ -25,76 +29,149 @@ const CRUISE_KM = [1, 1.6, 2, Infinity];
 
 /** The most fast running in one run, as a share of the week. */
 const WORK_SHARE = { full: 0.1, light: 0.08, raceWeek: 0.1 };
-const MARATHON_PACE_SHARE = { first: 0.14, last: 0.2 };
-const RACE_WEEK_WORK_KM: Record<Workout, number> = { interval: 2, tempo: 2.5, pace: 4 };
-const MAX_WORK_KM = { interval: 6, tempo: 8 };
-const MAX_PACE_KM: Record<RunLevel, number> = { beginner: 6, intermediate: 11, advanced: 14 };
+/** At race pace, from the start of a plan to its peak. A half is run much nearer to threshold. */
+const PACE_SHARE = { M: { first: 0.14, last: 0.2 }, other: { first: 0.12, last: 0.15 } };
+const MAX_PACE_KM: Record<RunLevel, number> = { beginner: 6, intermediate: 12, advanced: 16 };
+const MAX_HALF_PACE_KM = 10;
+const RACE_WEEK_WORK_KM = { pace: 4, other: 2.5 };
 const WARM_AND_COOL_KM = 2.8;
+const HILL_KM = 0.2;
+const STRIDE_KM = 0.1;
 
 /** Floating point must not lose a repeat: 2.4 / 0.8 is 3. */
 const wholeTimesIn = (total: number, part: number): number => Math.floor(total / part + 1e-9);
 
+/** The rungs that a plan has reached, the highest first. */
 const reached = (ladder: readonly number[], progress: number): number[] =>
-  ladder.slice(0, 1 + Math.floor(progress * ladder.length));
+  ladder.slice(0, 1 + Math.floor(progress * ladder.length)).reverse();
 
-function intervals(budgetKm: number, setting: WorkoutSetting): RunStep {
-  const options = reached(INTERVAL_KM[setting.distance], setting.progress);
-  const fitting = options.findLast((km) => wholeTimesIn(budgetKm, km) >= 3);
-  const km = setting.load === 'raceWeek' ? 0.4 : (fitting ?? 0.4);
-  const jogSec = km < 0.8 ? 90 : km < 1.2 ? 120 : 180;
-  return { kind: 'repeats', count: Math.min(10, wholeTimesIn(budgetKm, km)), km, zone: 5, jogSec };
-}
+/** The main sets that fit in so much fast running, the best first. */
+type Choices = (budgetKm: number, setting: WorkoutSetting) => RunStep[][];
 
-function threshold(budgetKm: number, { progress }: WorkoutSetting): RunStep {
-  const unbroken = steadyStep(wholeTimesIn(budgetKm, 0.5) / 2, 4);
-  const options = reached(CRUISE_KM, progress);
-  if (options.includes(Infinity)) return unbroken;
-  // Longer pieces must not cost much of the work that the week allows.
-  const km = options.findLast((piece) => {
-    const count = wholeTimesIn(budgetKm, piece);
-    return count >= 2 && (piece === CRUISE_KM[0] || count * piece >= 0.8 * budgetKm);
+const intervals: Choices = (budgetKm, { distance, progress, load }) => {
+  const lengths = load === 'raceWeek' ? [] : reached(INTERVAL_KM[distance], progress);
+  // The last sharpening for a short race is at its own pace.
+  const isRacePace = load === 'raceWeek' && (distance === '5K' || distance === '10K');
+  const pace = isRacePace ? { zone: RACE_ZONE[distance], racePace: true } : { zone: 5 as const };
+  return [...lengths, 0.4, 0.2].flatMap((km) => {
+    const count = Math.min(10, wholeTimesIn(Math.min(8, budgetKm), km));
+    const jogSec = km < 0.8 ? 90 : km < 1.2 ? 120 : 180;
+    return count < (km < 0.4 ? 4 : 3) ? [] : [[{ kind: 'repeats', count, km, jogSec, ...pace }]];
   });
-  if (!km) return unbroken;
-  return {
-    kind: 'repeats',
-    count: wholeTimesIn(budgetKm, km),
-    km,
-    zone: 4,
-    jogSec: km > 1 ? 90 : 60,
-  };
-}
+};
+
+/** Threshold work grows through a plan to 10 km at most. A big week starts higher. */
+const steadyBudget = (budgetKm: number, { progress, weekKm }: WorkoutSetting): number =>
+  Math.min(budgetKm, 10, (weekKm < 90 ? 6 : 8) + 4 * progress);
+
+const threshold: Choices = (budget, setting) => {
+  const { progress } = setting;
+  const budgetKm = steadyBudget(budget, setting);
+  const pieces = reached(CRUISE_KM, progress).flatMap((km): RunStep[][] => {
+    if (km === Infinity) return [[steadyStep(downToHalf(Math.min(8, budgetKm)), 4)]];
+    const count = wholeTimesIn(budgetKm, km);
+    // Longer pieces must not cost much of the work that the week allows.
+    const fits = count >= 2 && (km === CRUISE_KM[0] || count * km >= 0.8 * budgetKm);
+    return fits ? [[{ kind: 'repeats', count, km, zone: 4, jogSec: km > 1 ? 90 : 60 }]] : [];
+  });
+  return [...pieces, [steadyStep(downToHalf(Math.min(5, budgetKm)), 4)]];
+};
+
+const hills: Choices = (budgetKm, { progress }) => {
+  const count = Math.min(wholeTimesIn(budgetKm * 0.6, HILL_KM), 8 + Math.floor(progress * 8), 12);
+  return count < 4
+    ? []
+    : [[{ kind: 'repeats', count, km: HILL_KM, zone: 5, jogSec: 90, drill: 'hills' }]];
+};
+
+const progression: Choices = (budget, setting) => {
+  const budgetKm = steadyBudget(budget, setting);
+  const fastKm = Math.max(0.5, downToHalf(budgetKm * 0.4));
+  return [[steadyStep(downToHalf(budgetKm) - fastKm, 3), steadyStep(fastKm, 4)]];
+};
+
+const racePaceStep = (km: number): RunStep => ({ kind: 'steady', km, zone: 3, racePace: true });
+
+const pace: Choices = (budgetKm) => [[racePaceStep(Math.floor(budgetKm))]];
+
+/** It is run all out, so it is the one workout that its share of the week does not shorten. */
+const timeTrial: Choices = (_, { weekKm, roomKm }) =>
+  (weekKm < 50 ? [3] : [5, 3])
+    .map((km) => [steadyStep(km, 5)])
+    .filter((work) => minKmFor(work) <= roomKm);
+
+const CHOICES: Record<Workout, Choices> = {
+  interval: intervals,
+  tempo: threshold,
+  hills,
+  progression,
+  pace,
+  timeTrial,
+};
 
 function budgetFor(workout: Workout, setting: WorkoutSetting): number {
-  const { level, weekKm, progress, load } = setting;
-  const { first, last } = MARATHON_PACE_SHARE;
-  const paceShare = load === 'light' ? first : first + (last - first) * progress;
-  const usualMost = workout === 'pace' ? MAX_PACE_KM[level] : MAX_WORK_KM[workout];
-  const most = load === 'raceWeek' ? RACE_WEEK_WORK_KM[workout] : usualMost;
-  return Math.min(most, weekKm * (workout === 'pace' ? paceShare : WORK_SHARE[load]));
+  const { distance, level, weekKm, progress, load } = setting;
+  if (load === 'raceWeek') {
+    return workout === 'pace'
+      ? Math.min(RACE_WEEK_WORK_KM.pace, weekKm * 0.2)
+      : Math.min(RACE_WEEK_WORK_KM.other, weekKm * WORK_SHARE[load]);
+  }
+  if (workout !== 'pace') return weekKm * WORK_SHARE[load];
+  const { first, last } = PACE_SHARE[distance === 'M' ? 'M' : 'other'];
+  const share = load === 'light' ? first : first + (last - first) * progress;
+  return Math.min(
+    MAX_PACE_KM[level],
+    distance === 'M' ? Infinity : MAX_HALF_PACE_KM,
+    weekKm * share,
+  );
 }
 
-/** The fast part of a hard run. */
-export function mainSetOf(workout: Workout, setting: WorkoutSetting): RunStep {
-  const budgetKm = budgetFor(workout, setting);
-  if (workout === 'pace') return steadyStep(Math.floor(budgetKm), 3);
-  return (workout === 'interval' ? intervals : threshold)(budgetKm, setting);
+const LEAST_WORK_KM = 1;
+
+/** The fast part of a hard run, unlike any in `recent`; undefined if the week has no room for one. */
+export function mainSetOf(
+  workout: Workout,
+  setting: WorkoutSetting,
+  recent: readonly (readonly RunStep[])[],
+): RunStep[] | undefined {
+  const most = Math.min(budgetFor(workout, setting), setting.roomKm - WARM_AND_COOL_KM);
+  const used = recent.map((work) => JSON.stringify(work));
+  for (let budgetKm = most; budgetKm >= LEAST_WORK_KM; budgetKm -= 0.5) {
+    const work = CHOICES[workout](budgetKm, setting).find(
+      (steps) => !used.includes(JSON.stringify(steps)),
+    );
+    if (work) return work;
+  }
+  return undefined;
 }
 
 /** The shortest run that holds this work with a proper warm-up and cool-down. */
-export const minKmFor = (work: RunStep): number => stepKm(work) + WARM_AND_COOL_KM;
+export const minKmFor = (work: readonly RunStep[]): number => stepsKm(work) + WARM_AND_COOL_KM;
 
-export function hardRun(work: RunStep, km: number): RunDetail {
-  const zone = stepZone(work);
+export function hardRun(work: RunStep | readonly RunStep[], km: number): RunDetail {
+  const last = [work].flat().at(-1);
+  const zone = last ? stepZone(last) : 2;
+  const isRepeats = last?.kind === 'repeats';
   return {
-    type: zone === 5 ? 'interval' : 'tempo',
+    type: zone === 5 || (isRepeats && last.racePace) ? 'interval' : 'tempo',
     km,
     zone,
     steps: withWarmUpAndCoolDown(work, km),
+    ...(zone === 5 && !isRepeats && { timeTrial: true }),
   };
 }
 
-/** A long run that ends at marathon pace: the rehearsal for the race. */
-export function fastFinish(km: number, setting: WorkoutSetting): RunDetail {
-  const work = mainSetOf('pace', setting);
-  return { ...longRun(km), steps: [steadyStep(km - work.km, 2), work] };
+/** A long run that ends at race pace: the rehearsal for the race. */
+export function rehearsal(km: number, setting: WorkoutSetting): RunDetail {
+  const fastKm = Math.floor(Math.min(budgetFor('pace', setting), km / 2));
+  return { ...longRun(km), steps: [steadyStep(km - fastKm, 2), racePaceStep(fastKm)] };
 }
+
+/** An easy run that ends with a few short, relaxed bursts. */
+export const withStrides = <Run extends RunDetail>(run: Run, count: number): Run => ({
+  ...run,
+  steps: [
+    steadyStep(roundTo(run.km - count * STRIDE_KM, 0.01), 2),
+    { kind: 'repeats', count, km: STRIDE_KM, zone: 5, jogSec: 60, drill: 'strides' },
+  ],
+});

@@ -9,14 +9,17 @@ import { isKeyRun } from './conflicts';
 import type { PlanPosition } from './position';
 import { calendarOf, raceOf, seasonBuilds } from './timeline';
 
-/** From the day on which training for the current race began, to its last session. */
+/** From the day on which the current training began, to the last session of it or of the base training after it. */
 export function planSpan(records: RecordSet, today?: CivilDate): DateSpan | null {
   const builds = seasonBuilds(records, today);
   const [current, first] = [builds[0], builds.at(-1)];
-  const race = raceOf(records, current);
-  if (!current || !first || !race) return null;
-  const last = calendarOf(records).findLast(({ enrollmentId }) => enrollmentId === current.id);
-  return { from: first.startDate, to: last && last.date > race.date ? last.date : race.date };
+  if (!current || !first) return null;
+  const next = records.Enrollment.find(({ follows }) => follows === current.id);
+  const last = calendarOf(records).findLast(({ enrollmentId }) =>
+    [current.id, next?.id].includes(enrollmentId),
+  );
+  const end = raceOf(records, current)?.date ?? current.startDate;
+  return { from: first.startDate, to: last && last.date > end ? last.date : end };
 }
 
 export const daysOfWeek = (context: DayContext, date: CivilDate): TrainingDay[] =>

@@ -36,7 +36,7 @@ export function raceOf(records: RecordSet, enrollment?: Enrollment): Saved<Race>
   return records.Race.find((race) => race.id === enrollment?.raceId);
 }
 
-/** Every build for the current race, even if its date has changed since. Newest first. */
+/** Every build for the current race, even if its date has changed since, or of the current base training. Newest first. */
 export function seasonBuilds(records: RecordSet, today?: CivilDate): Saved<Enrollment>[] {
   const builds: Saved<Enrollment>[] = [];
   for (let build = currentEnrollment(records, today); build;) {
@@ -44,7 +44,8 @@ export function seasonBuilds(records: RecordSet, today?: CivilDate): Saved<Enrol
     const { raceId, startDate } = build;
     const before = enrollmentOn(records.Enrollment, plusDays(startDate, -1));
     const race = raceOf(records, before);
-    build = race && (race.id === raceId || race.date > startDate) ? before : undefined;
+    const carriesOn = before?.raceId === raceId || (!!raceId && !!race && race.date > startDate);
+    build = carriesOn ? before : undefined;
   }
   return builds;
 }

@@ -22,7 +22,7 @@ export const onboarding = {
   },
   race: {
     title: 'Your goal race',
-    why: 'Everything is planned back from this day. Nothing booked yet? Keep the date and change it later.',
+    why: 'Everything is planned back from race day. You can change it later.',
   },
   running: {
     title: 'Your running plan',

@@ -22,6 +22,7 @@ export const plans = {
     timeHint: 'Like {{example}}.',
     notADate: 'Enter the day of your race.',
     tooSoon: 'Pick a date at least 3 weeks away: {{date}} or later.',
+    notEarlier: 'A race this near can be put off, but not brought forward: {{date}} or later.',
     tooFar: 'Pick a date within 52 weeks: {{date}} or earlier.',
     noPlan:
       'A {{race}} plan needs at least {{weeks}}. Pick a shorter race, such as the {{shorter}}, or a date from {{date}}.',
@@ -63,27 +64,69 @@ export const plans = {
     length: 'Plan length',
     lengthWithLeadIn: '{{weeks}}, after a {{count}}-week lead-in',
     lengthJoined: '{{weeks}}, joined at week {{week}}',
-    summary: '{{weeks}} · {{runs}} · {{from}} to {{to}}',
-    startsOn: 'Week 1 starts on {{date}}. Until then you lift and run easy.',
+    range: '{{from}} to {{to}}',
+    startsOn: 'Week 1 starts on {{date}}. Until then you lift and build your base.',
     startsToday: 'Week 1 starts today.',
     joins: 'You join at week {{week}} of {{weeks}}.',
     reason: {
       current: 'You are part-way through it, and steady training beats switching.',
-      matches: 'It starts at {{start}} a week, close to the {{now}} that you run now.',
-      roomToLift:
-        'It starts at {{start}} a week, under the {{now}} that you run now, which leaves room to lift.',
-      gentlest: 'It is the gentlest way to this race in the time that you have.',
-      fitsDays: 'It is the fullest plan that fits around your days off.',
+      newRunner: 'You are new to running, so it starts with walk breaks.',
+      buildFirst: 'At {{now}} a week, easy distance will do more for you than hard workouts.',
+      result:
+        'Your result shows that you are ready for a workout a week, once your distance allows.',
+      timeToBuild: 'You have the time to build from {{now}} to a workout every week.',
+      oneWorkout: 'Your {{now}} a week carries one workout, and leaves legs for lifting.',
+      twoWorkouts: 'Your {{now}} a week carries two workouts beside your lifting.',
+      lifting: 'You lift legs on three days or more, so one workout a week is enough.',
+      fewRuns: 'With under five runs a week, one workout leaves room for easy ones.',
+      endurance: 'At your pace, time on your feet will do more than a second workout.',
+      fitsTime: 'It is the nearest to your level that fits the time left.',
     },
-    steepTitle: 'A big step up',
-    step: 'Week {{week}} is {{start}} with a long run of {{long}}. You run {{now}} a week now, and {{longest}} at most.',
-    steep: 'That jump risks injury. A gentler plan, a later date or a shorter race is safer.',
-    needsLeadIn: 'The lead-in builds you up to it, so do not skip it.',
+    fitted: 'It goes from {{first}} a week to {{peak}}, with a longest run of {{long}}.',
+    shortfall: {
+      lowPeak:
+        'Time is short, so this plan peaks lower than the race asks: {{km}} a week, and a longest run of {{long}}. A later date or a shorter race is safer.',
+      noTimeForBigger:
+        'There is no time to reach a bigger peak safely, so it stops at {{km}} a week. It would take a later race.',
+      noRoomForPeak:
+        'So few runs hold only {{km}} a week, so this plan peaks lower. Add a run a week to go further.',
+      lowStart:
+        'Your longest run and your days leave room for {{km}} at first, under the {{now}} that you run now. Check your longest run, or free more days.',
+      fewerRuns:
+        'It starts with {{runs}} runs a week, and goes up to {{asked}} as your distance grows.',
+    },
     cutsRecovery:
       'This plan starts before you have recovered from your last race. A later date or a shorter plan is safer.',
     everyWeek: 'See every week',
   },
+  more: {
+    title: 'More choices',
+    runs: 'Runs a week',
+    auto: 'Let the plan choose',
+    peak: 'Peak distance',
+    wish: { gentler: 'Gentler', usual: 'Usual', bigger: 'Bigger' },
+    peakNote: { gentler: 'Gentler peak', usual: 'Usual peak', bigger: 'Bigger peak' },
+    tooFewRuns:
+      '{{now}} a week takes {{needed}} runs or more, or they would be too long. Choose more runs, or enter a smaller week.',
+  },
+  base: {
+    goal: 'Your goal',
+    hasRace: 'I have a race',
+    noRace: 'No race yet',
+    title: 'Base training',
+    about: 'Steady running and your full lifting program, week after week. Add a race at any time.',
+    rolls: 'Every fourth week is lighter. It rolls on until you pick a race.',
+    pickRace: 'Pick a race',
+  },
+  canBeFitted: {
+    title: 'Your plan can now be fitted to you',
+    message:
+      'Its distances can follow what you run now, with more varied workouts. Nothing changes until you rebuild it.',
+    link: 'Fit my plan',
+  },
+  leadIn: 'Lead-in week {{week}}',
   chart: {
+    baseSummary: 'Weekly distance over {{weeks}}: from {{first}} to {{peak}}.',
     unit: '{{unit}} a week',
     summary:
       'Weekly distance over {{weeks}}: from {{first}} to a peak of {{peak}}, then a taper to {{last}} before the race.',
@@ -117,8 +160,8 @@ export const plans = {
     averaged: 'You averaged {{pace}}. Well done for getting there.',
     nextTitle: 'What is next?',
     recovering:
-      'Your plan holds easy days until {{date}}. Pick your next race whenever you are ready.',
-    recovered: 'Your recovery is over. Pick your next race, and the plan will build up to it.',
+      'Easy days until {{date}}, then base training. Pick your next race whenever you are ready.',
+    recovered: 'You are in base training. Pick your next race whenever you are ready.',
     next: 'Pick my next race',
   },
   overview: {
@@ -161,6 +204,7 @@ export const plans = {
     applied: 'Your plan is rebuilt.',
     undone: 'Your earlier plan is back.',
     was: 'Was: {{before}}',
+    paces: 'Your paces',
     ahead: 'Still to come',
     aheadText: '{{runs}} runs, {{distance}} and {{lifts}} lifts',
     coming: 'Your next seven days',

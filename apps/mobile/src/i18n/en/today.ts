@@ -137,7 +137,7 @@ export const today = {
     beforePlan: { title: 'Your plan starts soon', note: 'The calendar shows its first day.' },
   },
   dayNotice: {
-    leadIn: 'Lead-in: easy running and lifting until week 1 starts on {{date}}.',
+    leadIn: 'Lead-in: base running and lifting until week 1 starts on {{date}}.',
     raceWeek: 'Race week: keep it short and light. You cannot get fitter now, only fresher.',
     raceEve: 'The race is tomorrow. Lay out your kit, and try nothing new.',
     afterRace: 'After the race: gentle days only, while your legs mend.',

@@ -15,7 +15,7 @@ import { extraText } from './review';
 import { weekProblemText } from './week';
 import { liftingProblemText } from './workouts';
 
-export function buildProblemText(problem: BuildProblem): string {
+export function buildProblemText(problem: BuildProblem, unit: Units['distance'] = 'km'): string {
   switch (problem.code) {
     case 'raceDate':
       return t(`calendar.problem.${problem.problem}`, LIMITS.raceWeeks);
@@ -29,6 +29,11 @@ export function buildProblemText(problem: BuildProblem): string {
       return t('calendar.problem.liftsPerWeek', {
         least: Math.min(...problem.options),
         most: Math.max(...problem.options),
+      });
+    case 'tooFewRuns':
+      return t('plans.more.tooFewRuns', {
+        ...problem,
+        now: distanceText(problem.weeklyKm, unit, 1),
       });
     case 'tooFewRunDays':
     case 'tooFewLiftDays':

@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 
 import { exerciseName, liftTitle, setText } from './lifting';
 import { clockText, distanceText, minutesText, paceText, weightText } from './measures';
-import { racePaceText, runName, runTitle, zoneText } from './running';
+import { runName, runTitle, zoneText } from './running';
 
 export const joinWithDots = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -64,8 +64,8 @@ export function sessionSummary(
   if (session.log) return logSummary(session.log, units);
   if (session.kind === 'lift') return liftSummary(session, units);
   const { run } = session;
-  if (run.type === 'race') return joinWithDots(t('running.racePace'), racePaceText(paces, units));
-  return joinWithDots(zoneText(run.zone, paces, units), minutesText(runMinutes(run, paces)));
+  if (run.type === 'race') return zoneText(run, paces, units);
+  return joinWithDots(zoneText(run, paces, units), minutesText(runMinutes(run, paces)));
 }
 
 export interface ChangeLine {

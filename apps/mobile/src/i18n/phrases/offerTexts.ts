@@ -9,12 +9,14 @@ import { sessionName } from './day';
 import { dayOfferPhrases } from './dayOffers';
 import { loadOfferPhrases } from './loads';
 import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
+import { fitOfferPhrases } from './planFit';
 import { recoveryOfferPhrases } from './recoveryOffers';
 import { runningOfferPhrases } from './runningOffers';
 
 const PHRASES: OfferPhrases = {
   ...dayOfferPhrases,
   ...loadOfferPhrases,
+  ...fitOfferPhrases,
   ...recoveryOfferPhrases,
   ...runningOfferPhrases,
 };

@@ -13,16 +13,12 @@ import {
   type PlanChoices,
   type RemainingTraining,
 } from '@/domain/running/changePlan';
-import type {
-  PlanAdvice,
-  PlanOption,
-  CurrentVolume,
-  PlanCriteria,
-} from '@/domain/running/choosePlan';
+import type { PlanOption, PlanCriteria } from '@/domain/running/choosePlan';
+import type { Fit } from '@/domain/running/fit';
 import { raceDateSpan, weekOneOf, type RaceDateProblem } from '@/domain/running/planDates';
 import { METHODS } from '@/domain/running/outline';
 import { raceOfLength } from '@/domain/running/runs';
-import { planStats } from '@/domain/running/volume';
+import type { DateSpan } from '@/domain/time/civil';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -52,78 +48,67 @@ export function timeToRaceText(days: number): string {
   return t(days % 7 ? 'plans.race.weeksAndDaysAway' : 'plans.race.weeksAway', parts);
 }
 
-/** "Intermediate marathon". */
-export const planTitle = ({ level, distance }: RunPlanTemplate): string =>
-  t('plans.name', { level: t(`plans.level.${level}`), race: raceDistanceText(distance) });
+/** "Intermediate marathon", or "Base training" with no race. */
+export const planTitle = (
+  { level }: RunPlanTemplate,
+  race: Pick<Race, 'distance'> | undefined,
+): string =>
+  race
+    ? t('plans.name', { level: t(`plans.level.${level}`), race: raceDistanceText(race.distance) })
+    : t('plans.base.title');
 
-/** "18 weeks · 4 runs a week · 32 to 62 km". */
-export function planSummaryText(plan: RunPlanTemplate, unit: DistanceUnit): string {
-  const { runDays, firstWeekKm, peakKm } = planStats(plan);
-  return t('plans.choose.summary', {
-    weeks: weeksText(plan.weeks),
-    runs: t('plans.runsAWeek', { count: runDays }),
-    from: distanceFigure(firstWeekKm, unit, 1),
-    to: volumeText(peakKm, unit),
-  });
-}
+/** "18 weeks · 4 runs a week · 32 to 62 km". Base training has no number of weeks. */
+export const planSummaryText = (
+  { runs, first, peak }: Fit,
+  weeks: number | undefined,
+  unit: DistanceUnit,
+): string =>
+  joinWithDots(
+    !!weeks && weeksText(weeks),
+    t('plans.runsAWeek', { count: runs }),
+    t('plans.choose.range', {
+      from: distanceFigure(first.km, unit, 1),
+      to: volumeText(peak.km, unit),
+    }),
+  );
 
 export function methodText(plan: RunPlanTemplate): string {
   const method = METHODS.find((name) => name === plan.method);
   return method ? t(`plans.method.${method}`) : '';
 }
 
-export function planLengthText({ plan, leadIn, start }: PlanOption): string {
+export function planLengthText({ plan, leadIn, week }: PlanOption): string {
   const weeks = weeksText(plan.weeks);
   if (leadIn > 0) return t('plans.choose.lengthWithLeadIn', { weeks, count: leadIn });
-  return start.week > 1 ? t('plans.choose.lengthJoined', { weeks, week: start.week }) : weeks;
+  return week > 1 ? t('plans.choose.lengthJoined', { weeks, week }) : weeks;
 }
 
-export function planStartText(
-  { plan, start }: PlanOption,
-  { raceDate, today }: PlanCriteria,
-): string {
-  const weekOne = weekOneOf(raceDate, plan.weeks);
+export function planStartText({ plan, week }: PlanOption, { race, today }: PlanCriteria): string {
+  if (!race) return t('plans.base.rolls');
+  const weekOne = weekOneOf(race.date, plan.weeks);
   if (weekOne > today) return t('plans.choose.startsOn', { date: dateText(weekOne, 'long') });
   if (weekOne === today) return t('plans.choose.startsToday');
-  return t('plans.choose.joins', { week: start.week, weeks: plan.weeks });
+  return t('plans.choose.joins', { week, weeks: plan.weeks });
 }
 
-export const planAdviceText = (
-  { offer, reason }: PlanAdvice,
-  now: CurrentVolume,
-  unit: DistanceUnit,
-): string =>
-  t(`plans.choose.reason.${reason}`, {
-    start: volumeText(offer.start.weeklyKm, unit),
-    now: volumeText(now.weeklyKm, unit),
-  });
-
-/** Null unless the plan starts far above what the athlete runs now. */
-export function stepUpText(
-  offer: PlanOption,
-  now: CurrentVolume,
-  unit: DistanceUnit,
-): string | null {
-  const { start, step } = offer;
-  if (step !== 'steep' && step !== 'needsLeadIn') return null;
-  const gap = t('plans.choose.step', {
-    week: start.week,
-    start: volumeText(start.weeklyKm, unit),
-    long: distanceText(start.longestKm, unit),
-    now: volumeText(now.weeklyKm, unit),
-    longest: distanceText(now.longestKm, unit),
-  });
-  return `${gap} ${t(`plans.choose.${step}`)}`;
-}
-
-export function raceDateProblemText(problem: RaceDateProblem, today: CivilDate): string {
-  const { from, to } = raceDateSpan(today);
-  return t(`plans.race.${problem}`, { date: dateText(problem === 'tooFar' ? to : from, 'full') });
+export function raceDateProblemText(
+  problem: RaceDateProblem,
+  { from, to }: DateSpan,
+  today: CivilDate,
+): string {
+  const date = dateText(problem === 'tooFar' ? to : from, 'full');
+  const isNear = problem === 'tooSoon' && from < raceDateSpan(today).from;
+  return t(`plans.race.${isNear ? 'notEarlier' : problem}`, { date });
 }
 
 /** "Marathon on Sun 16 May 2027". */
-export const raceText = ({ distance, date }: Race): string =>
-  t('plans.overview.raceOn', { race: t(`common.race.${distance}`), date: dateText(date, 'full') });
+export const raceText = (race: Race | undefined): string =>
+  race
+    ? t('plans.overview.raceOn', {
+        race: t(`common.race.${race.distance}`),
+        date: dateText(race.date, 'full'),
+      })
+    : t('plans.base.noRace');
 
 function daysText(preferences: WeekPreferences): string {
   const { daysOff = [] } = preferences;
@@ -139,14 +124,20 @@ export function choiceTexts(
   choices: PlanChoices,
 ): Record<'race' | 'running' | 'lifting' | 'days', string> {
   const { race, plan, liftProgram, preferences = {} } = choices;
-  const { targetTimeSec } = race;
+  const targetTimeSec = race?.targetTimeSec;
+  const { runsPerWeek, peak } = preferences;
   const count = weeklyLifts(liftProgram, preferences).length;
   return {
     race: joinWithDots(
       raceText(race),
       !!targetTimeSec && t('plans.overview.target', { time: clockText(targetTimeSec) }),
     ),
-    running: joinWithDots(planTitle(plan), weeksText(plan.weeks)),
+    running: joinWithDots(
+      planTitle(plan, race),
+      race ? weeksText(plan.weeks) : t(`plans.level.${plan.level}`),
+      !!runsPerWeek && t('plans.runsAWeek', { count: runsPerWeek }),
+      !!peak && t(`plans.more.peakNote.${peak}`),
+    ),
     lifting: joinWithDots(programName(liftProgram), t('plans.liftsAWeek', { count })),
     days: daysText(preferences),
   };

@@ -28,9 +28,13 @@ it('spells a workout out in km and in miles', () => {
 
 it('gives effort without a pace, and beside one that is below the tables', () => {
   const slow = pacesFrom({ km: 5, timeSec: 36 * 60 }, undefined);
-  expect(zoneText(4, null, METRIC)).toBe('Zone 4 · comfortably hard');
-  expect(zoneText(4, paces, METRIC)).toBe('Zone 4 · 5:06 /km');
-  expect(zoneText(4, slow, METRIC)).toMatch(/^Zone 4 · 7:\d\d \/km, comfortably hard$/);
+  expect(zoneText({ type: 'tempo', km: 8, zone: 4 }, null, METRIC)).toBe(
+    'Zone 4 · comfortably hard',
+  );
+  expect(zoneText({ type: 'tempo', km: 8, zone: 4 }, paces, METRIC)).toBe('Zone 4 · 5:06 /km');
+  expect(zoneText({ type: 'tempo', km: 8, zone: 4 }, slow, METRIC)).toMatch(
+    /^Zone 4 · 7:\d\d \/km, comfortably hard$/,
+  );
 });
 
 it('names a marathon-pace run for what it is', () => {

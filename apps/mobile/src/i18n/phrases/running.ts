@@ -1,6 +1,6 @@
 import type { RaceDistance, RunDetail, RunStep, Zone } from '@rlt/records';
 
-import type { Paces } from '@/domain/running/paces';
+import { racePaceOf, type Paces } from '@/domain/running/paces';
 import { raceOfLength, stepKm, stepsOf, stepZone } from '@/domain/running/runs';
 import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
@@ -9,7 +9,28 @@ import { distanceText, paceFigure, paceText } from './measures';
 
 const isRunWalk = (run: RunDetail): boolean => run.steps?.[0]?.kind === 'runWalk';
 
-const isMarathonPace = (run: RunDetail): boolean => run.type === 'tempo' && run.zone === 3;
+/** The kinds of run that have a name and a purpose beyond their type's. */
+function kindOf(
+  run: RunDetail,
+):
+  | 'timeTrial'
+  | 'hills'
+  | 'strides'
+  | 'progression'
+  | 'racePaceRun'
+  | 'marathonPace'
+  | 'fastFinish'
+  | undefined {
+  const fast = (run.steps ?? []).filter((step) => stepZone(step) > 2);
+  const [first] = fast;
+  if (run.timeTrial) return 'timeTrial';
+  if (first?.kind === 'repeats') return first.drill;
+  if (run.type === 'long') return first && 'fastFinish';
+  if (run.type !== 'tempo') return undefined;
+  if (fast.length > 1) return 'progression';
+  if (first?.kind === 'steady' && first.racePace) return 'racePaceRun';
+  return run.zone === 3 ? 'marathonPace' : undefined;
+}
 
 const raceIn = ({ type, km }: RunDetail): RaceDistance | undefined =>
   type === 'race' ? raceOfLength(km) : undefined;
@@ -18,7 +39,8 @@ const raceIn = ({ type, km }: RunDetail): RaceDistance | undefined =>
 export function runName(run: RunDetail): string {
   const race = raceIn(run);
   if (race) return t(`running.raceName.${race}`);
-  if (isMarathonPace(run)) return t('running.marathonPace');
+  const kind = kindOf(run);
+  if (kind && kind !== 'strides' && kind !== 'fastFinish') return t(`running.${kind}`);
   if (isRunWalk(run) && run.type !== 'long') return t('running.runWalk');
   return t(`common.runType.${run.type}`);
 }
@@ -45,12 +67,52 @@ export function paceOrEffortText(zone: Zone, paces: Paces | null, units: Units):
   return paces.rough ? t('running.paceWithEffort', { pace, effort }) : pace;
 }
 
-/** "Zone 4 · 5:06 /km". */
-export const zoneText = (zone: Zone, paces: Paces | null, units: Units): string =>
-  t('running.zoneLine', { zone, pace: paceOrEffortText(zone, paces, units) });
+/** "Zone 4 · 5:06 /km", or "Race pace · 5:27 /km". */
+export function zoneText(run: RunDetail, paces: Paces | null, units: Units): string {
+  const pace = runPaceText(run, paces, units);
+  return t(isAtRacePace(run) ? 'running.racePaceLine' : 'running.zoneLine', {
+    zone: run.zone,
+    pace,
+  });
+}
 
-export const racePaceText = (paces: Paces | null, units: Units): string =>
-  paces?.race ? paceText(paces.race, units.distance) : t('running.raceEffort');
+export function racePaceText(run: RunDetail, paces: Paces | null, units: Units): string {
+  const pace = racePaceOf(run, paces);
+  return pace ? paceText(pace, units.distance) : t('running.raceEffort');
+}
+
+/** The pace of a run's main part. Hills and a time trial go by effort. */
+export function runPaceText(run: RunDetail, paces: Paces | null, units: Units): string {
+  const kind = kindOf(run);
+  if (kind === 'hills' || kind === 'timeTrial') return t(`running.effort.${kind}`);
+  return isAtRacePace(run)
+    ? racePaceText(run, paces, units)
+    : paceOrEffortText(run.zone, paces, units);
+}
+
+export const isAtRacePace = ({ type, zone, steps }: RunDetail): boolean =>
+  type === 'race' ||
+  (zone > 2 && !!steps?.some((step) => step.kind !== 'runWalk' && step.racePace));
+
+/** "Easy 5:56–6:38 /km · Threshold 5:06 /km". */
+export const mainPacesText = (paces: Paces | null, units: Units): string =>
+  paces
+    ? t('running.mainPaces', {
+        easy: zonePaceText(2, paces, units),
+        threshold: zonePaceText(4, paces, units),
+      })
+    : t('running.byEffort');
+
+const FUEL_MINUTES = { from: 90, most: 150 };
+
+/** What to take on a long run or in a race, once it is long enough to need it. */
+export function fuelText({ type }: RunDetail, minutes: number): string {
+  if ((type !== 'long' && type !== 'race') || minutes <= FUEL_MINUTES.from) return '';
+  return t(
+    'running.fuel',
+    minutes > FUEL_MINUTES.most ? { from: 60, to: 90 } : { from: 30, to: 60 },
+  );
+}
 
 const shortDurationText = (seconds: number): string =>
   seconds % 60 ? t('running.seconds', { seconds }) : t('common.minutes', { minutes: seconds / 60 });
@@ -61,19 +123,28 @@ function repeatText(km: number, { distance: unit }: Units): string {
   return whole ? distanceText(km, unit) : t('running.metres', { metres: Math.round(km * 1000) });
 }
 
-function stepText(step: RunStep, paces: Paces | null, units: Units): string {
+function stepText(step: RunStep, run: RunDetail, paces: Paces | null, units: Units): string {
   const distance =
     step.kind === 'repeats' ? repeatText(step.km, units) : distanceText(step.km, units.distance);
   if (step.kind === 'runWalk') {
     const spells = { run: shortDurationText(step.runSec), walk: shortDurationText(step.walkSec) };
     return t('running.step.runWalk', { distance, ...spells });
   }
-  if (step.zone === 2) return t('running.step.easy', { distance });
+  // Before strides, the easy part is the run itself, so it shows its pace.
+  if (step.zone === 2 && !(paces && kindOf(run) === 'strides'))
+    return t('running.step.easy', { distance });
 
-  const effort = t(`running.effort.z${step.zone}`);
-  const pace = paces && zonePaceText(step.zone, paces, units);
+  if (step.kind === 'repeats' && step.drill) {
+    return t(`running.step.${step.drill}`, { count: step.count, distance });
+  }
+  if (step.kind === 'steady' && step.zone === 5) return t('running.step.timeTrial', { distance });
+
+  const effort = t(step.racePace ? 'running.effort.race' : `running.effort.z${step.zone}`);
+  const pace = step.racePace
+    ? paces?.race && paceText(paces.race, units.distance)
+    : paces && zonePaceText(step.zone, paces, units);
   const piece = pace
-    ? t(`running.step.${paces.rough ? 'atPaceAndEffort' : 'atPace'}`, { distance, pace, effort })
+    ? t(`running.step.${paces?.rough ? 'atPaceAndEffort' : 'atPace'}`, { distance, pace, effort })
     : t('running.step.byEffort', { distance, effort });
   if (step.kind === 'steady') return piece;
   return t('running.step.repeats', {
@@ -107,12 +178,13 @@ const STEP_LABELS = [
   ['repeat'],
   ['start', 'finish'],
   ['warmUp', 'work', 'coolDown'],
+  ['warmUp', 'build', 'finish', 'coolDown'],
 ] as const satisfies string[][];
 
 export function runStepLines(run: RunDetail, paces: Paces | null, units: Units): StepLine[] {
   return stepsAsShown(run, units).map((step, index, { length }) => ({
     label: t(`running.step.${STEP_LABELS[length - 1]?.[index] ?? 'work'}`),
-    text: stepText(step, paces, units),
+    text: stepText(step, run, paces, units),
     zone: stepZone(step),
     share: stepKm(step) / run.km,
     repeats: step.kind === 'repeats' ? step.count : 1,
@@ -123,7 +195,7 @@ export function runStepLines(run: RunDetail, paces: Paces | null, units: Units):
 export function runStepsText(run: RunDetail, paces: Paces | null, units: Units): string {
   if (run.type === 'race') {
     const distance = distanceText(run.km, units.distance);
-    return t('running.step.atPace', { distance, pace: racePaceText(paces, units) });
+    return t('running.step.atPace', { distance, pace: racePaceText(run, paces, units) });
   }
   return runStepLines(run, paces, units)
     .map((line) => line.text)
@@ -132,7 +204,5 @@ export function runStepsText(run: RunDetail, paces: Paces | null, units: Units):
 
 export function runPurposeText(run: RunDetail): string {
   if (isRunWalk(run)) return t('running.purpose.runWalk');
-  if (isMarathonPace(run)) return t('running.purpose.marathonPace');
-  if (run.type === 'long' && run.steps?.length) return t('running.purpose.fastFinish');
-  return t(`running.purpose.${run.type}`);
+  return t(`running.purpose.${kindOf(run) ?? run.type}`);
 }

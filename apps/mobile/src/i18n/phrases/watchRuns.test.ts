@@ -20,7 +20,7 @@ test('every run of a plan reaches the watch with a line for each step, and a pac
       runs.map(({ run }) => run.steps?.length || 1),
     );
     for (const { steps } of shown) {
-      expect(steps.join()).toMatch(/\d:\d\d.*\/km/);
+      expect(steps.join()).toMatch(/\d:\d\d.*\/km|uphill/);
       stepCounts.add(steps.length);
     }
   }

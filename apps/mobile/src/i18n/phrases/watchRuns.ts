@@ -17,7 +17,7 @@ export function shownRunsOf(context: DayContext): ShownRun[] {
     const paces = pacesFor(context.records, position?.race);
     const title = runTitle(run, units);
     if (run.type === 'race') return { title, steps: [runStepsText(run, paces, units)] };
-    if (!run.steps?.length) return { title, steps: [zoneText(run.zone, paces, units)] };
+    if (!run.steps?.length) return { title, steps: [zoneText(run, paces, units)] };
     return { title, steps: runStepLines(run, paces, units).map(({ text }) => text) };
   });
 }

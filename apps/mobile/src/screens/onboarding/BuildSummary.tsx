@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '@/components/ui';
 import { enroll } from '@/domain/builder/enroll';
+import { fitRequestOf } from '@/domain/builder/fitRequest';
+import { fitWeeks } from '@/domain/running/fit';
 import { roundLoad } from '@/domain/units/units';
 import { buildWarningText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
@@ -26,6 +28,7 @@ export function BuildSummary(formContext: FormContext): ReactElement {
   const answers = useWatch({ control }) as SignUpAnswers;
   const { records, today } = formContext;
   const choices = choicesFrom(answers, formContext, '');
+  const { race, plan } = choices;
   const trial = enroll(records, { ...choices, today, builtAt: today });
   const unit = answers.units.weight;
   const maxes = MAIN_LIFTS.map((lift) => {
@@ -39,14 +42,18 @@ export function BuildSummary(formContext: FormContext): ReactElement {
         <ListRow
           icon="flag-outline"
           hue="grey"
-          title={t(`common.race.${answers.distance}`)}
-          note={dateText(answers.raceDate, 'full')}
+          title={t(race ? `common.race.${race.distance}` : 'plans.base.noRace')}
+          note={race && dateText(race.date, 'full')}
         />
         <ListRow
           icon="walk-outline"
           hue="blue"
-          title={planTitle(choices.plan)}
-          note={planSummaryText(choices.plan, answers.units.distance)}
+          title={planTitle(plan, race)}
+          note={planSummaryText(
+            fitWeeks(fitRequestOf(records, { ...choices, today })),
+            race && plan.weeks,
+            answers.units.distance,
+          )}
         />
         <ListRow
           icon="barbell-outline"

@@ -5,6 +5,7 @@ import { Card, Txt } from '@/components/ui';
 
 import type { FormContext } from '../plans/form/answers';
 import { DayFields } from '../plans/form/DayFields';
+import { MoreChoices } from '../plans/form/MoreChoices';
 import { PlanChooser } from '../plans/form/PlanChooser';
 import { LiftsPerWeekField, ProgramFields } from '../plans/form/ProgramFields';
 import { LivePrediction, RaceFields } from '../plans/form/RaceFields';
@@ -47,6 +48,7 @@ export function StepFields({
           <CurrentVolumeFields />
           <PlanChooser {...formContext} />
           <DayFields {...formContext} />
+          <MoreChoices {...formContext} />
         </>
       );
     case 'lifting':

@@ -39,6 +39,7 @@ export const byLift = <Value>(value: (lift: MainLift) => Value): Record<MainLift
 export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
   return {
     ...profileAnswersOf(units),
+    noRace: false,
     distance: 'HM',
     raceDate: suggestedRaceDate('HM', { records: EMPTY_RECORDS, today }),
     targetTime: '',
@@ -46,6 +47,8 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
     resultTime: '',
     ...USUAL_RUNNING[units.distance],
     planId: '',
+    runs: 0,
+    peakWish: 'usual',
     longRunDay: longRunDayOf({}),
     daysOff: [],
     program: '5/3/1',

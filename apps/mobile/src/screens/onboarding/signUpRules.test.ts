@@ -32,7 +32,9 @@ describe('the five steps', () => {
     [{ resultTime: 'fast' }, 'race'],
     [{ weeklyDistance: '-1' }, 'running'],
     [{ daysOff: [6] }, 'running'],
-    [{ daysOff: [0, 1, 2, 3, 4] }, 'running'],
+    [{ daysOff: [0, 1, 2, 3, 4, 5] }, 'running'],
+    [{ weeklyDistance: '80', longestRun: '20', runs: 2 }, 'running'],
+    [{ noRace: true, raceDate: '', targetTime: 'fast' }, 'health'],
     [{ loads: { ...answered.loads, squat: '501' } }, 'lifting'],
     [{ reps: { ...answered.reps, press: '0' } }, 'lifting'],
   ])('with %j get as far as %s', (changes, step) => {

@@ -7,7 +7,7 @@ import { Card, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { trainingDayOn } from '@/domain/day/day';
 import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
-import { weekOneOf } from '@/domain/running/planDates';
+import { usualRunsOn } from '@/domain/running/recentVolume';
 import { hasRaced } from '@/domain/running/results';
 import { datesIn, weekOf } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
@@ -64,15 +64,19 @@ export function PlansScreen(): ReactElement {
     );
   }
 
-  const { race, plan } = choices;
+  const { race } = choices;
   const { position } = trainingDayOn(context, today);
-  const weekOne = weekOneOf(race.date, plan.weeks);
-  const isOver = hasRaced(records, race, today);
+  const isOver = !!race && hasRaced(records, race, today);
   const days = datesIn(weekOf(today)).map((date) => trainingDayOn(context, date));
   return (
     <Page title={title}>
       {position && (
-        <PlanHero choices={choices} position={position} weekOne={weekOne} isOver={isOver} />
+        <PlanHero
+          choices={choices}
+          position={position}
+          runs={usualRunsOn(records, today)}
+          isOver={isOver}
+        />
       )}
       <ChangeRows choices={choices} isOver={isOver} />
       <SeasonCard records={records} today={today} />

@@ -7,7 +7,7 @@ import { Button, Card, Txt } from '@/components/ui';
 import type { Saved } from '@/domain/records/recordSet';
 import { coversCourse, raceLogOf, resultOfRace } from '@/domain/running/results';
 import { RACE_KM } from '@/domain/running/runs';
-import { calendarOf } from '@/domain/schedule/timeline';
+import { recoveryEndOf } from '@/domain/running/planDates';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
@@ -63,7 +63,7 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
 
   if (hasNext) return null;
 
-  const lastDay = calendarOf(records).at(-1)?.date ?? '';
+  const lastDay = recoveryEndOf(race);
   const spareSec = result ? (race.targetTimeSec ?? 0) - result.timeSec : 0;
   const title = result
     ? t('plans.raceDay.finished', {

@@ -16,8 +16,9 @@ interface Props {
 /** Today's card from race day on: the splits, then the result, then the next race. */
 export function RaceCard({ records, day: { date, position } }: Props): ReactElement | null {
   const [asking, setAsking] = useState(false);
-  const hasNext = !!position && (!position.race || position.race.date > date);
-  const race = hasNext ? recentRace(records, date) : position?.race;
+  const goal = position?.race;
+  const hasNext = !!goal && goal.date > date;
+  const race = goal && !hasNext ? goal : recentRace(records, date);
   if (!race) return null;
   const ask = (): void => setAsking(true);
   return (

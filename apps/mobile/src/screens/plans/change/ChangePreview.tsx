@@ -5,13 +5,16 @@ import { DayLines } from '@/components/running/DayLines';
 import { Button, Card, Column, Notice, Sheet, Txt } from '@/components/ui';
 import type { BuildOutcome, BuildSuccess } from '@/domain/builder/enroll';
 import { trainingDayOn } from '@/domain/day/day';
-import { applyEdits } from '@/domain/records/recordSet';
+import { applyEdits, type RecordSet } from '@/domain/records/recordSet';
 import { remainingTraining, type PlanChoices } from '@/domain/running/changePlan';
+import { pacesFor } from '@/domain/running/paces';
 import { datesIn, plusDays } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
+import { shortfallText } from '@/i18n/phrases/planFit';
 import { choiceTexts, remainingTrainingText } from '@/i18n/phrases/plans';
+import { mainPacesText } from '@/i18n/phrases/running';
 
 import { saveChange } from './saveChange';
 
@@ -39,12 +42,18 @@ function Differences(
   const { today } = context;
   const after = { ...context, records: applyEdits(context.records, built.edits) };
   const [was, now] = [choiceTexts(current), choiceTexts(props.choices)];
+  const pacesText = (records: RecordSet): string => mainPacesText(pacesFor(records), units);
   const rows = [
     ...CHOICES.map((name) => ({
       label: t(`plans.change.${name}`),
       before: was[name],
       text: now[name],
     })),
+    {
+      label: t('plans.change.paces'),
+      before: pacesText(context.records),
+      text: pacesText(after.records),
+    },
     {
       label: t('plans.change.ahead'),
       before: remainingTrainingText(remainingTraining(context.records, today), units.distance),
@@ -59,6 +68,13 @@ function Differences(
     <>
       {built.warnings.map((warning) => (
         <Notice key={warning.date} tone="warning" message={buildWarningText(warning)} />
+      ))}
+      {built.shortfalls.map((shortfall) => (
+        <Notice
+          key={shortfall.code}
+          tone="warning"
+          message={shortfallText(shortfall, units.distance)}
+        />
       ))}
       <Card>
         {rows.length === 0 && <Txt as="strong">{t('plans.change.nothing')}</Txt>}

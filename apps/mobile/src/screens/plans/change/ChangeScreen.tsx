@@ -36,7 +36,7 @@ function ChangeForm({ asked, current, ...formContext }: Props): ReactElement {
   const { t } = useTranslation();
   // Once the race is run, the only change left is the next one.
   const [part] = useState(
-    hasRaced(formContext.records, current.race, formContext.today) ? 'next' : asked,
+    current.race && hasRaced(formContext.records, current.race, formContext.today) ? 'next' : asked,
   );
   const [filled] = useState(() => answersFor(part, current, formContext));
   const [proposal, setProposal] = useState<Proposal>();

@@ -5,6 +5,7 @@ import { Heading, Txt } from '@/components/ui';
 
 import type { FormContext } from '../form/answers';
 import { DayFields } from '../form/DayFields';
+import { MoreChoices } from '../form/MoreChoices';
 import { PlanChooser } from '../form/PlanChooser';
 import { LiftsPerWeekField, ProgramFields } from '../form/ProgramFields';
 import { LivePrediction, RaceFields } from '../form/RaceFields';
@@ -24,6 +25,7 @@ export function SectionFields({
       {on('race', 'running') && <CurrentVolumeFields />}
       {on('race', 'running') && <PlanChooser {...formContext} />}
       {on('running', 'days') && <DayFields {...formContext} />}
+      {on('race', 'running', 'days') && <MoreChoices {...formContext} />}
       {part === 'next' && <Heading title={t('plans.program')} />}
       {on('lifting') && <ProgramFields />}
       {on('lifting', 'days') && <LiftsPerWeekField {...formContext} />}

@@ -1,10 +1,11 @@
+import { derivedId } from '@rlt/records';
 import type { z } from 'zod';
 
 import { weeklyLifts } from '@/domain/lifting/rotation';
 import { longRunDayOf, type PlanChoices } from '@/domain/running/changePlan';
-import { volumeFromLogs } from '@/domain/running/choosePlan';
+import { recentVolume } from '@/domain/running/recentVolume';
 import { planStats } from '@/domain/running/volume';
-import { logsOf } from '@/domain/schedule/timeline';
+import { currentEnrollment } from '@/domain/schedule/timeline';
 import { unitsOf } from '@/domain/units/units';
 import { clockText, distanceFigure } from '@/i18n/phrases/measures';
 
@@ -25,24 +26,19 @@ export function answersFor(
   const units = unitsOf(records.User[0]);
   const { firstWeekKm, firstLongKm } = planStats(plan);
   const { weeklyKm = firstWeekKm, longestKm = firstLongKm } =
-    volumeFromLogs(logsOf(records), today) ?? preferences;
-  const goal =
-    part === 'next'
-      ? {
-          raceDate: suggestedRaceDate(race.distance, { records, today }),
-          targetTime: '',
-          planId: '',
-        }
-      : {
-          raceDate: race.date,
-          targetTime: race.targetTimeSec ? clockText(race.targetTimeSec) : '',
-          planId: plan.id,
-        };
+    recentVolume(records, today) ?? preferences;
+  const distance = race?.distance ?? 'HM';
+  const kept = part === 'next' ? undefined : race;
   return {
-    ...goal,
     units,
-    distance: race.distance,
-    resultDistance: race.distance,
+    noRace: part !== 'next' && !race,
+    distance,
+    raceDate: kept?.date ?? suggestedRaceDate(distance, { records, today }),
+    targetTime: kept?.targetTimeSec ? clockText(kept.targetTimeSec) : '',
+    planId: part === 'next' ? '' : plan.id,
+    runs: preferences.runsPerWeek ?? 0,
+    peakWish: preferences.peak ?? 'usual',
+    resultDistance: distance,
     resultTime: '',
     weeklyDistance: distanceFigure(weeklyKm, units.distance, 1),
     longestRun: distanceFigure(longestKm, units.distance),
@@ -71,20 +67,25 @@ export function rulesFor(
   }[part] as z.ZodRawShape;
 }
 
-/** While the race, the plan and the typed distances stand, a lead-in keeps its starting point. */
+const FITTED_TO = ['weeklyDistance', 'longestRun', 'runs', 'peakWish'] as const;
+
+/** While the race, the plan and the running answers stand, the climb keeps its starting point. */
 export function changedChoices(
   answers: GoalAnswers,
   filled: GoalAnswers,
   current: PlanChoices,
   formContext: FormContext,
 ): PlanChoices {
-  const choices = choicesFrom(answers, formContext, current.race.id);
+  const enrollment = currentEnrollment(formContext.records, formContext.today);
+  const raceId = current.race?.id ?? derivedId('Race', enrollment?.id ?? '');
+  const choices = choicesFrom(answers, formContext, raceId);
+  const preferences = { ...current.preferences, ...choices.preferences };
   const isSameRunning =
+    !!enrollment?.fittedOn &&
     isSameRace(answers, formContext) &&
     choices.plan === current.plan &&
-    answers.weeklyDistance === filled.weeklyDistance &&
-    answers.longestRun === filled.longestRun;
-  if (!isSameRunning) return choices;
-  const { longRunDay, daysOff, liftsPerWeek } = answers;
-  return { ...choices, preferences: { ...current.preferences, longRunDay, daysOff, liftsPerWeek } };
+    FITTED_TO.every((name) => answers[name] === filled[name]);
+  if (!isSameRunning) return { ...choices, preferences, refits: true };
+  const { weeklyKm, longestKm } = current.preferences ?? {};
+  return { ...choices, preferences: { ...preferences, weeklyKm, longestKm } };
 }

@@ -18,6 +18,7 @@ export function FormErrorSummary(formContext: FormContext): ReactElement | null 
   // press.
   const live = {
     raceDate: raceDateError(answers, formContext),
+    runs: undefined,
     daysOff: undefined,
     liftsPerWeek: undefined,
     ...weekErrors(answers, formContext),

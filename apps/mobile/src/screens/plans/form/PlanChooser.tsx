@@ -1,3 +1,4 @@
+import type { RunPlanTemplate } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,21 +6,27 @@ import { useTranslation } from 'react-i18next';
 import { AllWeeksLink } from '@/components/running/AllWeeksLink';
 import { VolumeChart } from '@/components/running/VolumeChart';
 import { ChoiceCard, Column, Heading, Hero, Notice, Picker, Pill, Row, Txt } from '@/components/ui';
-import { planAsScheduled } from '@/domain/builder/preview';
+import { previewOf } from '@/domain/builder/preview';
 import { longestOfEachLevel } from '@/domain/running/choosePlan';
+import { fitWeeks, type Fit } from '@/domain/running/fit';
+import { fittedText, planAdviceText, shortfallText } from '@/i18n/phrases/planFit';
 import {
-  planAdviceText,
   methodText,
   planLengthText,
   planStartText,
   planSummaryText,
   planTitle,
-  stepUpText,
 } from '@/i18n/phrases/plans';
 
-import { planOptionsFrom, useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
+import {
+  fitRequestFrom,
+  planOptionsFrom,
+  raceFrom,
+  useGoalAnswers,
+  type FormContext,
+  type GoalAnswers,
+} from './answers';
 import { formPaces } from './formPaces';
-import { raceFrom } from './goalRules';
 
 /** The chosen plan with its chart, over the others that fit. Nothing while no plan does. */
 export function PlanChooser(formContext: FormContext): ReactElement | null {
@@ -33,34 +40,41 @@ export function PlanChooser(formContext: FormContext): ReactElement | null {
   const { plan } = chosen;
   const unit = answers.units.distance;
   const isAdvised = chosen === advice.offer;
-  const stepUp = stepUpText(chosen, criteria, unit);
   const lengths = offers.filter((offer) => offer.plan.level === plan.level);
   const race = raceFrom(answers);
   const paces = formPaces(answers, formContext.records);
-  const placed = planAsScheduled(plan, race, answers.program, answers);
+  const preview = previewOf(fitRequestFrom(plan, criteria, formContext.records));
+  const fitOf = (other: RunPlanTemplate): Fit =>
+    (other === plan && preview?.fit) ||
+    fitWeeks(fitRequestFrom(other, criteria, formContext.records));
   const recommended = <Pill hue="green" label={t('plans.choose.recommended')} />;
   return (
     <>
       <Hero label={t('plans.choose.chosen')}>
         <Row wrap>
           {isAdvised ? recommended : <Pill label={t('plans.choose.yourChoice')} />}
-          <Pill label={t('plans.after', { method: plan.method })} />
+          {race && <Pill label={t('plans.after', { method: plan.method })} />}
         </Row>
         <Column gap="xs">
-          <Txt as="figure">{planTitle(plan)}</Txt>
-          <Txt>{isAdvised ? planAdviceText(advice, criteria, unit) : methodText(plan)}</Txt>
+          <Txt as="figure">{planTitle(plan, race)}</Txt>
+          <Txt>
+            {[
+              isAdvised ? planAdviceText(advice, criteria, unit) : race && methodText(plan),
+              preview && fittedText(preview.fit, unit),
+            ]
+              .filter(Boolean)
+              .join(' ')}
+          </Txt>
         </Column>
-        <VolumeChart plan={placed} unit={unit} />
+        {preview && <VolumeChart preview={preview} unit={unit} />}
         <Txt ink="muted">{planStartText(chosen, criteria)}</Txt>
-        <AllWeeksLink plan={placed} paces={paces} units={answers.units} />
+        {preview && (
+          <AllWeeksLink preview={preview} race={race} paces={paces} units={answers.units} />
+        )}
       </Hero>
-      {stepUp && (
-        <Notice
-          tone={chosen.step === 'steep' ? 'warning' : 'info'}
-          title={t('plans.choose.steepTitle')}
-          message={stepUp}
-        />
-      )}
+      {preview?.fit.shortfalls.map((shortfall) => (
+        <Notice key={shortfall.code} tone="warning" message={shortfallText(shortfall, unit)} />
+      ))}
       {chosen.cutsRecovery && <Notice tone="warning" message={t('plans.choose.cutsRecovery')} />}
       <Heading title={t('plans.choose.fitting')} />
       <Column gap="sm" role="radiogroup" aria-label={t('plans.choose.fitting')}>
@@ -70,7 +84,7 @@ export function PlanChooser(formContext: FormContext): ReactElement | null {
             <ChoiceCard
               key={shown.level}
               label={t(`plans.level.${shown.level}`)}
-              note={planSummaryText(shown, unit)}
+              note={planSummaryText(fitOf(shown), race && shown.weeks, unit)}
               chosen={shown === plan}
               onPress={() => field.onChange(shown.id)}
             >

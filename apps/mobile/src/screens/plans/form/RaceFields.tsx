@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/forms/FormField';
 import { PredictionNotice } from '@/components/running/PredictionNotice';
-import { Card, DateField, Notice, Picker } from '@/components/ui';
-import { raceDateSpan } from '@/domain/running/planDates';
+import { Card, DateField, Notice, Picker, SegmentedButtons, Txt } from '@/components/ui';
+import { goalDateSpan } from '@/domain/running/planDates';
+import { equivalentSec } from '@/domain/running/equivalent';
 import { daysBetween } from '@/domain/time/civil';
+import { clockText } from '@/i18n/phrases/measures';
 import { raceDistanceOptions, timeToRaceText } from '@/i18n/phrases/plans';
 
 import {
@@ -22,14 +24,14 @@ import { finishTimeInput } from './finishTime';
 import { formPaces } from './formPaces';
 import { raceDateError } from './goalRules';
 
-export function RaceFields(formContext: FormContext): ReactElement {
+function GoalRaceFields(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<GoalAnswers>();
   const { field, fieldState } = useController({ control, name: 'raceDate' });
   const answers = useGoalAnswers();
   const { distance, raceDate } = answers;
-  const { today } = formContext;
-  const span = raceDateSpan(today);
+  const { records, today } = formContext;
+  const span = goalDateSpan(records, today);
 
   function pickDistance(picked: RaceDistance): void {
     // A date that the athlete has not set follows the distance.
@@ -37,6 +39,9 @@ export function RaceFields(formContext: FormContext): ReactElement {
     if (isSuggested && !isSameRace(answers, formContext)) {
       field.onChange(suggestedRaceDate(picked, formContext));
     }
+    // A target follows it too: the same time over another distance would set absurd paces.
+    const targetSec = targetSecOf(answers);
+    if (targetSec) setValue('targetTime', clockText(equivalentSec(targetSec, distance, picked)));
     setValue('distance', picked, { shouldDirty: true });
   }
 
@@ -70,9 +75,42 @@ export function RaceFields(formContext: FormContext): ReactElement {
   );
 }
 
-export function LivePrediction({ records }: Pick<FormContext, 'records'>): ReactElement {
+export function RaceFields(formContext: FormContext): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<GoalAnswers>();
+  const { field } = useController({ control, name: 'noRace' });
+
+  function pick(noRace: boolean): void {
+    if (noRace !== field.value) setValue('planId', '');
+    field.onChange(noRace);
+  }
+
+  return (
+    <>
+      <SegmentedButtons
+        label={t('plans.base.goal')}
+        options={[
+          { value: false, label: t('plans.base.hasRace') },
+          { value: true, label: t('plans.base.noRace') },
+        ]}
+        value={field.value}
+        onChange={pick}
+      />
+      {field.value ? (
+        <Card title={t('plans.base.title')}>
+          <Txt ink="muted">{t('plans.base.about')}</Txt>
+        </Card>
+      ) : (
+        <GoalRaceFields {...formContext} />
+      )}
+    </>
+  );
+}
+
+export function LivePrediction({ records }: Pick<FormContext, 'records'>): ReactElement | null {
   const { t } = useTranslation();
   const answers = useGoalAnswers();
+  if (answers.noRace) return null;
   const race = { distance: answers.distance, targetTimeSec: targetSecOf(answers) };
   const paces = formPaces(answers, records);
   if (paces?.source === 'target') return <Notice message={t('plans.outlook.targetOnly')} />;

@@ -1,7 +1,16 @@
-import type { CivilDate, LiftProgramId, RaceDistance, RaceResult } from '@rlt/records';
+import type {
+  CivilDate,
+  LiftProgramId,
+  RaceDistance,
+  RaceResult,
+  Race,
+  RunPlanTemplate,
+  WeekPreferences,
+} from '@rlt/records';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { runPlansFor } from '@/data/runPlans';
+import { fitRequestOf } from '@/domain/builder/fitRequest';
 import type { RecordSet } from '@/domain/records/recordSet';
 import {
   recommendPlan,
@@ -12,10 +21,11 @@ import {
 } from '@/domain/running/choosePlan';
 import {
   earliestRaceFor,
+  goalDateProblem,
   isUnderWayFor,
-  raceDateProblem,
   recoveredOn,
 } from '@/domain/running/planDates';
+import type { FitRequest } from '@/domain/running/fit';
 import { latestResult } from '@/domain/running/results';
 import { RACE_KM } from '@/domain/running/runs';
 import { readFinishTime } from '@/domain/running/targetTime';
@@ -27,6 +37,8 @@ import { toKm, type Units } from '@/domain/units/units';
 /** What onboarding and Plans both ask, as it was typed. */
 export interface GoalAnswers {
   units: Units;
+  /** Base training. The race's answers are kept, but not used. */
+  noRace: boolean;
   distance: RaceDistance;
   raceDate: CivilDate;
   targetTime: string;
@@ -36,6 +48,9 @@ export interface GoalAnswers {
   longestRun: string;
   /** Blank follows the recommendation. */
   planId: string;
+  /** Runs a week; 0 leaves it to the plan. */
+  runs: number;
+  peakWish: NonNullable<WeekPreferences['peak']> | 'usual';
   longRunDay: number;
   daysOff: number[];
   program: LiftProgramId;
@@ -66,14 +81,18 @@ export function suggestedRaceDate(
 /** Whether the answers still name the race that the athlete is enrolled for. */
 export function isSameRace(answers: GoalAnswers, { records, today }: FormContext): boolean {
   const race = raceOf(records, currentEnrollment(records, today));
-  return race?.date === answers.raceDate && race.distance === answers.distance;
+  return answers.noRace
+    ? !race
+    : race?.date === answers.raceDate && race.distance === answers.distance;
 }
-
-export const hasUsableDate = (answers: GoalAnswers, formContext: FormContext): boolean =>
-  isSameRace(answers, formContext) || !raceDateProblem(formContext.today, answers.raceDate);
 
 export const targetSecOf = (answers: GoalAnswers): number | null =>
   readFinishTime(answers.targetTime, answers.distance);
+
+export const raceFrom = (answers: GoalAnswers): Race | undefined =>
+  answers.noRace
+    ? undefined
+    : { distance: answers.distance, date: answers.raceDate, targetTimeSec: targetSecOf(answers) };
 
 type Effort = Pick<RaceResult, 'km' | 'timeSec'>;
 
@@ -95,24 +114,45 @@ export interface PlanOptions {
   chosen?: PlanOption;
 }
 
-export function planOptionsFrom(answers: GoalAnswers, formContext: FormContext): PlanOptions {
-  const { records, today } = formContext;
+export function preferencesFrom(answers: GoalAnswers): PlanCriteria['preferences'] {
+  const { longRunDay, daysOff, liftsPerWeek, runs, peakWish } = answers;
   const km = (text: string): number =>
     toKm(Math.max(0, readNumber(text) ?? 0), answers.units.distance);
-  const underWay = isUnderWayFor(records, today, answers.distance);
-  const criteria: PlanCriteria = {
-    today,
-    raceDate: answers.raceDate,
+  return {
+    longRunDay,
+    daysOff,
+    liftsPerWeek,
     weeklyKm: km(answers.weeklyDistance),
     longestKm: km(answers.longestRun),
-    longRunDay: answers.longRunDay,
-    daysOff: answers.daysOff,
+    runsPerWeek: runs || undefined,
+    peak: peakWish === 'usual' ? undefined : peakWish,
+  };
+}
+
+export function planOptionsFrom(answers: GoalAnswers, formContext: FormContext): PlanOptions {
+  const { records, today } = formContext;
+  const race = raceFrom(answers);
+  const underWay = race && isUnderWayFor(records, today, race.distance);
+  const criteria: PlanCriteria = {
+    today,
+    race,
+    liftProgram: answers.program,
+    preferences: preferencesFrom(answers),
+    result: resultOf(answers, records),
     recoveredOn: recoveredOn(records, today),
     underWay: underWay ? currentEnrollment(records, today) : undefined,
   };
-  const plans = hasUsableDate(answers, formContext) ? runPlansFor(answers.distance) : [];
-  const offers = planOptionsFor(plans, criteria);
+  const offers = race && goalDateProblem(records, today, race.date) ? [] : planOptionsFor(criteria);
   const advice = recommendPlan(offers, criteria);
   const chosen = offers.find((offer) => offer.plan.id === answers.planId) ?? advice?.offer;
   return { criteria, offers, advice, chosen };
+}
+
+/** A plan as these answers would have it fitted. */
+export function fitRequestFrom(
+  plan: RunPlanTemplate,
+  criteria: PlanCriteria,
+  records: RecordSet,
+): FitRequest {
+  return { ...fitRequestOf(records, { ...criteria, plan }), needsTimeTrial: !criteria.result };
 }

@@ -6,7 +6,7 @@ import type { RecordSet } from '@/domain/records/recordSet';
 import { readNumber } from '@/domain/units/parseInput';
 import { toKm } from '@/domain/units/units';
 
-import { targetSecOf, typedResultOf, type GoalAnswers } from './answers';
+import { raceFrom, typedResultOf, type GoalAnswers } from './answers';
 
 /** The paces that the answers would give. A new race has no weeks yet, so it takes the typed one. */
 export function formPaces(answers: GoalAnswers, records: RecordSet): Paces | null {
@@ -16,6 +16,5 @@ export function formPaces(answers: GoalAnswers, records: RecordSet): Paces | nul
   const planned = race?.distance === distance ? pacesFor(records)?.weeklyKm : undefined;
   const weeklyKm =
     planned ?? (toKm(readNumber(weeklyDistance) ?? 0, units.distance) || TYPICAL_WEEKLY_KM);
-  const goal = { distance, targetTimeSec: targetSecOf(answers) };
-  return pacesAt(typed ? fitnessFrom(typed) : fitnessOn(records), goal, weeklyKm);
+  return pacesAt(typed ? fitnessFrom(typed) : fitnessOn(records), raceFrom(answers), weeklyKm);
 }

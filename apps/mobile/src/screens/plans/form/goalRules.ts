@@ -1,27 +1,29 @@
-import { RACE_DISTANCES, type CivilDate, type Race } from '@rlt/records';
+import { LIMITS, RACE_DISTANCES, type CivilDate } from '@rlt/records';
 import { z } from 'zod';
 
 import { distanceRule, optionalRule } from '@/components/forms/fieldRules';
 import { runPlansFor } from '@/data/runPlans';
-import { findRoutine } from '@/domain/builder/routine';
+import { seasonOf } from '@/domain/builder/season';
 import type { PlanChoices } from '@/domain/running/changePlan';
-import { earliestRaceFor, planFits, raceDateProblem } from '@/domain/running/planDates';
+import {
+  earliestRaceFor,
+  goalDateProblem,
+  goalDateSpan,
+  planFits,
+} from '@/domain/running/planDates';
 import { t } from '@/i18n';
 import { buildProblemText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { raceDateProblemText, raceDistanceText, weeksText } from '@/i18n/phrases/plans';
 
 import {
-  isSameRace,
+  fitRequestFrom,
   planOptionsFrom,
-  targetSecOf,
+  raceFrom,
   type FormContext,
   type GoalAnswers,
 } from './answers';
 import { finishTimeRule } from './finishTime';
-
-const WEEKLY_KM = { min: 0, max: 300 };
-const LONGEST_KM = { min: 0, max: 100 };
 
 function noPlanText({ distance, raceDate }: GoalAnswers, today: CivilDate): string {
   const weeks = Math.min(...runPlansFor(distance).map((plan) => plan.weeks));
@@ -39,10 +41,9 @@ function noPlanText({ distance, raceDate }: GoalAnswers, today: CivilDate): stri
 /** What to change about the race date, or nothing when a plan can be built for it. */
 export function raceDateError(answers: GoalAnswers, formContext: FormContext): string | undefined {
   const { records, today } = formContext;
-  const problem = isSameRace(answers, { records, today })
-    ? null
-    : raceDateProblem(today, answers.raceDate);
-  if (problem) return raceDateProblemText(problem, today);
+  if (answers.noRace) return undefined;
+  const problem = goalDateProblem(records, today, answers.raceDate);
+  if (problem) return raceDateProblemText(problem, goalDateSpan(records, today), today);
   return planOptionsFrom(answers, formContext).chosen ? undefined : noPlanText(answers, today);
 }
 
@@ -52,12 +53,13 @@ const LIFT_PROBLEMS = ['tooFewLiftDays', 'legDaysTooClose'];
 export function weekErrors(
   answers: GoalAnswers,
   formContext: FormContext,
-): Partial<Record<'daysOff' | 'liftsPerWeek', string>> {
-  const plan = planOptionsFrom(answers, formContext).chosen?.plan;
-  const routine = plan && findRoutine(plan, answers.program, answers);
-  if (!routine || !('code' in routine)) return {};
-  const field = LIFT_PROBLEMS.includes(routine.code) ? 'liftsPerWeek' : 'daysOff';
-  return { [field]: buildProblemText(routine) };
+): Partial<Record<'daysOff' | 'liftsPerWeek' | 'runs', string>> {
+  const { chosen, criteria } = planOptionsFrom(answers, formContext);
+  const season = chosen && seasonOf(fitRequestFrom(chosen.plan, criteria, formContext.records));
+  if (!season || !('code' in season)) return {};
+  const other = season.code === 'tooFewRuns' ? 'runs' : 'daysOff';
+  const field = LIFT_PROBLEMS.includes(season.code) ? 'liftsPerWeek' : other;
+  return { [field]: buildProblemText(season, answers.units.distance) };
 }
 
 /** Fails with `message` whatever the field holds, since the fault lies between several answers. */
@@ -65,33 +67,29 @@ const failWith = (message?: string): z.ZodType => z.unknown().refine(() => !mess
 
 export const raceRules = (answers: GoalAnswers, formContext: FormContext): z.ZodRawShape => ({
   raceDate: failWith(raceDateError(answers, formContext)),
-  targetTime: optionalRule(finishTimeRule(answers.distance)),
+  ...(!answers.noRace && { targetTime: optionalRule(finishTimeRule(answers.distance)) }),
   resultTime: optionalRule(finishTimeRule(answers.resultDistance)),
 });
 
 export function runningRules(answers: GoalAnswers, formContext: FormContext): z.ZodRawShape {
-  const weeklyDistance = distanceRule(WEEKLY_KM, answers.units.distance);
+  const weeklyDistance = distanceRule(LIMITS.weeklyKm, answers.units.distance);
   const { data: weeklyKm = Infinity } = weeklyDistance.safeParse(answers.weeklyDistance);
   // The week is a rounded average, so one run can pass it, but not a whole month of such weeks.
   const monthKm = 4 * (weeklyKm + 1);
+  const errors = weekErrors(answers, formContext);
   return {
     weeklyDistance,
-    longestRun: distanceRule(LONGEST_KM, answers.units.distance).refine(
+    longestRun: distanceRule(LIMITS.longestKm, answers.units.distance).refine(
       (km) => km <= monthKm,
       t('plans.now.tooLong'),
     ),
-    daysOff: failWith(weekErrors(answers, formContext).daysOff),
+    runs: failWith(errors.runs),
+    daysOff: failWith(errors.daysOff),
   };
 }
 
 export const liftDayRules = (answers: GoalAnswers, formContext: FormContext): z.ZodRawShape => ({
   liftsPerWeek: failWith(weekErrors(answers, formContext).liftsPerWeek),
-});
-
-export const raceFrom = (answers: GoalAnswers): Race => ({
-  distance: answers.distance,
-  date: answers.raceDate,
-  targetTimeSec: targetSecOf(answers),
 });
 
 /** What the builder needs, from answers that have passed the rules above. */
@@ -102,12 +100,7 @@ export function choicesFrom(
 ): PlanChoices {
   const { chosen, criteria } = planOptionsFrom(answers, formContext);
   if (!chosen) throw new Error('No plan fits: check the race date first.');
-  const { longRunDay, daysOff, liftsPerWeek } = answers;
-  const { weeklyKm, longestKm } = criteria;
-  return {
-    race: { ...raceFrom(answers), id: raceId },
-    plan: chosen.plan,
-    liftProgram: answers.program,
-    preferences: { longRunDay, daysOff, liftsPerWeek, weeklyKm, longestKm },
-  };
+  const race = raceFrom(answers);
+  const { liftProgram, preferences } = criteria;
+  return { race: race && { ...race, id: raceId }, plan: chosen.plan, liftProgram, preferences };
 }

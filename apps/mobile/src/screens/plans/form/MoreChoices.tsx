@@ -1,0 +1,62 @@
+import { LIMITS } from '@rlt/records';
+import { useState, type ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Labelled, ListRow, Picker, SegmentedButtons } from '@/components/ui';
+import { joinWithDots } from '@/i18n/phrases/day';
+
+import { useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
+import { weekErrors } from './goalRules';
+
+const { min, max } = LIMITS.runsPerWeek;
+const RUNS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
+const WISHES = ['gentler', 'usual', 'bigger'] as const;
+
+/** The choices that most people leave alone, behind one row. It opens by itself to show an error. */
+export function MoreChoices(formContext: FormContext): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<GoalAnswers>();
+  const { field: runs } = useController({ control, name: 'runs' });
+  const { field: peak } = useController({ control, name: 'peakWish' });
+  const error = weekErrors(useGoalAnswers(), formContext).runs;
+  const [open, setOpen] = useState(false);
+  const runsText = (count: number): string =>
+    count ? t('plans.runsAWeek', { count }) : t('plans.more.auto');
+  return (
+    <Card>
+      <ListRow
+        icon="options-outline"
+        hue="grey"
+        title={t('plans.more.title')}
+        note={joinWithDots(
+          runs.value ? runsText(runs.value) : t('plans.more.runs'),
+          t(peak.value === 'usual' ? 'plans.more.peak' : `plans.more.peakNote.${peak.value}`),
+        )}
+        onPress={() => setOpen(!open)}
+      />
+      {(open || !!error) && (
+        <>
+          <Picker
+            label={t('plans.more.runs')}
+            options={[0, ...RUNS].map((count) => ({
+              value: String(count),
+              label: runsText(count),
+            }))}
+            value={String(runs.value)}
+            error={error}
+            onChange={(value) => runs.onChange(Number(value))}
+          />
+          <Labelled label={t('plans.more.peak')}>
+            <SegmentedButtons
+              label={t('plans.more.peak')}
+              options={WISHES.map((value) => ({ value, label: t(`plans.more.wish.${value}`) }))}
+              value={peak.value}
+              onChange={peak.onChange}
+            />
+          </Labelled>
+        </>
+      )}
+    </Card>
+  );
+}
