@@ -66,7 +66,7 @@ test('days and the lifting program change, and reach another phone', async ({
 }) => {
   const athlete = await openAthlete({ today: WEEK_FIVE });
   await openTab(page, 'Plans');
-  await row(page, 'Training days').click();
+  await row(page, 'My week').click();
   await group(page, 'Days off').getByRole('checkbox', { name: 'Sunday' }).click();
   await expect(page.getByRole('alert')).toContainText(
     'Sunday is both your long-run day and a day off',
@@ -91,7 +91,7 @@ test('days and the lifting program change, and reach another phone', async ({
 
   const other = await anotherPhone(athlete);
   await openTab(other, 'Plans');
-  await expect(row(other, 'Training days')).toContainText('Long run on Saturday · Off Sun');
+  await expect(row(other, 'My week')).toContainText('Long run on Saturday · Off Sun');
 });
 
 test('a result turns effort words into paces, on Plans and on Today', async ({

@@ -26,12 +26,12 @@ import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { byDate, weekdayOf } from '../time/civil';
 import { carryOverOf, isNewDayOff } from './carryOver';
 import { fitRequestOf } from './fitRequest';
-import type { BuildOutcome, BuildProblem, BuildWarning } from './outcome';
+import type { BuildOutcome, BuildProblem, ConflictWarning } from './outcome';
 import { placeBlocks } from './placeBlocks';
 import { buildEdits, buildStamp, raceToSave, sessionRecords } from './buildEdits';
 import { replayMoves } from './replayMoves';
 import { seasonOf } from './season';
-import { tuneUpProblem } from './tuneUps';
+import { tuneUpProblem, tuneUpWarnings } from './tuneUps';
 
 export type { BuildOutcome, BuildProblem, BuildWarning, BuildSuccess } from './outcome';
 
@@ -71,8 +71,8 @@ function liftsProblem(request: BuildRequest): BuildProblem | null {
 }
 
 /** One warning for each weekday on which the builder had to leave a conflict. */
-function warningsFor(sessions: readonly DatedSession[], today: CivilDate): BuildWarning[] {
-  const byWeekday = new Map<number, BuildWarning>();
+function warningsFor(sessions: readonly DatedSession[], today: CivilDate): ConflictWarning[] {
+  const byWeekday = new Map<number, ConflictWarning>();
   for (const { run, lift } of conflictsIn(sessions)) {
     if (lift.date < today || isChanged(run) || isChanged(lift)) continue;
     const weekday = weekdayOf(lift.date);
@@ -135,7 +135,7 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
   return {
     ok: true,
     edits: buildEdits(recordSet, race, enrollment, records, carryOver.givenUp),
-    warnings: warningsFor(all, today),
+    warnings: [...warningsFor(all, today), ...tuneUpWarnings(all, today, asked.longestKm)],
     shortfalls: fit.shortfalls,
     moves: { kept, dropped: carryOver.moveCount - kept },
   };

@@ -36,11 +36,14 @@ export type BuildProblem =
   | { code: 'legDaysTooClose'; needed: number };
 
 /** A conflict that the athlete's limits force on one weekday; `date` is the first such lift's. */
-export interface BuildWarning {
+export interface ConflictWarning {
   code: 'conflict';
   date: CivilDate;
   weeks: number;
 }
+
+/** `longTuneUp`: a race that is far longer than any run of the month before it. */
+export type BuildWarning = ConflictWarning | { code: 'longTuneUp'; date: CivilDate };
 
 export interface BuildSuccess {
   ok: true;

@@ -1,6 +1,13 @@
 import type { CivilDate, WeekPreferences } from '@rlt/records';
 
-import { biggestWeekAfter, longestAfter, SPIKE_DAYS } from '../running/growth';
+import {
+  biggestWeekAfter,
+  downToHalf,
+  firstWeekKm,
+  longestAfter,
+  longestBefore,
+  SPIKE_DAYS,
+} from '../running/growth';
 import { resizedRun } from '../running/ownRun';
 import { totalKm } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
@@ -11,7 +18,7 @@ import { DAYS_IN_WEEK } from './daySets';
 import { fixedLongRun, withFixedRuns } from './fixedRuns';
 import { withinOwnDays } from './ownDays';
 import { withTuneUps } from './tuneUps';
-import { cappedRun, halfKmBelow, withKmAtMost, withKmNear } from './weekKm';
+import { cappedRun, withFreeRunsCut, withKmAtMost, withKmNear } from './weekKm';
 
 /** In the last weeks before the race, the plan's long run holds whatever the athlete usually does. */
 const TAPER_DAYS = 21;
@@ -23,7 +30,7 @@ function withLongRunOf(week: Block, km: number): Block {
   const { anchor } = week;
   if (anchor?.spec.kind !== 'run') return week;
   const { detail } = anchor.spec;
-  const grown = Math.max(detail.km, Math.min(km, halfKmBelow(trainingKm(week) / 2)));
+  const grown = Math.max(detail.km, Math.min(km, downToHalf(trainingKm(week) / 2)));
   return { ...week, anchor: { ...anchor, spec: runSpec(resizedRun(detail, grown) ?? detail) } };
 }
 
@@ -38,38 +45,46 @@ function withLongRunWithinHalf(block: Block): Block {
   return mapRuns(block, (run) => (run.type === 'long' ? cappedRun(run, restKm) : run));
 }
 
-/** A run that is sure to be in the calendar, with its day counted from the season's start. */
-interface DoneRun {
+/** A run that is sure to be in the calendar, with its day counted from the first one planned. */
+interface SureRun {
   day: number;
   km: number;
 }
 
-/** Caps each run by the longest of the month before it, and adds the block's runs to `history`. */
-function withoutSpikes(block: Block, first: number, history: DoneRun[]): Block {
-  const limitOn = (day: number, known = day): number =>
+/** `first` is the block's first day. A free run may fall on any, and a free workout may be eased. */
+function sureRunsOf(block: Block, first: number): SureRun[] {
+  return [
+    ...pinsOf(block).map(({ day, spec }) => ({ day: first + day, km: spec.detail.km })),
+    ...freeRunsOf(block).flatMap(({ detail }) =>
+      isKeyRun(detail) ? [] : { day: first, km: detail.km },
+    ),
+  ].filter(({ day }) => day >= 0);
+}
+
+/** Caps each run by the longest of the month before it. */
+function withoutSpikes(block: Block, first: number, earlier: readonly SureRun[]): Block {
+  let longestKm = 0;
+  const limitOn = (day: number): number =>
     longestAfter(
-      Math.max(
-        0,
-        ...history.flatMap((run) => (run.day < known && day - run.day <= SPIKE_DAYS ? run.km : [])),
+      earlier.reduce(
+        (km, run) => (run.km > km && day - run.day <= SPIKE_DAYS ? run.km : km),
+        longestKm,
       ),
     );
-  // A free run has no day yet, so it must be safe on any.
-  const freeLimit = limitOn(first + block.length - 1, first);
+  const freeLimit = limitOn(first + block.length - 1);
   const limits = new Map<unknown, number>();
   for (const { day, spec } of pinsOf(block)) {
-    const limit = isRace(spec) ? Infinity : limitOn(first + day);
-    limits.set(spec.detail, limit);
-    if (isRace(spec)) history.push({ day: first + day, km: spec.detail.km });
+    limits.set(spec.detail, limitOn(first + day));
+    if (isRace(spec)) longestKm = Math.max(longestKm, spec.detail.km);
   }
   return mapRuns(block, (run) => cappedRun(run, limits.get(run) ?? freeLimit));
 }
 
-function remember(block: Block, first: number, history: DoneRun[]): void {
-  const easy = freeRunsOf(block).filter(({ detail }) => !isKeyRun(detail));
-  history.push(
-    ...pinsOf(block).map(({ day, spec }) => ({ day: first + day, km: spec.detail.km })),
-    ...easy.map(({ detail }) => ({ day: first, km: detail.km })),
-  );
+interface SeasonDates {
+  preferences: WeekPreferences;
+  /** The first day that is planned. */
+  since: CivilDate;
+  race?: { date: CivilDate };
 }
 
 /**
@@ -78,28 +93,28 @@ function remember(block: Block, first: number, history: DoneRun[]): void {
  */
 export function withOwnWeek(
   season: readonly Block[],
-  preferences: WeekPreferences,
-  raceDate?: CivilDate,
+  { preferences, since, race }: SeasonDates,
 ): Block[] {
   const { fixedRuns = [], tuneUps = [], weeklyKm = 0, longestKm = 0 } = preferences;
   const blocks = season.map((block) => withinOwnDays(block, preferences));
-  const [opening] = blocks;
+  const opening = blocks.find(({ start, length }) => daysBetween(since, start) + length > 0);
   if (!opening || fixedRuns.length + tuneUps.length === 0) return blocks;
 
   const longKm = fixedLongRun(preferences)?.km;
   const firstKm = Math.max(0, ...runsOf(opening).map(({ km }) => km));
   // The plan's first long run is safe, which says how far the athlete runs if they have not.
-  const knownKm = Math.max(longestKm, Math.min(firstKm - 1.5, firstKm / 1.1) + 1e-6);
+  const knownKm = Math.max(longestKm, longestBefore(firstKm));
   const usualKm = preferences.longestKm === undefined ? fixedRuns.map(({ km }) => km) : [];
-  const history = [{ day: -1, km: Math.max(knownKm, ...usualKm) }];
+  let history = [{ day: -1, km: Math.max(knownKm, ...usualKm) }];
   let highestKm = Math.max(weeklyKm, trainingKm(opening));
 
   return blocks.map((planned) => {
-    const first = daysBetween(opening.start, planned.start);
+    if (planned.start < opening.start) return planned;
+    const first = daysBetween(since, planned.start);
     const plannedKm = trainingKm(planned);
     let week = planned;
     if (planned.isTraining && fixedRuns.length > 0) {
-      const toRace = raceDate ? daysBetween(planned.start, raceDate) : Infinity;
+      const toRace = race ? daysBetween(planned.start, race.date) : Infinity;
       if (longKm && (toRace < 0 || toRace > TAPER_DAYS)) week = withLongRunOf(week, longKm);
       week = withKmNear(withoutSpikes(withFixedRuns(week, fixedRuns), first, history), plannedKm);
     }
@@ -107,12 +122,21 @@ export function withOwnWeek(
     const racedKm = totalKm(
       pinsOf(raced).flatMap(({ spec }) => (spec.detail.tuneUp ? spec.detail : [])),
     );
-    const mostKm = Math.min(biggestWeekAfter(highestKm), Math.max(plannedKm, highestKm));
-    const block = withLongRunWithinHalf(
-      withKmAtMost(withoutSpikes(raced, first, history), mostKm - racedKm),
+    // The plan's runs give way before a week passes the highest. The athlete's own may take it a step on.
+    const trimmed = withFreeRunsCut(
+      withoutSpikes(raced, first, history),
+      Math.max(plannedKm, highestKm) - racedKm,
     );
-    remember(block, first, history);
-    if (block.isFullWeek) highestKm = Math.max(highestKm, trainingKm(block));
+    const mostKm = Math.min(
+      biggestWeekAfter(highestKm),
+      Math.max(plannedKm, firstWeekKm(highestKm)),
+    );
+    const block = withLongRunWithinHalf(withKmAtMost(trimmed, mostKm));
+    history = [
+      ...history.filter(({ day }) => first - day < SPIKE_DAYS),
+      ...sureRunsOf(block, first),
+    ];
+    if (block.isFullWeek && first >= 0) highestKm = Math.max(highestKm, trainingKm(block));
     return block;
   });
 }

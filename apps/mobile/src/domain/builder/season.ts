@@ -107,7 +107,7 @@ export function seasonOf(request: FitRequest): Season | BuildProblem {
   const fitted = runsProblem(request) ?? fitWithRoutine(request);
   if ('code' in fitted) return fitted;
 
-  const { race, plan, preferences } = request;
+  const { race, plan } = request;
   const { fit, routine } = fitted;
   const mondayAt = (week: number): CivilDate => plusDays(fit.start, week * DAYS_IN_WEEK);
   const training = (race ? fit.weeks.slice(0, -1) : fit.weeks).map((runs, week) =>
@@ -117,11 +117,7 @@ export function seasonOf(request: FitRequest): Season | BuildProblem {
     isCutback || taper ? mondayAt(week) : [],
   );
   const planned = race ? blocksToRace(training, race, fit, routine) : training;
-  const blocks = withOwnWeek(
-    planned,
-    { ...preferences, longRunDay: routine.longRunDay },
-    race?.date,
-  );
+  const blocks = withOwnWeek(planned, request);
   if (!race) return { ...fitted, phases: [], cutbacks, blocks };
 
   const ahead = weeksAheadFor(race.date, routine.longRunDay);

@@ -1,12 +1,20 @@
 import type { CivilDate, RunDetail, TuneUp } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
+import { SPIKE_DAYS } from '../running/growth';
 import { raceDateSpan, recoveredOn } from '../running/planDates';
 import { RACE_KM, raceRun, shortenRun } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
 import { clearSpan, datedRace, recoveryDaysAfter } from '../schedule/raceRest';
-import { isHardRun, isRace, runSpec, type RunSpec } from '../schedule/sessionSpec';
-import { byDate, daysBetween, plusDays, type DateSpan } from '../time/civil';
+import {
+  isHardRun,
+  isRace,
+  isTuneUp,
+  runSpec,
+  type DatedSession,
+  type RunSpec,
+} from '../schedule/sessionSpec';
+import { byDate, daysBetween, isWithin, plusDays, type DateSpan } from '../time/civil';
 import {
   constraintsOf,
   fillBlock,
@@ -18,7 +26,7 @@ import {
 } from './block';
 import { usualLayout } from './chooseLayouts';
 import { dayRange, daySetOf, singleDay, type DaySet } from './daySets';
-import type { BuildProblem } from './outcome';
+import type { BuildWarning, WeekProblem } from './outcome';
 import { SHORTEST_KM } from './weekKm';
 
 /** A tune-up this many days before the goal race, or fewer, is refused. */
@@ -30,7 +38,7 @@ export function tuneUpProblem(
   today: CivilDate,
   tuneUps: readonly TuneUp[] = [],
   raceDate?: CivilDate,
-): BuildProblem | null {
+): WeekProblem | null {
   const open = { from: recoveredOn(records, today), to: raceDateSpan(today).to };
   const inOrder = [...tuneUps].sort(byDate);
   for (const [index, tuneUp] of inOrder.entries()) {
@@ -47,6 +55,26 @@ export function tuneUpProblem(
     if (rested && date < rested) return { code: 'tuneUpTooSoon', tuneUp, date: rested };
   }
   return null;
+}
+
+/** A race this much longer than the longest run of the month before it is worth a warning. */
+const LONG_RACE_SHARE = 1.6;
+
+export function tuneUpWarnings(
+  sessions: readonly DatedSession[],
+  today: CivilDate,
+  knownKm = 0,
+): BuildWarning[] {
+  const runs = sessions.filter((session) => session.kind === 'run');
+  return runs.flatMap((race) => {
+    if (!isTuneUp(race) || race.date < today) return [];
+    const month = { from: plusDays(race.date, -SPIKE_DAYS), to: plusDays(race.date, -1) };
+    const earlier = runs.filter(({ date }) => isWithin(date, month)).map(({ detail }) => detail.km);
+    const longestKm = Math.max(month.from < today ? knownKm : 0, ...earlier);
+    return race.detail.km > longestKm * LONG_RACE_SHARE
+      ? { code: 'longTuneUp', date: race.date }
+      : [];
+  });
 }
 
 const daysOf = ({ start }: Block, { from, to }: DateSpan): DaySet =>
@@ -72,33 +100,33 @@ function withOneWorkout(block: Block): Block {
   return { ...block, specs };
 }
 
-/** Clears the days around a tune-up. Nobody runs on the day after it, or lifts on the day before. */
+/** Clears the days around a tune-up. The day before has no lift, and the day after a 10K or half no run. */
 function clearedFor(block: Block, tuneUp: TuneUp): Block {
   const day = daysBetween(block.start, tuneUp.date);
   const clear = daysOf(block, clearSpan(datedRace(tuneUp)));
-  const [noRuns, noLifts] = [daySetOf([day, day + 1]), daySetOf([day - 1, day])];
+  const noRuns = dayRange(day, tuneUp.distance === '5K' ? day : day + 1);
+  const noLifts = dayRange(day - 1, day);
   const holdsRace = day >= 0 && day < block.length;
   const { anchor, allowedDays } = block;
 
-  // A half stands in for the week's long run, and so does any race that leaves that no day.
-  const losesLongRun =
-    !!anchor &&
-    !isRace(anchor.spec) &&
-    (!!(singleDay(anchor.day) & clear) || (holdsRace && tuneUp.distance === 'HM'));
-  const pinned = pinsOf({ ...block, anchor: losesLongRun && !holdsRace ? anchor : undefined });
+  // A half stands in for its week's long run. One that falls on a shorter race's clear days is eased.
+  const long = anchor && !isRace(anchor.spec) ? anchor : undefined;
+  const replacesLong = !!long && holdsRace && tuneUp.distance === 'HM';
+  const easesLong = !!long && !replacesLong && !!(singleDay(long.day) & clear);
+  const pinned = pinsOf({ ...block, anchor: easesLong ? long : undefined });
   const eased = pinned.flatMap((pin): Pin[] => {
     const { spec } = pin;
     if (isRace(spec) || !(singleDay(pin.day) & clear)) return [pin];
     if (singleDay(pin.day) & noRuns) return [];
     return [isKeyRun(spec.detail) ? { ...pin, spec: runSpec(toEasyRun(spec.detail)) } : pin];
   });
-  const needsPlace = holdsRace && !losesLongRun && eased.length === pinned.length;
+  const needsPlace = holdsRace && !replacesLong && eased.length === pinned.length;
   const replaced = needsPlace ? runReplacedByRace(block) : undefined;
   const race = { day, spec: runSpec({ ...raceRun(tuneUp.distance), tuneUp: true }) };
   const cleared = {
     ...block,
     isFullWeek: false,
-    anchor: losesLongRun ? undefined : anchor,
+    anchor: replacesLong || easesLong ? undefined : anchor,
     pinned: holdsRace ? [...eased, race] : eased,
     specs: block.specs.filter((spec) => spec !== replaced),
     allowedDays: {
@@ -132,6 +160,16 @@ function withLightRuns(block: Block, clear: DaySet): Block {
   };
 }
 
+/** A session that loses its day to a race takes no rest day, and no leg day moves up to the long run. */
+function withNothingSqueezedIn(block: Block): Block {
+  const { isTraining, anchor, allowedDays, preferredDays } = block;
+  if (!isTraining) return block;
+  const byLongRun = anchor ? daySetOf([anchor.day - 1, anchor.day]) : 0;
+  const easy = allowedDays.easy & preferredDays.easy;
+  const legs = allowedDays.legs & (preferredDays.legs | ~byLongRun);
+  return { ...block, allowedDays: { ...allowedDays, key: allowedDays.key & easy, easy, legs } };
+}
+
 /** A block with the tune-ups that fall in it, and with the taper and recovery of those nearby. */
 export function withTuneUps(block: Block, tuneUps: readonly TuneUp[]): Block {
   const clearDays = (tuneUp: TuneUp): DaySet =>
@@ -140,5 +178,5 @@ export function withTuneUps(block: Block, tuneUps: readonly TuneUp[]): Block {
   const near = tuneUps.filter((tuneUp) => isNear(tuneUp) && clearDays(tuneUp)).sort(byDate);
   if (near.length === 0) return block;
   const clear = near.reduce((days, tuneUp) => days | clearDays(tuneUp), 0);
-  return withLightRuns(near.reduce(clearedFor, block), clear);
+  return withLightRuns(near.reduce(clearedFor, withNothingSqueezedIn(block)), clear);
 }

@@ -1,5 +1,6 @@
 import type { RunDetail } from '@rlt/records';
 
+import { downToHalf } from '../running/growth';
 import { resizedRun } from '../running/ownRun';
 import { shortenRun, totalKm } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
@@ -11,11 +12,9 @@ export const SHORTEST_KM = 3;
 const MOST_GROWTH = 1.5;
 const SHARE_OF_LONG_RUN = 0.75;
 
-export const halfKmBelow = (km: number): number => Math.floor(km * 2 + 1e-9) / 2;
-
 /** A run of at most `km`. A fixed run stays one, whatever is left of its workout. */
 export const cappedRun = (run: RunDetail, km: number): RunDetail =>
-  km >= run.km ? run : { ...shortenRun(run, halfKmBelow(km)), ...(run.fixed && { fixed: true }) };
+  km >= run.km ? run : { ...shortenRun(run, downToHalf(km)), ...(run.fixed && { fixed: true }) };
 
 type Which = (run: RunDetail) => boolean;
 
@@ -30,7 +29,7 @@ function scaled(block: Block, km: number, which: Which): Block {
   return mapRuns(block, (run) => {
     if (!which(run)) return run;
     if (share <= 1) return cappedRun(run, Math.max(SHORTEST_KM, run.km * share));
-    const grown = halfKmBelow(Math.min(mostKm, run.km * Math.min(share, MOST_GROWTH)));
+    const grown = downToHalf(Math.min(mostKm, run.km * Math.min(share, MOST_GROWTH)));
     return (grown > run.km && resizedRun(run, grown)) || run;
   });
 }
@@ -45,11 +44,12 @@ export function withKmNear(block: Block, km: number): Block {
   return scaled(block, Math.max(km, floorKm), isFreeEasy);
 }
 
-/** The block cut to `km`: its easy runs first, then its workouts, and then every run. */
+/** The block cut towards `km`: its easy runs first, and then its workouts. */
+export const withFreeRunsCut = (block: Block, km: number): Block =>
+  shrunk(block, km, [isFreeEasy, isFreeWorkout]);
+
+const canGive: Which = (run) => run.km > SHORTEST_KM;
+
+/** The block cut to `km`. Every run gives way twice, since some reach their least the first time. */
 export const withKmAtMost = (block: Block, km: number): Block =>
-  shrunk(block, km, [
-    isFreeEasy,
-    isFreeWorkout,
-    (run) => run.km > SHORTEST_KM,
-    (run) => run.km > SHORTEST_KM,
-  ]);
+  shrunk(withFreeRunsCut(block, km), km, [canGive, canGive]);

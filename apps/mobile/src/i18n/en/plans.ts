@@ -193,7 +193,7 @@ export const plans = {
     next: 'Your next race',
     running: 'Running plan',
     lifting: 'Lifting program',
-    days: 'Training days',
+    days: 'My week',
     carriesOver:
       'Your strength carries over: the new program starts from where your lifts are now.',
     preview: 'Preview changes',

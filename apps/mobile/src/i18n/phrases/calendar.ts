@@ -45,8 +45,14 @@ export function buildProblemText(problem: BuildProblem, unit: Units['distance'] 
   }
 }
 
-export const buildWarningText = ({ date, weeks }: BuildWarning): string =>
-  t('calendar.forced', { count: weeks, date: dateText(date), weekday: dateText(date, 'weekday') });
+export const buildWarningText = ({ date, ...warning }: BuildWarning): string =>
+  warning.code === 'longTuneUp'
+    ? t('week.tuneUp.long', { date: dateText(date) })
+    : t('calendar.forced', {
+        count: warning.weeks,
+        date: dateText(date),
+        weekday: dateText(date, 'weekday'),
+      });
 
 /** "4 Jan – 10 Jan". */
 export const spanText = ({ from, to }: DateSpan): string =>

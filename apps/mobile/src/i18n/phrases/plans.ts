@@ -26,6 +26,7 @@ import { dateText, weekdayText } from './dates';
 import { joinWithDots } from './day';
 import { programName } from './lifting';
 import { clockText, distanceFigure, distanceText } from './measures';
+import { ownWeekText } from './week';
 
 export const weeksText = (count: number): string => t('plans.weeks', { count });
 
@@ -122,6 +123,7 @@ function daysText(preferences: WeekPreferences): string {
 /** Each choice in a line, by the page that changes it. */
 export function choiceTexts(
   choices: PlanChoices,
+  today: CivilDate,
 ): Record<'race' | 'running' | 'lifting' | 'days', string> {
   const { race, plan, liftProgram, preferences = {} } = choices;
   const targetTimeSec = race?.targetTimeSec;
@@ -139,7 +141,7 @@ export function choiceTexts(
       !!peak && t(`plans.more.peakNote.${peak}`),
     ),
     lifting: joinWithDots(programName(liftProgram), t('plans.liftsAWeek', { count })),
-    days: daysText(preferences),
+    days: joinWithDots(daysText(preferences), ownWeekText(preferences, today)),
   };
 }
 

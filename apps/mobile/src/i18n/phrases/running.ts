@@ -6,6 +6,7 @@ import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { distanceText, paceFigure, paceText } from './measures';
+import { tuneUpName } from './week';
 
 const isRunWalk = (run: RunDetail): boolean => run.steps?.[0]?.kind === 'runWalk';
 
@@ -38,7 +39,7 @@ const raceIn = ({ type, km }: RunDetail): RaceDistance | undefined =>
 /** "Tempo run". */
 export function runName(run: RunDetail): string {
   const race = raceIn(run);
-  if (race) return t(`running.raceName.${race}`);
+  if (race) return run.tuneUp ? tuneUpName(race) : t(`running.raceName.${race}`);
   const kind = kindOf(run);
   if (kind && kind !== 'strides' && kind !== 'fastFinish') return t(`running.${kind}`);
   if (isRunWalk(run) && run.type !== 'long') return t('running.runWalk');

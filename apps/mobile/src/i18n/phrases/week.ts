@@ -1,10 +1,12 @@
-import type { WeekPreferences } from '@rlt/records';
+import type { CivilDate, FixedRun, RaceDistance, WeekPreferences } from '@rlt/records';
 
 import type { WeekProblem } from '@/domain/builder/outcome';
+import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText, weekdayText } from './dates';
 import { joinWithDots } from './day';
+import { distanceText } from './measures';
 
 export const weekProblemText = (problem: WeekProblem): string =>
   t(`week.problem.${problem.code}`, {
@@ -18,14 +20,30 @@ export const weekProblemText = (problem: WeekProblem): string =>
     }),
   });
 
-/** "1 fixed run · Gym Mon, Thu · 2 tune-ups"; empty when nothing is chosen. */
-export function ownWeekText(preferences: WeekPreferences): string {
+/** "Half marathon tune-up". */
+export const tuneUpName = (distance: RaceDistance): string =>
+  t('week.tuneUp.name', { race: t(`running.raceName.${distance}`) });
+
+export const fixedRunText = ({ type, km }: FixedRun, units: Units): string =>
+  joinWithDots(t(`common.runType.${type}`), distanceText(km, units.distance));
+
+/** "Thu intervals · Gym Tue, Fri · 10K on 4 Apr"; empty when nothing is chosen. */
+export function ownWeekText(preferences: WeekPreferences, today: CivilDate): string {
   const { fixedRuns = [], liftDays = [], tuneUps = [], oneSessionADay } = preferences;
-  const days = liftDays.map((day) => weekdayText(day, 'weekdayShort')).join(', ');
+  const dayName = (day: number): string => weekdayText(day, 'weekdayShort');
   return joinWithDots(
-    fixedRuns.length > 0 && t('week.summary.fixed', { count: fixedRuns.length }),
-    liftDays.length > 0 && t('week.summary.gym', { days }),
-    !!oneSessionADay && t('week.summary.single'),
-    tuneUps.length > 0 && t('week.summary.tuneUps', { count: tuneUps.length }),
+    ...fixedRuns.map(
+      ({ weekday, type }) => `${dayName(weekday)} ${t(`common.runType.${type}`).toLowerCase()}`,
+    ),
+    liftDays.length > 0 && t('week.summary.gym', { days: liftDays.map(dayName).join(', ') }),
+    !!oneSessionADay && t('week.single.title'),
+    ...tuneUps.map(
+      ({ distance, date }) =>
+        date >= today &&
+        t('week.summary.tuneUp', {
+          race: t(`week.tuneUp.short.${distance}`),
+          date: dateText(date, 'dayMonth'),
+        }),
+    ),
   );
 }

@@ -8,6 +8,7 @@ import { toKg, toKm, type Units } from '@/domain/units/units';
 import { distanceFigure, weightFigure } from '@/i18n/phrases/measures';
 
 import { suggestedRaceDate, type GoalAnswers } from '../plans/form/answers';
+import { ownWeekOf } from '../plans/week/ownWeekAnswers';
 import {
   cmFromFeet,
   cmText,
@@ -51,6 +52,7 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
     peakWish: 'usual',
     longRunDay: longRunDayOf({}),
     daysOff: [],
+    ...ownWeekOf(),
     program: '5/3/1',
     liftsPerWeek: weeklyLifts('5/3/1').length,
     loads: STARTING_LOADS[units.weight],

@@ -10,7 +10,7 @@ import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
 import { usualRunsOn } from '@/domain/running/recentVolume';
 import { hasRaced } from '@/domain/running/results';
 import { datesIn, weekOf } from '@/domain/time/civil';
-import { useUnits } from '@/hooks/useAthlete';
+import { useToday, useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { choiceTexts } from '@/i18n/phrases/plans';
 
@@ -27,7 +27,7 @@ const ROWS = [
 
 function ChangeRows({ choices, isOver }: { choices: PlanChoices; isOver: boolean }): ReactElement {
   const { t } = useTranslation();
-  const texts = choiceTexts(choices);
+  const texts = choiceTexts(choices, useToday());
   return (
     <Card title={t('plans.overview.change')}>
       {(isOver ? [] : ROWS).map(({ part, ...look }) => (

@@ -41,7 +41,7 @@ function Differences(
   const { built } = props;
   const { today } = context;
   const after = { ...context, records: applyEdits(context.records, built.edits) };
-  const [was, now] = [choiceTexts(current), choiceTexts(props.choices)];
+  const [was, now] = [choiceTexts(current, today), choiceTexts(props.choices, today)];
   const pacesText = (records: RecordSet): string => mainPacesText(pacesFor(records), units);
   const rows = [
     ...CHOICES.map((name) => ({

@@ -25,7 +25,9 @@ export function SectionFields({
       {on('race', 'running') && <CurrentVolumeFields />}
       {on('race', 'running') && <PlanChooser {...formContext} />}
       {on('running', 'days') && <DayFields {...formContext} />}
-      {on('race', 'running', 'days') && <MoreChoices {...formContext} />}
+      {on('race', 'running', 'days') && (
+        <MoreChoices {...formContext} startsOpen={part === 'days'} />
+      )}
       {part === 'next' && <Heading title={t('plans.program')} />}
       {on('lifting') && <ProgramFields />}
       {on('lifting', 'days') && <LiftsPerWeekField {...formContext} />}

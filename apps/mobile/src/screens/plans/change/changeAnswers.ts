@@ -11,6 +11,7 @@ import { clockText, distanceFigure } from '@/i18n/phrases/measures';
 
 import { isSameRace, suggestedRaceDate, type FormContext, type GoalAnswers } from '../form/answers';
 import { choicesFrom, liftDayRules, raceRules, runningRules } from '../form/goalRules';
+import { ownWeekOf } from '../week/ownWeekAnswers';
 
 /** The pages that change a plan. `next` is all of them, for the race after this one. */
 export const PLAN_SECTIONS = ['race', 'running', 'lifting', 'days', 'next'] as const;
@@ -44,6 +45,7 @@ export function answersFor(
     longestRun: distanceFigure(longestKm, units.distance),
     longRunDay: longRunDayOf(preferences),
     daysOff: preferences.daysOff ?? [],
+    ...ownWeekOf(preferences),
     program: liftProgram,
     liftsPerWeek: weeklyLifts(liftProgram, preferences).length,
   };
@@ -62,7 +64,7 @@ export function rulesFor(
     race: { ...race, ...now },
     running: { ...now, daysOff },
     lifting: lifts,
-    days: { ...lifts, daysOff },
+    days: { ...lifts, daysOff, runs: now.runs, fixedRuns: now.fixedRuns },
     next: { ...race, ...now, daysOff, ...lifts },
   }[part] as z.ZodRawShape;
 }

@@ -19,6 +19,7 @@ export function FormErrorSummary(formContext: FormContext): ReactElement | null 
   const live = {
     raceDate: raceDateError(answers, formContext),
     runs: undefined,
+    fixedRuns: undefined,
     daysOff: undefined,
     liftsPerWeek: undefined,
     ...weekErrors(answers, formContext),

@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Labelled, ListRow, Picker, SegmentedButtons } from '@/components/ui';
+import { Card, Divider, Labelled, ListRow, Picker, SegmentedButtons } from '@/components/ui';
 import { joinWithDots } from '@/i18n/phrases/day';
+import { ownWeekText } from '@/i18n/phrases/week';
 
+import { OwnWeekFields } from '../week/OwnWeekFields';
 import { useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
 import { weekErrors } from './goalRules';
 
@@ -14,13 +16,17 @@ const RUNS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
 const WISHES = ['gentler', 'usual', 'bigger'] as const;
 
 /** The choices that most people leave alone, behind one row. It opens by itself to show an error. */
-export function MoreChoices(formContext: FormContext): ReactElement {
+export function MoreChoices({
+  startsOpen = false,
+  ...formContext
+}: FormContext & { startsOpen?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field: runs } = useController({ control, name: 'runs' });
   const { field: peak } = useController({ control, name: 'peakWish' });
-  const error = weekErrors(useGoalAnswers(), formContext).runs;
-  const [open, setOpen] = useState(false);
+  const answers = useGoalAnswers();
+  const errors = weekErrors(answers, formContext);
+  const [open, setOpen] = useState(startsOpen);
   const runsText = (count: number): string =>
     count ? t('plans.runsAWeek', { count }) : t('plans.more.auto');
   return (
@@ -30,13 +36,16 @@ export function MoreChoices(formContext: FormContext): ReactElement {
         hue="grey"
         title={t('plans.more.title')}
         note={joinWithDots(
+          ownWeekText(answers, formContext.today) || t('week.summary.none'),
           runs.value ? runsText(runs.value) : t('plans.more.runs'),
           t(peak.value === 'usual' ? 'plans.more.peak' : `plans.more.peakNote.${peak.value}`),
         )}
         onPress={() => setOpen(!open)}
       />
-      {(open || !!error) && (
+      {(open || !!errors.runs || !!errors.fixedRuns) && (
         <>
+          <OwnWeekFields {...formContext} error={errors.fixedRuns} />
+          <Divider />
           <Picker
             label={t('plans.more.runs')}
             options={[0, ...RUNS].map((count) => ({
@@ -44,7 +53,7 @@ export function MoreChoices(formContext: FormContext): ReactElement {
               label: runsText(count),
             }))}
             value={String(runs.value)}
-            error={error}
+            error={errors.runs}
             onChange={(value) => runs.onChange(Number(value))}
           />
           <Labelled label={t('plans.more.peak')}>

@@ -34,8 +34,10 @@ import { plusDays } from '@/domain/time/civil';
 import { readNumber } from '@/domain/units/parseInput';
 import { toKm, type Units } from '@/domain/units/units';
 
+import { ownWeekOf, type OwnWeekAnswers } from '../week/ownWeekAnswers';
+
 /** What onboarding and Plans both ask, as it was typed. */
-export interface GoalAnswers {
+export interface GoalAnswers extends OwnWeekAnswers {
   units: Units;
   /** Base training. The race's answers are kept, but not used. */
   noRace: boolean;
@@ -126,6 +128,7 @@ export function preferencesFrom(answers: GoalAnswers): PlanCriteria['preferences
     longestKm: km(answers.longestRun),
     runsPerWeek: runs || undefined,
     peak: peakWish === 'usual' ? undefined : peakWish,
+    ...ownWeekOf(answers),
   };
 }
 

@@ -3,7 +3,9 @@ import { z } from 'zod';
 
 import { distanceRule, optionalRule } from '@/components/forms/fieldRules';
 import { runPlansFor } from '@/data/runPlans';
+import type { BuildProblem } from '@/domain/builder/outcome';
 import { seasonOf } from '@/domain/builder/season';
+import { tuneUpProblem } from '@/domain/builder/tuneUps';
 import type { PlanChoices } from '@/domain/running/changePlan';
 import {
   earliestRaceFor,
@@ -47,19 +49,37 @@ export function raceDateError(answers: GoalAnswers, formContext: FormContext): s
   return planOptionsFrom(answers, formContext).chosen ? undefined : noPlanText(answers, today);
 }
 
-const LIFT_PROBLEMS = ['tooFewLiftDays', 'legDaysTooClose'];
+type WeekField = 'daysOff' | 'liftsPerWeek' | 'runs' | 'fixedRuns';
+
+/** Any other problem is about the fixed runs or the tune-ups. */
+const FIELD_OF: Partial<Record<BuildProblem['code'], WeekField>> = {
+  tooFewRuns: 'runs',
+  longRunOnDayOff: 'daysOff',
+  tooFewRunDays: 'daysOff',
+  keyRunsTooClose: 'daysOff',
+  tooFewLiftDays: 'liftsPerWeek',
+  legDaysTooClose: 'liftsPerWeek',
+  tooManyLegDays: 'liftsPerWeek',
+  tooFewGymDays: 'liftsPerWeek',
+  gymDaysTooClose: 'liftsPerWeek',
+  tooFewSingleDays: 'liftsPerWeek',
+};
 
 /** Why the week cannot be laid out, under the field that can fix it. */
 export function weekErrors(
   answers: GoalAnswers,
   formContext: FormContext,
-): Partial<Record<'daysOff' | 'liftsPerWeek' | 'runs', string>> {
+): Partial<Record<WeekField, string>> {
+  const { records, today } = formContext;
   const { chosen, criteria } = planOptionsFrom(answers, formContext);
-  const season = chosen && seasonOf(fitRequestFrom(chosen.plan, criteria, formContext.records));
+  const season =
+    chosen &&
+    (tuneUpProblem(records, today, answers.tuneUps, criteria.race?.date) ??
+      seasonOf(fitRequestFrom(chosen.plan, criteria, records)));
   if (!season || !('code' in season)) return {};
-  const other = season.code === 'tooFewRuns' ? 'runs' : 'daysOff';
-  const field = LIFT_PROBLEMS.includes(season.code) ? 'liftsPerWeek' : other;
-  return { [field]: buildProblemText(season, answers.units.distance) };
+  return {
+    [FIELD_OF[season.code] ?? 'fixedRuns']: buildProblemText(season, answers.units.distance),
+  };
 }
 
 /** Fails with `message` whatever the field holds, since the fault lies between several answers. */
@@ -84,6 +104,7 @@ export function runningRules(answers: GoalAnswers, formContext: FormContext): z.
       t('plans.now.tooLong'),
     ),
     runs: failWith(errors.runs),
+    fixedRuns: failWith(errors.fixedRuns),
     daysOff: failWith(errors.daysOff),
   };
 }
