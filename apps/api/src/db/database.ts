@@ -1,10 +1,11 @@
-import { accessSync, closeSync, constants, existsSync, mkdirSync, openSync } from 'node:fs';
+import { accessSync, closeSync, constants, existsSync, mkdirSync, openSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type BetterSqlite3 from 'better-sqlite3';
 import { knex, type Knex } from 'knex';
 
 import type { Settings } from '../config/settings';
+import { isDiskFull, RESERVE_FILE } from './diskSpace';
 import { migrateToLatest } from './migrations';
 import { isPostgres } from './sql';
 
@@ -94,7 +95,11 @@ export async function openDatabase(settings: DatabaseSettings): Promise<Knex> {
   makeDataFolder(settings.DATA_DIR);
   // SQLite would create the file readable by everyone.
   if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
-  return connect(sqlite(file));
+  return connect(sqlite(file)).catch((error: Error) => {
+    if (!isDiskFull(error.cause)) throw error;
+    rmSync(join(settings.DATA_DIR, RESERVE_FILE), { force: true });
+    return connect(sqlite(file));
+  });
 }
 
 export const openMemoryDatabase = (): Promise<Knex> => connect(sqlite(':memory:'));
