@@ -45,10 +45,12 @@ test('unknown fields have an allowance, wherever they stand', async () => {
     aChange({ data: { ...runOf(1), more: Array(count - 1).fill(0) } }),
   ];
   const allowed = withUnknown(MAX_UNKNOWN_VALUES);
-  const refused = [...withUnknown(MAX_UNKNOWN_VALUES + 1), ...withUnknown(12_000)];
+  const refused = withUnknown(MAX_UNKNOWN_VALUES + 1);
   const results = await member.push(...refused, ...allowed);
   for (const { reason } of results.slice(0, refused.length)) expect(reason).toMatch(/unknown/);
   expect(await member.everything()).toEqual(allowed);
+  const changes = withUnknown(12_000);
+  expect(errorOf(await member.ask('POST /sync/push', { changes }))).toBe('413 too_large');
 });
 
 test('a long lift has no unknown fields', async () => {

@@ -6,8 +6,8 @@ import { parseJson } from '../../middlewares/jsonBody';
 
 export const MAX_DEPTH = 32;
 
-/** In one change, or outside them all. The largest real record has a quarter as many. */
-export const MAX_VALUES = 16_384;
+/** In one change, or outside them all. The longest possible lift has under half as many. */
+export const MAX_VALUES = 10_000;
 
 /** A piece ends with the change that takes it past this. */
 export const PIECE_BYTES = 96 * 1024;
