@@ -2,11 +2,12 @@
 import { InputProblem } from './output';
 
 const USAGE =
-  'Usage: inspect recovery FILE | inspect exercises | inspect plans | inspect predict < requests.jsonl | inspect build < requests.jsonl';
+  'Usage: inspect recovery FILE | inspect history FILE | inspect exercises | inspect plans | inspect predict < requests.jsonl | inspect build < requests.jsonl';
 
 const COMMANDS = new Map<string, () => Promise<{ inspect: (args: string[]) => unknown }>>([
   ['recovery', () => import('./recovery')],
   ['exercises', () => import('./exercises')],
+  ['history', () => import('./history')],
   ['plans', () => import('./plans')],
   ['predict', () => import('./predict')],
   ['build', () => import('./build')],

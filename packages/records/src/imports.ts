@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { civilDate, extensibleObject, instant, shortText, uuid } from './fields';
 
+export const MAX_NAMES = 1000;
+
 const count = z.int().min(0);
 
 /** One import of files. What it added carries its id as `importId`, so it can be taken back whole. */
@@ -14,6 +16,10 @@ export const importSchema = extensibleObject({
   from: civilDate,
   to: civilDate,
   counts: extensibleObject({ days: count, runs: count, lifts: count }).partial(),
+  /** The own exercises that it added, by id. */
+  exercises: z.array(shortText).max(MAX_NAMES).optional(),
+  /** By a name in the file, the exercise that the athlete chose for it. Later imports follow it. */
+  matches: z.record(shortText, shortText).optional(),
 });
 export type Import = z.infer<typeof importSchema>;
 

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/screens/readings/ImportScreen';
+export { ImportScreen as default } from '@/screens/import/ImportScreen';

@@ -36,7 +36,7 @@ export function ReadingsTable({ label, days }: Props): ReactElement {
     <Column role="table" aria-label={label} gap="sm">
       {line(
         'head',
-        [t('recovery.file.date'), ...READING_FIELDS.map((field) => t(`recovery.field.${field}`))],
+        [t('files.role.date'), ...READING_FIELDS.map((field) => t(`recovery.field.${field}`))],
         true,
       )}
       {days.map((day) =>

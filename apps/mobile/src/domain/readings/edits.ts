@@ -46,32 +46,6 @@ export function addReadings(
   });
 }
 
-export interface ImportPlan {
-  edits: Edit[];
-  /** Days with readings, by what the import does to earlier imports of them. */
-  counts: { fresh: number; changed: number; same: number };
-  /** Days on which a typed reading will hide the file's. */
-  typedDays: number;
-}
-
-export function planImport(stored: Stored, days: readonly DatedReadings[]): ImportPlan {
-  const edits = addReadings(stored, days, 'file');
-  const storedIds = new Set(stored.map(({ id }) => id));
-  const changed = edits.filter(({ id }) => storedIds.has(id)).length;
-  const typed = byDateFrom(stored, 'typed');
-  const isHidden = (day: DatedReadings): boolean =>
-    READING_FIELDS.some((field) => day[field] && typed.get(day.date)?.[field]);
-  return {
-    edits,
-    counts: {
-      fresh: edits.length - changed,
-      changed,
-      same: days.filter(hasReadings).length - edits.length,
-    },
-    typedDays: days.filter(isHidden).length,
-  };
-}
-
 export const typedReadingsOn = (stored: Stored, date: CivilDate): Stored[number] | undefined =>
   byDateFrom(stored, 'typed').get(date);
 

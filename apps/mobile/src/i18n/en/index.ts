@@ -5,6 +5,7 @@ import { common } from './common';
 import { companions } from './companions';
 import { exercises } from './exercises';
 import { gym } from './gym';
+import { files } from './files';
 import { lifting } from './lifting';
 import { onboarding } from './onboarding';
 import { paces } from './paces';
@@ -27,6 +28,7 @@ export const en = {
   companions,
   exercises,
   gym,
+  files,
   lifting,
   onboarding,
   paces,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Txt } from '@/components/ui';
 
+import { HistoryFields } from '../import/HistoryFields';
 import type { FormContext } from '../plans/form/answers';
 import { DayFields } from '../plans/form/DayFields';
 import { MoreChoices } from '../plans/form/MoreChoices';
@@ -45,6 +46,7 @@ export function StepFields({
     case 'running':
       return (
         <>
+          <HistoryFields holds="runs" />
           <CurrentVolumeFields />
           <PlanChooser {...formContext} />
           <DayFields {...formContext} />
@@ -56,6 +58,7 @@ export function StepFields({
         <>
           <ProgramFields />
           <LiftsPerWeekField {...formContext} />
+          <HistoryFields holds="sets" />
           <BestLiftFields />
         </>
       );

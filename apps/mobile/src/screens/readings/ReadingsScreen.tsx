@@ -8,7 +8,7 @@ import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { FormField } from '@/components/forms/FormField';
 import { HrvMethodChoice } from '@/components/recovery/HrvMethodChoice';
 import { Button, Card, DateField, Page, Txt } from '@/components/ui';
-import { readTypedSleep } from '@/domain/readings/csv/amounts';
+import { readTypedSleep } from '@/domain/files/table/amounts';
 import {
   lastTypedMethod,
   typedReadingsOn,

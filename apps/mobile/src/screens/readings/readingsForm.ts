@@ -7,7 +7,7 @@ import {
   integerRule,
   type FieldRule,
 } from '@/components/forms/fieldRules';
-import { readTypedSleep } from '@/domain/readings/csv/amounts';
+import { readTypedSleep } from '@/domain/files/table/amounts';
 import { isPlausibleReading, type ReadingField } from '@/domain/readings/types';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/phrases/measures';

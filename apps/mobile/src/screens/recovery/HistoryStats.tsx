@@ -28,7 +28,7 @@ export function HistoryStats({ history, span, page, onPage }: Props): ReactEleme
         />
         <Column grow>
           <Txt as="lead" center role="heading" aria-level={2}>
-            {t('recovery.file.range', {
+            {t('files.range', {
               from: dateText(span.from, 'dayMonth'),
               to: `${dateText(span.to, 'dayMonth')} ${span.to.slice(0, 4)}`,
             })}

@@ -17,6 +17,7 @@ export function RootStack(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={home === '/onboarding'}>
         <Stack.Screen name="onboarding" />
+        <Stack.Screen name="bring-history" />
       </Stack.Protected>
       <Stack.Protected guard={home === '/welcome'}>
         <Stack.Screen name="welcome" />

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { pickFile, shareFile } from '.';
+import { pickFiles, shareFile } from '.';
 
 const mockSystem = {
   disk: new Map(),
@@ -45,14 +45,14 @@ beforeEach(() => {
 
 test('cancelling the picker gives no file', async () => {
   mockSystem.pick.mockResolvedValue({ canceled: true, assets: null });
-  expect(await pickFile()).toBeNull();
+  expect(await pickFiles()).toEqual([]);
 });
 
 test('a picked file is measured on disk, since a provider may not say its size', async () => {
   const uri = 'file:///cache/DocumentPicker/1.csv';
   mockSystem.disk.set(uri, Buffer.from('date,hrv'));
   mockSystem.pick.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'trends.csv' }] });
-  const file = await pickFile();
+  const [file] = await pickFiles();
   expect(file).toMatchObject({ name: 'trends.csv', size: 8 });
   expect(String(await file.bytes())).toBe('date,hrv');
 });

@@ -5,12 +5,13 @@ import { shareAsync } from 'expo-sharing';
 import { openInCalendar } from './openInCalendar';
 import type { OutgoingFile, PickedFile } from './types';
 
-/** Null when the athlete cancels. Any type is offered, because providers mislabel CSV files. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
-  if (!asset) return null;
-  const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+/** Empty when the athlete cancels. Any type is offered, because providers mislabel CSV files. */
+export async function pickFiles(): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple: true });
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return { name, size: file.size, bytes: () => file.bytes() };
+  });
 }
 
 export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {

@@ -1,14 +1,15 @@
 import type { OutgoingFile, PickedFile } from './types';
 
-export function pickFile(): Promise<PickedFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file' });
+const picked = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  bytes: async () => new Uint8Array(await file.arrayBuffer()),
+});
+
+export function pickFiles(): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
   return new Promise((resolve) => {
-    input.oncancel = input.onchange = () => {
-      const file = input.files?.[0];
-      if (!file) return resolve(null);
-      const bytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
-      resolve({ name: file.name, size: file.size, bytes });
-    };
+    input.oncancel = input.onchange = () => resolve(Array.from(input.files ?? [], picked));
     input.click();
   });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Heading, Txt } from '@/components/ui';
 
+import { HistoryFields } from '../../import/HistoryFields';
 import type { FormContext } from '../form/answers';
 import { DayFields } from '../form/DayFields';
 import { MoreChoices } from '../form/MoreChoices';
@@ -22,6 +23,7 @@ export function SectionFields({
     <>
       {on('race') && <RaceFields {...formContext} />}
       {on('race') && <LivePrediction {...formContext} />}
+      {on('running') && <HistoryFields holds="runs" />}
       {on('race', 'running') && <CurrentVolumeFields />}
       {on('race', 'running') && <PlanChooser {...formContext} />}
       {on('running', 'days') && <DayFields {...formContext} />}

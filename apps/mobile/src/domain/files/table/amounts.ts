@@ -1,19 +1,32 @@
 import { readNumber } from '../../units/parseInput';
-import { isPlausibleReading } from '../types';
-import { SLEEP_UNITS, type Cell, type FileQuestion, type SleepUnit } from './types';
+import { isPlausibleReading } from '../../readings/types';
+import { SLEEP_UNITS, type Cell, type FileQuestion, type SleepUnit } from '../types';
 
-const MINUTES_PER: Record<SleepUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
+export const MINUTES_PER: Record<SleepUnit, number> = { hours: 60, minutes: 1, seconds: 1 / 60 };
 const USUAL_NIGHT_MIN = { min: 120, max: 960 };
 
 /** The ways in which people and spreadsheets write "no reading". */
 export const isBlank = (text: string): boolean => /^([-–—]*|#?n\/?a|nan|null|none)$/i.test(text);
 
 /** Takes a decimal point or comma, an exponent, and marks between thousands before the decimals. */
-function readDecimal(text: string): number | null {
+export function readDecimal(text: string): number | null {
+  if (/^\d+(\.\d+)?$/.test(text)) return Number(text);
   const plain = text.replace(/(\d)[ '’](?=\d{3})/g, '$1').replace(/[.,](?=\d{3}[.,]\d+$)/, '');
   const [, digits = plain, exponent = 0] = /^(.+)e([+-]?\d+)$/i.exec(plain) ?? [];
   const value = readNumber(digits);
   return value === null ? null : value * 10 ** Number(exponent);
+}
+
+/** For metres and seconds, where 6,270 is thousands. */
+export const readLargeNumber = (text: string): number | null =>
+  readDecimal(text.replace(/^([1-9]\d{0,2})[.,](\d{3})$/, '$1$2'));
+
+/** The unit of time that a heading's letters end or start with. */
+export function statedTimeUnit(heading: string): SleepUnit | undefined {
+  if (/mm(ss)?$/.test(heading)) return undefined;
+  if (/^minutes|(m|mins?|minutes)$/.test(heading)) return 'minutes';
+  if (/^hours|(h|hrs?|hours)$/.test(heading)) return 'hours';
+  return /[^s]s$|sec$/.test(heading) ? 'seconds' : undefined;
 }
 
 export const isDecimal = (text: string): boolean => !!readDecimal(text);
@@ -22,10 +35,10 @@ export const isDecimal = (text: string): boolean => !!readDecimal(text);
 export const readVital = (text: string): number | null =>
   readDecimal(text.replace(/\s*(ms|bpm)$/i, ''));
 
-/** "7:27", "7:27:00", "7h 27m", "7.5 h" or "447 min", whatever the column's unit. */
-function readSpelledSleep(text: string): number | null {
+/** Minutes from "7:27", "7:27:00", "7h 27m", "7.5 h" or "447 min", whatever the column's unit. */
+export function readSpelledTime(text: string): number | null {
   const parts =
-    /^(\d\d?):([0-5]\d)(?::([0-5]\d))?$/.exec(text) ??
+    /^(\d\d?):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?$/.exec(text) ??
     /^(?:([\d.,]+) ?h(?:ours?|rs?)? ?)?(?:([\d.,]+) ?(?:m(?:inutes?|ins?)?|$) ?)?(?:(\d+) ?s(?:econds?|ecs?)?)?$/i.exec(
       text,
     );
@@ -41,7 +54,7 @@ export function readSleep(text: string, unit: SleepUnit): number | null {
   const grouped = /^[1-9]\d?[.,]\d{3}$/.test(text) && +text.replace(/\D/, '') * MINUTES_PER[unit];
   if (grouped && isPlausibleReading('sleepMin', grouped)) return grouped;
   const figure = readDecimal(text);
-  return figure === null ? readSpelledSleep(text) : figure * MINUTES_PER[unit];
+  return figure === null ? readSpelledTime(text) : figure * MINUTES_PER[unit];
 }
 
 /** In minutes. A bare number is hours when a night can be that long, and otherwise minutes. */
