@@ -19,6 +19,7 @@ import type { MovePrompt } from '@/store/moves';
 
 import { MoveConflictSheet } from '../move/MoveConflictSheet';
 import { MoveSheet } from '../move/MoveSheet';
+import { WatchExport } from '../run/WatchExport';
 import { goBack } from '../shell/goBack';
 import { ExtraEntry, PlannedEntry } from './DayEntries';
 
@@ -70,6 +71,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
           onQuestion={setQuestion}
         />
       ))}
+      <WatchExport context={context} date={date} />
       {extraLogs.map((log) => (
         <ExtraEntry key={log.id} log={log} />
       ))}

@@ -14,6 +14,7 @@ import { useToday, useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { choiceTexts } from '@/i18n/phrases/plans';
 
+import { RunningCard } from '../review/RunningCard';
 import { PacesCard } from './PacesCard';
 import { PlanHero } from './PlanHero';
 import { SeasonCard } from './SeasonCard';
@@ -88,6 +89,7 @@ export function PlansScreen(): ReactElement {
           onOpen={(date) => router.push(`/day/${date}`)}
         />
       </Card>
+      <RunningCard brief records={records} date={today} />
       <PacesCard records={records} race={race} />
     </Page>
   );

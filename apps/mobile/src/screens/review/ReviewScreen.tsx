@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page, Row } from '@/components/ui';
 import { reviewLoad } from '@/domain/review/load';
+import { PROGRESS_WEEKS } from '@/domain/review/running';
 import { strengthTrends, TREND_WEEKS } from '@/domain/review/strength';
 import { weekTotalsOf, weekToReview } from '@/domain/review/weekTotals';
 import { mondayOf, plusDays, weekOf } from '@/domain/time/civil';
@@ -13,6 +14,7 @@ import { spanText } from '@/i18n/phrases/calendar';
 
 import { goBack } from '../shell/goBack';
 import { LoadCard } from './LoadCard';
+import { RunningCard } from './RunningCard';
 import { StrengthCard } from './StrengthCard';
 import { WeekHero } from './WeekHero';
 import { WeekSessions } from './WeekSessions';
@@ -24,7 +26,8 @@ export function ReviewScreen(): ReactElement {
   const [monday, setMonday] = useState(() => weekToReview(context));
   const units = unitsOf(records.User[0]);
 
-  useLoadSpan({ from: plusDays(monday, -7 * TREND_WEEKS), to: plusDays(monday, 6) });
+  const sunday = plusDays(monday, 6);
+  useLoadSpan({ from: plusDays(monday, -7 * Math.max(TREND_WEEKS, PROGRESS_WEEKS)), to: sunday });
 
   const paging = (
     <Row gap="none">
@@ -54,6 +57,7 @@ export function ReviewScreen(): ReactElement {
     >
       <WeekHero totals={totals} units={units} />
       <LoadCard review={reviewLoad(records, monday, today)} />
+      <RunningCard records={records} date={sunday < today ? sunday : today} />
       <StrengthCard trends={strengthTrends(records, monday)} unit={units.weight} />
       <WeekSessions days={totals.days} units={units} />
     </Page>

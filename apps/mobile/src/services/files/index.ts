@@ -14,10 +14,10 @@ export async function pickFiles(): Promise<PickedFile[]> {
   });
 }
 
-export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, text, bytes }: OutgoingFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(bytes ?? text);
   if (mimeType === 'text/calendar' && (await openInCalendar(file))) return;
   await shareAsync(file.uri, { mimeType });
 }

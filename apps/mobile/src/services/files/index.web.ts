@@ -14,8 +14,8 @@ export function pickFiles(): Promise<PickedFile[]> {
   });
 }
 
-export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+export async function shareFile({ name, mimeType, text, bytes }: OutgoingFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([bytes ?? text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }

@@ -5,8 +5,6 @@ export interface PickedFile {
   bytes: () => Promise<Uint8Array>;
 }
 
-export interface OutgoingFile {
-  name: string;
-  mimeType: string;
-  text: string;
-}
+export type OutgoingFile = { name: string; mimeType: string } & (
+  { text: string; bytes?: never } | { bytes: Uint8Array<ArrayBuffer>; text?: never }
+);
