@@ -42,6 +42,7 @@ test('long after the race, Today still leads somewhere', async ({ page, openAthl
   await expect(group(page, 'How did your marathon go?')).toBeVisible();
   await expect(page.getByText(/(^|\s)[-−]\d+ days/)).toHaveCount(0);
   await press(page, 'I did not finish or race');
+  await press(page, 'I did not start');
   await expect(group(page, 'What is next?')).toContainText('Your recovery is over');
 
   await press(page, 'Pick my next race');

@@ -1,6 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
 import type { RecordSet } from '../records/recordSet';
+import { stoppedShort } from '../running/results';
 import { isAfterRace } from '../schedule/position';
 import { isRace } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
@@ -13,6 +14,7 @@ export type DayState =
   | 'finished'
   | 'raceDay'
   | 'raced'
+  | 'raceUnfinished'
   | 'rest'
   | 'restChosen'
   | 'ill'
@@ -35,7 +37,11 @@ const calendarEnd = (records: RecordSet): CivilDate | undefined => calendarOf(re
 export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
   const { sessions, position, absenceEffect } = day;
   const race = sessions.find(({ planned }) => isRace(planned));
-  if (race) return race.log ? 'raced' : 'raceDay';
+  if (race?.kind === 'run') {
+    if (position?.daysToRace === 0 && position.race?.outcome) return 'raceUnfinished';
+    if (!race.log) return 'raceDay';
+    return stoppedShort(race.log.run.km, race.run.km) ? 'raceUnfinished' : 'raced';
+  }
   if (nextSession(day)) return 'training';
   if (day.extraLogs.length > 0 || sessions.some(({ log }) => log)) return 'finished';
   const stopped = clearedBy({ absenceEffect, choice: undefined });

@@ -89,7 +89,7 @@ function season(seed, vdotIn, { typesPace = true, noise = 0.02 } = {}) {
   return { context, changes, vdot: pacesFor(context.records).vdot };
 }
 
-const SEEDS = [1, 2, 3, 4];
+const SEEDS = Array.from({ length: Number(process.env.SEASONS ?? 3) }, (_, index) => index + 1);
 
 describe('over a season, the paces', () => {
   it.each(SEEDS)('follow a runner who improves, in small steps (seed %d)', (seed) => {

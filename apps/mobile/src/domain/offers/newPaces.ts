@@ -46,10 +46,8 @@ type LoggedSession = DayRun & { log: Saved<RunLog> };
 function testsFitness({ run, log, reliefs }: LoggedSession): boolean {
   const steps = fastStepsOf(run);
   const isPrescribed = !run.fixed && !run.timeTrial && !log.race && reliefs.length === 0;
-  const isZoned = steps.every(
-    (step) => stepZone(step) > 3 && !('racePace' in step && step.racePace),
-  );
-  return isPrescribed && steps.length > 0 && isZoned;
+  const isRacePace = steps.some((step) => step.kind !== 'runWalk' && step.racePace);
+  return isPrescribed && !isRacePace && steps.some((step) => stepZone(step) > 3);
 }
 
 /** Fast at full effort was a race, and slow at little effort was a choice. Neither shows fitness. */
@@ -105,10 +103,10 @@ function recentWorkouts(context: DayContext): WorkoutEvidence[] {
         ? null
         : checkPace(log, run, paces, ownEasyPaces(sessions, paces));
       const felt = feltOf(check, log.run.effort);
-      // The jogs hide the pace of repeats, so an ordinary average does not break a row.
+      // The jogs hide the pace of repeats, so an ordinary average does not break a row either.
       const hasJogs = fastStepsOf(run).some(({ kind }) => kind === 'repeats');
-      const isUnknown =
-        felt === 'asPlanned' && check?.basis === 'wholeRun' && check.side === 'onPace' && hasJogs;
+      const wasOnPace = check?.side === 'onPace' && !(check.basis === 'wholeRun' && hasJogs);
+      const isUnknown = felt === 'asPlanned' && !wasOnPace;
       return isUnknown ? [] : { session, log, check, felt };
     });
 }

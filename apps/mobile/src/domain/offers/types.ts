@@ -8,7 +8,7 @@ export interface OfferAction {
   /** Unique within its offer. It picks the button's words. */
   kind: string;
   edits: Edit[];
-  /** In place of edits: the plan is rebuilt with these choices changed. */
+  /** In place of edits: the plan is rebuilt from today, with these choices changed. */
   rebuild?: Partial<WeekPreferences>;
   /** The day that the session goes to. */
   to?: CivilDate;

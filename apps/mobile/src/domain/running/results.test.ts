@@ -1,3 +1,5 @@
+import { trainingDayOn } from '../day/day';
+import { dayStateOf } from '../day/state';
 import { athleteOn, dayIn, runLogged, runOn, SUN } from '../day/testing/scenes';
 import { applyEdits, deleteRecord, putRecord } from '../records/recordSet';
 import { withResultCopies } from './resultCopies';
@@ -76,4 +78,12 @@ it('keeps on the race that it was not finished, until a time is entered', () => 
   expect([ended.Race[0].outcome, timesOf(ended)]).toEqual(['notFinished', []]);
   expect(hasRaced(start, { ...race, outcome: 'notStarted' }, race.date)).toBe(true);
   expect(save(ended, finishRace(ended, ended.Race[0], 14_000)).Race[0].outcome).toBeUndefined();
+});
+
+it('does not congratulate a race that was abandoned', () => {
+  const stateAfter = (km) => {
+    const records = save(start, [runLogged(race.date, { km }, runOn(context))]);
+    return dayStateOf(records, trainingDayOn({ ...context, records }, race.date));
+  };
+  expect([12, 42.4].map(stateAfter)).toEqual(['raceUnfinished', 'raced']);
 });

@@ -26,6 +26,9 @@ const COURSE_SHARE = 0.05;
 export const coversCourse = (km: number, courseKm: number): boolean =>
   Math.abs(km / courseKm - 1) <= COURSE_SHARE;
 
+export const stoppedShort = (km: number, courseKm: number): boolean =>
+  km < courseKm * (1 - COURSE_SHARE);
+
 /** The race distance that a run covered, if any. */
 export const courseKmOf = (km: number): number | undefined =>
   Object.values(RACE_KM).find((courseKm) => coversCourse(km, courseKm));

@@ -129,6 +129,10 @@ export const today = {
     injured: { title: 'Let it heal', note: 'If the pain is sharp or lasts, have it looked at.' },
     raceDay: { title: 'Race day', note: 'The work is done. Start calm and enjoy it.' },
     raced: { title: 'You did it', note: 'Eat, drink and put your feet up.' },
+    raceUnfinished: {
+      title: 'Not your day',
+      note: 'It happens to every runner. Your fitness stays.',
+    },
     afterRace: { title: 'Recovering from your race', note: 'Walk, eat and sleep well today.' },
     planEnded: {
       title: 'Your plan is complete',

@@ -30,6 +30,7 @@ describe('the five steps', () => {
     [{ raceDate: '2027-02-07' }, 'race'],
     [{ targetTime: '0:40:00' }, 'race'],
     [{ resultTime: 'fast' }, 'race'],
+    [{ resultTime: '19:57', resultDate: '2031-01-01' }, 'race'],
     [{ weeklyDistance: '-1' }, 'running'],
     [{ daysOff: [6] }, 'running'],
     [{ daysOff: [0, 1, 2, 3, 4, 5] }, 'running'],

@@ -75,7 +75,7 @@ function athleteEdits(answers: SignUpAnswers, today: CivilDate, newcomer: NewAcc
       ...unitFields(answers.units),
     }),
     ...startingMaxes(answers.program, maxes, today, answers.units.weight),
-    ...(result ? [typedResultEdit({ ...result, date: today })] : []),
+    ...(result ? [typedResultEdit({ ...result, date: answers.resultDate ?? today })] : []),
   ];
 }
 

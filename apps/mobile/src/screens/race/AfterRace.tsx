@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Txt } from '@/components/ui';
 import type { Saved } from '@/domain/records/recordSet';
-import { coversCourse, raceLogOf, resultOfRace } from '@/domain/running/results';
+import { raceLogOf, resultOfRace, stoppedShort } from '@/domain/running/results';
 import { RACE_KM } from '@/domain/running/runs';
 import { recoveryEndOf } from '@/domain/running/planDates';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
@@ -37,8 +37,7 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
 
   if (!result && !race.outcome && readLocal(FORMAT_1_DECLINED) !== race.id) {
     const km = raceLogOf(records, race)?.run.km;
-    const stopped =
-      km !== undefined && km < RACE_KM[race.distance] && !coversCourse(km, RACE_KM[race.distance]);
+    const stopped = km !== undefined && stoppedShort(km, RACE_KM[race.distance]);
     return (
       <Card title={t('plans.raceDay.ask', { race: raceDistanceText(race.distance) })}>
         <Txt>

@@ -14,5 +14,8 @@ export async function takeAction(
 ): Promise<boolean> {
   if (!rebuild) return saveWithUndo(edits, done);
   const old = currentChoices(records, runPlanById, today);
-  return !!old && saveChange({ ...old, preferences: { ...old.preferences, ...rebuild } }, old);
+  return (
+    !!old &&
+    saveChange({ ...old, preferences: { ...old.preferences, ...rebuild }, refits: true }, old)
+  );
 }

@@ -46,6 +46,8 @@ export interface GoalAnswers extends OwnWeekAnswers {
   targetTime: string;
   resultDistance: RaceDistance;
   resultTime: string;
+  /** Today, until it is set. */
+  resultDate?: CivilDate;
   weeklyDistance: string;
   longestRun: string;
   /** Blank follows the recommendation. */
@@ -98,7 +100,7 @@ export const raceFrom = (answers: GoalAnswers): Race | undefined =>
 
 type Effort = Pick<RaceResult, 'km' | 'timeSec'>;
 
-export type ResultAnswers = Pick<GoalAnswers, 'resultDistance' | 'resultTime'>;
+export type ResultAnswers = Pick<GoalAnswers, 'resultDistance' | 'resultTime' | 'resultDate'>;
 
 export function typedResultOf({ resultTime, resultDistance }: ResultAnswers): Effort | undefined {
   const timeSec = readFinishTime(resultTime, resultDistance);

@@ -1,9 +1,11 @@
-import type { RaceDistance } from '@rlt/records';
+import { civilDate, type CivilDate, type RaceDistance } from '@rlt/records';
 import { z } from 'zod';
 
 import type { FieldRule } from '@/components/forms/fieldRules';
 import { FINISH_SEC, readFinishTime } from '@/domain/running/targetTime';
+import { isWithin, plusMonths, type DateSpan } from '@/domain/time/civil';
 import { t } from '@/i18n';
+import { dateText } from '@/i18n/phrases/dates';
 import { clockText } from '@/i18n/phrases/measures';
 import { raceDistanceText } from '@/i18n/phrases/plans';
 
@@ -34,3 +36,18 @@ export const finishTimeRule = (distance: RaceDistance): FieldRule =>
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
   });
+
+export const resultSpan = (today: CivilDate): DateSpan => ({
+  from: plusMonths(today, -12),
+  to: today,
+});
+
+export function resultDateRule(today: CivilDate): z.ZodType {
+  const span = resultSpan(today);
+  const isRecent = (date: string): boolean =>
+    civilDate.safeParse(date).success && isWithin(date, span);
+  return z
+    .string()
+    .refine(isRecent, t('plans.result.badDate', { date: dateText(span.from, 'full') }))
+    .optional();
+}

@@ -25,7 +25,7 @@ import {
   type FormContext,
   type GoalAnswers,
 } from './answers';
-import { finishTimeRule } from './finishTime';
+import { finishTimeRule, resultDateRule } from './finishTime';
 
 function noPlanText({ distance, raceDate }: GoalAnswers, today: CivilDate): string {
   const weeks = Math.min(...runPlansFor(distance).map((plan) => plan.weeks));
@@ -89,6 +89,7 @@ export const raceRules = (answers: GoalAnswers, formContext: FormContext): z.Zod
   raceDate: failWith(raceDateError(answers, formContext)),
   ...(!answers.noRace && { targetTime: optionalRule(finishTimeRule(answers.distance)) }),
   resultTime: optionalRule(finishTimeRule(answers.resultDistance)),
+  ...(answers.resultTime.trim() && { resultDate: resultDateRule(formContext.today) }),
 });
 
 export function runningRules(answers: GoalAnswers, formContext: FormContext): z.ZodRawShape {
