@@ -1,8 +1,8 @@
 export const todayAbsence = {
-  title: 'Ill, injured or away',
+  title: 'Unwell, injured or away',
   subtitle: 'The race stays where it is',
   reason: 'What is happening?',
-  reasons: { ill: 'Ill', injured: 'Injured', away: 'Away' },
+  reasons: { ill: 'Unwell', injured: 'Injured', away: 'Away' },
   stops: 'What has to stop?',
   part: { running: 'Running', legs: 'Leg work', upper: 'Upper body' },
   stopped: { running: 'No running', legs: 'No leg work', upper: 'No upper body' },

@@ -4,7 +4,7 @@ export const todayOffers = {
   gotIt: 'Got it',
   didIt: 'I did it',
   cleared: 'Left out',
-  doubleDay: 'That makes it a double day ({{name}}): run first, lift six hours later.',
+  doubleDay: 'The move makes a double day ({{name}}): run first, lift six hours later.',
   action: {
     take: 'Do it',
     move: 'Move to {{day}}',

@@ -31,6 +31,7 @@ import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
 import { AccessNeededPage } from './AccessNeededPage';
+import { readingsTexts } from './readingsForm';
 import { useReadingsForm } from './useReadingsForm';
 
 export function ReadingsScreen(): ReactElement {
@@ -49,20 +50,21 @@ export function ReadingsScreen(): ReactElement {
   const shownDay = isValidDate ? date : today;
   useLoadSpan({ from: shownDay, to: shownDay });
 
-  const typed = typedReadingsOn(healthDays, date);
+  const typed = typedReadingsOn(healthDays, shownDay);
   const { control, handleSubmit, setError, formState } = useReadingsForm(
     typed,
     lastTypedMethod(healthDays),
   );
   const { field: method } = useController({ control, name: 'hrvMethod' });
-  const sleepMin = readTypedSleep(useWatch({ control, name: 'sleepMin' }));
+  const texts = useWatch({ control });
+  const sleepMin = readTypedSleep(texts.sleepMin ?? '');
   const guard = useLeaveGuard(formState.isDirty);
   const title = t('recovery.form.title');
   if (access === 'denied') return <AccessNeededPage title={title} />;
 
   const others = importedReadingsOn(healthDays, date);
   const replaces = (field: ReadingField): boolean =>
-    !!typed?.[field] && !!formState.dirtyFields[field];
+    !!typed?.[field] && texts[field] !== readingsTexts(typed)[field];
   function hintFor(field: ReadingField): string | undefined {
     if (replaces(field)) {
       return t('recovery.form.replaces', { value: readingText(field, typed?.[field] ?? 0) });

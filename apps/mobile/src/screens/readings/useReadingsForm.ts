@@ -13,8 +13,8 @@ import {
 const NAMES = ['hrvMs', 'restingHr', 'sleepMin', 'hrvMethod'] as const;
 
 /**
- * The form over a day's typed readings. A field that the athlete has edited keeps its text whatever
- * the day, even if that equals what was stored. The others follow the day.
+ * The form over a day's typed readings. Once the athlete edits it, all that it then shows is theirs,
+ * and stays when the day changes. Its other fields follow the day.
  */
 export function useReadingsForm(
   typed: HealthDaily | undefined,
@@ -25,20 +25,23 @@ export function useReadingsForm(
     defaultValues: readingsTexts(typed, usualMethod),
   });
   const { subscribe, getValues, reset } = form;
-  const edited = useRef(new Set<string | undefined>());
+  const owned = useRef(new Set<keyof ReadingsTexts>());
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ name, type }) => type === 'change' && edited.current.add(name),
+        callback: ({ name, type, values }) => {
+          if (type !== 'change') return;
+          for (const each of NAMES) if (each === name || values[each]) owned.current.add(each);
+        },
       }),
     [subscribe],
   );
 
   useEffect(() => {
     const stored = readingsTexts(typed, usualMethod);
-    const kept = NAMES.filter((name) => edited.current.has(name)).map((name) => [
+    const kept = NAMES.filter((name) => owned.current.has(name)).map((name) => [
       name,
       getValues(name),
     ]);

@@ -54,7 +54,7 @@ function DayPlan(): ReactElement {
   return (
     // A new day, or one that an absence has just changed, starts again at the top.
     <Page
-      key={`${today} ${day.absenceEffect?.absence.id}`}
+      key={`${today} ${day.absenceEffect?.absence.id} ${records.Absence.length}`}
       title={t('common.today')}
       subtitle={joinWithDots(greeting, dateText(today))}
       aside={addRun}
