@@ -49,7 +49,8 @@ test('with no HRV, feeling drained eases the day and saves the workout', async (
   await shot(page, '4'); //SHOT
   await button(page, 'Ease today').click();
   await expect(hero(page)).toContainText('Eased: you feel drained');
-  await button(page, 'Do a shorter one').scrollIntoViewIfNeeded(); await shot(page, '5'); //SHOT
+  await button(page, 'Do a shorter one').scrollIntoViewIfNeeded();
+  await shot(page, '5'); //SHOT
   await button(page, 'Do a shorter one').click();
   await expect(group(page, 'Run')).toContainText('a shorter workout');
   await page.getByRole('radio', { name: 'Fine' }).click();

@@ -109,7 +109,7 @@ test('check 9: nutrition responds to load', async ({ page, openAthlete }) => {
   expect(onLongRun[2]).toBe(protein);
 });
 
-test('a double tap takes one offer, though the next slides under the finger', async ({
+test('a double tap answers one offer, though the next slides under the finger', async ({
   page,
   openAthlete,
 }) => {
@@ -121,9 +121,10 @@ test('a double tap takes one offer, though the next slides under the finger', as
         deleteRecord('SessionLog', id),
       ),
   });
-  await button(page, 'Move to Friday').dblclick({ delay: 60 });
-  await expect(page.getByRole('status').filter({ hasText: 'Moved to Friday' })).toBeVisible();
-  await expect(button(page, 'Move to today')).toBeVisible();
+  const missed = page.getByText(/^Missed on Tuesday/);
+  await expect(missed).toHaveCount(2);
+  await button(page, 'No thanks').first().dblclick({ delay: 60 });
+  await expect(missed).toHaveText(['Missed on Tuesday: Squat and bench']);
 });
 
 test('an extra run brings advice to eat more, and leaves the targets', async ({
