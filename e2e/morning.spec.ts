@@ -10,7 +10,6 @@ const HARD_DAY = plusDays(MONDAY, 29);
 
 const hero = (page: Page) => group(page, 'Your day');
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shot = (page: Page, n: string) => page.screenshot({ path: `/tmp/shots/rec-${n}.png` }); //SHOT
 
 test('the hero takes the morning’s HRV, and a glitch is questioned', async ({
   page,
@@ -22,10 +21,8 @@ test('the hero takes the morning’s HRV, and a glitch is questioned', async ({
   });
   await field(page, 'This morning’s HRV (ms)').fill('255');
   await expectAccessible(page);
-  await shot(page, '1'); //SHOT
   await button(hero(page), 'Save HRV').click();
   await expect(page.getByText('Was your HRV really 255 ms?')).toBeVisible();
-  await shot(page, '2'); //SHOT
   await button(page, 'Correct it').click();
   await field(page, 'HRV').fill('50');
   await button(page, 'Replace').click();
@@ -34,7 +31,6 @@ test('the hero takes the morning’s HRV, and a glitch is questioned', async ({
   await button(page, /^Recovery score \d+ of 100\. Red/).click();
   await button(page, 'Leave out HRV').click();
   await expect(page.getByRole('dialog')).toContainText('You left out 50 ms');
-  await shot(page, '3'); //SHOT
   await button(page, 'Count it: HRV').click();
   await expect(page.getByRole('dialog')).toContainText('Low recovery');
 });
@@ -46,11 +42,8 @@ test('with no HRV, feeling drained eases the day and saves the workout', async (
   await openAthlete({ today: plusDays(MONDAY, 1) });
   await page.getByRole('radio', { name: 'Drained' }).click();
   await expectAccessible(page);
-  await shot(page, '4'); //SHOT
   await button(page, 'Ease today').click();
   await expect(hero(page)).toContainText('Eased: you feel drained');
-  await button(page, 'Do a shorter one').scrollIntoViewIfNeeded();
-  await shot(page, '5'); //SHOT
   await button(page, 'Do a shorter one').click();
   await expect(group(page, 'Run')).toContainText('a shorter workout');
   await page.getByRole('radio', { name: 'Fine' }).click();
@@ -65,12 +58,10 @@ test('an injury stops the leg work, and the rest carries on', async ({ page, ope
   await page.getByRole('checkbox', { name: 'Leg work' }).click();
   await expect(group(page, 'What changes')).toContainText('Then 7 days to ramp back');
   await expectAccessible(page);
-  await shot(page, '6'); //SHOT
   await button(page, 'Update my plan').click();
   await expect(group(page, 'Lift').getByRole('img').first()).toHaveAccessibleName(
     /^Squat: from .* to Left out$/,
   );
-  await shot(page, '7'); //SHOT
   await expect(group(page, 'Bench press')).toBeVisible();
   await expect(button(hero(page), 'Log run')).toBeVisible();
 });
@@ -93,7 +84,6 @@ test('the Readings form keeps what is typed, says what it replaces, and follows 
   await expect(field(page, 'Resting HR')).toHaveValue('55');
   await expect(field(page, 'Sleep')).toHaveValue('7:30');
   await expect(button(page, 'Replace')).toBeVisible();
-  await shot(page, '8'); //SHOT
 
   await day.fill(MONDAY);
   await page.clock.fastForward(24 * 3_600_000);
