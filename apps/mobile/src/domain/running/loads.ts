@@ -62,8 +62,9 @@ function balanced(wanted: Load, mostLong: number, runs: number): WeekLoad {
 
 /** The least that each of `count` weeks must hold, if the last is to reach `peak`. */
 function neededFor(peak: Load, count: number, runs: number): Load[] {
-  const needed = [peak];
-  for (let next = peak; needed.length < count; needed.push(next)) {
+  const last = { ...peak, longKm: Math.min(peak.longKm, downToHalf(peak.km * longShare(runs))) };
+  const needed = [last];
+  for (let next = last; needed.length < count; needed.push(next)) {
     const longKm = longestBefore(next.longKm);
     next = { km: Math.max(weekBefore(next.km), upToHalf(longKm / longShare(runs))), longKm };
   }
