@@ -23,7 +23,10 @@ const contextOf = (records, today) => ({ records, today, healthAccess: 'unavaila
 function withNoRace(today, records = EMPTY_RECORDS) {
   const plan = runPlanById('10k-intermediate-12');
   const builtAt = `${today}T08:00:00.000Z`;
-  return applyEdits(records, enroll(records, { today, builtAt, plan, liftProgram: '5/3/1', preferences }).edits);
+  return applyEdits(
+    records,
+    enroll(records, { today, builtAt, plan, liftProgram: '5/3/1', preferences }).edits,
+  );
 }
 
 describe('with no race', () => {
@@ -31,14 +34,24 @@ describe('with no race', () => {
   const base = withNoRace(today);
 
   test('there is no countdown and no taper, and a free day is a rest day', () => {
-    expect(positionOn(base, today)).toEqual({ daysToRace: null, week: null, weeks: 0, phase: 'base' });
+    expect(positionOn(base, today)).toEqual({
+      daysToRace: null,
+      week: null,
+      weeks: 0,
+      phase: 'base',
+    });
     expect(calendarOf(base).filter(({ detail }) => detail.taper)).toEqual([]);
     const wednesday = trainingDayOn(contextOf(base, today), '2027-01-06');
     expect([dayStateOf(base, wednesday), dayNoticeOf(wednesday)]).toEqual(['rest', null]);
   });
 
   test('the weeks roll on for two years, keep their rhythm, and never undo a move', () => {
-    const { askedEdits } = proposeMove(base, today, sessionOn(base, '2027-04-22', 'run').id, '2027-04-21');
+    const { askedEdits } = proposeMove(
+      base,
+      today,
+      sessionOn(base, '2027-04-22', 'run').id,
+      '2027-04-21',
+    );
     let records = applyEdits(base, askedEdits);
     for (let day = today; day < '2029-01-01'; day = plusDays(day, 9)) {
       records = opened(records, day);
@@ -68,7 +81,8 @@ describe('after a race', () => {
   const raced = build({ preferences }).records;
   const [race] = raced.Race;
   const [dayAfter, recovered] = ['2027-06-07', '2027-06-21'];
-  const ended = (records, outcome) => applyEdits(records, [putRecord('Race', { ...race, outcome })]);
+  const ended = (records, outcome) =>
+    applyEdits(records, [putRecord('Race', { ...race, outcome })]);
 
   test('base training starts by itself once the recovery is over, alike on two phones', () => {
     expect(baseTrainingEdits(raced, DEFAULT_BUILD.raceDate)).toEqual([]);

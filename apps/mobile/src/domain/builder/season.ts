@@ -5,10 +5,10 @@ import { daysToRun, fitWeeks, type Fit, type FitRequest } from '../running/fit';
 import { SHORTEST_RUN_KM } from '../running/growth';
 import { SUNDAY, weeksAheadFor } from '../running/planDates';
 import { fewestRunsFor, volumeOf } from '../running/runner';
-import { shortenRun, totalKm } from '../running/runs';
-import { isRace, runSpec, type SessionSpec } from '../schedule/sessionSpec';
+import { totalKm } from '../running/runs';
+import { isRace } from '../schedule/sessionSpec';
 import { mondayOf, plusDays, weekdayOf } from '../time/civil';
-import { fillBlock, constraintsOf, type Block } from './block';
+import { fillBlock, constraintsOf, kindOf, mapRuns, runsOf, trainingKm, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { DAYS_IN_WEEK } from './daySets';
 import type { BuildProblem } from './outcome';
@@ -16,6 +16,7 @@ import { withOwnWeek } from './ownWeek';
 import { recoveryBlocks, raceWeekBlock } from './raceBlocks';
 import { partialBlock } from './partialBlock';
 import { findRoutine, trainingWeek, type Routine } from './routine';
+import { cappedRun } from './weekKm';
 
 export interface Season {
   fit: Fit;
@@ -29,30 +30,28 @@ export interface Season {
 }
 
 const SATURDAY = 5;
+/** Beside this many runs, the long run is at most half of its week. */
+const OTHER_RUNS_FOR_HALF_WEEK = 3;
 
-const kmOf = (specs: readonly SessionSpec[]): number =>
-  totalKm(specs.flatMap((spec) => (spec.kind === 'run' && !isRace(spec) ? spec.detail : [])));
-
-const blockKm = ({ anchor, specs }: Block): number =>
-  kmOf(anchor ? [anchor.spec, ...specs] : specs);
-
-/** The last training week up to its weekday `last`, shortened by the race-week runs that share it. */
+/** The last training week up to its weekday `last`. Race-week runs that share it take their room from it. */
 function lastTrainingBlock(week: Block, last: number, raceWeek: Block): Block {
   if (last === DAYS_IN_WEEK - 1) return week;
-  const part = partialBlock(week, { first: 0, last });
-  const shared = fillBlock(raceWeek, usualLayout(constraintsOf(raceWeek))).filter(
-    ({ date }) => mondayOf(date) === week.start,
+  const shared = fillBlock(raceWeek, usualLayout(constraintsOf(raceWeek))).flatMap((session) =>
+    session.kind === 'run' && !isRace(session) && mondayOf(session.date) === week.start
+      ? session.detail
+      : [],
   );
-  const share = (blockKm(week) - kmOf(shared)) / blockKm(part);
-  if (share >= 1) return part;
+  const whole = partialBlock(week, { first: 0, last });
+  const extra = Math.max(0, runsOf(whole).length + shared.length - runsOf(week).length);
+  const dropped = whole.specs.filter((spec) => kindOf(spec) === 'easy').slice(0, extra);
+  const part = { ...whole, specs: whole.specs.filter((spec) => !dropped.includes(spec)) };
 
-  const shortened = (spec: SessionSpec): SessionSpec => {
-    if (spec.kind !== 'run') return spec;
-    const km = Math.max(SHORTEST_RUN_KM, Math.floor(spec.detail.km * share * 2) / 2);
-    return runSpec(shortenRun(spec.detail, km));
-  };
-  const anchor = part.anchor && { ...part.anchor, spec: shortened(part.anchor.spec) };
-  return { ...part, anchor, specs: part.specs.map(shortened) };
+  const share = Math.min(1, (trainingKm(week) - totalKm(shared)) / trainingKm(part));
+  const cut = mapRuns(part, (run) => cappedRun(run, Math.max(SHORTEST_RUN_KM, run.km * share)));
+  const others = [...runsOf(cut).filter(({ type }) => type !== 'long'), ...shared];
+  return others.length < OTHER_RUNS_FOR_HALF_WEEK
+    ? cut
+    : mapRuns(cut, (run) => (run.type === 'long' ? cappedRun(run, totalKm(others)) : run));
 }
 
 /** The training weeks, the last of them cut short by race week, and then the recovery. */

@@ -1,14 +1,11 @@
 import type { CivilDate, RunPlanTemplate, WeekPreferences } from '@rlt/records';
 
-import { runPlanById } from '@/data/runPlans';
-
 import { enroll, type BuildOutcome, type BuildRequest } from '../builder/enroll';
 import { buildStamp } from '../builder/buildEdits';
 import { deleteRecord, putRecord, type RecordSet } from '../records/recordSet';
 import { calendarOf, currentEnrollment, raceOf } from '../schedule/timeline';
 import { SUNDAY } from './planDates';
 import { totalKm } from './runs';
-import type { CurrentVolume } from './volume';
 
 export type PlanChoices = Omit<BuildRequest, 'today' | 'builtAt'>;
 
@@ -26,20 +23,6 @@ export function currentChoices(
   const plan = enrollment && planById(enrollment.runPlanId);
   if (!plan || (enrollment.raceId && !race)) return null;
   return { race, plan, liftProgram: enrollment.liftProgramId, preferences: enrollment.preferences };
-}
-
-/**
- * Fits the coming weeks to what the athlete runs now; null if this build does not know their plan.
- * `undoPlanChange` takes it back.
- */
-export function refitPlan(
-  records: RecordSet,
-  volume: CurrentVolume,
-  time: Pick<BuildRequest, 'today' | 'builtAt'>,
-): BuildOutcome | null {
-  const choices = currentChoices(records, runPlanById, time.today);
-  const preferences = { ...choices?.preferences, ...volume };
-  return choices && enroll(records, { ...choices, ...time, preferences, refits: true });
 }
 
 /**

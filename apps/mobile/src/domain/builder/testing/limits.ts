@@ -23,7 +23,8 @@ const NEEDS_KM = { '5K': 18, '10K': 25, HM: 40, M: 60 };
 const SLACK = 1e-6;
 
 const isHard = ({ type }: Run): boolean => type === 'tempo' || type === 'interval';
-const mainSet = (run: Run): string => JSON.stringify(stepsOf(run).filter((step) => stepZone(step) > 2));
+const mainSet = (run: Run): string =>
+  JSON.stringify(stepsOf(run).filter((step) => stepZone(step) > 2));
 const kmInZone = (run: Run, zone: number): number =>
   stepsOf(run).reduce((km, step) => km + (stepZone(step) === zone ? stepKm(step) : 0), 0);
 
@@ -31,7 +32,8 @@ function runFaults(runs: readonly Run[], { today, longestKm }: Runner): string[]
   const history = [{ date: plusDays(today, -1), km: longestKm }, ...runs];
   return runs.flatMap((run) => {
     if (run.type === 'race') return [];
-    const month = history.filter(({ date }) => date < run.date && daysBetween(date, run.date) <= 30);
+    const from = plusDays(run.date, -30);
+    const month = history.filter(({ date }) => date >= from && date < run.date);
     const longest = Math.max(0, ...month.map(({ km }) => km));
     const steps = stepsOf(run);
     return [
@@ -47,7 +49,9 @@ function runFaults(runs: readonly Run[], { today, longestKm }: Runner): string[]
 /** Every way in which a first calendar breaks the limits in docs/plans.md. It shares no code with the plans. */
 export function limitFaults(calendar: readonly DatedSession[], runner: Runner): string[] {
   const { today, race, weeklyKm, startsLow, taperStart } = runner;
-  const runs = calendar.flatMap((one) => (one.kind === 'run' ? { ...one.detail, date: one.date } : []));
+  const runs = calendar.flatMap((one) =>
+    one.kind === 'run' ? { ...one.detail, date: one.date } : [],
+  );
   const faults = runFaults(runs, runner);
   const rule = (name: string, isBroken: boolean): void => void (isBroken && faults.push(name));
 
@@ -55,7 +59,8 @@ export function limitFaults(calendar: readonly DatedSession[], runner: Runner): 
   const end = race ? mondayOf(race.date) : taperStart;
   const first = mondayOf(plusDays(today, 6));
   for (let monday = first; monday < end; monday = plusDays(monday, 7)) {
-    weeks.push(runs.filter(({ date }) => mondayOf(date) === monday));
+    const sunday = plusDays(monday, 6);
+    weeks.push(runs.filter(({ date }) => date >= monday && date <= sunday));
   }
   const totals = weeks.map(totalKm);
   const climb = Math.min(weeks.length, daysBetween(first, taperStart) / 7);
@@ -75,10 +80,19 @@ export function limitFaults(calendar: readonly DatedSession[], runner: Runner): 
     rule(`too many runs ${at}`, week.length > (runner.runsPerWeek ?? 7));
     rule(`long share ${at}`, week.length >= 4 && week.some((run) => run.km > km / 2 + SLACK));
     const before = (weeks[index - 1] ?? []).filter(isHard).map(mainSet);
-    rule(`repeat ${at}`, week.filter(isHard).some((run) => before.includes(mainSet(run))));
+    rule(
+      `repeat ${at}`,
+      week.filter(isHard).some((run) => before.includes(mainSet(run))),
+    );
     if (index >= climb) return;
-    rule(`threshold ${at}`, week.some((run) => kmInZone(run, 4) > km * 0.1 + SLACK));
-    rule(`race pace ${at}`, week.some((run) => kmInZone(run, 3) > km * 0.2 + SLACK));
+    rule(
+      `threshold ${at}`,
+      week.some((run) => kmInZone(run, 4) > km * 0.1 + SLACK),
+    );
+    rule(
+      `race pace ${at}`,
+      week.some((run) => kmInZone(run, 3) > km * 0.2 + SLACK),
+    );
     const three = index >= 2 ? weeks.slice(index - 2, index + 1) : [];
     const withWorkout = three.filter((one) => one.some(isHard)).length;
     rule(`few workouts ${at}`, weeklyKm >= 30 && !startsLow && three.length > 0 && withWorkout < 2);
