@@ -5,7 +5,9 @@ import type { LoadUnit, ShownSet } from '@rlt/watch';
 const figureOf = (kg: number, unit: LoadUnit): number => Math.round((kg / unit.kg) * 100) / 100;
 
 export const atLoad = (set: ShownSet, kg: number, unit: LoadUnit): ShownSet =>
-  kg === set.kg ? set : { ...set, kg, load: `${figureOf(kg, unit)} ${unit.name}` };
+  kg === set.kg
+    ? set
+    : { ...set, kg, load: `${figureOf(kg, unit)} ${unit.name}`, plates: undefined };
 
 /** One step lighter or heavier. Returns nothing past the loads that a log can hold. */
 export function stepLoad(set: ShownSet, direction: 1 | -1, unit: LoadUnit): ShownSet | undefined {

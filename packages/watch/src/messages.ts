@@ -24,6 +24,8 @@ const shownSetSchema = liftedSetSchema.extend({
   name: z.string(),
   caption: z.string(),
   load: z.string(),
+  /** The plates on each side of a barbell, ready to show. */
+  plates: z.string().optional(),
   restSec: z.int().min(0),
 });
 export type ShownSet = z.infer<typeof shownSetSchema>;

@@ -24,6 +24,7 @@ export function RestFace({ msLeft, next, onSkip }: Props): ReactElement {
         </View>
         <Line look="note">{strings.next(next.name)}</Line>
         <Line look="note">{`${next.reps} × ${next.load}`}</Line>
+        {next.plates && <Line look="note">{next.plates}</Line>}
       </View>
       <WatchButton label={strings.skipRest} onPress={onSkip} />
     </>

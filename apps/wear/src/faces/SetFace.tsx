@@ -32,6 +32,7 @@ export function SetFace({ set: offered, unit, height, onComplete, onSkip }: Prop
             {offered.name}
           </Line>
           <Line look="load">{set.load}</Line>
+          {set.plates && <Line look="note">{set.plates}</Line>}
         </View>
         <View style={styles.stepper}>
           <WatchButton
