@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { byExercise } from '@/domain/lifting/sets';
 import type { SetLine } from '@/domain/logging/setLines';
+import { isSame } from '@/domain/records/diff';
 import type { WeightUnit } from '@/domain/units/units';
-import { t as phrase } from '@/i18n';
+import { t } from '@/i18n';
 import { exerciseName, setName, setText } from '@/i18n/phrases/lifting';
 import { radius, size, spacing, themedStyles } from '@/theme';
 
@@ -18,20 +18,18 @@ const MARKS = {
   skipped: { icon: 'remove-circle-outline', ink: 'muted' },
 } as const;
 
-/** Plain values only, so that a line is drawn again only when it changes. */
 interface LineProps {
-  name: string;
-  figures: string;
-  note: string;
+  line: SetLine;
   state: keyof typeof MARKS;
-  index?: number;
-  place?: number;
+  unit: WeightUnit;
   onPick?: (line: Pick<SetLine, 'index' | 'place'>) => void;
 }
 
-function Line({ name, figures, note, state, index, place, onPick }: LineProps): ReactElement {
-  const { t } = useTranslation();
+/** Each save makes every line anew, so lines are compared by value, and only changed ones drawn. */
+const Line = memo(function Line({ line, state, unit, onPick }: LineProps): ReactElement {
   const styles = useStyles();
+  const { index, place } = line;
+  const { name, figures, note } = wordsOf(line, unit);
   const style = [styles.line, state === 'current' && styles.current];
   const content = (
     <>
@@ -56,14 +54,13 @@ function Line({ name, figures, note, state, index, place, onPick }: LineProps): 
       {content}
     </Tappable>
   );
-}
+}, isSame);
 
 function OptionsButton(props: {
   exercise: string;
   onOptions: (exercise: string) => void;
 }): ReactElement {
   const { exercise, onOptions } = props;
-  const { t } = useTranslation();
   return (
     <View style={useStyles().options}>
       <IconButton
@@ -75,14 +72,14 @@ function OptionsButton(props: {
   );
 }
 
-function wordsOf(line: SetLine, unit: WeightUnit): Pick<LineProps, 'name' | 'figures' | 'note'> {
+function wordsOf(line: SetLine, unit: WeightUnit): Record<'name' | 'figures' | 'note', string> {
   const { planned, done } = line;
   const shown = done ?? planned;
   const differs = done && planned && (done.reps !== planned.reps || done.kg !== planned.kg);
   const notes = [
-    differs && phrase('lifting.logger.plannedShort', { set: setText(planned, unit) }),
-    done?.rpe && phrase('lifting.logger.rpeValue', { rpe: done.rpe }),
-    line.skipped && phrase('lifting.logger.skipped'),
+    differs && t('lifting.logger.plannedShort', { set: setText(planned, unit) }),
+    done?.rpe && t('lifting.logger.rpeValue', { rpe: done.rpe }),
+    line.skipped && t('lifting.logger.skipped'),
   ];
   return {
     name: setName(line),
@@ -98,30 +95,42 @@ interface Props extends Pick<LineProps, 'onPick'> {
   onOptions?: (exercise: string) => void;
 }
 
-export function SetTable({ lines, currentIndex, unit, onPick, onOptions }: Props): ReactElement {
-  const stateOf = ({ done, index, skipped }: SetLine): LineProps['state'] =>
-    done ? 'done' : index === currentIndex ? 'current' : skipped ? 'skipped' : 'open';
+const stateOf = ({ done, index, skipped }: SetLine, currentIndex?: number): LineProps['state'] =>
+  done ? 'done' : index === currentIndex ? 'current' : skipped ? 'skipped' : 'open';
+
+const ExerciseCard = memo(function ExerciseCard(props: Props & { exercise: string }): ReactElement {
+  const { exercise, lines, currentIndex, unit, onPick, onOptions } = props;
+  return (
+    <Card
+      title={exerciseName(exercise)}
+      aside={onOptions && <OptionsButton exercise={exercise} onOptions={onOptions} />}
+    >
+      <View>
+        {lines.map((line) => (
+          <Line
+            key={`${line.role}${line.n}`}
+            line={line}
+            unit={unit}
+            state={stateOf(line, currentIndex)}
+            onPick={onPick}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}, isSame);
+
+export function SetTable({ lines, currentIndex, ...shared }: Props): ReactElement {
   return (
     <>
       {byExercise(lines).map(([exercise, own]) => (
-        <Card
+        <ExerciseCard
           key={exercise}
-          title={exerciseName(exercise)}
-          aside={onOptions && <OptionsButton exercise={exercise} onOptions={onOptions} />}
-        >
-          <View>
-            {own.map((line) => (
-              <Line
-                key={`${line.role}${line.n}`}
-                {...wordsOf(line, unit)}
-                state={stateOf(line)}
-                index={line.index}
-                place={line.place}
-                onPick={onPick}
-              />
-            ))}
-          </View>
-        </Card>
+          exercise={exercise}
+          lines={own}
+          currentIndex={own.find(({ index }) => index === currentIndex)?.index}
+          {...shared}
+        />
       ))}
     </>
   );

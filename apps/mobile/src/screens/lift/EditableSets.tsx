@@ -15,6 +15,7 @@ import {
 import { setLinesOf, type SetLine } from '@/domain/logging/setLines';
 import type { LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { exerciseName, setName } from '@/i18n/phrases/lifting';
 import { changeLift } from '@/store/liftSession';
 
@@ -43,12 +44,11 @@ export function EditableSets({
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const [picked, setPicked] = useState<Spot & { seen: LiftSets }>();
-  const lines = setLinesOf(liftSets);
 
-  function pick(line: Spot): void {
+  const pick = useStableCallback((line: Spot): void => {
     if (onChoose && line.place === undefined && line.index !== undefined) onChoose(line.index);
     else setPicked({ ...line, seen: liftSets });
-  }
+  });
 
   function sheetFor({ index, place }: Spot, seen: LiftSets): ReactElement {
     const logged = seen.sets[place ?? -1];
@@ -85,7 +85,7 @@ export function EditableSets({
   return (
     <>
       <SetTable
-        lines={lines}
+        lines={setLinesOf(liftSets)}
         currentIndex={currentIndex}
         unit={unit}
         onPick={pick}

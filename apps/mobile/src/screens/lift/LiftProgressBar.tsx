@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Column, Icon, ProgressBar, Row, Txt } from '@/components/ui';
 import type { SetLine } from '@/domain/logging/setLines';
@@ -19,7 +20,8 @@ export function LiftProgressBar({ lines, storage }: Props): ReactElement {
   // Without a set, the rest that ran out was another lift's.
   const over = useRestTimer((state) => state.over) && done > 0;
   const of = lines.filter((line) => !(line.skipped && line.planned?.optional)).length;
-  const isSaved = done > 0 && storage !== 'saving' && storage !== 'failed';
+  const isSaved =
+    useStore(storage, (stage) => stage !== 'saving' && stage !== 'failed') && done > 0;
   const ink = over ? 'coral' : 'green';
   return (
     <Row gap="md">

@@ -16,6 +16,7 @@ import {
 import { setLinesOf } from '@/domain/logging/setLines';
 import type { LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useWorkoutDevice } from '@/hooks/useWorkout';
 import { dateText } from '@/i18n/phrases/dates';
 import { exerciseName, liftTitle, setText } from '@/i18n/phrases/lifting';
@@ -79,7 +80,7 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       set: setText(entry.set, unit),
     });
 
-  async function finish(): Promise<void> {
+  const finish = useStableCallback(async (): Promise<void> => {
     setAsking(false);
     if (!(await endLift(target))) return;
     if (log?.sets.length) {
@@ -90,17 +91,17 @@ export function LiveLift({ context, target, session, log, date }: Props): ReactE
       });
     }
     leaveLogger(isLive);
-  }
+  });
+  const finishOrAsk = useStableCallback(() =>
+    left > 0 && liftSets.sets.length > 0 ? setAsking(true) : void finish(),
+  );
 
   const figures = (
     <LiftStats sets={liftSets.sets} startedAt={log?.startedAt} running={isLive} unit={unit} />
   );
-  const finishLink = log && (
-    <Button
-      kind="link"
-      label={t('lifting.logger.finish')}
-      onPress={() => (left > 0 && log.sets.length > 0 ? setAsking(true) : void finish())}
-    />
+  const hasLog = !!log;
+  const finishLink = hasLog && (
+    <Button kind="link" label={t('lifting.logger.finish')} onPress={finishOrAsk} />
   );
   return (
     <Page

@@ -1,6 +1,7 @@
 import type { LiftLog } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { SetFields } from '@/components/lifting/SetFields';
 import { Button, Card, Notice, Row } from '@/components/ui';
@@ -11,6 +12,7 @@ import type { LogTarget } from '@/domain/logging/logTarget';
 import type { SetLine } from '@/domain/logging/setLines';
 import { useProfile, useUnits } from '@/hooks/useAthlete';
 import { useExercise } from '@/hooks/useExercises';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { clockText } from '@/i18n/phrases/measures';
 import { changeLift } from '@/store/liftSession';
 import { skipRest } from '@/store/restTimer';
@@ -34,22 +36,23 @@ export function SetEntryCard({ target, entry, line, log }: Props): ReactElement 
   const restSec = restSecAfter(line.role, restLengthsOf(user));
   const [showRpe, setShowRpe] = useState(false);
   const [editingRest, setEditingRest] = useState(false);
-  if (!entry.draft || !entry.set) return null;
+  const hasFailed = useStore(entry.storage, (stage) => stage === 'failed');
   const lastSet = log?.sets.at(-1);
   const skip = log && skipBefore(log, entry.index ?? -1);
 
-  function undoSet(): void {
+  const undoSet = useStableCallback((): void => {
     const index = skip ?? lastSet?.index;
     if (index !== undefined) entry.choose(index);
     if (skip !== undefined) return void changeLift(target, (saved) => withoutSkip(saved, skip));
     skipRest();
     const removed = t('lifting.logger.setDeleted');
     void changeLift(target, (saved) => withoutSet(saved, saved.sets.length - 1), removed);
-  }
+  });
+  if (!entry.draft || !entry.set) return null;
 
   return (
     <Card>
-      {entry.storage === 'failed' && <Notice tone="error" message={t('lifting.logger.notSaved')} />}
+      {hasFailed && <Notice tone="error" message={t('lifting.logger.notSaved')} />}
       <SetFields
         draft={entry.draft}
         errors={entry.errors}
