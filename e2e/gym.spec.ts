@@ -115,3 +115,26 @@ test('an own exercise stands in for a day, syncs, and outlives its deletion', as
   await press(other, 'Edit lift');
   await expect(group(other, name)).toContainText('Set 1');
 });
+
+test('a swap from now on stays in the logger, before and after the first set', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete({ liftProgram: '5x5', today: liftDay(0) });
+  await press(page, 'Start lift');
+  await press(page, 'Exercise options');
+  await press(page, 'Swap');
+  await press(page, /^Front squat/);
+  await press(page, 'From now on');
+  await expect(current(page)).toContainText('Front squat');
+
+  await press(page, 'Complete set');
+  await press(page, 'Options for Bench press');
+  await press(page, 'Swap');
+  await press(page, /^Floor press/);
+  await press(page, 'From now on');
+  await expect(group(page, 'Floor press')).toBeVisible();
+  await expect(page.getByText('1 / 21 sets')).toBeVisible();
+  await page.goto('/maxes');
+  await expect(button(page, /^(Front squat|Floor press)/)).toHaveCount(2);
+});

@@ -36,8 +36,8 @@ export const sessionChoiceSchema = extensibleObject({
   capKm: within(LIMITS.runKm).optional(),
   /** The athlete chose the planned long run over the safe one. */
   fullLength: z.boolean().optional(),
-  /** By planned exercise, what replaces it on this day. Null leaves it out. */
-  swaps: z.record(shortText, standInSchema.nullable()).optional(),
+  /** By planned exercise, what replaces it on this day. */
+  swaps: z.record(shortText, z.union([standInSchema, z.literal('leftOut')])).optional(),
 });
 export type SessionChoice = z.infer<typeof sessionChoiceSchema>;
 

@@ -19,6 +19,7 @@ import { newId } from '@/services/device';
 import { dayContext } from './day';
 import { saveEdits, saveWithUndo } from './records';
 import { endRestBegunBy, skipRest, startRest } from './restTimer';
+import { useTypedLoad } from './typedLoad';
 
 type Log = Saved<LiftLog>;
 type Rule = (context: DayContext) => LiftOutcome | undefined;
@@ -63,13 +64,16 @@ export function logTypedSet(
 }
 
 /** Swaps an exercise for this lift, or with null leaves it out. A message offers Undo. */
-export const swapExercise = (
+export function swapExercise(
   target: LogTarget,
   from: string,
   to: string | null,
   message?: string,
-): Promise<boolean> =>
-  runInOrder((context) => ({ edits: swapToday(context, target, from, to) }), Date.now(), message);
+): Promise<boolean> {
+  useTypedLoad.setState({ typed: undefined });
+  const rule: Rule = (context) => ({ edits: swapToday(context, target, from, to) });
+  return runInOrder(rule, Date.now(), message);
+}
 
 export const saveTap = (tap: Tap): Promise<boolean> =>
   runInOrder((context) => applyTap(context, tap), tap.at);

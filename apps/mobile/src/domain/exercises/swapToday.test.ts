@@ -12,6 +12,7 @@ import {
 } from '../day/testing/scenes';
 import { applySet } from '../logging/applySet';
 import { withEdits } from '../offers/preview';
+import { mergeChange } from '../records/merge';
 import { putRecord } from '../records/recordSet';
 import { conflictingRun } from '../schedule/overview';
 import { calendarOf } from '../schedule/timeline';
@@ -80,6 +81,17 @@ it('swaps again, swaps back, leaves out and restores', () => {
   expect(held(dropped)).toEqual(['squat', 'pushUp']);
   const restored = withEdits(dropped, withoutSwaps(dropped.records, liftOn(dropped)));
   expect(liftOn(restored).sets).toEqual(liftOn(morning).sets);
+});
+
+it('keeps an exercise left out when another phone changes the same day', () => {
+  const before = swap(morning, 'bench', 'pushUp');
+  const choiceIn = ({ records }) => records.SessionChoice[0];
+  const change = { before: choiceIn(before), after: choiceIn(swap(before, 'row', null)) };
+  const merged = mergeChange('SessionChoice', change, { ...change.before, undone: true }, false);
+  expect(held(withEdits(morning, [putRecord('SessionChoice', merged)]))).toEqual([
+    'squat',
+    'pushUp',
+  ]);
 });
 
 it('eases a stand-in on a red day, and shows it on the watch with its plates', () => {

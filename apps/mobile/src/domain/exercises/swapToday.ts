@@ -69,7 +69,7 @@ function swapInChoice(context: DayContext, lift: DayLift, from: string, to: stri
   const top = topSetAmong(lookups.lifts().get(lift.id)?.sets ?? [], planned);
   if (!top) return [];
   const { [planned]: _earlier, ...swaps } = lookups.choiceFor(lift.planned)?.swaps ?? {};
-  if (to !== planned) swaps[planned] = to === null ? null : standInFor(records, top, to);
+  if (to !== planned) swaps[planned] = to === null ? 'leftOut' : standInFor(records, top, to);
   return [setSessionChoice(records, lift, { swaps })];
 }
 

@@ -2,8 +2,8 @@ import type { CivilDate, RunLog } from '@rlt/records';
 
 import { setSessionChoice, isChangeable } from '../day/choices';
 import { trainingDayOn } from '../day/day';
-import { worksLegs } from '../day/liftSets';
 import type { DayContext, DayLift } from '../day/types';
+import { holdsHeavyLegs } from '../exercises/standIn';
 import type { Saved } from '../records/recordSet';
 import { calendarIndexOf } from '../schedule/calendarIndex';
 import { isKeySession } from '../schedule/conflicts';
@@ -54,8 +54,8 @@ export function conflictOffers(context: DayContext): ConflictOffer[] {
     if (!log) return [];
     return trainingDayOn(context, date)
       .sessions.filter((session) => session.kind === 'lift')
-      .filter((lift) => lift.planned.lowerBody && isChangeable(lift) && lift.reliefs.length === 0)
-      .filter((lift) => lift.sets.some(({ exercise }) => worksLegs(exercise, context.records)))
+      .filter((lift) => isChangeable(lift) && lift.reliefs.length === 0)
+      .filter((lift) => holdsHeavyLegs(context.records, lift.sets))
       .map((lift): ConflictOffer => {
         const edits = [setSessionChoice(context.records, lift, { relief: 'sore', afterRun: true })];
         const ease: OfferAction[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];

@@ -16,6 +16,8 @@ import { exerciseName } from '@/i18n/phrases/exercises';
 import { weightFigure } from '@/i18n/phrases/measures';
 import { saveEdits } from '@/store/records';
 
+import { saveLifting } from '../workouts/saveSwap';
+
 interface Props {
   name: string;
   /** The exercise that the form starts from. */
@@ -53,7 +55,10 @@ export function OwnExerciseSheet({ name, like, editing, onSaved, onClose }: Prop
 
   async function save(typed: z.output<typeof schema>): Promise<void> {
     const { id, edit } = addExercise(records, typed);
-    if (await saveEdits([edit])) onSaved(id);
+    if (!(await saveEdits([edit]))) return;
+    // Heavy leg work decides which days a lift may fall on.
+    if (editing && typed.lowerBody !== model?.lowerBody) await saveLifting();
+    onSaved(id);
   }
 
   const saveButton = (

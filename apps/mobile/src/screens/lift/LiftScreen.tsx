@@ -1,10 +1,16 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
 import { Card } from '@/components/ui';
-import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/logTarget';
+import {
+  findLift,
+  isLoggable,
+  liftLogAt,
+  openLiftOn,
+  type LogTarget,
+} from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useNewId';
@@ -33,12 +39,20 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
   const session = log ? undefined : findLift(context, target).session;
   const day = log?.date ?? session?.date ?? target.date;
 
+  // A rebuild, such as a swap from now on, puts a new lift in the place of the one on screen.
+  const [openedOn] = useState(session?.date);
+  const successor = !day && openedOn ? openLiftOn(context, openedOn)?.id : undefined;
+  useEffect(() => {
+    if (successor) router.setParams({ session: successor });
+  }, [successor]);
+
   function page(): ReactElement {
     if (day && (log ? log.inProgress : session && day <= context.today)) {
-      // A figure that was typed in one unit must not be read in the other.
+      // A figure that was typed for one unit or exercise must not be read for another.
+      const held = new Set((log?.prescribed ?? session?.sets)?.map((set) => set.exercise));
       return (
         <LiveLift
-          key={units.weight}
+          key={[units.weight, ...held].join()}
           context={context}
           target={target}
           session={session}
@@ -63,7 +77,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
       </NotLoggable>
     );
   }
-  return <SubscriptionGate open={!!log}>{page()}</SubscriptionGate>;
+  return <SubscriptionGate open={!!log}>{!successor && page()}</SubscriptionGate>;
 }
 
 export function LiftScreen(): ReactElement {

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet } from '@/components/ui';
 import { legWorkProblem } from '@/domain/exercises/swapAdvice';
 import { plannedExerciseOf } from '@/domain/exercises/swapToday';
-import type { LogTarget } from '@/domain/logging/logTarget';
+import { liftLogAt, type LogTarget } from '@/domain/logging/logTarget';
 import { exerciseName } from '@/i18n/phrases/exercises';
 import { dayContext } from '@/store/day';
+import { useEntitled } from '@/store/entitlement';
 import { swapExercise } from '@/store/liftSession';
+
+import { saveSwap } from '../workouts/saveSwap';
 
 interface Props {
   target: LogTarget;
@@ -23,6 +26,7 @@ interface Props {
 export function SwapScopeSheet({ target, sets, from, to, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [problem] = useState(() => to && legWorkProblem(dayContext(), target, to));
+  const entitled = useEntitled();
   const [busy, setBusy] = useState(false);
   const names = { from: exerciseName(from), to: exerciseName(to ?? '') };
 
@@ -31,13 +35,33 @@ export function SwapScopeSheet({ target, sets, from, to, onClose }: Props): Reac
     if (await write()) onClose();
     else setBusy(false);
   }
+
+  // Before the first set, the logger has its own way back to the plan.
+  const isBegun = (): boolean => !!liftLogAt(dayContext().records, target);
+  const message = t(to ? 'gym.menu.swapped' : 'gym.menu.dropped');
   const today = (): Promise<boolean> =>
-    swapExercise(target, from, to, t(to ? 'gym.menu.swapped' : 'gym.menu.dropped'));
+    swapExercise(target, from, to, isBegun() ? message : undefined);
+
+  async function always(): Promise<boolean> {
+    const planned = plannedExerciseOf(sets, from);
+    // A begun lift keeps its own sets. In any other, a swap for today would hide the new plan.
+    const now = isBegun() ? to : planned;
+    if (now !== from && !(await swapExercise(target, from, now))) return false;
+    return saveSwap(planned, to);
+  }
 
   return (
     <Sheet title={t(to ? 'gym.menu.swapFor' : 'gym.menu.dropTitle', names)} onClose={onClose}>
       {problem && <Notice tone="warning" message={t(`gym.menu.${problem}`)} />}
       <Button label={t('gym.menu.today')} disabled={busy} onPress={() => void save(today)} />
+      {entitled && (
+        <Button
+          kind="outline"
+          label={t('gym.menu.always')}
+          disabled={busy}
+          onPress={() => void save(always)}
+        />
+      )}
     </Sheet>
   );
 }
