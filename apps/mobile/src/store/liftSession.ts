@@ -7,6 +7,7 @@ import type { Saved } from '@/domain/records/recordSet';
 import {
   applyChange,
   applySet,
+  applyStart,
   type UserAction,
   type LiftOutcome,
   type SetReport,
@@ -73,6 +74,11 @@ export function swapExercise(
   useTypedLoad.setState({ typed: undefined });
   const rule: Rule = (context) => ({ edits: swapToday(context, target, from, to) });
   return runInOrder(rule, Date.now(), message);
+}
+
+export function beginLift(target: LogTarget): Promise<boolean> {
+  const act = newUserAction();
+  return runInOrder((context) => applyStart(context, target, act), act.at);
 }
 
 export const saveTap = (tap: Tap): Promise<boolean> =>

@@ -11,9 +11,9 @@ import { setSessionChoice } from '../day/choices';
 import { RED_DAY } from '../day/easing';
 import { lookupsFor } from '../day/lookups';
 import type { DayContext, DayLift } from '../day/types';
-import { liftLogEdit, remainingSetIndexes } from '../logging/liftLog';
+import { remainingSetIndexes } from '../logging/liftLog';
 import { findLift, type LogTarget } from '../logging/logTarget';
-import type { Edit, RecordSet, Saved } from '../records/recordSet';
+import { putRecord, type Edit, type RecordSet } from '../records/recordSet';
 import { logsOf } from '../schedule/timeline';
 import { exerciseOf } from './catalogue';
 import { estimateLoad, estimateOneRepMax, type OneRepMaxes } from './estimate';
@@ -114,7 +114,7 @@ export function swapToday(
   to: string | null,
 ): Edit[] {
   const { session, log } = findLift(context, target);
-  if (log) return [liftLogEdit(swapInLog<Saved<LiftLog>>(context.records, log, from, to))];
+  if (log) return [putRecord('SessionLog', swapInLog(context.records, log, from, to))];
   return session ? swapInChoice(context, session, from, to) : [];
 }
 

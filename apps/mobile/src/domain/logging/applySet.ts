@@ -1,7 +1,7 @@
 import type { LiftLog, LoggedSet } from '@rlt/records';
 
 import type { DayContext } from '../day/types';
-import type { Edit, Saved } from '../records/recordSet';
+import { putRecord, type Edit, type Saved } from '../records/recordSet';
 import { civilDateOf } from '../time/civil';
 import {
   unplannedLiftLog,
@@ -53,6 +53,15 @@ export const applyChange = (
   act: UserAction,
   change: (log: Log) => Log,
 ): LiftOutcome => ({ edits: [liftLogEdit(change(logFor(context, target, act)))] });
+
+/** Starts a lift before its first set, so that a rebuild leaves it on its day and as it is. */
+export const applyStart = (
+  context: DayContext,
+  target: LogTarget,
+  act: UserAction,
+): LiftOutcome => ({
+  edits: [putRecord('SessionLog', logFor(context, target, act))],
+});
 
 /** Adds a set to a log. A lift that is filled in afterwards has no times and no rests. */
 export function addSet(context: DayContext, before: Log, set: LoggedSet, at: number): LiftOutcome {

@@ -6,7 +6,7 @@ import {
   type SessionLog,
 } from '@rlt/records';
 
-import { daySessionOf, trainingDayOn } from '../day/day';
+import { daySessionOf } from '../day/day';
 import type { DayContext, DayLift, DayRun, DaySession } from '../day/types';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { countedLog } from '../schedule/timeline';
@@ -47,11 +47,6 @@ export function findLift(context: DayContext, target: LogTarget): Found<DayLift,
     log: log?.kind === 'lift' ? log : undefined,
   };
 }
-
-export const openLiftOn = (context: DayContext, date: CivilDate): DaySession | undefined =>
-  trainingDayOn(context, date).sessions.find(
-    ({ kind, status }) => kind === 'lift' && status === 'planned',
-  );
 
 export function findRun(context: DayContext, target: LogTarget): Found<DayRun, RunLog> {
   const { session, log } = find(context, target);

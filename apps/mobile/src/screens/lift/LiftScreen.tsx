@@ -1,16 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExerciseList } from '@/components/lifting/ExerciseList';
 import { Card } from '@/components/ui';
-import {
-  findLift,
-  isLoggable,
-  liftLogAt,
-  openLiftOn,
-  type LogTarget,
-} from '@/domain/logging/logTarget';
+import { findLift, isLoggable, liftLogAt, type LogTarget } from '@/domain/logging/logTarget';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { useNewId } from '@/hooks/useNewId';
@@ -38,13 +32,6 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
   // A log holds its own sets, so a lift under way does not wait for the day to be worked out.
   const session = log ? undefined : findLift(context, target).session;
   const day = log?.date ?? session?.date ?? target.date;
-
-  // A rebuild, such as a swap from now on, puts a new lift in the place of the one on screen.
-  const [openedOn] = useState(session?.date);
-  const successor = !day && openedOn ? openLiftOn(context, openedOn)?.id : undefined;
-  useEffect(() => {
-    if (successor) router.setParams({ session: successor });
-  }, [successor]);
 
   function page(): ReactElement {
     if (day && (log ? log.inProgress : session && day <= context.today)) {
@@ -77,7 +64,7 @@ function Logger({ session: sessionId, log: logId, date }: LogParams): ReactEleme
       </NotLoggable>
     );
   }
-  return <SubscriptionGate open={!!log}>{!successor && page()}</SubscriptionGate>;
+  return <SubscriptionGate open={!!log}>{page()}</SubscriptionGate>;
 }
 
 export function LiftScreen(): ReactElement {

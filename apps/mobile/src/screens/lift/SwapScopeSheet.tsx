@@ -9,7 +9,7 @@ import { liftLogAt, type LogTarget } from '@/domain/logging/logTarget';
 import { exerciseName } from '@/i18n/phrases/exercises';
 import { dayContext } from '@/store/day';
 import { useEntitled } from '@/store/entitlement';
-import { swapExercise } from '@/store/liftSession';
+import { beginLift, swapExercise } from '@/store/liftSession';
 
 import { saveSwap } from '../workouts/saveSwap';
 
@@ -42,13 +42,10 @@ export function SwapScopeSheet({ target, sets, from, to, onClose }: Props): Reac
   const today = (): Promise<boolean> =>
     swapExercise(target, from, to, isBegun() ? message : undefined);
 
-  async function always(): Promise<boolean> {
-    const planned = plannedExerciseOf(sets, from);
-    // A begun lift keeps its own sets. In any other, a swap for today would hide the new plan.
-    const now = isBegun() ? to : planned;
-    if (now !== from && !(await swapExercise(target, from, now))) return false;
-    return saveSwap(planned, to);
-  }
+  const always = async (): Promise<boolean> =>
+    (await swapExercise(target, from, to)) &&
+    (await beginLift(target)) &&
+    saveSwap(plannedExerciseOf(sets, from), to);
 
   return (
     <Sheet title={t(to ? 'gym.menu.swapFor' : 'gym.menu.dropTitle', names)} onClose={onClose}>
