@@ -4,7 +4,7 @@ import { exerciseName, exercisesMatching } from '@/i18n/phrases/exercises';
 
 import { applyEdits, EMPTY_RECORDS } from '../records/recordSet';
 import { allExercises, alternativesTo, exerciseOf, exerciseRecordOf, nameKey } from './catalogue';
-import { addExercise, editExercise, nameProblem } from './edits';
+import { defineExercise, editExercise, nameProblem } from './edits';
 
 const bundled = allExercises(EMPTY_RECORDS);
 const names = bundled.map(({ id }) => exerciseName(id));
@@ -51,21 +51,21 @@ it('refuses an empty, repeated or very long name', () => {
 });
 
 it('makes one record of an exercise that two phones add', () => {
-  const other = addExercise(EMPTY_RECORDS, { name: ' zercher  SQUAT' });
-  const { edit } = addExercise(EMPTY_RECORDS, ZERCHER);
+  const other = defineExercise(EMPTY_RECORDS, { name: ' zercher  SQUAT' });
+  const { edit } = defineExercise(EMPTY_RECORDS, ZERCHER);
   expect(other.edit.id).toBe(edit.id);
   expect(exerciseOf(applyEdits(EMPTY_RECORDS, [edit]), other.id).lowerBody).toBe(true);
 });
 
 it('keeps a deleted exercise readable, and brings it back by its name', () => {
-  const { id, edit } = addExercise(EMPTY_RECORDS, ZERCHER);
+  const { id, edit } = defineExercise(EMPTY_RECORDS, ZERCHER);
   const added = applyEdits(EMPTY_RECORDS, [edit]);
   expect(allExercises(added).at(-1)).toMatchObject({ id, lowerBody: true });
   const deleted = applyEdits(added, [editExercise(added, id, { deleted: true, note: 'Towel' })]);
   expect(allExercises(deleted)).toHaveLength(bundled.length);
   expect([exerciseName(id), exerciseOf(deleted, id).lowerBody]).toEqual(['Zercher squat', true]);
 
-  const again = addExercise(deleted, { name: 'ZERCHER SQUAT' });
+  const again = defineExercise(deleted, { name: 'ZERCHER SQUAT' });
   const back = applyEdits(deleted, [again.edit]);
   expect(allExercises(back).at(-1)?.id).toBe(id);
   expect(exerciseRecordOf(back, again.id)?.note).toBe('Towel');
@@ -74,7 +74,7 @@ it('keeps a deleted exercise readable, and brings it back by its name', () => {
 it.each(['__proto__', 'squat', '<b>{{exercise}}</b> $t(common.save)', 'Присед 🏋️'])(
   'keeps the name %s as text',
   (name) => {
-    const { id, edit } = addExercise(EMPTY_RECORDS, { name });
+    const { id, edit } = defineExercise(EMPTY_RECORDS, { name });
     expect(RECORD_SCHEMAS.Exercise.safeParse(edit.data).success).toBe(true);
     expect(exerciseName(id)).toBe(name);
     expect(exerciseOf(applyEdits(EMPTY_RECORDS, [edit]), id).lowerBody).toBe(false);

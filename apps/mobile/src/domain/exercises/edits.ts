@@ -32,7 +32,7 @@ export const editExercise = (records: ExerciseRecords, id: string, change: Exerc
  * Adds an own exercise, and gives the id that logs and routines name it by. A name that was used
  * before brings that exercise back with its history, as it was first spelt.
  */
-export function addExercise(
+export function defineExercise(
   records: ExerciseRecords,
   typed: Exercise & { name: string },
 ): { id: string; edit: Edit } {

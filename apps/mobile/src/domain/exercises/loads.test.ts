@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { applyEdits, EMPTY_RECORDS } from '../records/recordSet';
 import { fromKg, roundLoad, toKg } from '../units/units';
 import { exerciseOf } from './catalogue';
-import { addExercise } from './edits';
+import { defineExercise } from './edits';
 import { barLoadOf, loadableKg, nextLoadKg, outgrownLoadKg, stepKgOf } from './loads';
 
 const [squat, bench, row] = ['squat', 'bench', 'dumbbellRow'].map((id) =>
@@ -76,7 +76,7 @@ it('steps to the next load that can be made', () => {
 });
 
 it('takes an own exercise’s finer step', () => {
-  const { id, edit } = addExercise(EMPTY_RECORDS, { name: 'Y raise', stepKg: 1 });
+  const { id, edit } = defineExercise(EMPTY_RECORDS, { name: 'Y raise', stepKg: 1 });
   const raise = exerciseOf(applyEdits(EMPTY_RECORDS, [edit]), id);
   expect([loadableKg(3.8, raise, HOME), nextLoadKg(4, 1, raise, HOME)]).toEqual([4, 5]);
   expect([raise, squat, bench].map((one) => stepKgOf(one, 'kg'))).toEqual([1, 5, 2.5]);

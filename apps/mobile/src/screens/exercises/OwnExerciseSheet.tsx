@@ -9,7 +9,7 @@ import { optionalRule, weightRule } from '@/components/forms/fieldRules';
 import { FormField } from '@/components/forms/FormField';
 import { Button, Chip, Labelled, Row, Sheet, ToggleRow } from '@/components/ui';
 import { allExercises, exerciseOf } from '@/domain/exercises/catalogue';
-import { addExercise, nameProblem } from '@/domain/exercises/edits';
+import { defineExercise, nameProblem } from '@/domain/exercises/edits';
 import { useUnits } from '@/hooks/useAthlete';
 import { useExerciseRecords } from '@/hooks/useExercises';
 import { exerciseName } from '@/i18n/phrases/exercises';
@@ -54,7 +54,7 @@ export function OwnExerciseSheet({ name, like, editing, onSaved, onClose }: Prop
   });
 
   async function save(typed: z.output<typeof schema>): Promise<void> {
-    const { id, edit } = addExercise(records, typed);
+    const { id, edit } = defineExercise(records, typed);
     if (!(await saveEdits([edit]))) return;
     // Heavy leg work decides which days a lift may fall on.
     if (editing && typed.lowerBody !== model?.lowerBody) await saveLifting();

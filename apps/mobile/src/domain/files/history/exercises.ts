@@ -2,7 +2,7 @@ import { LIMITS, type Exercise } from '@rlt/records';
 
 import { isBundled } from '../../exercises/bundled';
 import { allExercises, nameKey, ownNameIn } from '../../exercises/catalogue';
-import { addExercise, tidyName } from '../../exercises/edits';
+import { defineExercise, tidyName } from '../../exercises/edits';
 import type { Edit, RecordSet } from '../../records/recordSet';
 import { NAME_HINTS, OTHER_NAMES } from '../formats/exerciseNames';
 import type { FileContents } from '../types';
@@ -69,7 +69,7 @@ export function matchExercises(
   );
   const oldestFirst = [...records.Import].sort((a, b) => (a.at < b.at ? -1 : 1));
   const remembered = new Map(oldestFirst.flatMap(({ matches = {} }) => Object.entries(matches)));
-  const added = new Map<string, ReturnType<typeof addExercise>>();
+  const added = new Map<string, ReturnType<typeof defineExercise>>();
 
   function match(name: string): Pick<ExerciseMatch, 'id' | 'edit'> {
     const exercise = guessed(name);
@@ -80,7 +80,7 @@ export function matchExercises(
         ? own.get(key)
         : (choice ?? remembered.get(name) ?? own.get(key) ?? bundled.get(wordsOf(name)));
     if (id) return { id };
-    if (!added.has(key)) added.set(key, addExercise(records, exercise));
+    if (!added.has(key)) added.set(key, defineExercise(records, exercise));
     return added.get(key)!;
   }
   return [...sets]
