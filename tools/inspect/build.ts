@@ -3,14 +3,14 @@ import { createInterface } from 'node:readline';
 import {
   civilDate,
   derivedId,
-  LIFT_PROGRAM_IDS,
+  liftProgramId,
   LIMITS,
   MAIN_LIFTS,
   RACE_DISTANCES,
   weekday,
   within,
   type PlannedSession,
-  type PrescribedSet,
+  type RunDetail,
 } from '@rlt/records';
 import { z } from 'zod';
 
@@ -25,6 +25,7 @@ import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 import { shortfallText } from '@/i18n/phrases/planFit';
 
 import { equipmentField, plateWarnings, recordsOwning } from './equipment';
+import { liftingFields, liftLine, liftPreferences, type LiftLine } from './lifting';
 import { InputProblem, printLine } from './output';
 import { ownWeekFields, withOwnWeekFields } from './ownWeek';
 import { runnerChoices, runnerFields } from './runner';
@@ -37,7 +38,8 @@ const requestSchema = z.object({
     .refine(runPlanById, 'No plan has this id. "inspect plans" lists them.')
     .nullish(),
   ...runnerFields,
-  liftProgram: z.enum(LIFT_PROGRAM_IDS),
+  liftProgram: liftProgramId,
+  ...liftingFields,
   oneRepMaxKg: z.record(z.enum(MAIN_LIFTS), within(LIMITS.loadKg)),
   longRunDay: weekday.nullish(),
   daysOff: z.array(weekday).nullish(),
@@ -48,12 +50,10 @@ const requestSchema = z.object({
 
 type Request = z.infer<typeof requestSchema>;
 
-type SetLine = Required<Pick<PrescribedSet, 'exercise' | 'reps' | 'kg' | 'role' | 'allOut'>>;
-
 export type Answer =
   | { error: string }
   | {
-      sessions: (PlannedSession & { detail: { sets?: SetLine[] } })[];
+      sessions: (Omit<PlannedSession, 'detail'> & { detail: RunDetail | LiftLine })[];
       warnings: { date: string; message: string }[];
     };
 
@@ -72,14 +72,6 @@ function readRequest(line: string): Request | { error: string } {
   return { error: faults.join('; ') };
 }
 
-const setLine = ({ exercise, reps, kg, role, allOut = false }: PrescribedSet): SetLine => ({
-  exercise,
-  reps,
-  kg,
-  role,
-  allOut,
-});
-
 /** Signs up a new athlete as the app does, and gives their calendar. */
 function answerOf(request: Request | { error: string }): Answer {
   if ('error' in request) return request;
@@ -90,6 +82,7 @@ function answerOf(request: Request | { error: string }): Answer {
       longRunDay: longRunDay ?? undefined,
       daysOff: [...new Set(daysOff)].sort(),
       liftsPerWeek: liftsPerWeek ?? undefined,
+      ...liftPreferences(request),
     }),
   );
   const outcome = enroll(EMPTY_RECORDS, {
@@ -110,7 +103,7 @@ function answerOf(request: Request | { error: string }): Answer {
       session.kind === 'lift'
         ? {
             ...session,
-            detail: { ...session.detail, sets: lifts.get(session.id)?.sets.map(setLine) },
+            detail: liftLine(session, lifts.get(session.id)!),
           }
         : session,
     ),

@@ -23,6 +23,8 @@ interface Props {
   unit: string;
   bars: readonly Bar[];
   height?: number;
+  /** A second measure of the same bars, hanging below their labels on a scale of its own. */
+  below?: { unit: string; hue: HueName; bars: readonly { value: number; faintValue: number }[] };
 }
 
 const MAX_LABELS = 7;
@@ -34,7 +36,7 @@ function axisTop(peak: number): number {
   return (steps.find((step) => step * magnitude >= peak) ?? 10) * magnitude;
 }
 
-export function BarChart({ summary, unit, bars, height = 110 }: Props): ReactElement {
+export function BarChart({ summary, unit, bars, height = 110, below }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const top = axisTop(Math.max(0, ...bars.map((bar) => bar.value + (bar.top?.value ?? 0))));
@@ -48,7 +50,7 @@ export function BarChart({ summary, unit, bars, height = 110 }: Props): ReactEle
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <Txt as="note">{unit}</Txt>
       <View style={styles.frame}>
-        <View style={[styles.axis, { height }]}>
+        <View style={[styles.axis, below && styles.wideAxis, { height }]}>
           {ticks.map((tick) => (
             <Txt key={tick} as="note" maxFontSizeMultiplier={1} style={styles.tick}>
               {tick}
@@ -74,7 +76,46 @@ export function BarChart({ summary, unit, bars, height = 110 }: Props): ReactEle
           ))}
         </View>
       </View>
+      {below && <HangingBars {...below} height={height / 2} />}
     </View>
+  );
+}
+
+function HangingBars(props: NonNullable<Props['below']> & { height: number }): ReactElement {
+  const { unit, hue, bars, height } = props;
+  const styles = useStyles();
+  const backgroundColor = usePalette()[hue].mark;
+  const most = axisTop(Math.max(0, ...bars.map((bar) => bar.value + bar.faintValue)));
+  return (
+    <>
+      <View style={[styles.frame, styles.belowLabels]}>
+        <View style={[styles.axis, styles.wideAxis, { height }]}>
+          {[0, most].map((tick) => (
+            <Txt key={tick} as="note" maxFontSizeMultiplier={1} style={styles.tick}>
+              {tick}
+            </Txt>
+          ))}
+        </View>
+        <View style={[styles.plot, { height }]}>
+          {[0, height].map((bottom) => (
+            <View key={bottom} style={[styles.rule, { bottom }]} />
+          ))}
+          {bars.map(({ value, faintValue }, index) => (
+            <View key={index} style={[styles.slot, styles.hanging]}>
+              <View style={[styles.bar, styles.turned]}>
+                <View
+                  style={[styles.faint, { height: (faintValue / most) * height, backgroundColor }]}
+                />
+                <View style={{ height: (value / most) * height, backgroundColor }} />
+              </View>
+            </View>
+          ))}
+        </View>
+      </View>
+      <Txt as="note" style={styles.lastLine}>
+        {unit}
+      </Txt>
+    </>
   );
 }
 
@@ -82,6 +123,11 @@ const useStyles = themedStyles((palette) => ({
   chart: { gap: spacing.md, paddingBottom: spacing.xl },
   frame: { flexDirection: 'row', gap: spacing.sm },
   axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  wideAxis: { width: 26 },
+  belowLabels: { marginTop: spacing.md },
+  hanging: { justifyContent: 'flex-start' },
+  turned: { transform: [{ scaleY: -1 }] },
+  lastLine: { marginBottom: -spacing.xl },
   tick: { marginVertical: -8.5 },
   plot: { flex: 1, flexDirection: 'row' },
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: palette.line },

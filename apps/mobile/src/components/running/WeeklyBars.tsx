@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,12 +13,13 @@ interface Props {
   unit: DistanceUnit;
   /** Each week's whole distance, and the part of it that is drawn in blue. Weeks count from 1 unless labelled. */
   weeks: readonly { km: number; blueKm: number; label?: string }[];
+  below?: ComponentProps<typeof BarChart>['below'];
   labels: Record<(typeof HUES)[number], string>;
 }
 
 const HUES = ['blue', 'grey'] as const;
 
-export function WeeklyBars({ summary, unit, weeks, labels }: Props): ReactElement {
+export function WeeklyBars({ summary, unit, weeks, labels, below }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const bars = weeks.map(({ km, blueKm, label }, index): Bar => ({
@@ -29,7 +30,7 @@ export function WeeklyBars({ summary, unit, weeks, labels }: Props): ReactElemen
   const axis = t('plans.chart.unit', { unit: t(`common.unit.${unit}`) });
   return (
     <Column gap="sm">
-      <BarChart summary={summary} unit={axis} bars={bars} />
+      <BarChart summary={summary} unit={axis} bars={bars} below={below} />
       <Row aria-hidden wrap gap="lg">
         {HUES.map((hue) => (
           <Row key={hue} gap="xs">

@@ -4,10 +4,10 @@ import { conflictOffers } from '../offers/unplanned';
 import { conflictsIn } from '../schedule/conflicts';
 import { calendarOf } from '../schedule/timeline';
 import { plusDays } from '../time/civil';
-import { fromKg, LOAD_STEP, unitsOf } from '../units/units';
 import { isChangeable } from './choices';
 import { trainingDayOn } from './day';
 import { dayStateOf } from './state';
+import { LiftWatch } from './testing/liftFaults';
 import { Season } from './testing/season';
 import type { DayContext } from './types';
 
@@ -15,19 +15,6 @@ const ATHLETES = 200;
 const DAYS_AFTER_RACE = 3;
 /** A week of rest days in a row would be a hole in the plan, not a rest. */
 const LONGEST_REST = 6;
-
-function loadFaults(context: DayContext): string[] {
-  const unit = unitsOf(context.records.User[0]).weight;
-  return trainingDayOn(context, context.today).sessions.flatMap((lift) => {
-    if (lift.kind !== 'lift') return [];
-    const offStep = lift.sets.filter(({ kg }) => {
-      const steps = fromKg(kg, unit) / LOAD_STEP[unit];
-      return !(Math.abs(steps - Math.round(steps)) < 1e-6);
-    });
-    if (lift.sets.length === 0) return 'a lift has no sets';
-    return offStep.map((set) => `${set.exercise} at ${set.kg} kg is off the ${unit} step`);
-  });
-}
 
 function conflictFaults({ context, warned }: Season): string[] {
   const [from, to] = [-1, 1].map((days) => plusDays(context.today, days)) as [string, string];
@@ -71,24 +58,30 @@ const recordFaults = ({ records }: DayContext): string[] =>
     records[type].some((record) => !RECORD_SCHEMAS[type].safeParse(record).success),
   ).map((type) => `the server would refuse a ${type}`);
 
+const tally = { scored: 0, red: 0, deloads: 0 };
+
 function faultsOf(season: Season): string[] {
   const faults: string[] = [];
   const note = (found: string[]) =>
     faults.push(...found.map((f) => `${season.context.today}: ${f}`));
+  const lifts = new LiftWatch();
   let restDays = 0;
   while (season.context.today <= plusDays(season.raceDate, DAYS_AFTER_RACE)) {
     season.wake();
     const { context } = season;
     const day = trainingDayOn(context, context.today);
     const state = dayStateOf(context.records, day);
+    tally.scored += Number(day.recovery?.state === 'scored');
+    tally.red += Number(day.recovery?.band === 'red');
     restDays = state === 'rest' ? restDays + 1 : 0;
     const isBlank = restDays > LONGEST_REST || state === 'beforePlan' || state === 'planEnded';
     if (isBlank || !day.nutrition) note([`the day is blank (${state})`]);
-    note([...loadFaults(context), ...conflictFaults(season)]);
+    note([...lifts.faultsOn(context), ...conflictFaults(season)]);
     if (season.train()) note(surpriseFaults(season.context));
     season.sleep();
   }
   note([...logFaults(season), ...raceFaults(season), ...recordFaults(season.context)]);
+  tally.deloads += lifts.deloads;
   return faults;
 }
 
@@ -110,7 +103,13 @@ it.each(Array.from({ length: ATHLETES / GROUP }, (_, group) => group * GROUP))(
 
 it('met every kind of event on the way', () => {
   const life = ['red day', 'undo', 'ill', 'away', 'plan change', 'unit change'];
+  const lifting = ['swaps', 'own routine', 'plates'];
   const moves = ['clear move', 'relocated move', 'conflict move'];
   const offers = ['rest', 'keyRunEased', 'missed', 'cap', 'conflict'];
-  expect([...seen]).toEqual(expect.arrayContaining([...life, ...moves, ...offers]));
+  expect([...seen]).toEqual(expect.arrayContaining([...life, ...lifting, ...moves, ...offers]));
+});
+
+it('had red days as often as real readings give, and deloads to check', () => {
+  expect(tally.red / tally.scored).toBeCloseTo(0.28, 1);
+  expect(tally.deloads).toBeGreaterThan(ATHLETES / 4);
 });

@@ -80,6 +80,9 @@ export const strengthIn = (progress: ProgramProgress, exercise: string): number 
     0,
   );
 
+export const heaviestIn = (progress: ProgramProgress, exercise: string): number =>
+  Math.max(0, ...statesIn(progress).map((s) => (s.exercise === exercise && s.heaviestKg) || 0));
+
 export const mainMaxesIn = (progress: ProgramProgress): estimate.OneRepMaxes =>
   Object.fromEntries(MAIN_LIFTS.map((lift) => [lift, strengthIn(progress, lift)]));
 

@@ -5,7 +5,7 @@ import { estimateLoad } from '../exercises/estimate';
 import { weekOfLift } from './cycleProgress';
 import { loadIn, loadToStore, type Gym } from './gym';
 import { programOf } from './programs';
-import { liftStateIn, mainMaxesIn, strengthIn, type LiftProgress } from './progress';
+import { heaviestIn, liftStateIn, mainMaxesIn, strengthIn, type LiftProgress } from './progress';
 import { isRaceNear, rowsOf } from './taper';
 import { loadKey, type Entry } from './workouts';
 
@@ -48,7 +48,8 @@ export function setsOf(
 
   const state = liftStateIn(progress, program, entry, gym);
   const baseKg = loadToStore(program, gym, exercise, state.kg);
-  const mostKg = (isRaceNear(taper) && state.heaviestKg) || Infinity;
+  const mostKg =
+    (isRaceNear(taper) && (state.heaviestKg ?? heaviestIn(progress, exercise))) || Infinity;
   const isBodyweight = baseKg === 0 && exerciseOf(gym, exercise).equipment !== 'barbell';
   return rowsOf(program, entry, weekOfLift(state, progress.cycle) - 1, taper)
     .filter(({ role }) => role !== 'warmup' || !isBodyweight)

@@ -2,6 +2,7 @@ import { MAIN_LIFTS, type Enrollment, type LiftProgramId } from '@rlt/records';
 
 import { hasCycle, programOf } from './programs';
 import {
+  heaviestIn,
   startedAt,
   statesIn,
   strengthIn,
@@ -34,7 +35,8 @@ export function inProgram(
 
   function carriedOver(exercise: string): LiftState {
     const oneRepMaxKg = strengthIn(progress, exercise);
-    const { touchedOn, heaviestKg } = states.findLast((s) => s.exercise === exercise) ?? {};
+    const touchedOn = states.findLast((s) => s.exercise === exercise)?.touchedOn;
+    const heaviestKg = heaviestIn(progress, exercise) || undefined;
     const left = resumed.lifts[exercise];
     const kg = oneRepMaxKg * share;
     const resumes =

@@ -54,6 +54,15 @@ function entriesOf(slots: readonly Slot[]): Entry[] {
 const accessoryEntry = (item: RoutineItem): Entry[] =>
   entriesOf([{ ...item, dayIndex: 0, pctTM: 100, role: 'accessory' }]);
 
+/** A leg day stays one at every stage of its program, since the calendar is built around it. */
+function withSteadyLegs(entries: Entry[]): Entry[] {
+  const legs = entries.filter(({ lowerBody }) => lowerBody);
+  if (legs.some(({ from, until }) => !from && !until)) return entries;
+  return entries.map((entry) =>
+    entry === legs[0] ? { ...entry, from: undefined, until: undefined } : entry,
+  );
+}
+
 function resolve(program: LiftProgramId, preferences: LiftPreferences): Workout[] {
   const { accessories = {}, ownLegWork = [] } = preferences;
   const swaps = new Map(Object.entries(preferences.swaps ?? {}));
@@ -72,7 +81,9 @@ function resolve(program: LiftProgramId, preferences: LiftPreferences): Workout[
     const usual = entriesOf(slots.filter(({ dayIndex }) => dayIndex % 7 === day));
     const chosen = accessories[accessoriesKey(program, index)]?.flatMap(accessoryEntry);
     const all = chosen ? [...usual.filter(({ isAccessory }) => !isAccessory), ...chosen] : usual;
-    const entries = all.filter((entry) => swaps.get(entry.usual) !== null).map(swapped);
+    const entries = withSteadyLegs(
+      all.filter((entry) => swaps.get(entry.usual) !== null).map(swapped),
+    );
     return {
       index,
       lifts: usual.map((entry) => entry.usual).filter(isMainLift),

@@ -193,9 +193,10 @@ export const plans = {
     next: 'Your next race',
     running: 'Running plan',
     lifting: 'Lifting program',
+    workouts: 'Workouts',
     days: 'My week',
     carriesOver:
-      'Your strength carries over: the new program starts from where your lifts are now.',
+      'A new program is set from the strength that you have reached. The preview shows its first loads.',
     preview: 'Preview changes',
     previewTitle: 'What will change',
     apply: 'Rebuild my plan',

@@ -57,11 +57,9 @@ export const programs = {
     nothingToLift: 'That leaves nothing to lift. Keep at least one main exercise.',
   },
   twoDays: 'Two days a week sit better beside a half or a marathon.',
-  firstLoads: 'Your loads',
-  firstMaxes: 'Your training maxes',
   workouts: {
-    title: 'Exercises',
-    note: 'Swap, leave out or add',
+    none: 'None',
+    note: 'Swap, leave out or add exercises',
     about: 'Changes apply from today. Each exercise keeps its own history and load.',
     workout: 'Workout {{n}}',
     heavyLegs: 'Leg day',
@@ -71,7 +69,6 @@ export const programs = {
     from: 'From workout {{n}}',
     until: 'Until workout {{n}}',
     leftOut: 'Left out',
-    bodyweight: 'bodyweight',
     swap: 'Swap',
     swapTitle: 'Swap {{name}}',
     leaveOut: 'Leave out',
@@ -87,12 +84,13 @@ export const programs = {
     reps: 'Reps',
     load: 'Load ({{unit}})',
     loadHint: 'Leave it blank to start from an estimate.',
-    already: '{{name}} is in this workout already.',
-    routine: 'Your workouts',
     routineAbout: 'They come in turn. A load rises a step when you make every rep.',
   },
   chart: {
-    lifted: 'Lifting',
+    unit: {
+      kg: 'Tonnes lifted a week, pale if still to come',
+      lb: 'Thousands of lb lifted a week, pale if still to come',
+    },
     summary: 'Lifting peaks at {{peak}} a week.',
   },
 };

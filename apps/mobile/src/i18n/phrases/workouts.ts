@@ -36,11 +36,14 @@ export function entryText(
     .join(' · ');
 }
 
-/** The program's exercises, workout by workout. */
-export const workoutsText = (program: LiftProgramId, preferences?: LiftPreferences): string =>
-  workoutsOf(program, preferences)
-    .filter(({ entries }) => entries.length > 0)
-    .map(({ entries }) =>
+/** The workouts that a change takes away, and those that it brings. */
+export function workoutChanges(
+  program: LiftProgramId,
+  was?: LiftPreferences,
+  now?: LiftPreferences,
+): { before: string; text: string } {
+  const linesOf = (preferences?: LiftPreferences): string[] =>
+    workoutsOf(program, preferences).map(({ entries }) =>
       entries
         .map((entry) => {
           const name = exerciseName(entry.exercise);
@@ -48,5 +51,10 @@ export const workoutsText = (program: LiftProgramId, preferences?: LiftPreferenc
           return isWritable(program, entry) ? `${name} ${scheme}` : name;
         })
         .join(', '),
-    )
-    .join('\n');
+    );
+  const onlyIn = (lines: string[], others: string[]): string =>
+    lines.filter((line) => line && !others.includes(line)).join('\n') ||
+    t('programs.workouts.none');
+  const [before, after] = [linesOf(was), linesOf(now)];
+  return { before: onlyIn(before, after), text: onlyIn(after, before) };
+}

@@ -1,7 +1,8 @@
 import { MAIN_LIFTS, type CivilDate, type MainLift } from '@rlt/records';
 
 import { EMPTY_RECORDS } from '@/domain/records/recordSet';
-import { weeklyLifts } from '@/domain/lifting/rotation';
+import { DEFAULT_PROGRAM } from '@/domain/lifting/programs';
+import { liftsPerWeekOf } from '@/domain/lifting/rotation';
 import { longRunDayOf } from '@/domain/running/changePlan';
 import { readNumber } from '@/domain/units/parseInput';
 import { toKg, toKm, type Units } from '@/domain/units/units';
@@ -53,8 +54,9 @@ export function firstAnswers(units: Units, today: CivilDate): SignUpAnswers {
     longRunDay: longRunDayOf({}),
     daysOff: [],
     ...ownWeekOf(),
-    program: '5/3/1',
-    liftsPerWeek: weeklyLifts('5/3/1').length,
+    program: DEFAULT_PROGRAM,
+    liftsPerWeek: liftsPerWeekOf(DEFAULT_PROGRAM),
+    lifting: {},
     loads: STARTING_LOADS[units.weight],
     reps: byLift(() => '1'),
   };

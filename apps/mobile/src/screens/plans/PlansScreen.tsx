@@ -23,12 +23,13 @@ const ROWS = [
   { part: 'race', icon: 'flag-outline', hue: 'grey' },
   { part: 'running', icon: 'walk-outline', hue: 'blue' },
   { part: 'lifting', icon: 'barbell-outline', hue: 'coral' },
+  { part: 'workouts', icon: 'list-outline', hue: 'coral' },
   { part: 'days', icon: 'calendar-outline', hue: 'grey' },
 ] as const;
 
 function ChangeRows({ choices, isOver }: { choices: PlanChoices; isOver: boolean }): ReactElement {
   const { t } = useTranslation();
-  const texts = choiceTexts(choices, useToday());
+  const texts = { ...choiceTexts(choices, useToday()), workouts: t('programs.workouts.note') };
   return (
     <Card title={t('plans.overview.change')}>
       {(isOver ? [] : ROWS).map(({ part, ...look }) => (
@@ -80,7 +81,7 @@ export function PlansScreen(): ReactElement {
         />
       )}
       <ChangeRows choices={choices} isOver={isOver} />
-      <SeasonCard records={records} today={today} />
+      <SeasonCard context={context} />
       <Card title={t('plans.overview.thisWeek')}>
         <DayLines
           days={days.filter((day) => day.position)}

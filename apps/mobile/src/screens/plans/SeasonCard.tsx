@@ -1,25 +1,24 @@
-import type { CivilDate } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeeklyBars } from '@/components/running/WeeklyBars';
 import { Card } from '@/components/ui';
-import type { RecordSet } from '@/domain/records/recordSet';
+import type { DayContext } from '@/domain/day/types';
+import { liftingByWeek } from '@/domain/lifting/seasonLoad';
 import { seasonSpan, seasonWeeks } from '@/domain/running/seasonVolume';
+import { fromKg, toKg } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
 import { useLoadSpan } from '@/hooks/useLoadSpan';
+import { weightText } from '@/i18n/phrases/measures';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
 
-interface Props {
-  records: RecordSet;
-  today: CivilDate;
-}
-
-export function SeasonCard({ records, today }: Props): ReactElement {
+export function SeasonCard({ context }: { context: DayContext }): ReactElement {
+  const { records, today } = context;
   const { t } = useTranslation();
-  const unit = useUnits().distance;
+  const { distance: unit, weight } = useUnits();
   // A marathon block is longer than the months that are loaded at start.
-  useLoadSpan(seasonSpan(records, today) ?? { from: today, to: today });
+  const span = seasonSpan(records, today) ?? { from: today, to: today };
+  useLoadSpan(span);
 
   const volumes = seasonWeeks(records, today);
   const summary = t('plans.overview.weeksSummary', {
@@ -30,10 +29,22 @@ export function SeasonCard({ records, today }: Props): ReactElement {
       unit,
     ),
   });
+  const lifting = liftingByWeek(context, span.from, volumes.length);
+  const peakKg = Math.max(0, ...lifting.map((week) => week.liftedKg + week.plannedKg));
+  const peak = weightText(toKg(Math.round(fromKg(peakKg, weight)), weight), weight);
+  const thousands = (kg: number): number => fromKg(kg, weight) / 1000;
   return (
     <Card title={t('plans.overview.weeks')}>
       <WeeklyBars
-        summary={summary}
+        summary={`${summary} ${t('programs.chart.summary', { peak })}`}
+        below={{
+          unit: t(`programs.chart.unit.${weight}`),
+          hue: 'coral',
+          bars: lifting.map((week) => ({
+            value: thousands(week.liftedKg),
+            faintValue: thousands(week.plannedKg),
+          })),
+        }}
         unit={unit}
         weeks={volumes.map(({ week, plannedKm, runKm }) => ({
           label: String(week ?? ''),

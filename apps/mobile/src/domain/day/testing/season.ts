@@ -1,10 +1,17 @@
-import { derivedId, LIFT_PROGRAM_IDS, type CivilDate, type WeekPreferences } from '@rlt/records';
+import {
+  derivedId,
+  LIFT_PROGRAM_IDS,
+  type CivilDate,
+  type LiftProgramId,
+  type WeekPreferences,
+} from '@rlt/records';
 
 import { allRunPlans, runPlansFor } from '@/data/runPlans';
 
 import { enroll } from '../../builder/enroll';
 import { putRecord, type Edit } from '../../records/recordSet';
 import { liftsPerWeekOptions } from '../../lifting/rotation';
+import { ROUTINES, SWAPS } from '../../lifting/testing/routines';
 import { finishLift, liftLogEdit, startLift, completeRemainingSets } from '../../logging/liftLog';
 import { saveAbsence } from '../../offers/absence';
 import { offersFor } from '../../offers/offers';
@@ -18,6 +25,9 @@ import { isChangeable, setAdjustmentUndone } from '../choices';
 import { trainingDayOn } from '../day';
 import type { DayContext, DaySession } from '../types';
 import { athleteOn, runLogged, START } from './scenes';
+
+const PROGRAMS = [...LIFT_PROGRAM_IDS, '5/3/1', 'own'] as const;
+const HOME_GYM = { barKg: 15, platesKg: [20, 20, 10, 5, 5, 2.5, 0.5] };
 
 /** One invented athlete's block. The same seed always lives the same life. */
 export class Season {
@@ -37,11 +47,13 @@ export class Season {
     const liftProgram = this.pick(LIFT_PROGRAM_IDS);
     const startedOn = plusDays(START, -5 - this.below(9));
     const raceDate = plusDays(START, plan.weeks * 7 - 1 - this.pick([0, 0, 1, 4]));
-    const user = { units: seed % 2 ? ('metric' as const) : ('imperial' as const) };
+    const equipment = seed % 3 ? undefined : HOME_GYM;
+    if (equipment) this.events.add('plates');
+    const user = { units: seed % 2 ? ('metric' as const) : ('imperial' as const), equipment };
     const oneRepMaxKg = { squat: 40 + this.below(160), press: 20 + this.below(60) };
     const basics = { startedOn, planId: plan.id, race: { date: raceDate }, user, oneRepMaxKg };
     this.context = athleteOn(startedOn, { ...basics, liftProgram });
-    this.rebuild(plan.id, liftProgram);
+    this.rebuild(plan.id, this.pick(PROGRAMS));
   }
 
   get raceDate(): CivilDate {
@@ -67,13 +79,15 @@ export class Season {
     }
   }
 
-  private rebuild(planId: string, liftProgram: (typeof LIFT_PROGRAM_IDS)[number], delay = 0): void {
+  private rebuild(planId: string, liftProgram: LiftProgramId, delay = 0): void {
     const { records, today } = this.context;
     const race = raceOf(records, currentEnrollment(records))!;
     const preferences: WeekPreferences = {
       longRunDay: this.pick([5, 6, 6, 2]),
       daysOff: this.pick([[], [], [0], [4], [0, 4]]),
-      liftsPerWeek: this.pick(liftsPerWeekOptions(liftProgram)),
+      liftsPerWeek: this.pick(liftsPerWeekOptions(liftProgram).filter((days) => days < 5)),
+      swaps: this.pick([undefined, ...SWAPS]),
+      routine: this.pick(ROUTINES),
     };
     const built = enroll(records, {
       today,
@@ -84,7 +98,7 @@ export class Season {
       preferences,
     });
     if (!built.ok) return;
-    this.save(built.edits);
+    this.save(built.edits, liftProgram === 'own' ? 'own routine' : preferences.swaps && 'swaps');
     // The builder warns once for each weekday.
     for (const { lift } of conflictsIn(calendarOf(this.context.records))) {
       const isWarned = built.warnings.some(({ date }) => weekdayOf(date) === weekdayOf(lift.date));
@@ -96,7 +110,7 @@ export class Season {
     const { distance } = trainingDayOn(this.context, this.context.today).position!.race;
     const plan = this.pick(runPlansFor(distance));
     const before = this.context;
-    this.rebuild(plan.id, this.pick(LIFT_PROGRAM_IDS), this.pick([0, 0, 7]));
+    this.rebuild(plan.id, this.pick(PROGRAMS), this.pick([0, 0, 7]));
     if (this.context !== before) this.events.add('plan change');
   }
 
@@ -126,7 +140,8 @@ export class Season {
       date: this.context.today,
       hrvMs: 45 + this.below(35),
       restingHr: 47 + this.below(7),
-      sleepMin: 360 + this.below(180),
+      // Short nights make 28% of scored days red, as real readings do.
+      sleepMin: 250 + this.below(210),
     };
     if (this.happens(85)) this.save(addReadings([], [readings], 'file'));
     if (this.happens(1)) this.changePlan();

@@ -57,7 +57,7 @@ export class Lifter {
 
   constructor(
     program: LiftProgramId,
-    private readonly options: LifterOptions = {},
+    readonly options: LifterOptions = {},
   ) {
     this.unit = options.unit ?? 'kg';
     const maxes = { squat: 200, bench: 100, deadlift: 220, press: 60, ...options.oneRepMaxKg };

@@ -15,7 +15,9 @@ import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
 import { shortfallText } from '@/i18n/phrases/planFit';
 import { choiceTexts, remainingTrainingText } from '@/i18n/phrases/plans';
 import { mainPacesText } from '@/i18n/phrases/running';
+import { workoutChanges } from '@/i18n/phrases/workouts';
 
+import { NewLoads } from '../../workouts/NewLoads';
 import { saveChange } from './saveChange';
 
 export interface Proposal {
@@ -54,6 +56,14 @@ function Differences(
       before: pacesText(context.records),
       text: pacesText(after.records),
     },
+    ...(current.liftProgram === props.choices.liftProgram
+      ? [
+          {
+            label: t('plans.change.workouts'),
+            ...workoutChanges(current.liftProgram, current.preferences, props.choices.preferences),
+          },
+        ]
+      : []),
     {
       label: t('plans.change.ahead'),
       before: remainingTrainingText(remainingTraining(context.records, today), units.distance),
@@ -93,6 +103,7 @@ function Differences(
           ].join(' ')}
         </Txt>
       </Card>
+      <NewLoads before={context} after={after} />
       <Card title={t('plans.change.coming')}>
         <DayLines days={days} today={today} units={units} />
       </Card>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Heading, Txt } from '@/components/ui';
 
 import { HistoryFields } from '../../import/HistoryFields';
+import { WorkoutFields } from '../../workouts/WorkoutFields';
 import type { FormContext } from '../form/answers';
 import { DayFields } from '../form/DayFields';
 import { MoreChoices } from '../form/MoreChoices';
@@ -32,7 +33,8 @@ export function SectionFields({
       )}
       {part === 'next' && <Heading title={t('plans.program')} />}
       {on('lifting') && <ProgramFields />}
-      {on('lifting', 'days') && <LiftsPerWeekField {...formContext} />}
+      {part === 'workouts' && <WorkoutFields />}
+      {on('lifting', 'workouts', 'days') && <LiftsPerWeekField {...formContext} />}
       {on('lifting') && <Txt ink="muted">{t('plans.change.carriesOver')}</Txt>}
     </>
   );

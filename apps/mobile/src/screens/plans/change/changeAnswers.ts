@@ -1,7 +1,7 @@
 import { derivedId } from '@rlt/records';
 import type { z } from 'zod';
 
-import { weeklyLifts } from '@/domain/lifting/rotation';
+import { liftsPerWeekOf } from '@/domain/lifting/rotation';
 import { longRunDayOf, type PlanChoices } from '@/domain/running/changePlan';
 import { recentVolume } from '@/domain/running/recentVolume';
 import { planStats } from '@/domain/running/volume';
@@ -14,7 +14,7 @@ import { choicesFrom, liftDayRules, raceRules, runningRules } from '../form/goal
 import { ownWeekOf } from '../week/ownWeekAnswers';
 
 /** The pages that change a plan. `next` is all of them, for the race after this one. */
-export const PLAN_SECTIONS = ['race', 'running', 'lifting', 'days', 'next'] as const;
+export const PLAN_SECTIONS = ['race', 'running', 'lifting', 'workouts', 'days', 'next'] as const;
 export type PlanSection = (typeof PLAN_SECTIONS)[number];
 
 /** The form, filled with what the athlete is on now. */
@@ -24,6 +24,7 @@ export function answersFor(
   { records, today }: FormContext,
 ): GoalAnswers {
   const { race, plan, liftProgram, preferences = {} } = current;
+  const { swaps, routine, accessories, ownLegWork } = preferences;
   const units = unitsOf(records.User[0]);
   const { firstWeekKm, firstLongKm } = planStats(plan);
   const { weeklyKm = firstWeekKm, longestKm = firstLongKm } =
@@ -47,7 +48,8 @@ export function answersFor(
     daysOff: preferences.daysOff ?? [],
     ...ownWeekOf(preferences),
     program: liftProgram,
-    liftsPerWeek: weeklyLifts(liftProgram, preferences).length,
+    liftsPerWeek: liftsPerWeekOf(liftProgram, preferences),
+    lifting: { swaps, routine, accessories, ownLegWork },
   };
 }
 
@@ -64,6 +66,7 @@ export function rulesFor(
     race: { ...race, ...now },
     running: { ...now, daysOff },
     lifting: lifts,
+    workouts: lifts,
     days: { ...lifts, daysOff, runs: now.runs, fixedRuns: now.fixedRuns },
     next: { ...race, ...now, daysOff, ...lifts },
   }[part] as z.ZodRawShape;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Txt } from '@/components/ui';
 
 import { useGoalAnswers, type FormContext } from './answers';
-import { raceDateError, weekErrors } from './goalRules';
+import { liftingError, raceDateError, weekErrors } from './goalRules';
 
 /** Says beside the button why it did nothing, since the field at fault may be out of view. */
 export function FormErrorSummary(formContext: FormContext): ReactElement | null {
@@ -18,6 +18,7 @@ export function FormErrorSummary(formContext: FormContext): ReactElement | null 
   // press.
   const live = {
     raceDate: raceDateError(answers, formContext),
+    lifting: liftingError(answers),
     runs: undefined,
     fixedRuns: undefined,
     daysOff: undefined,
@@ -30,7 +31,8 @@ export function FormErrorSummary(formContext: FormContext): ReactElement | null 
   if (faults.length === 0) return null;
   return (
     <Txt as="label" ink="red" center>
-      {t(faults.includes('daysOff') ? 'plans.checkDays' : 'plans.checkFields')}
+      {(faults.includes('lifting') && live.lifting) ||
+        t(faults.includes('daysOff') ? 'plans.checkDays' : 'plans.checkFields')}
     </Txt>
   );
 }

@@ -1,5 +1,6 @@
 import type {
   CivilDate,
+  LiftPreferences,
   LiftProgramId,
   RaceDistance,
   RaceResult,
@@ -11,6 +12,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { runPlansFor } from '@/data/runPlans';
 import { fitRequestOf } from '@/domain/builder/fitRequest';
+import { liftingProblem } from '@/domain/lifting/problems';
+import { DEFAULT_PROGRAM } from '@/domain/lifting/programs';
 import type { RecordSet } from '@/domain/records/recordSet';
 import {
   recommendPlan,
@@ -59,6 +62,7 @@ export interface GoalAnswers extends OwnWeekAnswers {
   daysOff: number[];
   program: LiftProgramId;
   liftsPerWeek: number;
+  lifting: LiftPreferences;
 }
 
 /** What the form needs to validate its answers. */
@@ -123,6 +127,7 @@ export function preferencesFrom(answers: GoalAnswers): PlanCriteria['preferences
   const km = (text: string): number =>
     toKm(Math.max(0, readNumber(text) ?? 0), answers.units.distance);
   return {
+    ...answers.lifting,
     longRunDay,
     daysOff,
     liftsPerWeek,
@@ -141,7 +146,10 @@ export function planOptionsFrom(answers: GoalAnswers, formContext: FormContext):
   const criteria: PlanCriteria = {
     today,
     race,
-    liftProgram: answers.program,
+    // A routine that is still being written must not rule out every running plan.
+    liftProgram: liftingProblem(answers.program, answers.lifting)
+      ? DEFAULT_PROGRAM
+      : answers.program,
     preferences: preferencesFrom(answers),
     result: resultOf(answers, records),
     recoveredOn: recoveredOn(records, today),

@@ -6,6 +6,7 @@ import { runPlansFor } from '@/data/runPlans';
 import type { BuildProblem } from '@/domain/builder/outcome';
 import { seasonOf } from '@/domain/builder/season';
 import { tuneUpProblem } from '@/domain/builder/tuneUps';
+import { liftingProblem } from '@/domain/lifting/problems';
 import type { PlanChoices } from '@/domain/running/changePlan';
 import {
   earliestRaceFor,
@@ -110,7 +111,13 @@ export function runningRules(answers: GoalAnswers, formContext: FormContext): z.
   };
 }
 
+export function liftingError({ program, lifting }: GoalAnswers): string | undefined {
+  const problem = liftingProblem(program, lifting);
+  return problem ? buildProblemText(problem) : undefined;
+}
+
 export const liftDayRules = (answers: GoalAnswers, formContext: FormContext): z.ZodRawShape => ({
+  lifting: failWith(liftingError(answers)),
   liftsPerWeek: failWith(weekErrors(answers, formContext).liftsPerWeek),
 });
 
