@@ -104,7 +104,7 @@ test('lifts and runs come in, offer a start, and go out again', async ({ page, o
   await expect(group(page, 'Start from your history')).toContainText('→ 157.5 kg');
   await button(page, 'Use: Loads from your best recent sets').click();
   await expect(page.getByText('Loads set from your history')).toBeVisible();
-  await button(page, 'Use: Your running now').click();
+  await button(page, 'Use: Four weeks of running').click();
   await expect(page.getByText('In use')).toBeVisible();
 
   await page.goto('/settings');

@@ -225,3 +225,28 @@ test.describe('in the United States', () => {
     await expect(page.getByRole('button', { name: /^Lifting program/ })).toContainText('5×5');
   });
 });
+
+test('an imported history fills in the running and the best lifts', async ({ page }) => {
+  await reachRaceStep(page);
+  await press(page, 'Next');
+  await press(page, /^Bring your history/);
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  const runs = [10, 14, 17, 21, 24, 28, 31].map((day) => `2026-12-${day},16,1:30:00`);
+  const texts = [
+    ['date,km,time', ...runs].join('\n'),
+    'date,exercise,kg,reps\n2026-12-30,Squat,110,5',
+  ];
+  await (
+    await chooser
+  ).setFiles(
+    texts.map((text) => ({ name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(text) })),
+  );
+  await press(page, 'Import 1 lift, 7 runs');
+
+  await press(page, 'Use: Four weeks of running');
+  await expect(page.getByRole('textbox', { name: /week/i }).first()).toHaveValue('28');
+  await press(page, 'Next');
+  await press(page, 'Use: Best recent sets');
+  await expect(page.getByRole('textbox', { name: /squat/i }).first()).toHaveValue('110');
+});

@@ -142,8 +142,8 @@ export function* batchesOf(plan: ImportPlan, at: string): Generator<Edit[], void
 }
 
 /**
- * Removes what an import added. `stored` holds every log, since an own exercise that another log
- * names stays. The import's record goes last, so that a stop part-way can be finished.
+ * Removes what an import added, apart from an own exercise that another stored log names. The
+ * import's record goes last, so that a stop part-way can be finished.
  */
 export function takeBack(taken: Saved<Import>, stored: StoredHistory): Edit[] {
   const inUse = new Set(

@@ -71,7 +71,7 @@ export type NotedField = ReadingField | 'reps' | 'weight' | 'count' | 'distance'
 /** Something that was left out. The rest of the file stands. */
 export type RowNote =
   | ({ kind: 'impossible' | 'notANumber'; field: NotedField } & Cell)
-  | ({ kind: 'notADate' | 'future' | 'daytime' | 'unknownUnit' | 'tooFast' } & Cell)
+  | ({ kind: 'notADate' | 'future' | 'daytime' | 'unknownUnit' | 'unknownType' | 'tooFast' } & Cell)
   | { kind: 'extraCells' | 'openQuote' | 'noExercise' | 'tooManySets' | 'badRecord'; row: number }
   | { kind: 'repeated'; row: number; keptRow: number; date: CivilDate };
 

@@ -123,7 +123,7 @@ export const files = {
     best: '{{name}} {{load}} × {{reps}}',
     loads: 'Loads from your best recent sets',
     load: '{{name}} {{before}} → {{after}}',
-    running: 'Your running now',
+    running: 'Four weeks of running',
     volume: '{{weekly}} a week, longest {{longest}}',
     result: 'A recent result',
     resultLine: '{{distance}} in {{time}} on {{date}}',
@@ -204,7 +204,7 @@ export const files = {
     allDayHeartRate:
       'That file holds heart rate through the day, not resting HR. Choose daily_resting_heart_rate.csv.',
     noHeadings: 'No row of headings was found. Choose a CSV file with its headings above its rows.',
-    unknownHeadings: 'These headings are not ones that the app knows: {{headings}}.',
+    unknownHeadings: 'The app does not know all of these headings: {{headings}}.',
     noRows: 'That file has headings, but no rows that can be used under them.',
     openQuote: 'Many rows have a quotation mark that is not closed, starting at row {{row}}.',
     dateOrder:
@@ -227,6 +227,7 @@ export const files = {
     notADate: 'Row {{row}}: “{{text}}” is not a date, so the row is skipped.',
     future: 'Row {{row}}: “{{text}}” is still to come, so the row is skipped.',
     daytime: 'Row {{row}}: “{{text}}” is not between 21:00 and noon, so it is no part of a night.',
+    unknownType: 'Row {{row}}: “{{text}}” is not a kind of sleep, so the row is skipped.',
     unknownUnit: 'Row {{row}}: “{{text}}” is not kg or lb, so the row is skipped.',
     tooFast: 'Row {{row}}: the distance “{{text}}” is too far for its time, so the row is skipped.',
     extraCells:

@@ -94,7 +94,13 @@ export function ImportScreen(): ReactElement {
   );
 
   return (
-    <Page title={t('files.title')} onBack={goBack} bottomBar={bottomBar}>
+    // Each stage starts at the top of the page.
+    <Page
+      key={preview ? 'preview' : (refusal?.problem.kind ?? 'start')}
+      title={t('files.title')}
+      onBack={goBack}
+      bottomBar={bottomBar}
+    >
       {step && preview && (
         <PreviewCards
           draft={step.draft}
@@ -107,9 +113,9 @@ export function ImportScreen(): ReactElement {
       {!preview && !isAsking && (
         <>
           {!isSigningUp && <StartCard />}
+          <EarlierImports onTakeBack={flow.takeBack} />
           <Txt ink="muted">{t('files.intro')}</Txt>
           <SourcesCard first={holds} />
-          <EarlierImports onTakeBack={flow.takeBack} />
         </>
       )}
     </Page>

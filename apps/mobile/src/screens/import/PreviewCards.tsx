@@ -5,6 +5,7 @@ import { Button, Card, Divider, ListRow, Notice, Pill, Row, Tile, Txt } from '@/
 import { countsOf, spanOfFiles } from '@/domain/files/plan';
 import type { ParsedFile } from '@/domain/files/types';
 import { READING_FIELDS } from '@/domain/readings/types';
+import type { DateSpan } from '@/domain/time/civil';
 import { t as phrase } from '@/i18n';
 import { dateText } from '@/i18n/phrases/dates';
 import { othersText, rowNoteText } from '@/i18n/phrases/files';
@@ -33,6 +34,11 @@ function columnText(files: readonly ParsedFile[], role: ShownRole): string {
       : role !== 'restingHr' && file.unit && phrase(`files.unit.${file.unit}`);
   return as ? phrase('files.columnAs', { heading, as }) : phrase('files.column', { heading });
 }
+
+const spanText = ({ from, to }: DateSpan): string =>
+  from === to
+    ? dateText(to, 'full')
+    : phrase('files.range', { from: dateText(from, 'full'), to: dateText(to, 'full') });
 
 function LeftOut({ files }: { files: readonly ParsedFile[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -109,10 +115,7 @@ export function PreviewCards({ draft, preview, onAnswer, onRevise }: Props): Rea
               ? t('files.andMore', { name: first.name, count: files.length - 1 })
               : first.name
           }
-          note={
-            span &&
-            t('files.range', { from: dateText(span.from, 'full'), to: dateText(span.to, 'full') })
-          }
+          note={span && spanText(span)}
         />
         {roles.map((role) => (
           <ListRow key={role} title={t(`files.role.${role}`)} note={columnText(files, role)} />

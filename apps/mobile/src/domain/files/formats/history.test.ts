@@ -74,6 +74,13 @@ describe('lifts', () => {
     expect(problemOf(STRONG).kind).toBe('weightUnit');
   });
 
+  it('reads an exponent exactly, and takes no NaN for bodyweight', () => {
+    const file = fileOf(
+      lines('date,exercise,kg,reps', '2026-04-24,Squat,1.025E+02,5', '2026-04-24,Squat,NaN,5'),
+    );
+    expect(file).toMatchObject({ workouts: [{ sets: [{ kg: 102.5 }] }], notes: [{ row: 3 }] });
+  });
+
   it('matches whole names, and makes the rest the athlete’s own', () => {
     const names = [
       'Barbell Back Squat',
@@ -155,6 +162,14 @@ describe('runs', () => {
       { km: 6.27, durationSec: 1930, avgHr: 150 },
       { km: 3 * 1.609344, durationSec: 1650 },
     ]);
+  });
+
+  it('takes Garmin’s own time when the moving time cannot be right', () => {
+    const text = lines(
+      'Activity Type,Date,Favorite,Distance,Time,Moving Time,Elapsed Time',
+      'Running,2025-04-27,FALSE,5,0:28:34,0:31:23,--',
+    );
+    expect(runsIn(text, { distanceUnit: 'km' })).toEqual([{ km: 5, durationSec: 1714 }]);
   });
 
   it('reads a diary, with its days off and other sports', () => {

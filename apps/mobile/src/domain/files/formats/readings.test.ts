@@ -141,3 +141,12 @@ it.each([
 ])('names a file that is %s', (kind, content) => {
   expect(problemOf(content).kind).toBe(kind);
 });
+
+it('lists a kind of sleep that it does not know', () => {
+  const text = lines(
+    'day,type,average_hrv,lowest_heart_rate',
+    '2026-10-01,long_sleep,60,50',
+    '2026-10-02,night,60,50',
+  );
+  expect(fileOf(text).notes).toEqual([{ kind: 'unknownType', row: 3, text: 'night' }]);
+});

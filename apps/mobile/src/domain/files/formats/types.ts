@@ -33,6 +33,8 @@ export interface Format {
   refusal?: 'weekly';
   /** Rows whose `type` fits are passed over. */
   skips?: RegExp;
+  /** Of the other rows, those whose `type` does not fit are listed and left out. */
+  takes?: RegExp;
   /** Dates may be year, day, month. */
   dayBeforeMonth?: boolean;
   timesAreUtc?: boolean;

@@ -21,7 +21,7 @@ import {
 import { startOf } from './start';
 
 const UNIT_AT_END = /\s*(kgs?|kilo(gram)?s|lbs?|pounds)\W*$/i;
-const BODYWEIGHT = /^(bw|body ?weight)$/i;
+const BODYWEIGHT = /^([-–—]*|bw|body ?weight)$/i;
 const MOST_REPEATS = { min: 1, max: FILE_LIMITS.setsARow };
 
 function unitIn(text = ''): WeightUnit | undefined {
@@ -44,7 +44,7 @@ function setsIn(texts: RowTexts, fileUnit: WeightUnit | undefined): LoggedSet[] 
   const count = texts.count ? readDecimal(texts.count) : 1;
   if (!isInRange(count, MOST_REPEATS) || count % 1) return fault('count', count);
 
-  const isUnloaded = isBlank(weight) || BODYWEIGHT.test(weight);
+  const isUnloaded = BODYWEIGHT.test(weight);
   const figure = isUnloaded ? 0 : readDecimal(weight.replace(UNIT_AT_END, ''));
   const unit = unitIn(weight) ?? (texts.unit ? unitIn(texts.unit) : fileUnit);
   if (figure && !unit) return { kind: 'unknownUnit', row, text: texts.unit ?? '' };

@@ -14,7 +14,7 @@ export function readDecimal(text: string): number | null {
   const plain = text.replace(/(\d)[ '’](?=\d{3})/g, '$1').replace(/[.,](?=\d{3}[.,]\d+$)/, '');
   const [, digits = plain, exponent = 0] = /^(.+)e([+-]?\d+)$/i.exec(plain) ?? [];
   const value = readNumber(digits);
-  return value === null ? null : value * 10 ** Number(exponent);
+  return value === null ? null : Number(`${digits.replace(',', '.').trim()}e${exponent}`);
 }
 
 /** For metres and seconds, where 6,270 is thousands. */

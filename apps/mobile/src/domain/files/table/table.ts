@@ -96,6 +96,13 @@ function isShifted(cells: string[], { format, headings }: Table): boolean {
   return format.id === 'fitNotes' || extra.some((cell) => /^\s*[\d.:]+\s*$/.test(cell));
 }
 
+function addRow({ format: { skips, takes }, rows, notes }: Table, texts: RowTexts): void {
+  const { row, type } = texts;
+  if (type !== undefined && skips?.test(type)) return;
+  if (type && takes && !takes.test(type)) notes.push({ kind: 'unknownType', row, text: type });
+  else rows.push(texts);
+}
+
 export function* readTable(
   raw: string,
   pointed: FileAnswers['columns'],
@@ -121,9 +128,7 @@ export function* readTable(
     else {
       const texts: RowTexts = { row };
       for (const [role, index] of roles) texts[role as Role] = normalizeCell(cells[index]);
-      if (!columns.format.skips?.test(texts.type ?? '') || texts.type === undefined) {
-        table.rows.push(texts);
-      }
+      addRow(table, texts);
     }
     return row - top.row <= mostRows && openRows.length <= MOST_OPEN_QUOTES;
   });
