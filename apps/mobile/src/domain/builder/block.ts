@@ -1,6 +1,6 @@
 import type { CivilDate, RunDetail } from '@rlt/records';
 
-import { easyRun, totalKm } from '../running/runs';
+import { easyRun } from '../running/runs';
 import { isKeySession } from '../schedule/conflicts';
 import {
   isRace,
@@ -97,7 +97,15 @@ export const runsOf = (block: Block): RunDetail[] =>
     .filter((spec) => !isRace(spec))
     .map(({ detail }) => detail);
 
-export const trainingKm = (block: Block): number => totalKm(runsOf(block));
+const trainedKm = (spec?: SessionSpec): number =>
+  spec?.kind === 'run' && spec.detail.type !== 'race' ? spec.detail.km : 0;
+
+export function trainingKm({ anchor, pinned = [], specs }: Block): number {
+  let km = trainedKm(anchor?.spec);
+  for (const { spec } of pinned) km += trainedKm(spec);
+  for (const spec of specs) km += trainedKm(spec);
+  return roundTo(km, 0.01);
+}
 
 /** The block with every run but the races changed. */
 export function mapRuns(block: Block, change: (run: RunDetail) => RunDetail): Block {

@@ -44,6 +44,7 @@ export function fixedRunProblem(
 /** How unlike a fixed run one of the plan's is: in effort first, then in type, then in distance. */
 const unlikeness = (fixed: FixedRun, run: RunDetail): number =>
   (isHardRun(fixed) === isHardRun(run) ? 0 : 1000) +
+  (run.timeTrial ? 200 : 0) +
   (fixed.type === run.type ? 0 : 100) +
   Math.abs(fixed.km - run.km);
 

@@ -25,7 +25,7 @@ import {
   type Pin,
 } from './block';
 import { usualLayout } from './chooseLayouts';
-import { dayRange, daySetOf, singleDay, type DaySet } from './daySets';
+import { dayRange, daySetOf, singleDay, DAYS_IN_WEEK, type DaySet } from './daySets';
 import type { BuildWarning, WeekProblem } from './outcome';
 import { SHORTEST_KM } from './weekKm';
 
@@ -174,8 +174,13 @@ function withNothingSqueezedIn(block: Block): Block {
 export function withTuneUps(block: Block, tuneUps: readonly TuneUp[]): Block {
   const clearDays = (tuneUp: TuneUp): DaySet =>
     daysOf(block, clearSpan(datedRace(tuneUp))) & dayRange(0, block.length - 1);
-  const isNear = ({ date }: TuneUp): boolean => Math.abs(daysBetween(block.start, date)) < 10;
-  const near = tuneUps.filter((tuneUp) => isNear(tuneUp) && clearDays(tuneUp)).sort(byDate);
+  const reach = {
+    from: plusDays(block.start, -DAYS_IN_WEEK),
+    to: plusDays(block.start, 2 * DAYS_IN_WEEK),
+  };
+  const near = tuneUps
+    .filter((tuneUp) => isWithin(tuneUp.date, reach) && clearDays(tuneUp))
+    .sort(byDate);
   if (near.length === 0) return block;
   const clear = near.reduce((days, tuneUp) => days | clearDays(tuneUp), 0);
   return withLightRuns(near.reduce(clearedFor, withNothingSqueezedIn(block)), clear);

@@ -13,6 +13,7 @@ import {
 import { onDay, sessionsAskedFor, type ChangeRequest } from './changeRequest';
 import { conflictsIn, isKeySession, type Conflict } from './conflicts';
 import { taperFor } from './liftTaper';
+import { roleOf } from './sessionSpec';
 
 /** A conflict that a move makes, with the two sessions as it would leave them. */
 export interface MoveConflict extends Conflict<Session> {
@@ -80,7 +81,10 @@ function editsFor(calendar: CalendarIndex, changed: readonly Session[]): Edit[] 
   const tapered: (session: Session) => Session = raceDate
     ? taperFor([...others, ...changed], raceDate)
     : (session) => session;
-  const retapered = (changed.some(({ kind }) => kind === 'run') ? others : [])
+  const mayBeLongest = (one?: Session): boolean =>
+    !!one && (roleOf(one) === 'long' || (one.kind === 'run' && !!one.editedFrom));
+  const movesPeak = changed.some((one) => mayBeLongest(one) || mayBeLongest(calendar.byId(one.id)));
+  const retapered = (movesPeak ? others : [])
     .filter((session) => session.date >= today && !calendar.isLogged(session.id))
     .flatMap((session) => (tapered(session) === session ? [] : tapered(session)));
   return [...changed.map(tapered), ...retapered]

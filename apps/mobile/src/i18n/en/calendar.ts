@@ -146,7 +146,7 @@ export const calendar = {
       'Your days off leave no room for {{needed}} leg days with a day between each. Spread your days off, or lift less often.',
   },
   forced_one:
-    'On {{date}} you lift legs the day after a hard or long run: your days leave no better week. Free another day or change your long-run day to avoid it.',
+    'On {{date}} you lift legs the day after a hard or long run: your days leave no better week. To avoid it, free a day or change your gym days or long-run day.',
   forced_other:
-    'On {{weekday}}s you lift legs the day after a hard or long run, in {{count}} weeks from {{date}}: your days leave no better week. Free another day or change your long-run day to avoid it.',
+    'On {{weekday}}s you lift legs the day after a hard or long run, in {{count}} weeks from {{date}}: your days leave no better week. To avoid it, free a day or change your gym days or long-run day.',
 };

@@ -1,6 +1,6 @@
 export const week = {
   summary: {
-    none: 'Fixed runs · Tune-ups · Gym days',
+    none: 'Club runs, tune-up races, gym days and volume',
     gym: 'Gym {{days}}',
     tuneUp: '{{race}} on {{date}}',
   },

@@ -28,9 +28,7 @@ export function SectionFields({
       {on('race', 'running') && <CurrentVolumeFields />}
       {on('race', 'running') && <PlanChooser {...formContext} />}
       {on('running', 'days') && <DayFields {...formContext} />}
-      {on('race', 'running', 'days') && (
-        <MoreChoices {...formContext} startsOpen={part === 'days'} />
-      )}
+      {on('race', 'running', 'days') && <MoreChoices {...formContext} hasNoRow={part === 'days'} />}
       {part === 'next' && <Heading title={t('plans.program')} />}
       {on('lifting') && <ProgramFields />}
       {part === 'workouts' && <WorkoutFields />}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, Labelled, ListRow, Picker, SegmentedButtons } from '@/components/ui';
+import { Card, Labelled, ListRow, Picker, SegmentedButtons } from '@/components/ui';
 import { joinWithDots } from '@/i18n/phrases/day';
 import { ownWeekText } from '@/i18n/phrases/week';
 
@@ -17,35 +17,39 @@ const WISHES = ['gentler', 'usual', 'bigger'] as const;
 
 /** The choices that most people leave alone, behind one row. It opens by itself to show an error. */
 export function MoreChoices({
-  startsOpen = false,
+  hasNoRow = false,
   ...formContext
-}: FormContext & { startsOpen?: boolean }): ReactElement {
+}: FormContext & { hasNoRow?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GoalAnswers>();
   const { field: runs } = useController({ control, name: 'runs' });
   const { field: peak } = useController({ control, name: 'peakWish' });
   const answers = useGoalAnswers();
   const errors = weekErrors(answers, formContext);
-  const [open, setOpen] = useState(startsOpen);
+  const [open, setOpen] = useState(hasNoRow);
   const runsText = (count: number): string =>
     count ? t('plans.runsAWeek', { count }) : t('plans.more.auto');
+  const chosen = joinWithDots(
+    ownWeekText(answers, formContext.today),
+    runs.value > 0 && runsText(runs.value),
+    peak.value !== 'usual' && t(`plans.more.peakNote.${peak.value}`),
+  );
   return (
-    <Card>
-      <ListRow
-        icon="options-outline"
-        hue="grey"
-        title={t('plans.more.title')}
-        note={joinWithDots(
-          ownWeekText(answers, formContext.today) || t('week.summary.none'),
-          runs.value ? runsText(runs.value) : t('plans.more.runs'),
-          t(peak.value === 'usual' ? 'plans.more.peak' : `plans.more.peakNote.${peak.value}`),
-        )}
-        onPress={() => setOpen(!open)}
-      />
+    <>
+      {!hasNoRow && (
+        <Card>
+          <ListRow
+            icon="options-outline"
+            hue="grey"
+            title={t('plans.more.title')}
+            note={chosen || t('week.summary.none')}
+            onPress={() => setOpen(!open)}
+          />
+        </Card>
+      )}
       {(open || !!errors.runs || !!errors.fixedRuns) && (
         <>
           <OwnWeekFields {...formContext} error={errors.fixedRuns} />
-          <Divider />
           <Picker
             label={t('plans.more.runs')}
             options={[0, ...RUNS].map((count) => ({
@@ -66,6 +70,6 @@ export function MoreChoices({
           </Labelled>
         </>
       )}
-    </Card>
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WeekdayChips } from '@/components/running/WeekdayChips';
-import { Divider, ListRow, Notice, ToggleRow } from '@/components/ui';
+import { Card, Divider, ListRow, Notice, ToggleRow } from '@/components/ui';
 import { liftsForGymDays } from '@/domain/builder/ownDays';
 import { tuneUpProblem } from '@/domain/builder/tuneUps';
 import { raceDateSpan } from '@/domain/running/planDates';
@@ -137,23 +137,24 @@ export function OwnWeekFields({
 
   return (
     <>
-      <Divider />
-      <FixedRuns />
-      <TuneUps {...formContext} />
-      {error && <Notice tone="error" message={error} />}
-      <Divider />
       <WeekdayChips
         label={t('week.gym.label')}
         hint={t('week.gym.hint')}
         chosen={answers.liftDays}
         onPress={toggleGymDay}
       />
-      <ToggleRow
-        title={t('week.single.title')}
-        note={t('week.single.note')}
-        on={answers.oneSessionADay}
-        onChange={(on) => setValue('oneSessionADay', on, CHANGED)}
-      />
+      <Card>
+        <FixedRuns />
+        <TuneUps {...formContext} />
+        {error && <Notice tone="error" message={error} />}
+        <Divider />
+        <ToggleRow
+          title={t('week.single.title')}
+          note={t('week.single.note')}
+          on={answers.oneSessionADay}
+          onChange={(on) => setValue('oneSessionADay', on, CHANGED)}
+        />
+      </Card>
     </>
   );
 }
