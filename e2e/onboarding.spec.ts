@@ -141,7 +141,12 @@ test('with no race yet, base training has no countdown, until a race is picked',
   await expect(plan).toContainText('No race yet');
   await expectAccessible(page);
   await openTab(page, 'Today');
-  await expect(page.getByText(/Easy run/).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/Easy run/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await openTab(page, 'Calendar');
 
   await openTab(page, 'Plans');

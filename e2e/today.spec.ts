@@ -248,14 +248,15 @@ test('every stage of the race has its words and a next step', async ({ page, ope
     [4, 'The race is tomorrow'],
     [1, 'Race day'],
     [1, 'Recovering from your race'],
-    [21, 'Your plan is complete'],
+    [21, 'Start'],
   ] as const;
   for (const [days, words] of stages) {
     await page.clock.fastForward(days * DAY_MS);
     await expect(hero(page)).toContainText(words);
     await expect(page.getByText('Carbohydrate loading')).toHaveCount(days === 4 ? 1 : 0);
   }
-  await button(hero(page), 'Choose your next race').click();
+  await openTab(page, 'Plans');
+  await button(page, 'Pick a race').click();
   await expect(page).toHaveURL(/plan\/next/);
 });
 

@@ -23,8 +23,9 @@ import { seasonOf } from './season';
 
 /** More weeks are added once fewer than this are left. */
 const LEAST_WEEKS_AHEAD = 12;
-/** After a race, base training starts from these shares of the plan's peak. */
-const AFTER_RACE = { km: 0.65, longKm: 0.5, ofOwnWeek: 0.85 };
+/** After a race, base training starts from these shares of the plan's peak, or of the athlete's week before it. */
+const AFTER_RACE = { km: 0.65, longKm: 0.5, ofOwnWeek: 0.92 };
+const LONG_SHARE = 0.38;
 
 const later = (a: CivilDate, b: CivilDate): CivilDate => (a > b ? a : b);
 
@@ -48,7 +49,7 @@ function baseAfter(
   const ownKm = Math.min(preferences.weeklyKm ?? 0, peak.km) * AFTER_RACE.ofOwnWeek;
   const weeklyKm = Math.round(Math.max(peak.km * AFTER_RACE.km, ownKm));
   const longestKm = Math.round(
-    Math.max(peak.longKm * AFTER_RACE.longKm, Math.min(peak.longKm, weeklyKm / 3), 4),
+    Math.max(peak.longKm * AFTER_RACE.longKm, Math.min(peak.longKm, weeklyKm * LONG_SHARE), 4),
   );
   const startDate = plusDays(recoveryEndOf(race), 1);
   return {

@@ -99,6 +99,12 @@ describe('the recommendation', () => {
     expect(offer('m-advanced-18')?.week).toBe(9);
   });
 
+  it('keeps the level when a marathon becomes a half at its peak', () => {
+    const underWay = { runPlanId: 'm-intermediate-18' };
+    const { advised } = menu('HM', { today: '2027-04-28', weeklyKm: 61, underWay });
+    expect(advised).toEqual(['hm-intermediate-12', 'sameLevel']);
+  });
+
   it('gives a 25:30 5K runner with a far race more than the beginner’s plan', () => {
     const runner = { weeklyKm: 12, longestKm: 5, result: { km: 5, timeSec: 1530 } };
     const { advised } = menu('5K', { ...runner, raceDate: '2027-12-05' });

@@ -9,7 +9,7 @@ import {
   type RunPlanTemplate,
 } from '@rlt/records';
 
-import { runPlansFor } from '@/data/runPlans';
+import { runPlanById, runPlansFor } from '@/data/runPlans';
 
 import { weeklyLifts } from '../lifting/rotation';
 import { weekNumberOn } from '../time/weeks';
@@ -83,6 +83,7 @@ export const longestOfEachLevel = (offers: readonly PlanOption[]): PlanOption[] 
 
 export type PlanReason =
   | 'current'
+  | 'sameLevel'
   | 'newRunner'
   | 'buildFirst'
   | 'result'
@@ -147,7 +148,11 @@ export function recommendPlan(
   const current = offers.find((offer) => offer.plan.id === criteria.underWay?.runPlanId);
   if (current) return { offer: current, reason: 'current' };
 
-  const [level, reason] = levelFor(criteria);
+  // Part-way through a plan, its own big weeks are no reason to move up a level.
+  const suited = levelFor(criteria);
+  const own = criteria.underWay && runPlanById(criteria.underWay.runPlanId)?.level;
+  const isStepUp = own && RUN_LEVELS.indexOf(suited[0]) > RUN_LEVELS.indexOf(own);
+  const [level, reason] = isStepUp ? ([own, 'sameLevel'] as const) : suited;
   const levels = longestOfEachLevel(offers);
   const rank = RUN_LEVELS.indexOf(level);
   const offer = levels.findLast(({ plan }) => RUN_LEVELS.indexOf(plan.level) <= rank) ?? levels[0];

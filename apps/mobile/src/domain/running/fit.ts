@@ -16,7 +16,15 @@ import { RACE_NEEDS } from './growth';
 import { isFullWeek, loadsOf, type Climb } from './loads';
 import type { Load } from './outline';
 import { SUNDAY, weekOneOf, weeksAheadFor } from './planDates';
-import { basePeak, fewestRunsFor, racePeak, runWalkRung, usualRuns, volumeOf } from './runner';
+import {
+  basePeak,
+  fewestRunsFor,
+  peakOn,
+  racePeak,
+  runWalkRung,
+  usualRuns,
+  volumeOf,
+} from './runner';
 import type { WeekRun } from './runs';
 import { baseStages, raceStages, type Stage } from './stages';
 import type { CurrentVolume } from './volume';
@@ -105,12 +113,10 @@ function climbFor(request: FitRequest, volume: CurrentVolume, stages: readonly S
     preferences.runsPerWeek ??
     usualRuns(Math.max(outline.runDays, fixed + 1), volume, daysToRun(request));
   const shared = { ...volume, runs, runsAreChosen: preferences.runsPerWeek !== undefined };
-  return race
-    ? {
-        ...shared,
-        peak: racePeak(outline, volume, stages.filter(isFullWeek).length, preferences.peak),
-      }
-    : { ...shared, peak: basePeak(volume, preferences.peak), fullWeeks: BASE_CLIMB_WEEKS };
+  if (!race)
+    return { ...shared, peak: basePeak(volume, preferences.peak), fullWeeks: BASE_CLIMB_WEEKS };
+  const peak = racePeak(outline, volume, stages.filter(isFullWeek).length, preferences.peak);
+  return { ...shared, peak: preferences.peak === 'bigger' ? peak : peakOn(runs, peak, volume) };
 }
 
 /** A peak this near to its aim is not worth a word. */

@@ -48,9 +48,12 @@ export const mostBeside = (longKm: number): number => Math.min(longKm, MAX_OTHER
 export const weekCapacity = (runs: number, longKm: number): number =>
   longKm + (runs - 1) * mostBeside(longKm);
 
+/** How many times its long run a week comfortably holds. */
+export const longRunsInWeek = (runs: number): number => 1 + 0.8 * (runs - 1);
+
 /** The shortest long run that still stands out in its week. */
 export const leastLongKm = (runs: number, weekKm: number): number =>
-  Math.max(weekKm / (1 + 0.8 * (runs - 1)), weekKm - (runs - 1) * MAX_OTHER_KM);
+  Math.max(weekKm / longRunsInWeek(runs), weekKm - (runs - 1) * MAX_OTHER_KM);
 
 const LONG_SHARES: Record<number, number> = { 2: 0.65, 3: 0.55, 6: 0.42, 7: 0.36 };
 

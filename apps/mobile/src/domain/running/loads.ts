@@ -36,6 +36,9 @@ const CUTBACK: Load = { km: 0.8, longKm: 0.79 };
 const OPENING_CUTBACK: Load = { km: 0.88, longKm: 0.85 };
 /** A lead-in moves briskly up to this share of the peak, and its long runs stay under it. */
 const ENTRY_SHARE = 0.72;
+/** Base training has no peak to save itself for, so its long runs start nearly where they settle. */
+const SETTLED_SHARE = 0.9;
+const BRISK = { km: 1.5, share: 0.1 };
 const SMALLEST_WEEK_KM = 6;
 const USUAL_RUN_KM = 4;
 /** Someone who does not run at all starts on three run-walks of this length. */
@@ -82,7 +85,7 @@ function climbOf(stages: readonly Stage[], climb: Climb): WeekLoad[] {
   const entry = {
     km: peak.km * ENTRY_SHARE,
     longKm: Math.max(
-      peak.longKm * ENTRY_SHARE,
+      peak.longKm * (climb.fullWeeks ? SETTLED_SHARE : ENTRY_SHARE),
       peak.longKm - (fullWeeks - 1),
       Math.min(peak.longKm * 0.85, weeklyKm * BIG_WEEK_LONG_SHARE),
     ),
@@ -93,7 +96,9 @@ function climbOf(stages: readonly Stage[], climb: Climb): WeekLoad[] {
   return stages.map(({ phase }, index) => {
     const left = Math.max(1, fullWeeks - index);
     if (index > 0) {
-      even.km += Math.max((peak.km - even.km) / left, Math.min(1.5, entry.km - even.km));
+      const step = Math.max((peak.km - even.km) / left, Math.min(BRISK.km, entry.km - even.km));
+      even.km +=
+        phase === 'leadIn' ? Math.min(step, Math.max(BRISK.km, even.km * BRISK.share)) : step;
       even.longKm += (peak.longKm - even.longKm) / left;
       if (phase === 'leadIn') even.longKm = Math.min(even.longKm, entry.longKm);
     }

@@ -1,6 +1,6 @@
 import { LIMITS, type RaceDistance, type RunLevel, type WeekPreferences } from '@rlt/records';
 
-import { MAX_LONG_KM, nextLongestKm, RACE_NEEDS, weekCapacity } from './growth';
+import { longRunsInWeek, MAX_LONG_KM, nextLongestKm, RACE_NEEDS, weekCapacity } from './growth';
 import type { Load, PlanOutline } from './outline';
 import type { CurrentVolume } from './volume';
 
@@ -42,6 +42,8 @@ const GAIN: Record<RunLevel, number> = { beginner: 0.12, intermediate: 0.2, adva
 const MAX_GAIN_KM = 15;
 /** From here on, there is little to win from more distance. */
 const HIGH_WEEK = { km: 120, gainKm: 8 };
+/** A long run-up adds at least this a week, and a short one at most this share. */
+const GAIN_KM_A_WEEK = 0.4;
 const GAIN_A_WEEK = 0.05;
 const WISH = { gentler: 0.85, usual: 1, bigger: 1.15 };
 const MAX_EXTRA_KM = 15;
@@ -51,6 +53,8 @@ const AMPLE_WEEKS = 12;
 /** The long run of a big week, up to what each race has use for. */
 const BIG_WEEK_LONG_SHARE = 0.3;
 const USEFUL_LONG_KM: Record<RaceDistance, number> = { '5K': 22, '10K': 24, HM: 26, M: 34 };
+
+const SMALL_WEEK_LONG = { share: 0.4, km: 10 };
 
 const asWished = (usualKm: number, weeklyKm: number, wish: WeekPreferences['peak']): number =>
   Math.round(Math.max(weeklyKm, Math.min(usualKm * WISH[wish ?? 'usual'], usualKm + MAX_EXTRA_KM)));
@@ -65,7 +69,7 @@ export function racePeak(
   const { distance, level, peak } = outline;
   const need = RACE_NEEDS[distance].km;
   const gain = Math.min(
-    weeklyKm * GAIN[level],
+    Math.max(weeklyKm * GAIN[level], fullWeeks * GAIN_KM_A_WEEK),
     weeklyKm < HIGH_WEEK.km ? MAX_GAIN_KM : HIGH_WEEK.gainKm,
   );
   const aim = Math.max(peak.km, weeklyKm + gain, fullWeeks >= AMPLE_WEEKS ? need : 0);
@@ -73,8 +77,16 @@ export function racePeak(
   const most = Math.max(need, Math.min(1.5 * weeklyKm, weeklyKm + 30, inTime));
   const km = asWished(Math.floor(Math.min(aim, most)), weeklyKm, wish);
   const inBigWeek = Math.min(USEFUL_LONG_KM[distance], Math.round(km * BIG_WEEK_LONG_SHARE));
-  const inSmallWeek = Math.min(RACE_NEEDS[distance].km / 2.5, km / 2.5);
-  return { km, longKm: Math.max(peak.longKm, inBigWeek, Math.round(Math.min(10, inSmallWeek))) };
+  const inSmallWeek = Math.min(SMALL_WEEK_LONG.km, km * SMALL_WEEK_LONG.share);
+  return { km, longKm: Math.max(peak.longKm, inBigWeek, Math.round(inSmallWeek)) };
+}
+
+const FEW_RUNS = 3;
+
+/** On few runs a week, a usual peak stops where every run would be nearly as long as the long one. */
+export function peakOn(runs: number, peak: Load, { weeklyKm }: CurrentVolume): Load {
+  const roomKm = Math.round(Math.max(weeklyKm, peak.longKm * longRunsInWeek(runs)));
+  return runs > FEW_RUNS ? peak : { ...peak, km: Math.min(peak.km, roomKm) };
 }
 
 const LEAST_BASE_KM = 15;

@@ -57,7 +57,12 @@ function workoutsOf(stage: Stage, load: WeekLoad, style: Style, turn: number): r
   const { phase, isCutback, isRehearsal } = stage;
   if (stage.isOpening) return [];
   const own = phase === 'leadIn' || phase === 'recovery' ? undefined : style.workouts[phase];
-  const isBase = phase === 'leadIn' || (phase === 'base' && !own);
+  // A plan that is written with no workouts keeps those of base training for someone who can take them.
+  const isBase =
+    !own &&
+    (phase === 'leadIn' ||
+      phase === 'base' ||
+      (phase !== 'taper' && style.weeklyKm >= WORKOUTS_FROM_KM.some));
   const planned = inTurn(own ?? (isBase ? BASE_WORKOUTS[style.level] : [[]]), turn);
   const takesTwo =
     !style.oneWorkout && load.runs >= TWO_WORKOUTS_FROM_RUNS && load.km >= WORKOUTS_FROM_KM.two;

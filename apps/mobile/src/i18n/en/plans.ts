@@ -70,6 +70,7 @@ export const plans = {
     joins: 'You join at week {{week}} of {{weeks}}.',
     reason: {
       current: 'You are part-way through it, and steady training beats switching.',
+      sameLevel: 'It keeps the level that you are training at.',
       newRunner: 'You are new to running, so it starts with walk breaks.',
       buildFirst: 'At {{now}} a week, easy distance will do more for you than hard workouts.',
       result:
