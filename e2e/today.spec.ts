@@ -14,6 +14,7 @@ import {
   readingsForBand,
   test,
   type Athlete,
+  openTab,
 } from './support';
 
 /** Week 5 of the marathon plan: a hard run, then squat and bench. */

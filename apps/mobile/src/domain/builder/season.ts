@@ -43,7 +43,9 @@ function lastTrainingBlock(week: Block, last: number, raceWeek: Block): Block {
   );
   const whole = partialBlock(week, { first: 0, last });
   const extra = Math.max(0, runsOf(whole).length + shared.length - runsOf(week).length);
-  const dropped = whole.specs.filter((spec) => kindOf(spec) === 'easy').slice(0, extra);
+  const dropped = ['easy', 'key']
+    .flatMap((kind) => whole.specs.filter((spec) => kindOf(spec) === kind))
+    .slice(0, extra);
   const part = { ...whole, specs: whole.specs.filter((spec) => !dropped.includes(spec)) };
 
   const share = Math.min(1, (trainingKm(week) - totalKm(shared)) / trainingKm(part));
