@@ -22,7 +22,7 @@ export const weekProblemText = (problem: WeekProblem): string =>
 
 /** "Half marathon tune-up". */
 export const tuneUpName = (distance: RaceDistance): string =>
-  t('week.tuneUp.name', { race: t(`running.raceName.${distance}`) });
+  t('week.tuneUp.name', { race: t(`common.race.${distance}`) });
 
 export const fixedRunText = ({ type, km }: FixedRun, units: Units): string =>
   joinWithDots(t(`common.runType.${type}`), distanceText(km, units.distance));
