@@ -123,7 +123,7 @@ const useStyles = themedStyles((palette) => ({
   chart: { gap: spacing.md, paddingBottom: spacing.xl },
   frame: { flexDirection: 'row', gap: spacing.sm },
   axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  wideAxis: { width: 26 },
+  wideAxis: { width: 34 },
   belowLabels: { marginTop: spacing.md },
   hanging: { justifyContent: 'flex-start' },
   turned: { transform: [{ scaleY: -1 }] },

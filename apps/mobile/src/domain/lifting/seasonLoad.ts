@@ -1,36 +1,47 @@
-import type { CivilDate, LoggedSet, PrescribedSet } from '@rlt/records';
+import type { CivilDate, LoggedSet } from '@rlt/records';
 
 import { lookupsFor } from '../day/lookups';
 import type { DayContext } from '../day/types';
 import { calendarOf, logsOf } from '../schedule/timeline';
 import { weeksBetween } from '../time/weeks';
 import { liftLogsOf } from './history';
+import { byExercise } from './sets';
 
-/** Reps times load, without the warm-ups. */
+/** Each lift's heaviest set of the week, added up. Unlike reps times load, it dips in a deload. */
 export interface WeekLifting {
   liftedKg: number;
-  /** What is still to come. */
+  /** What the sessions still to come add to that. */
   plannedKg: number;
 }
 
-const totalKg = (sets: readonly (LoggedSet | PrescribedSet)[]): number =>
-  sets.reduce((sum, { reps, kg, role }) => (role === 'warmup' ? sum : sum + reps * kg), 0);
+type Lifted = Pick<LoggedSet, 'exercise' | 'kg'>;
+
+const topSetsKg = (sets: readonly Lifted[]): number =>
+  byExercise(sets).reduce((sum, [, own]) => sum + Math.max(...own.map(({ kg }) => kg)), 0);
 
 export function liftingByWeek(context: DayContext, from: CivilDate, count: number): WeekLifting[] {
   const { records, today } = context;
-  const weeks = Array.from({ length: count }, () => ({ liftedKg: 0, plannedKg: 0 }));
+  const weeks = Array.from({ length: count }, () => ({
+    done: [] as Lifted[],
+    ahead: [] as Lifted[],
+  }));
   const logs = liftLogsOf(logsOf(records));
   for (const { date, sets, prescribed } of logs) {
-    const week = weeks[weeksBetween(from, date)];
-    const work = sets.filter(({ index = -1 }) => prescribed?.[index]?.role !== 'warmup');
-    if (week) week.liftedKg += totalKg(work);
+    const work = sets.filter(
+      ({ index = -1, role }) => (prescribed?.[index]?.role ?? role ?? 'work') === 'work',
+    );
+    weeks[weeksBetween(from, date)]?.done.push(...work);
   }
   const logged = new Set(logs.map((log) => log.plannedSessionId));
   const lifts = lookupsFor(context).lifts();
   for (const { id, date, kind } of calendarOf(records)) {
     if (kind !== 'lift' || date < today || logged.has(id)) continue;
-    const week = weeks[weeksBetween(from, date)];
-    if (week) week.plannedKg += totalKg(lifts.get(id)?.sets ?? []);
+    weeks[weeksBetween(from, date)]?.ahead.push(
+      ...(lifts.get(id)?.sets.filter(({ role }) => role === 'work') ?? []),
+    );
   }
-  return weeks;
+  return weeks.map(({ done, ahead }) => ({
+    liftedKg: topSetsKg(done),
+    plannedKg: topSetsKg([...done, ...ahead]) - topSetsKg(done),
+  }));
 }

@@ -8,6 +8,7 @@ import {
 
 import type { RecordSet } from '../records/recordSet';
 import { estimateOneRepMax } from '../lifting/maxes';
+import { hasCycle } from '../lifting/programs';
 import { logsOf } from '../schedule/timeline';
 import { isWithin, plusDays } from '../time/civil';
 import { weeksBetween } from '../time/weeks';
@@ -50,7 +51,8 @@ function estimatesIn(records: RecordSet, log: LiftLog, exercise: MainLift): numb
       estimate: estimateOneRepMax(kg, reps),
       asked: log.prescribed?.[index],
     }));
-  const isWave = log.program === '5/3/1' && log.prescribed?.some((s) => s.exercise === exercise);
+  const isWave =
+    log.program && hasCycle(log.program) && log.prescribed?.some((s) => s.exercise === exercise);
   if (isWave && !sets.some(({ asked }) => asked?.allOut)) return [];
   return sets
     .filter(({ asked, estimate }) =>

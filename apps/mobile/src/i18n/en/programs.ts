@@ -87,10 +87,7 @@ export const programs = {
     routineAbout: 'They come in turn. A load rises a step when you make every rep.',
   },
   chart: {
-    unit: {
-      kg: 'Tonnes lifted a week, pale if still to come',
-      lb: 'Thousands of lb lifted a week, pale if still to come',
-    },
-    summary: 'Lifting peaks at {{peak}} a week.',
+    unit: 'Your lifts’ top sets, added up ({{unit}})',
+    summary: 'Lifting peaks at {{peak}}, with each lift’s top set added up.',
   },
 };

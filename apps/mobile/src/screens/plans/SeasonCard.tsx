@@ -32,17 +32,16 @@ export function SeasonCard({ context }: { context: DayContext }): ReactElement {
   const lifting = liftingByWeek(context, span.from, volumes.length);
   const peakKg = Math.max(0, ...lifting.map((week) => week.liftedKg + week.plannedKg));
   const peak = weightText(toKg(Math.round(fromKg(peakKg, weight)), weight), weight);
-  const thousands = (kg: number): number => fromKg(kg, weight) / 1000;
   return (
     <Card title={t('plans.overview.weeks')}>
       <WeeklyBars
         summary={`${summary} ${t('programs.chart.summary', { peak })}`}
         below={{
-          unit: t(`programs.chart.unit.${weight}`),
+          unit: t('programs.chart.unit', { unit: t(`common.unit.${weight}`) }),
           hue: 'coral',
           bars: lifting.map((week) => ({
-            value: thousands(week.liftedKg),
-            faintValue: thousands(week.plannedKg),
+            value: fromKg(week.liftedKg, weight),
+            faintValue: fromKg(week.plannedKg, weight),
           })),
         }}
         unit={unit}
