@@ -1,7 +1,6 @@
-import type { RunLog } from '@rlt/records';
+import type { RunDetail, RunLog } from '@rlt/records';
 
-import { trainingDayOn } from '../day/day';
-import type { DayContext, DayRun } from '../day/types';
+import type { DayContext } from '../day/types';
 import { applyEdits, type Saved } from '../records/recordSet';
 import { changePaces, fitnessEvents } from '../running/fitness';
 import { averagePace, fastStepsOf } from '../running/mainSet';
@@ -10,7 +9,7 @@ import { stepZone } from '../running/runs';
 import { checkPace, isCutShort, pacesSetFor, type PaceCheck } from '../running/runVerdict';
 import { vdotAtPace } from '../running/vdot';
 import { median } from '../running/weeklyDistance';
-import { logsOf } from '../schedule/timeline';
+import { calendarOf, logsOf } from '../schedule/timeline';
 import { byDate, plusDays } from '../time/civil';
 import type { OfferOf } from './types';
 
@@ -26,7 +25,6 @@ const THRESHOLD_SHARE = 0.88;
 const EFFORT = { easy: 4, working: 6, allOut: 9 };
 
 export interface WorkoutEvidence {
-  session: DayRun;
   log: Saved<RunLog>;
   /** Null for a workout that was cut short. */
   check: PaceCheck | null;
@@ -40,12 +38,17 @@ export type NewPacesOffer = OfferOf<'newPaces'> & {
   after: Paces;
 };
 
-type LoggedSession = DayRun & { log: Saved<RunLog> };
+/** A log with the run that its day asked for. */
+interface LoggedSession {
+  run: RunDetail;
+  log: Saved<RunLog>;
+}
 
 /** Race pace follows the target, and a club night goes at the club's pace: neither tests the zones. */
-function testsFitness({ run, log, reliefs }: LoggedSession): boolean {
+function testsFitness({ run, log }: LoggedSession): boolean {
   const steps = fastStepsOf(run);
-  const isPrescribed = !run.fixed && !run.timeTrial && !log.race && reliefs.length === 0;
+  const isEased = log.adjustment === 'eased' || !!log.reliefs?.length;
+  const isPrescribed = !run.fixed && !run.timeTrial && !log.race && !isEased;
   const isRacePace = steps.some((step) => step.kind !== 'runWalk' && step.racePace);
   return isPrescribed && !isRacePace && steps.some((step) => stepZone(step) > 3);
 }
@@ -80,17 +83,21 @@ function ownEasyPaces(sessions: readonly LoggedSession[], { zones }: Paces): Pac
 }
 
 /** The workouts since the paces last changed, oldest first. */
-function recentWorkouts(context: DayContext): WorkoutEvidence[] {
-  const { records, today } = context;
+function recentWorkouts({ records, today }: DayContext): WorkoutEvidence[] {
   const last = fitnessEvents(records).at(-1);
   const counted = last && 'vdot' in last ? last.logIds : [];
   const since = plusDays(today, -LOOKBACK_DAYS);
+  const planned = new Map(calendarOf(records).map((session) => [session.id, session]));
   const sessions = logsOf(records)
-    .filter((log) => log.kind === 'run' && log.plannedSessionId && !counted.includes(log.id))
+    .filter((log) => !counted.includes(log.id))
     .filter(({ date }) => date >= since && date >= (last?.date ?? '') && date <= today)
     .sort(byDate)
-    .flatMap((log) => trainingDayOn(context, log.date).sessions.filter((each) => each.log === log))
-    .filter((session): session is LoggedSession => session.kind === 'run');
+    .flatMap((log) => {
+      const session = planned.get(log.plannedSessionId ?? '');
+      return log.kind === 'run' && session?.kind === 'run'
+        ? { log, run: log.asked ?? session.detail }
+        : [];
+    });
 
   return sessions
     .filter(testsFitness)
@@ -107,7 +114,7 @@ function recentWorkouts(context: DayContext): WorkoutEvidence[] {
       const hasJogs = fastStepsOf(run).some(({ kind }) => kind === 'repeats');
       const wasOnPace = check?.side === 'onPace' && !(check.basis === 'wholeRun' && hasJogs);
       const isUnknown = felt === 'asPlanned' && !wasOnPace;
-      return isUnknown ? [] : { session, log, check, felt };
+      return isUnknown ? [] : { log, check, felt };
     });
 }
 

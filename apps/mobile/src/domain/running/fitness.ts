@@ -1,7 +1,8 @@
 import { derivedId, type CivilDate, type PaceChange } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import { putRecord, type Edit, type RecordSet, type Saved } from '../records/recordSet';
-import { daysBetween } from '../time/civil';
+import { byDate, daysBetween, plusDays } from '../time/civil';
 import type { WeightedPerformance } from './prediction';
 import { resultsOf, type Performance, type Result } from './results';
 import { predictedSec, vdotOf } from './vdot';
@@ -50,26 +51,40 @@ function movedBy({ date, vdot }: PaceChange, evidence: readonly Dated[]): Dated[
   }));
 }
 
+type FitnessEvent = Result | Saved<PaceChange>;
+
+const inOrder = memoizeOne((changes: RecordSet['PaceChange'], results: readonly Result[]) => ({
+  events: [...changes, ...results].sort(byDate) as readonly FitnessEvent[],
+  /** By the number of events that had happened. */
+  fitness: new Map<number, Fitness>(),
+}));
+
 /** Results and changes of pace, oldest first. A change comes before a result of its day. */
-export function fitnessEvents(records: RecordSet): (Result | Saved<PaceChange>)[] {
-  const changes = [...records.PaceChange].sort((a, b) => (a.id < b.id ? -1 : 1));
-  return [...changes, ...resultsOf(records)].sort((a, b) => a.date.localeCompare(b.date));
+export const fitnessEvents = (records: RecordSet): readonly FitnessEvent[] =>
+  inOrder(records.PaceChange, resultsOf(records)).events;
+
+function fitnessAfter(events: readonly FitnessEvent[], last: FitnessEvent): Fitness {
+  const since = plusDays(last.date, -2 * FORGOTTEN_DAYS);
+  const evidence = weighted(
+    events
+      .filter(({ date }) => date >= since)
+      .reduce<Dated[]>(
+        (sofar, event) =>
+          'vdot' in event ? movedBy(event, sofar) : [...sofar, { ...event, weight: 1 }],
+        [],
+      ),
+  );
+  return { vdot: meanVdot(evidence), evidence, source: 'vdot' in last ? 'workouts' : 'result' };
 }
 
 /** As it stood at the end of a day; null with no result and no change of paces by then. */
 export function fitnessOn(records: RecordSet, date: CivilDate = LAST_DAY): Fitness | null {
-  const events = fitnessEvents(records).filter((event) => event.date <= date);
-  const last = events.at(-1);
-  if (!last) return null;
-  const recent = events.filter((event) => daysBetween(event.date, last.date) <= 2 * FORGOTTEN_DAYS);
-  const evidence = weighted(
-    recent.reduce<Dated[]>(
-      (sofar, event) =>
-        'vdot' in event ? movedBy(event, sofar) : [...sofar, { ...event, weight: 1 }],
-      [],
-    ),
-  );
-  return { vdot: meanVdot(evidence), evidence, source: 'vdot' in last ? 'workouts' : 'result' };
+  const { events, fitness } = inOrder(records.PaceChange, resultsOf(records));
+  const count = events.findLastIndex((event) => event.date <= date) + 1;
+  if (count === 0) return null;
+  if (!fitness.has(count))
+    fitness.set(count, fitnessAfter(events.slice(0, count), events[count - 1]!));
+  return fitness.get(count)!;
 }
 
 export const fitnessFrom = (result: Performance): Fitness => ({

@@ -36,6 +36,8 @@ function copyEdits(records: RecordSet, id: string, log?: Saved<RunLog>): Edit[] 
 
 /** Adds what keeps the stored results true to the run logs that the edits write or delete. */
 export function withResultCopies(records: RecordSet, edits: readonly Edit[]): Edit[] {
+  if (!edits.some(({ type, data }) => type === 'SessionLog' && data?.kind !== 'lift'))
+    return [...edits];
   const hasResultOn = new Set(records.RaceResult.map(({ date }) => date));
   const copied = new Set(records.RaceResult.map(({ logId }) => logId));
   const withResult = new Set(

@@ -50,7 +50,7 @@ const joinResults = memoizeOne((stored: RecordSet['RaceResult'], logs: RecordSet
     ...stored.filter(({ logId }) => !logId || !loaded.has(logId)),
     ...logs.flatMap((log) => (log.kind === 'run' && resultOfLog(log)) || []),
   ].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
-  return all.filter((one, index) => !all.slice(index + 1).some((later) => isSameRun(one, later)));
+  return [...new Map(all.map((one) => [`${one.date}|${one.km}`, one])).values()];
 });
 
 const isSameRun = (a: Pick<Result, 'date' | 'km'>, b: Pick<Result, 'date' | 'km'>): boolean =>

@@ -1,7 +1,7 @@
 export const coaching = {
   verdict: {
     cutShort: 'Cut short: {{distance}} of {{asked}}. Let the rest go, and carry on as planned.',
-    longer: 'Further than planned: {{distance}} for {{asked}}. Keep the next run gentle.',
+    longer: 'Further than planned: {{distance}} against {{asked}}. Keep the next run gentle.',
     tooFast:
       'Too fast for an easy day: {{pace}}. Stay at {{asked}} or slower, and save it for the workouts.',
     tooFastLong:
@@ -11,11 +11,11 @@ export const coaching = {
     longDone: 'On target: the distance is in your legs.',
     workoutDone: 'Workout done.',
     mainSet: {
-      onPace: 'On target: main set at {{pace}}, for {{asked}}.',
+      onPace: 'On target: main set at {{pace}}, against {{asked}}.',
       faster:
-        'Faster than planned: main set at {{pace}}, for {{asked}}. Fine if it felt controlled.',
+        'Faster than planned: main set at {{pace}}, against {{asked}}. Fine if it felt controlled.',
       slower:
-        'Slower than planned: main set at {{pace}}, for {{asked}}. One workout proves nothing.',
+        'Slower than planned: main set at {{pace}}, against {{asked}}. One workout proves nothing.',
     },
     wholeRun: {
       onPace: 'On target overall. Add your main set’s pace to check that too.',
@@ -36,7 +36,7 @@ export const coaching = {
   },
   file: {
     open: 'Export for a running watch',
-    how: 'You get each run as a FIT workout file, with its steps and paces. On a Garmin, plug the watch into a computer and copy the files into its GARMIN/NewFiles folder. They then show under Workouts.',
+    how: 'You get each run as a FIT workout file, with its steps and paces. On a Garmin, plug the watch into a computer and copy the files into its GARMIN/NewFiles folder. They should then show under Workouts.',
     untried:
       'These files have not been tried on a watch. Export again after your paces or plan change.',
     day: 'Export this run',
@@ -65,12 +65,12 @@ export const coaching = {
   },
   newPaces: {
     title: { easier: 'Ready for faster paces?', harder: 'Ease your paces?' },
-    easier: 'Your last three workouts were easier than planned. {{evidence}}.',
-    harder: 'Your last three workouts were harder than planned. {{evidence}}.',
-    mainSet: '{{day}}: {{pace}} for {{asked}}',
-    wholeRun: '{{day}}: {{pace}} overall for {{asked}}',
-    effort: '{{day}}: on pace at effort {{effort}}',
-    cutShort: '{{day}}: cut short',
+    easier: 'Your last three workouts were easier than planned: {{evidence}}.',
+    harder: 'Your last three workouts were harder than planned: {{evidence}}.',
+    mainSet: '{{pace}} against {{asked}} on {{day}}',
+    wholeRun: '{{pace}} overall against {{asked}} on {{day}}',
+    effort: 'on pace at effort {{effort}} on {{day}}',
+    cutShort: 'cut short on {{day}}',
     take: 'Use the new paces',
     done: 'Your paces are updated.',
   },

@@ -28,13 +28,13 @@ it.each([
   [easyRun(8), 8, 440, {}, /^On target: easy/],
   [easyRun(8), 8, 320, {}, /^Too fast for an easy day: 5:20 \/km. Stay at 5:55/],
   [easyRun(8), 8, 370, { effort: 8 }, /^That felt hard/],
-  [easyRun(8), 12, 370, {}, /^Further than planned: 12 km for 8 km/],
+  [easyRun(8), 12, 370, {}, /^Further than planned: 12 km against 8 km/],
   [longRun(20), 12, 370, {}, /^Cut short: 12 km of 20 km/],
   [longRun(20), 19, 370, { effort: 7 }, /^On target/],
   // An average far slower than the repeats' pace is what the plan itself gives.
   [intervals, 9, 370, {}, /^On target overall/],
   [intervals, 9, 290, {}, /^Faster than planned: 4:50 \/km overall/],
-  [intervals, 9, 370, { mainSetPaceSec: 284 }, /^On target: main set at 4:44 \/km, for 4:42/],
+  [intervals, 9, 370, { mainSetPaceSec: 284 }, /^On target: main set at 4:44 \/km, against 4:42/],
   [intervals, 9, 370, { mainSetPaceSec: 300 }, /^Slower than planned: main set/],
 ])('judges run %# like with like', (asked, km, pace, more, line) => {
   expect(lineFor(asked, km, pace, more)).toMatch(line);

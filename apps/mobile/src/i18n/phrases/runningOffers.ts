@@ -23,7 +23,7 @@ export const runningOfferPhrases = {
   newPaces: ({ direction, workouts, before, after }, _, units) => ({
     title: t(`coaching.newPaces.title.${direction}`),
     message: t(`coaching.newPaces.${direction}`, {
-      evidence: workouts.map((each) => evidenceText(each, units.distance)).join('. '),
+      evidence: workouts.map((each) => evidenceText(each, units.distance)).join(', '),
     }),
     lines: SHOWN_ZONES.map((zone) => ({
       label: t(`running.zone.z${zone}`),
