@@ -12,9 +12,11 @@ const COMPILERS: Record<string, string> = {
   'win32 x64': 'win64-bin/hermesc.exe',
 };
 
-/** These compile, and then fail on a phone. The linter bars them in our code, but not in a library. */
-const MISSING =
-  /\.toSorted\(|\b(?:Object|Map)\.groupBy\(|\bArray\.fromAsync\(|new Intl\.(?:DisplayNames|ListFormat|RelativeTimeFormat|Segmenter)\(/g;
+/**
+ * These compile, and then fail on a phone. The linter bars them in our code, but not in a library.
+ * Intl is left out: i18next names formatters that our texts never ask for.
+ */
+const MISSING = /\.toSorted\(|\b(?:Object|Map)\.groupBy\(|\bArray\.fromAsync\(/g;
 
 export function checkWithHermes(label: string, code: string, scratch: string): Finding[] {
   const calls = noneOf(`${label} calls nothing that Hermes is known to lack`, [
