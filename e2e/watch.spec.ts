@@ -237,6 +237,14 @@ test('the watch says when a subscription is needed, and clears on sign-out', asy
   await watch.shows('Sign in first');
 });
 
+test('the watch shows the day’s run with its steps', async ({ page, openAthlete }) => {
+  await openAthlete({ today: '2027-03-16', race: { targetTimeSec: 4 * 3600 } });
+  const watch = await openWatch(page);
+  await expect(watch.page.getByRole('heading', { name: / · \d+ km$/ })).toBeInViewport();
+  await watch.shows(/ at \d:\d\d.*\/km/);
+  await expectAccessible(watch.page);
+});
+
 test('an unknown link opens Today', async ({ page, openAthlete }) => {
   await openAthlete();
   await page.goto('/no/such/page?session=1');

@@ -1,13 +1,18 @@
 import { join } from 'node:path';
 
-import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
+import { act, renderRouter, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { putRecord } from '@/domain/records/recordSet';
-import { civilDateOf } from '@/domain/time/civil';
+import { civilDateOf, plusDays } from '@/domain/time/civil';
+import { unitsOf } from '@/domain/units/units';
 import { useBillingMode } from '@/store/entitlement';
+import { useRecordStore } from '@/store/records';
 import { openLocalAccount } from '@/store/testing/openLocalAccount';
+import { pressBack } from '@/testing/phone';
 
 import { newAthlete } from '../../../../../tools/sample/athlete';
+import { readingsForBand } from '../../../../../tools/sample/readings';
 
 // These need a native side, and have tests of their own against doubles of it.
 jest.mock('@/services/watch', () => jest.requireActual('@/services/watch/index.ts'));
@@ -20,14 +25,16 @@ const press = async (role, name) => user.press(await screen.findByRole(role, { n
 const expectHeading = async (name) =>
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 
-async function openApp(choices) {
+const TODAY = civilDateOf(new Date());
+const stored = () => useRecordStore.getState().records;
+
+async function openApp(choices, edits = []) {
   jest.useRealTimers();
-  const records = newAthlete({ startedOn: civilDateOf(new Date()), ...choices });
-  await openLocalAccount(
-    Object.entries(records).flatMap(([type, records]) =>
-      records.map((each) => putRecord(type, each)),
-    ),
-  );
+  const athlete = Object.entries(newAthlete({ startedOn: TODAY, ...choices }));
+  await openLocalAccount([
+    ...athlete.flatMap(([type, records]) => records.map((each) => putRecord(type, each))),
+    ...edits,
+  ]);
   renderRouter(join(__dirname, '../../../app'));
 }
 
@@ -64,4 +71,49 @@ test('every tab opens, and a pushed page leads back', async () => {
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('75');
   await press('button', 'Back');
   await expectHeading('Settings');
+});
+
+test('Recovery explains a red score in a sheet, which Back closes', async () => {
+  await openApp({}, readingsForBand('red', TODAY));
+  await press('tab', 'Recovery');
+  await press('button', /^Why 30/);
+  await screen.findByRole('button', { name: 'Close' });
+  expect(screen.queryByRole('tab')).toBeNull();
+  pressBack();
+  await expectHeading('Recovery');
+});
+
+test('Plans asks before a change is dropped, and rebuilds after a preview', async () => {
+  await openApp();
+  await press('tab', 'Plans');
+  await press('button', /^Lifting program/);
+  await press('radio', /^5×5/);
+  if (Platform.OS === 'android') pressBack();
+  else await press('button', 'Back');
+  await screen.findByRole('button', { name: 'Discard' });
+  pressBack();
+
+  await press('button', 'Preview changes');
+  await press('button', 'Rebuild my plan');
+  await expectHeading('Plans');
+  expect(screen.getByText(/^5×5 · /)).toBeOnTheScreen();
+});
+
+test('on race day, the finish time is typed into a sheet and kept', async () => {
+  await openApp({ startedOn: plusDays(TODAY, -140), race: { date: TODAY } });
+  await press('button', 'Enter my result');
+  await user.paste(await screen.findByLabelText('Finish time'), '3:49:45');
+  await press('button', 'Save');
+  await expectHeading('Marathon: 3:49:45');
+});
+
+test('Settings changes a unit, and signs out after asking', async () => {
+  await openApp();
+  await press('tab', 'Settings');
+  await press('radio', 'lb');
+  await waitFor(() => expect(unitsOf(stored().User[0]).weight).toBe('lb'));
+  await press('button', /^Sign out/);
+  await expectHeading('Sign out');
+  await press('button', 'Sign out');
+  expect(await screen.findByRole('radio', { name: 'Create account' })).toBeOnTheScreen();
 });
