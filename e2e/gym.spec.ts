@@ -126,6 +126,7 @@ test('a swap from now on stays in the logger, before and after the first set', a
   await press(page, 'Swap');
   await press(page, /^Front squat/);
   await press(page, 'From now on');
+  await press(page, 'Dismiss');
   await expect(current(page)).toContainText('Front squat');
 
   await press(page, 'Complete set');
@@ -133,6 +134,7 @@ test('a swap from now on stays in the logger, before and after the first set', a
   await press(page, 'Swap');
   await press(page, /^Floor press/);
   await press(page, 'From now on');
+  await press(page, 'Dismiss');
   await expect(group(page, 'Floor press')).toBeVisible();
   await expect(page.getByText('1 / 21 sets')).toBeVisible();
   await page.goto('/maxes');

@@ -193,7 +193,7 @@ test('a set outlasts a reload at the moment that its rest appears', async ({
     }).observe(document.body, { subtree: true, childList: true, attributes: true })`);
     await Promise.all([page.waitForEvent('load'), press(page, 'Complete set')]);
     await expect(page.getByText(`${done} / 21 sets`)).toBeVisible();
-    await button(page, 'Skip rest').or(button(page, 'Complete set')).waitFor();
+    await button(page, 'Complete set').waitFor();
     if (await button(page, 'Skip rest').isVisible()) await press(page, 'Skip rest');
   }
 });
