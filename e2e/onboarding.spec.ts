@@ -141,6 +141,7 @@ test('with no race yet, base training has no countdown, until a race is picked',
   await expect(plan).toContainText('No race yet');
   await expectAccessible(page);
   await openTab(page, 'Today');
+  await press(page, 'Start free trial');
   await expect(
     page
       .getByText(/Easy run/)
