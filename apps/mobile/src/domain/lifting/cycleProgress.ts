@@ -56,6 +56,7 @@ export function inCycleWeek(
 ): LiftProgress {
   const last = progress.cycle;
   if (!cycle || (last && cycle.monday <= last.monday)) return progress;
+  if (last?.start === cycle.start && last.week !== OUT_OF_STEP) return { ...progress, cycle };
   let states = statesIn(progress);
   if (!last?.week && cycle.week !== OUT_OF_STEP) states = states.map(inStep);
   if (last && last.start !== cycle.start) {

@@ -65,7 +65,7 @@ export const startedAt = ({ exercise, track }: Lift, kg: number, oneRepMaxKg = 0
 });
 
 export const statesIn = ({ lifts }: ProgramProgress): LiftState[] =>
-  Object.values(lifts).flatMap((state) => state ?? []);
+  Object.values(lifts).filter((state) => state !== undefined);
 
 export function withLiftStates(progress: LiftProgress, states: readonly LiftState[]): LiftProgress {
   const lifts = { ...progress.lifts };

@@ -33,8 +33,8 @@ export function sessionEntries(
 ): SessionEntries {
   const entriesIn = (some: readonly Workout[]): Entry[] =>
     inOrder(some.flatMap(({ entries }) => entries)).filter(
-      ({ from = 0, until = Infinity, ...entry }) =>
-        (lowerBody || !entry.lowerBody) && workoutsDone >= from && workoutsDone < until,
+      ({ from = 0, until = Infinity, lowerBody: isLegWork }) =>
+        (lowerBody || !isLegWork) && workoutsDone >= from && workoutsDone < until,
     );
   const liftsOf = (entries: Entry[]): Entry[] => entries.filter((entry) => !entry.isAccessory);
 
@@ -49,7 +49,9 @@ export function sessionEntries(
   if (hasCycle(program)) {
     const named = detail.lifts.flatMap((name) => workouts.filter((w) => w.lifts.includes(name)));
     // A day that has lost its leg lift loses that lift's accessories too.
-    const entries = entriesIn(named.filter((w) => !w.hasWork || liftsOf(entriesIn([w])).length));
+    const keepsLift = ({ hasWork, entries }: Workout): boolean =>
+      !hasWork || lowerBody || liftsOf(entries).some((entry) => !entry.lowerBody);
+    const entries = entriesIn(named.filter(keepsLift));
     return { entries: isRaceWeek || !liftsOf(entries).length ? shortSession() : entries };
   }
 

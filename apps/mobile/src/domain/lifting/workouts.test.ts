@@ -4,7 +4,7 @@ import { buildProblemText } from '@/i18n/phrases/calendar';
 
 import { build, tryBuild } from '../builder/testing/athletes';
 import { exerciseOf } from '../exercises/catalogue';
-import { addExercise } from '../exercises/edits';
+import { defineExercise } from '../exercises/edits';
 import { applyEdits, EMPTY_RECORDS, putRecord } from '../records/recordSet';
 import { conflictsIn } from '../schedule/conflicts';
 import { calendarOf } from '../schedule/timeline';
@@ -153,8 +153,8 @@ describe('a built calendar', () => {
   });
 
   it('asks an own exercise, not its name, whether it is leg work', () => {
-    const sled = addExercise(EMPTY_RECORDS, { name: 'Sled', lowerBody: true });
-    const rack = addExercise(EMPTY_RECORDS, { name: 'Squat rack curl' });
+    const sled = defineExercise(EMPTY_RECORDS, { name: 'Sled', lowerBody: true });
+    const rack = defineExercise(EMPTY_RECORDS, { name: 'Squat rack curl' });
     const routine = [sled, rack].map(({ id }) => [{ exercise: id, sets: 3, reps: 5, kg: 20 }]);
     const before = applyEdits(EMPTY_RECORDS, [sled.edit, rack.edit]);
     const built = build({ liftProgram: 'own', preferences: { routine } }, before);

@@ -118,12 +118,13 @@ export class Lifter {
   }
 
   /** The sessions from today on that have no log, with their sets. */
-  ahead(): ({ slot: Slot } & LiftPrescription)[] {
+  ahead(most = Infinity): ({ slot: Slot } & LiftPrescription)[] {
     const prescriptions = prescribeLifts(this.records, this.today);
     const logged = new Set(this.records.SessionLog.map((log) => log.plannedSessionId));
     return calendarOf(this.records)
       .filter((slot) => slot.kind === 'lift')
       .filter(({ id, date }) => date >= this.today && !logged.has(id))
+      .slice(0, most)
       .map((slot) => ({ slot, ...prescriptions.get(slot.id)! }));
   }
 
@@ -143,7 +144,7 @@ export class Lifter {
   lift(
     effort: Effort = () => ({}),
     fields: Partial<LiftLog> = {},
-    session = this.ahead()[0]!,
+    session = this.ahead(1)[0]!,
   ): Saved<LiftLog> {
     const { slot, sets: prescribed, place } = session;
     const sets = prescribed.flatMap((set, index) => {
@@ -174,7 +175,7 @@ export class Lifter {
   }
 
   miss(): void {
-    this.today = plusDays(this.ahead()[0]!.slot.date, 1);
+    this.today = plusDays(this.ahead(1)[0]!.slot.date, 1);
   }
 
   liftState(exercise: string) {
