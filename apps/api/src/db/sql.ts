@@ -101,6 +101,23 @@ export function streamTextColumn(
   });
 }
 
+/**
+ * Empties SQLite's write-ahead log, unless another process, such as a backup, is reading. Waiting
+ * for that one would hold up every request.
+ */
+export async function emptySqliteLog(db: Knex): Promise<void> {
+  if (isPostgres(db)) return;
+  await withConnection(db, (connection) => {
+    const usualWait = connection.pragma('busy_timeout', { simple: true });
+    connection.pragma('busy_timeout = 0');
+    try {
+      connection.pragma('wal_checkpoint(truncate)');
+    } finally {
+      connection.pragma(`busy_timeout = ${Number(usualWait)}`);
+    }
+  });
+}
+
 /** Returns the number of rows that the second statement wrote. */
 export type ChainedWrites = (
   db: Knex,

@@ -9,7 +9,7 @@ import { tooManyRequests } from './errors';
 export const REQUESTS_PER_MINUTE = 3000;
 
 /**
- * A ceiling for each account, or for each address where there is no token. It is counted in this
+ * A ceiling for each account, or for each address where there is no live token. It is counted in this
  * process: it protects this copy, and must not cost a database write. The limits that protect
  * passwords are shared (see `attempts.ts`).
  */
@@ -24,7 +24,11 @@ export async function addRateLimit(
     allowList: ({ routeOptions }) => routeOptions.url === '/health',
     max: REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
-    keyGenerator: (request) => accessOf(request, signer)?.accountId ?? normalizeIP(request.ip),
+    keyGenerator: (request) => {
+      const access = accessOf(request, signer);
+      // Whoever kept an old token must not be able to use up its owner's requests.
+      return access && access.expiresAt > Date.now() ? access.accountId : normalizeIP(request.ip);
+    },
     errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
   });
   // As a hook of its own it comes before the token check, so refused requests are counted too.

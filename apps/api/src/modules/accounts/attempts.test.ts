@@ -5,6 +5,7 @@ import { sendRequest, TestClient, newCredentials, errorOf } from '../../testing/
 import { passTime, startOn, suiteServer } from '../../testing/suiteServer';
 import { ATTEMPT_LIMITS, ATTEMPT_WINDOW_MS } from './attempts';
 import { deleteExpiredRows } from './cleanup';
+import { ACCESS_TOKEN_TTL_SEC } from './signer';
 
 const BEHIND_PROXY = { RATE_LIMIT: '1', TRUST_PROXY: 'loopback' };
 const server = suiteServer(BEHIND_PROXY);
@@ -110,6 +111,19 @@ test('a flood is stopped by account, else by address, and /health never is', asy
   expect((await pull('203.0.113.10')).status).toBe(401);
   const health = await sendRequest(server.url, 'GET /health', { headers: from('203.0.113.9') });
   expect(health.status).toBe(200);
+});
+
+test('an expired token does not use up its account’s requests', async () => {
+  const { tokens } = await TestClient.signUp(server.url);
+  passTime(ACCESS_TOKEN_TTL_SEC * 1000 + 1000);
+  const { refreshToken } = tokens;
+  const fresh = await sendRequest(server.url, 'POST /auth/refresh', { body: { refreshToken } });
+  const leftAfter = async (token: string) => {
+    const { headers } = await sendRequest(server.url, 'GET /sync/pull', { token });
+    return Number(headers.get('x-ratelimit-remaining'));
+  };
+  await leftAfter(tokens.accessToken);
+  expect(await leftAfter(fresh.json.accessToken)).toBe(REQUESTS_PER_MINUTE - 1);
 });
 
 test('RATE_LIMIT=0 lifts the limits', async () => {

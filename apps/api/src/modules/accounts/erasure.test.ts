@@ -1,10 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
+import { SQLITE_FILE } from '../../db/database';
+import { DiskSpace } from '../../db/diskSpace';
 import { sendRequest, TestClient, errorOf } from '../../testing/caller';
 import { aChange, manyChanges, runOf } from '../../testing/changes';
 import { POSTGRES_URL, scratchDatabase } from '../../testing/scratch';
 import { passTime, startOn, suiteServer } from '../../testing/suiteServer';
+import { finishErasures } from './erasure';
 import { ACCESS_TOKEN_TTL_SEC } from './signer';
 
 const TOKEN_SECRET = 'a secret that only these tests use';
@@ -91,4 +96,19 @@ test('a server on the wrong database does not claim that the account is gone', a
   expect(traces()).toHaveLength(2);
   await member.ask('DELETE /account');
   expect(traces()).toEqual([]);
+});
+
+(POSTGRES_URL ? test.skip : test)('a deletion does not wait for a backup under way', async () => {
+  const file = join(server.scratch.env.DATA_DIR, SQLITE_FILE);
+  const member = await TestClient.signUp(server.url);
+  await member.push(aChange({ data: { ...runOf(5), note: 'sore right knee' } }));
+  const backup = new Sqlite(file);
+  backup.exec('begin; select * from records');
+  // Any wait for the reader would outlast the test.
+  await server.db.raw('pragma busy_timeout = 600000');
+  expect((await member.ask('DELETE /account')).status).toBe(204);
+  expect(await server.db.raw('pragma busy_timeout')).toEqual([{ timeout: 600_000 }]);
+  backup.close();
+  await finishErasures(server.db, new DiskSpace(server.db));
+  expect(readFileSync(`${file}-wal`).includes('sore right knee')).toBe(false);
 });

@@ -1,7 +1,7 @@
 import type { Knex } from 'knex';
 
 import type { DiskSpace } from '../../db/diskSpace';
-import { isPostgres, runSql } from '../../db/sql';
+import { emptySqliteLog, runSql } from '../../db/sql';
 import { letOthersRun } from '../../support/turns';
 import { callersAccount } from './accounts';
 import type { Caller } from './signer';
@@ -30,12 +30,13 @@ export async function eraseRecords(db: Knex, disk: DiskSpace, id: string): Promi
   }
   await disk.evenIfFull(async () => db('accounts').where({ id }).delete());
   // SQLite has zeroed the rows, but its write-ahead log still holds earlier copies of them.
-  if (!isPostgres(db)) await db.raw('pragma wal_checkpoint(truncate)');
+  await emptySqliteLog(db);
 }
 
-/** Finishes the deletions that a stop or a crash cut short. */
+/** Finishes the deletions that a stop, a crash or a backup cut short. */
 export async function finishErasures(db: Knex, disk: DiskSpace): Promise<void> {
   for (const id of await db('accounts').where({ erasing: 1 }).pluck('id')) {
     await eraseRecords(db, disk, id);
   }
+  await emptySqliteLog(db);
 }

@@ -24,7 +24,7 @@ import { beginSignIn } from './signIns';
 
 export function addResetRoutes(app: Routes, services: AccountServices, settings: Settings): void {
   const { db, signer, attempts } = services;
-  const sendCode = resetMailer(settings);
+  const mailResetCode = resetMailer(settings);
 
   const requestContract = {
     summary: 'Ask for a code that resets the password',
@@ -32,11 +32,11 @@ export function addResetRoutes(app: Routes, services: AccountServices, settings:
     response: { 200: resetRequestReply, ...errorResponses(400) },
   };
   app.post('/auth/reset-code', { schema: requestContract }, async ({ body, ip, log }) => {
-    if (!sendCode) return { mailed: false, contact: settings.SUPPORT_CONTACT };
+    if (!mailResetCode) return { mailed: false, contact: settings.SUPPORT_CONTACT };
     await attempts.countTry('mail', body.email, ip);
     // Not waited for, so that neither the answer nor its time tells who has an account.
     issueResetCode(db, body.email)
-      .then((code) => code && sendCode(body.email, code))
+      .then((code) => code && mailResetCode(body.email, code))
       .catch(({ code }: NodeJS.ErrnoException) => log.error({ code }, 'a reset code was not sent'));
     return { mailed: true };
   });

@@ -6,7 +6,7 @@ import { sendRequest, TestClient, newCredentials, errorOf } from '../../testing/
 import { aChange } from '../../testing/changes';
 import { passTime, suiteServer } from '../../testing/suiteServer';
 import { ACCESS_TOKEN_TTL_SEC } from './signer';
-import { IDLE_EXPIRY_MS } from './signIns';
+import { IDLE_EXPIRY_MS, MAX_SIGN_INS } from './signIns';
 import { deleteExpiredRows } from './cleanup';
 
 const server = suiteServer();
@@ -137,4 +137,21 @@ describe('refresh tokens', () => {
     expect(await server.db('sign_ins').where({ account_id: active.tokens.userId })).toHaveLength(1);
     expect((await active.refresh(token)).status).toBe(200);
   });
+});
+
+test('an account keeps only so many sign-ins, and loses the longest unused first', async () => {
+  const phone = await TestClient.signUp(server.url);
+  const account_id = phone.tokens.userId;
+  const unused = Array.from({ length: MAX_SIGN_INS }, (_, index) => ({
+    id: `unused ${index}`,
+    account_id,
+    generation: 0,
+    expires_at: Date.now() + 60_000 + index,
+  }));
+  await server.db('sign_ins').insert(unused);
+  const second = await phone.secondPhone();
+  const ids = await server.db('sign_ins').where({ account_id }).pluck('id');
+  expect(ids).toHaveLength(MAX_SIGN_INS);
+  expect(ids).not.toContain('unused 1');
+  for (const each of [phone, second]) expect((await each.ask('GET /sync/pull')).status).toBe(200);
 });

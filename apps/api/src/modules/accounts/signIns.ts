@@ -10,6 +10,13 @@ import { nextSignInId, wasIssuedHere } from './signInIds';
 /** A phone that has not been opened for this long must sign in again. */
 export const IDLE_EXPIRY_MS = 180 * 86_400_000;
 
+/** Without a ceiling, signing in over and over would fill the disk. */
+export const MAX_SIGN_INS = 100;
+
+const END_LONGEST_UNUSED = `
+  delete from sign_ins where account_id = ? and id not in
+    (select id from sign_ins where account_id = ? order by expires_at desc limit ${MAX_SIGN_INS})`;
+
 /** Picks the caller's row in `accounts`, and none once the sign-in has ended. */
 export const CALLERS_ACCOUNT =
   'accounts.id = (select account_id from sign_ins where sign_ins.id = ? and account_id = ?)';
@@ -42,7 +49,9 @@ export async function beginSignIn(
      ${isPostgres(db) ? 'for share' : ''}`,
     [signInId, Date.now() + IDLE_EXPIRY_MS, accountId, password_hash],
   );
-  return count ? { accountId, signInId, generation: 0 } : undefined;
+  if (!count) return undefined;
+  await runSql(db, END_LONGEST_UNUSED, [accountId, accountId]);
+  return { accountId, signInId, generation: 0 };
 }
 
 export async function endSignIn(db: Knex, { signInId }: Caller): Promise<void> {
