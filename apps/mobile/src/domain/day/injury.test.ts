@@ -5,6 +5,7 @@ import { changeLines, reasonsText } from '@/i18n/phrases/day';
 import { absenceProblem, endAbsence } from '../offers/absence';
 import { offersFor } from '../offers/offers';
 import { sessionsIn, withEdits } from '../offers/preview';
+import { proposeMove } from '../schedule/moves';
 import { plusDays, weekOf } from '../time/civil';
 import { unitsOf } from '../units/units';
 import { trainingDayOn } from './day';
@@ -19,6 +20,7 @@ import {
   runOn,
   SUN,
   TUE,
+  WED,
   withAbsence,
   withPastLogged,
   withRecovery,
@@ -129,4 +131,16 @@ it('must stop something, and gives logs that are valid', () => {
   const hurt = injured(['legs']);
   const { data } = doneAsAsked(hurt, liftOn(hurt, dayIn(5, TUE)));
   expect(RECORD_SCHEMAS.SessionLog.safeParse(data).success).toBe(true);
+});
+
+it('does not warn about the legs of a lift whose leg work is stopped', () => {
+  const squatAndBench = liftOn(well, dayIn(5, TUE));
+  const afterTempo = ({ records, today }) =>
+    proposeMove(records, today, squatAndBench.id, dayIn(5, WED));
+  expect(afterTempo(well).verdict).not.toBe('clear');
+  const move = afterTempo(injured(['legs']));
+  expect(move).toMatchObject({ verdict: 'clear', advice: [] });
+  expect(move.edits[0].data).toMatchObject({ date: dayIn(5, WED), lowerBody: true });
+  const healed = injured(['legs'], well, { from: WEEK.from, to: dayIn(5, TUE) });
+  expect(afterTempo(healed).verdict).not.toBe('clear');
 });

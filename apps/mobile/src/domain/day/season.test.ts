@@ -1,8 +1,8 @@
 import { RECORD_SCHEMAS, RECORD_TYPES } from '@rlt/records';
 
+import { sessionsIn } from '../offers/preview';
 import { conflictOffers } from '../offers/unplanned';
 import { conflictsIn } from '../schedule/conflicts';
-import { calendarOf } from '../schedule/timeline';
 import { plusDays } from '../time/civil';
 import { isChangeable } from './choices';
 import { trainingDayOn } from './day';
@@ -17,10 +17,8 @@ const DAYS_AFTER_RACE = 3;
 const LONGEST_REST = 6;
 
 function conflictFaults({ context, warned }: Season): string[] {
-  const [from, to] = [-1, 1].map((days) => plusDays(context.today, days)) as [string, string];
-  const near = calendarOf(context.records).filter(({ date }) => date >= from && date <= to);
-  return conflictsIn(near)
-    .filter(({ run }) => run.date === context.today)
+  const near = sessionsIn(context, { from: context.today, to: plusDays(context.today, 1) });
+  return conflictsIn(near.filter(({ cleared }) => !cleared).map(({ planned }) => planned))
     .filter(({ lift }) => !warned.has(lift.date))
     .map(({ lift }) => `the conflict of ${lift.date} had no warning`);
 }

@@ -36,6 +36,8 @@ export interface CalendarIndex {
   byId: (id: string) => Session | undefined;
   /** A day's sessions, without those that were missed, skipped or cleared. */
   on: (date: CivilDate) => readonly Session[];
+  /** The session as the conflict rule should see it: without leg work that an injury stops. */
+  asTrained: (session: Session) => Session;
   isLogged: (id: string) => boolean;
   hasLog: (date: CivilDate) => boolean;
   /** A weekly day off, or a day that an absence has cleared. */
@@ -72,6 +74,10 @@ export const calendarIndexOf = memoizeOne(
         })
       );
     };
+    const stopsLegs = ({ id, date }: Session): boolean => {
+      const effect = absenceEffectOn(records.Absence, date, ['legs']);
+      return !logged.has(id) && effect?.absence.reason === 'injured' && !effect.ramp;
+    };
     const builds = new Map(records.Enrollment.map((one) => [one.id, one]));
     const raceIds = new Set(seasonBuilds(records, today).map(({ raceId }) => raceId));
     const isForRace = (session: Session): boolean => {
@@ -90,6 +96,8 @@ export const calendarIndexOf = memoizeOne(
       season: calendar.filter(isForRace),
       byId: (id) => byId.get(id),
       on: (date) => byDay.get(date)?.filter(takesPlace) ?? [],
+      asTrained: (session) =>
+        session.lowerBody && stopsLegs(session) ? { ...session, lowerBody: false } : session,
       isLogged: (id) => logged.has(id),
       hasLog: (date) => logDays.has(date),
       isOff: (date) =>

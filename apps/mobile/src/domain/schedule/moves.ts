@@ -47,10 +47,11 @@ export type MoveOutcome = AllowedMove | { verdict: 'refused'; reason: MoveRefusa
 /** What each day would hold with some sessions changed. */
 const daysWith =
   (calendar: CalendarIndex, changed: readonly Session[]) =>
-  (date: CivilDate): Session[] => [
-    ...calendar.on(date).filter(({ id }) => !changed.some((one) => one.id === id)),
-    ...changed.filter((session) => session.date === date),
-  ];
+  (date: CivilDate): Session[] =>
+    [
+      ...calendar.on(date).filter(({ id }) => !changed.some((one) => one.id === id)),
+      ...changed.filter((session) => session.date === date),
+    ].map(calendar.asTrained);
 
 /**
  * The day nearest to `around`, in its week, that is open, empty, a gym day and not after a key run.
@@ -97,6 +98,7 @@ function conflictsOf(calendar: CalendarIndex, asked: readonly Session[]): Confli
   const on = daysWith(calendar, asked);
   const conflicts = asked
     .filter(({ date }) => date >= calendar.today)
+    .map(calendar.asTrained)
     .flatMap((session) => {
       const around = [-1, 1].flatMap((days) => on(plusDays(session.date, days)));
       return conflictsIn([session, ...around.filter(({ kind }) => kind !== session.kind)]);
@@ -125,7 +127,7 @@ function resolveConflicts(calendar: CalendarIndex, asked: readonly Session[]) {
     changed = [...changed.filter(({ id }) => id !== lift.id), onDay(calendar, lift, free)];
   }
   const verdict = warnings.length ? 'conflict' : relocations.length ? 'relocated' : 'clear';
-  const ahead = changed.filter(({ date }) => date >= calendar.today);
+  const ahead = changed.filter(({ date }) => date >= calendar.today).map(calendar.asTrained);
   const advice = moveAdviceFor(ahead, daysWith(calendar, changed), calendar);
   return { verdict, changed, relocations, warnings, advice } as const;
 }
