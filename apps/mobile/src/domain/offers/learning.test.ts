@@ -1,6 +1,6 @@
 import { derivedId } from '@rlt/records';
 
-import { restoreSession } from '../day/choices';
+import { restoreSession, setSessionChoice } from '../day/choices';
 import { trainingDayOn } from '../day/day';
 import {
   athleteOn,
@@ -13,6 +13,7 @@ import {
   SUN,
   TUE,
   withAbsence,
+  withRecovery,
 } from '../day/testing/scenes';
 import { plannedRunLink } from '../logging/runLog';
 import { putRecord } from '../records/recordSet';
@@ -165,6 +166,17 @@ describe('the volume', () => {
     const [first, second] = offer.weeks;
     expect(offer).toMatchObject({ kind: 'refit', direction });
     expect(offer.actions[0].rebuild.weeklyKm).toBe(Math.round((first.done + second.done) / 2));
+  });
+
+  it('counts runs that were skipped, and not those that red days took', () => {
+    const resting = (morning) =>
+      [dayIn(5, SUN), dayIn(6, SUN)].reduce((context, date) => {
+        const rest = setSessionChoice(context.records, runOn(context, date), { relief: 'rest' });
+        return withEdits(morning(on(context, date)), [rest]);
+      }, fresh);
+    const offersAfter = (morning) => refitOffers(lived(dayIn(7, TUE), () => 1, resting(morning)));
+    expect(offersAfter((context) => context)).toMatchObject([{ direction: 'under' }]);
+    expect(offersAfter((context) => withRecovery('red', context))).toEqual([]);
   });
 
   it('is left alone after one such week, and in the taper', () => {

@@ -1,6 +1,6 @@
 import { absenceEffectOn, PARTS_OF } from '../day/absenceEffect';
-import { trainingDayOn } from '../day/day';
-import type { DayContext } from '../day/types';
+import { trainingDayOn, workloadOf } from '../day/day';
+import type { DayContext, TrainingDay } from '../day/types';
 import { weekTotalsOf, type PlannedVsDone } from '../review/weekTotals';
 import { daysBefore, longestRunIn, RAN_UNLOGGED, RAN_UNLOGGED_DAYS } from '../running/recentRuns';
 import { weekDistances } from '../running/weeklyDistance';
@@ -32,6 +32,13 @@ const refitTo = (weeklyKm: number, longestKm: number): OfferAction[] => [
 const meanOf = (weeks: PlannedVsDone[], key: keyof PlannedVsDone): number =>
   weeks.reduce((sum, week) => sum + week[key], 0) / weeks.length;
 
+/** The running that was left out on advice: to rest on a red day, or to make room for a key run. */
+function excusedKm({ band, sessions }: TrainingDay): number {
+  const runs = sessions.filter((session) => session.kind === 'run');
+  const isExcused = band === 'red' || runs.some(({ log }) => log);
+  return isExcused ? workloadOf(runs.filter(({ cleared }) => cleared === 'rest')).runKm : 0;
+}
+
 /** Two whole weeks of the present plan, well under or over it. With no logs at all, it only asks. */
 export function refitOffers(context: DayContext): RefitOffer[] {
   const { records, today } = context;
@@ -54,7 +61,8 @@ export function refitOffers(context: DayContext): RefitOffer[] {
   )
     return [];
 
-  const weeks = mondays.map((monday) => weekTotalsOf(context, monday).km);
+  const totals = mondays.map((monday) => weekTotalsOf(context, monday));
+  const weeks = totals.map(({ km }) => km);
   const longestKm = longestRunIn(records, { ...daysBefore(today, 28), to: today });
   if (weeks.some(({ planned }) => planned === 0)) return [];
   if (weeks.every(({ done }) => done === 0)) {
@@ -72,9 +80,10 @@ export function refitOffers(context: DayContext): RefitOffer[] {
     ];
   }
 
-  const isUnder = weeks.every(
-    ({ planned, done }) => done <= planned * UNDER.share && planned - done >= UNDER.leastKm,
-  );
+  const isUnder = totals.every(({ days, km: { planned, done } }) => {
+    const asked = days.reduce((km, day) => km - excusedKm(day), planned);
+    return done <= asked * UNDER.share && asked - done >= UNDER.leastKm;
+  });
   const isOver = weeks.every(
     ({ planned, done }) => done >= planned * OVER.share && done - planned >= OVER.leastKm,
   );
