@@ -31,7 +31,7 @@ function chipOf(session: DaySession, unit: DistanceUnit): SessionChipData {
   const hue = look.hue ?? SPORT_STYLE[session.kind].hue;
   const icons = look.icon ? [look.icon] : [];
   if (session.kind === 'lift') {
-    return { hue, solid: !look.hue && session.planned.lowerBody, icons: [...icons, 'barbell'] };
+    return { hue, solid: !look.hue && session.lowerBody, icons: [...icons, 'barbell'] };
   }
   const { run, log } = session;
   return {

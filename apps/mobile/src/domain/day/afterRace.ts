@@ -14,6 +14,7 @@ function withoutLegs(records: RecordSet, lift: DayLift): DayLift {
       ...lift,
       ...(lostTopSet && { adjustment: 'none', suggested: 'none', skipAdvised: undefined }),
       sets,
+      lowerBody: false,
       reliefs: [...lift.reliefs, 'raced'],
     };
   }
@@ -26,7 +27,8 @@ function withoutLegs(records: RecordSet, lift: DayLift): DayLift {
  */
 export function afterRace(records: RecordSet, session: DaySession): DaySession {
   const { date, planned, log, cleared } = session;
-  const isHeavy = planned.lowerBody || (isKeySession(planned) && !isRace(planned));
+  const isHeavy =
+    session.kind === 'lift' ? session.lowerBody : isKeySession(planned) && !isRace(planned);
   if (log || cleared || !isHeavy) return session;
   if (!loggedRaces(records).some((race) => race.date <= date && date <= clearSpan(race).to)) {
     return session;

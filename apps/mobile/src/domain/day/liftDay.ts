@@ -1,5 +1,6 @@
 import type { LiftLog, PlannedLift } from '@rlt/records';
 
+import { holdsHeavyLegs } from '../exercises/standIn';
 import type { RecordSet, Saved } from '../records/recordSet';
 import type { LiftPrescription } from '../lifting/prescribe';
 import { asLoadable } from '../logging/liftLog';
@@ -80,6 +81,7 @@ export function adjustLift(
     date: planned.date,
     planned,
     log,
+    lowerBody: holdsHeavyLegs(records, sets),
     status: log && !isAbandoned ? (log.inProgress ? 'started' : 'done') : unlogged,
     adjustment,
     suggested,

@@ -81,6 +81,8 @@ export interface DayLift extends DayEntry {
   place: ProgramPlace;
   /** The sets to do. */
   sets: PrescribedSet[];
+  /** Whether those hold heavy leg work. `planned` does not know the day's swaps. */
+  lowerBody: boolean;
   /** Whether progression should ignore this session. */
   neutral: boolean;
   /** Why the green day's top set is better left out. */

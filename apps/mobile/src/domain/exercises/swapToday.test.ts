@@ -14,6 +14,7 @@ import { applySet } from '../logging/applySet';
 import { withEdits } from '../offers/preview';
 import { mergeChange } from '../records/merge';
 import { putRecord } from '../records/recordSet';
+import { proposeMove } from '../schedule/moves';
 import { conflictingRun } from '../schedule/overview';
 import { calendarOf } from '../schedule/timeline';
 import { localTime, plusDays } from '../time/civil';
@@ -135,4 +136,27 @@ it('applies the conflict rule to what the day holds', () => {
   ]);
   expect(legWorkProblem(upper, targetOf(upper), 'legPress')).toBe('legsAfterKeyRun');
   expect(legWorkProblem(upper, targetOf(upper), 'pushUp')).toBeUndefined();
+});
+
+it('tells a leg day and judges a move by what the day holds', () => {
+  const date = liftDays[3];
+  const target = { sessionId: liftOn(morning, date).id };
+  const swapOn = (context, from, to) => withEdits(context, swapToday(context, target, from, to));
+  const upper = ['squat', 'deadlift'].reduce((sofar, id) => swapOn(sofar, id, null), morning);
+  const legs = swapOn(upper, held(upper, date)[0], 'legPress');
+  const isLegDay = (context) => liftOn(context, date).lowerBody;
+  expect([morning, upper, legs].map(isLegDay)).toEqual([true, false, true]);
+
+  const long = calendarOf(athlete.records).findLast(
+    (one) => one.kind === 'run' && one.detail.type === 'long' && one.date < plusDays(date, 14),
+  );
+  const toEve = ({ records, today }) => proposeMove(records, today, long.id, plusDays(date, -1));
+  const isClear = (context) => toEve(context).verdict === 'clear';
+  expect([morning, upper, legs].map(isClear)).toEqual([false, true, false]);
+
+  // The swaps stay behind, so the lift that moves is a leg day again.
+  const { records, today } = upper;
+  const moved = proposeMove(records, today, target.sessionId, plusDays(long.date, 1));
+  expect(moved).toMatchObject({ askedEdits: [{ data: { lowerBody: true } }] });
+  expect(moved.verdict).not.toBe('clear');
 });

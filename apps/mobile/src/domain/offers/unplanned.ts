@@ -3,7 +3,6 @@ import type { CivilDate, RunLog } from '@rlt/records';
 import { setSessionChoice, isChangeable } from '../day/choices';
 import { trainingDayOn } from '../day/day';
 import type { DayContext, DayLift } from '../day/types';
-import { holdsHeavyLegs } from '../exercises/standIn';
 import type { Saved } from '../records/recordSet';
 import { calendarIndexOf } from '../schedule/calendarIndex';
 import { isKeySession } from '../schedule/conflicts';
@@ -55,7 +54,7 @@ export function conflictOffers(context: DayContext): ConflictOffer[] {
     return trainingDayOn(context, date)
       .sessions.filter((session) => session.kind === 'lift')
       .filter((lift) => isChangeable(lift) && lift.reliefs.length === 0)
-      .filter((lift) => holdsHeavyLegs(context.records, lift.sets))
+      .filter((lift) => lift.lowerBody)
       .map((lift): ConflictOffer => {
         const edits = [setSessionChoice(context.records, lift, { relief: 'sore', afterRun: true })];
         const ease: OfferAction[] = lift.adjustment === 'eased' ? [] : [{ kind: 'ease', edits }];

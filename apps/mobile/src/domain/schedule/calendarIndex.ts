@@ -6,6 +6,7 @@ import { absenceEffectOn, PARTS_OF } from '../day/absenceEffect';
 import type { RecordSet, Saved } from '../records/recordSet';
 import { isWithin, weekdayOf, weekOf } from '../time/civil';
 import { dayProblem, type DayProblem } from './dayProblem';
+import { legWorkIn } from './legWork';
 import { datedRace, loggedRaces, type DatedRace } from './raceRest';
 import { groupByDate, isRace } from './sessionSpec';
 import {
@@ -36,7 +37,7 @@ export interface CalendarIndex {
   byId: (id: string) => Session | undefined;
   /** A day's sessions, without those that were missed, skipped or cleared. */
   on: (date: CivilDate) => readonly Session[];
-  /** The session as the conflict rule should see it: without leg work that an injury stops. */
+  /** The session as the conflict rule should see it: with its day's swaps, and without leg work that an injury stops. */
   asTrained: (session: Session) => Session;
   isLogged: (id: string) => boolean;
   hasLog: (date: CivilDate) => boolean;
@@ -74,6 +75,7 @@ export const calendarIndexOf = memoizeOne(
         })
       );
     };
+    const holdsLegs = legWorkIn(records, today);
     const stopsLegs = ({ id, date }: Session): boolean => {
       const effect = absenceEffectOn(records.Absence, date, ['legs']);
       return !logged.has(id) && effect?.absence.reason === 'injured' && !effect.ramp;
@@ -96,8 +98,10 @@ export const calendarIndexOf = memoizeOne(
       season: calendar.filter(isForRace),
       byId: (id) => byId.get(id),
       on: (date) => byDay.get(date)?.filter(takesPlace) ?? [],
-      asTrained: (session) =>
-        session.lowerBody && stopsLegs(session) ? { ...session, lowerBody: false } : session,
+      asTrained(session) {
+        const lowerBody = holdsLegs(session) && !stopsLegs(session);
+        return lowerBody === session.lowerBody ? session : { ...session, lowerBody };
+      },
       isLogged: (id) => logged.has(id),
       hasLog: (date) => logDays.has(date),
       isOff: (date) =>

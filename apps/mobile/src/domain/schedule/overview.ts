@@ -2,7 +2,6 @@ import type { CivilDate } from '@rlt/records';
 
 import { trainingDayOn } from '../day/day';
 import type { DayContext, DayRun, DaySession, TrainingDay } from '../day/types';
-import { holdsHeavyLegs } from '../exercises/standIn';
 import type { RecordSet } from '../records/recordSet';
 import { datesIn, mondayOf, plusDays, weekOf, type DateSpan } from '../time/civil';
 import { isKeyRun } from './conflicts';
@@ -41,7 +40,7 @@ export const keyRunBefore = (context: DayContext, date: CivilDate): DayRun | und
 export function conflictingRun(context: DayContext, session: DaySession): DayRun | undefined {
   if (session.kind !== 'lift' || session.status !== 'planned') return undefined;
   const run = keyRunBefore(context, session.date);
-  return run && holdsHeavyLegs(context.records, session.sets) ? run : undefined;
+  return run && session.lowerBody ? run : undefined;
 }
 
 /** The Mondays of the weeks that a span touches. */
