@@ -207,6 +207,17 @@ describe('a lift that begins out of reach', () => {
     expect(unsent()).toMatchObject([{ set: example('taps-with-prescription').taps[0].set }]);
   });
 
+  test('steps through the loads that the athlete’s plates make', () => {
+    const own = { ...first, loads: [99, 100, 101, 105] };
+    const up = (set) => stepLoad(set, 1, unit!);
+    expect([up(own)?.load, up(up(own))?.load, up(up(up(own)))]).toEqual([
+      '101 kg',
+      '105 kg',
+      undefined,
+    ]);
+    expect(stepLoad(own, -1, unit!)?.kg).toBe(99);
+  });
+
   test('steps in pounds, and stays within what a log can hold', () => {
     const pounds = { name: 'lb', kg: 0.45359237, step: 5 };
     expect(stepLoad({ ...first, kg: 220 * pounds.kg }, 1, pounds)?.load).toBe('225 lb');

@@ -26,6 +26,8 @@ const shownSetSchema = liftedSetSchema.extend({
   load: z.string(),
   /** The plates on each side of a barbell, ready to show. */
   plates: z.string().optional(),
+  /** The loads to step through, in kg and lightest first, where the unit's step does not fit. */
+  loads: z.array(within(LIMITS.loadKg)).optional(),
   restSec: z.int().min(0),
 });
 export type ShownSet = z.infer<typeof shownSetSchema>;

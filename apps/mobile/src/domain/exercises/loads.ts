@@ -67,6 +67,27 @@ export function nextLoadKg(
   return Math.min(next, equipment?.barKg ?? Infinity);
 }
 
+const LOADS_EACH_WAY = 15;
+
+/** The loads near one, lightest first. There is no answer where they come in the usual steps. */
+export function ownLoadsAround(
+  kg: number,
+  exercise: ExerciseInfo,
+  user: Lifter,
+): number[] | undefined {
+  const unit = unitsOf(user).weight;
+  const hasPlates = exercise.equipment === 'barbell' && !!user?.equipment;
+  if (!hasPlates && grainOf(exercise, unit) >= LOAD_STEP[unit]) return undefined;
+  const loads = new Set([kg]);
+  for (const direction of [-1, 1] as const) {
+    for (let step = 0, load = kg; step < LOADS_EACH_WAY; step++) {
+      load = nextLoadKg(load, direction, exercise, user);
+      loads.add(load);
+    }
+  }
+  return [...loads].sort((a, b) => a - b);
+}
+
 export type BarLoad =
   | { kind: 'plates'; perSideKg: number[] }
   | { kind: 'belowBar' }

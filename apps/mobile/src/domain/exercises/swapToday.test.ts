@@ -103,6 +103,14 @@ it('eases a stand-in on a red day, and shows it on the watch with its plates', (
   expect(sets[2]).toMatchObject({ name: 'Front squat', plates: '15 + 2.5 + 1.25 a side' });
 });
 
+it('gives the watch the loads that the athlete’s plates make', () => {
+  const equipment = { barKg: 20, platesKg: [20, 20, 5, 0.5] };
+  const home = withEdits(morning, [putRecord('User', { ...morning.records.User[0], equipment })]);
+  const topOn = (context) => toShownLift(liftOn(context), context.records).sets[2];
+  expect(topOn(home).loads.slice(-6)).toEqual([70, 71, 100, 101, 110, 111]);
+  expect(topOn(morning).loads).toBeUndefined();
+});
+
 it('keeps the sets that are done, and raises no lift that was swapped part-way', () => {
   const warm = swap(withSetsDone(morning, 2), 'squat', 'legPress');
   expect([loads(warm, 'squat').length, loads(warm, 'legPress').length]).toEqual([2, 5]);

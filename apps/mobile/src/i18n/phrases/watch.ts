@@ -3,7 +3,7 @@ import type { ShownLift } from '@rlt/watch';
 import type { DayLift } from '@/domain/day/types';
 import type { RecordSet } from '@/domain/records/recordSet';
 import { exerciseOf } from '@/domain/exercises/catalogue';
-import { barLoadOf } from '@/domain/exercises/loads';
+import { barLoadOf, ownLoadsAround } from '@/domain/exercises/loads';
 import { restLengthsOf, restSecAfter } from '@/domain/logging/rest';
 import { LOAD_STEP, toKg, unitsOf } from '@/domain/units/units';
 import { prescriptionText } from '@/domain/watch/prescription';
@@ -49,6 +49,7 @@ export function toShownLift(lift: DayLift, records: RecordSet, typed?: TypedLoad
           ? t('companions.watch.bodyweight')
           : weightText(set.kg, unit),
       plates: platesOn(set, records),
+      loads: ownLoadsAround(set.kg, exerciseOf(records, set.exercise), user),
       restSec: restSecAfter(set.role, restLengthsOf(user)),
     })),
   };
