@@ -23,6 +23,7 @@ import type { PickedFile } from '@/services/files/types';
 import { useClock } from './clock';
 import { thisDevice } from './device';
 import { useHealth } from './health';
+import { withCheckpointHeld } from './liftCheckpoint';
 import { readHistory, saveEdits, useRecordStore } from './records';
 
 /** How long work goes on before the screen gets a turn. */
@@ -131,7 +132,7 @@ export async function readPicked(picked: PickedFile[], job: Job): Promise<Import
 const importOf = (id: string): Saved<Import> | undefined =>
   useRecordStore.getState().records.Import.find((record) => record.id === id);
 
-export async function takeBackImport(id: string, onProgress?: Job['onProgress']): Promise<boolean> {
+async function removeInBatches(id: string, onProgress?: Job['onProgress']): Promise<boolean> {
   const { account } = thisDevice.state;
   const taken = importOf(id);
   if (!taken) return true;
@@ -149,8 +150,7 @@ export async function takeBackImport(id: string, onProgress?: Job['onProgress'])
   return true;
 }
 
-/** Undefined unless all of it was saved. Cancelling takes back what was saved so far. */
-export async function saveImport(plan: ImportPlan, job: Job): Promise<Saved<Import> | undefined> {
+async function saveInBatches(plan: ImportPlan, job: Job): Promise<Saved<Import> | undefined> {
   const { account } = thisDevice.state;
   const batches = [...batchesOf(plan, new Date().toISOString())];
   for (const [index, batch] of batches.entries()) {
@@ -158,7 +158,14 @@ export async function saveImport(plan: ImportPlan, job: Job): Promise<Saved<Impo
     if (thisDevice.state.account !== account || !(await saveEdits(batch))) return undefined;
     job.onProgress((index + 1) / batches.length);
     await nextTurn();
-    if (job.cancelled) return void (await takeBackImport(plan.record.id));
+    if (job.cancelled) return void (await removeInBatches(plan.record.id));
   }
   return importOf(plan.record.id);
 }
+
+export const takeBackImport = (id: string, onProgress?: Job['onProgress']): Promise<boolean> =>
+  withCheckpointHeld(() => removeInBatches(id, onProgress));
+
+/** Undefined unless all of it was saved. Cancelling takes back what was saved so far. */
+export const saveImport = (plan: ImportPlan, job: Job): Promise<Saved<Import> | undefined> =>
+  withCheckpointHeld(() => saveInBatches(plan, job));

@@ -35,6 +35,18 @@ const UNDATED_TYPES = RECORD_TYPES.filter((type) => !isDailyType(type));
 
 export const useLiftCheckpoint = create<CheckpointState>(() => ({ ready: false }));
 
+const useHolds = create(() => ({ count: 0 }));
+
+/** For many saves in a row that move no load, such as an import's: old logs are read once, at the end. */
+export async function withCheckpointHeld<Result>(work: () => Promise<Result>): Promise<Result> {
+  useHolds.setState(({ count }) => ({ count: count + 1 }));
+  try {
+    return await work();
+  } finally {
+    useHolds.setState(({ count }) => ({ count: count - 1 }));
+  }
+}
+
 /** The stored checkpoint, unless other code folded it. */
 function readCached(): Cached | undefined {
   const cached = readLocal<Cached>(STORAGE_KEY);
@@ -65,6 +77,7 @@ export function startLiftCheckpoint(): () => void {
   let hashed: { before: CivilDate; hash: string } | undefined;
 
   async function refresh(): Promise<void> {
+    if (wanted && useHolds.getState().count > 0) return;
     const before = firstLoadedDay();
     if (hashed?.before !== before) hashed = { before, hash: hashInputs(before) };
     const revisions = CHECKPOINT_TYPES.map((type) => historyRevision(type, before));
@@ -92,6 +105,7 @@ export function startLiftCheckpoint(): () => void {
   void refresh();
   const stopListening = stopAll([
     onHistoryChange(() => void refresh()),
+    useHolds.subscribe(() => void refresh()),
     useRecordStore.subscribe(({ records }, previous) => {
       if (UNDATED_TYPES.every((type) => records[type] === previous.records[type])) return;
       hashed = undefined;
