@@ -97,6 +97,18 @@ describe('workouts', () => {
     expect(imported([RUNS, RUNS.replace('07:00,8', '07:01,7.96')]).SessionLog).toHaveLength(2);
   });
 
+  it('keeps another file’s lift of the same day, where neither has a time', () => {
+    const other = lines('date,exercise,kg,reps', '2026-12-01,Bench,70,5');
+    const both = imported(other, imported(SETS));
+    const exercisesOf = ({ SessionLog }) => SessionLog.map(({ sets }) => sets[0].exercise).sort();
+    expect(exercisesOf(both)).toEqual(['bench', 'squat']);
+    expect(countsOf(planOf([SETS, other], both))).toEqual(NOTHING);
+    expect(countsOf(planOf(other, without(both, 0)))).toEqual(NOTHING);
+    expect(exercisesOf(imported([SETS, other]))).toEqual(['bench', 'squat']);
+    const rematched = new Map([['Bench', 'floorPress']]);
+    expect(countsOf(planOf(other, imported(other), {}, { chosen: rematched }))).toEqual(NOTHING);
+  });
+
   it('keeps a warm-up and a cool-down of one length apart', () => {
     const first = lines('date,km,time', '2026-12-01 07:00,2,00:12:00');
     expect(

@@ -88,7 +88,7 @@ export const files = {
   pickOther: 'Match to another exercise',
   keepName: 'Keep as my own',
   leftOut: 'Left out ({{count}})',
-  others: 'Not runs or sets of reps: {{list}}.',
+  others: 'Left out as other sports or timed work: {{list}}.',
   showMore: 'Show more',
   nothingNew: 'Everything in this file is already here.',
   nothingUsable: 'This file holds nothing that can be used.',

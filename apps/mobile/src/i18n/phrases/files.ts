@@ -54,7 +54,7 @@ export function rowNoteText(note: RowNote): string {
   return t(`files.note.${key}`, { row, text, field, range: limitsText(note.field) });
 }
 
-/** "Not runs or sets of reps: Ride (12), Walk (3)." Blank if there are none. */
+/** "Left out as other sports or timed work: Ride (12), Walk (3)." Blank if there are none. */
 export function othersText(files: readonly ParsedFile[]): string {
   const counts = new Map<string, number>();
   for (const [name, count] of files.flatMap(({ others }) => [...others])) {

@@ -11,7 +11,7 @@ import { groupByDate } from '../../schedule/sessionSpec';
 import { byDate, plusDays } from '../../time/civil';
 import { asPart, eachOf, type Steps } from '../steps';
 import type { FileContents, Workout } from '../types';
-import { isRecordedTwice, likeness } from './sameWorkout';
+import { isOtherLift, isRecordedTwice, likeness } from './sameWorkout';
 
 type Log = Saved<SessionLog>;
 
@@ -66,8 +66,13 @@ export function* planLogs(
   let same = 0;
   for (const { workouts } of files) {
     const logs: Log[] = [];
-    const add = (workout: Workout): number =>
-      logs.push(logOf(workout, idOf, exerciseIds, importId));
+    function add(workout: Workout): void {
+      const log = logOf(workout, idOf, exerciseIds, importId);
+      // With no start time, two files name their lifts of one day alike.
+      const isTaken =
+        log.kind === 'lift' && !workout.original && isOtherLift(log, known.get(log.id));
+      logs.push(isTaken ? { ...log, id: idOf(`${workout.key} ${log.sets[0]?.exercise}`) } : log);
+    }
     yield* asPart(0, 0.7, eachOf(workouts, add, 50));
     const byDay = groupByDate([...known.values()]);
     const matched = new Set(logs.map(({ id }) => id));

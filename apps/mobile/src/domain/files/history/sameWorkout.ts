@@ -61,3 +61,12 @@ export function likeness(a: SessionLog, b: SessionLog): number {
 /** Two rows of one file are one run only when two apps recorded it at the same time. */
 export const isRecordedTwice = (a: SessionLog, b: SessionLog): boolean =>
   a.kind === 'run' && likeness(a, b) === 2;
+
+/** No exercise is in both, nor do they begin alike, as a lift does whose names were matched anew. */
+export function isOtherLift(a: LiftLog, b?: SessionLog): boolean {
+  if (a.startedAt || b?.kind !== 'lift') return false;
+  const exercises = new Set(b.sets.map(({ exercise }) => exercise));
+  const [ofA, ofB] = [a.sets[0], b.sets[0]];
+  const beginAlike = ofA?.reps === ofB?.reps && ofA?.kg === ofB?.kg;
+  return !beginAlike && !a.sets.some(({ exercise }) => exercises.has(exercise));
+}
