@@ -128,6 +128,7 @@ export const today = {
     away: { title: 'You are away', note: 'Nothing is asked of you until {{until}}.' },
     injured: { title: 'Let it heal', note: 'If the pain is sharp or lasts, have it looked at.' },
     raceDay: { title: 'Race day', note: 'The work is done. Start calm and enjoy it.' },
+    tuneUpDay: { title: 'Race day', note: 'A tune-up: run it hard, and learn where you stand.' },
     raced: { title: 'You did it', note: 'Eat, drink and put your feet up.' },
     raceUnfinished: {
       title: 'Not your day',

@@ -37,12 +37,13 @@ export function dayStateText(
   day: TrainingDay,
 ): { title: string; note: string } {
   const racesIll = state === 'raceDay' && !day.absenceEffect?.ramp;
+  const words = state === 'raceDay' && day.position?.daysToRace !== 0 ? 'tuneUpDay' : state;
   return {
-    title: t(`today.state.${state}.title`),
+    title: t(`today.state.${words}.title`),
     note:
       racesIll && day.absenceEffect?.absence.reason === 'ill'
         ? t('today.dayNotice.raceIll')
-        : t(`today.state.${state}.note`, { until: untilText(day, 1) }),
+        : t(`today.state.${words}.note`, { until: untilText(day, 1) }),
   };
 }
 
