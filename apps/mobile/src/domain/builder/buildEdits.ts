@@ -17,6 +17,8 @@ import {
 } from '../records/recordSet';
 import { isHardRun, plannedDate, roleOf, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, countedLog, enrollmentOn } from '../schedule/timeline';
+import { daysBetween } from '../time/civil';
+import { ANY_MONDAY } from './daySets';
 
 /** A race that changes its day or distance is a new record: the old plan still counts down to its own. */
 export function raceToSave(records: RecordSet, race: Saved<Race>): Saved<Race> {
@@ -58,13 +60,23 @@ function sessionRecord(
     : { ...placement, kind: 'lift', detail: placed.detail, isHard: false };
 }
 
+const COUNTED_DIGITS = 8;
+
+/** Counts on from a derived id by the day. A hash for each session would take 40% of a year's build. */
+function idOn(firstId: string, date: CivilDate): string {
+  const count =
+    (parseInt(firstId.slice(-COUNTED_DIGITS), 16) + daysBetween(ANY_MONDAY, date)) >>> 0;
+  return firstId.slice(0, -COUNTED_DIGITS) + count.toString(16).padStart(COUNTED_DIGITS, '0');
+}
+
 export function sessionRecords(
   sessions: readonly DatedSession[],
   enrollmentId: string,
 ): Saved<PlannedSession>[] {
   const idOf = idsUnder(enrollmentId);
+  const firstIds = { run: idOf('run'), lift: idOf('lift') };
   return sessions.map((placed) =>
-    sessionRecord(placed, idOf(`${placed.kind}|${plannedDate(placed)}`), enrollmentId),
+    sessionRecord(placed, idOn(firstIds[placed.kind], plannedDate(placed)), enrollmentId),
   );
 }
 
