@@ -13,9 +13,10 @@ import { recoveredOn } from '../running/planDates';
 import { hasRaced } from '../running/results';
 import { easyRun } from '../running/runs';
 import { dayProblem } from '../schedule/dayProblem';
+import { clearSpan, datedRace } from '../schedule/raceRest';
 import { isChanged, plannedDate, runSpec, type DatedSession } from '../schedule/sessionSpec';
 import { calendarOf, currentEnrollment, logsOf, raceOf } from '../schedule/timeline';
-import { plusDays, weekdayOf } from '../time/civil';
+import { isWithin, plusDays, weekdayOf } from '../time/civil';
 import { DAYS_IN_WEEK } from './daySets';
 import type { ExistingSessions } from './partialBlock';
 
@@ -24,6 +25,8 @@ export interface CarryOver extends ExistingSessions {
   /** The first day to plan: today, or later while the athlete recovers from the last race. */
   from: CivilDate;
   recoveryEnd?: CivilDate;
+  /** Whether today is the athlete's very first day, and still needs its session. */
+  isFirstDay: boolean;
   /** Sessions to copy into the new build as they are. */
   carried: DatedSession[];
   /** Moves to make again, where they still make sense. */
@@ -56,6 +59,26 @@ export function isNewDayOff(
   const isOff = ({ preferences }: typeof next): boolean =>
     preferences.daysOff?.includes(weekdayOf(date)) ?? false;
   return isOff(next) && !isOff(old);
+}
+
+/** The choices that say on which days the athlete lifts, and what. */
+const liftingWeekOf = ({ liftProgramId, preferences }: NewBuild | Enrollment): string =>
+  JSON.stringify([
+    liftProgramId,
+    weeklyLifts(liftProgramId, preferences),
+    preferences.longRunDay,
+    preferences.daysOff ?? [],
+    preferences.liftDays ?? [],
+    preferences.fixedRuns ?? [],
+    preferences.oneSessionADay ?? false,
+  ]);
+
+/** Today's lift stays, unless a choice that placed it has changed or a tune-up is near. */
+function leavesLiftOn(today: CivilDate, old: Enrollment, next: NewBuild): boolean {
+  const isByRace = next.preferences.tuneUps?.some((tuneUp) =>
+    isWithin(today, clearSpan(datedRace(tuneUp))),
+  );
+  return !isByRace && liftingWeekOf(old) === liftingWeekOf(next);
 }
 
 /** Training waits for the recovery from the last race, though a plan's week 1 does not. */
@@ -111,13 +134,20 @@ export function carryOverOf(records: RecordSet, today: CivilDate, next: NewBuild
   // The new build has no matching session for one that was moved here from a day before `from`.
   const movedLater = moved.filter((session) => session.date >= from);
   const madeUp = movedLater.filter((session) => plannedDate(session) < from);
-  const carried = [...recovery, ...madeUp.filter(stillFits)].filter(
+  const keepsLift = !!old && isSameRace && from === today && leavesLiftOn(today, old, next);
+  const todaysLift = ahead.filter(
+    (one) => keepsLift && one.kind === 'lift' && one.date === today && !isChanged(one),
+  );
+  const carried = [...recovery, ...madeUp.filter(stillFits), ...todaysLift].filter(
     ({ date }) => old && !isNewDayOff(date, old, next),
   );
 
   return {
     from,
     recoveryEnd: from > today ? plusDays(from, -1) : undefined,
+    isFirstDay:
+      records.Enrollment.every(({ startDate }) => startDate >= today) &&
+      !(old && done.some(({ date }) => date === today)),
     carried,
     moved: movedLater.filter((session) => !madeUp.includes(session)),
     givenUp: moved.filter((session) => plannedDate(session) < today && !carried.includes(session)),

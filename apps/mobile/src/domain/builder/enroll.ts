@@ -101,10 +101,10 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
   const season = seasonOf(fitRequest);
   if ('code' in season) return { ok: false, problem: season };
 
-  const { phases, cutbacks, blocks, routine, fit } = season;
+  const { phases, cutbacks, blocks, routine, shortfalls } = season;
   const preferences = { ...asked, longRunDay: routine.longRunDay };
   const choices = { ...wanted, preferences };
-  const built = replayMoves(placeBlocks(blocks, { ...carryOver, isFirstDay: !old }), {
+  const built = replayMoves(placeBlocks(blocks, carryOver), {
     ...carryOver,
     before: calendarOf(recordSet),
     preferences,
@@ -136,7 +136,7 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
     ok: true,
     edits: buildEdits(recordSet, race, enrollment, records, carryOver.givenUp),
     warnings: [...warningsFor(all, today), ...tuneUpWarnings(all, today, asked.longestKm)],
-    shortfalls: fit.shortfalls,
+    shortfalls,
     moves: { kept, dropped: carryOver.moveCount - kept },
   };
 }

@@ -136,6 +136,18 @@ test.each([
     /later/,
   ],
   [{ preferences: { weeklyKm: 25, longestKm: 14, runsPerWeek: 2, peak: 'bigger' } }, /Add a run/],
+  [{ preferences: { weeklyKm: 30, longestKm: 12, runsPerWeek: 7 } }, /Run less often/],
+  [
+    {
+      preferences: {
+        weeklyKm: 65,
+        longestKm: 23,
+        runsPerWeek: 4,
+        fixedRuns: [2, 5].map((weekday) => ({ weekday, type: 'easy', km: 5 })),
+      },
+    },
+    /make a fixed run longer/,
+  ],
   [{ preferences: { weeklyKm: 100, longestKm: 8 } }, /Check your longest run/],
   [{ preferences: { weeklyKm: 3, longestKm: 1, runsPerWeek: 6 } }, /goes up to 6/],
 ])('%j says where it falls short', (wish, message) => {

@@ -1,5 +1,6 @@
 import type { FixedRun, RunDetail, WeekPreferences } from '@rlt/records';
 
+import { NEAR, type Shortfall } from '../running/fit';
 import { ownRun } from '../running/ownRun';
 import { isKeyRun } from '../schedule/conflicts';
 import { isHardRun, runSpec } from '../schedule/sessionSpec';
@@ -69,4 +70,12 @@ export function withFixedRuns(week: Block, fixedRuns: readonly FixedRun[] = []):
       pinned: [...(block.pinned ?? []), { day: fixed.weekday, spec }],
     };
   }, week);
+}
+
+/** Says so when fixed runs take more from the biggest week than the other runs can make up. */
+export function fixedRunShortfalls(planned: readonly Block[], own: readonly Block[]): Shortfall[] {
+  const peakOf = (blocks: readonly Block[]): number =>
+    Math.max(0, ...blocks.filter((_, at) => own[at]?.isFullWeek && own[at].pinned).map(trainingKm));
+  const km = peakOf(own);
+  return km < NEAR * peakOf(planned) ? [{ code: 'shortFixedRuns', km }] : [];
 }

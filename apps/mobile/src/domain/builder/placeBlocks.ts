@@ -10,7 +10,7 @@ import { KEY_EDGE, LEGS_EDGE } from './search';
 
 interface PlaceInput extends ExistingSessions {
   from: CivilDate;
-  /** Whether `from` is the athlete's very first day, which always holds a session. */
+  /** Whether `from` is the athlete's very first day, and still needs its session. */
   isFirstDay: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { CivilDate, Phase, Race } from '@rlt/records';
 
 import { weeksAfterRace } from '../running/afterRace';
-import { daysToRun, fitWeeks, type Fit, type FitRequest } from '../running/fit';
+import { daysToRun, fitWeeks, type Fit, type FitRequest, type Shortfall } from '../running/fit';
 import { SHORTEST_RUN_KM } from '../running/growth';
 import { SUNDAY, weeksAheadFor } from '../running/planDates';
 import { fewestRunsFor, volumeOf } from '../running/runner';
@@ -11,6 +11,7 @@ import { mondayOf, plusDays, weekdayOf } from '../time/civil';
 import { fillBlock, constraintsOf, kindOf, mapRuns, runsOf, trainingKm, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { DAYS_IN_WEEK } from './daySets';
+import { fixedRunShortfalls } from './fixedRuns';
 import type { BuildProblem } from './outcome';
 import { withOwnWeek } from './ownWeek';
 import { recoveryBlocks, raceWeekBlock } from './raceBlocks';
@@ -27,6 +28,7 @@ export interface Season {
   cutbacks: CivilDate[];
   /** Consecutive, from the first week to the end of the recovery. */
   blocks: Block[];
+  shortfalls: Shortfall[];
 }
 
 const SATURDAY = 5;
@@ -119,9 +121,10 @@ export function seasonOf(request: FitRequest): Season | BuildProblem {
   );
   const planned = race ? blocksToRace(training, race, fit, routine) : training;
   const blocks = withOwnWeek(planned, request);
-  if (!race) return { ...fitted, phases: [], cutbacks, blocks };
+  const shortfalls = [...fit.shortfalls, ...fixedRunShortfalls(planned, blocks)];
+  if (!race) return { ...fitted, phases: [], cutbacks, blocks, shortfalls };
 
   const ahead = weeksAheadFor(race.date, routine.longRunDay);
   const phases = [...plan.phases.slice(ahead), ...(ahead ? plan.phases.slice(-1) : [])];
-  return { ...fitted, phases, cutbacks, blocks };
+  return { ...fitted, phases, cutbacks, blocks, shortfalls };
 }

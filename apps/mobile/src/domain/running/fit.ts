@@ -47,7 +47,8 @@ export interface FitRequest {
 
 /** Where a plan falls short of what the athlete asked for, or of what the race needs. */
 export type Shortfall =
-  | { code: 'lowPeak' | 'noTimeForBigger' | 'noRoomForPeak'; peak: Load }
+  | { code: 'lowPeak' | 'noTimeForBigger' | 'noRoomForPeak' | 'tooManyRuns'; peak: Load }
+  | { code: 'shortFixedRuns'; km: number }
   | { code: 'lowStart'; km: number; weeklyKm: number }
   | { code: 'fewerRuns'; runs: number; asked: number };
 
@@ -120,8 +121,9 @@ function climbFor(request: FitRequest, volume: CurrentVolume, stages: readonly S
 }
 
 /** A peak this near to its aim is not worth a word. */
-const NEAR = 0.9;
+export const NEAR = 0.9;
 const AMPLE_WEEKS = 60;
+const MANY_RUNS = 6;
 
 function shortfallsOf(
   { race, preferences }: FitRequest,
@@ -146,10 +148,9 @@ function shortfallsOf(
   // With every week that it could want, would it get any further?
   const ample = loadsOf(baseStages(AMPLE_WEEKS, false), { ...climb, fullWeeks: 1 });
   const isCramped = ample.every(({ km, longKm }) => km <= peak.km && longKm <= peak.longKm);
-  return [
-    ...found,
-    { code: isCramped ? 'noRoomForPeak' : isLow ? 'lowPeak' : 'noTimeForBigger', peak },
-  ];
+  if (!isCramped) return [...found, { code: isLow ? 'lowPeak' : 'noTimeForBigger', peak }];
+  // Few runs limit the week, and many limit the long run's share of it.
+  return [...found, { code: isLow && runs >= MANY_RUNS ? 'tooManyRuns' : 'noRoomForPeak', peak }];
 }
 
 /**

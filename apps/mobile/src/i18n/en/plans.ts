@@ -91,6 +91,10 @@ export const plans = {
         'There is no time to reach a bigger peak safely, so it stops at {{km}} a week. It would take a later race.',
       noRoomForPeak:
         'So few runs hold only {{km}} a week, so this plan peaks lower. Add a run a week to go further.',
+      tooManyRuns:
+        'So many runs leave room for a long run of only {{long}}, which is short for the race. Run less often, or choose a bigger peak.',
+      shortFixedRuns:
+        'Your fixed runs are shorter than the plan’s, so it peaks at only {{km}} a week. Add a run a week, or make a fixed run longer.',
       lowStart:
         'Your longest run and your days leave room for {{km}} at first, under the {{now}} that you run now. Check your longest run, or free more days.',
       fewerRuns:

@@ -29,6 +29,7 @@ export function shortfallText(shortfall: Shortfall, unit: DistanceUnit): string 
       now: volumeText(shortfall.weeklyKm, unit),
     });
   }
+  if (shortfall.code === 'shortFixedRuns') return t(key, { km: volumeText(shortfall.km, unit) });
   const { km, longKm } = shortfall.peak;
   return t(key, { km: volumeText(km, unit), long: distanceText(longKm, unit) });
 }
