@@ -90,3 +90,9 @@ test.each([
 ])('%j is refused with what to change', (preferences, message) => {
   expect(buildProblemText(tryBuild({ preferences }).problem)).toMatch(message);
 });
+
+test('the workout of a tune-up’s week is a light one', () => {
+  const workoutKm = (records) => sessionOn(records, '2027-04-06', 'run').detail.km;
+  const records = own({ tuneUps: [{ distance: 'HM', date: '2027-04-11' }] });
+  expect(workoutKm(records)).toBeLessThanOrEqual(0.7 * workoutKm(usual));
+});

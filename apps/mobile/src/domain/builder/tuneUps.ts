@@ -89,13 +89,20 @@ function runReplacedByRace(block: Block): RunSpec | undefined {
   );
 }
 
-/** A week with a race in it keeps one workout at most. */
+const LIGHT_SHARE = 0.65;
+
+const lightRun = (run: RunDetail): RunDetail =>
+  shortenRun(run, Math.max(SHORTEST_KM, Math.floor(run.km * LIGHT_SHARE * 2) / 2));
+
+/** A week with a race in it keeps one workout at most, and the plan's is a light one. */
 function withOneWorkout(block: Block): Block {
   const hasFixed = block.pinned?.some(({ spec }) => isHardRun(spec.detail));
   const workouts = freeRunsOf(block).filter(({ detail }) => isHardRun(detail));
-  const surplus = new Set<unknown>(workouts.slice(hasFixed ? 0 : 1));
+  const kept = hasFixed ? undefined : workouts[0];
   const specs = block.specs.map((spec) =>
-    spec.kind === 'run' && surplus.has(spec) ? runSpec(toEasyRun(spec.detail)) : spec,
+    spec.kind === 'run' && workouts.includes(spec)
+      ? runSpec((spec === kept ? lightRun : toEasyRun)(spec.detail))
+      : spec,
   );
   return { ...block, specs };
 }
@@ -138,11 +145,6 @@ function clearedFor(block: Block, tuneUp: TuneUp): Block {
   };
   return holdsRace ? withOneWorkout(cleared) : cleared;
 }
-
-const LIGHT_SHARE = 0.65;
-
-const lightRun = (run: RunDetail): RunDetail =>
-  shortenRun(run, Math.max(SHORTEST_KM, Math.floor(run.km * LIGHT_SHARE * 2) / 2));
 
 /** Lays the block out, to learn which of its easy runs fall on the clear days, and shortens those. */
 function withLightRuns(block: Block, clear: DaySet): Block {
