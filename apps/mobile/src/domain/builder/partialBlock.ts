@@ -1,3 +1,5 @@
+import type { CivilDate } from '@rlt/records';
+
 import { isKeySession } from '../schedule/conflicts';
 import {
   isFixedRun,
@@ -5,11 +7,12 @@ import {
   plannedDate,
   plannedSpec,
   roleOf,
+  runSpec,
   type DatedSession,
   type SessionSpec,
 } from '../schedule/sessionSpec';
-import { daysBetween } from '../time/civil';
-import { perKind, fillBlock, kindOf, constraintsOf, pinsOf, type Block } from './block';
+import { daysBetween, plusDays } from '../time/civil';
+import { perKind, fillBlock, kindOf, constraintsOf, pinsOf, toEasyRun, type Block } from './block';
 import { usualLayout } from './chooseLayouts';
 import { singleDay, daySetOf, dayRange, type DaySet } from './daySets';
 import type { ByKind } from './search';
@@ -45,6 +48,14 @@ function withoutDate({ date, ...spec }: DatedSession): SessionSpec {
   return spec;
 }
 
+/** An easy run for `date`, out of the days that have passed. A fixed run gives one only if no other can. */
+function spareRunOf(passed: readonly DatedSession[], date: CivilDate): DatedSession | undefined {
+  const free = passed.findLast((session) => kindOf(session) === 'easy' && !isFixedRun(session));
+  const fixed = passed.findLast(isFixedRun);
+  if (free || fixed?.kind !== 'run') return free;
+  return { ...runSpec(toEasyRun(fixed.detail)), date };
+}
+
 interface BlockPart extends Partial<ExistingSessions> {
   /** The block's first and last day that can still be planned. */
   first: number;
@@ -77,10 +88,8 @@ export function partialBlock(block: Block, part: BlockPart): Block {
     ? singleDay(first) & allowedDays.easy & ~fixed.key & ~fixed.easy
     : 0;
   if (requiredDay && !sessions.some((session) => dayIndexOf(session) === first)) {
-    const spare = remaining.findLast(
-      (session) =>
-        dayIndexOf(session) < first && kindOf(session) === 'easy' && !isFixedRun(session),
-    );
+    const passed = remaining.filter((session) => dayIndexOf(session) < first);
+    const spare = spareRunOf(passed, plusDays(block.start, first));
     if (spare) sessions.unshift(spare);
   }
 

@@ -48,3 +48,13 @@ describe('today’s lift', () => {
     expect(liftsOn(rebuilt(change), today)).not.toContain('press');
   });
 });
+
+test('the first day holds a session when every short run of the week is fixed', () => {
+  const fixedRuns = [
+    { weekday: 3, type: 'interval', km: 5 },
+    { weekday: 5, type: 'easy', km: 5 },
+  ];
+  const preferences = { weeklyKm: 18, runsPerWeek: 3, fixedRuns };
+  const { records } = build({ today: '2027-01-08', preferences });
+  expect(weekIn(records, '2027-01-08')[4]).not.toBe('');
+});
