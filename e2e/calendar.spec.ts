@@ -7,6 +7,7 @@ import { weekEdits } from '@/domain/builder/testing/athletes';
 import {
   expect,
   expectAccessible,
+  heading,
   middleOf,
   MONDAY,
   readingsForBand,
@@ -248,7 +249,7 @@ test('old months and their logs stay readable after the subscription ends', asyn
     subscribedUntil: '2027-07-01T00:00:00.000Z',
   });
   await openTab(page, 'Calendar');
-  await expect(page.getByText('Nothing in this week')).toBeVisible();
+  await expect(heading(page, 'Base')).toBeVisible();
   await showView(page, 'Month');
   for (let month = 0; month < 5; month++) await press(page, 'Previous month');
   await expect(cell(page, 'Tuesday 2 February')).toHaveAccessibleName(/done/);

@@ -192,7 +192,9 @@ test('the finished weeks stay when the race moves two weeks', async ({ page, ope
   await openAthlete({ today: '2027-03-16', lived: true });
   await openTab(page, 'Plans');
   const chart = group(page, 'Your weeks').getByRole('img');
-  const [runSoFar] = /You have run .*/.exec((await chart.getAttribute('aria-label')) ?? '')!;
+  const [runSoFar] = /You have run .*? so far/.exec(
+    (await chart.getAttribute('aria-label')) ?? '',
+  )!;
   await moveRace(page, '2027-06-20');
   await expect(chart).toHaveAccessibleName(new RegExp(`over 20 weeks.*${runSoFar}`));
 

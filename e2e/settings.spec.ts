@@ -80,12 +80,14 @@ test('an unknown link opens Today, or else Welcome', async ({ page, openAthlete 
 test('a screen that throws shows the way back', async ({ page, openAthlete }) => {
   await openAthlete();
   await page.addInitScript(() => {
-    const { getDay } = Date.prototype;
-    // eslint-disable-next-line no-extend-native -- breaks one screen, as a bug in it would
-    Date.prototype.getDay = function () {
-      if (location.pathname === '/plans' && !sessionStorage.mended) throw new Error('A bug');
-      return getDay.call(this);
-    };
+    const { get } = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format')!;
+    // Breaks one screen, as a bug in it would.
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        if (location.pathname === '/plans' && !sessionStorage.mended) throw new Error('A bug');
+        return get!.call(this);
+      },
+    });
   });
   await page.goto('/plans');
   await expect(page.getByText('This screen hit a problem')).toBeVisible();

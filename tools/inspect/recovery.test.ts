@@ -25,8 +25,24 @@ it('prints a line a day, oldest first, and its notes apart', () => {
   const steady = [1, 2, 3, 4, 5].map((day) => `2026-03-0${day},60,50,480`);
   const { lines, notes } = run(['2026-03-06,60,0,240', ...steady]);
   expect(lines).toHaveLength(6);
-  expect(lines[0]).toEqual({ date: '2026-03-01', score: null, band: null, inputsUsed: 0 });
-  expect(lines[5]).toEqual({ date: '2026-03-06', score: 27, band: 'red', inputsUsed: 2 });
+  expect(lines[0]).toEqual({
+    date: '2026-03-01',
+    score: null,
+    band: null,
+    inputsUsed: 0,
+    hrvMs: 60,
+    restingHr: 50,
+    sleepMin: 480,
+  });
+  expect(lines[5]).toEqual({
+    date: '2026-03-06',
+    score: 27,
+    band: 'red',
+    inputsUsed: 2,
+    hrvMs: 60,
+    restingHr: null,
+    sleepMin: 240,
+  });
   expect(notes).toEqual([expect.stringMatching(/^Row 2: Resting HR “0” is outside/)]);
 });
 
