@@ -1,5 +1,3 @@
-import { createInterface } from 'node:readline';
-
 import {
   civilDate,
   derivedId,
@@ -26,7 +24,8 @@ import { shortfallText } from '@/i18n/phrases/planFit';
 
 import { equipmentField, plateWarnings, recordsOwning } from './equipment';
 import { liftingFields, liftLine, liftPreferences, type LiftLine } from './lifting';
-import { InputProblem, printLine } from './output';
+import { InputProblem } from './output';
+import { answerEachLine, readRequest } from './requests';
 import { ownWeekFields, withOwnWeekFields } from './ownWeek';
 import { runnerChoices, runnerFields } from './runner';
 
@@ -56,21 +55,6 @@ export type Answer =
       sessions: (Omit<PlannedSession, 'detail'> & { detail: RunDetail | LiftLine })[];
       warnings: { date: string; message: string }[];
     };
-
-function readRequest(line: string): Request | { error: string } {
-  let json: unknown;
-  try {
-    json = JSON.parse(line);
-  } catch {
-    return { error: 'This line is not JSON. Give one request on each line.' };
-  }
-  const { data, error } = requestSchema.safeParse(json);
-  if (data) return data;
-  const faults = error.issues.map(
-    ({ path, message }) => `${path.join('.') || 'request'}: ${message}`,
-  );
-  return { error: faults.join('; ') };
-}
 
 /** Signs up a new athlete as the app does, and gives their calendar. */
 function answerOf(request: Request | { error: string }): Answer {
@@ -115,17 +99,9 @@ function answerOf(request: Request | { error: string }): Answer {
   };
 }
 
-export const answerTo = (line: string): Answer => answerOf(readRequest(line));
+export const answerTo = (line: string): Answer => answerOf(readRequest(requestSchema, line));
 
-/** Answers every line. A request that the engine refuses is an answer; a malformed one is a fault. */
 export async function inspect(args: string[]): Promise<void> {
   if (args.length > 0) throw new InputProblem('Usage: inspect build < requests.jsonl');
-  let fault: string | undefined;
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    if (!line.trim()) continue;
-    const request = readRequest(line);
-    if ('error' in request) fault ??= request.error;
-    printLine(answerOf(request));
-  }
-  if (fault) throw new InputProblem(fault);
+  await answerEachLine(requestSchema, answerOf);
 }

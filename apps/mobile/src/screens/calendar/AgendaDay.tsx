@@ -64,11 +64,7 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
         title={title}
         note={joinWithDots(
           session.status === 'done' ? t('today.tag.done') : changeTag(session.planned),
-          sessionSummary(
-            session,
-            units,
-            pacesOn(context.records, session.date),
-          ),
+          sessionSummary(session, units, pacesOn(context.records, session.date)),
         )}
         tag={
           <>
