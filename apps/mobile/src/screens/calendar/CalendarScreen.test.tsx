@@ -86,7 +86,7 @@ test('the month names each week and its totals', async () => {
 test('the export gives one all-day event for each session, on a phone with no global crypto', () => {
   const crypto = Object.getOwnPropertyDescriptor(globalThis, 'crypto')!;
   Reflect.deleteProperty(globalThis, 'crypto');
-  const text = calendarFile('Marathon plan', calendarEvents(dayContext()));
+  const text = calendarFile('Marathon plan', calendarEvents(dayContext()), Date.now());
   Object.defineProperty(globalThis, 'crypto', crypto);
 
   const sessions = useRecordStore.getState().records.PlannedSession;
