@@ -9,7 +9,7 @@ import { useRecordStore } from './records';
 import { useLiftCheckpoint } from './liftCheckpoint';
 
 /** Saving one of these changes no day, so it leaves the context as it is. */
-const IGNORED: RecordType[] = ['RecoveryScore', 'NutritionTarget', 'Entitlement'];
+const IGNORED: RecordType[] = ['RecoveryScore', 'NutritionTarget', 'Entitlement', 'Import'];
 const INPUTS = RECORD_TYPES.filter((type) => !IGNORED.includes(type));
 
 const sameInputs = (a: DayContext, b: DayContext): boolean =>

@@ -163,9 +163,15 @@ async function saveInBatches(plan: ImportPlan, job: Job): Promise<Saved<Import> 
   return importOf(plan.record.id);
 }
 
+/** Syncing and folding old lifts happen once, after the last batch. */
+function asOneChange<Result>(work: () => Promise<Result>): Promise<Result> {
+  const loop = thisDevice.state.account?.loop;
+  return withCheckpointHeld(() => loop?.heldDuring(work) ?? work());
+}
+
 export const takeBackImport = (id: string, onProgress?: Job['onProgress']): Promise<boolean> =>
-  withCheckpointHeld(() => removeInBatches(id, onProgress));
+  asOneChange(() => removeInBatches(id, onProgress));
 
 /** Undefined unless all of it was saved. Cancelling takes back what was saved so far. */
 export const saveImport = (plan: ImportPlan, job: Job): Promise<Saved<Import> | undefined> =>
-  withCheckpointHeld(() => saveInBatches(plan, job));
+  asOneChange(() => saveInBatches(plan, job));

@@ -18,6 +18,7 @@ export class SyncLoop {
   stopped = false;
   private failures = 0;
   private quietRounds = 0;
+  private holds = 0;
   private cancelTimer: (() => void) | undefined;
   private running: Promise<boolean> | undefined;
   private queued: Promise<boolean> | undefined;
@@ -56,8 +57,22 @@ export class SyncLoop {
     this.noteActivity();
     // Timers stop in the background, where the watch still delivers sets.
     if (!this.ports.isForeground()) void this.now();
+    else if (this.holds > 0) return;
     else if (this.running && this.failures === 0) void this.now();
     else if (this.failures === 0) this.wait(AFTER_SAVE_MS);
+  }
+
+  /** For many saves in a row: they wait in the stored queue, and one round at the end sends them. */
+  async heldDuring<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.holds++;
+    this.cancelTimer?.();
+    try {
+      return await work();
+    } finally {
+      this.holds--;
+      if (this.ports.isForeground()) this.wait(AFTER_SAVE_MS);
+      else void this.now();
+    }
   }
 
   stop(): void {
@@ -77,6 +92,7 @@ export class SyncLoop {
 
   private wait(ms: number): void {
     this.cancelTimer?.();
-    if (!this.stopped) this.cancelTimer = this.ports.later(() => void this.now(), ms);
+    if (this.stopped || this.holds > 0) return;
+    this.cancelTimer = this.ports.later(() => void this.now(), ms);
   }
 }

@@ -120,8 +120,8 @@ describe('workouts', () => {
     const text = lines(
       'date,exercise,kg,reps',
       ...Array.from(
-        { length: 900 },
-        (_, i) => `${plusDays('2026-01-01', i >> 2)},Lift ${i >> 7},50,5`,
+        { length: 3600 },
+        (_, i) => `${plusDays('2026-01-01', i >> 4)},Lift ${i >> 9},50,5`,
       ),
     );
     const batches = [...batchesOf(planOf(text), '2027-01-06T08:00:00Z')];

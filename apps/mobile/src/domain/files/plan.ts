@@ -18,7 +18,7 @@ import { asPart, type Steps } from './steps';
 import type { ParsedFile } from './types';
 
 /** Sets, runs or days in one save: few enough that storing them does not freeze the screen. */
-const ROWS_A_BATCH = 400;
+const ROWS_A_BATCH = 1000;
 
 /** With the logs and readings of the import's days, which may be older than the record set's. */
 export type StoredHistory = Pick<RecordSet, 'SessionLog' | 'HealthDaily' | 'Exercise' | 'Import'>;

@@ -2,6 +2,7 @@ import type { Import } from '@rlt/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button, Card, Notice, Page, ProgressBar, Txt } from '@/components/ui';
 import { countsOf } from '@/domain/files/plan';
@@ -51,6 +52,11 @@ function RefusalCard({ refusal, flow }: { refusal: FileRefusal; flow: ImportFlow
   );
 }
 
+function TaskBar({ task, share }: NonNullable<ImportFlow['progress']>): ReactElement {
+  const { t } = useTranslation();
+  return <ProgressBar label={t(`files.${task}`)} share={useStore(share)} />;
+}
+
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const flow = useImport();
@@ -74,7 +80,7 @@ export function ImportScreen(): ReactElement {
 
   const bottomBar = progress ? (
     <>
-      <ProgressBar label={t(`files.${progress.task}`)} share={progress.share} />
+      <TaskBar {...progress} />
       <Button
         kind="outline"
         label={t('common.cancel')}

@@ -1,5 +1,6 @@
 import type { Import } from '@rlt/records';
 import { useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { ImportChoices } from '@/domain/files/plan';
 import type { FileAnswers } from '@/domain/files/types';
@@ -20,7 +21,8 @@ type Task = 'reading' | 'saving' | 'removing';
 
 export interface ImportFlow {
   step: ImportStep | null;
-  progress: { task: Task; share: number } | null;
+  /** The share done is a store, so that each step draws only the bar. */
+  progress: { task: Task; share: StoreApi<number> } | null;
   choose: () => Promise<void>;
   answer: (layout: string, answers: FileAnswers) => void;
   revise: (choices: ImportChoices) => void;
@@ -46,9 +48,9 @@ export function useImport(): ImportFlow {
     work: (job: Job) => Promise<Result>,
   ): Promise<Result | undefined> {
     if (running.current) return undefined;
-    const onProgress = (share: number): void => setProgress({ task, share });
-    running.current = { task, cancelled: false, onProgress };
-    onProgress(0);
+    const share = createStore(() => 0);
+    running.current = { task, cancelled: false, onProgress: share.setState };
+    setProgress({ task, share });
     try {
       return await work(running.current);
     } catch (error) {

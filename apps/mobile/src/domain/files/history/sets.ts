@@ -29,6 +29,8 @@ function unitIn(text = ''): WeightUnit | undefined {
   return name === undefined ? undefined : /^k/i.test(name) ? 'kg' : 'lb';
 }
 
+const isWarmUp = memoizeOne((type?: string) => TYPE_WORDS.warmUp.test(lettersOf(type)));
+
 export const isInRange = (value: number | null, { min, max }: Limit): value is number =>
   value !== null && value >= min && value <= max;
 
@@ -54,8 +56,8 @@ function setsIn(texts: RowTexts, fileUnit: WeightUnit | undefined): LoggedSet[] 
   const set: LoggedSet = { exercise, reps, kg };
   const rpe = texts.rpe ? readDecimal(texts.rpe) : null;
   if (isInRange(rpe, LIMITS.rpe)) set.rpe = rpe;
-  if (TYPE_WORDS.warmUp.test(lettersOf(texts.type))) set.role = 'warmup';
-  return Array.from({ length: count }, () => set);
+  if (isWarmUp(texts.type)) set.role = 'warmup';
+  return new Array<LoggedSet>(count).fill(set);
 }
 
 /** One lift for each start time, or for each day where the file has no times. */
