@@ -8,6 +8,7 @@ import type { Knex } from 'knex';
 import { type Client, Query } from 'pg';
 
 import { memoize } from '../support/memoize';
+import { letOthersRun } from '../support/turns';
 
 export type SqlValue = string | number | null;
 
@@ -116,6 +117,27 @@ export async function emptySqliteLog(db: Knex): Promise<void> {
       connection.pragma(`busy_timeout = ${Number(usualWait)}`);
     }
   });
+}
+
+const PAUSE_MS = 5;
+const SQLITE_CHECKPOINT_PAGES = 1000;
+
+/**
+ * SQLite copies its log into the database as part of a large commit, which doubles the time that
+ * everyone else waits. This does the copying as a step of its own.
+ */
+export async function asLargeWrite<Result>(db: Knex, work: () => Promise<Result>): Promise<Result> {
+  if (isPostgres(db)) return work();
+  await db.raw('pragma wal_autocheckpoint = 0');
+  try {
+    return await work();
+  } finally {
+    await letOthersRun(PAUSE_MS);
+    await db.raw(`pragma wal_autocheckpoint = ${SQLITE_CHECKPOINT_PAGES}`);
+    // As with SQLite's own checkpoint, a failure loses nothing: the commit is in the log.
+    await db.raw('pragma wal_checkpoint(passive)').catch(() => {});
+    await letOthersRun(PAUSE_MS);
+  }
 }
 
 /** Returns the number of rows that the second statement wrote. */

@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
-/** Long enough for a small request to arrive and be answered. */
-export const letOthersRun = (): Promise<void> => sleep(1);
+/** Long enough for a small request to be answered. Timers alone could keep sockets from being read. */
+export const letOthersRun = (ms = 1): Promise<void> => setTimeout(ms).then(() => setImmediate());
 
 interface Share {
   used: number;

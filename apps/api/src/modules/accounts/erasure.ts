@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 
 import type { DiskSpace } from '../../db/diskSpace';
 import { emptySqliteLog, runSql } from '../../db/sql';
-import { letOthersRun } from '../../support/turns';
+import { createAllowance, letOthersRun } from '../../support/turns';
 import { callersAccount } from './accounts';
 import type { Caller } from './signer';
 
@@ -24,10 +24,21 @@ export async function closeAccount(db: Knex, caller: Caller): Promise<string> {
   return email;
 }
 
-export async function eraseRecords(db: Knex, disk: DiskSpace, id: string): Promise<void> {
-  while ((await disk.evenIfFull(() => runSql(db, DELETE_OLDEST, [id, id]))).count > 0) {
+/** Deletions take turns, so that several cost others no more than one does. */
+const takeTurn = createAllowance(1);
+
+async function eraseBatch(db: Knex, id: string): Promise<number> {
+  const endTurn = await takeTurn('deletions', 1);
+  try {
+    return (await runSql(db, DELETE_OLDEST, [id, id])).count;
+  } finally {
     await letOthersRun();
+    endTurn();
   }
+}
+
+export async function eraseRecords(db: Knex, disk: DiskSpace, id: string): Promise<void> {
+  while ((await disk.evenIfFull(() => eraseBatch(db, id))) > 0);
   await disk.evenIfFull(async () => db('accounts').where({ id }).delete());
   // SQLite has zeroed the rows, but its write-ahead log still holds earlier copies of them.
   await emptySqliteLog(db);

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { pullReply, PUSH_LIMITS, pushBody, pushReply } from '@rlt/records';
 
 import { isDiskFull, type DiskSpace } from '../../db/diskSpace';
+import { asLargeWrite } from '../../db/sql';
 import { BEARER_SECURITY } from '../../middlewares/bearer';
 import { errorResponses, type Routes } from '../../middlewares/openApi';
 import { diskFull } from '../../middlewares/errors';
@@ -31,8 +32,9 @@ export function addSyncRoutes(app: Routes, db: Knex, disk: DiskSpace, quotaBytes
     if (!(await disk.hasRoom())) throw diskFull();
     // Large pushes go one at a time, which bounds both their memory and their share of the thread.
     const endTurn = json.length > PIECE_BYTES ? await takeTurn('large pushes', 1) : undefined;
+    const apply = (): Promise<string> => applyPush(db, caller, json, quotaBytes);
     try {
-      return await applyPush(db, caller, json, quotaBytes);
+      return await (endTurn ? asLargeWrite(db, apply) : apply());
     } catch (error) {
       if (isDiskFull(error)) await disk.noteFull();
       throw error;
