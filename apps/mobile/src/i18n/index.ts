@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import { en } from './en';
+import { withShortcut } from './shortcut';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,6 +19,8 @@ void i18n.init({
   // Text is drawn as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+i18n.t = withShortcut(i18n);
 
 /** For phrases built outside components; components call `useTranslation`. */
 export const { t } = i18n;

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, usePalette, type HueName } from '@/theme';
+import { radius, spacing, stylesFor, themedStyles, type HueName } from '@/theme';
 
 import { Icon, type IconId } from './Icon';
 import { Txt } from './Txt';
+
+export const useTints = themedStyles(({ coral, blue, green, amber, red, grey }) =>
+  stylesFor({ coral, blue, green, amber, red, grey }, ({ tint }) => ({ backgroundColor: tint })),
+);
 
 interface PillProps {
   label: string;
@@ -14,7 +18,7 @@ interface PillProps {
 
 export function Pill({ label, hue = 'grey', icon }: PillProps): ReactElement {
   return (
-    <View style={[styles.pill, { backgroundColor: usePalette()[hue].tint }]}>
+    <View style={[styles.pill, useTints()[hue]]}>
       {icon && <Icon icon={icon} size={13} ink={hue} />}
       <Txt as="label" ink={hue} style={styles.words}>
         {label}
@@ -26,7 +30,7 @@ export function Pill({ label, hue = 'grey', icon }: PillProps): ReactElement {
 /** The tinted square that leads a row; it holds an icon, or a letter or two. */
 export function IconBadge({ label, hue = 'coral', icon }: Partial<PillProps>): ReactElement {
   return (
-    <View aria-hidden style={[styles.disc, { backgroundColor: usePalette()[hue].tint }]}>
+    <View aria-hidden style={[styles.disc, useTints()[hue]]}>
       {icon ? (
         <Icon icon={icon} ink={hue} />
       ) : (

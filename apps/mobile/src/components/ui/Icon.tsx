@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { ICON_FONT } from '@/theme';
 
@@ -28,11 +28,14 @@ export function Icon({ icon, size = 20, ink = 'body' }: Props): ReactElement {
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={[styles.icon, color, { fontSize: size }]}
+      style={[styleOfSize(size), color]}
     >
       {iconCharacter(icon)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT } });
+const sizes: Record<number, TextStyle> = {};
+
+const styleOfSize = (fontSize: number): TextStyle =>
+  (sizes[fontSize] ??= StyleSheet.create({ icon: { fontFamily: ICON_FONT, fontSize } }).icon);

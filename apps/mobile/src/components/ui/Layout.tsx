@@ -19,12 +19,20 @@ export function Column({ gap = 'md', grow, style, ...view }: ColumnProps): React
   return <View style={[gaps[gap], grow && styles.grow, style]} {...view} />;
 }
 
-export function Row({ align = 'center', spread, wrap, style, ...rest }: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
+  const { gap = 'sm', grow, align = 'center', spread, wrap, style, ...view } = props;
   return (
-    <Column
-      gap="sm"
-      style={[styles.row, alignments[align], spread && styles.spread, wrap && styles.wrap, style]}
-      {...rest}
+    <View
+      style={[
+        gaps[gap],
+        grow && styles.grow,
+        styles.row,
+        alignments[align],
+        spread && styles.spread,
+        wrap && styles.wrap,
+        style,
+      ]}
+      {...view}
     />
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, usePalette, type HueName } from '@/theme';
+import { radius, size, spacing, usePalette, type HueName } from '@/theme';
 
 import { IconBadge } from './Badges';
 import { Icon, type IconId } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -24,24 +24,36 @@ interface Props {
 
 export function ListRow(props: Props): ReactElement {
   const { title, note, icon, letter, hue, end, destructive, onPress } = props;
-  const row = (
-    <Row gap="md" style={styles.row}>
+  const words = (
+    <View style={end ? styles.wordsBeforeEnd : styles.words}>
+      <Txt as="strong" ink={destructive ? 'red' : 'ink'}>
+        {title}
+      </Txt>
+      {note ? <Txt as="note">{note}</Txt> : null}
+    </View>
+  );
+  const parts = (
+    <>
       {icon || letter ? (
         <IconBadge icon={icon} label={letter} hue={destructive ? 'red' : hue} />
       ) : null}
-      <Row grow wrap gap="xs">
-        <Column gap="none" style={styles.words}>
-          <Txt as="strong" ink={destructive ? 'red' : 'ink'}>
-            {title}
-          </Txt>
-          {note ? <Txt as="note">{note}</Txt> : null}
-        </Column>
-        {typeof end === 'string' ? <Txt ink="muted">{end}</Txt> : end}
-      </Row>
+      {end ? (
+        <Row grow wrap gap="xs">
+          {words}
+          {typeof end === 'string' ? <Txt ink="muted">{end}</Txt> : end}
+        </Row>
+      ) : (
+        words
+      )}
       {onPress && <Icon icon="chevron-forward" size={16} ink="muted" />}
-    </Row>
+    </>
   );
-  return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
+  if (!onPress) return <View style={styles.row}>{parts}</View>;
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      {parts}
+    </Tappable>
+  );
 }
 
 interface ToggleProps extends Pick<Props, 'title' | 'note' | 'icon' | 'hue'> {
@@ -65,9 +77,10 @@ export function ToggleRow({ on, onChange, ...row }: ToggleProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.touch },
+  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
   // With large text, what sits at the end drops below rather than squeezing the words.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  wordsBeforeEnd: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   track: { width: 46, padding: 3, borderRadius: radius.pill },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },
   thumbOn: { alignSelf: 'flex-end' },

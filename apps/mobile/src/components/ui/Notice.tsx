@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radius, spacing, usePalette } from '@/theme';
 
-import { IconBadge } from './Badges';
+import { IconBadge, useTints } from './Badges';
 import { Icon, type IconId } from './Icon';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -30,7 +30,7 @@ export function Notice({ message, title, tone = 'info', icon, children }: Props)
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       align="flex-start"
-      style={[styles.notice, { backgroundColor: usePalette()[hue].tint }]}
+      style={[styles.notice, useTints()[hue]]}
     >
       <Icon icon={icon ?? usual} ink={hue} />
       <Column grow gap="xs">

@@ -1,8 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
 
 /** Both ends included. */
 export interface DateSpan {
@@ -10,7 +7,7 @@ export interface DateSpan {
   to: CivilDate;
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
 /** The day that an instant falls on, in the phone's zone. */
 export function civilDateOf(instant: Date): CivilDate {
@@ -22,18 +19,25 @@ export function localTime(date: CivilDate, hour = 12, minute = 0): Date {
   return new Date(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10), hour, minute);
 }
 
-export const plusDays = (date: CivilDate, days: number): CivilDate =>
-  civilDateOf(addDays(localTime(date), days));
+// Days are counted in UTC, where each is as long as the next. Local time is slow to look up on a phone.
+const DAY_MS = 86_400_000;
+const utcOf = (date: CivilDate, daysOn = 0): number =>
+  Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10) + daysOn);
+
+export function plusDays(date: CivilDate, days: number): CivilDate {
+  const day = new Date(utcOf(date, days));
+  return `${day.getUTCFullYear()}-${twoDigits(day.getUTCMonth() + 1)}-${twoDigits(day.getUTCDate())}`;
+}
 
 export const plusMonths = (date: CivilDate, months: number): CivilDate =>
   civilDateOf(addMonths(localTime(date), months));
 
 /** Negative when `to` is the earlier day. */
 export const daysBetween = (from: CivilDate, to: CivilDate): number =>
-  differenceInCalendarDays(localTime(to), localTime(from));
+  (utcOf(to) - utcOf(from)) / DAY_MS;
 
 /** 0 is Monday. */
-export const weekdayOf = (date: CivilDate): number => getISODay(localTime(date)) - 1;
+export const weekdayOf = (date: CivilDate): number => (new Date(utcOf(date)).getUTCDay() + 6) % 7;
 
 export const mondayOf = (date: CivilDate): CivilDate => plusDays(date, -weekdayOf(date));
 

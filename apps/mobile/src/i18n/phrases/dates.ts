@@ -1,23 +1,29 @@
 import type { CivilDate } from '@rlt/records';
-import { format } from 'date-fns/format';
+import type { Day, Month } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
 
-import { localTime, plusDays } from '@/domain/time/civil';
+import { weekdayOf } from '@/domain/time/civil';
 
-const PATTERNS = {
-  weekday: 'EEEE',
-  weekdayShort: 'EEE',
-  dayMonth: 'd MMM',
-  short: 'EEE d MMM',
-  long: 'EEEE d MMMM',
-  full: 'EEE d MMM yyyy',
-  month: 'MMMM yyyy',
-} as const;
-
-export const dateText = (date: CivilDate, style: keyof typeof PATTERNS = 'short'): string =>
-  format(localTime(date), PATTERNS[style]);
-
-const A_MONDAY = '2024-01-01';
+const WIDTHS = { weekday: 'wide', weekdayShort: 'abbreviated' } as const;
 
 /** 0 is Monday. */
-export const weekdayText = (day: number, style: 'weekday' | 'weekdayShort' = 'weekday'): string =>
-  dateText(plusDays(A_MONDAY, day), style);
+export const weekdayText = (day: number, style: keyof typeof WIDTHS = 'weekday'): string =>
+  enUS.localize.day(((day + 1) % 7) as Day, { width: WIDTHS[style] });
+
+const monthText = (date: CivilDate, width: 'wide' | 'abbreviated'): string =>
+  enUS.localize.month((+date.slice(5, 7) - 1) as Month, { width });
+
+// Not date-fns's `format`, which reads its pattern again for each of a calendar's many dates.
+const STYLES = {
+  weekday: (date): string => weekdayText(weekdayOf(date)),
+  weekdayShort: (date): string => weekdayText(weekdayOf(date), 'weekdayShort'),
+  dayMonth: (date): string => `${+date.slice(8, 10)} ${monthText(date, 'abbreviated')}`,
+  short: (date): string => `${STYLES.weekdayShort(date)} ${STYLES.dayMonth(date)}`,
+  long: (date): string =>
+    `${STYLES.weekday(date)} ${+date.slice(8, 10)} ${monthText(date, 'wide')}`,
+  full: (date): string => `${STYLES.short(date)} ${date.slice(0, 4)}`,
+  month: (date): string => `${monthText(date, 'wide')} ${date.slice(0, 4)}`,
+} satisfies Record<string, (date: CivilDate) => string>;
+
+export const dateText = (date: CivilDate, style: keyof typeof STYLES = 'short'): string =>
+  STYLES[style](date);

@@ -8,24 +8,19 @@ import {
 } from '@/domain/units/units';
 import { t } from '@/i18n';
 
-// The locale is that of the app's words. A formatter is slow to make on a phone, so each is made
-// once, and only with options that Hermes supports on both platforms.
-const GROUPED = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
-/** Without grouping, since these figures also fill in form fields. */
-const DECIMAL = new Intl.NumberFormat('en', { maximumFractionDigits: 3, useGrouping: false });
-
-/** 2450 becomes "2,450". `|| 0` keeps a rounded -0.2 from showing as "-0". */
-export const thousandsText = (value: number): string => GROUPED.format(Math.round(value) || 0);
+/** 2450 becomes "2,450". Not `Intl`, whose every call crosses into Java on Android. */
+export const thousandsText = (value: number): string =>
+  String(Math.round(value) || 0).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** A weight's number alone, in the athlete's unit: "107.5". */
 export const weightFigure = (kg: number, unit: WeightUnit): string =>
-  DECIMAL.format(roundTo(fromKg(kg, unit), unit === 'kg' ? 0.01 : 0.1));
+  String(roundTo(fromKg(kg, unit), unit === 'kg' ? 0.01 : 0.1));
 
 export const weightText = (kg: number, unit: WeightUnit): string =>
   t('common.amount', { value: weightFigure(kg, unit), unit: t(`common.unit.${unit}`) });
 
 export const distanceFigure = (km: number, unit: DistanceUnit, step = 0.1): string =>
-  DECIMAL.format(roundTo(fromKm(km, unit), step));
+  String(roundTo(fromKm(km, unit), step));
 
 export const distanceText = (km: number, unit: DistanceUnit, step = 0.1): string =>
   t('common.amount', { value: distanceFigure(km, unit, step), unit: t(`common.unit.${unit}`) });
