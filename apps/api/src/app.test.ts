@@ -28,6 +28,7 @@ test('the OpenAPI description has every route and every record', async () => {
     '/health',
     '/sync/pull',
     '/sync/push',
+    '/sync/summary',
   ]);
   expect(Object.keys(components.schemas)).toEqual(['Change', ...RECORD_TYPES]);
   expect(components.schemas.User.properties.weightKg).toMatchObject({ minimum: 30, maximum: 250 });

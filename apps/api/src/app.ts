@@ -66,7 +66,7 @@ async function addApi(api: FastifyInstance, { db, settings }: ServerParts): Prom
   });
   await api.register(async (sync) => {
     requireBearer(sync, db, signer);
-    addSyncRoutes(withSchemas(sync), db, disk, settings.QUOTA_MB * 2 ** 20);
+    await addSyncRoutes(withSchemas(sync), db, disk, settings.QUOTA_MB * 2 ** 20);
   });
 }
 

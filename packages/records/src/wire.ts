@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, uuid } from './fields';
+import { civilDate, instant, uuid } from './fields';
 import { RECORD_SCHEMAS, RECORD_TYPES, type RecordType } from './registry';
 
 export const PUSH_LIMITS = { changes: 2000, bytes: 8 * 1024 * 1024 } as const;
@@ -92,6 +92,24 @@ export const OVER_QUOTA = 'over quota';
 export const pushReply = z.object({ results: z.array(pushResultSchema), serverTime: instant });
 export type PushReply = z.infer<typeof pushReply>;
 
+export const SUMMARY_LENGTH = 100_000;
+
+/**
+ * What a phone worked out from the undated records and those of the months before a day. With it, a
+ * new phone can open before those months have arrived. The server never reads `value`.
+ */
+export const summarySchema = z.object({
+  before: civilDate.regex(/-01$/, 'must be the first of a month'),
+  /** The build of the app that worked it out. No other build is given it. */
+  build: z.string().regex(/^\w{1,64}$/),
+  value: z.string().max(SUMMARY_LENGTH),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+/** `cursor` says which records it was worked out from. */
+export const summaryBody = summarySchema.extend({ cursor: z.string() });
+export type SummaryBody = z.infer<typeof summaryBody>;
+
 export const pullReply = z.object({
   changes: z.array(changeSchema),
   cursor: z.string(),
@@ -102,6 +120,8 @@ export const pullReply = z.object({
    * have lost changes that it once acknowledged, so the phone should push everything that it holds.
    */
   restarted: z.boolean().optional(),
+  /** This page leaves out the months before `summary.before`, and its cursor is past them. */
+  summary: summarySchema.optional(),
 });
 export type PullReply = z.infer<typeof pullReply>;
 

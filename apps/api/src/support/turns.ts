@@ -3,6 +3,17 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 /** Long enough for a small request to be answered. Timers alone could keep sockets from being read. */
 export const letOthersRun = (ms = 1): Promise<void> => setTimeout(ms).then(() => setImmediate());
 
+/** Makes a lock: the work that is given to it runs one piece at a time, in order. */
+export function createLock(): <Result>(work: () => Promise<Result>) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const turn = last.then(work);
+    // Neither the result nor the failure is kept for the next in line.
+    last = Promise.allSettled([turn]).then(() => {});
+    return turn;
+  };
+}
+
 interface Share {
   used: number;
   waiting: (() => void)[];

@@ -61,9 +61,9 @@ const MUST_BE_READ = ['User', 'Enrollment', 'Race'] as const;
 
 function stageOf(account: DeviceState['account']): AccountState['stage'] {
   if (!account) return 'signedOut';
-  const { store, unreadable } = account.replica;
+  const { unreadable } = account.replica;
   if (MUST_BE_READ.some((type) => unreadable.has(type))) return 'outdated';
-  return store.manifest.restored ? 'open' : 'restoring';
+  return account.isUsable ? 'open' : 'restoring';
 }
 
 function showDeviceState(): void {

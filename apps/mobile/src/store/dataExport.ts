@@ -7,12 +7,13 @@ import { recordError } from '@/services/crash';
 import { shareFile } from '@/services/files';
 
 import { useClock } from './clock';
-import { exportRecords } from './records';
+import { backlogSummary, exportRecords } from './records';
 import { showToast } from './toast';
 
 export type ExportKind = 'all' | 'runs' | 'sets';
 
 export async function exportMyData(kind: ExportKind): Promise<void> {
+  if (backlogSummary()) return showToast({ message: t('account.backlog.notExported') });
   try {
     const records = await exportRecords();
     const name = `running-lifting-training-${useClock.getState().today}`;

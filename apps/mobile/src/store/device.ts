@@ -6,6 +6,8 @@ import { isForeground } from '@/services/lifecycle';
 import { tokenVault } from '@/services/tokens';
 import { Device } from '@/sync/device';
 
+import { SOURCE_HASH } from './sourceHash';
+
 /**
  * The storage and sync engine, wired to this phone's storage, keychain and network. Screens reach
  * it through the other stores.
@@ -14,6 +16,7 @@ export const thisDevice = new Device({
   storage: deviceStorage,
   vault: tokenVault,
   serverUrl: SERVER_URL,
+  build: SOURCE_HASH,
   fetch: (url, init) => fetch(url, init),
   now: () => Date.now(),
   random: Math.random,

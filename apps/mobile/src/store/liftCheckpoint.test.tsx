@@ -1,10 +1,12 @@
 import { deleteRecord, putRecord } from '@/domain/records/recordSet';
 import { currentLoadsOf } from '@/domain/lifting/currentLoads';
 import { Lifter } from '@/domain/lifting/testing/lifter';
+import { firstOfMonth, plusMonths } from '@/domain/time/civil';
 import { openAt, advanceTime, restart } from '@/screens/lift/testing/liftSetup';
 
+import { thisDevice } from './device';
 import { readLocal, writeLocal } from './local';
-import { saveEdits, useRecordStore } from './records';
+import { readHistory, saveEdits, useRecordStore } from './records';
 import { startLiftCheckpoint, useLiftCheckpoint } from './liftCheckpoint';
 
 const TODAY = '2027-09-01';
@@ -35,6 +37,41 @@ it('folds old logs once, is ready at once after a restart, and follows a change 
   await saveEdits([deleteRecord('SessionLog', last.id)]);
   await advanceTime();
   expect(squatKg()).toBe(110);
+  stop();
+});
+
+it('carries on from another phone’s checkpoint until the older months have arrived', async () => {
+  jest.useFakeTimers();
+  const athlete = new Lifter('5/3/1', { weeks: 12 });
+  athlete.repeat(24);
+  const { SessionLog } = athlete.records;
+  const before = plusMonths(firstOfMonth(SessionLog[0]!.date), 1);
+  await openAt(plusMonths(before, 3), athlete.records);
+  let stop = startLiftCheckpoint();
+  await advanceTime();
+  const summary = thisDevice.state.account!.summary.source!()!;
+  expect(summary.before).toBe(before);
+  stop();
+
+  const arrived = SessionLog.filter(({ date }) => date >= before);
+  const loadsOf = (logs) => currentLoadsOf({ ...athlete.records, SessionLog: logs }, TODAY)[0]!.kg;
+  expect(loadsOf(arrived)).not.toBe(loadsOf(SessionLog));
+  await openAt(TODAY, { ...athlete.records, SessionLog: arrived });
+  const { replica } = thisDevice.state.account!;
+  const setBacklog = (backlog) =>
+    replica.transact(() => replica.store.commit([], () => ({ backlog })));
+  await setBacklog({ ...summary, build: 'unbundled', cursor: '' });
+  stop = startLiftCheckpoint();
+  const onRead = jest.fn();
+  void readHistory('SessionLog').then(onRead);
+  await advanceTime();
+  expect(squatKg()).toBe(loadsOf(SessionLog));
+  expect(onRead).not.toHaveBeenCalled();
+
+  await setBacklog(undefined);
+  await advanceTime();
+  expect(squatKg()).toBe(loadsOf(arrived));
+  expect(onRead).toHaveBeenCalled();
   stop();
 });
 

@@ -8,7 +8,9 @@ import { stopAll } from '@/domain/stopAll';
 import { plusDays } from '@/domain/time/civil';
 import { recordError } from '@/services/crash';
 
+import { thisDevice } from './device';
 import {
+  backlogSummary,
   historyRevision,
   firstLoadedDay,
   onHistoryChange,
@@ -58,13 +60,21 @@ function hashInputs(before: CivilDate): string {
   return derivedId('SessionLog', JSON.stringify(inputs));
 }
 
+/** On a new phone, the checkpoint that another phone folded from the months that are still arriving. */
+function handedOver(): LiftCheckpoint | undefined {
+  const summary = backlogSummary();
+  return summary && { before: summary.before, progress: JSON.parse(summary.value) };
+}
+
 async function foldHistory(before: CivilDate): Promise<LiftCheckpoint> {
+  const earlier = handedOver();
+  if (earlier && earlier.before >= before) return earlier;
   // Taken before waiting, so that they are the inputs that the key was made from.
   const { records } = useRecordStore.getState();
-  const span = { from: '0001-01-01', to: plusDays(before, -1) };
+  const span = { from: earlier?.before ?? '0001-01-01', to: plusDays(before, -1) };
   const tables = CHECKPOINT_TYPES.map(async (type) => [type, await readHistory(type, span)]);
   const history: RecordSet = { ...records, ...Object.fromEntries(await Promise.all(tables)) };
-  return checkpointOf(history, history.SessionLog, before);
+  return checkpointOf(history, history.SessionLog, before, earlier);
 }
 
 /**
@@ -76,12 +86,27 @@ export function startLiftCheckpoint(): () => void {
   // Every save checks the key, so the inputs are hashed only when they can have changed.
   let hashed: { before: CivilDate; hash: string } | undefined;
 
+  function keyFor(before: CivilDate): string {
+    const arrivingBefore = backlogSummary()?.before ?? '';
+    if (arrivingBefore >= before) return arrivingBefore;
+    if (hashed?.before !== before) hashed = { before, hash: hashInputs(before) };
+    const revisions = CHECKPOINT_TYPES.map((type) => historyRevision(type, before));
+    return [arrivingBefore, before, hashed.hash, ...revisions].join('|');
+  }
+
+  const { account } = thisDevice.state;
+  if (account) {
+    account.summary.source = () => {
+      const { key, checkpoint } = readCached() ?? {};
+      if (!checkpoint || key !== keyFor(firstLoadedDay())) return undefined;
+      return { before: checkpoint.before, value: JSON.stringify(checkpoint.progress) };
+    };
+  }
+
   async function refresh(): Promise<void> {
     if (wanted && useHolds.getState().count > 0) return;
     const before = firstLoadedDay();
-    if (hashed?.before !== before) hashed = { before, hash: hashInputs(before) };
-    const revisions = CHECKPOINT_TYPES.map((type) => historyRevision(type, before));
-    const key = [before, hashed.hash, ...revisions].join('|');
+    const key = keyFor(before);
     if (key === wanted) return;
     wanted = key;
     const cached = readCached();
@@ -114,6 +139,7 @@ export function startLiftCheckpoint(): () => void {
   ]);
   return () => {
     stopListening();
+    if (account) account.summary.source = undefined;
     wanted = undefined;
     useLiftCheckpoint.setState({ checkpoint: undefined, ready: false });
   };

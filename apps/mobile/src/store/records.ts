@@ -1,5 +1,6 @@
-import { RECORD_TYPES, type CivilDate, type RecordType } from '@rlt/records';
+import { RECORD_TYPES, type CivilDate, type RecordType, type Summary } from '@rlt/records';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { revisionBefore } from '@/data/storage/manifest';
 import { EMPTY_RECORDS, type Edit, type RecordSet } from '@/domain/records/recordSet';
@@ -11,6 +12,7 @@ import { t } from '@/i18n';
 import { recordError } from '@/services/crash';
 import { firstLoadedDayOn } from '@/sync/openAccount';
 import { InvalidEditError, NewerRecordError } from '@/sync/parsedRecords';
+import { StillArrivingError } from '@/sync/replica';
 
 import { useClock } from './clock';
 import { thisDevice } from './device';
@@ -36,6 +38,7 @@ function asStored(edits: readonly Edit[]): Edit[] {
 
 function whyNotSaved(error: unknown): string {
   if (error instanceof NewerRecordError) return t('account.update.notSaved');
+  if (error instanceof StillArrivingError) return t('account.backlog.notSaved');
   return t(error instanceof InvalidEditError ? 'account.invalidEdit' : 'common.saveFailed');
 }
 
@@ -105,12 +108,26 @@ export async function loadSpan(span: DateSpan): Promise<void> {
   await thisDevice.state.account?.replica.openSpan(span).catch(recordError);
 }
 
-/** Reads from storage without growing the record set. */
+/** On a new phone: what stands for the older months until they have all arrived. */
+export const backlogSummary = (): Summary | undefined =>
+  thisDevice.state.account?.replica.store.manifest.backlog;
+
+const nextDeviceChange = (): Promise<void> =>
+  new Promise((resolve) => {
+    const stop = thisDevice.subscribe(() => resolve(stop()));
+  });
+
+/** Reads from storage without growing the record set. It waits for months that are still arriving. */
 export async function readHistory<Type extends RecordType>(
   type: Type,
   span?: DateSpan,
 ): Promise<RecordSet[Type]> {
-  return thisDevice.state.account?.replica.history(type, span) ?? EMPTY_RECORDS[type];
+  const { account } = thisDevice.state;
+  while ((span?.from ?? '') < (backlogSummary()?.before ?? '')) {
+    await nextDeviceChange();
+    if (thisDevice.state.account !== account) throw new StillArrivingError('Signed out meanwhile');
+  }
+  return account?.replica.history(type, span) ?? EMPTY_RECORDS[type];
 }
 
 /** A fingerprint that changes when any record of the type does, in a month before that of `before`. */
@@ -120,14 +137,18 @@ export function historyRevision(type: RecordType, before: CivilDate): string {
 }
 
 /**
- * Calls back when a `historyRevision` may have changed, which the record set alone would not show.
+ * Calls back when a `historyRevision` may have changed or a backlog has ended, which the record set
+ * alone would not show.
  */
 export function onHistoryChange(listener: () => void): () => void {
-  const monthRevisions = () => thisDevice.state.account?.replica.store.manifest.monthRevisions;
-  let seen = monthRevisions();
+  const state = () => [
+    thisDevice.state.account?.replica.store.manifest.monthRevisions,
+    backlogSummary()?.before,
+  ];
+  let seen = state();
   return thisDevice.subscribe(() => {
-    if (seen === monthRevisions()) return;
-    seen = monthRevisions();
+    if (shallow(seen, state())) return;
+    seen = state();
     listener();
   });
 }

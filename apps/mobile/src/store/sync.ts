@@ -14,6 +14,7 @@ export const NOTHING_TO_SYNC: SyncProgress = {
   isFull: false,
   lastSyncedAt: null,
   pulled: 0,
+  hasBacklog: false,
   unreadable: [],
   clockOffsetMs: 0,
 };

@@ -1,8 +1,12 @@
-import type { Change } from '@rlt/records';
+import type { Change, RecordType } from '@rlt/records';
 
 import type { Manifest } from '@/data/storage/manifest';
 import { isPlainObject } from '@/data/storage/keyValue';
-import type { Entry } from '@/data/storage/shard';
+import { locateRecords, writesFor } from '@/data/storage/records';
+import type { Entry, ShardWrite } from '@/data/storage/shard';
+
+import type { Replica } from './replica';
+import { mergeRemote, type Stamper } from './versions';
 
 /** Less than this is the network's delay, not the clock's error, and is not worth a write. */
 const CLOCK_TOLERANCE_MS = 1000;
@@ -21,6 +25,24 @@ export const entryFromChange = ({
   data: !deleted && isPlainObject(data) ? data : null,
   ...(lastEditByDevice && { lastEditByDevice }),
 });
+
+/** Merges pulled changes, of known types and one for each record, with what is stored. */
+export async function writesForPulled(
+  replica: Replica,
+  changes: Change[],
+  stamper: Stamper,
+): Promise<ShardWrite[]> {
+  const incoming = changes.map((change) => {
+    const entry = entryFromChange(change);
+    return { type: change.type as RecordType, id: entry.id, data: entry.data, entry };
+  });
+  const found = await locateRecords(replica.store, incoming);
+  return incoming.flatMap(({ type, entry }, index) => {
+    const next = mergeRemote(type, found[index]?.entry, entry, stamper);
+    if (!next) return [];
+    return writesFor(type, next.unsent ? next : replica.preparePulled(type, next), found[index]);
+  });
+}
 
 /** The clock offset to keep, given a reply that has just arrived. */
 export function clockCorrection(

@@ -7,6 +7,8 @@ export const SLOWEST_POLL_MS = 20_000;
 const QUIET_ROUNDS = 6;
 /** Lets the saves of one action go in one push. */
 const AFTER_SAVE_MS = 200;
+/** Between two rounds of one long job, so that the screen has a turn. */
+const BREATHER_MS = 300;
 /** Even after a 15 s timeout, the longest delay lets a change arrive within 30 s. */
 const RETRY_MS = { first: 1000, longest: 10_000 };
 
@@ -27,6 +29,7 @@ export class SyncLoop {
   constructor(
     private readonly ports: Ports,
     private readonly round: () => Promise<boolean>,
+    private readonly hasWorkLeft: () => boolean = () => false,
   ) {}
 
   /** Returns the outcome of a round that starts after this call. Rounds never overlap. */
@@ -81,6 +84,7 @@ export class SyncLoop {
   }
 
   private pollMs(): number {
+    if (this.hasWorkLeft()) return BREATHER_MS;
     return Math.min(SLOWEST_POLL_MS, POLL_MS * 2 ** Math.floor(this.quietRounds / QUIET_ROUNDS));
   }
 

@@ -1,4 +1,4 @@
-import { OVER_QUOTA, SCHEMA_EDITION, type CivilDate } from '@rlt/records';
+import { SCHEMA_EDITION, type CivilDate } from '@rlt/records';
 
 import { queueTotals } from '@/data/storage/manifest';
 import { accountFolder } from '@/data/storage/keyValue';
@@ -12,6 +12,7 @@ import { civilDateOf, firstOfMonth, plusMonths } from '@/domain/time/civil';
 import type { AccountApi } from '@/services/api/accountApi';
 import { DroppedError, failureOf, failureCauseOf, type FailureCause } from '@/services/api/request';
 
+import { pullBacklog } from './backlog';
 import { SyncLoop } from './loop';
 import type { DevicePorts } from './ports';
 import { pullChanges } from './pull';
@@ -19,6 +20,7 @@ import { pushQueue } from './push';
 import { markedAsChecked } from './parsedRecords';
 import { Replica } from './replica';
 import { requeueRejected } from './requeue';
+import { SummarySender } from './summarySender';
 
 export interface SyncProgress {
   /** `waiting` after a failure, until a later try succeeds. */
@@ -34,6 +36,8 @@ export interface SyncProgress {
   lastSyncedAt: string | null;
   /** Records pulled since the app started. */
   pulled: number;
+  /** On a new phone, until the older months have arrived. */
+  hasBacklog: boolean;
   /** The kinds of record of which the account has some that only a newer app can read. */
   unreadable: readonly string[];
   /** The server's clock minus this device's, at the last sync. */
@@ -60,6 +64,7 @@ export class OpenAccount {
   readonly replica: Replica;
   readonly local: LocalValues;
   readonly loop: SyncLoop;
+  readonly summary: SummarySender;
   private lastFailure: string | undefined;
   private failureCause: FailureCause | undefined;
   private unreadable: readonly string[] = [];
@@ -79,14 +84,26 @@ export class OpenAccount {
     const loadedFrom = firstLoadedDayOn(civilDateOf(new Date(ports.now())));
     this.replica = new Replica(store, ports, loadedFrom, listeners.onChange);
     this.local = new LocalValues(folder, store);
-    this.loop = new SyncLoop(ports, () => this.round());
+    this.loop = new SyncLoop(
+      ports,
+      () => this.round(),
+      () => !!store.manifest.backlog,
+    );
+    this.summary = new SummarySender(this.replica, api, ports.build);
+  }
+
+  /** The app has what it needs to open. After an update, the backlog's summary is of no use. */
+  get isUsable(): boolean {
+    const { restored, backlog } = this.replica.store.manifest;
+    return restored && (!backlog || backlog.build === this.ports.build);
   }
 
   get progress(): SyncProgress {
     const { failureCause, lastSyncedAt, pulled } = this;
     const { manifest } = this.replica.store;
     const queue = queueTotals(manifest);
-    const busy = queue.unsent > 0 || !lastSyncedAt;
+    const hasBacklog = !!manifest.backlog;
+    const busy = queue.unsent > 0 || !lastSyncedAt || hasBacklog;
     const state = failureCause ? 'waiting' : busy ? 'syncing' : 'synced';
     const kinds = [...this.replica.unreadable, ...manifest.unknownTypes].sort();
     // Kept while it is the same, so that nothing is drawn again for it.
@@ -101,6 +118,7 @@ export class OpenAccount {
       isFull,
       lastSyncedAt,
       pulled,
+      hasBacklog,
       unreadable,
       clockOffsetMs,
     };
@@ -140,7 +158,7 @@ export class OpenAccount {
   }
 
   private pull(): Promise<void> {
-    return pullChanges(this.replica, this.api, this.ports.now, (records) => {
+    return pullChanges(this.replica, this.api, this.ports, (records) => {
       this.pulled += records;
       if (records > 0) this.loop.noteActivity();
       this.listeners.onChange();
@@ -149,15 +167,19 @@ export class OpenAccount {
 
   private async round(): Promise<boolean> {
     const { replica, api, ports } = this;
+    // The round that opens a new phone leaves the backlog until its first screen is drawn.
+    const { backlog } = replica.store.manifest;
     try {
       if (this.retriesRejected && this.progress.rejected > 0) await requeueRejected(replica);
       this.retriesRejected = false;
       // Pull first, so that our changes are merged with the other phones' before they are sent.
       await this.pull();
-      const results = await pushQueue(replica, api, ports.now);
-      this.isFull ||= results.some(({ reason }) => reason?.startsWith(OVER_QUOTA));
+      const { sent, overQuota } = await pushQueue(replica, api, ports.now);
+      this.isFull ||= overQuota;
       // The cursor must cover what was pushed, or a server that loses it could not tell.
-      if (results.length > 0) await this.pull();
+      if (sent) await this.pull();
+      if (backlog) await pullBacklog(replica, api);
+      await this.summary.sendIfChanged();
       this.lastFailure = this.failureCause = undefined;
       this.lastSyncedAt = new Date(ports.now()).toISOString();
     } catch (error) {

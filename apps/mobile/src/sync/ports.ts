@@ -7,6 +7,8 @@ import type { TokenVault } from '@/services/tokens/vault';
 export interface DevicePorts extends HttpPorts, StorePorts {
   storage: KeyValue;
   vault: TokenVault;
+  /** Identifies the code that is running. */
+  build: string;
   now(): number;
   random(): number;
   isForeground(): boolean;

@@ -1,19 +1,12 @@
-import {
-  isRecordType,
-  RECORD_TYPES,
-  type Change,
-  type PullReply,
-  type RecordType,
-} from '@rlt/records';
+import { isRecordType, RECORD_TYPES, type Change, type PullReply } from '@rlt/records';
 
 import { unknownTypesAfter } from '@/data/storage/manifest';
-import { locateRecords, writesFor } from '@/data/storage/records';
 import type { AccountApi } from '@/services/api/accountApi';
 
-import { clockCorrection, entryFromChange } from './incoming';
+import { clockCorrection, writesForPulled } from './incoming';
+import type { DevicePorts } from './ports';
 import type { Replica } from './replica';
 import { requeueAll } from './requeue';
-import { mergeRemote } from './versions';
 
 interface Page extends PullReply {
   since: string;
@@ -36,20 +29,9 @@ async function storePage(replica: Replica, page: Page): Promise<boolean> {
   const known = [...deferredBefore, ...page.changes].filter((change) => isRecordType(change.type));
   const changes = [...new Map(known.map((it) => [`${it.type}/${it.id}`, it])).values()];
   const deferredChanges = page.more ? changes.filter(isDeferred) : [];
-  const incoming = changes
-    .filter((change) => !(page.more && isDeferred(change)))
-    .map((change) => {
-      const entry = entryFromChange(change);
-      return { type: change.type as RecordType, id: entry.id, data: entry.data, entry };
-    });
-
-  const found = await locateRecords(store, incoming);
+  const incoming = changes.filter((change) => !(page.more && isDeferred(change)));
   const stamper = { ...replica.stamper, now: page.arrivedAt + clockOffsetMs };
-  const writes = incoming.flatMap(({ type, entry }, index) => {
-    const next = mergeRemote(type, found[index]?.entry, entry, stamper);
-    if (!next) return [];
-    return writesFor(type, next.unsent ? next : replica.preparePulled(type, next), found[index]);
-  });
+  const writes = await writesForPulled(replica, incoming, stamper);
   const unknownTypes = unknownTypesAfter(store.manifest, page.changes);
   // Meeting a damaged shard on the way sends the cursor back to the start.
   await store.commit(writes, (manifest) =>
@@ -60,6 +42,7 @@ async function storePage(replica: Replica, page: Page): Promise<boolean> {
           unknownTypes,
           clockOffsetMs,
           restored: manifest.restored || !page.more,
+          ...(page.summary && { backlog: { ...page.summary, cursor: '' } }),
         }
       : {},
   );
@@ -82,11 +65,14 @@ async function rewindForNewTypes(replica: Replica): Promise<boolean> {
 export async function pullChanges(
   replica: Replica,
   api: AccountApi,
-  now: () => number,
+  { now, build }: Pick<DevicePorts, 'now' | 'build'>,
   onPage: (records: number) => void,
 ): Promise<void> {
   function fetchPage(since: string): Promise<Page> {
-    const page = api.pull(since).then((reply) => ({ ...reply, since, arrivedAt: now() }));
+    const { restored, shards } = replica.store.manifest;
+    const isNewPhone = !since && !restored && Object.keys(shards).length === 0;
+    const query = isNewPhone ? { since, from: replica.loadedFrom, build } : { since };
+    const page = api.pull(query).then((reply) => ({ ...reply, since, arrivedAt: now() }));
     // A page fetched ahead may never be waited for.
     page.catch(() => {});
     return page;

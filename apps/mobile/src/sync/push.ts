@@ -1,5 +1,6 @@
 import {
   CLOCK_AHEAD,
+  OVER_QUOTA,
   type Change,
   type PushReply,
   type PushResult,
@@ -109,18 +110,19 @@ async function storePushResults(
   return finished;
 }
 
-/** Sends the queue until it is empty. Returns the server's results. */
+/** Sends the queue until it is empty. `overQuota` if the account had no room for some of it. */
 export async function pushQueue(
   replica: Replica,
   api: AccountApi,
   now: () => number,
-): Promise<PushResult[]> {
-  const results: PushResult[] = [];
+): Promise<{ sent: boolean; overQuota: boolean }> {
+  const outcome = { sent: false, overQuota: false };
   for (let stalled = 0; stalled < MAX_STALLED_PUSHES;) {
     const batch = await replica.transact(() => nextBatch(replica.store));
-    if (batch.length === 0) return results;
+    if (batch.length === 0) return outcome;
     const reply = await api.push(batch.map(changeOf));
-    results.push(...reply.results.map(({ current: _, ...result }) => result));
+    outcome.sent = true;
+    outcome.overQuota ||= reply.results.some(({ reason }) => reason?.startsWith(OVER_QUOTA));
     const correction = clockCorrection(replica.store.manifest, reply.serverTime, now());
     const finished = await replica.transact(() =>
       storePushResults(replica, batch, reply, correction),

@@ -1,5 +1,6 @@
 import { RECORD_TYPES, SCHEMA_EDITION, uuid, type CivilDate, type RecordType } from '@rlt/records';
 
+import { isArriving } from '@/data/storage/manifest';
 import { locateRecords, shardsOf, writesFor, type RecordRef } from '@/data/storage/records';
 import { shardFor, type Entry, type ShardWrite } from '@/data/storage/shard';
 import type { ShardStore } from '@/data/storage/shardStore';
@@ -22,6 +23,8 @@ import {
 import { nextVersion, type Stamper } from './versions';
 
 const END_OF_TIME = '9999-12-31';
+
+export class StillArrivingError extends Error {}
 
 const keyOf = ({ type, id }: Pick<RecordRef, 'type' | 'id'>): string => `${type}/${id}`;
 
@@ -68,7 +71,7 @@ export class Replica {
   constructor(
     readonly store: ShardStore,
     private readonly clock: Pick<DevicePorts, 'now'>,
-    loadedFrom: CivilDate,
+    readonly loadedFrom: CivilDate,
     private readonly onChange: () => void,
   ) {
     this.view = new RecordView([{ from: loadedFrom, to: END_OF_TIME }]);
@@ -178,6 +181,9 @@ export class Replica {
       writes.push(...writesFor(type, { ...version, checked: SCHEMA_EDITION }, before));
       replaced.push({ type, id, data: old } as Edit);
     });
+    // It would have been worked out without the records that it may replace or repeat.
+    if (writes.some(({ shard }) => isArriving(this.store.manifest, shard)))
+      throw new StillArrivingError('That month has not been restored yet');
     if (writes.length > 0) await this.store.commit(writes);
     return replaced;
   }
@@ -186,7 +192,7 @@ export class Replica {
     const { store, view } = this;
     const names = RECORD_TYPES.flatMap((type) =>
       view.spans.flatMap((span) => shardsOf(store.manifest, type, span)),
-    );
+    ).filter((name) => !isArriving(store.manifest, name));
     const shards = await store.load(names);
     names.forEach((name, index) => view.setShard(name, shards[index]!));
     for (const name of store.cache.keys()) if (!view.covers(name)) store.cache.delete(name);

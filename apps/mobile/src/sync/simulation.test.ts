@@ -39,6 +39,7 @@ it.each(Array.from({ length: HISTORIES }, (_, index) => index + 1))(
     const logs = onServer('SessionLog') as (RunLog & { id: string })[];
 
     expect(ledger.losses(new Map(logs.map((log) => [log.id, serialOf(log)])))).toEqual([]);
+    expect(simulation.falseSummaries).toBe(0);
     expect(onServer('Enrollment').map(({ id }) => id)).toEqual(expect.arrayContaining(savedPlans));
     for (const { account } of phones) {
       for (const type of RECORD_TYPES) {

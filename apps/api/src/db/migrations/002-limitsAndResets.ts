@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 import { isPostgres } from '../sql';
 
 /** Only an account's latest pushes are marked: each takes the slot of the one this many before. */
-const MARK_SLOTS = 5000;
+export const MARK_SLOTS = 5000;
 
 const markPush = (random: string): string => `
   insert into push_marks (account_id, slot, position, mark)

@@ -3,11 +3,13 @@ import type { Knex } from 'knex';
 import { isPostgres } from '../sql';
 import { accountsAndRecords } from './001-accountsAndRecords';
 import { limitsAndResets } from './002-limitsAndResets';
+import { monthsAndSummaries } from './003-monthsAndSummaries';
 
 /** Append only. They are listed in code because the server ships as one bundled file. */
 const MIGRATIONS = {
   '001-accountsAndRecords': accountsAndRecords,
   '002-limitsAndResets': limitsAndResets,
+  '003-monthsAndSummaries': monthsAndSummaries,
 };
 type MigrationName = keyof typeof MIGRATIONS;
 

@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 
 import type { DiskSpace } from '../../db/diskSpace';
 import { emptySqliteLog, runSql } from '../../db/sql';
-import { createAllowance, letOthersRun } from '../../support/turns';
+import { createLock, letOthersRun } from '../../support/turns';
 import { callersAccount } from './accounts';
 import type { Caller } from './signer';
 
@@ -25,16 +25,11 @@ export async function closeAccount(db: Knex, caller: Caller): Promise<string> {
 }
 
 /** Deletions take turns, so that several cost others no more than one does. */
-const takeTurn = createAllowance(1);
+const inTurn = createLock();
 
 async function eraseBatch(db: Knex, id: string): Promise<number> {
-  const endTurn = await takeTurn('deletions', 1);
-  try {
-    return (await runSql(db, DELETE_OLDEST, [id, id])).count;
-  } finally {
-    await letOthersRun();
-    endTurn();
-  }
+  const { count } = await inTurn(() => runSql(db, DELETE_OLDEST, [id, id]).finally(letOthersRun));
+  return count;
 }
 
 export async function eraseRecords(db: Knex, disk: DiskSpace, id: string): Promise<void> {

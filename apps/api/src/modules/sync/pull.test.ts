@@ -1,5 +1,6 @@
 import { pullReply } from '@rlt/records';
 
+import { MARK_SLOTS } from '../../db/migrations/002-limitsAndResets';
 import { sendRequest, TestClient, errorOf } from '../../testing/caller';
 import { aChange, manyChanges, runOf, stampAt } from '../../testing/changes';
 import { suiteServer } from '../../testing/suiteServer';
@@ -25,6 +26,20 @@ test('a pull gives what changed after its cursor, in order, with the server time
   await member.push(edited);
   expect(await member.everything(cursor)).toEqual([edited]);
   expect(await member.everything()).toEqual([second, edited]);
+});
+
+test('small pages of an old account carry on while a phone pushes', async () => {
+  const changes = manyChanges(5);
+  for (const change of changes) await member.push(change);
+  // From here on, each push takes the mark of the oldest.
+  await server.db('accounts').where({ id: member.tokens.userId }).update({ pushes: MARK_SLOTS });
+  await member.push(aChange());
+  await member.push(aChange());
+  const first = await member.pull('&limit=2');
+  expect(first).toMatchObject({ changes: changes.slice(0, 2), more: true });
+
+  await member.push(aChange());
+  expect((await member.pull(`${first.cursor}&limit=2`)).changes).toEqual(changes.slice(2, 4));
 });
 
 test('a long history comes in pages, and an edit between two pages is not missed', async () => {

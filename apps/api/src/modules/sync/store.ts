@@ -15,15 +15,21 @@ const TAKE_POSITIONS = `
   where ${CALLERS_ACCOUNT} and stored_bytes <= ?
   returning id, last_position`;
 
-const COLUMNS = 4;
+const COLUMNS = 6;
+
+/** As a deletion's `first_month`, it sorts after every real one, and so changes nothing. */
+const NO_MONTH = 'none';
 
 const upsertOf = (rows: number): string => `
-  insert into records (account_id, name, version, position, body)
-  select id, column1, column2, last_position + column3, column4
-  from previous, (values ${Array(rows).fill('(?, ?, cast(? as integer), ?)').join()}) as pushed
+  insert into records (account_id, name, version, position, body, month, first_month)
+  select id, column1, column2, last_position + column3, column4, column5, column6
+  from previous, (values ${Array(rows).fill('(?, ?, cast(? as integer), ?, ?, ?)').join()}) as pushed
   where column1 is not null
   on conflict (account_id, name) do update
-    set version = excluded.version, position = excluded.position, body = excluded.body
+    set version = excluded.version, position = excluded.position, body = excluded.body,
+      month = case excluded.first_month when '${NO_MONTH}' then records.month else excluded.month end,
+      first_month = case when excluded.first_month < records.first_month
+        then excluded.first_month else records.first_month end
     where excluded.version > records.version`;
 
 const pushOf = memoize((rows: number) => chainWrites(TAKE_POSITIONS, upsertOf(rows)));
@@ -52,8 +58,8 @@ function upsert(
   const rows = paddedSize(changes.length);
   const values: SqlValue[] = [];
   let offset = -taken;
-  for (const { name, version, span, body } of changes) {
-    values.push(name, version, (offset += span), body);
+  for (const { name, version, span, body, month, isDeletion } of changes) {
+    values.push(name, version, (offset += span), body, month, isDeletion ? NO_MONTH : month);
   }
   while (values.length < rows * COLUMNS) values.push(null);
   return pushOf(rows)(db, [taken, ...callerValues(caller), mostBytes], values);

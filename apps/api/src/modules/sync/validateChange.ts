@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { changeChecker, CLOCK_AHEAD, MAX_CLOCK_LEAD_MS } from '@rlt/records';
 
+import { monthOfChange } from './month';
 import { hasTooManyUnknown, MAX_UNKNOWN_VALUES } from './unknownFields';
 
 export const MAX_RECORD_BYTES = 128 * 1024;
@@ -19,6 +20,7 @@ export interface StoredChange {
   body: string;
   bytes: number;
   isDeletion: boolean;
+  month: string;
   /** How many positions it takes: one, unless it is large. */
   span: number;
 }
@@ -56,6 +58,7 @@ export function validateChange(raw: unknown, now: number): StoredChange | string
     body,
     bytes,
     isDeletion: deleted,
+    month: monthOfChange(checked.change),
     span: Math.ceil(bytes / BYTES_PER_POSITION),
   };
 }

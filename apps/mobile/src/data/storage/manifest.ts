@@ -3,6 +3,7 @@ import {
   isRecordType,
   RECORD_TYPES,
   SCHEMA_EDITION,
+  summarySchema,
   type RecordType,
 } from '@rlt/records';
 import { z } from 'zod';
@@ -30,8 +31,10 @@ const manifestSchema = z.object({
   /** The types that pulls have passed over, since only a newer app knows them. */
   unknownTypes: z.array(z.string()).default([]),
   cursor: z.string(),
-  /** True once a pull has reached the end of the account. */
+  /** True once a pull has reached the end of the account, perhaps leaving a backlog. */
   restored: z.boolean(),
+  /** While the months before `before` are still arriving: their summary, and how far they have got. */
+  backlog: summarySchema.extend({ cursor: z.string() }).optional(),
   /** Pulled, but held back until the pull's last page. */
   deferredChanges: z.array(changeSchema),
   /** The server's clock minus this device's. */
@@ -97,6 +100,12 @@ function placeOf(name: ShardName): { type: RecordType; year: string; bit: number
 export function hasShard(manifest: Manifest, name: ShardName): boolean {
   const { type, year, bit } = placeOf(name);
   return ((manifest.shards[type]?.[year] ?? 0) & bit) !== 0;
+}
+
+/** Such a month may lack any of its records, so it is neither shown nor written to. */
+export function isArriving({ backlog }: Manifest, name: ShardName): boolean {
+  const month = backlog && monthOfShard(name);
+  return !!month && `${month}-01` < backlog.before;
 }
 
 /** Until the redo log is applied, a shard can be listed and not there. Format 1 may not say which. */

@@ -23,6 +23,8 @@ import {
 import { upgradeStore } from './upgrade';
 
 const MANIFEST_KEY = 'head';
+/** There while the manifest has a backlog, so that a rebuilt one does not take the history for whole. */
+const BACKLOG_KEY = 'backlog';
 /** Without these the app would take a returning athlete for a new one. */
 const REQUIRED_TYPES = ['User', 'Enrollment'];
 
@@ -117,9 +119,13 @@ export class ShardStore {
 
   private async writeManifest(manifest: Manifest): Promise<void> {
     const text = serializeManifest(manifest);
+    const hadBacklog = !!this.manifest.backlog;
+    if (manifest.backlog && !hadBacklog) await this.folder.write([[BACKLOG_KEY, 'true']]);
     await this.folder.write([[MANIFEST_KEY, text]]);
     this.manifest = manifest;
     this.manifestText = text;
+    if (hadBacklog && !manifest.backlog && manifest.restored)
+      await this.folder.remove([BACKLOG_KEY]).catch(this.ports.report);
   }
 
   private async shardsAfter(writes: ShardWrite[]) {
@@ -191,7 +197,7 @@ export class ShardStore {
       const shard = parseShard(text) ?? (await this.readBackup(name)) ?? new Map();
       // Their format was lost with the manifest, so every migration is run again.
       manifest = withShard({ ...manifest, format: 1 }, name, shard, true);
-      if (name === 'Enrollment') manifest.restored = shard.size > 0;
+      if (name === 'Enrollment') manifest.restored = shard.size > 0 && !keys.includes(BACKLOG_KEY);
     }
     await this.writeManifest(manifest);
   }

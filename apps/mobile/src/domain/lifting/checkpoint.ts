@@ -12,11 +12,13 @@ export const CHECKPOINT_TYPES = ['SessionLog', 'PlannedSession'] as const;
 /**
  * Folds what happened before a day. `logs` must hold every log before it, and `records` their
  * sessions. Only `foldInputsOf` and `CHECKPOINT_TYPES` get through, since they make the cache key.
+ * An `earlier` checkpoint stands for the logs before its own day.
  */
 export function checkpointOf(
   records: RecordSet,
   logs: RecordSet['SessionLog'],
   before: CivilDate,
+  earlier?: LiftCheckpoint,
 ): LiftCheckpoint {
   const inputs = foldInputsOf(records, before);
   const history: Pick<RecordSet, (typeof CHECKPOINT_TYPES)[number]> = {
@@ -24,5 +26,5 @@ export function checkpointOf(
     PlannedSession: records.PlannedSession,
   };
   const counted = logsOf({ ...EMPTY_RECORDS, ...history, Enrollment: inputs.enrollments });
-  return { before, progress: progressAfter(foldLifts(counted, inputs, before)) };
+  return { before, progress: progressAfter(foldLifts(counted, inputs, before, earlier)) };
 }

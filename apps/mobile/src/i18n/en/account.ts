@@ -81,6 +81,11 @@ export const account = {
     paused: 'The restore will carry on from where it stopped.',
     signOut: 'Sign out',
   },
+  backlog: {
+    arriving: 'Older history is still arriving',
+    notSaved: 'Not saved: that month is still arriving. Try again when it’s here.',
+    notExported: 'You can export once your older history has arrived.',
+  },
   sync: {
     later: 'Will sync later',
     full: 'Your account is full, so new changes stay on this device. Delete old records, or ask whoever runs the server for more space.',

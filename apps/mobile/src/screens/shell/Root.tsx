@@ -12,6 +12,7 @@ import { startClock } from '@/store/clock';
 import { PaletteContext, paletteFor, size } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
+import { BacklogBanner } from '../welcome/BacklogBanner';
 import { RootStack } from './RootStack';
 import { SampleBanner } from './SampleBanner';
 import { ToastBar } from './ToastBar';
@@ -48,6 +49,7 @@ export function Root(): ReactElement {
   return (
     <Frame>
       <SampleBanner />
+      <BacklogBanner />
       <RootStack />
       <ToastBar />
     </Frame>

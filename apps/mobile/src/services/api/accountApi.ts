@@ -2,10 +2,12 @@ import {
   pullReply,
   pushReply,
   type Change,
+  type CivilDate,
   type Credentials,
   type PasswordChange,
   type PullReply,
   type PushReply,
+  type SummaryBody,
   type TokenReply,
 } from '@rlt/records';
 import { z } from 'zod';
@@ -23,9 +25,25 @@ import { renewTokens, storedTokens } from './signIns';
 
 const LONGEST_DOWNLOAD_MS = 120_000;
 
+/** An older server reads only `since`. */
+export interface PullQuery {
+  since: string;
+  /** About the most records, or KB, that the page may hold. */
+  limit?: number;
+  /** With `build`, asks for only the months from this day on, and a summary of those before. */
+  from?: CivilDate;
+  build?: string;
+}
+
+const queryText = (query: PullQuery): string =>
+  Object.entries(query)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+
 export interface AccountApi {
   push(changes: Change[]): Promise<PushReply>;
-  pull(since: string): Promise<PullReply>;
+  pull(query: PullQuery): Promise<PullReply>;
+  sendSummary(summary: SummaryBody): Promise<void>;
   /** Ends the pushes and pulls in flight, each with a `DroppedError`. */
   dropSyncRequests(): void;
   changePassword(change: PasswordChange): Promise<void>;
@@ -101,11 +119,19 @@ export function accountApi(ports: Ports, userId: string, locks: Locks): AccountA
         reply: pushReply,
         drop: syncing.signal,
       }),
-    pull: (since) =>
+    pull: (query) =>
       authorised({
         method: 'GET',
-        path: `/sync/pull?since=${encodeURIComponent(since)}`,
+        path: `/sync/pull?${queryText(query)}`,
         reply: pullReply,
+        drop: syncing.signal,
+      }),
+    sendSummary: (body) =>
+      authorised({
+        method: 'POST',
+        path: '/sync/summary',
+        body,
+        reply: z.void(),
         drop: syncing.signal,
       }),
     dropSyncRequests() {

@@ -6,7 +6,8 @@ import type { OpenAccount } from '../openAccount';
 import { Dice } from './dice';
 import { daysFromNow, planEdits, runEdit } from './edits';
 import { Ledger } from './ledger';
-import { settle, TestPhone, type Network } from './testPhone';
+import { checkingSummaries, summarize } from './summaries';
+import { OFFLINE, settle, TestPhone, type Network } from './testPhone';
 import { UnreliableNetwork } from './unreliableNetwork';
 
 const MINUTE = 60_000;
@@ -24,18 +25,31 @@ export class Simulation {
   readonly network: UnreliableNetwork;
   readonly phones: TestPhone[];
   readonly savedPlans: string[] = [];
-  readonly events = { launches: 0, signIns: 0, damaged: 0, failedSaves: 0 };
+  readonly events = {
+    launches: 0,
+    signIns: 0,
+    damaged: 0,
+    failedSaves: 0,
+    summariesGiven: 0,
+    stepsInBacklog: 0,
+  };
+  falseSummaries = 0;
+  private readonly server: Network;
   private readonly dice: Dice;
   private ids = 0;
 
   constructor(
     private readonly seed: number,
-    private readonly server: Network,
+    server: Network,
     private readonly credentials: Credentials,
   ) {
     this.dice = new Dice(seed);
-    this.network = new UnreliableNetwork(server, this.dice.random);
-    this.phones = [0, 1, 2].map(() => new TestPhone(server, this.dice.random, this.newId));
+    this.server = checkingSummaries(server, (isTrue) => {
+      this.events.summariesGiven++;
+      if (!isTrue) this.falseSummaries++;
+    });
+    this.network = new UnreliableNetwork(this.server, this.dice.random);
+    this.phones = [0, 1, 2].map(() => new TestPhone(this.server, this.dice.random, this.newId));
   }
 
   async run(steps: number): Promise<void> {
@@ -61,6 +75,7 @@ export class Simulation {
 
   private async act(phone: TestPhone, account: OpenAccount): Promise<void> {
     const soon = Math.floor(this.dice.random() * 12);
+    if (account.progress.hasBacklog) this.events.stepsInBacklog++;
     await this.dice.doOneOf([
       [50, () => this.network.step()],
       [12, () => void account.loop.now()],
@@ -76,7 +91,19 @@ export class Simulation {
       [0.5, () => jest.setSystemTime(Date.now() + 20 * MINUTE)],
       [0.5, () => this.damage(phone)],
       [0.3, () => void phone.device.signOut().catch(() => {})],
+      [4, () => void summarize(account).catch(() => {})],
+      [1, () => Promise.race([this.tradeIn(phone, account).catch(() => {}), phone.killed])],
     ]);
+    phone.network = this.network.send;
+  }
+
+  /** Syncs and signs out, so that the next sign-in is that of a new phone. */
+  private async tradeIn(phone: TestPhone, account: OpenAccount): Promise<void> {
+    phone.network = this.server;
+    await account.syncAfresh();
+    await summarize(account);
+    await account.syncAfresh();
+    await phone.device.signOut();
   }
 
   /** Restarts a killed app and signs in again where needed. False if it cannot be used yet. */
@@ -88,7 +115,8 @@ export class Simulation {
     if (phone.alive && !phone.device.state.account) {
       this.events.signIns++;
       phone.writesUntilFull = Infinity;
-      phone.network = this.server;
+      // A backlog is left for the unreliable network.
+      phone.network = (url, init) => (url.includes('limit=') ? OFFLINE : this.server)(url, init);
       const entered = phone.device.signInOrUp('signin', this.credentials);
       await Promise.race([entered.then(() => phone.sync()), phone.killed]);
       phone.network = this.network.send;
@@ -165,7 +193,7 @@ export class Simulation {
       do {
         await settle();
         await this.revive(phone);
-      } while (!(await phone.sync()));
+      } while (!(await phone.sync()) || phone.account.progress.hasBacklog);
       await phone.account.replica.history('SessionLog');
     }
   }

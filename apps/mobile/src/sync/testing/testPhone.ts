@@ -30,6 +30,7 @@ export class TestPhone {
   readonly timers = new Set<Timer>();
   readonly traffic = { read: 0, written: 0 };
   keychain: string | null = null;
+  build = 'first';
   clockErrorMs = 0;
   foreground = true;
   /** Writes that succeed before the disk is full. */
@@ -103,6 +104,7 @@ export class TestPhone {
         clear: () => ifAlive(() => this.apply([() => (this.keychain = null)])),
       },
       serverUrl: 'https://server.test',
+      build: this.build,
       fetch: (url, init) => ifAlive(() => this.network(url, init)),
       now: () => Date.now() + this.clockErrorMs,
       later: (work, ms) => {
