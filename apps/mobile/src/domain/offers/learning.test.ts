@@ -114,6 +114,10 @@ describe('over a season, the paces', () => {
     expect(season(seed, () => START_VDOT, { typesPace: false, noise: 0.03 }).changes).toEqual([]);
   });
 
+  it('stay when intervals are run on pace at an effort of 9, between two hard tempo runs', () => {
+    expect(season(15, () => START_VDOT).changes).toEqual([]);
+  });
+
   it('follow whole runs alone, when those are far faster', () => {
     expect(season(1, () => 54, { typesPace: false }).vdot).toBeGreaterThan(47);
   });

@@ -22,7 +22,7 @@ const FRESH_DAYS = 10;
 /** Paces move by half of what the workouts showed, within these shares. */
 const STEP = { min: 0.01, max: 0.03 };
 const THRESHOLD_SHARE = 0.88;
-const EFFORT = { easy: 4, working: 6, allOut: 9 };
+const EFFORT = { easy: 4, working: 6, allOut: 9, most: 10 };
 
 export interface WorkoutEvidence {
   log: Saved<RunLog>;
@@ -54,13 +54,16 @@ function testsFitness({ run, log }: LoggedSession): boolean {
 }
 
 /** Fast at full effort was a race, and slow at little effort was a choice. Neither shows fitness. */
-function feltOf(check: PaceCheck | null, effort: number | undefined): WorkoutEvidence['felt'] {
+function feltOf(check: PaceCheck | null, { run, log }: LoggedSession): WorkoutEvidence['felt'] {
+  const { effort } = log.run;
   const isAllOut = effort !== undefined && effort >= EFFORT.allOut;
   if (!check) return isAllOut ? 'harder' : 'asPlanned';
   if (check.side === 'faster') return isAllOut ? 'asPlanned' : 'easier';
   if (check.side === 'slower')
     return (effort ?? Infinity) >= EFFORT.working ? 'harder' : 'asPlanned';
-  if (isAllOut && check.pace >= check.asked) return 'harder';
+  // Intervals at the right pace are meant to feel nearly all out.
+  const tooHard = run.zone === 5 ? EFFORT.most : EFFORT.allOut;
+  if ((effort ?? 0) >= tooHard && check.pace >= check.asked) return 'harder';
   const isKnownPace = check.basis === 'mainSet';
   return isKnownPace && effort !== undefined && effort <= EFFORT.easy ? 'easier' : 'asPlanned';
 }
@@ -109,7 +112,7 @@ function recentWorkouts({ records, today }: DayContext): WorkoutEvidence[] {
       const check = isCutShort(log.run.km, run)
         ? null
         : checkPace(log, run, paces, ownEasyPaces(sessions, paces));
-      const felt = feltOf(check, log.run.effort);
+      const felt = feltOf(check, session);
       // The jogs hide the pace of repeats, so an ordinary average does not break a row either.
       const hasJogs = fastStepsOf(run).some(({ kind }) => kind === 'repeats');
       const wasOnPace = check?.side === 'onPace' && !(check.basis === 'wholeRun' && hasJogs);
