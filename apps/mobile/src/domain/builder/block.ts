@@ -1,6 +1,6 @@
 import type { CivilDate, RunDetail } from '@rlt/records';
 
-import { easyRun } from '../running/runs';
+import { easyRun, withBreaksOf } from '../running/runs';
 import { isKeySession } from '../schedule/conflicts';
 import {
   isRace,
@@ -124,8 +124,8 @@ const EASED_SHARE = 0.7;
 const EASED_MAX_KM = 10;
 
 /** What a key run becomes when it cannot have a day of its own. */
-export const toEasyRun = ({ km }: RunDetail): RunDetail =>
-  easyRun(Math.min(EASED_MAX_KM, roundTo(km * EASED_SHARE, 0.5)));
+export const toEasyRun = (run: RunDetail): RunDetail =>
+  withBreaksOf(easyRun(Math.min(EASED_MAX_KM, roundTo(run.km * EASED_SHARE, 0.5))), run);
 
 /** The block's sessions on the days of a layout, oldest first. */
 export function fillBlock(block: Block, { days }: Layout): DatedSession[] {

@@ -2,15 +2,13 @@ import type { FixedRun, RunDetail, WeekPreferences } from '@rlt/records';
 
 import { NEAR, type Shortfall } from '../running/fit';
 import { ownRun } from '../running/ownRun';
+import { withBreaksOf } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
 import { isHardRun, runSpec } from '../schedule/sessionSpec';
 import { weeksBetween } from '../time/weeks';
 import { freeRunsOf, trainingKm, type Block } from './block';
 import { ANY_MONDAY, DAYS_IN_WEEK } from './daySets';
 import type { BuildProblem } from './outcome';
-
-/** The most fast running in one run, as a share of the week. */
-const WORK_SHARE = 0.1;
 
 export const fixedLongRun = ({ fixedRuns }: WeekPreferences): FixedRun | undefined =>
   fixedRuns?.find(({ type }) => type === 'long');
@@ -51,10 +49,7 @@ const unlikeness = (fixed: FixedRun, run: RunDetail): number =>
 
 /** A training week in which each fixed run has its day, in place of the plan's most alike run. */
 export function withFixedRuns(week: Block, fixedRuns: readonly FixedRun[] = []): Block {
-  const options = {
-    mostWorkKm: trainingKm(week) * WORK_SHARE,
-    turn: Math.abs(weeksBetween(ANY_MONDAY, week.start)),
-  };
+  const turn = Math.abs(weeksBetween(ANY_MONDAY, week.start));
   // The hard ones choose first, so that an easy one never takes their workout.
   const hardFirst = fixedRuns
     .filter(({ type, weekday }) => type !== 'long' && weekday < week.length)
@@ -63,7 +58,7 @@ export function withFixedRuns(week: Block, fixedRuns: readonly FixedRun[] = []):
     const [replaced] = freeRunsOf(block).sort(
       (a, b) => unlikeness(fixed, a.detail) - unlikeness(fixed, b.detail),
     );
-    const spec = runSpec({ ...ownRun(fixed, options), fixed: true });
+    const spec = runSpec({ ...withBreaksOf(ownRun(fixed, turn), replaced?.detail), fixed: true });
     return {
       ...block,
       specs: block.specs.filter((one) => one !== replaced),

@@ -12,6 +12,7 @@ import { isRace, isTuneUp } from '../schedule/sessionSpec';
 import { calendarOf } from '../schedule/timeline';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/civil';
 import { tryBuild, withLogs } from './testing/athletes';
+import { effortFaults } from './testing/limits';
 
 const RUNS = Number(process.env.SWEEP ?? 1) * 120;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -144,6 +145,7 @@ test('with any tune-ups and any week of one’s own, every rule and limit holds'
       expect(found({ ...placingFaults(sessions, wish), ...growthFaults(sessions, wish) })).toEqual(
         [],
       );
+      expect(effortFaults(sessions)).toEqual([]);
       const forced = new Set(conflictsIn(sessions).map(({ lift }) => weekdayOf(lift.date)));
       expect(outcome.warnings.filter(({ code }) => code === 'conflict')).toHaveLength(forced.size);
       for (const session of sessions.filter(isKeySession)) plannedSessionSchema.parse(session);

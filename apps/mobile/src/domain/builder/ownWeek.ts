@@ -17,7 +17,7 @@ import { freeRunsOf, mapRuns, pinsOf, runsOf, trainingKm, type Block } from './b
 import { DAYS_IN_WEEK } from './daySets';
 import { fixedLongRun, withFixedRuns } from './fixedRuns';
 import { withinOwnDays } from './ownDays';
-import { withTuneUps } from './tuneUps';
+import { withTuneUps } from './tuneUpWeeks';
 import { cappedRun, withFreeRunsCut, withKmAtMost, withKmNear } from './weekKm';
 
 /** In the last weeks before the race, the plan's long run holds whatever the athlete usually does. */

@@ -1,8 +1,10 @@
-import type { CivilDate } from '@rlt/records';
+import type { CivilDate, RunDetail } from '@rlt/records';
 
+import { totalKm } from '../running/runs';
+import { withWorkInShare } from '../running/workShare';
 import { isKeySession } from '../schedule/conflicts';
 import { plannedDate, roleOf, runSpec, type DatedSession } from '../schedule/sessionSpec';
-import { daysBetween, isWithin, plusDays } from '../time/civil';
+import { daysBetween, isWithin, plusDays, weekOf, type DateSpan } from '../time/civil';
 import { fillBlock, toEasyRun, constraintsOf, type Block } from './block';
 import { chooseLayouts } from './chooseLayouts';
 import { partialBlock, type ExistingSessions } from './partialBlock';
@@ -25,6 +27,35 @@ function easedIfTooSoon(session: DatedSession, counted: readonly DatedSession[])
       Math.abs(daysBetween(plannedDate(done), session.date)) < DAYS_BETWEEN_LONG_RUNS,
   );
   return isTooSoon ? { ...runSpec(toEasyRun(session.detail)), date: session.date } : session;
+}
+
+const runsIn = (sessions: readonly DatedSession[]): RunDetail[] =>
+  sessions.filter((one) => one.kind === 'run').map(({ detail }) => detail);
+
+/** Fixed runs, tune-ups and race week all change a week's distance after its workouts were sized. */
+function withWorkFitted(
+  placed: readonly DatedSession[],
+  kept: readonly DatedSession[],
+): DatedSession[] {
+  const weeks: { span: DateSpan; sessions: DatedSession[] }[] = [];
+  for (const session of placed) {
+    const week = weeks.at(-1);
+    if (week && session.date <= week.span.to) week.sessions.push(session);
+    else weeks.push({ span: weekOf(session.date), sessions: [session] });
+  }
+  let lastWeek: RunDetail[] = [];
+  return weeks.flatMap(({ span, sessions }) => {
+    const weekKm = totalKm(
+      runsIn([...kept.filter(({ date }) => isWithin(date, span)), ...sessions]),
+    );
+    const fitted = sessions.map((one) =>
+      one.kind === 'run' && isKeySession(one)
+        ? { ...one, detail: withWorkInShare(one.detail, weekKm, lastWeek) }
+        : one,
+    );
+    lastWeek = runsIn(fitted);
+    return fitted;
+  });
 }
 
 /** Gives a day to every session of the blocks from a day on, around what is already there. */
@@ -51,7 +82,8 @@ export function placeBlocks(season: readonly Block[], input: PlaceInput): DatedS
     (onEve.some(isKeySession) ? KEY_EDGE : 0) |
     (onEve.some((session) => session.lowerBody) ? LEGS_EDGE : 0);
   const layouts = chooseLayouts(blocks.map(constraintsOf), edge);
-  return blocks
+  const placed = blocks
     .flatMap((block, index) => fillBlock(block, layouts[index]!))
     .map((session) => easedIfTooSoon(session, input.counted));
+  return withWorkFitted(placed, keptSessions);
 }

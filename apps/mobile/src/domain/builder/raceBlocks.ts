@@ -1,8 +1,9 @@
 import type { CivilDate, LiftTaper, Race } from '@rlt/records';
 
-import { raceRun, type WeekRun } from '../running/runs';
+import { RACE_KM, raceRun, type WeekRun } from '../running/runs';
 import { MIN_DAYS_WORKOUT_TO_RACE } from '../schedule/moveAdvice';
 import { isKeyRun } from '../schedule/conflicts';
+import { recoveryDaysAfter } from '../schedule/raceRest';
 import { runSpec, type LiftSpec } from '../schedule/sessionSpec';
 import { daysBetween, plusDays, weekdayOf } from '../time/civil';
 import { perKind, type Block } from './block';
@@ -30,7 +31,10 @@ export function raceWeekBlock(
 ): Block {
   const raceDay = daysBetween(start, race.date);
   const allowedDays = startingOn(routine.allowedDays, weekdayOf(start));
-  const dayInBlock = (run: WeekRun): number => raceDay - (DAYS_IN_WEEK - 1 - run.dayIndex);
+  // A short block follows a long run, so its runs move up only if they would reach the race's eve.
+  const movesUp = lastWeek.some(({ dayIndex }) => dayIndex >= raceDay - 1);
+  const dayInBlock = ({ dayIndex }: WeekRun): number =>
+    movesUp ? raceDay - (DAYS_IN_WEEK - 1 - dayIndex) : dayIndex;
   const runs = lastWeek.filter((run) => dayInBlock(run) >= 0);
 
   const liftDays = allowedDays & dayRange(0, raceDay - MIN_DAYS_LIFT_TO_RACE);
@@ -62,7 +66,7 @@ export function raceWeekBlock(
 /** The weeks after the race, counted from the next day. The legs lift again only in the last. */
 export function recoveryBlocks(
   routine: Routine,
-  raceDate: CivilDate,
+  { date: raceDate, distance }: Race,
   weeks: readonly (readonly WeekRun[])[],
 ): Block[] {
   const firstWeekday = weekdayOf(plusDays(raceDate, 1));
@@ -89,7 +93,8 @@ export function recoveryBlocks(
       allowedDays: {
         key: allowedRunDays,
         easy: allowedRunDays,
-        legs: allowedLiftDays,
+        legs:
+          index > 0 ? allowedDays : allowedDays & dayRange(recoveryDaysAfter(RACE_KM[distance])),
         upper: allowedLiftDays,
       },
       preferredDays: {

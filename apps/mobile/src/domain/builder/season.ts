@@ -70,7 +70,7 @@ function blocksToRace(training: readonly Block[], race: Race, fit: Fit, routine:
     ...training.slice(0, -1),
     ...training.slice(-1).map((closing) => lastTrainingBlock(closing, last, raceWeek)),
     raceWeek,
-    ...recoveryBlocks(routine, race.date, weeksAfterRace(race.distance, fit.peak, fit.runs)),
+    ...recoveryBlocks(routine, race, weeksAfterRace(race.distance, fit.peak, fit.runs)),
   ];
 }
 

@@ -2,7 +2,7 @@ import type { RunDetail } from '@rlt/records';
 
 import { downToHalf } from '../running/growth';
 import { resizedRun } from '../running/ownRun';
-import { shortenRun, totalKm } from '../running/runs';
+import { MOST_RECOVERY_KM, shortenRun, totalKm } from '../running/runs';
 import { isKeyRun } from '../schedule/conflicts';
 import { isHardRun } from '../schedule/sessionSpec';
 import { mapRuns, runsOf, trainingKm, type Block } from './block';
@@ -29,7 +29,8 @@ function scaled(block: Block, km: number, which: Which): Block {
   return mapRuns(block, (run) => {
     if (!which(run)) return run;
     if (share <= 1) return cappedRun(run, Math.max(SHORTEST_KM, run.km * share));
-    const grown = downToHalf(Math.min(mostKm, run.km * Math.min(share, MOST_GROWTH)));
+    const ownMostKm = run.type === 'recovery' ? MOST_RECOVERY_KM : Infinity;
+    const grown = downToHalf(Math.min(mostKm, ownMostKm, run.km * Math.min(share, MOST_GROWTH)));
     return (grown > run.km && resizedRun(run, grown)) || run;
   });
 }

@@ -1,7 +1,7 @@
 import type { RaceDistance } from '@rlt/records';
 
 import type { Load } from './outline';
-import { easyRun, recoveryRun, type WeekRun } from './runs';
+import { easyRun, MOST_RECOVERY_KM, recoveryRun, type WeekRun } from './runs';
 
 export const RECOVERY_WEEKS: Record<RaceDistance, 1 | 2> = { '5K': 1, '10K': 1, HM: 2, M: 2 };
 
@@ -24,7 +24,7 @@ export function weeksAfterRace(distance: RaceDistance, peak: Load, runs: number)
       : [
           [
             { ...recoveryRun(km(0.06)), dayIndex: distance === 'M' ? 4 : 3 },
-            { ...recoveryRun(km(0.09)), dayIndex: 6 },
+            { ...recoveryRun(Math.min(MOST_RECOVERY_KM, km(0.09))), dayIndex: 6 },
           ],
           [
             { ...easyRun(km(0.09)), dayIndex: 1 },

@@ -9,7 +9,7 @@ import type {
 import { outlineOf } from '@/data/runPlans';
 
 import { weeklyLifts } from '../lifting/rotation';
-import { mondayOf, plusDays, weekdayOf } from '../time/civil';
+import { isWithin, mondayOf, plusDays, weekdayOf } from '../time/civil';
 import { weeksBetween } from '../time/weeks';
 import { writtenFor } from './expand';
 import { RACE_NEEDS } from './growth';
@@ -153,6 +153,14 @@ function shortfallsOf(
   return [...found, { code: isLow && runs >= MANY_RUNS ? 'tooManyRuns' : 'noRoomForPeak', peak }];
 }
 
+/** A tune-up within this many days gives a result soon enough, in place of a time trial. */
+const EARLY_RACE_DAYS = 56;
+
+function racesEarly({ since, preferences: { tuneUps = [] } }: FitRequest): boolean {
+  const early = { from: since, to: plusDays(since, EARLY_RACE_DAYS) };
+  return tuneUps.some(({ date }) => isWithin(date, early));
+}
+
 /**
  * The one source of running weeks: lead-in, plan and base training. Someone who has not said what
  * they run gets the plan as it was written.
@@ -172,7 +180,7 @@ export function fitWeeks(request: FitRequest): Fit {
     workouts: race ? outline.workouts : {},
     weeklyKm: now.weeklyKm,
     runWalkFrom: written ? written.runWalkFrom : runWalkRung(now),
-    needsTimeTrial: needsTimeTrial && !written,
+    needsTimeTrial: needsTimeTrial && !written && !racesEarly(request),
     oneWorkout: request.oneWorkout && !isAsWritten,
   };
 

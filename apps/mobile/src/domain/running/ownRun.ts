@@ -2,41 +2,33 @@ import type { FixedRun, RunDetail, RunStep } from '@rlt/records';
 
 import { roundTo } from '../units/units';
 import { easyRun, longRun, recoveryRun, steadyStep, withWarmUpAndCoolDown } from './runs';
+import { cutWork } from './workShare';
 
 const WORK_SHARE = { tempo: 0.6, interval: 0.45 };
 const MOST_WORK_KM = { tempo: 8, interval: 6 };
+const LEAST_WORK_KM = 0.5;
 const REPEAT_KM = [0.8, 0.4, 1, 0.6];
 
-interface OwnRunOptions {
-  /** The most fast running that the week allows. */
-  mostWorkKm?: number;
-  /** Consecutive turns give different workouts. */
-  turn?: number;
-}
-
-function mainSet(type: 'tempo' | 'interval', workKm: number, turn: number): RunStep {
-  const repeatKm = type === 'tempo' ? 1 : REPEAT_KM[turn % REPEAT_KM.length]!;
-  const count = Math.floor(workKm / repeatKm + 1e-9);
+function mainSet(type: 'tempo' | 'interval', turn: number): RunStep {
   if (type === 'tempo') {
-    return turn % 2 && count >= 2
-      ? { kind: 'repeats', count, km: repeatKm, zone: 4, jogSec: 60 }
-      : steadyStep(Math.max(0.5, Math.floor(workKm * 2) / 2), 4);
+    return turn % 2
+      ? { kind: 'repeats', count: MOST_WORK_KM.tempo, km: 1, zone: 4, jogSec: 60 }
+      : steadyStep(MOST_WORK_KM.tempo, 4);
   }
-  const km = count >= 3 ? repeatKm : 0.2;
-  const repeats = Math.max(2, Math.min(10, Math.floor(workKm / km + 1e-9)));
-  return { kind: 'repeats', count: repeats, km, zone: 5, jogSec: km < 0.8 ? 90 : 120 };
+  const km = REPEAT_KM[turn % REPEAT_KM.length]!;
+  return { kind: 'repeats', count: 10, km, zone: 5, jogSec: km < 0.8 ? 90 : 120 };
 }
 
-/** A run of the type and distance that the athlete chose, with a plain workout if it is hard. */
-export function ownRun(
-  { type, km }: Pick<FixedRun, 'type' | 'km'>,
-  { mostWorkKm = Infinity, turn = 0 }: OwnRunOptions = {},
-): RunDetail {
+/**
+ * A run of the type and distance that the athlete chose, with a plain workout if it is hard.
+ * Consecutive turns give different workouts.
+ */
+export function ownRun({ type, km }: Pick<FixedRun, 'type' | 'km'>, turn = 0): RunDetail {
   if (type !== 'tempo' && type !== 'interval') {
     return { easy: easyRun, long: longRun, recovery: recoveryRun }[type](km);
   }
-  const workKm = Math.min(km * WORK_SHARE[type], MOST_WORK_KM[type], mostWorkKm);
-  const steps = withWarmUpAndCoolDown(mainSet(type, workKm, turn), km);
+  const workKm = Math.max(LEAST_WORK_KM, Math.min(km * WORK_SHARE[type], MOST_WORK_KM[type]));
+  const steps = withWarmUpAndCoolDown(cutWork(mainSet(type, turn), workKm), km);
   return { type, km, zone: type === 'tempo' ? 4 : 5, steps };
 }
 

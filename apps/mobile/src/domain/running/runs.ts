@@ -21,6 +21,9 @@ export type WeekRun = RunDetail & { dayIndex: number };
 
 export const easyRun = (km: number): RunDetail => ({ type: 'easy', km, zone: 2 });
 
+/** Any longer, and a run tires more than it restores. */
+export const MOST_RECOVERY_KM = 10;
+
 export const recoveryRun = (km: number): RunDetail => ({ type: 'recovery', km, zone: 1 });
 
 export const longRun = (km: number): RunDetail => ({ type: 'long', km, zone: 2 });
@@ -38,6 +41,13 @@ export const withWalkBreaks = <Run extends RunDetail>(
   ...run,
   steps: [{ kind: 'runWalk', km: run.km, runSec, walkSec }],
 });
+
+/** An easy run that takes the place of a run-walk keeps its breaks. */
+export function withBreaksOf(run: RunDetail, replaced?: RunDetail): RunDetail {
+  const step = replaced?.steps?.[0];
+  const keeps = step?.kind === 'runWalk' && !run.steps;
+  return keeps ? withWalkBreaks(run, [step.runSec, step.walkSec]) : run;
+}
 
 export const steadyStep = (km: number, zone: Zone): RunStep => ({ kind: 'steady', km, zone });
 

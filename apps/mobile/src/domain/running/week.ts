@@ -1,9 +1,9 @@
 import type { RunDetail, RunStep } from '@rlt/records';
 
 import { roundTo } from '../units/units';
-import { downToHalf, mostBeside, upToHalf } from './growth';
+import { downToHalf, longRunsInWeek, mostBeside, upToHalf } from './growth';
 import type { WeekLoad } from './loads';
-import { easyRun, recoveryRun, type WeekRun } from './runs';
+import { easyRun, MOST_RECOVERY_KM, recoveryRun, type WeekRun } from './runs';
 import { hardRun, minKmFor } from './workouts';
 
 const [MON, TUE, WED, THU, FRI, SAT, SUN] = [0, 1, 2, 3, 4, 5, 6];
@@ -44,6 +44,12 @@ export function roomForHardRun(load: WeekLoad, count: number): number {
   return easyRuns < 0 ? 0 : Math.min(mostKm(load), downToHalf(leftKm / count));
 }
 
+/** Whether the other runs comfortably hold the week, if so many are only recovery runs. */
+function hasRoomToRecover({ km, longKm, runs }: WeekLoad, count: number): boolean {
+  const othersKm = mostBeside(longKm) * (longRunsInWeek(runs - count) - 1);
+  return !longKm || longKm + othersKm + count * MOST_RECOVERY_KM >= km;
+}
+
 /**
  * Shares a week's distance out over its days; the runs add up to it exactly. `work` has the fast
  * part of each hard run.
@@ -55,31 +61,34 @@ export function layOutWeek(
 ): WeekRun[] {
   const days = (long ? USUAL_DAYS[load.runs - 2] : RACE_WEEK_DAYS[load.runs - 1]) ?? [];
   const hardDays = days.length === 1 ? [WED] : [TUE, THU];
+  const otherKm = load.km - load.longKm;
+  const recovers = hasRoomToRecover(load, days.filter(([, , isGentle]) => isGentle).length);
   const slots = days.map(([dayIndex, weight, isGentle]) => {
     const fast = work[hardDays.indexOf(dayIndex)];
+    const isHeld = !!isGentle && recovers && (otherKm * weight) / 100 > MOST_RECOVERY_KM - 1;
     const least = fast ? upToHalf(minKmFor(fast)) : leastEasyKm(load);
-    return { dayIndex, weight, isGentle, fast, least };
+    const most = Math.min(mostKm(load), isHeld ? MOST_RECOVERY_KM : Infinity);
+    return { dayIndex, weight, isGentle, fast, least, most, turn: isHeld ? 0 : fast ? 1 : 2 };
   });
-  const most = mostKm(load);
   const left = {
-    km: load.km - load.longKm,
+    km: otherKm,
     weight: 100,
     least: slots.reduce((sum, { least }) => sum + least, 0),
-    most: most * slots.length,
+    most: slots.reduce((sum, { most }) => sum + most, 0),
   };
   const step = left.km < 2.5 * slots.length + 1 ? 0.5 : 1;
 
-  // Hard runs take what they need first; the easy days share what is left.
-  const inTurn = [...slots.filter(({ fast }) => fast), ...slots.filter(({ fast }) => !fast)];
-  const runs = inTurn.map(({ dayIndex, weight, isGentle, fast, least }): WeekRun => {
+  // Recovery runs near their limit go first, then the hard runs; the easy days share what is left.
+  slots.sort((a, b) => a.turn - b.turn || a.dayIndex - b.dayIndex);
+  const runs = slots.map(({ dayIndex, weight, isGentle, fast, least, most }): WeekRun => {
     left.least -= least;
     left.most -= most;
     const share = roundTo((left.km * weight) / left.weight, step);
     const km = Math.min(Math.max(share, least, left.km - left.most), most, left.km - left.least);
     left.km -= km;
     left.weight -= weight;
-    const run = fast ? hardRun(fast, km) : isGentle ? recoveryRun(km) : easyRun(km);
-    return { ...run, dayIndex };
+    const easy = isGentle && km <= MOST_RECOVERY_KM ? recoveryRun : easyRun;
+    return { ...(fast ? hardRun(fast, km) : easy(km)), dayIndex };
   });
 
   runs.sort((a, b) => a.dayIndex - b.dayIndex);

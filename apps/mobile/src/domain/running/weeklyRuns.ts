@@ -40,7 +40,6 @@ const BASE_WORKOUTS: Record<RunLevel, WorkoutCycle> = {
     ['progression'],
   ],
 };
-const GENTLE_WORKOUTS: readonly Workout[] = ['progression', 'hills', 'tempo'];
 
 /** The weekly distances from which a week may hold a workout, always holds one, and may hold two. */
 const WORKOUTS_FROM_KM = { some: 15, always: 30, two: 40 };
@@ -72,9 +71,11 @@ function workoutsOf(stage: Stage, load: WeekLoad, style: Style, turn: number): r
   if (load.km < WORKOUTS_FROM_KM.some) return [];
   if (isCutback || isRehearsal) {
     if (style.level === 'beginner' && !always) return [];
-    return [isBase || style.level === 'beginner' ? 'progression' : 'tempo'];
+    if (isBase || style.level === 'beginner') return ['progression'];
+    // A half's race pace is the week's threshold running already.
+    return [isRehearsal && style.distance === 'HM' ? 'interval' : 'tempo'];
   }
-  if (planned.length === 0) return always ? [inTurn(GENTLE_WORKOUTS, turn)] : [];
+  if (planned.length === 0) return always ? ['tempo'] : [];
   return takesTwo ? planned : [inTurn(planned, turn)];
 }
 

@@ -4,6 +4,7 @@ import { roundTo } from '../units/units';
 import { downToHalf } from './growth';
 import type { Workout } from './outline';
 import { withWarmUpAndCoolDown, longRun, RACE_ZONE, steadyStep, stepsKm, stepZone } from './runs';
+import { MOST_WORK_SHARE, wholeTimesIn } from './workShare';
 
 export interface WorkoutSetting {
   distance: RaceDistance;
@@ -27,19 +28,18 @@ const INTERVAL_KM: Record<RaceDistance, readonly number[]> = {
 /** Threshold running starts in short pieces, and ends as one unbroken stretch. */
 const CRUISE_KM = [1, 1.6, 2, Infinity];
 
-/** The most fast running in one run, as a share of the week. */
-const WORK_SHARE = { full: 0.1, light: 0.08, raceWeek: 0.1 };
+/** The fast running in a light workout, as a share of the week. */
+const LIGHT_WORK_SHARE = 0.08;
 /** At race pace, from the start of a plan to its peak. A half is run much nearer to threshold. */
 const PACE_SHARE = { M: { first: 0.14, last: 0.2 }, other: { first: 0.12, last: 0.15 } };
 const MAX_PACE_KM: Record<RunLevel, number> = { beginner: 6, intermediate: 12, advanced: 16 };
 const MAX_HALF_PACE_KM = 10;
-const RACE_WEEK_WORK_KM = { pace: 4, other: 2.5 };
+/** However big the week, the stretch starts at this share of its most, and gains this through a plan. */
+const PACE_RAMP = { first: 0.45, gain: 0.6 };
+const RACE_WEEK_WORK_KM = { pace: 4, faster: 2.5 };
 const WARM_AND_COOL_KM = 2.8;
 const HILL_KM = 0.2;
 const STRIDE_KM = 0.1;
-
-/** Floating point must not lose a repeat: 2.4 / 0.8 is 3. */
-const wholeTimesIn = (total: number, part: number): number => Math.floor(total / part + 1e-9);
 
 /** The rungs that a plan has reached, the highest first. */
 const reached = (ladder: readonly number[], progress: number): number[] =>
@@ -111,19 +111,15 @@ const CHOICES: Record<Workout, Choices> = {
 
 function budgetFor(workout: Workout, setting: WorkoutSetting): number {
   const { distance, level, weekKm, progress, load } = setting;
-  if (load === 'raceWeek') {
-    return workout === 'pace'
-      ? Math.min(RACE_WEEK_WORK_KM.pace, weekKm * 0.2)
-      : Math.min(RACE_WEEK_WORK_KM.other, weekKm * WORK_SHARE[load]);
-  }
-  if (workout !== 'pace') return weekKm * WORK_SHARE[load];
+  const speed = workout === 'pace' ? 'pace' : 'faster';
+  const mostKm = weekKm * MOST_WORK_SHARE[speed];
+  if (load === 'raceWeek') return Math.min(RACE_WEEK_WORK_KM[speed], mostKm);
+  if (workout !== 'pace') return load === 'light' ? weekKm * LIGHT_WORK_SHARE : mostKm;
   const { first, last } = PACE_SHARE[distance === 'M' ? 'M' : 'other'];
   const share = load === 'light' ? first : first + (last - first) * progress;
-  return Math.min(
-    MAX_PACE_KM[level],
-    distance === 'M' ? Infinity : MAX_HALF_PACE_KM,
-    weekKm * share,
-  );
+  const longestKm = Math.min(MAX_PACE_KM[level], distance === 'M' ? Infinity : MAX_HALF_PACE_KM);
+  const ramp = Math.min(1, PACE_RAMP.first + PACE_RAMP.gain * progress);
+  return Math.min(longestKm * ramp, weekKm * share);
 }
 
 const LEAST_WORK_KM = 1;

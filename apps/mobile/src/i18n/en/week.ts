@@ -50,7 +50,7 @@ export const week = {
     tooManyLegDays:
       'That is {{needed}} leg days a week, and each needs a day after it without leg work. Lift less often, or take the leg work out of a workout.',
     tooFewSingleDays:
-      'One session a day takes {{needed}} days a week, and you have {{left}}. Run or lift less often, or allow two sessions a day.',
+      'One session a day takes {{needed}} days a week, and you have {{left}}. Free a day, train less often, or allow two sessions a day.',
     weekTooFull:
       'No week fits all your choices with an easy day between hard runs. Free a day, move a fixed run or a gym day, or train less often.',
     tuneUpTooLong:

@@ -46,13 +46,28 @@ function runFaults(runs: readonly Run[], { today, longestKm }: Runner): string[]
   });
 }
 
+const runsIn = (calendar: readonly DatedSession[]): Run[] =>
+  calendar.flatMap((one) => (one.kind === 'run' ? { ...one.detail, date: one.date } : []));
+
+/** The runs with too much fast work for their week, and the recovery runs that are too long. */
+export function effortFaults(calendar: readonly DatedSession[]): string[] {
+  const runs = runsIn(calendar).map((run) => ({ ...run, monday: mondayOf(run.date) }));
+  return runs.flatMap((run) => {
+    if (run.type === 'race' || run.timeTrial) return [];
+    const km = totalKm(runs.filter(({ monday }) => monday === run.monday));
+    return [
+      kmInZone(run, 4) > km * 0.1 + SLACK && 'threshold',
+      kmInZone(run, 3) > km * 0.2 + SLACK && 'race pace',
+      run.type === 'recovery' && run.km > 10 && 'long recovery run',
+    ].flatMap((fault) => (fault ? `${fault} on ${run.date}` : []));
+  });
+}
+
 /** Every way in which a first calendar breaks the limits in docs/plans.md. It shares no code with the plans. */
 export function limitFaults(calendar: readonly DatedSession[], runner: Runner): string[] {
   const { today, race, weeklyKm, startsLow, taperStart } = runner;
-  const runs = calendar.flatMap((one) =>
-    one.kind === 'run' ? { ...one.detail, date: one.date } : [],
-  );
-  const faults = runFaults(runs, runner);
+  const runs = runsIn(calendar);
+  const faults = [...runFaults(runs, runner), ...effortFaults(calendar)];
   const rule = (name: string, isBroken: boolean): void => void (isBroken && faults.push(name));
 
   const weeks: Run[][] = [];
@@ -85,14 +100,6 @@ export function limitFaults(calendar: readonly DatedSession[], runner: Runner): 
       week.filter(isHard).some((run) => before.includes(mainSet(run))),
     );
     if (index >= climb) return;
-    rule(
-      `threshold ${at}`,
-      week.some((run) => kmInZone(run, 4) > km * 0.1 + SLACK),
-    );
-    rule(
-      `race pace ${at}`,
-      week.some((run) => kmInZone(run, 3) > km * 0.2 + SLACK),
-    );
     const three = index >= 2 ? weeks.slice(index - 2, index + 1) : [];
     const withWorkout = three.filter((one) => one.some(isHard)).length;
     rule(`few workouts ${at}`, weeklyKm >= 30 && !startsLow && three.length > 0 && withWorkout < 2);
