@@ -179,6 +179,7 @@ describe('deleting the account', () => {
   it.each([0, 1, 2, 3])('finishes the wipe after a kill at write %i', async (writes) => {
     const { phone } = await server.signUp();
     await logOffline(phone);
+    await settle();
     phone.writesUntilKill = writes;
     await Promise.race([phone.device.deleteAccount(), phone.killed]);
     expect(phone.alive).toBe(false);

@@ -5,7 +5,7 @@ import { deleteRecord, type Edit } from '@/domain/records/recordSet';
 
 import { InvalidEditError } from './parsedRecords';
 import { changeFrom, dailyHistory, daysFromNow, planEdits, runEdit } from './testing/edits';
-import { OFFLINE, type TestPhone } from './testing/testPhone';
+import { OFFLINE, settle, type TestPhone } from './testing/testPhone';
 import { withServer } from './testing/withServer';
 
 const server = withServer();
@@ -56,13 +56,23 @@ describe('a save', () => {
       before.forEach((text, key) => phone.disk.set(key, text));
       await phone.launch();
       phone.writesUntilKill = round % 5;
-      await Promise.race([phone.account.save(edits), phone.killed]);
+      await Promise.race([phone.account.save(edits).then(settle), phone.killed]);
       const { records } = (await phone.launch()).account.replica;
       const dates = records.SessionLog.map(({ date }) => date);
       const counts = [records.PlannedSession.length, records.Enrollment.length];
       outcomes.add([dates, counts, phone.account.progress.unsent].join());
     }
     expect(outcomes).toEqual(new Set([`${daysFromNow(0)},0,0,0`, `${daysFromNow(40)},3,1,5`]));
+  });
+
+  it.each([2, 3, 4])('is done once committed, and outlives a kill at write %i', async (writes) => {
+    const phone = await offlinePhone();
+    await settle();
+    phone.writesUntilKill = writes;
+    await phone.account.save([runEdit(8)]);
+    expect(logs(phone)).toHaveLength(1);
+    await phone.killed;
+    expect(logs(await phone.launch())).toHaveLength(1);
   });
 
   it.each([0, 1, 2, 3])('tells the truth when the disk fills at write %i', async (writes) => {
@@ -89,7 +99,7 @@ describe('a save', () => {
   it('writes no value that Android could not read back', async () => {
     const phone = await offlinePhone();
     phone.writesUntilKill = 2;
-    await Promise.race([phone.account.save(dailyHistory(4000)), phone.killed]);
+    await Promise.race([phone.account.save(dailyHistory(4000)).then(settle), phone.killed]);
     expect(Math.max(...[...phone.disk.values()].map((text) => text.length))).toBeLessThan(1e6);
     expect(await (await phone.launch()).account.replica.history('HealthDaily')).toHaveLength(4000);
   });
@@ -193,7 +203,7 @@ describe('damage', () => {
     await phone.sync();
     // The redo log and the manifest are written, and the kill comes among the shards.
     phone.writesUntilKill = 2;
-    await Promise.race([phone.account.save([runEdit(9)]), phone.killed]);
+    await Promise.race([phone.account.save([runEdit(9)]).then(settle), phone.killed]);
     phone.disk.delete(keyEnding(phone, `SessionLog/${thisMonth()}`));
     await (await phone.launch()).sync();
     expect(logs(phone)).toHaveLength(2);

@@ -52,23 +52,28 @@ export class ShardStore {
     (names) => this.load(names),
   );
   private manifestText: string | undefined;
-  /** Values that are committed but not yet written to their shards, as happens on a full disk. */
+  /** Values that are committed but not yet written to their shards. A full disk keeps them here. */
   private readonly pendingWrites = new Map<string, string>();
+  private isFlushDue = false;
 
   constructor(
     private readonly folder: KeyValue,
     private readonly ports: StorePorts,
   ) {}
 
-  /** Runs `work` under the store's lock, after reloading what another tab has changed. */
+  /**
+   * Runs `work` under the store's lock, after reloading what another tab has changed. A committed
+   * change is safe, so the caller does not wait while it is copied into the shards. The lock does.
+   */
   transact<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.folder.exclusive(FOLDER_LOCK, async () => {
-      const [text] = await this.folder.read([MANIFEST_KEY]);
-      if (text === undefined && this.manifestText)
-        throw new Error('The account has left this device');
-      if (text === undefined || text !== this.manifestText) await this.reopen(text);
-      await upgradeStore(this);
-      return work();
+    return new Promise((resolve, reject) => {
+      const turn = async (): Promise<void> => {
+        await this.catchUp().then(work).then(resolve, reject);
+        if (!this.isFlushDue) return;
+        this.isFlushDue = false;
+        await this.flushPendingWrites().catch(this.ports.report);
+      };
+      this.folder.exclusive(FOLDER_LOCK, turn).catch(reject);
     });
   }
 
@@ -105,11 +110,18 @@ export class ShardStore {
       const redoCreates = [...shards.keys()].filter((name) => !hasShard(this.manifest, name));
       const redoParts = await writeRedoLog(this.folder, writes);
       await this.writeManifest({ ...manifest, redoParts, redoCreates });
-      await this.adopt(shards, values);
+      this.adopt(shards, values);
     } catch (error) {
       this.shardIndex.forget();
       throw error;
     }
+  }
+
+  private async catchUp(): Promise<void> {
+    const [text] = await this.folder.read([MANIFEST_KEY]);
+    if (text === undefined && this.manifestText) throw new Error('The account has left this device');
+    if (text === undefined || text !== this.manifestText) await this.reopen(text);
+    await upgradeStore(this);
   }
 
   private async read(keys: string[]): Promise<(string | undefined)[]> {
@@ -153,10 +165,10 @@ export class ShardStore {
     return values;
   }
 
-  private async adopt(shards: Map<ShardName, Shard>, values: Map<string, string>): Promise<void> {
+  private adopt(shards: Map<ShardName, Shard>, values: Map<string, string>): void {
     shards.forEach((shard, name) => this.cache.set(name, shard));
     values.forEach((text, key) => this.pendingWrites.set(key, text));
-    await this.flushPendingWrites().catch(this.ports.report);
+    this.isFlushDue = true;
   }
 
   private async flushPendingWrites(): Promise<void> {
@@ -183,7 +195,7 @@ export class ShardStore {
     const values = await this.valuesOf(shards);
     // Quarantining a shard has written a newer manifest.
     if (this.manifest === manifest) this.manifestText = text;
-    await this.adopt(shards, values);
+    this.adopt(shards, values);
   }
 
   /** Starts a new store, or rebuilds a lost manifest from the shards. */
