@@ -119,7 +119,8 @@ export class ShardStore {
 
   private async catchUp(): Promise<void> {
     const [text] = await this.folder.read([MANIFEST_KEY]);
-    if (text === undefined && this.manifestText) throw new Error('The account has left this device');
+    if (text === undefined && this.manifestText)
+      throw new Error('The account has left this device');
     if (text === undefined || text !== this.manifestText) await this.reopen(text);
     await upgradeStore(this);
   }

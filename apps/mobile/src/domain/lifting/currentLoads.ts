@@ -2,7 +2,7 @@ import type { CivilDate, TrainingMax } from '@rlt/records';
 
 import type { Edit, RecordSet } from '../records/recordSet';
 import { currentEnrollment, logsOf } from '../schedule/timeline';
-import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
+import { foldOf, progressAfter, type LiftCheckpoint } from './fold';
 import { gymOf } from './gym';
 import { liftLogsOf } from './history';
 import { loadOriginOf, type LoadOrigin } from './loadOrigins';
@@ -17,10 +17,9 @@ export function currentProgress(
   today: CivilDate,
   checkpoint?: LiftCheckpoint,
 ): LiftProgress {
-  const inputs = foldInputsOf(records);
-  const progress = progressAfter(foldLifts(logsOf(records), inputs, today, checkpoint));
+  const progress = progressAfter(foldOf(records, today, checkpoint));
   const build = currentEnrollment(records, today);
-  return build ? progressOnFor(records, today, inputs.gym)(progress, build, today) : progress;
+  return build ? progressOnFor(records, today, gymOf(records))(progress, build, today) : progress;
 }
 
 /** Today's load for each lift of the athlete's program. */

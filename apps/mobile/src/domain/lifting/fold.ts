@@ -1,7 +1,8 @@
 import type { CivilDate, LiftProgramId } from '@rlt/records';
 
+import { isSame } from '../records/diff';
 import type { RecordSet } from '../records/recordSet';
-import { enrollmentOn } from '../schedule/timeline';
+import { enrollmentOn, logsOf } from '../schedule/timeline';
 import { gymIn, gymOf, type Gym } from './gym';
 import { eventsOf, isUnderWay, liftLogsOf, type LiftEvent } from './history';
 import { afterMax } from './loadEdits';
@@ -27,7 +28,9 @@ export function foldInputsOf(records: RecordSet, before?: CivilDate): FoldInputs
   const isIncluded = (date = ''): boolean => !before || date < before;
   return {
     maxes: records.TrainingMax.filter(({ since }) => isIncluded(since)),
-    enrollments: records.Enrollment.filter(({ startDate }) => isIncluded(startDate)),
+    enrollments: before
+      ? records.Enrollment.filter(({ startDate }) => isIncluded(startDate))
+      : records.Enrollment,
     defaultProgram: records.Enrollment[0]?.liftProgramId ?? DEFAULT_PROGRAM,
     gym: gymOf(records),
   };
@@ -63,12 +66,16 @@ function afterEvent(
   return afterLog(before, program, event.log, event.log.unit ? gymIn(event.log.unit, gym) : gym);
 }
 
+const sourceOf = (event: FoldStep['event']): object =>
+  'checkpoint' in event ? event.checkpoint : 'log' in event ? event.log : event.max;
+
 /** Applies each finished lift and load edit in order, but no imported lift. `logs` come from `logsOf`. */
 export function foldLifts(
   logs: RecordSet['SessionLog'],
   inputs: FoldInputs,
   today: CivilDate,
   checkpoint?: LiftCheckpoint,
+  known: readonly FoldStep[] = [],
 ): FoldStep[] {
   const events: FoldStep['event'][] = eventsOf(liftLogsOf(logs), inputs.maxes).filter(
     (event) => !('log' in event && (event.log.importId || isUnderWay(event.log, today))),
@@ -78,11 +85,26 @@ export function foldLifts(
     events.splice(place, 0, { date: checkpoint.before, checkpoint });
   }
   let progress = NO_PROGRESS;
-  return events.map((event) => {
-    const before = progress;
-    progress = afterEvent(before, event, inputs);
+  return events.map((event, at) => {
+    const [before, step] = [progress, known[at]];
+    const isKnown = step?.before === before && sourceOf(step.event) === sourceOf(event);
+    progress = isKnown ? step.after : afterEvent(before, event, inputs);
     return { event, before, after: progress };
   });
+}
+
+let last: { inputs: FoldInputs; steps: FoldStep[] } | undefined;
+
+/** The record set's fold. A save seldom changes more than the last lift, so earlier steps are reused. */
+export function foldOf(
+  records: RecordSet,
+  today: CivilDate,
+  checkpoint?: LiftCheckpoint,
+): FoldStep[] {
+  const inputs = foldInputsOf(records);
+  const known = isSame(last?.inputs, inputs) ? last?.steps : [];
+  last = { inputs, steps: foldLifts(logsOf(records), inputs, today, checkpoint, known) };
+  return last.steps;
 }
 
 /** Progress at the end of a day, or after the last step. */

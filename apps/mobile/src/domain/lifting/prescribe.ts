@@ -1,10 +1,11 @@
 import type { CivilDate, Enrollment, PlannedLift, PrescribedSet, ProgramPlace } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import type { RecordSet, Saved } from '../records/recordSet';
-import { calendarOf, currentEnrollment, logsOf } from '../schedule/timeline';
+import { calendarOf, currentEnrollment } from '../schedule/timeline';
 import { afterCycleSession, inCycleWeek, weekOfLift } from './cycleProgress';
-import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
-import { gymIn, type Gym } from './gym';
+import { foldOf, progressAfter, type LiftCheckpoint } from './fold';
+import { gymIn, gymOf, type Gym } from './gym';
 import { loadOriginOf, type LoadOrigin } from './loadOrigins';
 import { hasCycle } from './programs';
 import { liftStateIn, withLiftStates, type LiftProgress, type LiftState } from './progress';
@@ -95,6 +96,33 @@ function assumedDone(
   return hasCycle(program) ? afterCycleSession(state, progress.cycle, program, gym) : state;
 }
 
+/** Where the loads will stand, and which of them rest on sessions that are still to do. */
+interface Outlook {
+  progress: LiftProgress;
+  assumed: string[];
+}
+
+function outlookAfter(
+  { progress: before, assumed }: Outlook,
+  session: PlannedLift,
+  build: Enrollment,
+  gym: Gym,
+  isNeutral: boolean,
+): Outlook {
+  const program = build.liftProgramId;
+  const held = entriesFor(session, build, before);
+  let progress = afterWorkout(before, held.workout);
+  if (isNeutral || taperPausesProgress(program, session.detail.taper)) return { progress, assumed };
+  const lifts = liftsOf(held).map((lift) => assumedDone(before, build, lift, session, gym));
+  progress = withLiftStates(progress, lifts);
+  for (const entry of held.entries) {
+    if (!entry.isAccessory || loadKey(entry) in progress.accessoryKg) continue;
+    const first = { [loadKey(entry)]: accessoryLoad(before, program, entry, gym) };
+    progress = { ...progress, accessoryKg: { ...progress.accessoryKg, ...first } };
+  }
+  return { progress, assumed: [...new Set([...assumed, ...lifts.map(loadKey)])] };
+}
+
 /** The sets of every lift in the calendar, by session id. */
 export function prescribeLifts(
   records: RecordSet,
@@ -104,21 +132,19 @@ export function prescribeLifts(
   const result = new Map<string, LiftPrescription>();
   const current = currentEnrollment(records, today);
   if (!current) return result;
-  const inputs = foldInputsOf(records);
-  const { gym } = inputs;
+  const gym = gymOf(records);
   const builds = new Map(records.Enrollment.map((build) => [build.id, build]));
   const progressOn = progressOnFor(records, today, gym);
-  const steps = foldLifts(logsOf(records), inputs, today, checkpoint);
+  const steps = foldOf(records, today, checkpoint);
   const logged = new Map(
     steps.flatMap(({ event, before }) =>
       'log' in event ? [[event.log.plannedSessionId, { before, log: event.log }] as const] : [],
     ),
   );
 
-  // Each upcoming session assumes that those before it get done.
-  let progress = progressAfter(steps);
-  const now = progressOn(progress, current, today);
-  let assumed: string[] = [];
+  // Each upcoming session assumes that those before it get done, and is worked out only if read.
+  let outlook = (): Outlook => ({ progress: progressAfter(steps), assumed: [] });
+  const now = progressOn(progressAfter(steps), current, today);
   for (const session of calendarOf(records)) {
     if (session.kind !== 'lift') continue;
     const build = builds.get(session.enrollmentId) ?? current;
@@ -139,27 +165,17 @@ export function prescribeLifts(
       continue;
     }
 
-    const [before, earlier] = [progressOn(progress, build, session.date), assumed];
+    const previous = outlook;
+    const before = memoizeOne(() => progressOn(previous().progress, build, session.date));
     const isProvisional = (lift: LoadOrigin): boolean =>
-      earlier.includes(loadKey(lift)) &&
+      previous().assumed.includes(loadKey(lift)) &&
       (hasCycle(program) ? lift.kg !== now.lifts[loadKey(lift)]?.kg : !lift.hold);
-    result.set(
-      session.id,
-      prescription(session, build, () => before, gym, isProvisional),
-    );
-    progress = before;
-    if (isCleared?.(session)) continue;
-    const held = entriesFor(session, build, before);
-    progress = afterWorkout(before, held.workout);
-    if (isNeutral?.(session) || taperPausesProgress(program, session.detail.taper)) continue;
-    const lifts = liftsOf(held).map((lift) => assumedDone(before, build, lift, session, gym));
-    progress = withLiftStates(progress, lifts);
-    for (const entry of held.entries) {
-      if (!entry.isAccessory || loadKey(entry) in progress.accessoryKg) continue;
-      const first = { [loadKey(entry)]: accessoryLoad(before, program, entry, gym) };
-      progress = { ...progress, accessoryKg: { ...progress.accessoryKg, ...first } };
-    }
-    assumed = [...new Set([...assumed, ...lifts.map(loadKey)])];
+    result.set(session.id, prescription(session, build, before, gym, isProvisional));
+    outlook = memoizeOne(() => {
+      const reached = { ...previous(), progress: before() };
+      if (isCleared?.(session)) return reached;
+      return outlookAfter(reached, session, build, gym, !!isNeutral?.(session));
+    });
   }
   return result;
 }

@@ -16,6 +16,7 @@ export const keysOf = (...all: FieldTree[]): string[] => [...new Set(all.flatMap
 
 /** Null and absent are the same, since forms and JSON turn one into the other. */
 export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
   if (Array.isArray(a) && Array.isArray(b)) {
     return a.length === b.length && a.every((item, index) => isSame(item, b[index]));
   }
