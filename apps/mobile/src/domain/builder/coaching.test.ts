@@ -82,6 +82,17 @@ describe('around a tune-up', () => {
     expect(runOn(racing('HM', '2027-05-16'), '2027-05-09').steps).toBeUndefined();
   });
 
+  it('no leg set goes all out in the five days before', () => {
+    const records = racing('10K', '2027-03-14');
+    const legDays = (date) =>
+      calendarOf(records).filter((one) => one.lowerBody && isWithin(one.date, weekOf(date)));
+    expect(legDays('2027-03-14').map(({ detail }) => detail.taper)).toEqual([
+      'noLegMax',
+      'noLegMax',
+    ]);
+    expect(legDays('2027-03-07').map(({ detail }) => detail.taper)).toEqual([undefined, undefined]);
+  });
+
   it('an early one takes the time trial’s place', () => {
     const hasTrial = (date) => runsOf(racing('10K', date)).some(({ timeTrial }) => timeTrial);
     expect(hasTrial('2027-02-28')).toBe(false);

@@ -112,10 +112,9 @@ export function enroll(recordSet: RecordSet, request: BuildRequest): BuildOutcom
     isClosed: (date) => old !== undefined && isNewDayOff(date, old, choices),
   });
   const all = [...carryOver.keptSessions, ...built].sort(byDate);
-  const sessions = [
-    ...carryOver.carried,
-    ...(race ? built.map(taperFor(all, race.date)) : built),
-  ].filter(hasWorkIn(liftProgramId, preferences));
+  const sessions = [...carryOver.carried, ...built.map(taperFor(all, race?.date))].filter(
+    hasWorkIn(liftProgramId, preferences),
+  );
 
   const builtAt = buildStamp(request.builtAt, currentEnrollment(recordSet));
   const enrollment: Saved<Enrollment> = {

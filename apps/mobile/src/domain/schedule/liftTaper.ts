@@ -1,7 +1,8 @@
 import type { CivilDate, LiftTaper } from '@rlt/records';
 
+import { isRaceNear } from '../lifting/taper';
 import { isWithin, plusDays, weekOf, type DateSpan } from '../time/civil';
-import { isRace, type DatedSession } from './sessionSpec';
+import { isRace, isTuneUp, type DatedSession } from './sessionSpec';
 
 /** Each limit holds on race day and on this many days before it. */
 const NO_LEGS_DAYS = 5;
@@ -20,28 +21,35 @@ function longestRunWeeks(sessions: readonly DatedSession[], raceDate: CivilDate)
   return runs.filter((run) => run.detail.km === longest).map((run) => weekOf(run.date));
 }
 
+/** The days of each taper, the strictest first. */
+function taperSpans(
+  sessions: readonly DatedSession[],
+  raceDate?: CivilDate,
+): [LiftTaper, DateSpan[]][] {
+  const beforeTuneUps = sessions.filter(isTuneUp).map(({ date }) => noLegsSpan(date));
+  if (!raceDate) return [['noLegMax', beforeTuneUps]];
+  return [
+    ['upperOnly', [noLegsSpan(raceDate)]],
+    ['noMax', [{ from: plusDays(raceDate, -NO_MAX_DAYS), to: raceDate }]],
+    ['noLegMax', [...beforeTuneUps, ...longestRunWeeks(sessions, raceDate)]],
+  ];
+}
+
 /**
- * Makes the function that gives a lift the taper of its day, among the sessions of one race.
- * The light lifts of race week and of the recovery keep theirs wherever they go.
+ * Makes the function that gives a lift the taper of its day, among the sessions of one race or of
+ * base training. The light lifts of race week and of the recovery keep theirs wherever they go.
  */
 export function taperFor(
   sessions: readonly DatedSession[],
-  raceDate: CivilDate,
+  raceDate?: CivilDate,
 ): <Session extends DatedSession>(session: Session) => Session {
-  const peakWeeks = longestRunWeeks(sessions, raceDate);
-  const noLegsFrom = noLegsSpan(raceDate).from;
-  const noMaxFrom = plusDays(raceDate, -NO_MAX_DAYS);
-
-  function taperOn(date: CivilDate): LiftTaper | undefined {
-    if (date >= noLegsFrom) return 'upperOnly';
-    if (date >= noMaxFrom) return 'noMax';
-    return peakWeeks.some((week) => isWithin(date, week)) ? 'noLegMax' : undefined;
-  }
-
+  const spans = taperSpans(sessions, raceDate);
   return (session) => {
-    if (session.kind !== 'lift' || session.date > raceDate) return session;
+    if (session.kind !== 'lift') return session;
     const { taper: current, ...untapered } = session.detail;
-    const taper = current === 'raceWeek' ? current : taperOn(session.date);
+    const isRecovery = raceDate ? session.date > raceDate : isRaceNear(current);
+    if (isRecovery || current === 'raceWeek') return session;
+    const taper = spans.find(([, days]) => days.some((span) => isWithin(session.date, span)))?.[0];
     if (taper === current) return session;
     return { ...session, detail: taper ? { ...untapered, taper } : untapered };
   };

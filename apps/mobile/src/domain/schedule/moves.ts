@@ -79,9 +79,7 @@ export function nearestFreeDay(
 function editsFor(calendar: CalendarIndex, changed: readonly Session[]): Edit[] {
   const { season, raceDate, today } = calendar;
   const others = season.filter(({ id }) => !changed.some((one) => one.id === id));
-  const tapered: (session: Session) => Session = raceDate
-    ? taperFor([...others, ...changed], raceDate)
-    : (session) => session;
+  const tapered = taperFor([...others, ...changed], raceDate);
   const mayBeLongest = (one?: Session): boolean =>
     !!one && (roleOf(one) === 'long' || (one.kind === 'run' && !!one.editedFrom));
   const movesPeak = changed.some((one) => mayBeLongest(one) || mayBeLongest(calendar.byId(one.id)));

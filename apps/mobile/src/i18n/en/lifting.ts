@@ -28,7 +28,7 @@ export const lifting = {
     provisional: 'Provisional',
   },
   taper: {
-    noLegMax: 'Your longest run is this week, so no leg set goes all out.',
+    noLegMax: 'A race or your longest run is near, so no leg set goes all out.',
     noMax: 'The race is close: fewer sets, and none all out.',
     upperOnly: 'Upper body only, to rest your legs this close to a race.',
     raceWeek: 'Race week: short and light, just to keep the feel.',
