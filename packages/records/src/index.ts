@@ -2,6 +2,7 @@ export * from './athlete';
 export * from './daily';
 export * from './exercise';
 export * from './fields';
+export * from './hash';
 export * from './health';
 export * from './imports';
 export * from './lifting';

@@ -1,9 +1,13 @@
+import { derivedId } from '@rlt/records';
+
 import { deleteRecord, putRecord } from '@/domain/records/recordSet';
+import { checkpointOf } from '@/domain/lifting/checkpoint';
 import { currentLoadsOf } from '@/domain/lifting/currentLoads';
 import { Lifter } from '@/domain/lifting/testing/lifter';
 import { firstOfMonth, plusMonths } from '@/domain/time/civil';
 import { openAt, advanceTime, restart } from '@/screens/lift/testing/liftSetup';
 
+import { useClock } from './clock';
 import { thisDevice } from './device';
 import { readLocal, writeLocal } from './local';
 import { readHistory, saveEdits, useRecordStore } from './records';
@@ -75,6 +79,29 @@ it('carries on from another phone’s checkpoint until the older months have arr
   stop();
 });
 
+it('comes to the same in slices, with a lift that two phones logged on either side of a cut', async () => {
+  jest.useFakeTimers();
+  const athlete = new Lifter('5x5', { weeks: 40 });
+  athlete.repeat(90);
+  const logs = athlete.records.SessionLog;
+  const copies = ['2027-06-01', '2027-07-01'].map((date, n) => {
+    expect(logs.some((log) => log.date > date)).toBe(true);
+    return {
+      ...logs.findLast((log) => log.date < date)!,
+      date,
+      id: derivedId('SessionLog', 'copy', n),
+    };
+  });
+  const records = { ...athlete.records, SessionLog: [...logs, ...copies] };
+  await openAt('2028-06-01', records);
+  const stop = startLiftCheckpoint();
+  await advanceTime();
+  expect(useLiftCheckpoint.getState().checkpoint).toEqual(
+    checkpointOf(records, records.SessionLog, '2028-03-01'),
+  );
+  stop();
+});
+
 describe('a stored checkpoint', () => {
   let stop;
   beforeEach(async () => {
@@ -97,6 +124,20 @@ describe('a stored checkpoint', () => {
     expect(useLiftCheckpoint.getState().ready).toBe(false);
     await advanceTime();
     expect(squatKg()).toBe(115);
+  });
+
+  it('opens a new month without waiting for the older ones', async () => {
+    stop();
+    useClock.setState({ today: '2027-10-01' });
+    const read = jest.spyOn(thisDevice.state.account!.replica, 'history');
+    let readFrom;
+    const stopWatching = useLiftCheckpoint.subscribe(() => {
+      readFrom ??= read.mock.calls.map(([, span]) => span!.from);
+    });
+    stop = startLiftCheckpoint();
+    await advanceTime();
+    stopWatching();
+    expect([readFrom, squatKg()]).toEqual([['2027-06-01', '2027-06-01'], 115]);
   });
 
   it('follows any field of an old max, and ignores a new max', async () => {

@@ -1,20 +1,18 @@
-import { derivedId, isDailyType, RECORD_TYPES, type CivilDate } from '@rlt/records';
+import { hashOf, isDailyType, RECORD_TYPES, type CivilDate } from '@rlt/records';
 import { create } from 'zustand';
 
-import { CHECKPOINT_TYPES, checkpointOf, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
+import { CHECKPOINT_TYPES, type LiftCheckpoint } from '@/domain/lifting/checkpoint';
 import { foldInputsOf } from '@/domain/lifting/fold';
-import type { RecordSet } from '@/domain/records/recordSet';
 import { stopAll } from '@/domain/stopAll';
-import { plusDays } from '@/domain/time/civil';
 import { recordError } from '@/services/crash';
 
 import { thisDevice } from './device';
+import { foldHistory } from './foldHistory';
 import {
   backlogSummary,
   historyRevision,
   firstLoadedDay,
   onHistoryChange,
-  readHistory,
   useRecordStore,
 } from './records';
 import { readLocal, writeLocal } from './local';
@@ -56,25 +54,14 @@ function readCached(): Cached | undefined {
 }
 
 function hashInputs(before: CivilDate): string {
-  const inputs = foldInputsOf(useRecordStore.getState().records, before);
-  return derivedId('SessionLog', JSON.stringify(inputs));
+  const inputs = JSON.stringify(foldInputsOf(useRecordStore.getState().records, before));
+  return `${inputs.length}:${hashOf(inputs)}`;
 }
 
 /** On a new phone, the checkpoint that another phone folded from the months that are still arriving. */
 function handedOver(): LiftCheckpoint | undefined {
   const summary = backlogSummary();
-  return summary && { before: summary.before, progress: JSON.parse(summary.value) };
-}
-
-async function foldHistory(before: CivilDate): Promise<LiftCheckpoint> {
-  const earlier = handedOver();
-  if (earlier && earlier.before >= before) return earlier;
-  // Taken before waiting, so that they are the inputs that the key was made from.
-  const { records } = useRecordStore.getState();
-  const span = { from: earlier?.before ?? '0001-01-01', to: plusDays(before, -1) };
-  const tables = CHECKPOINT_TYPES.map(async (type) => [type, await readHistory(type, span)]);
-  const history: RecordSet = { ...records, ...Object.fromEntries(await Promise.all(tables)) };
-  return checkpointOf(history, history.SessionLog, before, earlier);
+  return summary && JSON.parse(summary.value);
 }
 
 /**
@@ -99,7 +86,7 @@ export function startLiftCheckpoint(): () => void {
     account.summary.source = () => {
       const { key, checkpoint } = readCached() ?? {};
       if (!checkpoint || key !== keyFor(firstLoadedDay())) return undefined;
-      return { before: checkpoint.before, value: JSON.stringify(checkpoint.progress) };
+      return { before: checkpoint.before, value: JSON.stringify(checkpoint) };
     };
   }
 
@@ -113,10 +100,22 @@ export function startLiftCheckpoint(): () => void {
     if (cached?.key === key) {
       return useLiftCheckpoint.setState({ checkpoint: cached.checkpoint, ready: true });
     }
-    try {
-      const checkpoint = await foldHistory(before);
-      if (key !== wanted) return;
+    async function showFoldedFrom(earlier?: LiftCheckpoint): Promise<LiftCheckpoint | undefined> {
+      const checkpoint = await foldHistory(before, earlier, () => key === wanted);
+      if (key !== wanted) return undefined;
       useLiftCheckpoint.setState({ checkpoint, ready: true });
+      return checkpoint;
+    }
+    try {
+      // If only the month has turned, Today opens from the last checkpoint, and the whole fold follows.
+      if (
+        cached &&
+        cached.checkpoint.before < before &&
+        cached.key === keyFor(cached.checkpoint.before)
+      )
+        await showFoldedFrom(cached.checkpoint);
+      const checkpoint = await showFoldedFrom(handedOver());
+      if (!checkpoint) return;
       await writeLocal(STORAGE_KEY, { sourceHash: SOURCE_HASH, key, checkpoint } satisfies Cached);
     } catch (error) {
       recordError(error);

@@ -2,7 +2,7 @@ import { RECORD_TYPES, type CivilDate, type RecordType, type Summary } from '@rl
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { revisionBefore } from '@/data/storage/manifest';
+import { revisionBefore, yearsOf } from '@/data/storage/manifest';
 import { EMPTY_RECORDS, type Edit, type RecordSet } from '@/domain/records/recordSet';
 import { undoEditsOn } from '@/domain/records/merge';
 import { withResultCopies } from '@/domain/running/resultCopies';
@@ -128,6 +128,11 @@ export async function readHistory<Type extends RecordType>(
     if (thisDevice.state.account !== account) throw new StillArrivingError('Signed out meanwhile');
   }
   return account?.replica.history(type, span) ?? EMPTY_RECORDS[type];
+}
+
+export function storedYears(type: RecordType): string[] {
+  const manifest = thisDevice.state.account?.replica.store.manifest;
+  return manifest ? yearsOf(manifest, type) : [];
 }
 
 /** A fingerprint that changes when any record of the type does, in a month before that of `before`. */

@@ -22,9 +22,10 @@ export function checkpointOf(
 ): LiftCheckpoint {
   const inputs = foldInputsOf(records, before);
   const history: Pick<RecordSet, (typeof CHECKPOINT_TYPES)[number]> = {
-    SessionLog: logs.filter(({ date }) => date < before),
+    SessionLog: logs,
     PlannedSession: records.PlannedSession,
   };
-  const counted = logsOf({ ...EMPTY_RECORDS, ...history, Enrollment: inputs.enrollments });
+  const matched = logsOf({ ...EMPTY_RECORDS, ...history, Enrollment: inputs.enrollments });
+  const counted = matched.filter(({ date }) => date < before);
   return { before, progress: progressAfter(foldLifts(counted, inputs, before, earlier)) };
 }
