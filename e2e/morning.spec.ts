@@ -3,7 +3,17 @@ import type { Page } from '@playwright/test';
 import { addReadings } from '@/domain/readings/edits';
 import { plusDays } from '@/domain/time/civil';
 
-import { button, expect, expectAccessible, group, MONDAY, readingsForBand, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  group,
+  MONDAY,
+  readingsForBand,
+  test,
+  openSession,
+  report,
+} from './support';
 
 /** Week 5 of the marathon plan: a hard run, then squat and bench. */
 const HARD_DAY = plusDays(MONDAY, 29);
@@ -45,25 +55,25 @@ test('with no HRV, feeling drained eases the day and saves the workout', async (
   await button(page, 'Ease today').click();
   await expect(hero(page)).toContainText('Eased: you feel drained');
   await button(page, 'Do a shorter one').click();
-  await expect(group(page, 'Run')).toContainText('a shorter workout');
+  await expect(await openSession(page, 'Run')).toContainText('a shorter workout');
+  await button(page, 'Close').click();
   await page.getByRole('radio', { name: 'Fine' }).click();
   await expect(hero(page)).not.toContainText('Eased');
 });
 
 test('an injury stops the leg work, and the rest carries on', async ({ page, openAthlete }) => {
   await openAthlete({ today: HARD_DAY, lived: true });
-  await page.getByRole('button', { name: 'I’m injured' }).click();
+  await report(page, 'I’m injured');
   await page.getByRole('checkbox', { name: 'Running' }).click();
   await expect(button(page, 'Update my plan')).toBeDisabled();
   await page.getByRole('checkbox', { name: 'Leg work' }).click();
   await expect(group(page, 'What changes')).toContainText('Then 7 days to ramp back');
   await expectAccessible(page);
   await button(page, 'Update my plan').click();
-  await expect(group(page, 'Lift').getByRole('img').first()).toHaveAccessibleName(
-    /^Squat: from .* to Left out$/,
-  );
-  await expect(group(page, 'Bench press')).toBeVisible();
   await expect(button(hero(page), 'Log run')).toBeVisible();
+  const lift = await openSession(page, 'Lift');
+  await expect(lift.getByRole('img').first()).toHaveAccessibleName(/^Squat: from .* to Left out$/);
+  await expect(group(page, 'Bench press')).toBeVisible();
 });
 
 test('the Readings form keeps what is typed, says what it replaces, and follows midnight', async ({

@@ -1,6 +1,6 @@
 import { plusDays } from '@/domain/time/civil';
 
-import { button, expect, field, group, MONDAY, openTab, press, test } from './support';
+import { button, expect, field, group, MONDAY, openTab, press, test, openSession } from './support';
 
 test('a new weight changes today’s food, and not yesterday’s', async ({ page, openAthlete }) => {
   const { today } = await openAthlete({ today: plusDays(MONDAY, 3) });
@@ -20,13 +20,14 @@ test('the review counts a skipped run as skipped, and an extra one apart', async
   openAthlete,
 }) => {
   await openAthlete({ today: plusDays(MONDAY, 6), lived: true });
-  await button(group(page, 'Run'), 'Skip').click();
+  await button(await openSession(page, 'Run'), 'Skip').click();
+  await press(page, 'Close');
   await press(page, 'Add a run');
   await field(page, 'Distance').fill('3');
   await field(page, 'Duration').fill('18');
   await page.getByRole('radio', { name: 'Effort 3' }).click();
   await press(page, 'Save run');
-  await press(page, 'Week in review');
+  await press(page, /^This week/);
   const summary = group(page, 'Planned and done');
   await expect(summary).toContainText('6 of 7 sessions');
   await expect(summary).toContainText('1 skipped.');

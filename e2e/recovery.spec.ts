@@ -33,7 +33,7 @@ test('check 4: baseline still building', async ({ page, openAthlete }) => {
   await expect(group(page, 'Recovery')).toContainText('first score comes in 3 days');
   await expect(group(page, 'Run')).toContainText(/Tempo run|Intervals/);
   await expect(group(page, 'Lift')).toBeVisible();
-  await expect(page.getByText(/^(Eased|Pushed)$/)).toHaveCount(0);
+  await expect(page.getByText(/^(Eased|Pushed)/)).toHaveCount(0);
   await expectAccessible(page);
 });
 
@@ -41,15 +41,19 @@ test('the card adds up to the score, and says how it works', async ({ page, open
   await openAthlete({ edits: (_, today) => readingsForBand('red', today) });
   await expect(ring(page, 30)).toBeVisible();
   await expect(group(page, 'Recovery')).toContainText(/Red.*HRV is 19% below your average/);
-  await expect(group(page, 'Every day starts at')).toContainText('50');
-  await expect(group(page, 'HRV')).toContainText(/50 ms−20Below your normal 56–69 ms/);
-  await expect(group(page, 'Score')).toContainText('30');
+  await expect(group(page, 'Readings')).toContainText(/50 msBelow normal.*50 bpmNormal.*8 h/);
 
   await button(page, /^Recovery score 30 of 100\. Red\..*HRV is 19% below/).press('Enter');
-  await expect(page.getByRole('dialog')).toContainText('From a file');
+  const sheet = page.getByRole('dialog');
+  await expect(group(sheet, 'Every day starts at')).toContainText('50');
+  await expect(group(sheet, 'HRV')).toContainText(
+    /50 ms−20Below your normal 56–69 ms · From a file/,
+  );
+  await expect(group(sheet, 'Score')).toContainText('30');
   await button(page, 'Close').click();
 
-  await button(page, 'How it works').click();
+  await openTab(page, 'Recovery');
+  await button(page, 'How the score works').click();
   await expect(page.getByRole('dialog')).toContainText('not medical advice');
   await expectAccessible(page);
 });
@@ -76,7 +80,8 @@ test('a typed reading is checked, wins over the file, and can be removed', async
   await button(page, 'Save').click();
   await expect(ring(page, 7)).toBeVisible();
   await openTab(page, 'Today');
-  await expect(group(page, 'Why 7?')).toContainText('Consider a rest day');
+  await button(page, /^Recovery score 7 of 100/).click();
+  await expect(page.getByRole('dialog')).toContainText('Consider a rest day');
 
   await page.goto('/readings');
   await expect(hrv).toHaveValue('40.5');

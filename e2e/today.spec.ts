@@ -15,6 +15,9 @@ import {
   test,
   type Athlete,
   openTab,
+  openSession,
+  press,
+  report,
 } from './support';
 
 /** Week 5 of the marathon plan: a hard run, then squat and bench. */
@@ -44,12 +47,13 @@ test('check 2: red day eases training', async ({ page, openAthlete }) => {
   await expect(hero(page).getByText('Run first, then lift six hours')).toBeVisible();
   await expect(button(hero(page), 'Log run')).toBeInViewport({ ratio: 1 });
 
-  const changes = (name: string) => group(page, name).getByRole('img');
-  await expect(changes('Run')).toHaveAccessibleName(
-    'Run: from Tempo run · 7 km to Easy run · 4.9 km',
-  );
-  await expect(changes('Lift').first()).toHaveAccessibleName('Squat: from 107.5 kg to 85 kg');
-  await expect(changes('Lift').last()).toHaveAccessibleName('Accessories: from 6 sets to None');
+  await expect(group(page, 'Run')).toContainText(/Easy run · 4.9 km.*Was: Tempo run · 7 km/);
+  await expect(group(page, 'Lift')).toContainText(/Squat up to 5 × 85 kg.*Was: Squat at 107.5 kg/);
+  await expectAccessible(page);
+
+  const changes = (await openSession(page, 'Lift')).getByRole('img');
+  await expect(changes.first()).toHaveAccessibleName('Squat: from 107.5 kg to 85 kg');
+  await expect(changes.last()).toHaveAccessibleName('Accessories: from 6 sets to None');
   await expect(group(page, 'Squat')).toContainText('1 × 5 × 85 kg');
   await expect.poll(() => storedAdjustments(page, athlete)).toEqual(['eased', 'eased']);
   await expectAccessible(page);
@@ -63,7 +67,7 @@ test('check 3: adjustment undone', async ({ page, openAthlete, anotherPhone }) =
   await expect.poll(() => storedAdjustments(page, athlete)).toEqual(['eased', 'eased']);
   await button(hero(page), 'Undo').click();
   await expect(hero(page)).toContainText('Tempo run · 7 km');
-  await expect(group(page, 'Squat')).toContainText('1 × 5+ × 107.5 kg');
+  await expect(group(page, 'Lift')).toContainText('Squat up to 5+ × 107.5 kg');
   await expect.poll(() => storedAdjustments(page, athlete)).toEqual(['none', 'none']);
 
   await page.reload();
@@ -71,9 +75,10 @@ test('check 3: adjustment undone', async ({ page, openAthlete, anotherPhone }) =
   await expect(hero(await anotherPhone(athlete))).toContainText('Tempo run · 7 km');
 
   await button(hero(page), 'Reapply').click();
-  await button(group(page, 'Lift'), 'Keep as planned').click();
+  await button(await openSession(page, 'Lift'), 'Keep as planned').click();
+  await press(page, 'Close');
   await expect(hero(page)).toContainText('Easy run · 4.9 km');
-  await expect(hero(page)).toContainText('Top set 5+ × 107.5 kg');
+  await expect(hero(page)).toContainText('Squat up to 5+ × 107.5 kg');
 });
 
 test('a green day offers one more top set', async ({ page, openAthlete }) => {
@@ -83,10 +88,11 @@ test('a green day offers one more top set', async ({ page, openAthlete }) => {
   });
   await expect(hero(page)).toContainText('Pushed: an optional top set');
   await expect(hero(page)).toContainText('Tempo run · 7 km');
+  await openSession(page, 'Lift');
   const topSet = page.getByRole('img', { name: 'Optional top set: from None to 5 × 107.5 kg' });
   await expect(topSet).toBeVisible();
   await expectAccessible(page);
-  await button(hero(page), 'Undo').click();
+  await press(page, 'Keep as planned');
   await expect(topSet).toBeHidden();
 });
 
@@ -123,8 +129,8 @@ test('a double tap answers one offer, though the next slides under the finger', 
       ),
   });
   const missed = page.getByText(/^Missed on Tuesday/);
-  await expect(missed).toHaveCount(2);
-  await button(page, 'No thanks').first().dblclick({ delay: 60 });
+  await expect(missed).toHaveText(['Missed on Tuesday: Tempo run']);
+  await button(page, 'No thanks').dblclick({ delay: 60 });
   await expect(missed).toHaveText(['Missed on Tuesday: Squat and bench']);
 });
 
@@ -154,43 +160,46 @@ test('one tap moves a red day’s workout, and one takes it back', async ({ page
 
   await button(page, 'Move to Friday').click();
   await page.clock.fastForward(3 * DAY_MS);
-  await expect(group(page, 'Run')).toContainText('Moved from Tue 2 Mar');
-  await expect(hero(page)).not.toContainText('Easy run');
+  await expect(group(page, 'Run')).toContainText('Tempo run');
+  await expect(await openSession(page, 'Run')).toContainText('Moved from Tue 2 Mar');
 });
 
-test('a session can be skipped, put back and moved from its card', async ({
+test('a session can be skipped, put back and moved from its sheet', async ({
   page,
   openAthlete,
 }) => {
   await openAthlete({ today: plusDays(MONDAY, 1) });
-  await button(group(page, 'Run'), 'Skip').click();
+  await button(await openSession(page, 'Run'), 'Skip').click();
+  await press(page, 'Close');
+  await expect(button(hero(page), 'Log run')).toBeHidden();
   await expect(button(hero(page), 'Start lift')).toBeVisible();
-  await button(group(page, 'Run'), 'Put it back').click();
+  await button(await openSession(page, 'Run'), 'Do it in full').click();
+  await press(page, 'Close');
   await expect(button(hero(page), 'Log run')).toBeVisible();
 
   // Wednesday follows the hard run, so the conflict rule speaks up.
-  await button(group(page, 'Lift'), 'Move to…').click();
+  await button(await openSession(page, 'Lift'), 'Move to…').click();
   await button(page, /^Wednesday 3 February/).click();
   await expect(page.getByRole('dialog')).toContainText('No free day that week');
   await button(page, 'Keep Wednesday').click();
   await expect(group(page, 'Lift')).toBeHidden();
-  await expect(group(page, 'Tomorrow')).toContainText('Squat and bench');
+  await expect(button(page, /^Tomorrow/)).toContainText('Squat and bench');
 });
 
 test('sore legs ease the leg work, and leave the score', async ({ page, openAthlete }) => {
   await openAthlete({ today: HARD_DAY, edits: (_, today) => readingsForBand('yellow', today) });
+  await press(page, /^Sore, ill/);
   await page.getByRole('switch', { name: 'Sore legs' }).click();
   await button(page, 'Ease the leg work').click();
-  await expect(group(page, 'Lift').getByRole('img').first()).toHaveAccessibleName(
-    'Squat: from 107.5 kg to 85 kg',
-  );
-  await expect(group(page, 'Bench press')).toContainText('5+ × 77.5 kg');
+  await press(page, 'Close');
+  await expect(group(page, 'Lift')).toContainText('Squat up to 5 × 85 kg');
+  await expect(group(page, 'Lift')).toContainText('Bench press up to 5+ × 77.5 kg');
   await expect(hero(page).getByRole('img', { name: 'Recovery score 50 of 100' })).toBeVisible();
 });
 
 test('an illness clears its days, then ramps back', async ({ page, openAthlete }) => {
   await openAthlete({ today: HARD_DAY, lived: true });
-  await page.getByRole('button', { name: 'I’m ill' }).click();
+  await report(page, 'I’m ill');
   await page.getByLabel('Last day').fill(MONDAY);
   await expect(page.getByText('The last day cannot come before the first.')).toBeVisible();
   await expect(button(page, 'Update my plan')).toBeDisabled();
@@ -203,7 +212,7 @@ test('an illness clears its days, then ramps back', async ({ page, openAthlete }
   await page.clock.fastForward(2 * DAY_MS);
   await button(hero(page), 'I feel better').click();
   await expect(hero(page)).toContainText('Ramping back, day 1 of 2');
-  await expect(group(page, 'Run')).toContainText('Lighter while you ramp back.');
+  await expect(await openSession(page, 'Run')).toContainText('Lighter while you ramp back.');
 });
 
 test('an illness that lingers is lengthened, and its ramp with it', async ({
@@ -211,13 +220,13 @@ test('an illness that lingers is lengthened, and its ramp with it', async ({
   openAthlete,
 }) => {
   await openAthlete({ today: HARD_DAY, lived: true });
-  await page.getByRole('button', { name: 'I’m ill' }).click();
+  await report(page, 'I’m ill');
   await button(page, 'Update my plan').click();
   await expect(hero(page)).toContainText('Get well first');
   await page.clock.fastForward(3 * DAY_MS);
   await expect(hero(page)).toContainText('Ramping back, day 1 of 3');
 
-  await page.getByRole('button', { name: 'I’m still ill' }).click();
+  await report(page, 'I’m still ill');
   await expect(group(page, 'What changes')).toContainText('Then 6 days to ramp back');
   await button(page, 'Update my plan').click();
   await expect(hero(page)).toContainText('Get well first');
@@ -226,7 +235,7 @@ test('an illness that lingers is lengthened, and its ramp with it', async ({
 
 test('the week in review covers both sports', async ({ page, openAthlete }) => {
   await openAthlete({ today: plusDays(MONDAY, 56), lived: true });
-  await button(page, 'Week in review').click();
+  await button(page, /^This week/).click();
   await expect(group(page, 'Planned and done')).toContainText('7 of 7 sessions');
   await expect(group(page, 'Combined load')).toContainText('in the 4 weeks before');
   await expect(
@@ -254,7 +263,7 @@ test('every stage of the race has its words and a next step', async ({ page, ope
   for (const [days, words] of stages) {
     await page.clock.fastForward(days * DAY_MS);
     await expect(hero(page)).toContainText(words);
-    await expect(page.getByText('Carbohydrate loading')).toHaveCount(days === 4 ? 1 : 0);
+    await expect(page.getByText('Carb loading')).toHaveCount(days === 4 ? 1 : 0);
   }
   await openTab(page, 'Plans');
   await button(page, 'Pick a race').click();

@@ -15,6 +15,7 @@ import { PHONE, signIn, WEB_ROOT } from './browser';
 export { readingsForBand } from '../../tools/sample/readings';
 export { signIn, signUp } from './browser';
 export * from './controls';
+export * from './today';
 export { expect };
 
 /** The day on which a test's athlete starts unless it says otherwise: week 1 of the plan. */

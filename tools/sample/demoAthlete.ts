@@ -1,5 +1,7 @@
 import type { CivilDate } from '@rlt/records';
 
+import { trainingDayOn } from '@/domain/day/day';
+import type { DaySession } from '@/domain/day/types';
 import { applyEdits, type RecordSet } from '@/domain/records/recordSet';
 import { addReadings } from '@/domain/readings/edits';
 import { calendarOf } from '@/domain/schedule/timeline';
@@ -8,10 +10,10 @@ import { mondayOf, plusDays } from '@/domain/time/civil';
 import { newAthlete, type AthleteChoices } from './athlete';
 import { simulateTraining } from './simulateTraining';
 
-const BAD_NIGHT = { hrvMs: 54, restingHr: 52, sleepMin: 405 };
+const GOOD_NIGHT = { hrvMs: 72, restingHr: 48, sleepMin: 475 };
+const WEEKS_TO_TRY = [9, 10, 11, 7, 6, 13, 5];
 
-/** How much of the red-day adjustment a day would show. */
-const redDayScore = (records: RecordSet, date: CivilDate): number =>
+const workOn = (records: RecordSet, date: CivilDate): number =>
   calendarOf(records)
     .filter((session) => session.date === date)
     .reduce((sum, { isHard, kind }) => sum + (isHard ? 2 : kind === 'lift' ? 1 : 0), 0);
@@ -22,13 +24,26 @@ export function withHardDay(today: CivilDate, choices: AthleteChoices): RecordSe
     .map((longRunDay) =>
       newAthlete({ race: { targetTimeSec: 3.75 * 3600 }, preferences: { longRunDay }, ...choices }),
     )
-    .reduce((best, next) => (redDayScore(next, today) > redDayScore(best, today) ? next : best));
+    .reduce((best, next) => (workOn(next, today) > workOn(best, today) ? next : best));
 }
 
-/** In week 9 of a marathon block, on a red day. */
+/** Repeats at a pace, or a lift that builds to an all-out set, as no deload does. */
+const isFullWork = (session: DaySession): boolean =>
+  session.kind === 'run'
+    ? !!session.run.steps?.some((step) => step.kind === 'repeats' && !step.drill)
+    : session.sets.some((set) => set.allOut);
+
+/** In the middle of a marathon block, on a green day with a workout and a heavy lift. */
 export function demoAthlete(today: CivilDate, userId: string): RecordSet {
-  const startedOn = plusDays(mondayOf(today), -8 * 7);
-  const start = withHardDay(today, { startedOn, userId });
-  const lived = simulateTraining(start, { from: startedOn, to: plusDays(today, -1) });
-  return applyEdits(lived, addReadings([], [{ date: today, ...BAD_NIGHT }], 'file'));
+  const startOf = (week: number): CivilDate => plusDays(mondayOf(today), -7 * (week - 1));
+  const enrolledIn = (week: number): RecordSet =>
+    withHardDay(today, { startedOn: startOf(week), userId });
+  const showsBoth = (week: number): boolean => {
+    const context = { records: enrolledIn(week), today, healthAccess: 'unavailable' as const };
+    return trainingDayOn(context, today).sessions.filter(isFullWork).length === 2;
+  };
+  const week = WEEKS_TO_TRY.find(showsBoth) ?? 9;
+  const span = { from: startOf(week), to: plusDays(today, -1) };
+  const lived = simulateTraining(enrolledIn(week), span);
+  return applyEdits(lived, addReadings([], [{ date: today, ...GOOD_NIGHT }], 'file'));
 }

@@ -34,6 +34,14 @@ export const setAdjustmentUndone = (
     }),
   );
 
+const OWN_RELIEFS: DaySession['reliefs'] = ['cut', 'sore', 'capped'];
+
+/** Whether `restoreSession` has something to take back. */
+export const isRestorable = (session: DaySession, today: CivilDate): boolean =>
+  session.cleared === 'rest'
+    ? session.date >= today
+    : isChangeable(session) && session.reliefs.some((relief) => OWN_RELIEFS.includes(relief));
+
 /** Takes back what the athlete chose to ease, cap or leave out. */
 export const restoreSession = (records: RecordSet, session: DaySession): Edit[] => [
   setSessionChoice(records, session, {

@@ -2,7 +2,9 @@ import type { PrescribedSet } from '@rlt/records';
 
 import { exerciseOf, type ExerciseRecords } from '../exercises/catalogue';
 import { roundingOf } from '../exercises/loads';
+import { MINUTES_PER_SET } from '../nutrition/targets';
 import type { RecordSet } from '../records/recordSet';
+import { roundTo } from '../units/units';
 import type { Easing } from './easing';
 
 export const worksLegs = (exercise: string, records: ExerciseRecords): boolean =>
@@ -20,6 +22,13 @@ export function easeSet(
   const exactKg = (set.exactKg ?? set.kg) * easing.load;
   return { ...rest, exactKg, kg: roundingOf(records)(exactKg, set.exercise) };
 }
+
+export const listedSets = (sets: readonly PrescribedSet[]): PrescribedSet[] =>
+  sets.filter((set) => !set.optional);
+
+/** To the nearest five. */
+export const liftMinutes = (sets: readonly PrescribedSet[]): number =>
+  Math.max(5, roundTo(listedSets(sets).length * MINUTES_PER_SET, 5));
 
 /** The last work set of the first main lift. */
 export function topSetOf(sets: readonly PrescribedSet[]): PrescribedSet | undefined {

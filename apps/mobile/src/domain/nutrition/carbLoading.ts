@@ -2,19 +2,19 @@ import type { RaceDistance } from '@rlt/records';
 
 import type { PlanPosition } from '../schedule/position';
 import { roundTo } from '../units/units';
+import type { DayTargets } from './dayTargets';
+import { KCAL_PER_G } from './targets';
 
-const LOADING: Partial<Record<RaceDistance, { days: number; gPerKg: [number, number] }>> = {
-  HM: { days: 1, gPerKg: [7, 10] },
-  M: { days: 2, gPerKg: [10, 12] },
+/** The low end of the usual advice (7–10 and 10–12 g per kg), since few manage to eat more. */
+const LOADING: Partial<Record<RaceDistance, { days: number; gPerKg: number }>> = {
+  HM: { days: 1, gPerKg: 7 },
+  M: { days: 2, gPerKg: 10 },
 };
 
-/** Grams of carbohydrate to aim for just before a long race. It is advice, and moves no target. */
-export function carbLoading(
-  position: PlanPosition | null,
-  weightKg: number,
-): { fromG: number; toG: number } | null {
+/** What to eat in place of the day's targets just before a long race. Null on any other day. */
+export function carbLoading(position: PlanPosition | null, targets: DayTargets): DayTargets | null {
   const loading = position?.race && LOADING[position.race.distance];
   if (!loading || !position.daysToRace || position.daysToRace > loading.days) return null;
-  const [low, high] = loading.gPerKg;
-  return { fromG: roundTo(low * weightKg, 10), toG: roundTo(high * weightKg, 10) };
+  const carbsG = Math.max(targets.carbsG, roundTo(loading.gPerKg * targets.weightKg, 10));
+  return { ...targets, carbsG, kcal: targets.kcal + (carbsG - targets.carbsG) * KCAL_PER_G.carbs };
 }

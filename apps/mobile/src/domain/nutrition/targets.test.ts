@@ -50,18 +50,17 @@ it('follows the day as adjusted', () => {
   expect(Math.abs(before - after - saved)).toBeLessThanOrEqual(1);
 });
 
-it('advises carbohydrate loading on the two days before a marathon, and never for a 10K', () => {
-  const marathoner = athleteOn(date);
-  const advice = [THU, FRI, SAT, SUN].map((weekday) =>
-    carbLoading(trainingDayOn(marathoner, dayIn(18, weekday)).position, 70),
+it('loads carbohydrate on the two days before a marathon, and never for a 10K', () => {
+  const loadingOn = (athlete, day) => {
+    const { position, nutrition } = trainingDayOn(athlete, day);
+    return carbLoading(position, nutrition);
+  };
+  const days = [THU, FRI, SAT, SUN].map((weekday) =>
+    loadingOn(athleteOn(date), dayIn(18, weekday)),
   );
-  const loading = { fromG: 700, toG: 840 };
-  expect(advice).toEqual([null, loading, loading, null]);
+  expect(days.map((day) => day?.carbsG)).toEqual([undefined, 750, 750, undefined]);
+  const { kcal, carbsG, proteinG, fatG } = days[2];
+  expect(Math.abs(4 * (carbsG + proteinG) + 9 * fatG - kcal)).toBeLessThan(10);
 
-  const { position } = trainingDayOn(
-    athleteOn(date, { planId: '10k-intermediate-12' }),
-    dayIn(12, SAT),
-  );
-  expect(position?.daysToRace).toBe(1);
-  expect(carbLoading(position, 70)).toBeNull();
+  expect(loadingOn(athleteOn(date, { planId: '10k-intermediate-12' }), dayIn(12, SAT))).toBeNull();
 });

@@ -16,7 +16,7 @@ const ACTIVITY_FACTOR = 1.3;
 const LIFT_KCAL_PER_MINUTE = 5;
 export const PROTEIN_G_PER_KG = 1.8;
 const FAT_SHARE = 0.25;
-const KCAL_PER_G = { protein: 4, carbs: 4, fat: 9 };
+export const KCAL_PER_G = { protein: 4, carbs: 4, fat: 9 };
 
 /** Mifflin-St Jeor. Only the birth year is known, so the age is the one reached that year. */
 export function restingKcal(body: BodyProfile, date: CivilDate): number {

@@ -24,7 +24,7 @@ interface Candidate {
   to: CivilDate;
   edits: Edit[];
   cost: number;
-  shared?: DaySession;
+  isDouble: boolean;
 }
 
 /** Nothing stops or lightens it, such as an absence, a ramp or a race's recovery. A lighter week may. */
@@ -83,16 +83,16 @@ function rateCandidate(context: DayContext, session: DaySession, to: CivilDate):
   const moved = daySessionOf(withEdits(context, edits), session.id);
   if (!moved || !isUnhindered(moved)) return null;
 
-  const shared = present.find(({ kind }) => kind !== session.kind);
+  const isDouble = present.some(({ kind }) => kind !== session.kind);
   const costs = [
     move.advice.includes('legsBeforeKeyRun') && COST.legsBefore,
     move.verdict === 'relocated' && COST.liftMoves,
     session.date === today && daysBetween(today, to) === 1 && COST.dayAfterRed,
     inTheWay && COST.displacesRun,
-    shared && COST.doubleDay,
+    isDouble && COST.doubleDay,
   ];
   const cost = costs.reduce<number>((sum, each) => sum + (each || 0), 0);
-  return { to, edits, cost, shared };
+  return { to, edits, cost, isDouble };
 }
 
 const candidatesIn = (context: DayContext, session: DaySession, span: DateSpan): Candidate[] =>
@@ -130,7 +130,7 @@ function candidatesAfterSwap(
 
 function bestMove(candidates: Candidate[]): OfferAction[] {
   const [best] = candidates.sort((a, b) => a.cost - b.cost);
-  return best ? [{ kind: 'move', to: best.to, edits: best.edits, shared: best.shared }] : [];
+  return best ? [{ kind: 'move', to: best.to, edits: best.edits, isDouble: best.isDouble }] : [];
 }
 
 /** The best later day of its week for a session of today, or for a missed one. None if none is good. */

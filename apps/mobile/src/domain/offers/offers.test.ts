@@ -75,7 +75,7 @@ describe('on a red day', () => {
   it('says that the move makes a double day', () => {
     const units = unitsOf(red.records.User[0]);
     expect(offerText(offerOf(red, 'keyRunEased'), red.today, units).message).toContain(
-      'The move makes a double day (Deadlift)',
+      'The move makes a double day.',
     );
   });
 

@@ -12,8 +12,8 @@ export interface OfferAction {
   rebuild?: Partial<WeekPreferences>;
   /** The day that the session goes to. */
   to?: CivilDate;
-  /** The other sport's session on that day. */
-  shared?: DaySession;
+  /** That day has a session of the other sport. */
+  isDouble?: boolean;
 }
 
 /** A page that answers the offer: a session's logger, a log, or any other by its path. */

@@ -69,19 +69,10 @@ describe('insights', () => {
 describe('the one sentence', () => {
   it.each([
     [morning({}), 'Your readings are all within your normal range.'],
-    [
-      morning({ hrvMs: hrvAt(-2), sleepMin: 500 }),
-      'Your body is under strain: HRV is 15% below your average.',
-    ],
-    [
-      morning({ sleepMin: 380 }),
-      'Good enough to train as planned, though you slept only 6 h 20 min.',
-    ],
-    [
-      morning({ sleepMin: 560 }),
-      'Short of green, but with a good sign: you slept a full 9 h 20 min.',
-    ],
-    [morning({ restingHr: 43 }), 'Your body is ready: resting HR is 7 bpm below your average.'],
+    [morning({ hrvMs: hrvAt(-2), sleepMin: 500 }), 'HRV is 15% below your average.'],
+    [morning({ sleepMin: 380 }), 'Train as planned, though you slept only 6 h 20 min.'],
+    [morning({ sleepMin: 560 }), 'A good sign: you slept a full 9 h 20 min.'],
+    [morning({ restingHr: 43 }), 'Resting HR is 7 bpm below your average.'],
     [usualDays(5, {}, 0), 'Your first score comes tomorrow.'],
     [usualDays(14), 'No HRV yet today.'],
     [[], 'No HRV has arrived yet, and the score needs it.'],

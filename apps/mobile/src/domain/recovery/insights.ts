@@ -65,6 +65,10 @@ export function insightsOn(
   return insights.filter((insight) => insight !== null);
 }
 
+/** A good score would lead the athlete to overlook it. */
+export const isHiddenByScore = ({ kind }: Insight): boolean =>
+  kind === 'lowHrvTrend' || kind === 'shortSleep';
+
 /** The input that best explains the band; none on a yellow day with everything in range. */
 export function mainDriverOf({ band, inputs }: ScoredRecovery): ScoreInput | undefined {
   const pull = ({ points }: ScoreInput): number =>

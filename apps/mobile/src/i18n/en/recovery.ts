@@ -15,10 +15,10 @@ export const recovery = {
   ring: 'Recovery score {{score}} of 100',
   verdict: { red: 'Low recovery', yellow: 'Fair recovery', green: 'Well recovered' },
   sentence: {
-    red: 'Your body is under strain: {{cause}}.',
-    yellow: 'Good enough to train as planned, though {{cause}}.',
-    nearGreen: 'Short of green, but with a good sign: {{cause}}.',
-    green: 'Your body is ready: {{cause}}.',
+    red: '{{cause}}.',
+    yellow: 'Train as planned, though {{cause}}.',
+    nearGreen: 'A good sign: {{cause}}.',
+    green: '{{cause}}.',
     usual: 'Your readings are all within your normal range.',
   },
   cause: {
@@ -52,7 +52,6 @@ export const recovery = {
 
   details: {
     title: 'Why {{score}}?',
-    unscoredTitle: 'Today’s readings',
     normal: {
       below: 'Below your normal {{range}}',
       within: 'Within your normal {{range}}',
@@ -75,7 +74,6 @@ export const recovery = {
     start: 'Every day starts at',
     capped: 'Kept within 0 to 100',
     total: 'Score',
-    how: 'How it works',
   },
   insight: {
     restTitle: 'Consider a rest day',

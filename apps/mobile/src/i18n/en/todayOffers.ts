@@ -4,7 +4,7 @@ export const todayOffers = {
   gotIt: 'Got it',
   didIt: 'I did it',
   cleared: 'Left out',
-  doubleDay: 'The move makes a double day ({{name}}): run first, lift six hours later.',
+  doubleDay: 'The move makes a double day.',
   action: {
     take: 'Do it',
     move: 'Move to {{day}}',
@@ -68,7 +68,7 @@ export const todayOffers = {
   },
   missed: {
     title: 'Missed on {{day}}: {{name}}',
-    message: 'It counts as skipped, unless you move it to {{day}}.',
+    message: 'It counts as skipped, unless you move it.',
     noDay: 'No day this week has room for it, so let it go. Nothing is piled on.',
   },
   cap: {

@@ -1,12 +1,11 @@
 import type { SessionLog } from '@rlt/records';
 
 import { changesOf } from '@/domain/day/changes';
-import { topSetOf } from '@/domain/day/liftSets';
+import { liftMinutes, listedSets, topSetOf } from '@/domain/day/liftSets';
 import type { DayLift, DaySession } from '@/domain/day/types';
-import { MINUTES_PER_SET } from '@/domain/nutrition/targets';
 import { runMinutes, type Paces } from '@/domain/running/paces';
 import { isHardRun, isRace } from '@/domain/schedule/sessionSpec';
-import { roundTo, type Units } from '@/domain/units/units';
+import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { exerciseName, liftTitle, setText } from './lifting';
@@ -41,12 +40,11 @@ export function logSummary(log: SessionLog, units: Units): string {
 }
 
 function liftSummary({ sets }: DayLift, units: Units): string {
-  const listed = sets.filter((set) => !set.optional);
   const top = topSetOf(sets);
   return joinWithDots(
     top && t('today.session.topSet', { set: setText(top, units.weight) }),
-    t('today.session.sets', { count: listed.length }),
-    minutesText(Math.max(5, roundTo(listed.length * MINUTES_PER_SET, 5))),
+    t('today.session.sets', { count: listedSets(sets).length }),
+    minutesText(liftMinutes(sets)),
   );
 }
 

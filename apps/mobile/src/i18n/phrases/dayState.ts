@@ -16,6 +16,10 @@ export function relativeDayText(date: CivilDate, today: CivilDate): string {
   return dateText(date, Math.abs(away) < 7 ? 'weekday' : 'short');
 }
 
+/** "Easy run · 8 km + Deadlift". */
+export const sessionTitles = (sessions: DaySession[], units: Units): string =>
+  sessions.map((session) => sessionTitle(session, units)).join(' + ');
+
 /** "Thursday: Easy run · 8 km + Deadlift"; null when nothing is coming. */
 export function upcomingText(
   sessions: DaySession[],
@@ -24,7 +28,7 @@ export function upcomingText(
 ): string | null {
   const [first] = sessions;
   if (!first) return null;
-  const names = sessions.map((session) => sessionTitle(session, units)).join(' + ');
+  const names = sessionTitles(sessions, units);
   return t('today.nextUp', { day: relativeDayText(first.date, today), names });
 }
 

@@ -10,6 +10,7 @@ import type { SetLine } from '@/domain/logging/setLines';
 import type { WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
+import { capitalized } from './capitalized';
 import { exerciseName } from './exercises';
 import { weightText } from './measures';
 
@@ -44,8 +45,7 @@ export function liftTitle(sets: readonly { exercise: string; role?: string }[], 
   const names = all.length > most ? [...all.slice(0, most - 1), rest] : all;
   const last = names.pop();
   if (!last) return t('lifting.lift');
-  const title = names.length > 0 ? t('lifting.and', { list: names.join(', '), last }) : last;
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return capitalized(names.length > 0 ? t('lifting.and', { list: names.join(', '), last }) : last);
 }
 
 const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;

@@ -5,7 +5,6 @@ import type { OfferAction } from '@/domain/offers/types';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
-import { sessionName } from './day';
 import { dayOfferPhrases } from './dayOffers';
 import { loadOfferPhrases } from './loads';
 import { weekdayOrToday, type OfferPhrase, type OfferPhrases, type OfferText } from './offers';
@@ -24,9 +23,9 @@ const PHRASES: OfferPhrases = {
 /** A move that makes a double day says so, as its preview lists only what changes. */
 export function offerText(offer: Offer, today: CivilDate, units: Units): OfferText {
   const text = (PHRASES[offer.kind] as OfferPhrase<Offer['kind']>)(offer, today, units);
-  const shared = offer.actions.find((action) => action.shared)?.shared;
-  const double = shared && t('today.offer.doubleDay', { name: sessionName(shared) });
-  return double ? { ...text, message: `${text.message} ${double}` } : text;
+  return offer.actions.some((action) => action.isDouble)
+    ? { ...text, message: `${text.message} ${t('today.offer.doubleDay')}` }
+    : text;
 }
 
 const USUAL_ACTIONS = [

@@ -4,6 +4,7 @@ import { mainDriverOf, type Insight } from '@/domain/recovery/insights';
 import type { BuildingCause, NormalRange, Recovery, ScoreInput } from '@/domain/recovery/types';
 import { t } from '@/i18n';
 
+import { capitalized } from './capitalized';
 import { minutesText } from './measures';
 
 export const readingText = (field: ReadingField, value: number): string =>
@@ -62,7 +63,7 @@ export function recoverySentence(recovery: Recovery, isPast = false): string {
   const driver = mainDriverOf(recovery);
   if (!driver) return t('recovery.sentence.usual');
   const mood = recovery.band === 'yellow' && driver.z > 0 ? 'nearGreen' : recovery.band;
-  return t(`recovery.sentence.${mood}`, { cause: causeText(driver) });
+  return capitalized(t(`recovery.sentence.${mood}`, { cause: causeText(driver) }));
 }
 
 export function insightText(insight: Insight): { title: string; message: string } {

@@ -3,13 +3,12 @@ import type { SessionDiff } from '@/domain/offers/preview';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
+import { capitalized } from './capitalized';
 import { sessionName, type ChangeLine } from './day';
 import { relativeDayText } from './dayState';
 import { distanceText, minutesText } from './measures';
 import type { OfferPhrases } from './offers';
 import { normalRangeText, readingText } from './recovery';
-
-const wearableName = (name: string): string => name.charAt(0).toUpperCase() + name.slice(1);
 
 /** A week's changes as one line for each sport. */
 function weekLines(changes: SessionDiff[], units: Units): ChangeLine[] {
@@ -85,8 +84,8 @@ export const recoveryOfferPhrases = {
   newWearable: ({ from, to }) => ({
     title: t('recoveryOffers.newWearable.title'),
     message: t('recoveryOffers.newWearable.message', {
-      from: wearableName(from),
-      to: wearableName(to),
+      from: capitalized(from),
+      to: capitalized(to),
     }),
     actions: {
       same: {

@@ -13,11 +13,11 @@ import { conflictingRun } from '@/domain/schedule/overview';
 import { useUnits } from '@/hooks/useAthlete';
 import { joinWithDots, logSummary, sessionTitle } from '@/i18n/phrases/day';
 import { exerciseName, setLines } from '@/i18n/phrases/lifting';
-import type { MovePrompt } from '@/store/moves';
 
 import { RunVerdictLine } from '../run/RunVerdictLine';
 import { openLog, openSession } from '../today/routes';
-import { ChangeButtons } from './ChangeButtons';
+import { SessionLinks } from './SessionLinks';
+import type { MoveHandlers } from './useMoveSheets';
 
 /** What a log holds beyond its one-line summary. */
 function LogFacts({ log }: { log: SessionLog }): ReactElement {
@@ -54,11 +54,9 @@ function EditLog({ log }: { log: Saved<SessionLog> }): ReactElement {
   );
 }
 
-interface PlannedProps {
+interface PlannedProps extends MoveHandlers {
   context: DayContext;
   session: DaySession;
-  onMove: (sessionId: string) => void;
-  onQuestion: (question: MovePrompt | null) => void;
 }
 
 export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedProps): ReactElement {
@@ -107,7 +105,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
           )}
         </Row>
       )}
-      {canMove && <ChangeButtons session={session} onQuestion={onQuestion} />}
+      <SessionLinks context={context} session={session} onQuestion={onQuestion} />
     </SessionDetail>
   );
 }

@@ -1,6 +1,6 @@
 import { civilDate, type CivilDate } from '@rlt/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NutritionStrip } from '@/components/day/NutritionStrip';
@@ -15,13 +15,11 @@ import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { positionText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots } from '@/i18n/phrases/day';
-import type { MovePrompt } from '@/store/moves';
 
-import { MoveConflictSheet } from '../move/MoveConflictSheet';
-import { MoveSheet } from '../move/MoveSheet';
 import { WatchExport } from '../run/WatchExport';
 import { goBack } from '../shell/goBack';
 import { ExtraEntry, PlannedEntry } from './DayEntries';
+import { useMoveSheets } from './useMoveSheets';
 
 /** The recovery score looks this far back. */
 const BASELINE_DAYS = 14;
@@ -29,8 +27,7 @@ const BASELINE_DAYS = 14;
 function DayPage({ date }: { date: CivilDate }): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
-  const [moving, setMoving] = useState<string | null>(null);
-  const [question, setQuestion] = useState<MovePrompt | null>(null);
+  const [moveSheets, moveHandlers] = useMoveSheets();
   useLoadSpan({ from: plusDays(date, -BASELINE_DAYS), to: date });
 
   const { today, records } = context;
@@ -63,13 +60,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
         </Hero>
       )}
       {sessions.map((session) => (
-        <PlannedEntry
-          key={session.id}
-          context={context}
-          session={session}
-          onMove={setMoving}
-          onQuestion={setQuestion}
-        />
+        <PlannedEntry key={session.id} context={context} session={session} {...moveHandlers} />
       ))}
       <WatchExport context={context} date={date} />
       {extraLogs.map((log) => (
@@ -99,8 +90,7 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
         </Row>
       )}
       {position && <NutritionStrip day={day} />}
-      {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}
-      {question && <MoveConflictSheet question={question} onClose={() => setQuestion(null)} />}
+      {moveSheets}
     </Page>
   );
 }

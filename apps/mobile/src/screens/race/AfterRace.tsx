@@ -45,11 +45,7 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
             ? t('paces.noFinish.stopped', { distance: distanceText(km, unit) })
             : t('plans.raceDay.askWhy')}
         </Txt>
-        <Button
-          kind={stopped ? 'outline' : 'main'}
-          label={t('plans.raceDay.enter')}
-          onPress={onFinish}
-        />
+        <Button kind="outline" label={t('plans.raceDay.enter')} onPress={onFinish} />
         <Button
           kind="link"
           label={t('plans.raceDay.noResult')}
@@ -85,7 +81,11 @@ export function AfterRace({ race, today, hasNext, onFinish }: Props): ReactEleme
           ? t('plans.raceDay.recovering', { date: dateText(lastDay, 'long') })
           : t('plans.raceDay.recovered')}
       </Txt>
-      <Button label={t('plans.raceDay.next')} onPress={() => router.push('/plan/next')} />
+      <Button
+        kind="outline"
+        label={t('plans.raceDay.next')}
+        onPress={() => router.push('/plan/next')}
+      />
       <Button
         kind="link"
         label={t(result ? 'plans.raceDay.correct' : 'plans.raceDay.enter')}

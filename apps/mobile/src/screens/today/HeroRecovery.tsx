@@ -5,24 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
 import { Column, Icon, Row, Tappable } from '@/components/ui';
 import { morningQuestionOf } from '@/domain/recovery/baselineProgress';
-import type { Recovery } from '@/domain/recovery/types';
-import { recoveryAccessibilityLabel } from '@/i18n/phrases/recovery';
+import { isHiddenByScore } from '@/domain/recovery/insights';
+import { useRecovery } from '@/hooks/useRecovery';
+import { insightText, recoveryAccessibilityLabel } from '@/i18n/phrases/recovery';
 
 import { RecoveryDaySheet } from '../recovery/RecoveryDaySheet';
+import { HeroAside } from './HeroAside';
 import { MorningFeeling } from './MorningFeeling';
 import { MorningHrv } from './MorningHrv';
 
 interface Props {
-  recovery: Recovery;
   today: CivilDate;
   /** Whether an answer could still change something today. */
   hasWork: boolean;
 }
 
 /** The score at a glance. A tap opens the whole explanation. */
-export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement {
+export function HeroRecovery({ today, hasWork }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const { recovery, insights } = useRecovery(today);
+  const warning = insights.find(isHiddenByScore);
   const question = morningQuestionOf(recovery);
   return (
     <>
@@ -38,6 +41,7 @@ export function HeroRecovery({ recovery, today, hasWork }: Props): ReactElement 
           <Icon icon="chevron-forward" size={20} ink="ink" />
         </Row>
       </Tappable>
+      {warning && <HeroAside warns icon="warning-outline" text={insightText(warning).title} />}
       {question === 'hrv' && <MorningHrv key={today} today={today} />}
       {question === 'feeling' && hasWork && <MorningFeeling />}
       {open && <RecoveryDaySheet date={today} onPick={(date) => setOpen(!!date)} />}

@@ -1,39 +1,56 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SessionIcon } from '@/components/day/SessionHeading';
-import { Column, Row, Txt } from '@/components/ui';
+import { Button, Txt } from '@/components/ui';
+import { nextSession } from '@/domain/day/state';
 import type { DaySession } from '@/domain/day/types';
-import type { Paces } from '@/domain/running/paces';
-import type { Units } from '@/domain/units/units';
-import { changeLines, reliefKeys, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
+import { sessionTitle } from '@/i18n/phrases/day';
+import { glanceAt } from '@/i18n/phrases/glance';
+import { spacing } from '@/theme';
 
-interface Props {
+import { RunVerdictLine } from '../run/RunVerdictLine';
+import type { DayProps } from './DayHero';
+import { sessionAction } from './heroAction';
+import { HeroRow } from './HeroRow';
+
+interface Props extends DayProps {
   session: DaySession;
-  paces: Paces | null;
-  units: Units;
+  onOpen: () => void;
 }
 
-/** A session at a glance: what it is, how hard, and what it was before it was eased. */
-export function HeroSession({ session, paces, units }: Props): ReactElement {
+/** A session at a glance: its main work, and what it was before it was eased. */
+export function HeroSession({ context, day, session, paces, units, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const isDone = session.status === 'done';
-  const isLighter = session.adjustment === 'eased' || reliefKeys(session).length > 0;
-  const [change] = isLighter && !isDone ? changeLines(session, units) : [];
+  const isToDo = session.status === 'planned' || session.status === 'started';
+  const { work, notes } = glanceAt(session, units, paces);
   return (
-    <Row gap="md" align="flex-start">
-      <SessionIcon session={session} />
-      <Column grow gap="none">
-        <Txt as={isDone ? 'lead' : 'heading'}>{sessionTitle(session, units)}</Txt>
-        <Txt>{sessionSummary(session, units, paces)}</Txt>
-        {change && (
-          <Txt as="note">
-            {t(session.kind === 'run' ? 'today.adjustment.was' : 'today.adjustment.wasLoad', {
-              ...change,
-            })}
+    <View role="group" aria-label={t(`today.session.${session.kind}`)}>
+      <HeroRow badge={<SessionIcon session={session} />} onPress={onOpen}>
+        <Txt as={isToDo ? 'heading' : 'lead'}>{sessionTitle(session, units)}</Txt>
+        {work.map((line, index) => (
+          <Txt key={index} as="strong" ink="body">
+            {line}
           </Txt>
-        )}
-      </Column>
-    </Row>
+        ))}
+        {notes.map((note) => (
+          <Txt key={note} as="note">
+            {note}
+          </Txt>
+        ))}
+        <RunVerdictLine records={context.records} session={session} />
+      </HeroRow>
+      {!session.cleared && session !== nextSession(day) && (
+        <View style={styles.start}>
+          <Button kind="link" {...sessionAction(session)} />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Under the words, past the badge.
+  start: { alignItems: 'flex-start', marginLeft: 50, marginBottom: -spacing.md },
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChangeList } from '@/components/day/ChangeList';
-import { Button, Column, Notice, Row } from '@/components/ui';
+import { Button, Column, IconButton, Row, Txt, useTints } from '@/components/ui';
 import type { DayContext } from '@/domain/day/types';
 import { declineOffer, type Offer } from '@/domain/offers/offers';
 import { previewOf } from '@/domain/offers/preview';
@@ -12,7 +12,7 @@ import type { Units } from '@/domain/units/units';
 import { diffLines } from '@/i18n/phrases/offers';
 import { actionText, offerText } from '@/i18n/phrases/offerTexts';
 import { saveEdits } from '@/store/records';
-import { spacing } from '@/theme';
+import { radius, size, spacing } from '@/theme';
 
 import { openLink } from './routes';
 import { takeAction } from './takeAction';
@@ -26,6 +26,7 @@ interface Props {
 /** An offer with its preview in view, so that one tap takes it. */
 export function OfferNotice({ context, offer, units }: Props): ReactElement {
   const { t } = useTranslation();
+  const tint = useTints()[offer.warns ? 'amber' : 'blue'];
   const { today } = context;
   const { actions, link } = offer;
   const text = offerText(offer, today, units);
@@ -35,30 +36,45 @@ export function OfferNotice({ context, offer, units }: Props): ReactElement {
     actions
       .flatMap(({ edits }) => previewOf(context, edits, reach))
       .flatMap((diff) => diffLines(diff, today, units));
+  const decline = (): void => void saveEdits(declineOffer(context, offer));
+  const answers = [
+    ...actions.map((action) => {
+      const { label, done } = actionText(text, action, today);
+      return { label, onPress: () => void takeAction(context, action, done) };
+    }),
+    ...(link && text.link ? [{ label: text.link, onPress: () => openLink(link) }] : []),
+    ...(text.decline ? [{ label: text.decline, onPress: decline }] : []),
+  ];
   return (
-    <Notice tone={offer.warns ? 'warning' : 'info'} title={text.title} message={text.message}>
-      <Column grow gap="none">
-        {lines.length > 0 && <ChangeList lines={lines} />}
+    <Column role="status" gap="xs" style={[styles.offer, tint]}>
+      <Txt as="lead" style={styles.title}>
+        {text.title}
+      </Txt>
+      <Txt>{text.message}</Txt>
+      {lines.length > 0 && <ChangeList lines={lines} />}
+      {answers.length > 0 && (
         <Row wrap gap="none" style={styles.answers}>
-          {actions.map((action) => {
-            const { label, done } = actionText(text, action, today);
-            const take = (): void => void takeAction(context, action, done);
-            return <Button key={action.kind} kind="link" label={label} onPress={take} />;
-          })}
-          {link && text.link && (
-            <Button kind="link" label={text.link} onPress={() => openLink(link)} />
-          )}
-          <Button
-            kind="link"
-            label={text.decline ?? t(actions.length ? 'today.offer.notNow' : 'today.offer.gotIt')}
-            onPress={() => void saveEdits(declineOffer(context, offer))}
-          />
+          {answers.map((answer) => (
+            <Button key={answer.label} kind="link" {...answer} />
+          ))}
         </Row>
-      </Column>
-    </Notice>
+      )}
+      {!text.decline && (
+        <View style={styles.corner}>
+          <IconButton
+            icon="close"
+            label={t(actions.length ? 'today.offer.notNow' : 'today.offer.gotIt')}
+            onPress={decline}
+          />
+        </View>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card },
+  title: { marginRight: size.touch - spacing.lg },
   answers: { columnGap: spacing.xl, marginBottom: -spacing.sm },
+  corner: { position: 'absolute', top: 0, right: 0 },
 });

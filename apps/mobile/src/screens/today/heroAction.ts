@@ -11,15 +11,19 @@ import { t } from '@/i18n';
 import { dayContext } from '@/store/day';
 import { saveWithUndo } from '@/store/records';
 
-import { openDay, openSession } from './routes';
+import { openDay, openLog, openSession } from './routes';
 
 export function sessionAction(session: DaySession): HeroAction {
+  const { kind, log, status } = session;
+  if (log && status === 'done') {
+    return { label: t(`calendar.day.edit.${kind}`), onPress: () => openLog(log) };
+  }
   const onPress = (): void => openSession(session);
-  if (session.kind === 'run') {
+  if (kind === 'run') {
     const label = t(isRace(session.planned) ? 'today.action.logRace' : 'today.action.logRun');
     return { label, icon: 'create-outline', onPress };
   }
-  const label = t(session.log ? 'today.action.resumeLift' : 'today.action.startLift');
+  const label = t(log ? 'today.action.resumeLift' : 'today.action.startLift');
   return { label, icon: 'play', onPress };
 }
 
