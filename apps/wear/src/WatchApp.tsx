@@ -45,7 +45,10 @@ function BetweenSets({ controller, face, now }: Props): ReactElement {
 function AlarmQuestion({ onAnswer }: { onAnswer: (allow: boolean) => void }): ReactElement {
   return (
     <>
-      <Line look="step">{strings.alarms}</Line>
+      <Line look="title" role="heading">
+        {strings.alarms}
+      </Line>
+      <Line look="note">{strings.alarmsWhy}</Line>
       <WatchButton main label={strings.allow} onPress={() => onAnswer(true)} />
       <WatchButton label={strings.notNow} onPress={() => onAnswer(false)} />
     </>

@@ -26,6 +26,8 @@ const device: WatchDevice = {
   },
   // A tab's timers keep running, so a rest needs no guard.
   keepAwakeUntil() {},
+  // `/watch/?alarms` asks as Android 14 does, though a tab has no such setting to open.
+  ...(location.search === '?alarms' && { openAlarmSettings() {} }),
 };
 
 AppRegistry.registerComponent('watch', () => WatchApp);

@@ -1,5 +1,6 @@
 import type { ShownRun } from '@rlt/watch';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { strings } from '../strings';
 import { Dial, Line } from './parts';
@@ -14,7 +15,7 @@ interface Props {
 export function RunFace({ run, height, aboveLift }: Props): ReactElement {
   return (
     <Dial height={height}>
-      <Line look="title" role="heading">
+      <Line look="title" role="heading" style={styles.title}>
         {run.title}
       </Line>
       {run.steps.map((step, index) => (
@@ -26,3 +27,6 @@ export function RunFace({ run, height, aboveLift }: Props): ReactElement {
     </Dial>
   );
 }
+
+// The dial is narrow near its top.
+const styles = StyleSheet.create({ title: { maxWidth: 128 } });

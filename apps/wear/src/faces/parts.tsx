@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View, type TextProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type TextProps,
+} from 'react-native';
 
 import { size } from '../../../mobile/src/theme/metrics';
 import { DARK } from '../../../mobile/src/theme/palette';
@@ -8,13 +15,18 @@ interface LineProps extends TextProps {
   look: keyof typeof looks;
 }
 
-export function Line({ look, ...text }: LineProps): ReactElement {
-  return <Text maxFontSizeMultiplier={1.3} style={[styles.line, looks[look]]} {...text} />;
+/** Figures are large already, so only the words follow the size of text. */
+export function Line({ look, style, ...text }: LineProps): ReactElement {
+  const limit = ['clock', 'figure', 'load'].includes(look) ? 1 : 1.3;
+  return <Text maxFontSizeMultiplier={limit} style={[styles.line, looks[look], style]} {...text} />;
 }
 
-/** One screenful of the watch. */
+/** One screenful of the watch. With large text it can be more, and scrolls clear of the round edge. */
 export function Dial({ height, children }: { height: number; children: ReactNode }): ReactElement {
-  return <View style={[styles.dial, { minHeight: height }]}>{children}</View>;
+  const isLarge = useWindowDimensions().fontScale > 1;
+  return (
+    <View style={[styles.dial, isLarge && styles.roomy, { minHeight: height }]}>{children}</View>
+  );
 }
 
 interface WatchButtonProps {
@@ -63,6 +75,7 @@ const looks = StyleSheet.create({
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 16 },
+  roomy: { paddingVertical: 24 },
   line: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   key: {
     minWidth: size.touch,
