@@ -74,6 +74,30 @@ test('unknown headings are pointed at, and a correction is previewed and taken b
   await expect(page.getByRole('img', { name: 'Recovery score 50 of 100' })).toBeVisible();
 });
 
+test('the columns and the HRV method of a preview can be changed', async ({
+  page,
+  openAthlete,
+}) => {
+  await openAthlete();
+  await page.goto('/import');
+  await chooseFile(page, `date,hrv,evening\n${MONDAY},60,45`);
+  const columns = button(page, /^Columns/);
+  for (const [way, heading] of [
+    ['Close', 'hrv'],
+    ['Read the file', 'evening'],
+  ] as const) {
+    await columns.click();
+    await page.getByRole('combobox', { name: 'HRV' }).selectOption({ label: 'evening (45)' });
+    await button(page, way).click();
+    await expect(columns).toContainText(`HRV from “${heading}”`);
+  }
+  await expect(group(page, 'Newest days')).toContainText('45 ms');
+
+  await button(page, /^HRV is measured as/).click();
+  await page.getByRole('radio', { name: /^SDNN/ }).click();
+  await expect(button(page, /^HRV is measured as/)).toContainText('SDNN');
+});
+
 test('lifts and runs come in, offer a start, and go out again', async ({ page, openAthlete }) => {
   await openAthlete();
   await openTab(page, 'Settings');

@@ -170,10 +170,6 @@ export const recovery = {
     replaces: 'Replaces the {{value}} that you typed for this day.',
     replace: 'Replace',
     needOne: 'Enter at least one reading.',
-    method: 'HRV is measured as',
-    usualMethod: 'As before',
-    methodHint:
-      'Leave this unless you changed wearable. Apple Watch gives SDNN; Whoop, Oura, Garmin and Fitbit give RMSSD. Each has its own baseline.',
     saved: 'Readings saved',
     cleared: 'Typed readings removed',
     remove: 'Remove typed readings',
@@ -183,7 +179,6 @@ export const recovery = {
     later: 'Later 30 days',
     average: 'Average score',
     bandDays: '{{band}} days',
-    none: '–',
     tapHint: 'Tap a day to see why, and what it changed.',
     score: 'Score',
     trend: 'HRV trend',

@@ -13,7 +13,7 @@ import { takeBackImport } from '@/store/fileImport';
 import { showToast } from '@/store/toast';
 
 import { goBack } from '../shell/goBack';
-import { ColumnsCard } from './ColumnsCard';
+import { ColumnFields } from './ColumnFields';
 import { EarlierImports } from './EarlierImports';
 import { PreviewCards } from './PreviewCards';
 import { SourcesCard } from './SourcesCard';
@@ -28,12 +28,10 @@ function RefusalCard({ refusal, flow }: { refusal: FileRefusal; flow: ImportFlow
   const message = name ? t('files.inFile', { name, message: text }) : text;
   if (problem.kind === 'noHeadings' && problem.top) {
     return (
-      <ColumnsCard
-        key={layout}
-        why={text}
-        table={problem.top}
-        onRead={(columns) => flow.answer(layout, { columns })}
-      />
+      <Card key={layout} title={t('files.point.title')}>
+        <Txt>{text}</Txt>
+        <ColumnFields table={problem.top} onRead={(columns) => flow.answer(layout, { columns })} />
+      </Card>
     );
   }
   if (!isQuestion(problem)) return <Notice tone="error" message={message} />;
@@ -78,6 +76,14 @@ export function ImportScreen(): ReactElement {
     else setSaved(record);
   }
 
+  const chooseButton = (
+    <Button
+      kind={what || isAsking ? 'outline' : 'main'}
+      label={t(`files.${step || saved ? 'another' : 'choose'}`)}
+      disabled={!!progress}
+      onPress={() => void flow.choose()}
+    />
+  );
   const bottomBar = progress ? (
     <>
       <TaskBar {...progress} />
@@ -88,15 +94,10 @@ export function ImportScreen(): ReactElement {
         onPress={flow.cancel}
       />
     </>
+  ) : what ? (
+    <Button label={t('files.save', { what })} onPress={() => void save()} />
   ) : (
-    <>
-      {!!what && <Button label={t('files.save', { what })} onPress={() => void save()} />}
-      <Button
-        kind={what || isAsking ? 'outline' : 'main'}
-        label={t(`files.${step || saved ? 'another' : 'choose'}`)}
-        onPress={() => void flow.choose()}
-      />
-    </>
+    chooseButton
   );
 
   return (
@@ -115,13 +116,13 @@ export function ImportScreen(): ReactElement {
           onRevise={flow.revise}
         />
       )}
+      {!!what && chooseButton}
       {refusal && <RefusalCard refusal={refusal} flow={flow} />}
       {!preview && !isAsking && (
         <>
           {!isSigningUp && <StartCard />}
-          <EarlierImports onTakeBack={flow.takeBack} />
-          <Txt ink="muted">{t('files.intro')}</Txt>
           <SourcesCard first={holds} />
+          <EarlierImports onTakeBack={flow.takeBack} />
         </>
       )}
     </Page>

@@ -2,9 +2,7 @@ import type { HrvMethod } from '@rlt/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HrvMethodChoice } from '@/components/recovery/HrvMethodChoice';
-import { ReadingsTable } from '@/components/recovery/ReadingsTable';
-import { Card, Notice, Txt } from '@/components/ui';
+import { Card, Divider, Notice, Txt } from '@/components/ui';
 import type { ImportPlan } from '@/domain/files/plan';
 import { changeToToday } from '@/domain/files/readings/today';
 import { useDayContext } from '@/hooks/useDay';
@@ -12,6 +10,8 @@ import { dateText } from '@/i18n/phrases/dates';
 import { readingText } from '@/i18n/phrases/recovery';
 import type { ImportPreview } from '@/store/fileImport';
 
+import { HrvMethodRow } from '../readings/HrvMethodRow';
+import { ReadingsTable } from './ReadingsTable';
 import { ShowMore } from './ShowMore';
 
 const DAYS_SHOWN = 5;
@@ -66,12 +66,13 @@ export function ReadingCards({
       )}
       <Card title={t('files.newest')}>
         <ReadingsTable label={t('files.newest')} days={days.slice(-DAYS_SHOWN).reverse()} />
+        {files.some((file) => file.days.some((day) => day.hrvMs && !day.hrvMethod)) && (
+          <>
+            <Divider />
+            <HrvMethodRow method={method} onChange={onMethod} />
+          </>
+        )}
       </Card>
-      {files.some((file) => file.days.some((day) => day.hrvMs && !day.hrvMethod)) && (
-        <Card>
-          <HrvMethodChoice method={method} onChange={onMethod} />
-        </Card>
-      )}
     </>
   );
 }

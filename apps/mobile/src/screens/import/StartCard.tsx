@@ -11,7 +11,7 @@ import { RACE_KM } from '@/domain/running/runs';
 import { useRecords, useToday, useUnits } from '@/hooks/useAthlete';
 import { useCurrentLoads } from '@/hooks/useCurrentLoads';
 import { exerciseName } from '@/i18n/phrases/exercises';
-import { weightFigure, weightText } from '@/i18n/phrases/measures';
+import { loadText } from '@/i18n/phrases/loads';
 import { saveWithUndo } from '@/store/records';
 
 import { resultText, StartRow, volumeText } from './StartRow';
@@ -24,11 +24,11 @@ export function StartCard(): ReactElement | null {
   const loads = loadsFromBests(records, useCurrentLoads(), bests);
   if (loads.length === 0 && !running && !result) return null;
 
-  const loadLines = loads.map(({ exercise, kg, fromKg }) =>
+  const loadLines = loads.map(({ program, exercise, kg, fromKg }) =>
     t('files.start.load', {
       name: exerciseName(exercise),
-      before: weightFigure(fromKg, units.weight),
-      after: weightText(kg, units.weight),
+      before: loadText({ program, kg: fromKg }, units.weight),
+      after: loadText({ program, kg }, units.weight),
     }),
   );
   const setLoads = (): void =>

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
 import { FormField } from '@/components/forms/FormField';
-import { HrvMethodChoice } from '@/components/recovery/HrvMethodChoice';
-import { Button, Card, DateField, Page, Txt } from '@/components/ui';
+import { Button, Card, DateField, Divider, Page, Txt } from '@/components/ui';
 import { readTypedSleep } from '@/domain/files/table/amounts';
 import {
   lastTypedMethod,
@@ -31,6 +30,7 @@ import { saveWithUndo } from '@/store/records';
 
 import { goBack } from '../shell/goBack';
 import { AccessNeededPage } from './AccessNeededPage';
+import { HrvMethodRow } from './HrvMethodRow';
 import { readingsTexts } from './readingsForm';
 import { useReadingsForm } from './useReadingsForm';
 
@@ -130,9 +130,8 @@ export function ReadingsScreen(): ReactElement {
           keyboardType="numbers-and-punctuation"
           onSubmitEditing={() => void submit()}
         />
-      </Card>
-      <Card>
-        <HrvMethodChoice
+        <Divider />
+        <HrvMethodRow
           method={method.value ?? undefined}
           onChange={(picked) => method.onChange(picked ?? null)}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Picker, SegmentedButtons, Txt } from '@/components/ui';
+import { Button, Notice, Picker, SegmentedButtons } from '@/components/ui';
 import { hasNeededRoles, HOLDS, type ColumnMap, type Holds } from '@/domain/files/formats/types';
 import { likelyColumns } from '@/domain/files/table/columns';
 import type { TableTop } from '@/domain/files/types';
@@ -19,13 +19,12 @@ interface Pointed {
 }
 
 interface Props {
-  why?: string;
   table: TableTop & Partial<Pointed>;
   onRead: (columns: Pointed) => void;
 }
 
 /** Lets the athlete say what each column holds, when its heading does not. */
-export function ColumnsCard({ why, table, onRead }: Props): ReactElement {
+export function ColumnFields({ table, onRead }: Props): ReactElement {
   const { t } = useTranslation();
   const startFor = (holds: Holds): Pointed => ({
     holds,
@@ -54,8 +53,7 @@ export function ColumnsCard({ why, table, onRead }: Props): ReactElement {
   }
 
   return (
-    <Card title={t('files.point.title')}>
-      {why && <Txt>{why}</Txt>}
+    <>
       <SegmentedButtons
         label={t('files.point.holds')}
         options={HOLDS.map((value) => ({ value, label: t(`files.holds.${value}`) }))}
@@ -76,6 +74,6 @@ export function ColumnsCard({ why, table, onRead }: Props): ReactElement {
         label={t('files.point.read')}
         onPress={() => (isUsable ? onRead({ holds, at }) : setHasTried(true))}
       />
-    </Card>
+    </>
   );
 }
