@@ -35,11 +35,15 @@ async function reachMoreChoices(page: Page, raceDate: string, weekly: string, lo
   await row(page, 'More choices').click();
 }
 
-async function buildPlan(page: Page) {
+async function reachSummary(page: Page) {
   for (const name of ['Your lifting', 'Your recovery']) {
     await press(page, 'Next');
     await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
   }
+}
+
+async function buildPlan(page: Page) {
+  await reachSummary(page);
   await press(page, 'Build my plan');
   await openTab(page, 'Calendar');
 }
@@ -97,6 +101,25 @@ test('110 km a week, with a club night and a race 40 weeks off', async ({ page }
   await expect(dayRow(page, 'Thursday')).toContainText('Intervals · 14 km');
   await expect(dayRow(page, 'Saturday')).not.toContainText('sets');
   await expect(dayRow(page, 'Thursday')).toContainText('sets');
+});
+
+test('a fixed run that is too short is warned of at sign-up, as at a change of plan', async ({
+  page,
+}) => {
+  const warning = page.getByText(/^Your fixed runs are shorter than the plan’s/);
+  await reachMoreChoices(page, '2027-05-16', '45', '16');
+  await row(page, 'Add a fixed run').click();
+  await radio(page, 'Long').click();
+  await press(page, 'Done');
+  const text = await warning.innerText();
+  await reachSummary(page);
+  await expect(warning).toHaveText(text);
+
+  await press(page, 'Build my plan');
+  await openTab(page, 'Plans');
+  await row(page, 'My week').click();
+  await press(page, 'Preview changes');
+  await expect(warning).toHaveText(text);
 });
 
 test('two days are swapped and a run is changed, and both are put back', async ({

@@ -1,6 +1,6 @@
 import type { RunPlanTemplate } from '@rlt/records';
 
-import type { Fit, FitRequest } from '../running/fit';
+import type { Fit, FitRequest, Shortfall } from '../running/fit';
 import { isRace } from '../schedule/sessionSpec';
 import { plusDays, weekdayOf } from '../time/civil';
 import { weekNumberOn } from '../time/weeks';
@@ -13,6 +13,7 @@ export interface PlanPreview {
   weeks: RunPlanTemplate;
   /** How many of them come before week 1; below zero for a plan that is joined part-way. */
   leadIn: number;
+  shortfalls: Shortfall[];
 }
 
 /** A plan as it would be built; null if the athlete's wishes leave no room for it. */
@@ -21,7 +22,7 @@ export function previewOf(request: FitRequest): PlanPreview | null {
   if ('code' in season) return null;
 
   const { race, plan } = request;
-  const { fit, blocks } = season;
+  const { fit, blocks, shortfalls } = season;
   const from = plusDays(fit.start, -1);
   const placed = placeBlocks(blocks, { from, isFirstDay: false, keptSessions: [], counted: [] });
   const sessions = placed.flatMap((session) => {
@@ -33,5 +34,5 @@ export function previewOf(request: FitRequest): PlanPreview | null {
   const phases = fit.stages.map(
     ({ phase }, week) => season.phases[week - leadIn] ?? (race ? 'leadIn' : phase),
   );
-  return { fit, leadIn, weeks: { ...plan, weeks: phases.length, phases, sessions } };
+  return { fit, leadIn, shortfalls, weeks: { ...plan, weeks: phases.length, phases, sessions } };
 }

@@ -10,10 +10,10 @@ export const lifting = {
     own: 'My own routine',
   },
   about: {
-    '5/3/1': 'Jim Wendler’s four-week cycle. Slow, steady gains that sit well beside hard running.',
-    '5x5': 'Five sets of five, with more weight each time. It starts light and climbs fast.',
-    RSS: 'Based on Paul Horn’s program. Short sessions that build to one top set of five.',
-    own: 'Your own workouts, placed around your running, eased and tapered like the others.',
+    '5/3/1': 'Wendler’s cycle. Slow, steady gains.',
+    '5x5': 'Starts light and climbs fast.',
+    RSS: 'After Paul Horn. Short, with one top set.',
+    own: 'Write your own workouts.',
   },
   sets: {
     line: '{{count}} × {{reps}} × {{load}}',

@@ -22,7 +22,7 @@ export const onboarding = {
   },
   race: {
     title: 'Your goal race',
-    why: 'Everything is planned back from race day. You can change it later.',
+    why: 'You can change it later.',
   },
   running: {
     title: 'Your running plan',
@@ -30,10 +30,9 @@ export const onboarding = {
   },
   lifting: {
     title: 'Your lifting',
-    why: 'It is fitted around your running, so that tired legs do not spoil leg day.',
+    why: 'It is fitted around your running.',
     maxes: 'Your best lifts',
-    maxesHint:
-      'Enter a 1RM, or a recent best set with its reps. New to lifting? Keep these light starting loads.',
+    maxesHint: 'A 1RM, or a recent best set. New to lifting? Keep these light loads.',
     reps: 'Reps',
     repsOf: '{{lift}} reps',
     estimate: '1RM: about {{weight}}',

@@ -30,7 +30,7 @@ export const plans = {
   },
   result: {
     title: 'A recent result',
-    why: 'Optional. A race or an all-out run from the last few months sets your training paces.',
+    why: 'Optional. A race or an all-out run sets your paces.',
     distance: 'Result distance',
     time: 'Result time',
     date: 'Result date',
@@ -59,6 +59,7 @@ export const plans = {
   choose: {
     chosen: 'Chosen plan',
     recommended: 'Recommended',
+    advised: '{{level}} is recommended for you.',
     yourChoice: 'Your choice',
     fitting: 'Plans that fit',
     length: 'Plan length',
@@ -83,7 +84,6 @@ export const plans = {
       endurance: 'At your pace, time on your feet will do more than a second workout.',
       fitsTime: 'It is the nearest to your level that fits the time left.',
     },
-    fitted: 'It goes from {{first}} a week to {{peak}}, with a longest run of {{long}}.',
     shortfall: {
       lowPeak:
         'Time is short, so this plan peaks lower than the race asks: {{km}} a week, and a longest run of {{long}}. A later date or a shorter race is safer.',
@@ -200,8 +200,7 @@ export const plans = {
     lifting: 'Lifting program',
     workouts: 'Workouts',
     days: 'My week',
-    carriesOver:
-      'A new program is set from the strength that you have reached. The preview shows its first loads.',
+    carriesOver: 'A new program starts from the strength that you have reached.',
     preview: 'Preview changes',
     previewTitle: 'What will change',
     apply: 'Rebuild my plan',

@@ -1,6 +1,6 @@
 export const week = {
   summary: {
-    none: 'Club runs, tune-up races, gym days and volume',
+    none: 'Gym days, club runs, tune-ups, length, volume',
     gym: 'Gym {{days}}',
     tuneUp: '{{race}} on {{date}}',
   },

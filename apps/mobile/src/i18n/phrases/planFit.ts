@@ -1,5 +1,5 @@
 import type { PlanAdvice, PlanCriteria } from '@/domain/running/choosePlan';
-import type { Fit, Shortfall } from '@/domain/running/fit';
+import type { Shortfall } from '@/domain/running/fit';
 import type { DistanceUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
@@ -12,13 +12,6 @@ export const planAdviceText = (
   { preferences }: PlanCriteria,
   unit: DistanceUnit,
 ): string => t(`plans.choose.reason.${reason}`, { now: volumeText(preferences.weeklyKm, unit) });
-
-export const fittedText = ({ first, peak }: Fit, unit: DistanceUnit): string =>
-  t('plans.choose.fitted', {
-    first: volumeText(first.km, unit),
-    peak: volumeText(peak.km, unit),
-    long: distanceText(peak.longKm, unit),
-  });
 
 export function shortfallText(shortfall: Shortfall, unit: DistanceUnit): string {
   const key = `plans.choose.shortfall.${shortfall.code}` as const;

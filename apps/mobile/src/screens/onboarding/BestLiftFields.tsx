@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormField } from '@/components/forms/FormField';
-import { Card, Row, Txt } from '@/components/ui';
+import { Card, Txt } from '@/components/ui';
 import { readNumber } from '@/domain/units/parseInput';
 import { roundLoad } from '@/domain/units/units';
 import { exerciseName } from '@/i18n/phrases/lifting';
@@ -25,9 +26,8 @@ export function BestLiftFields(): ReactElement {
         const kg = readNumber(answers.reps[lift]) === 1 ? null : oneRepMaxOf(answers, lift);
         const weight = kg && weightText(roundLoad(kg, unit), unit);
         return (
-          <Row key={lift} gap="md" align="flex-start">
+          <FieldRow key={lift} widths={[116, 44]}>
             <FormField
-              grow
               selectTextOnFocus
               control={control}
               name={`loads.${lift}`}
@@ -37,7 +37,6 @@ export function BestLiftFields(): ReactElement {
               hint={weight ? t('onboarding.lifting.estimate', { weight }) : undefined}
             />
             <FormField
-              grow
               selectTextOnFocus
               control={control}
               name={`reps.${lift}`}
@@ -45,7 +44,7 @@ export function BestLiftFields(): ReactElement {
               aria-label={t('onboarding.lifting.repsOf', { lift: exerciseName(lift) })}
               inputMode="numeric"
             />
-          </Row>
+          </FieldRow>
         );
       })}
     </Card>

@@ -3,25 +3,24 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, Notice } from '@/components/ui';
+import { Card, ListRow } from '@/components/ui';
 import { enroll } from '@/domain/builder/enroll';
 import { fitRequestOf } from '@/domain/builder/fitRequest';
 import { fitWeeks } from '@/domain/running/fit';
 import { roundLoad } from '@/domain/units/units';
-import { buildWarningText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
-import { joinWithDots } from '@/i18n/phrases/day';
 import { exerciseName, programName } from '@/i18n/phrases/lifting';
 import { weightText } from '@/i18n/phrases/measures';
 import { planSummaryText, planTitle } from '@/i18n/phrases/plans';
 
 import type { FormContext } from '../plans/form/answers';
+import { BuildNotices } from '../plans/form/BuildNotices';
 import { choicesFrom } from '../plans/form/goalRules';
 import { WrongClockNotice } from '../plans/WrongClockNotice';
 import type { SignUpAnswers } from './signUpAnswers';
 import { oneRepMaxOf } from './signUpRules';
 
-/** What is about to be built, and any conflict that the athlete's days force on it. */
+/** What is about to be built, and what the athlete's choices cost it. */
 export function BuildSummary(formContext: FormContext): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<SignUpAnswers>();
@@ -38,6 +37,7 @@ export function BuildSummary(formContext: FormContext): ReactElement {
   return (
     <>
       <WrongClockNotice />
+      {trial.ok && <BuildNotices built={trial} unit={answers.units.distance} />}
       <Card title={t('onboarding.health.ready')}>
         <ListRow
           icon="flag-outline"
@@ -63,13 +63,9 @@ export function BuildSummary(formContext: FormContext): ReactElement {
         <ListRow
           icon="trending-up-outline"
           title={t('onboarding.health.maxes')}
-          note={joinWithDots(...maxes)}
+          note={maxes.join('\n')}
         />
       </Card>
-      {trial.ok &&
-        trial.warnings.map((warning) => (
-          <Notice key={warning.date} tone="warning" message={buildWarningText(warning)} />
-        ))}
     </>
   );
 }

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormField } from '@/components/forms/FormField';
-import { Card, Labelled, Row, SegmentedButtons } from '@/components/ui';
+import { Card, Labelled, SegmentedButtons } from '@/components/ui';
 
 import type { ProfileAnswers } from './profile';
 
@@ -12,9 +13,8 @@ function FeetAndInches(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<ProfileAnswers>();
   return (
-    <Row gap="md" align="flex-start">
+    <FieldRow>
       <FormField
-        grow
         control={control}
         name="feet"
         label={t('onboarding.profile.feet')}
@@ -22,7 +22,6 @@ function FeetAndInches(): ReactElement {
         end={t('onboarding.profile.unit.ft')}
       />
       <FormField
-        grow
         control={control}
         name="inches"
         affects="feet"
@@ -30,7 +29,7 @@ function FeetAndInches(): ReactElement {
         inputMode="decimal"
         end={t('onboarding.profile.unit.in')}
       />
-    </Row>
+    </FieldRow>
   );
 }
 

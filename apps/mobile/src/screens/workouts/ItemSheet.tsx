@@ -2,6 +2,7 @@ import { LIMITS, type RoutineItem } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { integerRule, optionalRule, weightRule } from '@/components/forms/fieldRules';
 import { stepLoad, stepValue } from '@/components/lifting/setDraft';
 import { Button, Row, Sheet, Stepper } from '@/components/ui';
@@ -58,11 +59,10 @@ export function ItemSheet({ item, kg, unit, onDone, links, onClose }: Props): Re
       onClose={onClose}
       actions={<Button label={t('programs.workouts.done')} onPress={done} />}
     >
-      <Row align="flex-start">
+      <FieldRow widths={[90, 90]}>
         {(['sets', 'reps'] as const).map((name) => (
           <Stepper
             key={name}
-            grow
             label={t(`programs.workouts.${name}`)}
             {...field(name)}
             onStep={(by) =>
@@ -70,7 +70,7 @@ export function ItemSheet({ item, kg, unit, onDone, links, onClose }: Props): Re
             }
           />
         ))}
-      </Row>
+      </FieldRow>
       <Stepper
         label={t('programs.workouts.load', { unit: t(`common.unit.${unit}`) })}
         hint={t('programs.workouts.loadHint')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow } from '@/components/ui';
+import { Card, Row, Txt } from '@/components/ui';
 import type { DayContext } from '@/domain/day/types';
 import { currentLoadsOf } from '@/domain/lifting/currentLoads';
 import type { LoadOrigin } from '@/domain/lifting/loadOrigins';
@@ -29,11 +29,10 @@ export function NewLoads({
   return (
     <Card title={t(`programs.maxes.title.${programOf(lifts[0].program).progression}`)}>
       {lifts.map((lift) => (
-        <ListRow
-          key={loadKey(lift)}
-          title={exerciseName(lift.exercise)}
-          end={loadText(lift, unit)}
-        />
+        <Row key={loadKey(lift)} spread wrap>
+          <Txt>{exerciseName(lift.exercise)}</Txt>
+          <Txt as="strong">{loadText(lift, unit)}</Txt>
+        </Row>
       ))}
     </Card>
   );

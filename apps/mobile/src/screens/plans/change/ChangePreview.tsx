@@ -11,13 +11,13 @@ import { pacesFor } from '@/domain/running/paces';
 import { datesIn, plusDays } from '@/domain/time/civil';
 import { useUnits } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
-import { buildProblemText, buildWarningText } from '@/i18n/phrases/calendar';
-import { shortfallText } from '@/i18n/phrases/planFit';
+import { buildProblemText } from '@/i18n/phrases/calendar';
 import { choiceTexts, remainingTrainingText } from '@/i18n/phrases/plans';
 import { mainPacesText } from '@/i18n/phrases/running';
 import { workoutChanges } from '@/i18n/phrases/workouts';
 
 import { NewLoads } from '../../workouts/NewLoads';
+import { BuildNotices } from '../form/BuildNotices';
 import { saveChange } from './saveChange';
 
 export interface Proposal {
@@ -76,16 +76,7 @@ function Differences(
   );
   return (
     <>
-      {built.warnings.map((warning) => (
-        <Notice key={warning.date} tone="warning" message={buildWarningText(warning)} />
-      ))}
-      {built.shortfalls.map((shortfall) => (
-        <Notice
-          key={shortfall.code}
-          tone="warning"
-          message={shortfallText(shortfall, units.distance)}
-        />
-      ))}
+      <BuildNotices built={built} unit={units.distance} />
       <Card>
         {rows.length === 0 && <Txt as="strong">{t('plans.change.nothing')}</Txt>}
         {rows.map(({ label, before, text }) => (

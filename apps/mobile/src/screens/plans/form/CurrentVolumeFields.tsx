@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormField } from '@/components/forms/FormField';
-import { Card, Row } from '@/components/ui';
+import { Card } from '@/components/ui';
 
 import type { GoalAnswers } from './answers';
 
@@ -13,14 +14,13 @@ export function CurrentVolumeFields(): ReactElement {
   const unit = useWatch({ control, name: 'units.distance' });
   const shared = {
     control,
-    grow: true,
     inputMode: 'decimal',
     selectTextOnFocus: true,
     end: t(`common.unit.${unit}`),
   } as const;
   return (
     <Card title={t('plans.now.title')}>
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormField
           name="weeklyDistance"
           affects="longestRun"
@@ -28,7 +28,7 @@ export function CurrentVolumeFields(): ReactElement {
           {...shared}
         />
         <FormField name="longestRun" label={t('plans.now.longest')} {...shared} />
-      </Row>
+      </FieldRow>
     </Card>
   );
 }

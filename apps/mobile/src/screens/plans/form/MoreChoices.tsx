@@ -10,6 +10,7 @@ import { ownWeekText } from '@/i18n/phrases/week';
 import { OwnWeekFields } from '../week/OwnWeekFields';
 import { useGoalAnswers, type FormContext, type GoalAnswers } from './answers';
 import { weekErrors } from './goalRules';
+import { PlanLengthField } from './PlanChooser';
 
 const { min, max } = LIMITS.runsPerWeek;
 const RUNS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
@@ -50,6 +51,7 @@ export function MoreChoices({
       {(open || !!errors.runs || !!errors.fixedRuns) && (
         <>
           <OwnWeekFields {...formContext} error={errors.fixedRuns} />
+          {!hasNoRow && <PlanLengthField {...formContext} />}
           <Picker
             label={t('plans.more.runs')}
             options={[0, ...RUNS].map((count) => ({

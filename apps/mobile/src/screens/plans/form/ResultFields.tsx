@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormField } from '@/components/forms/FormField';
-import { DateField, Picker, Row } from '@/components/ui';
+import { DateField, Picker } from '@/components/ui';
 import { useToday } from '@/hooks/useAthlete';
 import { raceDistanceOptions } from '@/i18n/phrases/plans';
 
@@ -20,22 +21,20 @@ export function ResultFields({ required }: { required?: boolean }): ReactElement
   const span = resultSpan(useToday());
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <FieldRow widths={[180, 110]}>
         <Picker
-          grow
           label={t('plans.result.distance')}
           options={raceDistanceOptions()}
           value={field.value}
           onChange={field.onChange}
         />
         <FormField
-          grow
           control={control}
           name="resultTime"
           label={t('plans.result.time')}
           {...finishTimeInput(field.value)}
         />
-      </Row>
+      </FieldRow>
       {(required || time.trim() !== '') && (
         <DateField
           label={t('plans.result.date')}
