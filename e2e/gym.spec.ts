@@ -105,6 +105,7 @@ test('an own exercise stands in for a day, syncs, and outlives its deletion', as
 
   const other = await anotherPhone(athlete);
   await other.goto('/exercises');
+  await expect(group(other, 'Your exercises')).toContainText(/Squat.*Deadlift.*Log/);
   await field(other, 'Search exercises').fill('log');
   await press(other, /Log/);
   await expect(group(other, 'Sessions')).toContainText(/5 × [\d.]+ kg/);

@@ -82,6 +82,7 @@ export const exercises = {
   picker: {
     search: 'Search exercises',
     alternatives: 'Alternatives',
+    usual: 'Your exercises',
     all: 'All exercises',
     showAll: 'Show all exercises',
     none: 'No exercise has that name. You can add it as your own.',

@@ -1,6 +1,5 @@
 export const todayAbsence = {
   title: 'Unwell, injured or away',
-  subtitle: 'The race stays where it is',
   reason: 'What is happening?',
   reasons: { ill: 'Unwell', injured: 'Injured', away: 'Away' },
   stops: 'What has to stop?',

@@ -37,12 +37,15 @@ export const equipmentText = (equipment: Equipment | undefined, unit: WeightUnit
     : t('gym.equipment.usual');
 
 /** "5 × 65 kg · 5, 4 × 75 kg". */
-export function doneSetsText(sets: readonly LoggedSet[], unit: WeightUnit): string {
+export function doneSetsTexts(sets: readonly LoggedSet[], unit: WeightUnit): string[] {
   const runs: LoggedSet[][] = [];
   for (const set of sets) {
     const run = runs.at(-1);
     if (run?.[0]?.kg === set.kg) run.push(set);
     else runs.push([set]);
   }
-  return runs.map((run) => repsAtLoad(run, unit)).join(' · ');
+  return runs.map((run) => repsAtLoad(run, unit));
 }
+
+export const doneSetsText = (sets: readonly LoggedSet[], unit: WeightUnit): string =>
+  doneSetsTexts(sets, unit).join(' · ');

@@ -69,7 +69,6 @@ export function AbsenceScreen(): ReactElement {
   return (
     <Page
       title={t(isLighterWeek ? 'today.absence.row.slump' : 'today.absence.title')}
-      subtitle={t('today.absence.subtitle')}
       onBack={goBack}
       bottomBar={save}
     >

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BarChart } from '@/components/charts/BarChart';
-import { Button, Card, EmptyNotice, ListRow, Row, Tile } from '@/components/ui';
+import { Button, Card, Column, EmptyNotice, Row, Tile, Txt } from '@/components/ui';
 import {
   bestSetOf,
   heaviestSetOf,
@@ -13,8 +14,9 @@ import {
 import { fromKg } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
 import { dateText } from '@/i18n/phrases/dates';
-import { doneSetsText } from '@/i18n/phrases/gym';
+import { doneSetsTexts } from '@/i18n/phrases/gym';
 import { setText } from '@/i18n/phrases/lifting';
+import { spacing } from '@/theme';
 
 const PAGE = 20;
 
@@ -56,11 +58,16 @@ export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactEleme
           .slice(-count)
           .reverse()
           .map((outing) => (
-            <ListRow
-              key={outing.logId}
-              title={doneSetsText(outing.sets, unit)}
-              note={dateText(outing.date, 'full')}
-            />
+            <Column key={outing.logId} gap="none">
+              <Txt as="note">{dateText(outing.date, 'full')}</Txt>
+              <Row wrap gap="none" style={styles.sets}>
+                {doneSetsTexts(outing.sets, unit).map((text, index) => (
+                  <Txt key={index} as="strong">
+                    {text}
+                  </Txt>
+                ))}
+              </Row>
+            </Column>
           ))}
         {outings.length > count && (
           <Button
@@ -73,3 +80,5 @@ export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ sets: { columnGap: spacing.lg } });

@@ -15,20 +15,23 @@ export interface SearchProps {
 }
 
 interface Props extends SearchProps {
+  /** The athlete's exercises, which come first when none is being replaced. */
+  usual?: readonly ExerciseInfo[];
   /** Takes what was typed, as the new exercise's name. */
   onAdd: (name: string) => void;
 }
 
-export function ExerciseSearch({ like, except = [], onPick, onAdd }: Props): ReactElement {
+export function ExerciseSearch(props: Props): ReactElement {
+  const { like, usual = [], except = [], onPick, onAdd } = props;
   const { t } = useTranslation();
   const records = useExerciseRecords();
   const [query, setQuery] = useState('');
   const [showsAll, setShowsAll] = useState(false);
   const isOffered = ({ id }: ExerciseInfo): boolean => id !== like && !except.includes(id);
-  const alike = like && !query && !showsAll ? alternativesTo(records, like).filter(isOffered) : [];
-  const isShortlist = alike.length > 0;
+  const shortlist = (like ? alternativesTo(records, like) : usual).filter(isOffered);
+  const isShortlist = shortlist.length > 0 && !query && !showsAll;
   const listed = isShortlist
-    ? alike
+    ? shortlist
     : exercisesMatching(allExercises(records).filter(isOffered), query);
   return (
     <>
@@ -39,7 +42,7 @@ export function ExerciseSearch({ like, except = [], onPick, onAdd }: Props): Rea
         onChangeText={setQuery}
       />
       <Card
-        title={t(isShortlist ? 'exercises.picker.alternatives' : 'exercises.picker.all')}
+        title={t(`exercises.picker.${!isShortlist ? 'all' : like ? 'alternatives' : 'usual'}`)}
         aside={
           <Button
             kind="link"

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/ui';
+import { usualExercises } from '@/domain/lifting/usualExercises';
+import { useRecords, useToday } from '@/hooks/useAthlete';
 
 import { goBack } from '../shell/goBack';
 import { ExerciseSearch } from './ExerciseSearch';
@@ -10,6 +12,7 @@ import { OwnExerciseSheet } from './OwnExerciseSheet';
 
 export function ExercisesScreen(): ReactElement {
   const { t } = useTranslation();
+  const usual = usualExercises(useRecords(), useToday());
   const [newName, setNewName] = useState<string>();
 
   function open(id: string): void {
@@ -19,7 +22,7 @@ export function ExercisesScreen(): ReactElement {
 
   return (
     <Page title={t('gym.history.title')} onBack={goBack}>
-      <ExerciseSearch onPick={open} onAdd={setNewName} />
+      <ExerciseSearch usual={usual} onPick={open} onAdd={setNewName} />
       {newName !== undefined && (
         <OwnExerciseSheet name={newName} onSaved={open} onClose={() => setNewName(undefined)} />
       )}

@@ -1,6 +1,7 @@
 import { LIMITS } from '@rlt/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Field, Sheet } from '@/components/ui';
 import { exerciseRecordOf } from '@/domain/exercises/catalogue';
@@ -8,6 +9,7 @@ import { editExercise } from '@/domain/exercises/edits';
 import { useExerciseRecords } from '@/hooks/useExercises';
 import { exerciseName } from '@/i18n/phrases/exercises';
 import { saveEdits } from '@/store/records';
+import { spacing } from '@/theme';
 
 interface Props {
   exercise: string;
@@ -34,6 +36,7 @@ export function NoteSheet({ exercise, onClose }: Props): ReactElement {
       <Field
         multiline
         autoFocus
+        style={styles.note}
         label={t('gym.note.title')}
         placeholder={t('gym.note.add')}
         value={typed}
@@ -43,3 +46,12 @@ export function NoteSheet({ exercise, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: 96,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
+});

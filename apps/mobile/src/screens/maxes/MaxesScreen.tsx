@@ -38,7 +38,6 @@ export function MaxesScreen(): ReactElement {
       subtitle={programName(program)}
       onBack={goBack}
     >
-      <Txt ink="muted">{t(`programs.maxes.about.${progression}`)}</Txt>
       {loadOffers(context)
         .filter((offer) => !isDeclined(context, offer))
         .map((offer) => (
@@ -62,6 +61,7 @@ export function MaxesScreen(): ReactElement {
           </Fragment>
         ))}
       </Card>
+      <Txt as="note">{t(`programs.maxes.about.${progression}`)}</Txt>
       {editing && <MaxSheet lift={editing} onClose={() => setEditing(undefined)} />}
     </Page>
   );
