@@ -1,6 +1,6 @@
 export const week = {
   summary: {
-    none: 'Gym days, club runs, tune-ups, length, volume',
+    none: 'Gym days, club runs, tune-ups, length',
     gym: 'Gym {{days}}',
     tuneUp: '{{race}} on {{date}}',
   },
