@@ -35,7 +35,7 @@ test('a new phone opens with the right loads before the older months arrive', as
   expect(await textAt(phone, '/maxes', /Squat/)).toBe(loads);
 
   await phone.goto(OLD_DAY);
-  await expect(phone.getByText(ARRIVING)).toBeVisible();
+  await expect(phone.getByText('Not here yet')).toBeVisible();
   await phone.unrouteAll();
   await expect(phone.getByText(ARRIVING)).toHaveCount(0);
   await expect(phone.locator('body')).toHaveText(oldDay, { useInnerText: true });

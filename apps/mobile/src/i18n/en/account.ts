@@ -83,6 +83,8 @@ export const account = {
   },
   backlog: {
     arriving: 'Older history is still arriving',
+    notHere: 'Not here yet',
+    stayOnline: 'Stay online, and it will show shortly.',
     notSaved: 'Not saved: that month is still arriving. Try again when it’s here.',
     notExported: 'You can export once your older history has arrived.',
   },

@@ -18,6 +18,7 @@ import { joinWithDots } from '@/i18n/phrases/day';
 
 import { WatchExport } from '../run/WatchExport';
 import { goBack } from '../shell/goBack';
+import { OnceArrived } from '../welcome/OnceArrived';
 import { ExtraEntry, PlannedEntry } from './DayEntries';
 import { useMoveSheets } from './useMoveSheets';
 
@@ -54,42 +55,44 @@ function DayPage({ date }: { date: CivilDate }): ReactElement {
       onBack={goBack}
       aside={arrows}
     >
-      {recovery?.state === 'scored' && (
-        <Hero label={dateText(date, 'long')}>
-          <RecoverySummary recovery={recovery} isPast={date < today} />
-        </Hero>
-      )}
-      {sessions.map((session) => (
-        <PlannedEntry key={session.id} context={context} session={session} {...moveHandlers} />
-      ))}
-      <WatchExport context={context} date={date} />
-      {extraLogs.map((log) => (
-        <ExtraEntry key={log.id} log={log} />
-      ))}
-      {sessions.length + extraLogs.length === 0 && (
-        <Card>
-          <EmptyNotice
-            icon={position ? 'bed-outline' : 'calendar-outline'}
-            title={t(position ? 'calendar.day.restTitle' : 'calendar.nothing')}
-            message={t(position ? 'calendar.day.restMessage' : 'calendar.day.outsideMessage')}
-          />
-        </Card>
-      )}
-      {isLoggable(date, today) && (
-        <Row>
-          {(['run', 'lift'] as const).map((kind) => (
-            <Button
-              key={kind}
-              grow
-              kind="outline"
-              icon="add"
-              label={t(`calendar.day.add.${kind}`)}
-              onPress={() => router.push(`/${kind}?date=${date}`)}
+      <OnceArrived from={date}>
+        {recovery?.state === 'scored' && (
+          <Hero label={dateText(date, 'long')}>
+            <RecoverySummary recovery={recovery} isPast={date < today} />
+          </Hero>
+        )}
+        {sessions.map((session) => (
+          <PlannedEntry key={session.id} context={context} session={session} {...moveHandlers} />
+        ))}
+        <WatchExport context={context} date={date} />
+        {extraLogs.map((log) => (
+          <ExtraEntry key={log.id} log={log} />
+        ))}
+        {sessions.length + extraLogs.length === 0 && (
+          <Card>
+            <EmptyNotice
+              icon={position ? 'bed-outline' : 'calendar-outline'}
+              title={t(position ? 'calendar.day.restTitle' : 'calendar.nothing')}
+              message={t(position ? 'calendar.day.restMessage' : 'calendar.day.outsideMessage')}
             />
-          ))}
-        </Row>
-      )}
-      {position && <NutritionStrip day={day} />}
+          </Card>
+        )}
+        {isLoggable(date, today) && (
+          <Row>
+            {(['run', 'lift'] as const).map((kind) => (
+              <Button
+                key={kind}
+                grow
+                kind="outline"
+                icon="add"
+                label={t(`calendar.day.add.${kind}`)}
+                onPress={() => router.push(`/${kind}?date=${date}`)}
+              />
+            ))}
+          </Row>
+        )}
+        {position && <NutritionStrip day={day} />}
+      </OnceArrived>
       {moveSheets}
     </Page>
   );
