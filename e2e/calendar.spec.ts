@@ -262,6 +262,17 @@ test('old months and their logs stay readable after the subscription ends', asyn
   await expect(page.getByText('That is not a day in the calendar')).toBeVisible();
 });
 
+test('the totals of a week that has begun lead to its review', async ({ page, openAthlete }) => {
+  await openAthlete({ today: '2027-02-17', lived: true });
+  await openTab(page, 'Calendar');
+  await press(page, 'Previous week');
+  await press(page, 'Review');
+  await expect(heading(page, 'Week in review')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Planned and done' })).toContainText(
+    'Everything done.',
+  );
+});
+
 test('the plan exports as an .ics file', async ({ page, openAthlete }) => {
   await openAthlete({ today: '2027-05-31' });
   await openTab(page, 'Calendar');

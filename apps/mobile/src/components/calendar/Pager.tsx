@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Paging, PagerPosition } from './usePaging';
@@ -25,18 +25,21 @@ function PagerPage({ page, isAside, position, width, children }: LeafProps): Rea
 
 interface Props {
   paging: Paging;
+  /** A long press on the pages. It runs beside the swipe, which it would otherwise cancel. */
+  hold?: PanGesture;
   children: (page: number) => ReactNode;
 }
 
 /** An endless row of numbered pages to swipe through. */
-export function Pager({ paging, children }: Props): ReactElement {
+export function Pager({ paging, hold, children }: Props): ReactElement {
   const { page, position, width, swipe } = paging;
-  // The pages on either side are out of sight, so drawing them must not hold up a swipe or a tap.
+  // The pages on either side are out of sight, so drawing them must not hold up a swipe or a save.
   const settled = useDeferredValue(page, NaN);
+  const drawAside = useDeferredValue(children);
   const pages = Math.abs(page - settled) <= 1 ? [settled - 1, settled, settled + 1] : [page];
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={hold ? Gesture.Simultaneous(swipe, hold) : swipe} touchAction="pan-y">
       <View
         collapsable={false}
         style={styles.window}
@@ -45,7 +48,7 @@ export function Pager({ paging, children }: Props): ReactElement {
       >
         {pages.map((one) => (
           <PagerPage key={one} page={one} isAside={one !== page} position={position} width={width}>
-            {children(one)}
+            {one === page ? children(one) : drawAside(one)}
           </PagerPage>
         ))}
       </View>

@@ -7,7 +7,7 @@ import type { Units } from '@/domain/units/units';
 import { distanceFigure } from '@/i18n/phrases/measures';
 import { spacing } from '@/theme';
 
-import { Card, Column, ProgressBar, Txt } from '../ui';
+import { Button, Card, Column, ProgressBar, Txt } from '../ui';
 
 interface TotalProps {
   label: string;
@@ -45,9 +45,10 @@ interface Props {
   /** A week that has begun shows what is done against what is planned. */
   begun: boolean;
   units: Units;
+  onReview: () => void;
 }
 
-export function WeekTotals({ totals, begun, units }: Props): ReactElement {
+export function WeekTotals({ totals, begun, units, onReview }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card style={styles.totals}>
@@ -61,11 +62,12 @@ export function WeekTotals({ totals, begun, units }: Props): ReactElement {
       />
       <Total label={t('calendar.totals.runs')} amount={totals.runs} begun={begun} hue="blue" />
       <Total label={t('calendar.totals.lifts')} amount={totals.lifts} begun={begun} hue="coral" />
+      {begun && <Button kind="link" label={t('calendar.review')} onPress={onReview} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.md },
-  total: { flexGrow: 1, minWidth: 64 },
+  total: { flexGrow: 1, minWidth: 44 },
 });

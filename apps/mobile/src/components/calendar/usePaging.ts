@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -23,6 +23,8 @@ interface PagerMotion extends PagerPosition {
   /** The page that is in view or sliding into it, which React learns of afterwards. */
   goal: SharedValue<number>;
   isSwiping: SharedValue<boolean>;
+  /** Where the finger came down. */
+  startX: SharedValue<number>;
 }
 
 interface PagingOptions {
@@ -31,28 +33,40 @@ interface PagingOptions {
   onPage: (page: number) => void;
   /** The finger has lifted from a swipe. */
   onRelease: () => void;
+  /** The finger holds a session, so its moves are no swipe. */
+  isCarrying: SharedValue<boolean>;
 }
 
-function swipeGesture(motion: PagerMotion, { page, onPage, onRelease }: PagingOptions): PanGesture {
-  const { position, width, goal, isSwiping } = motion;
+function swipeGesture(motion: PagerMotion, options: PagingOptions): PanGesture {
+  const { position, width, goal, isSwiping, startX } = motion;
+  const { page, onPage, onRelease, isCarrying } = options;
   return Gesture.Pan()
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
     .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+    .onBegin(({ absoluteX }) => {
+      'worklet';
+      startX.set(absoluteX);
+    })
     .onStart(() => {
       'worklet';
+      if (isCarrying.get()) return;
       isSwiping.set(true);
       // This swipe cuts the last one's slide short.
       if (goal.get() !== page) scheduleOnRN(onPage, goal.get());
     })
     .onUpdate(({ translationX }) => {
       'worklet';
+      if (!isSwiping.get()) return;
       position.set(goal.get() - Math.max(-1, Math.min(1, translationX / width.get())));
     })
-    .onEnd(({ translationX, velocityX }, completed) => {
+    .onEnd(({ absoluteX, velocityX }, completed) => {
       'worklet';
-      const carried = (translationX + velocityX * MOMENTUM_SECONDS) / width.get();
-      const turns = completed && Math.abs(carried) > SWIPE_THRESHOLD;
-      const next = goal.get() - (turns ? Math.sign(carried) : 0);
+      if (!isSwiping.get()) return;
+      // `translationX` leaves out the move that began the swipe: after a slow frame, most of it.
+      const travel = absoluteX - startX.get();
+      const carried = Math.sign(travel) * (travel + velocityX * MOMENTUM_SECONDS);
+      const turns = completed && carried > SWIPE_THRESHOLD * width.get();
+      const next = goal.get() - (turns ? Math.sign(travel) : 0);
       isSwiping.set(false);
       goal.set(next);
       position.set(
@@ -70,7 +84,7 @@ function slideTo(page: number, { goal, position }: Pick<PagerMotion, 'goal' | 'p
   position.set(Math.abs(position.get() - page) > 1 ? page : withTiming(page, SLIDE));
 }
 
-export interface Paging extends PagerPosition {
+export interface Paging extends PagerPosition, Pick<PagerMotion, 'isSwiping'> {
   page: number;
   swipe: PanGesture;
   /** Counts from the page that is sliding in, if one is. */
@@ -78,24 +92,35 @@ export interface Paging extends PagerPosition {
 }
 
 /** The motion of a `Pager`. React renders nothing while a swipe or its slide goes on. */
-export function usePaging(turning: PagingOptions): Paging {
-  const { page, onPage } = turning;
+export function usePaging(options: PagingOptions): Paging {
+  const { page, onPage } = options;
   const position = useSharedValue(page);
   const goal = useSharedValue(page);
   const width = useSharedValue<number>(size.column);
   const isSwiping = useSharedValue(false);
+  const startX = useSharedValue(0);
   useBlockBrowserScroll(() => isSwiping.get());
 
+  // Only a page chosen elsewhere is slid to. By the time that React has drawn one of the pager's
+  // own, the next swipe may have left it.
+  const [ownPage, setOwnPage] = useState<number | null>(page);
+  if (ownPage !== null && ownPage !== page) setOwnPage(null);
   useEffect(() => {
-    if (goal.get() !== page) slideTo(page, { goal, position });
-  }, [page, goal, position]);
+    if (page !== ownPage) slideTo(page, { goal, position });
+  }, [page, ownPage, goal, position]);
+
+  function report(next: number): void {
+    setOwnPage(next);
+    onPage(next);
+  }
 
   function turn(pages: number): void {
     const next = goal.get() + pages;
     slideTo(next, { goal, position });
-    onPage(next);
+    report(next);
   }
 
-  const swipe = swipeGesture({ position, width, goal, isSwiping }, turning);
-  return { page, position, width, swipe, turn };
+  const motion = { position, width, goal, isSwiping, startX };
+  const swipe = swipeGesture(motion, { ...options, onPage: report });
+  return { page, position, width, isSwiping, swipe, turn };
 }

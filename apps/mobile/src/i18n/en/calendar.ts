@@ -11,11 +11,12 @@ export const calendar = {
   lifts_other: '{{count}} lifts',
   partOf: '{{done}} of {{planned}}',
   totals: { distance: 'Distance', runs: 'Runs', lifts: 'Lifts' },
+  review: 'Review',
   rest: 'Rest',
   nothing: 'Nothing planned',
   conflict: 'Conflict',
   hint: {
-    week: 'Hold a handle to drag a session, or tap it to pick a day.',
+    week: 'Hold a session to drag it, or tap its handle.',
     month: 'Hold a session to drag it. Swipe to change month.',
   },
   emptyWeek: {

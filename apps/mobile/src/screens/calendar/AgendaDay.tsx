@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,37 +11,40 @@ import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { pacesOn } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/calendarIndex';
 import { conflictingRun } from '@/domain/schedule/overview';
+import { sessionBadgeOf } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { changeTag } from '@/i18n/phrases/moves';
 import { size, spacing, usePalette } from '@/theme';
 
-import { DragHandle } from './drag/DragHandle';
 import type { CalendarViewProps } from './types';
 
 interface EntryProps {
   disc: ReactElement;
   title: string;
   note: string;
-  tag?: ReactElement;
+  tags?: ReactNode;
   onPress: () => void;
 }
 
-function Entry({ disc, title, note, tag, onPress }: EntryProps): ReactElement {
+function Entry({ disc, title, note, tags, onPress }: EntryProps): ReactElement {
+  const name = <Txt as="strong">{title}</Txt>;
   return (
     <Tappable onPress={onPress} style={styles.entry}>
-      <Row>
-        {disc}
-        <Column grow gap="none">
+      {disc}
+      <View style={styles.words}>
+        {tags ? (
           <Row wrap style={styles.title}>
-            <Txt as="strong">{title}</Txt>
-            {tag}
+            {name}
+            {tags}
           </Row>
-          <Txt as="note" ink="grey">
-            {note}
-          </Txt>
-        </Column>
-      </Row>
+        ) : (
+          name
+        )}
+        <Txt as="note" ink="grey">
+          {note}
+        </Txt>
+      </View>
     </Tappable>
   );
 }
@@ -57,32 +60,42 @@ function SessionEntry(props: Props & { session: DaySession }): ReactElement {
   const isHeld = useStore(drag.state, ({ dragged }) => dragged?.session.id === session.id);
   const title = sessionTitle(session, units);
   const isInConflict = conflictingRun(context, session);
+  const isDone = session.status === 'done';
+  const isTagged = !isDone && !!(session.cleared || sessionBadgeOf(session));
+  const canMove = isMovable(context.records, context.today, session.id);
   return (
-    <Row gap="none" style={isHeld && styles.dragged}>
+    <View
+      ref={canMove ? drag.rowRef(session) : undefined}
+      collapsable={false}
+      style={[styles.row, isHeld && styles.dragged]}
+    >
       <Entry
         disc={<SessionIcon session={session} />}
         title={title}
         note={joinWithDots(
-          session.status === 'done' ? t('today.tag.done') : changeTag(session.planned),
+          isDone ? t('today.tag.done') : changeTag(session.planned),
           sessionSummary(session, units, pacesOn(context.records, session.date)),
         )}
-        tag={
-          <>
-            {session.status !== 'done' && <SessionTag session={session} />}
-            {isInConflict && <RatingPill rating="conflict" />}
-          </>
+        tags={
+          (isTagged || isInConflict) && (
+            <>
+              {isTagged && <SessionTag session={session} />}
+              {isInConflict && <RatingPill rating="conflict" />}
+            </>
+          )
         }
         onPress={() => onOpenDay(session.date)}
       />
-      {isMovable(context.records, context.today, session.id) && (
-        <DragHandle
-          drag={drag}
-          session={session}
-          label={t('calendar.move.handle', { session: title })}
-          onPress={() => onMove(session.id)}
-        />
+      {canMove && (
+        <Tappable
+          aria-label={t('calendar.move.handle', { session: title })}
+          onPress={() => drag.unlessDragged(() => onMove(session.id))}
+          style={styles.handle}
+        >
+          <Icon icon="reorder-three" size={24} ink="muted" />
+        </Tappable>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -151,7 +164,10 @@ export function AgendaDay(props: Props): ReactElement {
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 3 },
   date: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
-  entry: { flex: 1 },
+  row: { flexDirection: 'row' },
+  entry: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  words: { flex: 1 },
+  handle: { width: size.touch, alignItems: 'center' },
   title: { rowGap: 0 },
   dragged: { opacity: 0.35 },
   // It covers the handles, which have no use during a drag.

@@ -2,7 +2,6 @@ import type { CivilDate } from '@rlt/records';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { chipAt } from '@/components/calendar/DayCell';
 import { Legend } from '@/components/calendar/Legend';
@@ -73,11 +72,17 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
   const { context, units, drag } = parts;
   const styles = useStyles();
   const { t } = useTranslation();
-  const paging = usePaging({ page, onPage, onRelease: drag.ignoreNextClick });
+  const paging = usePaging({
+    page,
+    onPage,
+    onRelease: drag.ignoreNextClick,
+    isCarrying: drag.isCarrying,
+  });
 
   // One gesture serves the whole grid: it takes the chip under the finger, or the day's other one.
-  const pick: PickSession = (date, depth) => {
-    const sessions = date ? trainingDayOn(context, date).sessions : [];
+  const pick: PickSession = ({ date, depth }) => {
+    if (!date || paging.isSwiping.get()) return undefined;
+    const { sessions } = trainingDayOn(context, date);
     return [sessions[chipAt(depth)], ...[...sessions].reverse()].find(
       (session) => session && isMovable(context.records, context.today, session.id),
     );
@@ -92,11 +97,9 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
           onTurn={paging.turn}
         />
         <WeekdayNames />
-        <GestureDetector gesture={drag.gesture(pick)} touchAction="pan-y">
-          <View collapsable={false}>
-            <Pager paging={paging}>{(one) => <MonthPage {...parts} page={one} />}</Pager>
-          </View>
-        </GestureDetector>
+        <Pager paging={paging} hold={drag.gesture(pick)}>
+          {(one) => <MonthPage {...parts} page={one} />}
+        </Pager>
       </Card>
       <Legend unit={units.distance} />
       <Txt as="note" center>

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Pager } from '@/components/calendar/Pager';
 import { PagerHeader } from '@/components/calendar/PagerHeader';
@@ -19,6 +21,9 @@ import { AgendaDay } from './AgendaDay';
 import { DragScroller } from './drag/DragScroller';
 import { DropHighlights } from './drag/DropHighlights';
 import type { CalendarViewProps, PagedViewProps } from './types';
+
+/** A mouse cannot mean to scroll, so it need not hold first. */
+const hasMouse = (): boolean => Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
 
 function Strip(props: CalendarViewProps & { page: number }): ReactElement {
   const { context, units, drag, page, onOpenDay } = props;
@@ -44,7 +49,10 @@ export function WeekView(
 ): ReactElement {
   const { page, onPage, onMove, ...parts } = props;
   const { t } = useTranslation();
-  const paging = usePaging({ page, onPage, onRelease: parts.drag.ignoreNextClick });
+  const { gesture, pickRow, ignoreNextClick, isCarrying } = parts.drag;
+  const paging = usePaging({ page, onPage, onRelease: ignoreNextClick, isCarrying });
+  const hold = gesture(pickRow);
+  const carry = hasMouse() ? Gesture.Race(hold, gesture(pickRow, true)) : hold;
   const room = useGridMargins();
   const span = BY_WEEK.spanOf(page);
   const totals = weekTotalsOf(parts.context, span.from);
@@ -77,15 +85,20 @@ export function WeekView(
               totals={totals}
               begun={span.from <= parts.context.today}
               units={parts.units}
+              onReview={() => router.navigate({ pathname: '/review', params: { week: span.from } })}
             />
-            <Card style={styles.agenda}>
-              {days.map((day, weekday) => (
-                <Fragment key={weekday}>
-                  {weekday > 0 && <Divider />}
-                  <AgendaDay {...parts} day={day} onMove={onMove} />
-                </Fragment>
-              ))}
-            </Card>
+            <GestureDetector gesture={carry} touchAction="pan-y">
+              <View collapsable={false}>
+                <Card style={styles.agenda}>
+                  {days.map((day, weekday) => (
+                    <Fragment key={weekday}>
+                      {weekday > 0 && <Divider />}
+                      <AgendaDay {...parts} day={day} onMove={onMove} />
+                    </Fragment>
+                  ))}
+                </Card>
+              </View>
+            </GestureDetector>
             <Txt as="note" center>
               {t('calendar.hint.week')}
             </Txt>

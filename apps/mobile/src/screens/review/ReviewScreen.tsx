@@ -1,3 +1,5 @@
+import { civilDate } from '@rlt/records';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +25,12 @@ export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const context = useDayContext();
   const { records, today } = context;
-  const [monday, setMonday] = useState(() => weekToReview(context));
+  const { week = '' } = useLocalSearchParams<{ week?: string }>();
+  const [monday, setMonday] = useState(() =>
+    week && civilDate.safeParse(week).success && week <= today
+      ? mondayOf(week)
+      : weekToReview(context),
+  );
   const units = unitsOf(records.User[0]);
 
   const sunday = plusDays(monday, 6);

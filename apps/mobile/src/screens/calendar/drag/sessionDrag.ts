@@ -30,15 +30,27 @@ export interface DraggedSession {
   stage: Box;
 }
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 /** Says which session a hold picks up, given the day under it and how far down that day it is. */
-export type PickSession = (date: CivilDate | undefined, depth: number) => DaySession | undefined;
+export type PickSession = (
+  spot: Point & { date?: CivilDate; depth: number },
+) => DaySession | undefined;
 
 export interface SessionDrag {
   /** Changes when a session is picked up and when it is dropped, and never between. */
   state: StoreApi<{ dragged: DraggedSession | null }>;
-  finger: SharedValue<{ x: number; y: number }>;
+  finger: SharedValue<Point>;
+  /** Whether `state` holds a session, for gestures to read. */
+  isCarrying: SharedValue<boolean>;
   viewRef: (name: 'stage' | 'scroller') => RefCallback<View>;
   zoneRef: (zone: DropZone) => RefCallback<View>;
+  rowRef: (session: DaySession) => RefCallback<View>;
+  /** Picks among the views that were given to `rowRef`. */
+  pickRow: PickSession;
   /** Starts after a long press, or with `atOnce` as soon as the pointer moves. */
   gesture: (pick: PickSession, atOnce?: boolean) => PanGesture;
   /** A browser follows a drag with a click, which must not count as a tap. */
@@ -46,29 +58,43 @@ export interface SessionDrag {
   ignoreNextClick: () => void;
 }
 
-const HOLD_MS = 250;
+const HOLD_MS = 350;
 const CLICK_FOLLOWS_MS = 100;
+
+/** A ref that keeps its view in `views` for as long as it is mounted. */
+function listedIn<Value>(views: Map<View, Value>, value: Value): RefCallback<View> {
+  return (view) => {
+    if (!view) return undefined;
+    views.set(view, value);
+    return () => void views.delete(view);
+  };
+}
 
 export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => void): SessionDrag {
   const state = createStore<{ dragged: DraggedSession | null }>(() => ({ dragged: null }));
   const finger = makeMutable({ x: 0, y: 0 });
+  const pressedAt = makeMutable({ x: 0, y: 0 });
+  const isCarrying = makeMutable(false);
   const zones = new Map<View, DropZone>();
+  const rows = new Map<View, DaySession>();
   const views: Record<'stage' | 'scroller', View | null> = { stage: null, scroller: null };
   let ignoresTaps = false;
+  let pickUpFrame = 0;
 
   function ignoreNextClick(): void {
     ignoresTaps = true;
     setTimeout(() => (ignoresTaps = false), CLICK_FOLLOWS_MS);
   }
 
-  function pickUp(pick: PickSession, x: number, y: number): void {
+  function pickUp(pick: PickSession, { x, y }: Point): void {
     if (!views.stage) return;
     const stage = boxOf(views.stage);
     const shown = zonesOn(stage, zones);
     const targets = targetsOf(shown, views.scroller && boxOf(views.scroller));
     const under = targets[targetAt(targets, x, y)];
-    const session = pick(under?.date, y - (under?.origin ?? y));
+    const session = pick({ x, y, date: under?.date, depth: y - (under?.origin ?? y) });
     if (!session) return;
+    isCarrying.set(true);
     const { records, today } = dayContext();
     const dates = shown.flatMap((zone) => zone.dates);
     const ratings = new Map(dates.map((to) => [to, rateDay(records, today, session.id, to)]));
@@ -76,6 +102,8 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
   }
 
   function letGo(x: number, y: number, completed: boolean): void {
+    cancelAnimationFrame(pickUpFrame);
+    isCarrying.set(false);
     const { dragged } = state.getState();
     state.setState({ dragged: null });
     if (!dragged) return;
@@ -85,15 +113,23 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
   }
 
   function gesture(pick: PickSession, atOnce = false): PanGesture {
-    const start = (x: number, y: number): void => pickUp(pick, x, y);
+    // After a slow frame a hold's timer fires before the moves that queued up. They come with the
+    // next frame, and may show that this is a swipe.
+    const start = (point: Point): void => {
+      pickUpFrame = requestAnimationFrame(() => pickUp(pick, point));
+    };
     const pan = atOnce ? Gesture.Pan() : Gesture.Pan().activateAfterLongPress(HOLD_MS);
     return pan
+      .onBegin(({ absoluteX: x, absoluteY: y }) => {
+        'worklet';
+        pressedAt.set({ x, y });
+      })
       .onStart(({ absoluteX: x, absoluteY: y, pointerType }) => {
         'worklet';
         // A held Enter presses the control; it would drop wherever the focus then went.
         if (pointerType === PointerType.KEY) return;
         finger.set({ x, y });
-        scheduleOnRN(start, x, y);
+        scheduleOnRN(start, pressedAt.get());
       })
       .onUpdate(({ absoluteX: x, absoluteY: y }) => {
         'worklet';
@@ -108,14 +144,13 @@ export function createSessionDrag(onDrop: (sessionId: string, to: CivilDate) => 
   return {
     state,
     finger,
+    isCarrying,
     gesture,
     ignoreNextClick,
     viewRef: (name) => (view) => void (views[name] = view),
-    zoneRef: (zone) => (view) => {
-      if (!view) return undefined;
-      zones.set(view, zone);
-      return () => void zones.delete(view);
-    },
+    zoneRef: (zone) => listedIn(zones, zone),
+    rowRef: (session) => listedIn(rows, session),
+    pickRow: ({ x, y }) => [...rows.values()][targetAt([...rows.keys()].map(boxOf), x, y)],
     unlessDragged: (tap) => {
       if (!ignoresTaps) tap();
     },
