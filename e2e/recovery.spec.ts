@@ -99,18 +99,24 @@ test('the history words its charts, and a tapped day shows what was adjusted', a
     edits: () => [...readingsForBand('red', TUESDAY), ...addReadings([], longAgo, 'file')],
   });
   await openTab(page, 'Recovery');
-  await expect(page.getByRole('img', { name: / chart\. / })).toHaveCount(5);
+  await expect(page.getByRole('img', { name: / chart\. / })).toHaveCount(4);
   const scores = page.getByRole('img', { name: /^Score chart\. Scored on 10 of 30 days: 1 red/ });
-  await expect(scores.locator('rect')).toHaveCount(10);
+  // Each bar is one closed outline.
+  expect((await scores.innerHTML()).match(/\dZ/g)).toHaveLength(10);
   await expectAccessible(page);
 
-  await scores.getByTestId(`chart-day-${TUESDAY}`).click();
+  const { width } = (await scores.boundingBox())!;
+  await scores.click({ position: { x: width - 15, y: 60 } });
   const sheet = page.getByRole('dialog', { name: 'Tuesday 2 February' });
   await expect(sheet).toContainText('From a file');
   await expect(sheet).toContainText('an easy run at 70% of the distance');
   await expectAccessible(page);
   await button(page, 'Day after').click();
   await expect(page.getByRole('dialog')).toContainText('No HRV yet today.');
+  await button(page, 'Close').click();
+
+  await button(page, /^HRV trend/).click();
+  await expect(page.getByRole('img', { name: /^HRV trend chart\. Your 7-day mean/ })).toBeVisible();
   await button(page, 'Close').click();
 
   for (let turn = 0; turn < 3; turn++) await button(page, 'Earlier 30 days').click();
@@ -130,5 +136,6 @@ test('typed readings survive a change of date, and a future date is refused', as
   await page.getByLabel('Morning of').fill(plusDays(MONDAY, -1));
   await button(page, 'Save').click();
   await openTab(page, 'Recovery');
+  await button(page, /^Day by day/).click();
   await expect(page.getByRole('button', { name: /^Sun 31 Jan 64 ms/ })).toBeVisible();
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Path } from 'react-native-svg';
 
-import { spacing, themedStyles, usePalette, type HueName } from '@/theme';
+import { usePalette, type HueName } from '@/theme';
 
-import { Txt } from '../ui';
+import { Column, Txt } from '../ui';
+import { barPath } from './geometry';
+import { AxisLabel, Grid, Plot } from './Plot';
 
 export interface Bar {
   value: number;
@@ -28,117 +30,84 @@ interface Props {
 }
 
 const MAX_LABELS = 7;
+const MAX_BAR_WIDTH = 32;
+const FAINT_OPACITY = 0.4;
+/** Room for a figure on the outermost line, for the row of labels, and for one digit. */
+const [MARGIN, LABEL_HEIGHT, DIGIT_WIDTH] = [8, 26, 8];
 
 /** The smallest round figure, with a round half, that is at least `peak`. */
 function axisTop(peak: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(peak, 2)));
-  const steps = magnitude === 1 ? [2, 4, 6, 8] : [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8];
+  const steps = magnitude === 1 ? [2, 4, 6, 8] : [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8];
   return (steps.find((step) => step * magnitude >= peak) ?? 10) * magnitude;
 }
 
-export function BarChart({ summary, unit, bars, height = 110, below }: Props): ReactElement {
-  const styles = useStyles();
+interface Block {
+  path: string;
+  hue: HueName;
+  faint?: boolean;
+}
+
+/** One path for all the blocks of a colour. */
+function Blocks({ blocks }: { blocks: readonly Block[] }): ReactElement[] {
   const palette = usePalette();
-  const top = axisTop(Math.max(0, ...bars.map((bar) => bar.value + (bar.top?.value ?? 0))));
-  const ticks = [top, top / 2, 0];
-  const labelEvery = Math.ceil(bars.length / MAX_LABELS);
-  const block = (value: number, hue: HueName): ReactElement => (
-    <View style={{ height: (value / top) * height, backgroundColor: palette[hue].mark }} />
-  );
+  const joined = new Map<string, Block>();
+  for (const block of blocks) {
+    const key = `${block.hue}${block.faint ? ' faint' : ''}`;
+    joined.set(key, { ...block, path: (joined.get(key)?.path ?? '') + block.path });
+  }
+  return [...joined].map(([key, { path, hue, faint }]) => (
+    <Path key={key} d={path} fill={palette[hue].mark} fillOpacity={faint ? FAINT_OPACITY : 1} />
+  ));
+}
+
+export function BarChart({ summary, unit, bars, height = 110, below }: Props): ReactElement {
+  const most = axisTop(Math.max(0, ...bars.map((bar) => bar.value + (bar.top?.value ?? 0))));
+  const hanging = below?.bars ?? [];
+  const deepest = axisTop(Math.max(0, ...hanging.map((bar) => bar.value + bar.faintValue)));
+  const floor = MARGIN + height;
+  const y = (value: number): number => floor - (value / most) * height;
+  const yBelow = (value: number): number => floor + LABEL_HEIGHT + ((value / deepest) * height) / 2;
+  const left = (String(Math.max(most, deepest)).length + 1) * DIGIT_WIDTH;
+  const labelWidth = Math.max(1, ...bars.map(({ label }) => label.length)) * DIGIT_WIDTH;
+
+  function draw(width: number): ReactElement {
+    const slot = (width - left) / bars.length;
+    const x = (index: number): number => left + (index + 0.5) * slot;
+    const bar = (index: number, base: number, tip: number, isOutermost = true): string =>
+      barPath(x(index), Math.min(slot * 0.72, MAX_BAR_WIDTH), base, tip, isOutermost);
+    const blocks: Block[] = [];
+    bars.forEach(({ value, hue = 'blue', faint, top }, index) => {
+      blocks.push({ hue, faint, path: bar(index, floor, y(value), !top?.value) });
+      if (top)
+        blocks.push({ hue: top.hue, faint, path: bar(index, y(value), y(value + top.value)) });
+    });
+    below?.bars.forEach(({ value, faintValue }, index) => {
+      const [base, joint, tip] = [yBelow(0), yBelow(value), yBelow(value + faintValue)];
+      blocks.push({ hue: below.hue, path: bar(index, base, joint, !faintValue) });
+      blocks.push({ hue: below.hue, faint: true, path: bar(index, joint, tip) });
+    });
+    const labelEvery = Math.ceil(Math.max(bars.length / MAX_LABELS, labelWidth / slot));
+    return (
+      <>
+        <Grid ticks={[0, most / 2, most]} y={y} left={left} right={width} />
+        {below && <Grid ticks={[0, deepest]} y={yBelow} left={left} right={width} />}
+        <Blocks blocks={blocks} />
+        {bars.map(({ label }, index) =>
+          index % labelEvery ? null : (
+            <AxisLabel key={index} x={Math.min(x(index), width - labelWidth / 2)} y={floor + 17}>
+              {label}
+            </AxisLabel>
+          ),
+        )}
+      </>
+    );
+  }
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
+    <Column accessible role="img" aria-label={summary} gap="xs">
       <Txt as="note">{unit}</Txt>
-      <View style={styles.frame}>
-        <View style={[styles.axis, below && styles.wideAxis, { height }]}>
-          {ticks.map((tick) => (
-            <Txt key={tick} as="note" maxFontSizeMultiplier={1} style={styles.tick}>
-              {tick}
-            </Txt>
-          ))}
-        </View>
-        <View style={[styles.plot, { height }]}>
-          {ticks.map((tick) => (
-            <View key={tick} style={[styles.rule, { bottom: (tick / top) * height }]} />
-          ))}
-          {bars.map((bar, index) => (
-            <View key={index} style={styles.slot}>
-              <View style={[styles.bar, bar.faint && styles.faint]}>
-                {bar.top && block(bar.top.value, bar.top.hue)}
-                {block(bar.value, bar.hue ?? 'blue')}
-              </View>
-              {index % labelEvery === 0 && (
-                <Txt as="note" center maxFontSizeMultiplier={1} style={styles.label}>
-                  {bar.label}
-                </Txt>
-              )}
-            </View>
-          ))}
-        </View>
-      </View>
-      {below && <HangingBars {...below} height={height / 2} />}
-    </View>
+      <Plot height={below ? yBelow(deepest) + MARGIN : yBelow(0)} draw={draw} />
+    </Column>
   );
 }
-
-function HangingBars(props: NonNullable<Props['below']> & { height: number }): ReactElement {
-  const { unit, hue, bars, height } = props;
-  const styles = useStyles();
-  const backgroundColor = usePalette()[hue].mark;
-  const most = axisTop(Math.max(0, ...bars.map((bar) => bar.value + bar.faintValue)));
-  return (
-    <>
-      <View style={[styles.frame, styles.belowLabels]}>
-        <View style={[styles.axis, styles.wideAxis, { height }]}>
-          {[0, most].map((tick) => (
-            <Txt key={tick} as="note" maxFontSizeMultiplier={1} style={styles.tick}>
-              {tick}
-            </Txt>
-          ))}
-        </View>
-        <View style={[styles.plot, { height }]}>
-          {[0, height].map((bottom) => (
-            <View key={bottom} style={[styles.rule, { bottom }]} />
-          ))}
-          {bars.map(({ value, faintValue }, index) => (
-            <View key={index} style={[styles.slot, styles.hanging]}>
-              <View style={[styles.bar, styles.turned]}>
-                <View
-                  style={[styles.faint, { height: (faintValue / most) * height, backgroundColor }]}
-                />
-                <View style={{ height: (value / most) * height, backgroundColor }} />
-              </View>
-            </View>
-          ))}
-        </View>
-      </View>
-      <Txt as="note" style={styles.lastLine}>
-        {unit}
-      </Txt>
-    </>
-  );
-}
-
-const useStyles = themedStyles((palette) => ({
-  chart: { gap: spacing.md, paddingBottom: spacing.xl },
-  frame: { flexDirection: 'row', gap: spacing.sm },
-  axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  wideAxis: { width: 34 },
-  belowLabels: { marginTop: spacing.md },
-  hanging: { justifyContent: 'flex-start' },
-  turned: { transform: [{ scaleY: -1 }] },
-  lastLine: { marginBottom: -spacing.xl },
-  tick: { marginVertical: -8.5 },
-  plot: { flex: 1, flexDirection: 'row' },
-  rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: palette.line },
-  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: {
-    width: '72%',
-    maxWidth: 32,
-    overflow: 'hidden',
-    borderTopLeftRadius: 3,
-    borderTopRightRadius: 3,
-  },
-  faint: { opacity: 0.4 },
-  label: { position: 'absolute', bottom: -spacing.xl, width: 52 },
-}));

@@ -1,18 +1,18 @@
 import type { CivilDate } from '@rlt/records';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 
 import { dateText } from '@/i18n/phrases/dates';
-import { typography, themedStyles, usePalette } from '@/theme';
+import { themedStyles } from '@/theme';
 
+import { AxisLabel, Grid, Plot } from '../charts/Plot';
 import { singleTap } from '../ui';
 
-const HEIGHT = 156;
-const EDGE = { top: 8, bottom: 24, left: 28 };
+const SIZES = { full: { height: 140, bottom: 24 }, compact: { height: 76, bottom: 8 } };
+const [TOP, LEFT] = [8, 28];
 const DAYS_PER_LABEL = 7;
 /** A week's width below this has no room for its date. */
-const LABEL_WIDTH = 56;
+const LABEL_WIDTH = 64;
 
 export interface ChartScale {
   /** The middle of a day's column. */
@@ -24,6 +24,8 @@ export interface ChartScale {
 export interface ChartProps {
   /** The text alternative. */
   summary: string;
+  /** Low and without dates, for under another chart of the same days. */
+  compact?: boolean;
   onPick: (date: CivilDate) => void;
 }
 
@@ -34,83 +36,82 @@ interface Props extends ChartProps {
   draw: (scale: ChartScale) => ReactNode;
 }
 
-/** The axes of a chart of days, and a column to tap for each day. */
-export function DayChartFrame({ summary, dates, ticks, draw, onPick }: Props): ReactElement {
+/** A shortcut for a finger. The list of days is the full-sized, spoken way to the same sheet. */
+function DayPicker({ dates, onPick }: Pick<Props, 'dates' | 'onPick'>): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
-  const [width, setWidth] = useState(0);
-  const [low = 0, high = 1] = [ticks[0], ticks[ticks.length - 1]];
-  const floor = HEIGHT - EDGE.bottom;
-  const dayWidth = (width - EDGE.left) / dates.length;
-  const x = (index: number): number => EDGE.left + (index + 0.5) * dayWidth;
-  const y = (value: number): number => floor - ((value - low) / (high - low)) * (floor - EDGE.top);
-  const { fontFamily, fontSize } = typography.note;
-  const font = { fontFamily, fontSize, fill: palette.muted };
-  const labelEvery = DAYS_PER_LABEL * (dayWidth * DAYS_PER_LABEL < LABEL_WIDTH ? 2 : 1);
+  const area = useRef<View>(null);
+  const [touched, setTouched] = useState(0);
+  const percent = 100 / dates.length;
+
+  function indexAt({ nativeEvent }: GestureResponderEvent): number {
+    const { left = 0, width = 1 } = area.current?.getBoundingClientRect() ?? {};
+    const index = Math.floor(((nativeEvent.pageX - left) / width) * dates.length);
+    return Math.max(0, Math.min(dates.length - 1, index));
+  }
+  function pick(event: GestureResponderEvent): void {
+    const date = dates[indexAt(event)];
+    if (date) singleTap(() => onPick(date))(event);
+  }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      style={styles.frame}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    <Pressable
+      ref={area}
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={(event) => setTouched(indexAt(event))}
+      onPress={pick}
+      style={styles.days}
     >
-      {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          {ticks.map((tick) => (
-            <G key={tick}>
-              <Line x1={EDGE.left} x2={width} y1={y(tick)} y2={y(tick)} stroke={palette.line} />
-              <SvgText {...font} x={EDGE.left - 6} y={y(tick) + 4} textAnchor="end">
-                {tick}
-              </SvgText>
-            </G>
-          ))}
-          {dates.map((date, index) => {
-            const fromEnd = dates.length - 1 - index;
-            return fromEnd % labelEvery ? null : (
-              <G key={date}>
-                <Line x1={x(index)} x2={x(index)} y1={floor} y2={floor + 5} stroke={palette.edge} />
-                <SvgText
-                  {...font}
-                  x={fromEnd ? x(index) : width}
-                  y={HEIGHT - 5}
-                  textAnchor={fromEnd ? 'middle' : 'end'}
-                >
-                  {dateText(date, 'dayMonth')}
-                </SvgText>
-              </G>
-            );
-          })}
-          {draw({ x, y, dayWidth })}
-        </Svg>
-      )}
-      {/* A shortcut for a finger. The list of days is the full-sized, spoken way to the same sheet. */}
-      <View aria-hidden style={styles.columns}>
-        {dates.map((date) => (
-          <Pressable
-            key={date}
-            tabIndex={-1}
-            testID={`chart-day-${date}`}
-            onPress={singleTap(() => onPick(date))}
-            style={({ pressed }) => [styles.column, pressed && styles.pressed]}
-          />
-        ))}
-      </View>
-    </View>
+      {({ pressed }) =>
+        pressed && (
+          <View style={[styles.pressed, { left: `${touched * percent}%`, width: `${percent}%` }]} />
+        )
+      }
+    </Pressable>
+  );
+}
+
+/** The axes of a chart of days, any of which can be tapped. */
+export function DayChartFrame(props: Props): ReactElement {
+  const { summary, compact, dates, ticks, draw, onPick } = props;
+  const { height, bottom } = SIZES[compact ? 'compact' : 'full'];
+  const [low = 0, high = 1] = [ticks[0], ticks.at(-1)];
+  const floor = height - bottom;
+  const y = (value: number): number => floor - ((value - low) / (high - low)) * (floor - TOP);
+
+  function drawAll(width: number): ReactElement {
+    const dayWidth = (width - LEFT) / dates.length;
+    const x = (index: number): number => LEFT + (index + 0.5) * dayWidth;
+    const labelEvery = DAYS_PER_LABEL * (dayWidth * DAYS_PER_LABEL < LABEL_WIDTH ? 2 : 1);
+    return (
+      <>
+        <Grid ticks={compact ? [low, high] : ticks} y={y} left={LEFT} right={width} />
+        {dates.map((date, index) => {
+          const fromEnd = dates.length - 1 - index;
+          return compact || fromEnd % labelEvery ? null : (
+            <AxisLabel
+              key={date}
+              x={fromEnd ? x(index) : width}
+              y={height - 6}
+              anchor={fromEnd ? 'middle' : 'end'}
+            >
+              {dateText(date, 'dayMonth')}
+            </AxisLabel>
+          );
+        })}
+        {draw({ x, y, dayWidth })}
+      </>
+    );
+  }
+
+  return (
+    <Plot accessible role="img" aria-label={summary} height={height} draw={drawAll}>
+      <DayPicker dates={dates} onPick={onPick} />
+    </Plot>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { height: HEIGHT },
-  columns: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: EDGE.left,
-    flexDirection: 'row',
-  },
-  column: { flex: 1 },
-  pressed: { opacity: 0.25, backgroundColor: palette.edge },
+  days: { position: 'absolute', top: 0, right: 0, bottom: 0, left: LEFT },
+  pressed: { flex: 1, opacity: 0.25, backgroundColor: palette.edge, pointerEvents: 'none' },
 }));

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { DayPoint } from '@/domain/recovery/history';
 import { BAND_SCORES, bandOf } from '@/domain/recovery/score';
 import { usePalette } from '@/theme';
 
+import { barPath } from '../charts/geometry';
 import { DayChartFrame, type ChartProps } from './DayChartFrame';
 import { BAND_STYLE } from './recoveryStyle';
 
@@ -22,20 +23,13 @@ export function ScoreChart(props: ChartProps & { points: readonly DayPoint[] }):
       dates={points.map(({ date }) => date)}
       ticks={TICKS}
       draw={({ x, y, dayWidth }) =>
-        points.map(({ date, value }, index) => {
-          if (value === undefined) return null;
-          const height = Math.max(SHORTEST_BAR, y(0) - y(value));
-          return (
-            <Rect
-              key={date}
-              x={x(index) - dayWidth * 0.35}
-              y={y(0) - height}
-              width={dayWidth * 0.7}
-              height={height}
-              rx={2}
-              fill={palette[BAND_STYLE[bandOf(value)].hue].mark}
-            />
+        (['red', 'yellow', 'green'] as const).map((band) => {
+          const bars = points.map(({ value }, index) =>
+            value !== undefined && bandOf(value) === band
+              ? barPath(x(index), dayWidth * 0.7, y(0), Math.min(y(value), y(0) - SHORTEST_BAR))
+              : '',
           );
+          return <Path key={band} d={bars.join('')} fill={palette[BAND_STYLE[band].hue].mark} />;
         })
       }
     />

@@ -1,12 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { fromKm, type DistanceUnit } from '@/domain/units/units';
-import { usePalette } from '@/theme';
 
 import { BarChart, type Bar } from '../charts/BarChart';
-import { Column, Row, Txt } from '../ui';
+import { ChartKey } from '../charts/ChartKey';
+import { Column } from '../ui';
 
 interface Props {
   summary: string;
@@ -21,7 +20,6 @@ const HUES = ['blue', 'grey'] as const;
 
 export function WeeklyBars({ summary, unit, weeks, labels, below }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const bars = weeks.map(({ km, blueKm, label }, index): Bar => ({
     label: label ?? String(index + 1),
     value: fromKm(blueKm, unit),
@@ -31,18 +29,12 @@ export function WeeklyBars({ summary, unit, weeks, labels, below }: Props): Reac
   return (
     <Column gap="sm">
       <BarChart summary={summary} unit={axis} bars={bars} below={below} />
-      <Row aria-hidden wrap gap="lg">
-        {HUES.map((hue) => (
-          <Row key={hue} gap="xs">
-            <View style={[styles.swatch, { backgroundColor: palette[hue].mark }]} />
-            <Txt as="note">{labels[hue]}</Txt>
-          </Row>
-        ))}
-      </Row>
+      <ChartKey
+        entries={[
+          ...HUES.map((hue) => ({ hue, label: labels[hue] })),
+          ...(below ? [{ hue: below.hue, label: below.unit }] : []),
+        ]}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 10, height: 10, borderRadius: 3 },
-});

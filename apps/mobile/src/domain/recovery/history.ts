@@ -26,7 +26,7 @@ export interface HistoryDay {
 export interface RecoveryHistory {
   /** Every day of the span, oldest first; each series below has the same days. */
   days: HistoryDay[];
-  series: Record<ReadingField | 'score' | 'trend', DayPoint[]>;
+  series: Record<ReadingField | 'score', DayPoint[]>;
   bandCounts: Record<Band, number>;
 }
 
@@ -66,13 +66,18 @@ export function recoveryHistory(
       hrvMs: seriesOf('hrvMs'),
       restingHr: seriesOf('restingHr'),
       sleepMin: seriesOf('sleepMin'),
-      trend: days.map(({ date }) => {
-        const { weekMean, range } = hrvTrendOn(merged, date);
-        return { date, value: weekMean, range };
-      }),
     },
     bandCounts: { red: countOf('red'), yellow: countOf('yellow'), green: countOf('green') },
   };
+}
+
+/** Each day's 7-day mean of HRV, with its 60-day range. */
+export function hrvTrendSeries(healthDays: readonly HealthDaily[], span: DateSpan): DayPoint[] {
+  const merged = readingDaysOf(healthDays);
+  return datesIn(span).map((date) => {
+    const { weekMean, range } = hrvTrendOn(merged, date);
+    return { date, value: weekMean, range };
+  });
 }
 
 /** The side of its range on which a reading costs points. */

@@ -3,7 +3,7 @@ import type { HealthDaily } from '@rlt/records';
 import { recoverySentence, insightText } from '@/i18n/phrases/recovery';
 import { readingTakeaway, scoreTakeaway, trendTakeaway } from '@/i18n/phrases/recoveryHistory';
 
-import { historySpan, recoveryHistory } from './history';
+import { historySpan, hrvTrendSeries, recoveryHistory } from './history';
 import { insightsOn } from './insights';
 import { recoveryOn } from './score';
 import {
@@ -97,6 +97,8 @@ describe('the history', () => {
     expect(readingTakeaway('sleepMin', history.series.sleepMin)).toBe(
       'Averaged 8 h over 14 days, from 8 h to 8 h.',
     );
-    expect(trendTakeaway(history.series.trend)).toMatch(/^Your 7-day mean is 64 ms\. Its 60-day/);
+    expect(trendTakeaway(hrvTrendSeries(table, historySpan(TODAY, 0)))).toMatch(
+      /^Your 7-day mean is 64 ms\. Its 60-day/,
+    );
   });
 });

@@ -1,25 +1,26 @@
 import type { CivilDate } from '@rlt/records';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplainerSheet } from '@/components/recovery/ExplainerSheet';
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
-import { EmptyNotice, Card, Hero, IconButton, Page } from '@/components/ui';
+import { EmptyNotice, Card, Hero, IconButton, ListRow, Page } from '@/components/ui';
+import { BASELINE_DAYS } from '@/domain/recovery/baseline';
 import { historySpan, recoveryHistory } from '@/domain/recovery/history';
 import { recoveryOn } from '@/domain/recovery/score';
-import { TREND_DAYS } from '@/domain/recovery/trend';
 import { plusDays } from '@/domain/time/civil';
 import { useToday } from '@/hooks/useAthlete';
+import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { useHealthAccess, useHealthDays } from '@/hooks/useRecovery';
 import { dateText } from '@/i18n/phrases/dates';
-import { loadSpan } from '@/store/records';
 
 import { AddReadingsButtons } from '../readings/AddReadingsButtons';
 import { HealthAccessCard } from '../readings/HealthAccessCard';
-import { DayList } from './DayList';
+import { DayListSheet } from './DayListSheet';
 import { HistoryCharts } from './HistoryCharts';
-import { HistoryStats } from './HistoryStats';
+import { HistoryHeader } from './HistoryHeader';
 import { RecoveryDaySheet } from './RecoveryDaySheet';
+import { TrendSheet } from './TrendSheet';
 
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,13 +29,17 @@ export function RecoveryScreen(): ReactElement {
   const access = useHealthAccess();
   const [page, setPage] = useState(0);
   const [picked, setPicked] = useState<CivilDate | null>(null);
-  const [explaining, setExplaining] = useState(false);
+  const [sheet, setSheet] = useState<'days' | 'trend' | 'explainer'>();
+  const close = (): void => setSheet(undefined);
+  function pick(date: CivilDate): void {
+    close();
+    setPicked(date);
+  }
 
   const span = historySpan(today, page);
   const history = recoveryHistory(healthDays, span, access);
-  useEffect(() => {
-    void loadSpan({ from: plusDays(span.from, -TREND_DAYS), to: span.to });
-  }, [span.from, span.to]);
+  const hasReadings = history.days.some(({ readings }) => readings);
+  useLoadSpan({ from: plusDays(span.from, -BASELINE_DAYS), to: span.to });
 
   const recovery = recoveryOn(healthDays, today, access);
   const why =
@@ -47,6 +52,7 @@ export function RecoveryScreen(): ReactElement {
           },
         }
       : undefined;
+  const addReadings = access !== 'denied' && <AddReadingsButtons />;
 
   return (
     <Page
@@ -56,7 +62,7 @@ export function RecoveryScreen(): ReactElement {
           filled
           icon="help"
           label={t('recovery.explainer.title')}
-          onPress={() => setExplaining(true)}
+          onPress={() => setSheet('explainer')}
         />
       }
     >
@@ -64,24 +70,42 @@ export function RecoveryScreen(): ReactElement {
         <RecoverySummary recovery={recovery} />
       </Hero>
       {access === 'denied' || access === 'notAsked' ? <HealthAccessCard /> : null}
-      {access !== 'denied' && <AddReadingsButtons />}
-      <HistoryStats history={history} span={span} page={page} onPage={setPage} />
-      {history.days.some(({ readings }) => readings) ? (
-        <>
+      {!why && addReadings}
+      <Card>
+        <HistoryHeader history={history} span={span} page={page} onPage={setPage} />
+        {hasReadings ? (
           <HistoryCharts history={history} onPick={setPicked} />
-          <DayList days={history.days} onPick={setPicked} />
-        </>
-      ) : (
-        <Card>
+        ) : (
           <EmptyNotice
             icon="pulse-outline"
             title={t('recovery.history.emptyTitle')}
             message={t('recovery.history.empty')}
           />
+        )}
+      </Card>
+      {hasReadings && (
+        <Card>
+          <ListRow
+            icon="list-outline"
+            hue="blue"
+            title={t('recovery.history.everyDay')}
+            note={t('recovery.history.tapHint')}
+            onPress={() => setSheet('days')}
+          />
+          <ListRow
+            icon="trending-up-outline"
+            hue="blue"
+            title={t('recovery.history.trend')}
+            note={t('recovery.history.trendNote')}
+            onPress={() => setSheet('trend')}
+          />
         </Card>
       )}
+      {why && addReadings}
+      {sheet === 'days' && <DayListSheet days={history.days} onPick={pick} onClose={close} />}
+      {sheet === 'trend' && <TrendSheet span={span} onPick={pick} onClose={close} />}
+      {sheet === 'explainer' && <ExplainerSheet onClose={close} />}
       {picked && <RecoveryDaySheet date={picked} span={span} onPick={setPicked} />}
-      {explaining && <ExplainerSheet onClose={() => setExplaining(false)} />}
     </Page>
   );
 }

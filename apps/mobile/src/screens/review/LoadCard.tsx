@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { ChartKey } from '@/components/charts/ChartKey';
 import { SPORT_STYLE } from '@/components/day/SessionHeading';
-import { Card, Pill, Row, Txt } from '@/components/ui';
+import { Card, Txt } from '@/components/ui';
 import type { LoadReview } from '@/domain/review/load';
 import { dateText } from '@/i18n/phrases/dates';
 import { loadChartText, loadVerdict } from '@/i18n/phrases/review';
@@ -20,10 +21,12 @@ export function LoadCard({ review }: { review: LoadReview }): ReactElement {
     <Card title={t('today.review.load.title')}>
       <Txt>{loadVerdict(review)}</Txt>
       <BarChart summary={loadChartText(review)} unit={t('today.review.load.unit')} bars={bars} />
-      <Row aria-hidden>
-        <Pill {...SPORT_STYLE.run} label={t('today.review.running')} />
-        <Pill {...SPORT_STYLE.lift} label={t('today.review.lifting')} />
-      </Row>
+      <ChartKey
+        entries={[
+          { hue: SPORT_STYLE.run.hue, label: t('today.review.running') },
+          { hue: SPORT_STYLE.lift.hue, label: t('today.review.lifting') },
+        ]}
+      />
       <Txt as="note">{t('today.review.load.note')}</Txt>
     </Card>
   );

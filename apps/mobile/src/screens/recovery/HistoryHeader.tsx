@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, Column, Divider, IconButton, Row, Tile, Txt } from '@/components/ui';
+import { Column, IconButton, Row, Tile, Txt } from '@/components/ui';
 import { seriesStats, type RecoveryHistory } from '@/domain/recovery/history';
 import type { DateSpan } from '@/domain/time/civil';
 import { dateText } from '@/i18n/phrases/dates';
+import { spacing } from '@/theme';
 
 interface Props {
   history: RecoveryHistory;
@@ -14,12 +16,12 @@ interface Props {
 }
 
 /** The period, the way to page through it, and its headline figures. */
-export function HistoryStats({ history, span, page, onPage }: Props): ReactElement {
+export function HistoryHeader({ history, span, page, onPage }: Props): ReactElement {
   const { t } = useTranslation();
   const scores = seriesStats(history.series.score);
   return (
-    <Card>
-      <Row>
+    <>
+      <Row gap="none" style={styles.period}>
         <IconButton
           repeats
           icon="chevron-back"
@@ -43,21 +45,22 @@ export function HistoryStats({ history, span, page, onPage }: Props): ReactEleme
         />
       </Row>
       {scores && (
-        <>
-          <Divider />
-          <Row align="flex-end">
-            <Tile bare label={t('recovery.history.average')} value={`${Math.round(scores.mean)}`} />
-            {(['red', 'green'] as const).map((band) => (
-              <Tile
-                bare
-                key={band}
-                label={t('recovery.history.bandDays', { band: t(`common.band.${band}`) })}
-                value={`${history.bandCounts[band]}`}
-              />
-            ))}
-          </Row>
-        </>
+        <Row align="flex-end">
+          <Tile bare label={t('recovery.history.average')} value={`${Math.round(scores.mean)}`} />
+          {(['red', 'green'] as const).map((band) => (
+            <Tile
+              bare
+              key={band}
+              label={t('recovery.history.bandDays', { band: t(`common.band.${band}`) })}
+              value={`${history.bandCounts[band]}`}
+            />
+          ))}
+        </Row>
       )}
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { marginHorizontal: -spacing.md, marginTop: -spacing.sm },
+});
