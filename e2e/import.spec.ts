@@ -132,9 +132,9 @@ test('lifts and runs come in, offer a start, and go out again', async ({ page, o
   await expect(page.getByText('In use')).toBeVisible();
 
   await page.goto('/settings');
-  await page.getByRole('button', { name: /^Export for a spreadsheet/ }).click();
+  await button(page, 'Export my data').click();
   const download = page.waitForEvent('download');
-  await button(page, 'Sets').click();
+  await button(page, /^Sets /).click();
   const sets = readFileSync(await (await download).path(), 'utf8');
   expect(sets).toContain('Yoke Carry,work,100,1');
   await page.goto('/import');

@@ -46,7 +46,8 @@ test('the export holds every record, also months that are not loaded', async ({
   await page.clock.setSystemTime(new Date('2027-09-01T08:00Z'));
   await page.goto('/settings');
   const download = page.waitForEvent('download');
-  await press(page, /^Export my data/);
+  await press(page, 'Export my data');
+  await press(page, /^Everything /);
   const { records } = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
   const ids = (logs: readonly { id: string }[]) => logs.map(({ id }) => id).sort();
   expect(ids(records.SessionLog)).toEqual(ids(recordSet.SessionLog));

@@ -142,13 +142,6 @@ export const files = {
     resultSaved: 'Result saved',
   },
 
-  out: {
-    open: 'Export for a spreadsheet',
-    note: 'Runs or sets, as CSV',
-    runs: 'Runs',
-    sets: 'Sets',
-  },
-
   point: {
     title: 'Point at the columns',
     holds: 'This file holds',

@@ -2,11 +2,37 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Sheet } from '@/components/ui';
+import { Card, ListRow, Sheet } from '@/components/ui';
 import { exportMyData } from '@/store/dataExport';
 import { syncNow, useSyncState } from '@/store/sync';
 
 import { SyncNote } from '../welcome/SyncNote';
+
+const EXPORTS = [
+  ['all', 'archive-outline'],
+  ['runs', 'walk-outline'],
+  ['sets', 'barbell-outline'],
+] as const;
+
+function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('settings.export.title')} onClose={onClose}>
+      <Card>
+        {EXPORTS.map(([kind, icon]) => (
+          <ListRow
+            key={kind}
+            icon={icon}
+            hue="blue"
+            title={t(`settings.export.${kind}`)}
+            note={t(kind === 'all' ? 'settings.export.json' : 'settings.export.csv')}
+            onPress={() => void exportMyData(kind).then(onClose)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
 
 export function DataCard(): ReactElement {
   const { t } = useTranslation();
@@ -35,29 +61,10 @@ export function DataCard(): ReactElement {
       <ListRow
         icon="download-outline"
         hue="blue"
-        title={t('settings.export')}
-        note={t('settings.exportNote')}
-        onPress={() => void exportMyData('all')}
-      />
-      <ListRow
-        icon="download-outline"
-        hue="blue"
-        title={t('files.out.open')}
-        note={t('files.out.note')}
+        title={t('settings.export.title')}
         onPress={() => setIsExporting(true)}
       />
-      {isExporting && (
-        <Sheet title={t('files.out.open')} onClose={() => setIsExporting(false)}>
-          {(['runs', 'sets'] as const).map((kind) => (
-            <Button
-              key={kind}
-              kind="outline"
-              label={t(`files.out.${kind}`)}
-              onPress={() => void exportMyData(kind).then(() => setIsExporting(false))}
-            />
-          ))}
-        </Sheet>
-      )}
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
       <ListRow
         icon="shield-checkmark-outline"
         hue="blue"
