@@ -20,7 +20,7 @@ const RED_TUESDAY: Scene = {
 };
 
 const PAGES = [
-  ...['/', '/calendar', '/recovery', '/plans', '/settings', '/day/2027-03-29', '/review'],
+  ...['/', '/calendar', '/recovery', '/plans', '/settings', '/day/2027-03-29', '/review', '/paces'],
   ...['/absence', '/readings', '/import', '/maxes', '/profile', '/run?date=2027-03-30'],
   ...['race', 'running', 'lifting', 'days'].map((part) => `/plan/${part}`),
 ];

@@ -68,6 +68,7 @@ test('new paces are offered with their evidence, taken and undone', async ({
   await undo(page);
   await press(page, 'Use the new paces');
   await openTab(page, 'Plans');
+  await press(page, /^Paces and progress/);
   await expect(group(page, 'Your paces')).toContainText(/From your workouts.*4:57 \/km/);
   await expect(group(page, 'Running progress')).toContainText(/faster than in the week of/);
   await expectAccessible(page);
@@ -138,6 +139,7 @@ test('a workout goes to a watch and is judged, and a hard 5 km becomes a result'
   await undo(page);
   await press(page, 'Yes, count it');
   await openTab(page, 'Plans');
+  await press(page, /^Paces and progress/);
   await expect(group(page, 'Your paces')).toContainText('From your 5K in 23:10');
 });
 

@@ -7,6 +7,14 @@ const WEEK_FIVE = '2027-03-02';
 
 const row = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 
+/** Each day of this week, as the Calendar lists it. */
+async function thisWeek(page: Page) {
+  await openTab(page, 'Calendar');
+  const days = group(page, /^\w+day \d/);
+  await expect(days).toHaveCount(7);
+  return days;
+}
+
 test('a new running plan is previewed, joined at this week, and undone', async ({
   page,
   openAthlete,
@@ -17,7 +25,8 @@ test('a new running plan is previewed, joined at this week, and undone', async (
   await expectAccessible(page);
   const chart = group(page, 'Your weeks').getByRole('img');
   const runSoFar = /You have run .*/.exec((await chart.getAttribute('aria-label')) ?? '')![0];
-  const weekBefore = await group(page, 'This week').innerText();
+  const weekBefore = await (await thisWeek(page)).allTextContents();
+  await openTab(page, 'Plans');
 
   await row(page, 'Running plan').click();
   await page.getByRole('radio', { name: /^Advanced/ }).click();
@@ -34,7 +43,7 @@ test('a new running plan is previewed, joined at this week, and undone', async (
 
   await press(page, 'Undo');
   await expect(group(page, 'Current plan')).toContainText('Intermediate marathon');
-  await expect(group(page, 'This week')).toHaveText(weekBefore, { useInnerText: true });
+  await expect(await thisWeek(page)).toHaveText(weekBefore);
 });
 
 test('a change of race can be undone when the old race is days away', async ({
@@ -82,7 +91,7 @@ test('base training follows a race by itself, on both phones', async ({
   for (const phone of [page, await anotherPhone(athlete)]) {
     await openTab(phone, 'Plans');
     await expect(group(phone, 'Current plan')).toContainText('Base training');
-    await expect(group(phone, 'This week').getByText(/Long run/)).toHaveCount(1);
+    await expect((await thisWeek(phone)).getByText(/Long run/)).toHaveCount(1);
   }
   await openTab(page, 'Today');
 });
@@ -102,20 +111,18 @@ test('days and the lifting program change, and reach another phone', async ({
   await page.getByRole('radio', { name: 'Saturday' }).click();
   await press(page, 'Preview changes');
   await press(page, 'Rebuild my plan');
-  await expect(group(page, 'This week').getByRole('button', { name: /^Sat/ })).toContainText(
-    'Long run',
-  );
-  await expect(group(page, 'This week').getByRole('button', { name: /^Sun/ })).toContainText(
-    'Rest',
-  );
+  const days = await thisWeek(page);
+  await expect(days.nth(5)).toContainText('Long run');
+  await expect(days.nth(6)).toContainText('Rest');
 
+  await openTab(page, 'Plans');
   await row(page, 'Lifting program').click();
   await page.getByRole('radio', { name: /^5×5/ }).click();
   await press(page, 'Back');
   await press(page, 'Cancel');
   await press(page, 'Preview changes');
   await press(page, 'Rebuild my plan');
-  await expect(group(page, 'This week')).toContainText('Squat, bench and row');
+  await expect(await thisWeek(page)).toContainText(['Squat, bench and row']);
 
   const other = await anotherPhone(athlete);
   await openTab(other, 'Plans');
@@ -129,6 +136,7 @@ test('a result turns effort words into paces, on Plans and on Today', async ({
   await openAthlete({ today: '2027-02-02' });
   await expect(page.getByText(/1 km comfortably hard/)).toBeVisible();
   await openTab(page, 'Plans');
+  await press(page, /^Paces and progress/);
   await press(page, 'Add a result');
   await page.getByRole('combobox', { name: 'Result distance' }).selectOption({ label: '10K' });
   await page.getByRole('textbox', { name: 'Result time' }).fill('12:00');
@@ -139,6 +147,9 @@ test('a result turns effort words into paces, on Plans and on Today', async ({
 
   await expect(group(page, 'Your paces')).toContainText('4:15 /km');
   await expect(group(page, 'Your paces')).toContainText(/Predicted finish: 3:2\d:/);
+  await expectAccessible(page);
+  await press(page, 'Back');
+  await expect(row(page, 'Paces and progress')).toContainText(/Predicted finish: 3:2\d:/);
   await openTab(page, 'Today');
   await expect(page.getByText(/1 km at 4:15 \/km with 1 min jog/)).toBeVisible();
 });

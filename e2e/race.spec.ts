@@ -71,5 +71,6 @@ test('the result is still asked for once the next race is chosen', async ({
   await press(page, 'Save');
   await expect(group(page, 'How did your marathon go?')).toBeHidden();
   await openTab(page, 'Plans');
+  await press(page, /^Paces and progress/);
   await expect(page.getByText(/From your marathon in 3:49:45/)).toBeVisible();
 });

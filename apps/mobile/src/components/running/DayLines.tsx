@@ -9,17 +9,16 @@ import { dateText } from '@/i18n/phrases/dates';
 import { sessionTitle } from '@/i18n/phrases/day';
 
 import { SessionTag, SPORT_STYLE } from '../day/SessionHeading';
-import { Column, Divider, Icon, Row, Tappable, Txt } from '../ui';
+import { Column, Divider, Icon, Row, Txt } from '../ui';
 
 interface Props {
   days: readonly TrainingDay[];
   today: CivilDate;
   units: Units;
-  onOpen?: (date: CivilDate) => void;
 }
 
 /** A line a day, with its sessions in the order in which to do them. */
-export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
+export function DayLines({ days, today, units }: Props): ReactElement {
   const { t } = useTranslation();
   const lineOf = ({ date, sessions }: TrainingDay): ReactElement => (
     <Row style={styles.line}>
@@ -40,7 +39,6 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
           </Row>
         ))}
       </Column>
-      {onOpen && <Icon icon="chevron-forward" size={16} ink="muted" />}
     </Row>
   );
   return (
@@ -48,11 +46,7 @@ export function DayLines({ days, today, units, onOpen }: Props): ReactElement {
       {days.map((day) => (
         <Column key={day.date} gap="none">
           <Divider />
-          {onOpen ? (
-            <Tappable onPress={() => onOpen(day.date)}>{lineOf(day)}</Tappable>
-          ) : (
-            lineOf(day)
-          )}
+          {lineOf(day)}
         </Column>
       ))}
     </Column>

@@ -2,20 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLines } from '@/components/running/DayLines';
 import { Card, ListRow, Notice, Page } from '@/components/ui';
 import { runPlanById } from '@/data/runPlans';
 import { trainingDayOn } from '@/domain/day/day';
 import { currentChoices, type PlanChoices } from '@/domain/running/changePlan';
 import { usualRunsOn } from '@/domain/running/recentVolume';
 import { hasRaced } from '@/domain/running/results';
-import { datesIn, weekOf } from '@/domain/time/civil';
-import { useToday, useUnits } from '@/hooks/useAthlete';
+import { useToday } from '@/hooks/useAthlete';
 import { useDayContext } from '@/hooks/useDay';
 import { choiceTexts } from '@/i18n/phrases/plans';
 
-import { RunningCard } from '../review/RunningCard';
-import { PacesCard } from './PacesCard';
+import { PacesRow } from './PacesRow';
 import { PlanHero } from './PlanHero';
 import { SeasonCard } from './SeasonCard';
 
@@ -53,7 +50,6 @@ function ChangeRows({ choices, isOver }: { choices: PlanChoices; isOver: boolean
 
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
-  const units = useUnits();
   const context = useDayContext();
   const { records, today } = context;
   const choices = currentChoices(records, runPlanById, today);
@@ -69,7 +65,6 @@ export function PlansScreen(): ReactElement {
   const { race } = choices;
   const { position } = trainingDayOn(context, today);
   const isOver = !!race && hasRaced(records, race, today);
-  const days = datesIn(weekOf(today)).map((date) => trainingDayOn(context, date));
   return (
     <Page title={title}>
       {position && (
@@ -80,18 +75,9 @@ export function PlansScreen(): ReactElement {
           isOver={isOver}
         />
       )}
+      <PacesRow records={records} race={race} isOver={isOver} />
       <ChangeRows choices={choices} isOver={isOver} />
       <SeasonCard context={context} />
-      <Card title={t('plans.overview.thisWeek')}>
-        <DayLines
-          days={days.filter((day) => day.position)}
-          today={today}
-          units={units}
-          onOpen={(date) => router.push(`/day/${date}`)}
-        />
-      </Card>
-      <RunningCard brief records={records} date={today} />
-      <PacesCard records={records} race={race} />
     </Page>
   );
 }

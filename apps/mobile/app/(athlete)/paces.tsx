@@ -1,0 +1,1 @@
+export { PacesScreen as default } from '@/screens/plans/PacesScreen';
