@@ -81,14 +81,12 @@ test('an unknown link opens Today, or else Welcome', async ({ page, openAthlete 
 test('a screen that throws shows the way back', async ({ page, openAthlete }) => {
   await openAthlete();
   await page.addInitScript(() => {
-    const { get } = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format')!;
-    // Breaks one screen, as a bug in it would.
-    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
-      get() {
-        if (location.pathname === '/plans' && !sessionStorage.mended) throw new Error('A bug');
-        return get!.call(this);
-      },
-    });
+    const { log10 } = Math;
+    // Breaks one screen's chart, as a bug in it would.
+    Math.log10 = (value) => {
+      if (location.pathname === '/plans' && !sessionStorage.mended) throw new Error('A bug');
+      return log10(value);
+    };
   });
   await page.goto('/plans');
   await expect(page.getByText('This screen hit a problem')).toBeVisible();

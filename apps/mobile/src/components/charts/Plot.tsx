@@ -25,7 +25,7 @@ export function Plot({ height, draw, children, ...view }: PlotProps): ReactEleme
         layout.width > 0 && setWidth(Math.round(layout.width))
       }
     >
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
         {draw(width)}
       </Svg>
       {children}
