@@ -11,12 +11,13 @@ import { useDayContext } from './useDay';
 
 type Logs = RecordSet['SessionLog'];
 
-/** The logs that count, of all years. Undefined until the older ones are read from storage. */
-export function useEveryLog(): Logs | undefined {
+/** The logs that count, of all years. The older ones are slow to read, so it is undefined until they are needed and read. */
+export function useEveryLog(isNeeded = true): Logs | undefined {
   const { records } = useDayContext();
   const [from] = useState(firstLoadedDay);
   const [older, setOlder] = useState<Logs>();
   useEffect(() => {
+    if (!isNeeded) return;
     let wanted = true;
     readHistory('SessionLog', { from: '0001-01-01', to: plusDays(from, -1) })
       .then((stored) => wanted && setOlder(matchLogs([], stored, () => undefined).logs))
@@ -24,7 +25,7 @@ export function useEveryLog(): Logs | undefined {
     return () => {
       wanted = false;
     };
-  }, [from]);
+  }, [from, isNeeded]);
   if (!older) return undefined;
   // Months that have been opened since are in both, and the record set's copy is the newer.
   const loaded = logsOf(records);

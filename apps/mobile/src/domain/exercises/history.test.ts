@@ -1,5 +1,5 @@
 import { unplannedLiftLog } from '../logging/liftLog';
-import { outingsOf, recordsIn, repsToBeat } from './history';
+import { bestsIn, outingsOf, recordsIn, repsToBeat } from './history';
 
 const set = (reps, kg, more = {}) => ({ exercise: 'squat', reps, kg, ...more });
 const lift = (date, ...sets) => ({ ...unplannedLiftLog({ id: date, date }), sets });
@@ -34,10 +34,20 @@ it.each([
   const log = lift('2027-02-08', done);
   const later = lift('2027-02-15', set(10, 200));
   expect(recordsIn(log, [later, log, FIRST])[0]?.kind).toBe(kind);
+  expect(recordsIn(log, [later, log], bestsIn([FIRST]))[0]?.kind).toBe(kind);
 });
 
 it('counts reps at bodyweight, and no first time as a record', () => {
   const [before, after] = [lift('2027-02-01', set(8, 0)), lift('2027-02-08', set(9, 0))];
   expect(recordsIn(after, [before])).toEqual([{ kind: 'mostReps', set: set(9, 0) }]);
   expect(recordsIn(before, [before, after])).toEqual([]);
+});
+
+it('keeps each exercise’s heaviest and best work set, older bests included', () => {
+  const chinUp = set(12, 0, { exercise: 'chinUp' });
+  expect(bestsIn([FIRST], [set(1, 110), set(5, 95), chinUp])).toEqual([
+    set(1, 110),
+    set(8, 100),
+    chinUp,
+  ]);
 });

@@ -15,12 +15,11 @@ export interface Outing {
   sets: LoggedSet[];
 }
 
+const isWorkSet = (log: LiftLog, set: LoggedSet): boolean =>
+  (set.role ?? log.prescribed?.[set.index ?? -1]?.role) !== 'warmup';
+
 const workSetsOf = (log: LiftLog, exercise: string): LoggedSet[] =>
-  log.sets.filter(
-    (set) =>
-      set.exercise === exercise &&
-      (set.role ?? log.prescribed?.[set.index ?? -1]?.role) !== 'warmup',
-  );
+  log.sets.filter((set) => set.exercise === exercise && isWorkSet(log, set));
 
 const outingsIn = (lifts: Saved<LiftLog>[], exercise: string): Outing[] =>
   lifts
@@ -52,6 +51,18 @@ export const heaviestSetOf = (sets: readonly LoggedSet[]): LoggedSet | undefined
 
 export const setsOf = (outings: readonly Outing[]): LoggedSet[] =>
   outings.flatMap(({ sets }) => sets);
+
+/** Each exercise's heaviest and best set: all that a later record is measured against. */
+export function bestsIn(logs: Logs, olderBests: readonly LoggedSet[] = []): LoggedSet[] {
+  const work = liftLogsOf(logs).flatMap((log) => log.sets.filter((set) => isWorkSet(log, set)));
+  const byExercise = new Map<string, LoggedSet[]>();
+  for (const { exercise, reps, kg } of [...olderBests, ...work]) {
+    if (!byExercise.has(exercise)) byExercise.set(exercise, []);
+    byExercise.get(exercise)?.push({ exercise, reps, kg });
+  }
+  const bests = [...byExercise.values()].flatMap((sets) => [heaviestSetOf(sets), bestSetOf(sets)]);
+  return [...new Set(bests)].filter((set) => set !== undefined);
+}
 
 function beats(set: Effort, best: Effort): boolean {
   if (set.kg === 0 && best.kg === 0) return set.reps > best.reps;
@@ -85,12 +96,22 @@ function recordAmong(sets: LoggedSet[], earlier: LoggedSet[]): PersonalRecord | 
   return { kind: best.kg > 0 ? 'strongest' : 'mostReps', set: best };
 }
 
-/** At most one an exercise. A first time sets no record, since there was nothing to beat. */
-export function recordsIn(log: Saved<LiftLog>, logs: Logs): PersonalRecord[] {
+/**
+ * At most one an exercise. A first time sets no record, since there was nothing to beat.
+ * `olderBests` stand for the logs before these.
+ */
+export function recordsIn(
+  log: Saved<LiftLog>,
+  logs: Logs,
+  olderBests: readonly LoggedSet[] = [],
+): PersonalRecord[] {
   const lifts = liftLogsOf([...logs.filter(({ id }) => id !== log.id), log]);
   const earlier = lifts.slice(0, Math.max(0, lifts.indexOf(log)));
   return [...new Set(log.sets.map(({ exercise }) => exercise))].flatMap(
     (exercise) =>
-      recordAmong(workSetsOf(log, exercise), setsOf(outingsIn(earlier, exercise))) ?? [],
+      recordAmong(workSetsOf(log, exercise), [
+        ...olderBests.filter((set) => set.exercise === exercise),
+        ...setsOf(outingsIn(earlier, exercise)),
+      ]) ?? [],
   );
 }

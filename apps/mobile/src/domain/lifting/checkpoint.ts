@@ -1,5 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 
+import { bestsIn } from '../exercises/history';
 import { EMPTY_RECORDS, type RecordSet } from '../records/recordSet';
 import { logsOf } from '../schedule/timeline';
 import { foldInputsOf, foldLifts, progressAfter, type LiftCheckpoint } from './fold';
@@ -27,5 +28,7 @@ export function checkpointOf(
   };
   const matched = logsOf({ ...EMPTY_RECORDS, ...history, Enrollment: inputs.enrollments });
   const counted = matched.filter(({ date }) => date < before);
-  return { before, progress: progressAfter(foldLifts(counted, inputs, before, earlier)) };
+  const progress = progressAfter(foldLifts(counted, inputs, before, earlier));
+  const olderBests = earlier ? earlier.bests : [];
+  return { before, progress, bests: olderBests && bestsIn(counted, olderBests) };
 }

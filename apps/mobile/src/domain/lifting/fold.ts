@@ -1,4 +1,4 @@
-import type { CivilDate, LiftProgramId } from '@rlt/records';
+import type { CivilDate, LiftProgramId, LoggedSet } from '@rlt/records';
 
 import { isSame } from '../records/diff';
 import type { RecordSet } from '../records/recordSet';
@@ -40,6 +40,8 @@ export function foldInputsOf(records: RecordSet, before?: CivilDate): FoldInputs
 export interface LiftCheckpoint {
   before: CivilDate;
   progress: LiftProgress;
+  /** Each exercise's heaviest and best set. Unknown while older months are still arriving. */
+  bests?: LoggedSet[];
 }
 
 export interface FoldStep {
