@@ -268,6 +268,7 @@ test('a skip goes on from the exercise that was jumped to, and a refusal comes i
 }) => {
   await openAthlete(FIVE_BY_FIVE);
   await press(page, 'Start lift');
+  await button(group(page, 'Bench press'), /^\d sets 5 × [\d.]+ kg$/).click();
   await button(group(page, 'Bench press'), /^Set 1,/).click();
   await expect(current(page)).toBeInViewport();
   await press(page, 'Skip set');

@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { stopAll } from '@/domain/stopAll';
 import { recordError } from '@/services/crash';
 import { keepScreenAwake, prepareChime } from '@/services/workout';
 
@@ -16,15 +17,22 @@ export const useSecondsUntil = (instant: number | null): number =>
     instant === null ? 0 : Math.ceil((instant - Date.now()) / 1000),
   );
 
+/** Out of the way of the tap that opens the logger. */
+const CHIME_DELAY_MS = 1000;
+
+function loadChime(): void {
+  try {
+    prepareChime();
+  } catch (error) {
+    recordError(error);
+  }
+}
+
 /** Keeps the screen on, and has the chime loaded before the first rest ends. */
 export function useWorkoutDevice(active: boolean): void {
   useEffect(() => {
     if (!active) return;
-    try {
-      prepareChime();
-    } catch (error) {
-      recordError(error);
-    }
-    return keepScreenAwake();
+    const timer = setTimeout(loadChime, CHIME_DELAY_MS);
+    return stopAll([keepScreenAwake(), () => clearTimeout(timer)]);
   }, [active]);
 }

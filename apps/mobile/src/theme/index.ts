@@ -1,4 +1,5 @@
 export * from './typography';
 export * from './metrics';
 export * from './palette';
+export * from './useIsTight';
 export * from './usePalette';

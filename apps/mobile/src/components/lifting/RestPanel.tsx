@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circle-timer';
 
 import { clockText } from '@/i18n/phrases/measures';
-import { usePalette } from '@/theme';
+import { useIsTight, usePalette } from '@/theme';
 
-import { Button, Column, Row, Txt } from '../ui';
+import { Button, Column, IconButton, Row, Txt } from '../ui';
 
 const STEP_SEC = 15;
 
@@ -22,6 +22,7 @@ interface Props {
 export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isTight = useIsTight();
   const time = clockText(leftSec);
   return (
     <Row gap="md" role="group" aria-label={t('lifting.rest.title')}>
@@ -44,12 +45,15 @@ export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props):
         </CountdownCircleTimer>
       </View>
       <Column grow gap="xs">
-        <Txt as="strong" numberOfLines={1}>
-          {next}
-        </Txt>
+        {!isTight && (
+          <Txt as="strong" numberOfLines={1}>
+            {next}
+          </Txt>
+        )}
         <Row>
           <Button
             kind="outline"
+            grow={isTight}
             repeats
             label={t('lifting.rest.shorter')}
             spokenLabel={t('lifting.rest.shorterSpoken')}
@@ -57,12 +61,22 @@ export function RestPanel({ leftSec, totalSec, next, onResize, onSkip }: Props):
           />
           <Button
             kind="outline"
+            grow={isTight}
             repeats
             label={t('lifting.rest.longer')}
             spokenLabel={t('lifting.rest.longerSpoken')}
             onPress={() => onResize(totalSec + STEP_SEC)}
           />
-          <Button grow kind="outline" label={t('lifting.rest.skip')} onPress={onSkip} />
+          {isTight ? (
+            <IconButton
+              filled
+              icon="play-skip-forward"
+              label={t('lifting.rest.skip')}
+              onPress={onSkip}
+            />
+          ) : (
+            <Button grow kind="outline" label={t('lifting.rest.skip')} onPress={onSkip} />
+          )}
         </Row>
       </Column>
     </Row>

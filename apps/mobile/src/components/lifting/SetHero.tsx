@@ -21,6 +21,9 @@ interface Props {
   onOptions: () => void;
 }
 
+/** A line may end between sets, but not inside "5 × 100 kg". */
+const unbroken = (sets: string): string => sets.replace(/([^·,]) /g, '$1\u00a0');
+
 export function SetHero(props: Props): ReactElement | null {
   const { line, lastTime, toBeat, note, eased, skipAdvised, unit, onOptions } = props;
   const { t } = useTranslation();
@@ -36,7 +39,9 @@ export function SetHero(props: Props): ReactElement | null {
             {planned.optional && <Pill hue="green" label={t('lifting.logger.topSet')} />}
             {skipAdvised && <Pill hue="amber" label={t('lifting.logger.skipAdvised')} />}
           </Row>
-          <Txt as="banner">{exerciseName(exercise)}</Txt>
+          <Txt as="banner" maxFontSizeMultiplier={1.2}>
+            {exerciseName(exercise)}
+          </Txt>
         </Column>
         <IconButton
           icon="ellipsis-horizontal"
@@ -54,7 +59,7 @@ export function SetHero(props: Props): ReactElement | null {
         )}
         {lastTime.length > 0 && (
           <Txt ink="muted">
-            {t('lifting.logger.lastTime', { sets: doneSetsText(lastTime, unit) })}
+            {t('lifting.logger.lastTime', { sets: unbroken(doneSetsText(lastTime, unit)) })}
           </Txt>
         )}
         {note ? (

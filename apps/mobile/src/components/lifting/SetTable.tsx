@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { byExercise } from '@/domain/lifting/sets';
@@ -31,18 +31,23 @@ const Line = memo(function Line({ line, state, unit, onPick }: LineProps): React
   const { index, place } = line;
   const { name, figures, note } = wordsOf(line, unit);
   const style = [styles.line, state === 'current' && styles.current];
+  const set = (
+    <Txt as="strong" ink={state === 'done' || state === 'current' ? 'ink' : 'muted'} style={styles.figures}>
+      {figures}
+    </Txt>
+  );
   const content = (
     <>
       <Icon {...MARKS[state]} />
       <Txt ink="grey" style={styles.name}>
         {name}
       </Txt>
-      <View style={styles.figures}>
-        <Txt as="strong" ink={state === 'done' || state === 'current' ? 'ink' : 'muted'}>
-          {figures}
-        </Txt>
-        {note ? <Txt as="note">{note}</Txt> : null}
-      </View>
+      {note ? (
+        <View style={styles.noted}>
+          {set}
+          <Txt as="note" style={styles.figures}>{note}</Txt>
+        </View>
+      ) : set}
     </>
   );
   if (!onPick) return <View style={style}>{content}</View>;
@@ -55,6 +60,29 @@ const Line = memo(function Line({ line, state, unit, onPick }: LineProps): React
     </Tappable>
   );
 }, isSame);
+
+/** Stands for the sets of an exercise whose turn has not come. */
+function FoldedLines(props: {
+  lines: SetLine[];
+  unit: WeightUnit;
+  onOpen: () => void;
+}): ReactElement {
+  const { lines, unit, onOpen } = props;
+  const styles = useStyles();
+  const planned = lines.flatMap((line) => (line.planned?.optional ? [] : (line.planned ?? [])));
+  const [top] = planned.sort((a, b) => b.kg - a.kg);
+  return (
+    <Tappable aria-expanded={false} onPress={onOpen} style={styles.line}>
+      <Icon icon="chevron-down" ink="muted" />
+      <Txt ink="grey" style={styles.name}>
+        {t('lifting.logger.folded', { count: lines.length })}
+      </Txt>
+      <Txt as="strong" ink="muted" style={styles.figures}>
+        {top && setText(top, unit)}
+      </Txt>
+    </Tappable>
+  );
+}
 
 function OptionsButton(props: {
   exercise: string;
@@ -98,24 +126,33 @@ interface Props extends Pick<LineProps, 'onPick'> {
 const stateOf = ({ done, index, skipped }: SetLine, currentIndex?: number): LineProps['state'] =>
   done ? 'done' : index === currentIndex ? 'current' : skipped ? 'skipped' : 'open';
 
-const ExerciseCard = memo(function ExerciseCard(props: Props & { exercise: string }): ReactElement {
-  const { exercise, lines, currentIndex, unit, onPick, onOptions } = props;
+const ExerciseCard = memo(function ExerciseCard(
+  props: Props & { exercise: string; folds: boolean },
+): ReactElement {
+  const { exercise, lines, currentIndex, unit, onPick, onOptions, folds } = props;
+  const [isOpened, setOpened] = useState(false);
+  const isFolded =
+    folds && !isOpened && lines.every((line) => stateOf(line, currentIndex) === 'open');
   return (
     <Card
       title={exerciseName(exercise)}
       aside={onOptions && <OptionsButton exercise={exercise} onOptions={onOptions} />}
     >
-      <View>
-        {lines.map((line) => (
-          <Line
-            key={`${line.role}${line.n}`}
-            line={line}
-            unit={unit}
-            state={stateOf(line, currentIndex)}
-            onPick={onPick}
-          />
-        ))}
-      </View>
+      {isFolded ? (
+        <FoldedLines lines={lines} unit={unit} onOpen={() => setOpened(true)} />
+      ) : (
+        <View>
+          {lines.map((line) => (
+            <Line
+              key={`${line.role}${line.n}`}
+              line={line}
+              unit={unit}
+              state={stateOf(line, currentIndex)}
+              onPick={onPick}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }, isSame);
@@ -128,6 +165,7 @@ export function SetTable({ lines, currentIndex, ...shared }: Props): ReactElemen
           key={exercise}
           exercise={exercise}
           lines={own}
+          folds={currentIndex !== undefined && own.length > 1}
           currentIndex={own.find(({ index }) => index === currentIndex)?.index}
           {...shared}
         />
@@ -148,6 +186,7 @@ const useStyles = themedStyles((palette) => ({
   },
   current: { backgroundColor: palette.coral.tint },
   options: { margin: -spacing.md },
-  name: { flex: 1 },
-  figures: { flexShrink: 1, alignItems: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  noted: { flexShrink: 1, maxWidth: '60%' },
+  figures: { flexShrink: 1, textAlign: 'right' },
 }));

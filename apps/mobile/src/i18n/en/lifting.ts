@@ -38,9 +38,9 @@ export const lifting = {
     finishLift: 'Finish lift',
     finishTitle: 'Finish now?',
     finishLeft_one:
-      '{{count}} set is still to do. An exercise that you stop part-way counts as a miss. One that you leave out does not.',
+      '{{count}} set is still to do. An exercise that you stop part-way counts as a miss.',
     finishLeft_other:
-      '{{count}} sets are still to do. An exercise that you stop part-way counts as a miss. One that you leave out does not.',
+      '{{count}} sets are still to do. An exercise that you stop part-way counts as a miss.',
     finishLeftNeutral_one:
       '{{count}} set is still to do. This session does not move your loads either way.',
     finishLeftNeutral_other:
@@ -73,6 +73,7 @@ export const lifting = {
     undoSet: 'Undo set',
     progress: 'Progress',
     count: '{{done}} / {{of}} sets',
+    folded: '{{count}} sets',
     saved: 'Saved',
     notSaved:
       'That set was not saved: this device could not store it. Free some space and try again.',

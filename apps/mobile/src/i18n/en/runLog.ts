@@ -1,7 +1,6 @@
 export const runLog = {
   title: 'Log a run',
   editTitle: 'Your run',
-  planned: 'Planned: {{run}}',
   isPlanned: 'This is the day’s planned run',
   isPlannedFor: 'This is the run planned for {{date}}',
   fromStore: 'From your health store',

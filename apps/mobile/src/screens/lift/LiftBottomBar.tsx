@@ -6,6 +6,7 @@ import { RestPanel } from '@/components/lifting/RestPanel';
 import { Button, Column, Row, TapBlocker } from '@/components/ui';
 import { useSecondsUntil } from '@/hooks/useWorkout';
 import { setRestLength, skipRest, useRestTimer } from '@/store/restTimer';
+import { useIsTight } from '@/theme';
 
 import type { SetEntry } from './useSetEntry';
 
@@ -43,6 +44,7 @@ export function LiftBottomBar({ entry, next, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const restEndsAt = useRestTimer((state) => state.endsAt);
   const isRestOver = useRestTimer((state) => state.over);
+  const isTight = useIsTight();
   if (!next) {
     return (
       <Button
@@ -68,7 +70,7 @@ export function LiftBottomBar({ entry, next, onFinish }: Props): ReactElement {
           <Button
             big
             grow
-            icon="checkmark-circle-outline"
+            icon={isTight ? undefined : 'checkmark-circle-outline'}
             label={t('lifting.logger.complete')}
             onPress={closingKeyboard(entry.complete)}
           />

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
-import { Button, Card, ConfirmSheet, Page, ToggleRow, Txt } from '@/components/ui';
+import { ConfirmSheet, Page, ToggleRow } from '@/components/ui';
 import type { DayRun } from '@/domain/day/types';
 import type { Saved } from '@/domain/records/recordSet';
 import {
@@ -31,7 +31,6 @@ import { useEditBase } from '@/hooks/useEditBase';
 import { dateText } from '@/i18n/phrases/dates';
 import { clockText, distanceText, paceText } from '@/i18n/phrases/measures';
 import { courseName } from '@/i18n/phrases/paces';
-import { runTitle } from '@/i18n/phrases/running';
 import { useHealth } from '@/store/health';
 import { saveWithUndo } from '@/store/records';
 
@@ -39,8 +38,10 @@ import { DeleteLog } from '../logging/DeleteLog';
 import { leaveLogger } from '../logging/route';
 import { useSecondLook } from '../race/useSecondLook';
 import { goBack } from '../shell/goBack';
+import { PlannedRunChoice } from './PlannedRunChoice';
 import { fieldsOf, runRules, type RunFields, type RunValues } from './runForm';
 import { RunInputs } from './RunInputs';
+import { SaveRunBar } from './SaveRunBar';
 import { WorkoutInput } from './WorkoutInput';
 import { WorkoutOffers } from './WorkoutOffers';
 
@@ -52,7 +53,7 @@ interface Props {
 
 export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const { t } = useTranslation();
-  const units = useUnits();
+  const unit = useUnits().distance;
   const context = useDayContext();
   const { records, today } = context;
   const now = found && (findRun(context, { logId: found.id }).log ?? found);
@@ -68,7 +69,6 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   const counted = log && (log.race ?? typedResultFor(records, log));
   const [isResult, setIsResult] = useState(!log || !!counted);
 
-  const unit = units.distance;
   function plannedFor(
     day: CivilDate,
     distance: string,
@@ -134,43 +134,16 @@ export function RunEditor({ date, session, log: found }: Props): ReactElement {
   return (
     <Page
       title={t(log ? 'runLog.editTitle' : 'runLog.title')}
-      subtitle={
-        planned
-          ? t('runLog.planned', { run: runTitle(planned.run, units) })
-          : dateText(isLoggable(typedDate, today) ? typedDate : date, 'long')
-      }
+      subtitle={dateText(isLoggable(typedDate, today) ? typedDate : date, 'long')}
       onBack={goBack}
-      bottomBar={
-        <>
-          {/* A typed field takes the focus when it is refused, but the effort may be out of view. */}
-          {formState.errors.effort && (
-            <Txt as="label" ink="red" center>
-              {t('runLog.effortFirst')}
-            </Txt>
-          )}
-          <Button
-            label={t('runLog.save')}
-            busy={formState.isSubmitting}
-            onPress={() => void submit()}
-          />
-        </>
-      }
+      bottomBar={<SaveRunBar control={control} onSave={() => void submit()} />}
     >
-      {ties.options.length > 0 && (
-        <Card>
-          {ties.options.map((run) => (
-            <ToggleRow
-              key={run.id}
-              title={t(run.date === typedDate ? 'runLog.isPlanned' : 'runLog.isPlannedFor', {
-                date: dateText(run.date),
-              })}
-              note={runTitle(run.run, units)}
-              on={run === planned}
-              onChange={(on) => setChoice({ date: typedDate, id: on ? run.id : undefined })}
-            />
-          ))}
-        </Card>
-      )}
+      <PlannedRunChoice
+        runs={ties.options}
+        chosen={planned}
+        date={typedDate}
+        onChoose={(run) => setChoice({ date: typedDate, id: run?.id })}
+      />
       {!log && hasStore && isLoggable(typedDate, today) && (
         <WorkoutOffers
           date={typedDate}

@@ -1,11 +1,12 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Tappable, Txt } from '@/components/ui';
-import { spacing, themedStyles } from '@/theme';
+import { spacing, themedStyles, useIsTight } from '@/theme';
 
+import { noteShownTab } from './goToToday';
 import { TabScene } from './TabScene';
 
 const TABS = [
@@ -33,7 +34,7 @@ function Tab({ tab: { route, name, icon }, active, navigation }: TabProps): Reac
       style={styles.tab}
     >
       <Icon icon={active ? icon : `${icon}-outline`} size={23} ink={ink} />
-      <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Txt as="label" ink={ink} numberOfLines={1} maxFontSizeMultiplier={useIsTight() ? 1 : 1.1}>
         {t(`common.tabs.${name}`)}
       </Txt>
     </Tappable>
@@ -43,6 +44,7 @@ function Tab({ tab: { route, name, icon }, active, navigation }: TabProps): Reac
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const shown = state.routes[state.index]?.name;
+  useEffect(() => noteShownTab(shown), [shown]);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (

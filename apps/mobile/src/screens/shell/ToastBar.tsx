@@ -32,17 +32,19 @@ export function ToastBar(): ReactElement | null {
     <PaletteContext value={DARK}>
       <Row role={failure ? 'alert' : 'status'} style={[styles.bar, { bottom }]}>
         {failure && <Icon icon="alert-circle" ink="red" />}
-        <Txt style={styles.message}>{message}</Txt>
-        {action && (
-          <Button
-            kind="link"
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.run();
-            }}
-          />
-        )}
+        <Row grow wrap gap="none" style={styles.words}>
+          <Txt style={styles.message}>{message}</Txt>
+          {action && (
+            <Button
+              kind="link"
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.run();
+              }}
+            />
+          )}
+        </Row>
         <IconButton icon="close" label={t('common.dismiss')} onPress={hideToast} />
       </Row>
     </PaletteContext>
@@ -61,5 +63,7 @@ const styles = StyleSheet.create({
     borderColor: DARK.edge,
     backgroundColor: DARK.card,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  words: { justifyContent: 'flex-end', columnGap: spacing.sm },
+  // With large text the button drops below, rather than squeezing the message.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: spacing.xs },
 });
