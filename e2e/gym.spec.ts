@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
-import type { RecordSet } from '@/domain/records/recordSet';
+import { unplannedLiftLog } from '@/domain/logging/liftLog';
+import { putRecord, type RecordSet } from '@/domain/records/recordSet';
 import { calendarOf } from '@/domain/schedule/timeline';
 
 import {
@@ -44,6 +47,28 @@ test('a lift as planned takes one tap a set, and ends on its records', async ({
   await expect(page.getByRole('img', { name: /^Estimated 1RM \(kg\): from/ })).toBeVisible();
   await expect(group(page, 'Sessions')).toContainText('Feb 2027');
   await expectAccessible(page);
+});
+
+test('an exercise’s bests cover the years that its page has not read yet', async ({
+  page,
+  openAthlete,
+}) => {
+  const old = {
+    ...unplannedLiftLog({ id: randomUUID(), date: '2024-03-05' }),
+    sets: [{ exercise: 'squat', reps: 3, kg: 200 }],
+  };
+  await openAthlete({
+    liftProgram: '5x5',
+    lived: true,
+    today: liftDay(5),
+    edits: () => [putRecord('SessionLog', old)],
+  });
+  await page.goto('/exercise?id=squat');
+  await expect(group(page, 'Heaviest')).toContainText('3 × 200 kg');
+  await expect(group(page, 'Sessions')).not.toContainText('Mar 2024');
+  await press(page, 'Show older');
+  await expect(group(page, 'Sessions')).toContainText('Mar 2024');
+  await expect(button(page, 'Show older')).toBeHidden();
 });
 
 test('loads round to my plates', async ({ page, openAthlete }) => {

@@ -1,12 +1,15 @@
 import { LIMITS } from '@rlt/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { WeightUnit } from '@/domain/units/units';
 
-import { Field, Row, Stepper } from '../ui';
+import { FieldRow } from '../forms/FieldRow';
+import { Field, Stepper } from '../ui';
 import { stepValue, stepLoad, type LoadStepper, type SetDraft, type SetErrors } from './setDraft';
+
+/** Side by side where "107.5" fits between its buttons. */
+const WIDTHS = [156, 122];
 
 interface Props {
   draft: SetDraft;
@@ -29,31 +32,25 @@ export function SetFields({
   const change = (part: Partial<SetDraft>): void => onChange({ ...draft, ...part });
   return (
     <>
-      <Row align="flex-start" wrap>
-        <Row align="flex-start" style={styles.load}>
-          <Stepper
-            grow
-            label={t('lifting.logger.load', { unit: t(`common.unit.${unit}`) })}
-            value={draft.kg}
-            error={errors?.kg}
-            onChangeText={(kg) => change({ kg })}
-            onStep={(direction) => change({ kg: stepLoad(draft.kg, direction, unit, nextLoad) })}
-          />
-        </Row>
-        <Row align="flex-start" style={styles.reps}>
-          <Stepper
-            grow
-            label={t('lifting.logger.reps')}
-            inputMode="numeric"
-            value={draft.reps}
-            error={errors?.reps}
-            onChangeText={(reps) => change({ reps })}
-            onStep={(direction) =>
-              change({ reps: stepValue(draft.reps, direction, LIMITS.reps.max) })
-            }
-          />
-        </Row>
-      </Row>
+      <FieldRow widths={WIDTHS}>
+        <Stepper
+          label={t('lifting.logger.load', { unit: t(`common.unit.${unit}`) })}
+          value={draft.kg}
+          error={errors?.kg}
+          onChangeText={(kg) => change({ kg })}
+          onStep={(direction) => change({ kg: stepLoad(draft.kg, direction, unit, nextLoad) })}
+        />
+        <Stepper
+          label={t('lifting.logger.reps')}
+          inputMode="numeric"
+          value={draft.reps}
+          error={errors?.reps}
+          onChangeText={(reps) => change({ reps })}
+          onStep={(direction) =>
+            change({ reps: stepValue(draft.reps, direction, LIMITS.reps.max) })
+          }
+        />
+      </FieldRow>
       {showRpe && (
         <Field
           label={t('lifting.logger.rpe')}
@@ -67,9 +64,3 @@ export function SetFields({
     </>
   );
 }
-
-// Side by side where "107.5" fits between its buttons, and one above the other where it does not.
-const styles = StyleSheet.create({
-  load: { flexGrow: 1, flexBasis: 156 },
-  reps: { flexGrow: 1, flexBasis: 122 },
-});

@@ -32,7 +32,11 @@ const Line = memo(function Line({ line, state, unit, onPick }: LineProps): React
   const { name, figures, note } = wordsOf(line, unit);
   const style = [styles.line, state === 'current' && styles.current];
   const set = (
-    <Txt as="strong" ink={state === 'done' || state === 'current' ? 'ink' : 'muted'} style={styles.figures}>
+    <Txt
+      as="strong"
+      ink={state === 'done' || state === 'current' ? 'ink' : 'muted'}
+      style={styles.figures}
+    >
       {figures}
     </Txt>
   );
@@ -45,9 +49,13 @@ const Line = memo(function Line({ line, state, unit, onPick }: LineProps): React
       {note ? (
         <View style={styles.noted}>
           {set}
-          <Txt as="note" style={styles.figures}>{note}</Txt>
+          <Txt as="note" style={styles.figures}>
+            {note}
+          </Txt>
         </View>
-      ) : set}
+      ) : (
+        set
+      )}
     </>
   );
   if (!onPick) return <View style={style}>{content}</View>;
@@ -186,7 +194,7 @@ const useStyles = themedStyles((palette) => ({
   },
   current: { backgroundColor: palette.coral.tint },
   options: { margin: -spacing.md },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
   noted: { flexShrink: 1, maxWidth: '60%' },
   figures: { flexShrink: 1, textAlign: 'right' },
 }));

@@ -72,5 +72,5 @@ export function shardsOf(manifest: Manifest, type: RecordType, span?: DateSpan):
   return yearsOf(manifest, type)
     .filter((year) => !span || (year >= span.from.slice(0, 4) && year <= span.to.slice(0, 4)))
     .flatMap((year) => shardsOfYear(type, year))
-    .filter((name) => hasShard(manifest, name) && (!span || touchesSpan(name, span)));
+    .filter((name) => (!span || touchesSpan(name, span)) && hasShard(manifest, name));
 }

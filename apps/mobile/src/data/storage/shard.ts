@@ -45,10 +45,12 @@ export interface ShardWrite {
 const STARTS_WITH_MONTH = /^\d{4}-(0[1-9]|1[0-2])/;
 const MONTH_NUMBERS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
 
-export const typeOfShard = (name: ShardName): RecordType => name.split('/')[0] as RecordType;
+export const typeOfShard = (name: ShardName): RecordType =>
+  (name.includes('/') ? name.slice(0, name.indexOf('/')) : name) as RecordType;
 
 /** `YYYY-MM`, or empty for a type that has no dates. */
-export const monthOfShard = (name: ShardName): string => name.split('/')[1] ?? '';
+export const monthOfShard = (name: ShardName): string =>
+  name.includes('/') ? name.slice(name.indexOf('/') + 1) : '';
 
 export const shardsOfYear = (type: RecordType, year: string): ShardName[] =>
   MONTH_NUMBERS.map((month) => `${type}/${year}-${month}`);

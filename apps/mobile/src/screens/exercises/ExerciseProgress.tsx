@@ -7,25 +7,38 @@ import { Button, Card, Column, EmptyNotice, Row, Tile, Txt } from '@/components/
 import {
   bestSetOf,
   heaviestSetOf,
+  outingsOf,
   setsOf,
   strengthOf,
-  type Outing,
 } from '@/domain/exercises/history';
+import { logsOf } from '@/domain/schedule/timeline';
 import { fromKg } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useAthlete';
+import { useDayContext } from '@/hooks/useDay';
+import { useEveryLog } from '@/hooks/useEveryLog';
 import { dateText } from '@/i18n/phrases/dates';
 import { doneSetsTexts } from '@/i18n/phrases/gym';
 import { setText } from '@/i18n/phrases/lifting';
 import { spacing } from '@/theme';
 
 const PAGE = 20;
+/** With fewer recent sessions than this, the older ones are read unasked. */
+const ENOUGH_FOR_A_TREND = 4;
 
 /** An exercise's bests, its trend and its sessions, newest first. */
-export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactElement {
+export function ExerciseProgress({ exercise }: { exercise: string }): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits().weight;
   const [count, setCount] = useState(PAGE);
-  const sets = setsOf(outings);
+  const { records, liftCheckpoint } = useDayContext();
+  const { before = '', bests = [] } = liftCheckpoint ?? {};
+  const olderBests = bests.filter((set) => set.exercise === exercise);
+  const recent = outingsOf(logsOf(records), exercise).filter(({ date }) => date >= before);
+  const wantsOlder = count > PAGE || recent.length < ENOUGH_FOR_A_TREND;
+  const everyLog = useEveryLog(olderBests.length > 0 && wantsOlder);
+  const outings = everyLog ? outingsOf(everyLog, exercise) : recent;
+  const isPartial = olderBests.length > 0 && !everyLog;
+  const sets = [...olderBests, ...setsOf(outings)];
   const [best, heaviest] = [bestSetOf(sets), heaviestSetOf(sets)];
   if (!best || !heaviest) {
     return <EmptyNotice icon="barbell-outline" message={t('gym.history.empty')} />;
@@ -69,10 +82,11 @@ export function ExerciseProgress({ outings }: { outings: Outing[] }): ReactEleme
               </Row>
             </Column>
           ))}
-        {outings.length > count && (
+        {(isPartial || outings.length > count) && (
           <Button
             kind="link"
             label={t('gym.history.older')}
+            busy={isPartial && wantsOlder}
             onPress={() => setCount(count + PAGE)}
           />
         )}

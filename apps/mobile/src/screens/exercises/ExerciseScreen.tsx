@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmSheet, ListRow, Page } from '@/components/ui';
 import { exerciseOf, exerciseRecordOf } from '@/domain/exercises/catalogue';
 import { editExercise } from '@/domain/exercises/edits';
-import { outingsOf } from '@/domain/exercises/history';
-import { useEveryLog } from '@/hooks/useEveryLog';
 import { useExerciseRecords } from '@/hooks/useExercises';
 import { exerciseName, exerciseTraits } from '@/i18n/phrases/exercises';
 import { saveWithUndo } from '@/store/records';
@@ -20,7 +18,6 @@ export function ExerciseScreen(): ReactElement {
   const { t } = useTranslation();
   const { id = 'squat' } = useLocalSearchParams<{ id?: string }>();
   const records = useExerciseRecords();
-  const logs = useEveryLog();
   const [sheet, setSheet] = useState<'note' | 'edit' | 'delete'>();
   const close = (): void => setSheet(undefined);
   const stored = exerciseRecordOf(records, id);
@@ -42,7 +39,7 @@ export function ExerciseScreen(): ReactElement {
           onPress={() => setSheet('note')}
         />
       </Card>
-      {logs && <ExerciseProgress outings={outingsOf(logs, id)} />}
+      <ExerciseProgress exercise={id} />
       {stored?.name && !stored.deleted && (
         <>
           <Button kind="outline" label={t('gym.history.edit')} onPress={() => setSheet('edit')} />

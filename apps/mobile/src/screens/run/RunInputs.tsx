@@ -2,8 +2,8 @@ import { LIMITS } from '@rlt/records';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormField } from '@/components/forms/FormField';
 import { Card, Chip, Column, DateField, Labelled, Row, Tile } from '@/components/ui';
 import { EARLIEST_LOG } from '@/domain/logging/logTarget';
@@ -56,33 +56,27 @@ export function RunInputs({ control, children }: Props & { children?: ReactNode 
   const [distance, duration] = useWatch({ control, name: ['km', 'durationSec'] });
   const km = toKm(readNumber(distance) ?? 0, unit);
   const seconds = readDuration(duration);
-  // Side by side where "1:05:00" fits in its box.
-  const half = { flexGrow: 1, flexBasis: 88 * useWindowDimensions().fontScale };
   return (
     <Card>
-      <Row align="flex-start" gap="md" wrap>
-        <View style={half}>
-          <FormField
-            control={control}
-            name="km"
-            label={t('runLog.distance')}
-            end={t(`common.unit.${unit}`)}
-            inputMode="decimal"
-            selectTextOnFocus
-          />
-        </View>
-        <View style={half}>
-          <FormField
-            control={control}
-            name="durationSec"
-            label={t('runLog.duration')}
-            hint={t('runLog.durationHint')}
-            // The numeric keypads have no colon.
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
-          />
-        </View>
-      </Row>
+      <FieldRow>
+        <FormField
+          control={control}
+          name="km"
+          label={t('runLog.distance')}
+          end={t(`common.unit.${unit}`)}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+        <FormField
+          control={control}
+          name="durationSec"
+          label={t('runLog.duration')}
+          hint={t('runLog.durationHint')}
+          // The numeric keypads have no colon.
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+        />
+      </FieldRow>
       <Row>
         <Tile
           bare
