@@ -31,6 +31,13 @@ interface Candidate {
 const isUnhindered = ({ cleared, reliefs, cause }: DaySession): boolean =>
   !cleared && cause !== 'injured' && reliefs.length === (cause === 'slump' ? 1 : 0);
 
+/** A move there would be advised against too, but this costs far less than trying it. */
+const crowdsKeyRun = (context: DayContext, session: DaySession, date: CivilDate): boolean =>
+  isKeySession(session.planned) &&
+  sessionsIn(context, { from: plusDays(date, -1), to: plusDays(date, 1) }).some(
+    ({ id, status, planned }) => id !== session.id && status !== 'skipped' && isKeySession(planned),
+  );
+
 function isUsable(context: DayContext, session: DaySession, date: CivilDate): boolean {
   const { position, band, extraLogs } = trainingDayOn(context, date);
   const isLong = session.kind === 'run' && session.planned.detail.type === 'long';
@@ -41,7 +48,8 @@ function isUsable(context: DayContext, session: DaySession, date: CivilDate): bo
     band !== 'red' &&
     !(loadsLegs && unplannedHardRunOn(context, plusDays(date, -1))) &&
     !extraLogs.some(({ kind }) => kind === session.kind) &&
-    daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other']
+    daysToRace >= DAYS_CLEAR_OF_RACE[isLong ? 'long' : 'other'] &&
+    !crowdsKeyRun(context, session, date)
   );
 }
 
