@@ -10,6 +10,7 @@ import {
   field,
   group,
   heading,
+  openSession,
   press,
   readingsForBand,
   test,
@@ -46,7 +47,7 @@ async function wakeOn(page: Page, date: string) {
 test('check 6: 5×5 at 100 kg makes the next squat 105 kg', async ({ page, openAthlete }) => {
   let next = '';
   await openAthlete({ ...FIVE_BY_FIVE, edits: (records) => ((next = liftDay(1)(records)), []) });
-  await expect(squats(page)).toContainText('5 × 5 × 100 kg');
+  await expect(group(page, 'Lift')).toContainText('Squat 5 × 5 × 100 kg');
   await press(page, 'Start lift');
   await completeSets(page, 2);
   await expect(current(page)).toContainText(/Set 1 \/ 5.*Planned: 5 × 100 kg/);
@@ -55,9 +56,10 @@ test('check 6: 5×5 at 100 kg makes the next squat 105 kg', async ({ page, openA
   await finishEarly(page);
 
   await wakeOn(page, next);
-  await expect(squats(page)).toContainText('5 × 5 × 105 kg');
+  await expect(group(page, 'Lift')).toContainText('Squat 5 × 5 × 105 kg');
+  const lift = await openSession(page, 'Lift');
   await expect(squats(page)).toContainText('Up from 100 kg');
-  await press(page, 'Start lift');
+  await press(lift, 'Start lift');
   await expect(current(page)).toContainText('Last time: 5, 5, 5, 5, 5 × 100 kg');
 });
 
@@ -149,7 +151,7 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
   await page.goto(`/lift?session=${missed}`);
   await press(page, 'Log remaining sets as planned');
   await press(page, 'Finish lift');
-  await expect(squats(page)).toContainText('5 × 5 × 105 kg');
+  await expect(group(page, 'Lift')).toContainText('Squat 5 × 5 × 105 kg');
 
   await page.goto(`/lift?session=${missed}`);
   await squats(page)
@@ -159,11 +161,13 @@ test('a missed lift can be added, mended and deleted, and the load follows', asy
   await expectAccessible(page);
   await press(page, 'Save');
   await press(page, 'Back');
+  await openSession(page, 'Lift');
   await expect(squats(page)).toContainText(/5 × 5 × 100 kg.*after a miss/);
 
   await page.goto(`/lift?session=${missed}`);
   await press(page, 'Delete this lift');
   await press(page, 'Delete');
+  await openSession(page, 'Lift');
   await expect(squats(page)).toContainText(/5 × 5 × 100 kg.*Starts at 50%/);
 });
 
@@ -234,7 +238,7 @@ test('a working load can be edited and held, in pounds', async ({ page, openAthl
   await expect(button(page, /^Barbell row/)).toContainText(/95 lb.*Held/);
   await expectAccessible(page);
   await press(page, 'Back');
-  await expect(group(page, 'Barbell row')).toContainText('5 × 5 × 95 lb');
+  await expect(group(page, 'Lift')).toContainText('Barbell row 5 × 5 × 95 lb');
 });
 
 test('Undo set takes back one thing, the last, and can itself be undone', async ({
