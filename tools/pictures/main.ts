@@ -13,7 +13,7 @@ import { temporaryFolder } from '../sample/demoServer';
 import { uploadAccount } from '../sample/upload';
 
 const TODAY = '2027-03-30';
-const BAD_NIGHT = { date: TODAY, hrvMs: 54, restingHr: 52, sleepMin: 405 };
+const BAD_NIGHT = { date: TODAY, hrvMs: 58, restingHr: 51, sleepMin: 425 };
 
 async function take(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(1000);

@@ -4,6 +4,8 @@ import { trainingDayOn } from '@/domain/day/day';
 import type { DaySession } from '@/domain/day/types';
 import { applyEdits, type RecordSet } from '@/domain/records/recordSet';
 import { addReadings } from '@/domain/readings/edits';
+import { typedResultEdit } from '@/domain/running/results';
+import { RACE_KM } from '@/domain/running/runs';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { mondayOf, plusDays } from '@/domain/time/civil';
 
@@ -11,6 +13,7 @@ import { newAthlete, type AthleteChoices } from './athlete';
 import { simulateTraining } from './simulateTraining';
 
 const GOOD_NIGHT = { hrvMs: 72, restingHr: 48, sleepMin: 475 };
+const HALF_MARATHON = { km: RACE_KM.HM, timeSec: 6090 };
 const WEEKS_TO_TRY = [9, 10, 11, 7, 6, 13, 5];
 
 const workOn = (records: RecordSet, date: CivilDate): number =>
@@ -44,6 +47,7 @@ export function demoAthlete(today: CivilDate, userId: string): RecordSet {
   };
   const week = WEEKS_TO_TRY.find(showsBoth) ?? 9;
   const span = { from: startOf(week), to: plusDays(today, -1) };
-  const lived = simulateTraining(enrolledIn(week), span);
+  const half = typedResultEdit({ date: plusDays(span.from, -15), ...HALF_MARATHON });
+  const lived = simulateTraining(applyEdits(enrolledIn(week), [half]), span);
   return applyEdits(lived, addReadings([], [{ date: today, ...GOOD_NIGHT }], 'file'));
 }
