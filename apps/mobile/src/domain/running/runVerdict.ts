@@ -16,9 +16,9 @@ export interface PaceCheck {
 
 export type RunVerdict =
   | { kind: 'cutShort' | 'longer'; km: number; askedKm: number }
-  | { kind: 'tooFast'; pace: number; asked: number; isLong: boolean }
+  | { kind: 'tooFast'; pace: number; asked: number; type: 'easy' | 'long' | 'recovery' }
   | { kind: 'feltHard'; effort: number }
-  | { kind: 'easyDone' | 'longDone' | 'workoutDone' }
+  | { kind: 'easyDone' | 'longDone' | 'workoutDone' | 'trialUntimed' }
   | ({ kind: 'workout' } & PaceCheck);
 
 const CUT_SHORT = { share: 0.8, leastKm: 1 };
@@ -73,7 +73,8 @@ function easyVerdict({ run }: RunLog, asked: RunDetail, paces: Paces | null): Ru
   const limit = paces?.zones[asked.zone === 1 ? 1 : 2].fast;
   const pace = averagePace(run);
   if (limit && pace && pace < limit * (1 - PACE_SLACK.fast)) {
-    return { kind: 'tooFast', pace, asked: limit, isLong };
+    const type = isLong ? 'long' : asked.zone === 1 ? 'recovery' : 'easy';
+    return { kind: 'tooFast', pace, asked: limit, type };
   }
   const effort = run.effort ?? 0;
   if (effort >= HARD_EFFORT + (isLong ? 1 : 0)) return { kind: 'feltHard', effort };
@@ -86,7 +87,8 @@ export function runVerdict(
   log: Saved<RunLog>,
   asked: RunDetail,
 ): RunVerdict | null {
-  if (log.race || asked.type === 'race' || asked.timeTrial) return null;
+  if (log.race || asked.type === 'race') return null;
+  if (asked.timeTrial) return log.run.mainSetPaceSec ? null : { kind: 'trialUntimed' };
   const { km } = log.run;
   if (isCutShort(km, asked)) return { kind: 'cutShort', km, askedKm: asked.km };
 

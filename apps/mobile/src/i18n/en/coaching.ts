@@ -2,10 +2,12 @@ export const coaching = {
   verdict: {
     cutShort: 'Cut short: {{distance}} of {{asked}}. Let the rest go, and carry on as planned.',
     longer: 'Further than planned: {{distance}} against {{asked}}. Keep the next run gentle.',
-    tooFast:
-      'Too fast for an easy day: {{pace}}. Stay at {{asked}} or slower, and save it for the workouts.',
-    tooFastLong:
-      'Too fast for a long run: {{pace}}. Stay at {{asked}} or slower, and you will recover sooner.',
+    tooFast: {
+      easy: 'Too fast for an easy day: {{pace}}. Stay at {{asked}} or slower, and save it for the workouts.',
+      long: 'Too fast for a long run: {{pace}}. Stay at {{asked}} or slower, and you will recover sooner.',
+      recovery: 'Too fast for a recovery run: {{pace}}. Stay at {{asked}} or slower.',
+    },
+    trialUntimed: 'Add your time for the all-out part. It sets your paces.',
     feltHard: 'That felt hard, at {{effort}} out of 10. Slow down next time until you can chat.',
     easyDone: 'On target: easy, as it should be.',
     longDone: 'On target: the distance is in your legs.',

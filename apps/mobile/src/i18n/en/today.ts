@@ -144,7 +144,7 @@ export const today = {
     beforePlan: { title: 'Your plan starts soon', note: 'The calendar shows its first day.' },
   },
   dayNotice: {
-    leadIn: 'Lead-in: base running and lifting until week 1 starts on {{date}}.',
+    leadIn: 'Lead-in until week 1 starts on {{date}}.',
     raceWeek: 'Race week: keep it short and light. You cannot get fitter now, only fresher.',
     raceEve: 'The race is tomorrow. Lay out your kit, and try nothing new.',
     afterRace: 'After the race: gentle days only, while your legs mend.',
@@ -203,8 +203,8 @@ export const today = {
   week: {
     title: 'This week',
     of: 'of {{planned}}',
-    lifts_one: '{{done}}/{{count}} lift',
-    lifts_other: '{{done}}/{{count}} lifts',
+    lifts_one: '{{done}} of {{count}} lift',
+    lifts_other: '{{done}} of {{count}} lifts',
   },
   offer: todayOffers,
   absence: todayAbsence,

@@ -7,6 +7,7 @@ import { runMinutes, type Paces } from '@/domain/running/paces';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
+import { capitalized } from './capitalized';
 import { changeLines, joinWithDots, reliefKeys, sessionSummary } from './day';
 import { exerciseName, setLines, setText } from './lifting';
 import { minutesText } from './measures';
@@ -26,9 +27,11 @@ function runGlance(run: RunDetail, units: Units, paces: Paces | null): Glance {
   // Three steps or more have a warm-up and a cool-down around them.
   const mainSet = steps.length > 2 ? steps.slice(1, -1) : steps;
   const zone = isAtRacePace(run) ? t('running.racePace') : t('running.zoneNumber', { ...run });
+  // With no paces, a time would be a guess at how fast this athlete runs.
+  const hasTime = paces && run.type !== 'race';
   return {
-    work: mainSet.length > 0 ? mainSet : [runPaceText(run, paces, units)],
-    notes: [joinWithDots(zone, run.type !== 'race' && minutesText(runMinutes(run, paces)))],
+    work: mainSet.length > 0 ? mainSet : [capitalized(runPaceText(run, paces, units))],
+    notes: [joinWithDots(zone, hasTime && minutesText(runMinutes(run, paces)))],
   };
 }
 

@@ -37,15 +37,19 @@ export function shortName(id: string): string {
   return isBundled(id) && !PROPER_NAMES.test(name) ? name.toLowerCase() : name;
 }
 
+/** "A, B and C". */
+export const listText = (items: readonly string[]): string =>
+  items.length > 1
+    ? t('lifting.and', { list: items.slice(0, -1).join(', '), last: items.at(-1) })
+    : items.join();
+
 /** "Squat, bench and row", or "Squat, bench and 3 more". It leaves out accessories. */
 export function liftTitle(sets: readonly { exercise: string; role?: string }[], most = 3): string {
   const main = sets.filter(({ role }) => role !== 'accessory');
   const all = [...new Set(main.map(({ exercise }) => exercise))].map(shortName);
   const rest = t('lifting.more', { count: all.length - most + 1 });
   const names = all.length > most ? [...all.slice(0, most - 1), rest] : all;
-  const last = names.pop();
-  if (!last) return t('lifting.lift');
-  return capitalized(names.length > 0 ? t('lifting.and', { list: names.join(', '), last }) : last);
+  return capitalized(listText(names)) || t('lifting.lift');
 }
 
 const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;

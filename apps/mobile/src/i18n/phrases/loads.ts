@@ -7,7 +7,7 @@ import { fromKg, roundTo, toKg, type Units, type WeightUnit } from '@/domain/uni
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { liftTitle, shortName } from './lifting';
+import { liftTitle, listText, shortName } from './lifting';
 import { weightText } from './measures';
 import type { OfferPhrases, OfferText } from './offers';
 
@@ -74,8 +74,8 @@ function loadOfferText(offer: LoadOffer, _today: string, { weight }: Units): Off
   const { kind, lifts, toKg: loads, until } = offer;
   const words = {
     lift: liftTitle(lifts, Infinity),
-    load: lifts.map((lift) => loadText(lift, weight)).join(', '),
-    to: lifts.map((lift, at) => loadText({ ...lift, kg: loads[at] ?? 0 }, weight)).join(', '),
+    load: listText(lifts.map((lift) => loadText(lift, weight))),
+    to: listText(lifts.map((lift, at) => loadText({ ...lift, kg: loads[at] ?? 0 }, weight))),
     until: until && dateText(until, 'short'),
   };
   const answer = (name: 'hold' | 'cut'): { label: string; done: string } => ({

@@ -32,7 +32,7 @@ export function countdownTile(position: PlanPosition, today: CivilDate): TileTex
 export function weekTile({ km, lifts }: WeekTotalsData, { distance }: Units): TileText {
   return {
     label: t('today.week.title'),
-    value: distanceText(km.done, distance, 1),
+    value: distanceText(km.done, distance),
     note: joinWithDots(
       km.planned > 0 && t('today.week.of', { planned: distanceText(km.planned, distance, 1) }),
       lifts.planned > 0 && t('today.week.lifts', { done: lifts.done, count: lifts.planned }),

@@ -27,6 +27,8 @@ it.each([
   [easyRun(8), 8, 370, {}, /^On target: easy/],
   [easyRun(8), 8, 440, {}, /^On target: easy/],
   [easyRun(8), 8, 320, {}, /^Too fast for an easy day: 5:20 \/km. Stay at 5:55/],
+  [{ ...easyRun(4), type: 'recovery', zone: 1 }, 4, 360, {}, /^Too fast for a recovery run/],
+  [{ ...intervals, timeTrial: true }, 9, 370, {}, /^Add your time for the all-out part/],
   [easyRun(8), 8, 370, { effort: 8 }, /^That felt hard/],
   [easyRun(8), 12, 370, {}, /^Further than planned: 12 km against 8 km/],
   [longRun(20), 12, 370, {}, /^Cut short: 12 km of 20 km/],

@@ -17,7 +17,7 @@ export function verdictText(verdict: RunVerdict, unit: DistanceUnit): string {
         asked: distanceText(verdict.askedKm, unit),
       });
     case 'tooFast':
-      return t(`coaching.verdict.${verdict.isLong ? 'tooFastLong' : 'tooFast'}`, { ...paces });
+      return t(`coaching.verdict.tooFast.${verdict.type}`, { ...paces });
     case 'workout':
       return t(`coaching.verdict.${verdict.basis}.${verdict.side}`, { ...paces });
     case 'feltHard':

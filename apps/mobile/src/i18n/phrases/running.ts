@@ -2,7 +2,7 @@ import type { RaceDistance, RunDetail, RunStep, Zone } from '@rlt/records';
 
 import { racePaceOf, type Paces } from '@/domain/running/paces';
 import { raceOfLength, stepKm, stepsOf, stepZone } from '@/domain/running/runs';
-import { fromKm, roundTo, toKm, type Units } from '@/domain/units/units';
+import { fromKm, roundTo, toKm, type DistanceUnit, type Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { distanceText, paceFigure, paceText } from './measures';
@@ -118,15 +118,15 @@ export function fuelText({ type }: RunDetail, minutes: number): string {
 const shortDurationText = (seconds: number): string =>
   seconds % 60 ? t('running.seconds', { seconds }) : t('common.minutes', { minutes: seconds / 60 });
 
-/** Repeats are track distances in either unit; four laps count as a mile. */
-function repeatText(km: number, { distance: unit }: Units): string {
+/** Repeats and time trials are track distances in either unit; four laps count as a mile. */
+export function trackDistanceText(km: number, unit: DistanceUnit): string {
   const whole = unit === 'mi' ? km === 1.6 : km >= 1;
   return whole ? distanceText(km, unit) : t('running.metres', { metres: Math.round(km * 1000) });
 }
 
 function stepText(step: RunStep, run: RunDetail, paces: Paces | null, units: Units): string {
-  const distance =
-    step.kind === 'repeats' ? repeatText(step.km, units) : distanceText(step.km, units.distance);
+  const inWords = step.kind === 'repeats' ? trackDistanceText : distanceText;
+  const distance = inWords(step.km, units.distance);
   if (step.kind === 'runWalk') {
     const spells = { run: shortDurationText(step.runSec), walk: shortDurationText(step.walkSec) };
     return t('running.step.runWalk', { distance, ...spells });
@@ -138,7 +138,9 @@ function stepText(step: RunStep, run: RunDetail, paces: Paces | null, units: Uni
   if (step.kind === 'repeats' && step.drill) {
     return t(`running.step.${step.drill}`, { count: step.count, distance });
   }
-  if (step.kind === 'steady' && step.zone === 5) return t('running.step.timeTrial', { distance });
+  if (step.kind === 'steady' && step.zone === 5) {
+    return t('running.step.timeTrial', { distance: trackDistanceText(step.km, units.distance) });
+  }
 
   const effort = t(step.racePace ? 'running.effort.race' : `running.effort.z${step.zone}`);
   const pace = step.racePace

@@ -7,7 +7,8 @@ import { FormField } from '@/components/forms/FormField';
 import { askedMainPace, mainSetKm } from '@/domain/running/mainSet';
 import { pacesOn } from '@/domain/running/paces';
 import { useRecords, useUnits } from '@/hooks/useAthlete';
-import { distanceText, paceText } from '@/i18n/phrases/measures';
+import { paceText } from '@/i18n/phrases/measures';
+import { trackDistanceText } from '@/i18n/phrases/running';
 
 import type { RunFields, RunValues } from './runForm';
 
@@ -25,7 +26,7 @@ export function WorkoutInput({ control, asked, date }: Props): ReactElement {
   const words = asked.timeTrial
     ? {
         label: t('coaching.form.trial'),
-        hint: t('coaching.form.trialHint', { distance: distanceText(mainSetKm(asked), unit) }),
+        hint: t('coaching.form.trialHint', { distance: trackDistanceText(mainSetKm(asked), unit) }),
       }
     : {
         label: t('coaching.form.mainSet'),
