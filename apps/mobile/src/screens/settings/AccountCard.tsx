@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ConfirmSheet, ListRow } from '@/components/ui';
+import { useHasUnsent } from '@/hooks/useSync';
 import { deleteAccount, signOut } from '@/store/account';
 import { billing } from '@/store/entitlement';
-import { useSyncState } from '@/store/sync';
 import { showToast } from '@/store/toast';
 
 import { BillingSwitch } from '../paywall/BillingSwitch';
@@ -12,7 +12,7 @@ import { SecuritySheet } from './SecuritySheet';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
-  const hasUnsent = useSyncState((sync) => sync.unsent + sync.rejected > 0);
+  const hasUnsent = useHasUnsent();
   const [asking, setAsking] = useState<'security' | 'signOut' | 'delete' | null>(null);
   const [deleting, setDeleting] = useState(false);
 

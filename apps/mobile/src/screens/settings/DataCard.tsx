@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Sheet } from '@/components/ui';
+import { useHasUnsent, useSyncStage } from '@/hooks/useSync';
 import { exportMyData } from '@/store/dataExport';
-import { syncNow, useSyncState } from '@/store/sync';
+import { syncNow } from '@/store/sync';
 
 import { SyncNote } from '../welcome/SyncNote';
 
@@ -37,8 +38,8 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
 export function DataCard(): ReactElement {
   const { t } = useTranslation();
   const [isExporting, setIsExporting] = useState(false);
-  const state = useSyncState((sync) => sync.state);
-  const hasUnsent = useSyncState((sync) => sync.unsent + sync.rejected > 0);
+  const state = useSyncStage();
+  const hasUnsent = useHasUnsent();
   // While the server is out of reach, the sync note below says so.
   const note = state === 'waiting' ? undefined : t(`settings.sync.${hasUnsent ? 'unsent' : state}`);
   return (
