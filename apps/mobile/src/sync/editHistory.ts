@@ -44,6 +44,13 @@ export function editHistoryOf(
 export const markAsSent = (localEdits: readonly LocalEdit[]): LocalEdit[] =>
   localEdits.slice(-SENT_EDITS_KEPT).map((edit) => ({ ...edit, sent: true }));
 
+/** Edits of which a merge left nothing are not made again: they would bring back another phone's values. */
+export const withOverruled = (
+  localEdits: readonly LocalEdit[],
+  overruled: readonly LocalEdit[],
+): LocalEdit[] =>
+  localEdits.map((edit) => (overruled.includes(edit) ? { ...edit, undo: [] } : edit));
+
 /** A version from an older app does not say what it holds, and is taken to hold all that was sent. */
 export const editsMissingFrom = (local: Entry, { lastEditByDevice }: Entry): LocalEdit[] =>
   localEditsOf(local).filter(({ by, at, sent }) =>

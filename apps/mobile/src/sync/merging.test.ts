@@ -5,7 +5,7 @@ import type { LiftLog, RecordType } from '@rlt/records';
 import { deleteRecord, putRecord, type Edit } from '@/domain/records/recordSet';
 
 import { newAthlete } from '../../../../tools/sample/athlete';
-import { changeFrom, daysFromNow } from './testing/edits';
+import { changeFrom, daysFromNow, runEdit } from './testing/edits';
 import { OFFLINE, type TestPhone } from './testing/testPhone';
 import { withServer } from './testing/withServer';
 
@@ -134,6 +134,21 @@ describe.each(Object.entries(MEETINGS))('when %s', (_, cross) => {
     const note = await agreed(a, b, 'DayNote');
     expect([note.soreLegs, [...note.declined].sort()]).toEqual([true, ['cap', 'swap']]);
   });
+});
+
+it('does not bring back a deleted run for an edit of which nothing was left', async () => {
+  const { a, b } = await phonesWith(profile);
+  const id = randomUUID();
+  await save(a, runEdit(5, date, id));
+  await save(b, runEdit(8, date, id));
+  await b.sync();
+  await save(b, runEdit(9, date, id));
+  await save(b, deleteRecord('SessionLog', id));
+  await syncAround(b, () => a.sync());
+  expect(only(a, 'SessionLog')).toMatchObject({ run: { km: 8 } });
+  await a.sync();
+  await b.sync();
+  expect([only(a, 'SessionLog'), only(b, 'SessionLog')]).toEqual([undefined, undefined]);
 });
 
 it('buries nothing of a phone that never comes back', async () => {

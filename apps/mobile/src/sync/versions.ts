@@ -1,10 +1,10 @@
 import type { RecordType } from '@rlt/records';
 
 import { isSameVersion, timeOf, type Entry } from '@/data/storage/shard';
+import { isSame } from '@/domain/records/diff';
 import { isMergeable } from '@/domain/records/merge';
 
-import { parseRecord } from './parsedRecords';
-import { isUnreadable } from './parsedRecords';
+import { isUnreadable, parseRecord } from './parsedRecords';
 import {
   isBuiltOn,
   editHistoryOf,
@@ -12,6 +12,7 @@ import {
   replayEdits,
   markAsSent,
   editsMissingFrom,
+  withOverruled,
 } from './editHistory';
 
 /**
@@ -104,5 +105,6 @@ export function mergeRemote(
   const { checked: _, ...version } = local;
   const data = replayEdits(type, edits, local, remote);
   const lastEditByDevice = { ...remote.lastEditByDevice, ...lastEditTimesOf(edits) };
-  return placedAfter({ ...version, data, lastEditByDevice, localEdits }, remote, stamper);
+  const kept = isSame(data, remote.data) ? withOverruled(localEdits, edits) : localEdits;
+  return placedAfter({ ...version, data, lastEditByDevice, localEdits: kept }, remote, stamper);
 }

@@ -131,6 +131,8 @@ export class Simulation {
     const logs = await Promise.race([read, phone.killed]);
     if (!logs || phone.device.state.account !== account) return;
     const seen = logs.find((log) => log.id === id) as RunLog | undefined;
+    // The app derives an id from its record's day, so it never makes one that an older month holds.
+    if (!seen && account.progress.hasBacklog && CONTESTED_IDS.includes(id)) return;
     const deletes = !!seen && this.dice.random() < 0.25;
     const attempt = this.ledger.begin(phone, id, deletes, seen && serialOf(seen));
     const date = daysFromNow(this.dice.pick(DATES));
