@@ -108,9 +108,12 @@ test('a fixed run that is too short is warned of at sign-up, as at a change of p
 }) => {
   const warning = page.getByText(/^Your fixed runs are shorter than the plan’s/);
   await reachMoreChoices(page, '2027-05-16', '45', '16');
-  await row(page, 'Add a fixed run').click();
-  await radio(page, 'Long').click();
-  await press(page, 'Done');
+  for (const km of ['3', '4']) {
+    await row(page, 'Add a fixed run').click();
+    await radio(page, 'Easy').click();
+    await field(page, 'Distance').fill(km);
+    await press(page, 'Done');
+  }
   const text = await warning.innerText();
   await reachSummary(page);
   await expect(warning).toHaveText(text);

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { previewOf } from '@/domain/builder/preview';
 import { longestOfEachLevel } from '@/domain/running/choosePlan';
+import { fitWeeks } from '@/domain/running/fit';
 import { planAdviceText } from '@/i18n/phrases/planFit';
 import {
   methodText,
@@ -51,7 +52,9 @@ export function PlanChooser(formContext: FormContext): ReactElement | null {
   const unit = answers.units.distance;
   const race = raceFrom(answers);
   const paces = formPaces(answers, formContext.records);
-  const preview = previewOf(fitRequestFrom(plan, criteria, formContext.records));
+  const request = fitRequestFrom(plan, criteria, formContext.records);
+  const preview = previewOf(request);
+  const fit = preview?.fit ?? fitWeeks(request);
   const levels = longestOfEachLevel(offers).map(({ plan: longest }) => ({
     value: ([plan, advised].find(({ level }) => level === longest.level) ?? longest).id,
     label: t(`plans.level.${longest.level}`),
@@ -83,9 +86,7 @@ export function PlanChooser(formContext: FormContext): ReactElement | null {
         </Row>
         <Column gap="xs">
           <Txt as="heading">{planTitle(plan, race)}</Txt>
-          {preview && (
-            <Txt as="strong">{planSummaryText(preview.fit, race && plan.weeks, unit)}</Txt>
-          )}
+          <Txt as="strong">{planSummaryText(fit, race && plan.weeks, unit)}</Txt>
           {about ? <Txt>{about}</Txt> : null}
         </Column>
         {preview && <VolumeChart preview={preview} unit={unit} />}
