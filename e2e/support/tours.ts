@@ -104,7 +104,16 @@ export const TOURS: Record<string, (visit: Visit) => Promise<void>> = {
     const { records, today } = await visit.openAthlete(RED_TUESDAY);
     const lift = records.PlannedSession.find(({ kind, date }) => kind === 'lift' && date === today);
     const paths = [
-      ...['/', '/recovery', '/plans', '/settings', '/profile', '/day/2027-03-29', '/review'],
+      ...[
+        '/',
+        '/recovery',
+        '/plans',
+        '/settings',
+        '/profile',
+        '/paces',
+        '/day/2027-03-29',
+        '/review',
+      ],
       ...[`/run?date=${today}`, `/lift?session=${lift!.id}`, '/calendar'],
     ];
     for (const path of paths) await lookAtPage(visit, path);
