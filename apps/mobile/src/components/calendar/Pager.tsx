@@ -27,16 +27,19 @@ interface Props {
   paging: Paging;
   /** A long press on the pages. It runs beside the swipe, which it would otherwise cancel. */
   hold?: PanGesture;
+  /** Draws the pages on either side before the first touch, for pages too large to draw then. */
+  drawsAhead?: boolean;
   children: (page: number) => ReactNode;
 }
 
 /** An endless row of numbered pages to swipe through. */
-export function Pager({ paging, hold, children }: Props): ReactElement {
+export function Pager({ paging, hold, drawsAhead, children }: Props): ReactElement {
   const { page, position, width, swipe } = paging;
   // The pages on either side are out of sight, so drawing them must not hold up a swipe or a save.
   const settled = useDeferredValue(page, NaN);
   const drawAside = useDeferredValue(children);
-  const pages = Math.abs(page - settled) <= 1 ? [settled - 1, settled, settled + 1] : [page];
+  const hasSides = (drawsAhead || paging.isInUse) && Math.abs(page - settled) <= 1;
+  const pages = hasSides ? [settled - 1, settled, settled + 1] : [page];
 
   return (
     <GestureDetector gesture={hold ? Gesture.Simultaneous(swipe, hold) : swipe} touchAction="pan-y">

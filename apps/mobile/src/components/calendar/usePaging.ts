@@ -37,7 +37,7 @@ interface PagingOptions {
   isCarrying: SharedValue<boolean>;
 }
 
-function swipeGesture(motion: PagerMotion, options: PagingOptions): PanGesture {
+function swipeGesture(motion: PagerMotion, options: PagingOptions, onTouch: () => void): PanGesture {
   const { position, width, goal, isSwiping, startX } = motion;
   const { page, onPage, onRelease, isCarrying } = options;
   return Gesture.Pan()
@@ -46,6 +46,7 @@ function swipeGesture(motion: PagerMotion, options: PagingOptions): PanGesture {
     .onBegin(({ absoluteX }) => {
       'worklet';
       startX.set(absoluteX);
+      scheduleOnRN(onTouch);
     })
     .onStart(() => {
       'worklet';
@@ -86,6 +87,8 @@ function slideTo(page: number, { goal, position }: Pick<PagerMotion, 'goal' | 'p
 
 export interface Paging extends PagerPosition, Pick<PagerMotion, 'isSwiping'> {
   page: number;
+  /** It has been touched or turned. */
+  isInUse: boolean;
   swipe: PanGesture;
   /** Counts from the page that is sliding in, if one is. */
   turn: (pages: number) => void;
@@ -99,6 +102,7 @@ export function usePaging(options: PagingOptions): Paging {
   const width = useSharedValue<number>(size.column);
   const isSwiping = useSharedValue(false);
   const startX = useSharedValue(0);
+  const [isInUse, setIsInUse] = useState(false);
   useBlockBrowserScroll(() => isSwiping.get());
 
   // Only a page chosen elsewhere is slid to. By the time that React has drawn one of the pager's
@@ -117,10 +121,11 @@ export function usePaging(options: PagingOptions): Paging {
   function turn(pages: number): void {
     const next = goal.get() + pages;
     slideTo(next, { goal, position });
+    setIsInUse(true);
     report(next);
   }
 
   const motion = { position, width, goal, isSwiping, startX };
-  const swipe = swipeGesture(motion, { ...options, onPage: report });
-  return { page, position, width, isSwiping, swipe, turn };
+  const swipe = swipeGesture(motion, { ...options, onPage: report }, () => setIsInUse(true));
+  return { page, position, width, isSwiping, isInUse, swipe, turn };
 }

@@ -28,7 +28,7 @@ export function DayLines({ days, today, units }: Props): ReactElement {
       <Column grow gap="xs">
         {sessions.length === 0 && <Txt ink="muted">{t('plans.overview.rest')}</Txt>}
         {sessions.map((session) => (
-          <Row key={session.id}>
+          <Row key={session.id} wrap>
             <Icon
               icon={SPORT_STYLE[session.kind].icon}
               ink={SPORT_STYLE[session.kind].hue}
@@ -56,5 +56,5 @@ export function DayLines({ days, today, units }: Props): ReactElement {
 const styles = StyleSheet.create({
   line: { paddingVertical: 8 },
   day: { minWidth: 46 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

@@ -97,7 +97,7 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
           onTurn={paging.turn}
         />
         <WeekdayNames />
-        <Pager paging={paging} hold={drag.gesture(pick)}>
+        <Pager drawsAhead paging={paging} hold={drag.gesture(pick)}>
           {(one) => <MonthPage {...parts} page={one} />}
         </Pager>
       </Card>
