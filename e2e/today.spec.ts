@@ -242,7 +242,7 @@ test('the week in review covers both sports', async ({ page, openAthlete }) => {
     page.getByRole('img', { name: /^Squat, estimated 1RM by week: \d+ kg/ }),
   ).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Later week').click();
+  await button(page, 'Next week').click();
   await expect(group(page, 'Planned and done')).toContainText('0 of 7 sessions');
 });
 

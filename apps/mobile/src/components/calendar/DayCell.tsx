@@ -26,11 +26,13 @@ interface Props {
   isOutside?: boolean;
   /** Dots in place of chips, for the week strip. */
   compact?: boolean;
+  /** The largest figures that the cell has room for. */
+  large?: boolean;
   onOpen: (date: CivilDate) => void;
 }
 
 export function DayCell(props: Props): ReactElement {
-  const { day, units, isToday, isOutside, compact, onOpen } = props;
+  const { day, units, isToday, isOutside, compact, large, onOpen } = props;
   const palette = usePalette();
   const marks = chipsOf(day, units.distance);
 
@@ -46,7 +48,11 @@ export function DayCell(props: Props): ReactElement {
         ink={isToday ? 'onAction' : isOutside ? 'grey' : 'ink'}
         center
         allowFontScaling={false}
-        style={[styles.date, isToday && [styles.today, { backgroundColor: palette.action }]]}
+        style={[
+          styles.date,
+          large && styles.large,
+          isToday && [styles.today, { backgroundColor: palette.action }],
+        ]}
       >
         {Number(day.date.slice(8))}
       </Txt>
@@ -57,7 +63,7 @@ export function DayCell(props: Props): ReactElement {
           ))}
         </View>
       ) : (
-        marks.map((mark, index) => <SessionChip key={index} {...mark} />)
+        marks.map((mark, index) => <SessionChip key={index} {...mark} large={large} />)
       )}
     </Tappable>
   );
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, justifyContent: 'flex-start', gap: GAP, padding: GAP, borderRadius: radius.tag },
   tall: { minHeight: DATE_HEIGHT + 2 * CHIP_HEIGHT + 4 * GAP },
   date: { height: DATE_HEIGHT, lineHeight: DATE_HEIGHT, alignSelf: 'center' },
+  large: { fontSize: 18, paddingHorizontal: GAP },
   today: { minWidth: DATE_HEIGHT, borderRadius: 6 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
   dot: { width: 7, height: 7, borderRadius: radius.pill },

@@ -7,11 +7,13 @@ interface Props {
   unit: 'week' | 'month';
   title: string;
   note?: string;
+  isFirst?: boolean;
+  isLast?: boolean;
   onTurn: (pages: number) => void;
 }
 
 /** A title between two arrows. */
-export function PagerHeader({ unit, title, note, onTurn }: Props): ReactElement {
+export function PagerHeader({ unit, title, note, isFirst, isLast, onTurn }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="none">
@@ -19,6 +21,7 @@ export function PagerHeader({ unit, title, note, onTurn }: Props): ReactElement 
         repeats
         icon="chevron-back"
         label={t(`calendar.previous.${unit}`)}
+        disabled={isFirst}
         onPress={() => onTurn(-1)}
       />
       <Column grow gap="none" aria-live="polite">
@@ -35,6 +38,7 @@ export function PagerHeader({ unit, title, note, onTurn }: Props): ReactElement 
         repeats
         icon="chevron-forward"
         label={t(`calendar.next.${unit}`)}
+        disabled={isLast}
         onPress={() => onTurn(1)}
       />
     </Row>

@@ -9,10 +9,11 @@ import type { SessionChipData } from './sessionChips';
 export const CHIP_HEIGHT = 18;
 
 /**
- * One piece of text, since a month holds forty of these and each view adds to every frame. It does
- * not scale, as Android would scale its line past any cap and out of its box.
+ * One piece of text, since a month holds forty of these and each view adds to every frame. Under
+ * large text it takes the one `large` size, as Android would scale its line out of its box.
  */
-export function SessionChip({ hue, solid, icons, figure }: SessionChipData): ReactElement {
+export function SessionChip(props: SessionChipData & { large?: boolean }): ReactElement {
+  const { hue, solid, icons, figure, large } = props;
   const palette = usePalette();
   const { text, tint } = palette[hue];
   const colors = { color: solid ? palette.card : text, backgroundColor: solid ? text : tint };
@@ -21,7 +22,7 @@ export function SessionChip({ hue, solid, icons, figure }: SessionChipData): Rea
     <Text
       aria-hidden={!figure}
       allowFontScaling={false}
-      style={[figure ? styles.figure : styles.iconText, styles.chip, colors]}
+      style={[figure ? styles.figure : styles.iconText, styles.chip, large && styles.large, colors]}
     >
       {figure && iconText ? <Text style={styles.iconText}>{iconText}</Text> : iconText}
       {figure}
@@ -39,4 +40,5 @@ const styles = StyleSheet.create({
   },
   figure: typography.label,
   iconText: { fontFamily: ICON_FONT, fontSize: 13 },
+  large: { fontSize: 15 },
 });

@@ -1,6 +1,6 @@
 import type { CivilDate } from '@rlt/records';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TrainingDay } from '@/domain/day/types';
 import type { Units } from '@/domain/units/units';
@@ -8,6 +8,8 @@ import { weekdayText } from '@/i18n/phrases/dates';
 
 import { Txt } from '../ui';
 import { DayCell } from './DayCell';
+
+const LARGE_FONT_SCALE = 1.2;
 
 interface Props {
   days: readonly TrainingDay[];
@@ -24,6 +26,7 @@ interface Props {
 
 /** Seven days side by side. */
 export function WeekCells({ days, today, month, background, ref, ...cell }: Props): ReactElement {
+  const large = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   return (
     <View ref={ref} collapsable={false} style={styles.row}>
       {background}
@@ -33,6 +36,7 @@ export function WeekCells({ days, today, month, background, ref, ...cell }: Prop
           day={day}
           isToday={day.date === today}
           isOutside={!!month && !day.date.startsWith(month)}
+          large={large}
           {...cell}
         />
       ))}

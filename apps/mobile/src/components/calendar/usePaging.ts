@@ -37,7 +37,11 @@ interface PagingOptions {
   isCarrying: SharedValue<boolean>;
 }
 
-function swipeGesture(motion: PagerMotion, options: PagingOptions, onTouch: () => void): PanGesture {
+function swipeGesture(
+  motion: PagerMotion,
+  options: PagingOptions,
+  onTouch: () => void,
+): PanGesture {
   const { position, width, goal, isSwiping, startX } = motion;
   const { page, onPage, onRelease, isCarrying } = options;
   return Gesture.Pan()

@@ -182,10 +182,10 @@ export const recovery = {
     tapHint: 'Or tap a day on a chart',
     score: 'Score',
     trend: 'HRV trend',
-    trendNote: 'The last week against the 60 days before',
-    mean: '{{mean}} on average',
+    trendNote: '7 days against 60',
+    mean: 'avg {{mean}}',
     band: { normal: 'Normal range', trend: '60-day range' },
-    worse: 'Worse than that',
+    worse: 'Worse than normal',
     noScores: 'No scores in these 30 days.',
     scores:
       'Scored on {{scored}} of {{days}} days: {{red}} red, {{yellow}} yellow and {{green}} green.',

@@ -1,7 +1,5 @@
 export const todayReview = {
   title: 'Week in review',
-  earlier: 'Earlier week',
-  later: 'Later week',
   summary: 'Planned and done',
   sessions_one: '{{done}} of {{count}} session',
   sessions_other: '{{done}} of {{count}} sessions',
@@ -36,12 +34,10 @@ export const todayReview = {
     whole_other: 'in the {{count}} weeks before',
     partial_one: 'by this point last week',
     partial_other: 'by this point of the last {{count}} weeks',
-    note: 'A set counts as 2.5 minutes, at its RPE, or at 7 if you gave none (5 when eased).',
   },
   strength: {
     title: 'Strength',
-    about:
-      'Your best estimated 1RM of the last four weeks, against the eight before. Eased, deload and other light sessions are left out.',
+    about: 'Best estimated 1RM of the last four weeks, against the eight before.',
     none: 'Log a lift, and your estimated 1RM shows here.',
     early: 'After five weeks of lifting, this shows whether your strength is holding.',
     holds: 'Your strength is holding through the block.',

@@ -163,7 +163,13 @@ export function AgendaDay(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 3 },
-  date: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  date: {
+    width: size.touch,
+    minHeight: size.touch,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   row: { flexDirection: 'row' },
   entry: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   words: { flex: 1 },

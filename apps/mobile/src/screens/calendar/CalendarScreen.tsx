@@ -17,6 +17,7 @@ import { requestMove, type MovePrompt } from '@/store/moves';
 import { MoveConflictSheet } from '../move/MoveConflictSheet';
 import { MoveSheet } from '../move/MoveSheet';
 import { openDay } from '../today/routes';
+import { OnceArrived } from '../welcome/OnceArrived';
 import { DragLayer } from './drag/DragLayer';
 import { createSessionDrag } from './drag/sessionDrag';
 import { MonthView } from './MonthView';
@@ -91,7 +92,11 @@ export function CalendarScreen(): ReactElement {
           />
           {view === 'week' && <WeekView {...parts} {...paged} onMove={setMoving} />}
           {view === 'month' && <MonthView {...parts} {...paged} />}
-          {view === 'plan' && <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />}
+          {view === 'plan' && (
+            <OnceArrived from={wholePlan.from}>
+              <PlanView {...parts} span={wholePlan} onOpenWeek={openWeek} />
+            </OnceArrived>
+          )}
         </Page>
         <DragLayer drag={drag} />
         {moving && <MoveSheet sessionId={moving} onClose={() => setMoving(null)} />}

@@ -19,6 +19,7 @@ import { positionText, totalsText } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { radius, spacing, themedStyles } from '@/theme';
 
+import { OnceArrived } from '../welcome/OnceArrived';
 import { DropHighlights } from './drag/DropHighlights';
 import { DragScroller } from './drag/DragScroller';
 import type { PickSession } from './drag/sessionDrag';
@@ -98,7 +99,11 @@ export function MonthView({ page, onPage, ...parts }: PagedViewProps): ReactElem
         />
         <WeekdayNames />
         <Pager drawsAhead paging={paging} hold={drag.gesture(pick)}>
-          {(one) => <MonthPage {...parts} page={one} />}
+          {(one) => (
+            <OnceArrived from={BY_MONTH.spanOf(one).from}>
+              <MonthPage {...parts} page={one} />
+            </OnceArrived>
+          )}
         </Pager>
       </Card>
       <Legend unit={units.distance} />

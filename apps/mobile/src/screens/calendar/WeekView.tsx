@@ -17,6 +17,7 @@ import { BY_WEEK } from '@/domain/schedule/pages';
 import { positionText, spanText } from '@/i18n/phrases/calendar';
 import { spacing } from '@/theme';
 
+import { OnceArrived } from '../welcome/OnceArrived';
 import { AgendaDay } from './AgendaDay';
 import { DragScroller } from './drag/DragScroller';
 import { DropHighlights } from './drag/DropHighlights';
@@ -73,37 +74,41 @@ export function WeekView(
         <Pager paging={paging}>{(one) => <Strip {...parts} page={one} />}</Pager>
       </Card>
       <DragScroller drag={parts.drag}>
-        {isEmpty ? (
-          <EmptyNotice
-            icon="calendar-outline"
-            title={t('calendar.emptyWeek.title')}
-            message={t('calendar.emptyWeek.message')}
-          />
-        ) : (
-          <>
-            <WeekTotals
-              totals={totals}
-              begun={span.from <= parts.context.today}
-              units={parts.units}
-              onReview={() => router.navigate({ pathname: '/review', params: { week: span.from } })}
+        <OnceArrived from={span.from}>
+          {isEmpty ? (
+            <EmptyNotice
+              icon="calendar-outline"
+              title={t('calendar.emptyWeek.title')}
+              message={t('calendar.emptyWeek.message')}
             />
-            <GestureDetector gesture={carry} touchAction="pan-y">
-              <View collapsable={false}>
-                <Card style={styles.agenda}>
-                  {days.map((day, weekday) => (
-                    <Fragment key={weekday}>
-                      {weekday > 0 && <Divider />}
-                      <AgendaDay {...parts} day={day} onMove={onMove} />
-                    </Fragment>
-                  ))}
-                </Card>
-              </View>
-            </GestureDetector>
-            <Txt as="note" center>
-              {t('calendar.hint.week')}
-            </Txt>
-          </>
-        )}
+          ) : (
+            <>
+              <WeekTotals
+                totals={totals}
+                begun={span.from <= parts.context.today}
+                units={parts.units}
+                onReview={() =>
+                  router.navigate({ pathname: '/review', params: { week: span.from } })
+                }
+              />
+              <GestureDetector gesture={carry} touchAction="pan-y">
+                <View collapsable={false}>
+                  <Card style={styles.agenda}>
+                    {days.map((day, weekday) => (
+                      <Fragment key={weekday}>
+                        {weekday > 0 && <Divider />}
+                        <AgendaDay {...parts} day={day} onMove={onMove} />
+                      </Fragment>
+                    ))}
+                  </Card>
+                </View>
+              </GestureDetector>
+              <Txt as="note" center>
+                {t('calendar.hint.week')}
+              </Txt>
+            </>
+          )}
+        </OnceArrived>
       </DragScroller>
     </>
   );

@@ -60,7 +60,7 @@ function DayOption({
   const isUnavailable = rating === 'unavailable';
   return (
     <Tappable disabled={isUnavailable} onPress={() => onPick(day.date)} style={styles.option}>
-      <Row spread>
+      <Row spread wrap style={styles.heading}>
         <Txt as="strong" style={styles.date}>
           {dateText(day.date, 'long')}
         </Txt>
@@ -131,6 +131,7 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
         unit="week"
         title={positionText(weekPosition(days), true)}
         note={spanText(weekOf(focus))}
+        isFirst={weekOf(focus).from <= today}
         onTurn={turn}
       />
       <Card style={styles.days}>
@@ -156,5 +157,6 @@ export function MoveSheet({ sessionId, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   days: { gap: 0, paddingVertical: 0 },
   option: { paddingVertical: spacing.sm },
+  heading: { rowGap: 0 },
   date: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { fitnessEvents } from '@/domain/running/fitness';
 import { pacesFor } from '@/domain/running/paces';
 import { hasRaced } from '@/domain/running/results';
 import { useToday, useUnits } from '@/hooks/useAthlete';
+import { joinWithDots } from '@/i18n/phrases/day';
 import { paceSourceText } from '@/i18n/phrases/paces';
 import { zonePaceText } from '@/i18n/phrases/running';
 
@@ -26,16 +27,18 @@ export function PacesCard({ records, race }: { records: RecordSet; race?: Race }
   return (
     <Card title={t('paces.title')}>
       <Txt ink="muted">{paceSourceText(records, paces, today, units.distance)}</Txt>
-      {ZONES.map((zone) => (
-        <ListRow
-          key={zone}
-          letter={String(zone)}
-          hue="blue"
-          title={t(`running.zone.z${zone}`)}
-          note={t(`running.effort.z${zone}`)}
-          end={paces && <Txt as="strong">{zonePaceText(zone, paces, units)}</Txt>}
-        />
-      ))}
+      {ZONES.map((zone) => {
+        const [name, effort] = [t(`running.zone.z${zone}`), t(`running.effort.z${zone}`)];
+        return (
+          <ListRow
+            key={zone}
+            letter={String(zone)}
+            hue="blue"
+            title={paces ? zonePaceText(zone, paces, units) : name}
+            note={paces ? joinWithDots(name, effort) : effort}
+          />
+        );
+      })}
       {race && !hasRaced(records, race, today) && (
         <PredictionNotice race={race} paces={paces} unit={units.distance} />
       )}

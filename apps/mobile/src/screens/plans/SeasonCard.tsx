@@ -12,6 +12,8 @@ import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { weightText } from '@/i18n/phrases/measures';
 import { volumeText, weeksText } from '@/i18n/phrases/plans';
 
+import { OnceArrived } from '../welcome/OnceArrived';
+
 export function SeasonCard({ context }: { context: DayContext }): ReactElement {
   const { records, today } = context;
   const { t } = useTranslation();
@@ -33,25 +35,27 @@ export function SeasonCard({ context }: { context: DayContext }): ReactElement {
   const peakKg = Math.max(0, ...lifting.map((week) => week.liftedKg + week.plannedKg));
   const peak = weightText(toKg(Math.round(fromKg(peakKg, weight)), weight), weight);
   return (
-    <Card title={t('plans.overview.weeks')}>
-      <WeeklyBars
-        summary={`${summary} ${t('programs.chart.summary', { peak })}`}
-        below={{
-          unit: t('programs.chart.unit', { unit: t(`common.unit.${weight}`) }),
-          hue: 'coral',
-          bars: lifting.map((week) => ({
-            value: fromKg(week.liftedKg, weight),
-            faintValue: fromKg(week.plannedKg, weight),
-          })),
-        }}
-        unit={unit}
-        weeks={volumes.map(({ week, plannedKm, runKm }) => ({
-          label: String(week ?? ''),
-          km: plannedKm,
-          blueKm: runKm,
-        }))}
-        labels={{ blue: t('plans.overview.run'), grey: t('plans.overview.planned') }}
-      />
-    </Card>
+    <OnceArrived from={span.from}>
+      <Card title={t('plans.overview.weeks')}>
+        <WeeklyBars
+          summary={`${summary} ${t('programs.chart.summary', { peak })}`}
+          below={{
+            unit: t('programs.chart.unit', { unit: t(`common.unit.${weight}`) }),
+            hue: 'coral',
+            bars: lifting.map((week) => ({
+              value: fromKg(week.liftedKg, weight),
+              faintValue: fromKg(week.plannedKg, weight),
+            })),
+          }}
+          unit={unit}
+          weeks={volumes.map(({ week, plannedKm, runKm }) => ({
+            label: String(week ?? ''),
+            km: plannedKm,
+            blueKm: runKm,
+          }))}
+          labels={{ blue: t('plans.overview.run'), grey: t('plans.overview.planned') }}
+        />
+      </Card>
+    </OnceArrived>
   );
 }

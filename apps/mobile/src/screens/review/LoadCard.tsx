@@ -27,7 +27,6 @@ export function LoadCard({ review }: { review: LoadReview }): ReactElement {
           { hue: SPORT_STYLE.lift.hue, label: t('today.review.lifting') },
         ]}
       />
-      <Txt as="note">{t('today.review.load.note')}</Txt>
     </Card>
   );
 }

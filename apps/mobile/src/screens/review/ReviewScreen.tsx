@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Page, Row } from '@/components/ui';
+import { PagerHeader } from '@/components/calendar/PagerHeader';
+import { Page } from '@/components/ui';
 import { reviewLoad } from '@/domain/review/load';
 import { PROGRESS_WEEKS } from '@/domain/review/running';
 import { strengthTrends, TREND_WEEKS } from '@/domain/review/strength';
@@ -15,6 +16,7 @@ import { useLoadSpan } from '@/hooks/useLoadSpan';
 import { spanText } from '@/i18n/phrases/calendar';
 
 import { goBack } from '../shell/goBack';
+import { OnceArrived } from '../welcome/OnceArrived';
 import { LoadCard } from './LoadCard';
 import { RunningCard } from './RunningCard';
 import { StrengthCard } from './StrengthCard';
@@ -36,37 +38,23 @@ export function ReviewScreen(): ReactElement {
   const sunday = plusDays(monday, 6);
   useLoadSpan({ from: plusDays(monday, -7 * Math.max(TREND_WEEKS, PROGRESS_WEEKS)), to: sunday });
 
-  const paging = (
-    <Row gap="none">
-      <IconButton
-        repeats
-        icon="chevron-back"
-        label={t('today.review.earlier')}
-        disabled={!records.Enrollment.some(({ startDate }) => startDate < monday)}
-        onPress={() => setMonday(plusDays(monday, -7))}
-      />
-      <IconButton
-        repeats
-        icon="chevron-forward"
-        label={t('today.review.later')}
-        disabled={monday >= mondayOf(today)}
-        onPress={() => setMonday(plusDays(monday, 7))}
-      />
-    </Row>
-  );
   const totals = weekTotalsOf(context, monday);
   return (
-    <Page
-      title={t('today.review.title')}
-      subtitle={spanText(weekOf(monday))}
-      onBack={goBack}
-      aside={paging}
-    >
-      <WeekHero totals={totals} units={units} />
-      <LoadCard review={reviewLoad(records, monday, today)} />
-      <RunningCard records={records} date={sunday < today ? sunday : today} />
-      <StrengthCard trends={strengthTrends(records, monday)} unit={units.weight} />
-      <WeekSessions days={totals.days} units={units} />
+    <Page title={t('today.review.title')} onBack={goBack}>
+      <PagerHeader
+        unit="week"
+        title={spanText(weekOf(monday))}
+        isFirst={!records.Enrollment.some(({ startDate }) => startDate < monday)}
+        isLast={monday >= mondayOf(today)}
+        onTurn={(weeks) => setMonday(plusDays(monday, 7 * weeks))}
+      />
+      <OnceArrived from={monday}>
+        <WeekHero totals={totals} units={units} />
+        <LoadCard review={reviewLoad(records, monday, today)} />
+        <RunningCard records={records} date={sunday < today ? sunday : today} />
+        <StrengthCard trends={strengthTrends(records, monday)} unit={units.weight} />
+        <WeekSessions days={totals.days} units={units} />
+      </OnceArrived>
     </Page>
   );
 }

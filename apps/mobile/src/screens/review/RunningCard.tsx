@@ -29,7 +29,7 @@ function Predicted({ progress: { km, targetSec, predictions }, unit }: PartProps
   const trend = Math.abs(gain) < last.timeSec * STEADY ? 'steady' : gain > 0 ? 'faster' : 'slower';
   return (
     <>
-      <Row align="flex-start">
+      <Row align="flex-end">
         <Tile
           bare
           label={t('coaching.progress.predicted', { race: resultDistanceText(km, unit) })}

@@ -16,7 +16,7 @@ function TrendRow({ trend, unit }: { trend: StrengthTrend; unit: WeightUnit }): 
   return (
     <Row gap="md" role="group" aria-label={exerciseName(exercise)}>
       <Column grow gap="none">
-        <Txt as="label">{exerciseName(exercise)}</Txt>
+        <Txt as="strong">{exerciseName(exercise)}</Txt>
         <Row align="baseline" wrap>
           {recentKg ? (
             <Txt as="heading">{estimateText(recentKg, unit)}</Txt>
