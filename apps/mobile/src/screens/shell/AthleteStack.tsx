@@ -5,7 +5,7 @@ import { startBackgroundWork } from '@/store/background';
 import { useLiftCheckpoint } from '@/store/liftCheckpoint';
 import { holdCompanions, holdLiftCheckpoint } from '@/store/sharedWork';
 
-import { preloadGestures } from '../calendar/preloadGestures';
+import { GestureWarmUp } from '../calendar/GestureWarmUp';
 
 export function AthleteStack(): ReactElement | null {
   // Until older lifting progress is in, every load would be wrong, on screen and on the watch.
@@ -15,6 +15,11 @@ export function AthleteStack(): ReactElement | null {
   // Nothing on screen waits for the watch, the widgets or the reminders.
   const painted = useDeferredValue(ready, false);
   useEffect(() => (painted ? holdCompanions() : undefined), [painted]);
-  useEffect(() => (painted ? preloadGestures() : undefined), [painted]);
-  return ready ? <Stack screenOptions={{ headerShown: false }} /> : null;
+  if (!ready) return null;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <GestureWarmUp />
+    </>
+  );
 }
