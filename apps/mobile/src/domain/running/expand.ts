@@ -1,4 +1,5 @@
 import type { RunPlanTemplate } from '@rlt/records';
+import memoizeOne from 'memoize-one';
 
 import { downToHalf } from './growth';
 import { loadsOf, type Climb } from './loads';
@@ -32,6 +33,11 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
   const runner = writtenFor(outline, weeks);
   const stages = raceStages(outline, { weeks, leadIn: 0 });
   const race = { '5K': '5K', '10K': '10K', HM: 'Half marathon', M: 'Marathon' }[distance];
+  const sessions = memoizeOne(() =>
+    weeklyRuns(stages, loadsOf(stages, runner), runner).flatMap((runs, index) =>
+      runs.map((run) => ({ week: index + 1, ...run })),
+    ),
+  );
   return {
     id: planIdOf(outline, weeks),
     name: `${race}, ${level}, ${weeks} weeks`,
@@ -40,8 +46,9 @@ export function expandPlan(outline: PlanOutline, weeks: number): RunPlanTemplate
     method,
     weeks,
     phases: stages.map(({ phase }) => phase),
-    sessions: weeklyRuns(stages, loadsOf(stages, runner), runner).flatMap((runs, index) =>
-      runs.map((run) => ({ week: index + 1, ...run })),
-    ),
+    // Worked out when first read, since most screens only name the plan.
+    get sessions() {
+      return sessions();
+    },
   };
 }

@@ -11,11 +11,12 @@ import type { DaySession, TrainingDay } from '@/domain/day/types';
 import { pacesOn } from '@/domain/running/paces';
 import { isMovable } from '@/domain/schedule/calendarIndex';
 import { conflictingRun } from '@/domain/schedule/overview';
+import { weekdayOf } from '@/domain/time/civil';
 import { sessionBadgeOf } from '@/i18n/phrases/calendar';
 import { dateText } from '@/i18n/phrases/dates';
 import { joinWithDots, logSummary, sessionSummary, sessionTitle } from '@/i18n/phrases/day';
 import { changeTag } from '@/i18n/phrases/moves';
-import { size, spacing, usePalette } from '@/theme';
+import { size, spacing, themedStyles, usePalette } from '@/theme';
 
 import type { CalendarViewProps } from './types';
 
@@ -105,6 +106,7 @@ export function AgendaDay(props: Props): ReactElement {
   const { date, sessions, extraLogs } = day;
   const { t } = useTranslation();
   const palette = usePalette();
+  const { ruled } = useThemed();
   const rating = useStore(drag.state, ({ dragged }) => dragged?.ratings.get(date));
   const marked = rating === 'unavailable' ? undefined : rating;
   const tinted = marked && { backgroundColor: palette[RATING_STYLE[marked].hue].tint };
@@ -118,7 +120,7 @@ export function AgendaDay(props: Props): ReactElement {
       collapsable={false}
       role="group"
       aria-label={dateText(date, 'long')}
-      style={[styles.day, tinted]}
+      style={[styles.day, weekdayOf(date) > 0 && ruled, tinted]}
     >
       <View aria-hidden style={styles.date}>
         <Txt as="label" ink={ink ?? 'grey'} maxFontSizeMultiplier={1.3}>
@@ -160,6 +162,10 @@ export function AgendaDay(props: Props): ReactElement {
     </View>
   );
 }
+
+const useThemed = themedStyles(({ line }) => ({
+  ruled: { borderTopWidth: 1, borderTopColor: line },
+}));
 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 3 },

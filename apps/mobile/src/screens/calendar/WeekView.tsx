@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import { useGridMargins } from '@/components/calendar/useGridMargins';
 import { usePaging } from '@/components/calendar/usePaging';
 import { WeekCells, WeekdayNames } from '@/components/calendar/WeekCells';
 import { WeekTotals } from '@/components/calendar/WeekTotals';
-import { EmptyNotice, Card, Divider, Txt } from '@/components/ui';
+import { EmptyNotice, Card, Txt } from '@/components/ui';
 import { weekTotalsOf } from '@/domain/review/weekTotals';
 import { daysOfWeek, weekPosition } from '@/domain/schedule/overview';
 import { BY_WEEK } from '@/domain/schedule/pages';
@@ -95,10 +95,7 @@ export function WeekView(
                 <View collapsable={false}>
                   <Card style={styles.agenda}>
                     {days.map((day, weekday) => (
-                      <Fragment key={weekday}>
-                        {weekday > 0 && <Divider />}
-                        <AgendaDay {...parts} day={day} onMove={onMove} />
-                      </Fragment>
+                      <AgendaDay key={weekday} {...parts} day={day} onMove={onMove} />
                     ))}
                   </Card>
                 </View>
