@@ -63,6 +63,14 @@ test('a swipe counts in full when a slow frame joins its moves into one', async 
   await expect(heading(page, 'March 2027')).toBeVisible();
 });
 
+test('a swipe that slows sharply at its end still turns the page', async ({ page }) => {
+  const finger = await fingerOn(page);
+  const start = await middleOf(cell(page, 'Sunday 14 February'));
+  await finger.down(start);
+  await finger.leftAndUp(start, [20, 130, 140, 142, 143]);
+  await expect(heading(page, 'March 2027')).toBeVisible();
+});
+
 for (const gap of [0, 100, 250]) {
   test(`swipes ${gap} ms apart turn a month each`, async ({ page }) => {
     const finger = await fingerOn(page);

@@ -69,7 +69,9 @@ function swipeGesture(
       if (!isSwiping.get()) return;
       // `translationX` leaves out the move that began the swipe: after a slow frame, most of it.
       const travel = absoluteX - startX.get();
-      const carried = Math.sign(travel) * (travel + velocityX * MOMENTUM_SECONDS);
+      // Speed can only add to it: estimated from few moves, it may point backwards.
+      const speed = Math.max(0, Math.sign(travel) * velocityX) || 0;
+      const carried = Math.abs(travel) + speed * MOMENTUM_SECONDS;
       const turns = completed && carried > SWIPE_THRESHOLD * width.get();
       const next = goal.get() - (turns ? Math.sign(travel) : 0);
       isSwiping.set(false);

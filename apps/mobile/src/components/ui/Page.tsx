@@ -35,7 +35,12 @@ export function Page(props: Props): ReactElement {
     <Row style={onBack && styles.pinned}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <Column grow gap="none">
-        <Txt as={onBack ? 'heading' : 'banner'} role="heading" aria-level={1}>
+        <Txt
+          as={onBack ? 'heading' : 'banner'}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Txt>
         {subtitle ? <Txt ink="muted">{subtitle}</Txt> : null}
