@@ -4,7 +4,7 @@ import { trainingDayOn } from '@/domain/day/day';
 import { civilDateOf } from '@/domain/time/civil';
 
 import { releasedPhones } from '../../../../tools/fixtures/released';
-import { OFFLINE, TestPhone } from './testing/testPhone';
+import { OFFLINE, settle, TestPhone } from './testing/testPhone';
 import { withServer } from './testing/withServer';
 
 const server = withServer();
@@ -33,6 +33,7 @@ describe.each(releasedPhones())('$name', ({ disk, storedAt, unsent, records }) =
     for (const [key, value] of Object.entries(JSON.parse(disk[`account/${userId}/local`] ?? '{}')))
       expect(local.get(key)).toEqual(value);
     expect({ ...progress, isUsable }).toMatchObject({ isUsable: true, unsent, rejected: 0 });
+    await settle();
     expect([...phone.disk.keys()].join()).not.toMatch(/damaged|redo/);
 
     const today = civilDateOf(new Date(storedAt));
