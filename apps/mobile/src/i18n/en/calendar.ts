@@ -14,7 +14,6 @@ export const calendar = {
   review: 'Review',
   rest: 'Rest',
   nothing: 'Nothing planned',
-  conflict: 'Conflict',
   hint: {
     week: 'Hold a session to drag it, or tap its handle.',
     month: 'Hold a session to drag it. Swipe to change month.',

@@ -186,7 +186,6 @@ export const plans = {
     planned: 'Planned',
     weeksSummary:
       'Weekly distance over {{weeks}}, with a peak of {{peak}}. You have run {{run}} so far.',
-    thisWeek: 'This week',
     unknown: 'This plan was made by a newer version of the app. Update the app to change it.',
     rest: 'Rest',
     change: 'Change your plan',
