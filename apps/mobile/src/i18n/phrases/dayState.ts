@@ -2,6 +2,7 @@ import type { CivilDate } from '@rlt/records';
 
 import { dayNoticeOf, type DayState } from '@/domain/day/state';
 import type { DaySession, TrainingDay } from '@/domain/day/types';
+import { isRace } from '@/domain/schedule/sessionSpec';
 import { daysBetween, mondayOf, plusDays } from '@/domain/time/civil';
 import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
@@ -35,19 +36,25 @@ export function upcomingText(
 const untilText = ({ absenceEffect, date }: TrainingDay, daysOn = 0): string =>
   dateText(plusDays(absenceEffect?.absence.to ?? date, daysOn));
 
+/** Nothing clears a race, so an illness or an injury has to speak up. */
+function raceWarning({ absenceEffect, sessions }: TrainingDay): string | undefined {
+  if (absenceEffect?.absence.reason === 'ill' && !absenceEffect.ramp) {
+    return t('today.dayNotice.raceIll');
+  }
+  const isInjured = sessions.some(({ planned, cause }) => isRace(planned) && cause === 'injured');
+  return isInjured ? t('today.why.raceInjured') : undefined;
+}
+
 /** The headline of a day that has no ordinary work left in it. */
 export function dayStateText(
   state: Exclude<DayState, 'training'>,
   day: TrainingDay,
 ): { title: string; note: string } {
-  const racesIll = state === 'raceDay' && !day.absenceEffect?.ramp;
+  const warning = state === 'raceDay' ? raceWarning(day) : undefined;
   const words = state === 'raceDay' && day.position?.daysToRace !== 0 ? 'tuneUpDay' : state;
   return {
     title: t(`today.state.${words}.title`),
-    note:
-      racesIll && day.absenceEffect?.absence.reason === 'ill'
-        ? t('today.dayNotice.raceIll')
-        : t(`today.state.${words}.note`, { until: untilText(day, 1) }),
+    note: warning ?? t(`today.state.${words}.note`, { until: untilText(day, 1) }),
   };
 }
 
