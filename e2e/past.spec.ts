@@ -21,7 +21,6 @@ test('the review counts a skipped run as skipped, and an extra one apart', async
 }) => {
   await openAthlete({ today: plusDays(MONDAY, 6), lived: true });
   await button(await openSession(page, 'Run'), 'Skip').click();
-  await press(page, 'Close');
   await press(page, 'Add a run');
   await field(page, 'Distance').fill('3');
   await field(page, 'Duration').fill('18');

@@ -170,11 +170,9 @@ test('a session can be skipped, put back and moved from its sheet', async ({
 }) => {
   await openAthlete({ today: plusDays(MONDAY, 1) });
   await button(await openSession(page, 'Run'), 'Skip').click();
-  await press(page, 'Close');
   await expect(button(hero(page), 'Log run')).toBeHidden();
   await expect(button(hero(page), 'Start lift')).toBeVisible();
   await button(await openSession(page, 'Run'), 'Do it in full').click();
-  await press(page, 'Close');
   await expect(button(hero(page), 'Log run')).toBeVisible();
 
   // Wednesday follows the hard run, so the conflict rule speaks up.
@@ -191,7 +189,7 @@ test('sore legs ease the leg work, and leave the score', async ({ page, openAthl
   await press(page, /^Sore, ill/);
   await page.getByRole('switch', { name: 'Sore legs' }).click();
   await button(page, 'Ease the leg work').click();
-  await press(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(group(page, 'Lift')).toContainText('Squat up to 5 × 85 kg');
   await expect(group(page, 'Lift')).toContainText('Bench press up to 5+ × 77.5 kg');
   await expect(hero(page).getByRole('img', { name: 'Recovery score 50 of 100' })).toBeVisible();

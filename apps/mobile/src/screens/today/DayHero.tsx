@@ -20,8 +20,6 @@ import { HeroRecovery } from './HeroRecovery';
 import { HeroRow } from './HeroRow';
 import { HeroSession } from './HeroSession';
 import { openLog } from './routes';
-import { SessionSheet } from './SessionSheet';
-import { useSheet } from './useSheet';
 
 export interface DayProps {
   context: DayContext;
@@ -34,10 +32,8 @@ export interface DayProps {
 export function DayHero(props: DayProps): ReactElement {
   const { context, day, units } = props;
   const { t } = useTranslation();
-  const [openId, setOpenId] = useSheet<string>();
   const [moveSheets, moveHandlers] = useMoveSheets();
   const { sessions, extraLogs } = day;
-  const opened = sessions.find(({ id }) => id === openId);
   const state = dayStateOf(context.records, day);
   const headline = state === 'training' ? null : dayStateText(state, day);
   const { weekOne } = enrollmentOn(context.records.Enrollment, day.date) ?? {};
@@ -61,12 +57,7 @@ export function DayHero(props: DayProps): ReactElement {
         </Column>
       )}
       {sessions.map((session) => (
-        <HeroSession
-          key={session.id}
-          {...props}
-          session={session}
-          onOpen={() => setOpenId(session.id)}
-        />
+        <HeroSession key={session.id} {...props} session={session} moves={moveHandlers} />
       ))}
       {extraLogs.map((log) => (
         <HeroRow
@@ -85,14 +76,6 @@ export function DayHero(props: DayProps): ReactElement {
       )}
       {coming && <HeroAside icon="calendar-outline" text={coming} />}
       {notice && <HeroAside icon="information-circle-outline" text={notice} />}
-      {opened && (
-        <SessionSheet
-          {...moveHandlers}
-          context={context}
-          session={opened}
-          onClose={() => setOpenId(null)}
-        />
-      )}
       {moveSheets}
     </Hero>
   );

@@ -52,7 +52,7 @@ export function DayRows({ context, day, units }: DayProps): ReactElement {
         onPress={() => setCheckingIn(true)}
       />
       {isCheckingIn && (
-        <CheckInSheet context={context} units={units} onClose={() => setCheckingIn(null)} />
+        <CheckInSheet context={context} units={units} onClose={() => setCheckingIn(false)} />
       )}
     </Card>
   );

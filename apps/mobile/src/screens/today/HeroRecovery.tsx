@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecoverySummary } from '@/components/recovery/RecoverySummary';
@@ -13,6 +13,7 @@ import { RecoveryDaySheet } from '../recovery/RecoveryDaySheet';
 import { HeroAside } from './HeroAside';
 import { MorningFeeling } from './MorningFeeling';
 import { MorningHrv } from './MorningHrv';
+import { useSheet } from './useSheet';
 
 interface Props {
   today: CivilDate;
@@ -23,7 +24,7 @@ interface Props {
 /** The score at a glance. A tap opens the whole explanation. */
 export function HeroRecovery({ today, hasWork }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useSheet();
   const { recovery, insights } = useRecovery(today);
   const warning = insights.find(isHiddenByScore);
   const question = morningQuestionOf(recovery);

@@ -10,24 +10,30 @@ import { sessionTitle } from '@/i18n/phrases/day';
 import { glanceAt } from '@/i18n/phrases/glance';
 import { spacing } from '@/theme';
 
+import type { MoveHandlers } from '../day/useMoveSheets';
 import { RunVerdictLine } from '../run/RunVerdictLine';
 import type { DayProps } from './DayHero';
 import { sessionAction } from './heroAction';
 import { HeroRow } from './HeroRow';
+import { SessionSheet } from './SessionSheet';
+import { useSheet } from './useSheet';
 
 interface Props extends DayProps {
   session: DaySession;
-  onOpen: () => void;
+  moves: MoveHandlers;
 }
 
 /** A session at a glance: its main work, and what it was before it was eased. */
-export function HeroSession({ context, day, session, paces, units, onOpen }: Props): ReactElement {
+export function HeroSession({ context, day, session, paces, units, moves }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isOpen, setOpen] = useSheet();
   const isToDo = session.status === 'planned' || session.status === 'started';
+  // The main button starts the next session, and a second one of its sport would share its name.
+  const hasButton = isToDo ? session.kind !== nextSession(day)?.kind : !session.cleared;
   const { work, notes } = glanceAt(session, units, paces);
   return (
     <View role="group" aria-label={t(`today.session.${session.kind}`)}>
-      <HeroRow badge={<SessionIcon session={session} />} onPress={onOpen}>
+      <HeroRow badge={<SessionIcon session={session} />} onPress={() => setOpen(true)}>
         <Txt as={isToDo ? 'heading' : 'lead'}>{sessionTitle(session, units)}</Txt>
         {work.map((line, index) => (
           <Txt key={index} as="strong" ink="body">
@@ -41,10 +47,18 @@ export function HeroSession({ context, day, session, paces, units, onOpen }: Pro
         ))}
         <RunVerdictLine records={context.records} session={session} />
       </HeroRow>
-      {!session.cleared && session !== nextSession(day) && (
+      {hasButton && (
         <View style={styles.start}>
           <Button kind="link" {...sessionAction(session)} />
         </View>
+      )}
+      {isOpen && (
+        <SessionSheet
+          {...moves}
+          context={context}
+          session={session}
+          onClose={() => setOpen(false)}
+        />
       )}
     </View>
   );

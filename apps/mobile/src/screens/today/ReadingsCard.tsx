@@ -1,5 +1,5 @@
 import type { CivilDate } from '@rlt/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '@/components/day/FigureRow';
@@ -12,11 +12,12 @@ import { useHealth } from '@/store/health';
 
 import { AddReadingsButtons } from '../readings/AddReadingsButtons';
 import { HealthAccessCard } from '../readings/HealthAccessCard';
+import { useSheet } from './useSheet';
 
 /** Shows only while the health store is not connected, or brings no HRV. */
 function HealthStoreRow(): ReactElement | null {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useSheet();
   const status = useHealth(({ access, found }) => (access === 'granted' ? found : access));
   const title = t('recovery.access.title');
   const needsHelp = status !== null && status !== 'hrv' && status !== 'unavailable';

@@ -5,8 +5,17 @@ import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { SheetHost } from '@/components/ui';
-import { athleteOn, dayIn, liftOn, TUE, withRecovery } from '@/domain/day/testing/scenes';
+import {
+  athleteOn,
+  dayIn,
+  liftOn,
+  runOn,
+  THU,
+  TUE,
+  withRecovery,
+} from '@/domain/day/testing/scenes';
 import { liftLogEdit, startLift, withSet } from '@/domain/logging/liftLog';
+import { proposeMove } from '@/domain/schedule/moves';
 import { i18n } from '@/i18n';
 import { saveEdits } from '@/store/records';
 import { openAthlete } from '@/store/testing/openAthlete';
@@ -62,4 +71,11 @@ it('does not render under the Lift Logger, and catches up on the way back', asyn
   act(() => router.back());
   expect(hero().getByText('2 of 12 sets done')).toBeOnTheScreen();
   expect(hero().getByRole('button', { name: 'Resume lift' })).toBeOnTheScreen();
+});
+
+it('has one button to log a run on a day with two', async () => {
+  const { edits } = proposeMove(red.records, red.today, runOn(red, dayIn(1, THU)).id, red.today);
+  await act(() => saveEdits(edits));
+  expect(hero().getAllByText(/^Easy run/)).toHaveLength(2);
+  expect(hero().getAllByRole('button', { name: 'Log run' })).toHaveLength(1);
 });

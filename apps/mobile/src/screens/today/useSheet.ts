@@ -1,10 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-/** What an open sheet shows, or null. It closes when one of its buttons opens another page. */
-export function useSheet<Subject = true>(): [Subject | null, (subject: Subject | null) => void] {
-  const [subject, setSubject] = useState<Subject | null>(null);
+import { useToast } from '@/store/toast';
+
+/** Whether a sheet is open. It closes before it can cover another page, or a toast and its Undo. */
+export function useSheet(): [isOpen: boolean, setOpen: (isOpen: boolean) => void] {
+  const [isOpen, setOpen] = useState(false);
   const screen = useNavigation();
-  useEffect(() => screen.addListener('blur', () => setSubject(null)), [screen]);
-  return [subject, setSubject];
+  useEffect(() => screen.addListener('blur', () => setOpen(false)), [screen]);
+  useEffect(() => useToast.subscribe(({ toast }) => toast && setOpen(false)), []);
+  return [isOpen, setOpen];
 }
