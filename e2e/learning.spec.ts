@@ -51,6 +51,8 @@ const runsLogged = (
 const offer = (page: Page, title: string | RegExp) =>
   page.getByRole('status').filter({ hasText: title });
 const undo = (page: Page) => button(page, 'Undo').last().click();
+/** These athletes log no lifts, so a day with one asks about its loads first. */
+const keepLoads = (page: Page) => press(page, 'Carry on');
 
 test('new paces are offered with their evidence, taken and undone', async ({
   page,
@@ -61,6 +63,7 @@ test('new paces are offered with their evidence, taken and undone', async ({
     race: { targetTimeSec: 4 * 3600 },
     edits: (records, today) => [result, ...runsLogged(records, today, () => 1, 0.94)],
   });
+  await keepLoads(page);
   const faster = offer(page, 'Ready for faster paces?');
   await expect(faster).toContainText(/4:47 against 5:06/);
   await press(page, 'Use the new paces');
@@ -83,6 +86,7 @@ test('after light weeks, the refit and the full long run are taken and undone', 
     today: '2027-04-05',
     edits: (records, today) => runsLogged(records, today, shareOn),
   });
+  await keepLoads(page);
   const refit = offer(page, 'Fit the plan to your running?');
   await press(page, 'Refit my plan');
   await expect(refit).toBeHidden();
@@ -98,6 +102,7 @@ test('after light weeks, the refit and the full long run are taken and undone', 
 
 test('an athlete who does not log is asked', async ({ page, openAthlete }) => {
   await openAthlete({ today: '2027-03-01' });
+  await keepLoads(page);
   await press(page, 'I took a break');
   await expect(offer(page, 'No runs logged for two weeks')).toBeHidden();
   await undo(page);

@@ -15,13 +15,13 @@ import { wasItARaceOffers } from './wasItARace';
 
 /** The most urgent first. Each kind of offer has its words in `i18n/phrases/offerTexts`. */
 export const OFFER_FINDERS = [
-  unfinishedOffers,
   heldHrvOffers,
   restOffers,
   drainedOffers,
   redDayOffers,
   backToBackOffers,
   conflictOffers,
+  unfinishedOffers,
   lighterWeekOffers,
   wasItARaceOffers,
   refitOffers,

@@ -12,6 +12,7 @@ import {
   START,
   SUN,
   TUE,
+  WED,
   withAbsence,
   withRecovery,
 } from '../day/testing/scenes';
@@ -189,7 +190,7 @@ describe('the volume', () => {
   });
 
   it('is asked about, not cut, for an athlete who does not log', () => {
-    const silent = on(fresh, dayIn(7, TUE));
+    const silent = on(fresh, dayIn(7, WED));
     expect(runOn(silent, dayIn(7, SUN)).reliefs).toEqual([]);
     const [offer] = offersFor(silent);
     expect(offer.kind).toBe('noRunsLogged');

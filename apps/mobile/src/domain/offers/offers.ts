@@ -3,6 +3,7 @@ import type { DayContext } from '../day/types';
 import type { Edit } from '../records/recordSet';
 import { plusDays } from '../time/civil';
 import { OFFER_FINDERS } from './finders';
+import { isPressing } from './pressing';
 import type { soreOffers } from './today';
 
 /** Nothing changes until an action's edits are saved. */
@@ -15,14 +16,17 @@ export function isDeclined({ records, today }: DayContext, { key, quietDays }: O
   return records.DayNote.some((note) => note.date >= since && note.declined?.includes(key));
 }
 
-/** Today's offers, the most urgent first. It stops looking once it has `most`. */
+/** Up to `most` of today's offers. Those that can wait come last, so that they hide no other. */
 export function offersFor(context: DayContext, most = Infinity): Offer[] {
-  const offers: Offer[] = [];
+  const pressing: Offer[] = [];
+  const waiting: Offer[] = [];
   for (const find of OFFER_FINDERS) {
-    if (offers.length >= most) break;
-    offers.push(...find(context).filter((offer) => !isDeclined(context, offer)));
+    if (pressing.length >= most) break;
+    for (const offer of find(context).filter((each) => !isDeclined(context, each))) {
+      (isPressing(context, offer) ? pressing : waiting).push(offer);
+    }
   }
-  return offers.slice(0, most);
+  return [...pressing, ...waiting].slice(0, most);
 }
 
 export function declineOffer({ records, today }: DayContext, offer: Offer): Edit[] {
