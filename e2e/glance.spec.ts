@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { derivedId } from '@rlt/records';
 
-import type { RecordSet } from '@/domain/records/recordSet';
+import { ownExerciseId } from '@/domain/exercises/catalogue';
+import { putRecord, type RecordSet } from '@/domain/records/recordSet';
 import { calendarOf } from '@/domain/schedule/timeline';
 import { plusDays } from '@/domain/time/civil';
 
@@ -13,6 +15,7 @@ import {
   press,
   readingsForBand,
   test,
+  type Scene,
 } from './support';
 
 const race = { targetTimeSec: 13_500 };
@@ -30,22 +33,60 @@ const measureToday = (page: Page) =>
     words: content!.innerText.match(/\S*[\p{L}\d]\S*/gu)!.length,
   }));
 
-for (const liftProgram of ['5/3/1', '5x5', 'RSS'] as const) {
-  test(`a red double day with ${liftProgram} fits two screens`, async ({ page, openAthlete }) => {
+const longNames = [
+  'Safety bar box squat with a pause',
+  'Half-kneeling single-arm landmine press',
+  'Chest-supported dumbbell row on an incline',
+].map(ownExerciseId);
+const workout = [...longNames, 'romanianDeadlift', 'bench', 'calfRaise'].map((exercise) => ({
+  exercise,
+  sets: 3,
+  reps: 10,
+  kg: 42.5,
+}));
+
+const RED_DAYS: Record<string, Scene> = {
+  '5/3/1': {},
+  RSS: { liftProgram: 'RSS' },
+  'six exercises and long names': {
+    liftProgram: 'own',
+    preferences: { routine: [workout, workout], liftsPerWeek: 2 },
+  },
+  '5x5, a lead-in and a trip ahead': {
+    planId: '10k-advanced-12',
+    liftProgram: '5x5',
+    race: { date: '2027-05-23', targetTimeSec: 2400 },
+    preferences: { weeklyKm: 60, longestKm: 18 },
+    today: plusDays(MONDAY, 8),
+    edits: (_, today) => [
+      ...readingsForBand('red', today),
+      putRecord('Absence', {
+        id: derivedId('Absence'),
+        reason: 'away',
+        mode: 'clear',
+        from: plusDays(today, 6),
+        to: plusDays(today, 12),
+      }),
+    ],
+  },
+};
+
+for (const [name, scene] of Object.entries(RED_DAYS)) {
+  test(`a red double day with ${name} fits two screens`, async ({ page, openAthlete }) => {
     await openAthlete({
       race,
-      liftProgram,
       today: hardDoubleDay,
       lived: true,
       edits: (_, today) => readingsForBand('red', today),
+      ...scene,
     });
     const firstScreen = ['Recovery', 'Run', 'Lift'].map((name) => group(page, name));
     for (const part of [...firstScreen, button(page, 'Undo'), button(page, 'Log run')]) {
       await expect(part).toBeInViewport({ ratio: 1 });
     }
     await expect(page.getByRole('status')).toHaveText([/^Save the workout: /]);
-    for (const name of ['HRV', 'Resting HR', 'Sleep', 'Nutrition', 'Marathon in']) {
-      await expect(group(page, name)).toBeVisible();
+    for (const part of ['HRV', 'Resting HR', 'Sleep', 'Nutrition', /^(Marathon|10K) in$/]) {
+      await expect(group(page, part)).toBeVisible();
     }
     const { height, words } = await measureToday(page);
     expect(height).toBeLessThanOrEqual(1500);
@@ -75,4 +116,15 @@ test('the day before a marathon has one carbohydrate figure', async ({ page, ope
   await openAthlete({ today: ({ Race }) => plusDays(Race[0]!.date, -1) });
   await expect(group(page, 'Carbs')).toContainText('750 g');
   expect((await group(page, 'Nutrition').innerText()).match(/\d+ g\b/g)).toHaveLength(3);
+});
+
+test('only the next session has a main button on the Calendar’s page for today', async ({
+  page,
+  openAthlete,
+}) => {
+  const { today } = await openAthlete({ today: plusDays(MONDAY, 1) });
+  await page.goto(`/day/${today}`);
+  const fillOf = (name: string) =>
+    button(page, name).evaluate((node) => getComputedStyle(node).backgroundColor);
+  expect(await fillOf('Start lift')).not.toBe(await fillOf('Log run'));
 });

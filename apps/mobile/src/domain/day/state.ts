@@ -53,7 +53,7 @@ export function dayStateOf(records: RecordSet, day: TrainingDay): DayState {
   return day.date > (calendarEnd(records) ?? '') ? 'planEnded' : 'afterRace';
 }
 
-export function dayNoticeOf({ position, absenceEffect }: TrainingDay): DayNotice | null {
+export function dayNoticeOf({ position, absenceEffect, band }: TrainingDay): DayNotice | null {
   if (position?.daysToRace === 0) return null;
   if (absenceEffect) return absenceEffect.ramp ? 'ramp' : 'lightened';
   if (!position) return null;
@@ -61,5 +61,6 @@ export function dayNoticeOf({ position, absenceEffect }: TrainingDay): DayNotice
   if (position.daysToRace === null) return null;
   if (position.daysToRace === 1) return 'raceEve';
   if (position.daysToRace < 7) return 'raceWeek';
-  return position.phase === 'leadIn' ? 'leadIn' : null;
+  // A red day has enough to say already.
+  return position.phase === 'leadIn' && band !== 'red' ? 'leadIn' : null;
 }

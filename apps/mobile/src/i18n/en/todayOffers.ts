@@ -30,7 +30,7 @@ export const todayOffers = {
     drop: 'Run left out.',
   },
   unfinishedLift: {
-    title: '{{day}}’s lift is still open',
+    title: '{{day}}’s lift is still open: {{name}}',
     message: 'Its sets are saved. Open it to carry on or to finish.',
     noSets: 'No set was logged. Open it to fill it in, or finish it to count it as missed.',
     open: 'Open it',
@@ -42,8 +42,8 @@ export const todayOffers = {
   },
   keyRunEased: {
     title: 'Save the workout: {{name}}',
-    message: 'Do it fresh on {{day}} instead.',
-    either: 'Do it fresh on {{day}}, or a shorter one today.',
+    message: 'Do it when you are fresher.',
+    either: 'Do it later, or shorter today.',
     shorter: 'You are only a little down, so a shorter one is fine today.',
     noDayTitle: 'No better day: {{name}}',
     noDay:

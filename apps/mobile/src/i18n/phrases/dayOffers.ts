@@ -1,26 +1,25 @@
-import type { CivilDate } from '@rlt/records';
-
 import type { OfferOf } from '@/domain/offers/types';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
 import { sessionName } from './day';
 import { relativeDayText } from './dayState';
+import { liftTitle } from './lifting';
 import { distanceText } from './measures';
-import { weekdayOrToday, type OfferPhrases } from './offers';
+import type { OfferPhrases } from './offers';
 
-const moveOf = ({ actions }: OfferOf<string>): CivilDate | undefined =>
-  actions.find(({ kind }) => kind === 'move')?.to;
+const canMove = ({ actions }: OfferOf<string>): boolean =>
+  actions.some(({ kind }) => kind === 'move');
 
 const lineOf = (offer: OfferOf<string>): 'message' | 'noDay' =>
-  moveOf(offer) ? 'message' : 'noDay';
-
-const dayOf = (offer: OfferOf<string>, today: CivilDate): string =>
-  weekdayOrToday(moveOf(offer) ?? today, today);
+  canMove(offer) ? 'message' : 'noDay';
 
 export const dayOfferPhrases = {
   unfinishedLift: ({ log }, today) => ({
-    title: t('today.offer.unfinishedLift.title', { day: relativeDayText(log.date, today) }),
+    title: t('today.offer.unfinishedLift.title', {
+      day: relativeDayText(log.date, today),
+      name: liftTitle(log.prescribed ?? log.sets),
+    }),
     message: t(`today.offer.unfinishedLift.${log.sets.length ? 'message' : 'noSets'}`),
     link: t('today.offer.unfinishedLift.open'),
   }),
@@ -28,14 +27,14 @@ export const dayOfferPhrases = {
     title: t('today.offer.rest.title'),
     message: t(`today.offer.rest.${advice.kind}`, { ...advice }),
   }),
-  keyRunEased: (offer, today) => {
+  keyRunEased: (offer) => {
     const canShorten = offer.actions.some(({ kind }) => kind === 'shorter');
-    const line = !canShorten ? lineOf(offer) : moveOf(offer) ? 'either' : 'shorter';
+    const line = !canShorten ? lineOf(offer) : canMove(offer) ? 'either' : 'shorter';
     return {
       title: t(`today.offer.keyRunEased.${line === 'noDay' ? 'noDayTitle' : 'title'}`, {
         name: sessionName(offer.session),
       }),
-      message: t(`today.offer.keyRunEased.${line}`, { day: dayOf(offer, today) }),
+      message: t(`today.offer.keyRunEased.${line}`),
     };
   },
   redLongRun: (offer) => ({
@@ -63,7 +62,7 @@ export const dayOfferPhrases = {
       day: relativeDayText(offer.session.date, today),
       name: sessionName(offer.session),
     }),
-    message: t(`today.offer.missed.${lineOf(offer)}`, { day: dayOf(offer, today) }),
+    message: t(`today.offer.missed.${lineOf(offer)}`),
     link: t('today.offer.didIt'),
   }),
   cap: ({ session, cause, longestKm }, today, units) => {

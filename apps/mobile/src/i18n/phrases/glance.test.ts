@@ -1,6 +1,16 @@
-import { athleteOn, dayIn, liftOn, runOn, TUE, withRecovery } from '@/domain/day/testing/scenes';
+import {
+  athleteOn,
+  dayIn,
+  liftOn,
+  runOn,
+  TUE,
+  withAbsence,
+  withRecovery,
+} from '@/domain/day/testing/scenes';
+import { ownExerciseId } from '@/domain/exercises/catalogue';
 import { steadyStep } from '@/domain/running/runs';
 
+import { sessionTitle } from './day';
 import { glanceAt } from './glance';
 
 const metric = { distance: 'km', weight: 'kg' };
@@ -29,4 +39,20 @@ it('gives a time trial as a track distance, without its warm-up', () => {
   const run = { type: 'interval', km: 7, zone: 5, timeTrial: true, steps };
   const { work } = glanceAt({ ...runOn(plain), run }, { distance: 'mi', weight: 'lb' }, null);
   expect(work).toEqual(['3000 m as fast as you can hold']);
+});
+
+it('lists fewer lifts when their names are long, and keeps the figures on one line', () => {
+  const sets = ['Safety bar box squat with a pause', 'Half-kneeling landmine press', 'Dips'].map(
+    (name) => ({ exercise: ownExerciseId(name), role: 'work', reps: 6, kg: 80 }),
+  );
+  const lift = { ...liftOn(plain), sets };
+  expect(sessionTitle(lift, metric)).toBe('Safety bar box squat with a pause and 2 more');
+  expect(glanceAt(lift, metric, null).work).toEqual(['1 × 6 × 80 kg']);
+});
+
+it('says which lift an injury leaves out', () => {
+  const { today } = plain;
+  const injury = { reason: 'injured', stops: ['legs'], mode: 'clear', from: today, to: today };
+  const { notes } = glanceAt(liftOn(withAbsence(plain, injury)), metric, null);
+  expect(notes.at(-1)).toBe('Left out: Squat');
 });

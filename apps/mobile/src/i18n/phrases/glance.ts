@@ -1,5 +1,6 @@
 import type { PrescribedSet, RunDetail } from '@rlt/records';
 
+import { changesOf } from '@/domain/day/changes';
 import { listedSets, liftMinutes } from '@/domain/day/liftSets';
 import type { DaySession } from '@/domain/day/types';
 import { byExercise } from '@/domain/lifting/sets';
@@ -8,10 +9,10 @@ import type { Units } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { capitalized } from './capitalized';
-import { changeLines, joinWithDots, reliefKeys, sessionSummary } from './day';
-import { exerciseName, setLines, setText } from './lifting';
-import { minutesText } from './measures';
-import { isAtRacePace, runPaceText, runStepLines } from './running';
+import { joinWithDots, sessionSummary } from './day';
+import { exerciseName, liftTitle, setLines, setText } from './lifting';
+import { minutesText, weightText } from './measures';
+import { isAtRacePace, runPaceText, runStepLines, runTitle } from './running';
 
 /** What Today says under a session's title. */
 export interface Glance {
@@ -21,6 +22,10 @@ export interface Glance {
 }
 
 const MOST_LIFTS = 3;
+/** A longer name leaves no room for its figures on the same line. */
+const LONGEST_NAME = 24;
+
+const hasLongName = (exercise: string): boolean => exerciseName(exercise).length > LONGEST_NAME;
 
 function runGlance(run: RunDetail, units: Units, paces: Paces | null): Glance {
   const steps = run.steps?.length ? runStepLines(run, paces, units).map(({ text }) => text) : [];
@@ -36,31 +41,48 @@ function runGlance(run: RunDetail, units: Units, paces: Paces | null): Glance {
 }
 
 /** Sets that are all alike are given whole, and sets that build by their heaviest. */
-function liftLine(exercise: string, sets: PrescribedSet[], { weight }: Units): string {
-  const name = exerciseName(exercise);
-  const [alike, ...more] = setLines(sets, weight);
-  if (more.length === 0) return t('today.session.liftSets', { name, sets: alike });
+function setsText(sets: PrescribedSet[], { weight }: Units): string {
+  const [alike = '', ...more] = setLines(sets, weight);
+  if (more.length === 0) return alike;
   const top = sets.reduce((best, set) => (set.kg >= best.kg ? set : best));
-  return t('today.session.liftUpTo', { name, set: setText(top, weight) });
+  return t('today.session.upTo', { set: setText(top, weight) });
+}
+
+/** A long name is left to the title, which begins with the first lift. */
+function liftLines(sets: PrescribedSet[], units: Units): string[] {
+  const lifts = byExercise(sets.filter(({ role }) => role === 'work'));
+  const [first] = lifts;
+  if (first && hasLongName(first[0])) return [capitalized(setsText(first[1], units))];
+  return lifts
+    .slice(0, MOST_LIFTS)
+    .filter(([exercise]) => !hasLongName(exercise))
+    .map(([exercise, own]) =>
+      t('today.session.liftSets', { name: exerciseName(exercise), sets: setsText(own, units) }),
+    );
 }
 
 function liftGlance(sets: PrescribedSet[], units: Units): Glance {
   const listed = listedSets(sets);
   const count = t('today.session.sets', { count: listed.length });
   return {
-    work: byExercise(listed.filter(({ role }) => role === 'work'))
-      .slice(0, MOST_LIFTS)
-      .map(([exercise, own]) => liftLine(exercise, own, units)),
+    work: liftLines(listed, units),
     notes: [joinWithDots(count, minutesText(liftMinutes(sets)))],
   };
 }
 
 /** What a lightened session was before. */
 function beforeNotes(session: DaySession, units: Units): string[] {
-  const isLighter = session.adjustment === 'eased' || reliefKeys(session).length > 0;
-  const [change] = isLighter ? changeLines(session, units) : [];
-  const key = session.kind === 'run' ? 'today.adjustment.was' : 'today.adjustment.wasLoad';
-  return change ? [t(key, { ...change })] : [];
+  const changes = changesOf(session);
+  const stopped = changes.filter((each) => each.kind === 'stopped');
+  if (stopped.length > 0) return [t('today.adjustment.leftOut', { lifts: liftTitle(stopped) })];
+  const [change] = changes;
+  if (change?.kind === 'run') {
+    return [t('today.adjustment.was', { before: runTitle(change.before, units) })];
+  }
+  if (change?.kind !== 'load') return [];
+  const { exercise, beforeKg } = change;
+  const words = { name: exerciseName(exercise), before: weightText(beforeKg, units.weight) };
+  return [t(`today.adjustment.${hasLongName(exercise) ? 'was' : 'wasLoad'}`, words)];
 }
 
 export function glanceAt(session: DaySession, units: Units, paces: Paces | null): Glance {

@@ -43,13 +43,25 @@ export const listText = (items: readonly string[]): string =>
     ? t('lifting.and', { list: items.slice(0, -1).join(', '), last: items.at(-1) })
     : items.join();
 
+type Lifts = readonly { exercise: string; role?: string }[];
+
+const MOST_TITLE = { names: 3, letters: 48 };
+
+const namesOf = (lifts: Lifts): string[] =>
+  [...new Set(lifts.map(({ exercise }) => exercise))].map(shortName);
+
+/** "Squat, bench, deadlift and press". */
+export const liftNames = (lifts: Lifts): string => capitalized(listText(namesOf(lifts)));
+
 /** "Squat, bench and row", or "Squat, bench and 3 more". It leaves out accessories. */
-export function liftTitle(sets: readonly { exercise: string; role?: string }[], most = 3): string {
-  const main = sets.filter(({ role }) => role !== 'accessory');
-  const all = [...new Set(main.map(({ exercise }) => exercise))].map(shortName);
-  const rest = t('lifting.more', { count: all.length - most + 1 });
-  const names = all.length > most ? [...all.slice(0, most - 1), rest] : all;
-  return capitalized(listText(names)) || t('lifting.lift');
+export function liftTitle(sets: Lifts): string {
+  const all = namesOf(sets.filter(({ role }) => role !== 'accessory'));
+  function naming(count: number): string {
+    const rest = count < all.length ? [t('lifting.more', { count: all.length - count })] : [];
+    return capitalized(listText([...all.slice(0, count), ...rest]));
+  }
+  const title = naming(all.length > MOST_TITLE.names ? MOST_TITLE.names - 1 : all.length);
+  return (title.length > MOST_TITLE.letters ? naming(1) : title) || t('lifting.lift');
 }
 
 const repsFigure = ({ reps, allOut }: SetFigures): string => `${reps}${allOut ? '+' : ''}`;

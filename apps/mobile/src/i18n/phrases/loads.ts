@@ -7,7 +7,7 @@ import { fromKg, roundTo, toKg, type Units, type WeightUnit } from '@/domain/uni
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { liftTitle, listText, shortName } from './lifting';
+import { liftNames, listText, shortName } from './lifting';
 import { weightText } from './measures';
 import type { OfferPhrases, OfferText } from './offers';
 
@@ -73,7 +73,7 @@ export function originText(origin: LoadOrigin, unit: WeightUnit, usualKg?: numbe
 function loadOfferText(offer: LoadOffer, _today: string, { weight }: Units): OfferText {
   const { kind, lifts, toKg: loads, until } = offer;
   const words = {
-    lift: liftTitle(lifts, Infinity),
+    lift: liftNames(lifts),
     load: listText(lifts.map((lift) => loadText(lift, weight))),
     to: listText(lifts.map((lift, at) => loadText({ ...lift, kg: loads[at] ?? 0 }, weight))),
     until: until && dateText(until, 'short'),

@@ -5,7 +5,7 @@ import { fromKg, toKg, type WeightUnit } from '@/domain/units/units';
 import { t } from '@/i18n';
 
 import { dateText } from './dates';
-import { exerciseName, liftTitle } from './lifting';
+import { exerciseName, liftNames } from './lifting';
 import { thousandsText, weightText } from './measures';
 
 export const extraText = ({ extra }: Count): string | false =>
@@ -54,8 +54,7 @@ export function strengthVerdict(trends: readonly StrengthTrend[]): string {
   const verdicts = trends.flatMap(({ change }) => change?.verdict ?? []);
   if (verdicts.length === 0) return t('today.review.strength.early');
   const slipping = trends.filter(({ change }) => change?.verdict === 'slipping');
-  if (slipping.length > 0)
-    return t('today.review.strength.slips', { lifts: liftTitle(slipping, Infinity) });
+  if (slipping.length > 0) return t('today.review.strength.slips', { lifts: liftNames(slipping) });
   const rising = verdicts.filter((verdict) => verdict === 'rising').length;
   return t(
     rising > verdicts.length / 2 ? 'today.review.strength.rises' : 'today.review.strength.holds',

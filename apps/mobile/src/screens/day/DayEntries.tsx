@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionDetail } from '@/components/day/SessionDetail';
 import { Button, Card, Column, ListRow, Notice, Row, Txt } from '@/components/ui';
+import { trainingDayOn } from '@/domain/day/day';
+import { nextSession } from '@/domain/day/state';
 import type { DayContext, DaySession } from '@/domain/day/types';
 import type { Saved } from '@/domain/records/recordSet';
 import { byExercise } from '@/domain/lifting/sets';
@@ -67,6 +69,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
   const run = conflictingRun(context, session);
   const canMove = isMovable(records, today, id);
   const canLog = date <= today && status !== 'done';
+  const isNext = id === nextSession(trainingDayOn(context, today))?.id;
   const step = status === 'started' ? 'resume' : kind === 'lift' && date === today ? 'start' : kind;
 
   return (
@@ -90,7 +93,7 @@ export function PlannedEntry({ context, session, onMove, onQuestion }: PlannedPr
           {canLog && (
             <Button
               grow
-              kind={date === today ? 'main' : 'outline'}
+              kind={isNext ? 'main' : 'outline'}
               label={t(`calendar.day.log.${step}`)}
               onPress={() => openSession(session)}
             />
