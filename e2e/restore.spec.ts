@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, openTab, signIn, test } from './support';
+import { expect, expectAccessible, openTab, press, signIn, test } from './support';
 
 const ARRIVING = 'Older history is still arriving';
 const OLD_DAY = '/day/2027-02-02';
@@ -29,7 +29,8 @@ test('a new phone opens with the right loads before the older months arrive', as
   await signIn(phone, athlete);
   await expect(phone.getByText(ARRIVING)).toBeVisible();
   await openTab(phone, 'Settings');
-  await phone.getByRole('button', { name: /^Export my data/ }).click();
+  await press(phone, 'Export my data');
+  await press(phone, /^Everything /);
   await expect(phone.getByText('once your older history has arrived')).toBeVisible();
   await expectAccessible(phone);
   expect(await textAt(phone, '/maxes', /Squat/)).toBe(loads);
