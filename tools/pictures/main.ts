@@ -30,7 +30,7 @@ async function onGreenDay(page: Page): Promise<void> {
     if (tab !== 'Today') await take(page, tab.toLowerCase());
   }
   await press(page, /^This week/);
-  await press(page, 'Earlier week');
+  await press(page, 'Previous week');
   await take(page, 'review');
   await press(page, 'Back');
   await press(page, 'Log run');
