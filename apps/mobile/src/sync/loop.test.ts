@@ -1,13 +1,13 @@
 import { POLL_MS, SyncLoop } from './loop';
 
-function loopWith(phone = { isForeground: true }) {
+function loopWith(phone = { isForeground: true }, hasWorkLeft = () => false) {
   const round = jest.fn(async () => true);
   const later = (run: () => void, ms: number) => {
     const timer = setTimeout(run, ms);
     return () => clearTimeout(timer);
   };
   const ports = { later, random: () => 0, isForeground: () => phone.isForeground };
-  return { round, loop: new SyncLoop(ports, round) };
+  return { round, loop: new SyncLoop(ports, round, hasWorkLeft) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -30,6 +30,15 @@ describe('a held sync loop', () => {
     expect(round).toHaveBeenCalledTimes(2);
     await jest.advanceTimersByTimeAsync(POLL_MS);
     expect(round).toHaveBeenCalledTimes(3);
+  });
+
+  it('carries on with a backlog, which the work may be waiting for', async () => {
+    const { loop, round } = loopWith(undefined, (): boolean => round.mock.calls.length < 3);
+    await loop.now();
+    await loop.heldDuring(async () => {
+      await jest.advanceTimersByTimeAsync(3 * POLL_MS);
+      expect(round).toHaveBeenCalledTimes(3);
+    });
   });
 
   it('still sends a save that is made in the background', async () => {

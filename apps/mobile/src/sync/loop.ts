@@ -68,7 +68,7 @@ export class SyncLoop {
   /** For many saves in a row: they wait in the stored queue, and one round at the end sends them. */
   async heldDuring<Result>(work: () => Promise<Result>): Promise<Result> {
     this.holds++;
-    this.cancelTimer?.();
+    if (this.isPaused) this.cancelTimer?.();
     try {
       return await work();
     } finally {
@@ -81,6 +81,11 @@ export class SyncLoop {
   stop(): void {
     this.stopped = true;
     this.cancelTimer?.();
+  }
+
+  /** A hold never stops the work that is left, since the holder may be waiting for it. */
+  private get isPaused(): boolean {
+    return this.holds > 0 && !this.hasWorkLeft();
   }
 
   private pollMs(): number {
@@ -96,7 +101,7 @@ export class SyncLoop {
 
   private wait(ms: number): void {
     this.cancelTimer?.();
-    if (this.stopped || this.holds > 0) return;
+    if (this.stopped || this.isPaused) return;
     this.cancelTimer = this.ports.later(() => void this.now(), ms);
   }
 }
