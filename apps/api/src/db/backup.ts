@@ -8,7 +8,7 @@ import type { Knex } from 'knex';
 import { type DatabaseSettings, makeDataFolder, openDatabase, SQLITE_FILE } from './database';
 import { isPostgres } from './sql';
 
-/** Each table with its key, parents first. Secrets and counters of tries are left out. */
+/** Each table with its key, parents first. Secrets, counters of tries and summaries are left out. */
 const TABLES = {
   accounts: ['id'],
   sign_in_series: ['id'],

@@ -1,5 +1,9 @@
+import memoizeOne from 'memoize-one';
+
 import { SERVER_URL } from '@/config/server';
 import { deviceStorage } from '@/data/storage/deviceStorage';
+import { parseStored } from '@/data/storage/keyValue';
+import { hasCheckpointShape } from '@/domain/lifting/checkpointShape';
 import { recordError } from '@/services/crash';
 import { newId } from '@/services/device';
 import { isForeground } from '@/services/lifecycle';
@@ -17,6 +21,7 @@ export const thisDevice = new Device({
   vault: tokenVault,
   serverUrl: SERVER_URL,
   build: SOURCE_HASH,
+  canReadSummary: memoizeOne((value: string) => hasCheckpointShape(parseStored(value))),
   fetch: (url, init) => fetch(url, init),
   now: () => Date.now(),
   random: Math.random,

@@ -7,6 +7,7 @@ import { Lifter } from '@/domain/lifting/testing/lifter';
 import { firstOfMonth, plusMonths } from '@/domain/time/civil';
 import { openAt, advanceTime, restart } from '@/screens/lift/testing/liftSetup';
 
+import { useAccount } from './account';
 import { useClock } from './clock';
 import { thisDevice } from './device';
 import { readLocal, writeLocal } from './local';
@@ -78,6 +79,28 @@ it('carries on from another phone’s checkpoint until the older months have arr
   expect(onRead).toHaveBeenCalled();
   stop();
 });
+
+it.each(['5/3/1', '5x5', 'RSS'] as const)(
+  'stays open after an update during a backlog, if the checkpoint of %s has kept its shape',
+  async (program) => {
+    jest.useFakeTimers();
+    const athlete = new Lifter(program, { weeks: 6 });
+    athlete.repeat(10);
+    const { records } = athlete;
+    const checkpoint = checkpointOf(records, records.SessionLog, '2027-06-01');
+    await openAt(TODAY, { ...records, SessionLog: [] });
+    const { replica } = thisDevice.state.account!;
+    async function stageWith(handed) {
+      const value = JSON.stringify(handed);
+      const backlog = { before: checkpoint.before, value, build: 'older', cursor: '' };
+      await replica.transact(() => replica.store.commit([], () => ({ backlog })));
+      return useAccount.getState().stage;
+    }
+    const { lifts, ...rest } = checkpoint.progress;
+    const renamed = { ...checkpoint, progress: { ...rest, loads: lifts } };
+    expect([await stageWith(renamed), await stageWith(checkpoint)]).toEqual(['restoring', 'open']);
+  },
+);
 
 it('comes to the same in slices, with a lift that two phones logged on either side of a cut', async () => {
   jest.useFakeTimers();

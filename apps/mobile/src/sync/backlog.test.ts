@@ -90,11 +90,25 @@ it('sends and receives today’s changes meanwhile, and resumes after a kill', a
   expect(new Set(pages).size).toBe(pages.length);
 });
 
+const changeManifest =
+  (change: (text: string) => string) =>
+  ({ disk, account }: TestPhone) => {
+    const key = `account/${account.identity.userId}/head`;
+    disk.set(key, change(disk.get(key)!));
+  };
+
+it('stays open offline after an update that can still read the summary', async () => {
+  const phone = await newPhone();
+  Object.assign(phone, { build: 'second', readsOlderSummaries: true, network: OFFLINE });
+  expect((await phone.launch()).account.isUsable).toBe(true);
+});
+
 it.each([
-  ['an update', (phone: TestPhone) => (phone.build = 'second')],
+  ['an update that cannot read the summary', (phone: TestPhone) => (phone.build = 'second')],
+  ['losing its manifest', changeManifest(() => '{')],
   [
-    'losing its manifest',
-    ({ disk, account }: TestPhone) => disk.set(`account/${account.identity.userId}/head`, '{'),
+    'a tab of an older app has dropped the backlog from the manifest',
+    changeManifest((text) => JSON.stringify({ ...JSON.parse(text), backlog: undefined })),
   ],
 ])('waits for the whole history after %s', async (_, mishap) => {
   const phone = await newPhone();
@@ -103,6 +117,7 @@ it.each([
   expect((await phone.launch()).account.isUsable).toBe(false);
   phone.network = server.online;
   await finish(phone);
+  expect([...phone.disk.keys()].join()).not.toMatch(/backlog/);
 });
 
 it('restores all of it first from an older server, which has no summaries', async () => {

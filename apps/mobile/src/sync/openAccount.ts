@@ -92,10 +92,11 @@ export class OpenAccount {
     this.summary = new SummarySender(this.replica, api, ports.build);
   }
 
-  /** The app has what it needs to open. After an update, the backlog's summary is of no use. */
+  /** The app has what it needs to open. After an update, the backlog's summary may be of no use. */
   get isUsable(): boolean {
     const { restored, backlog } = this.replica.store.manifest;
-    return restored && (!backlog || backlog.build === this.ports.build);
+    const { build, canReadSummary } = this.ports;
+    return restored && (!backlog || backlog.build === build || canReadSummary(backlog.value));
   }
 
   get progress(): SyncProgress {

@@ -9,6 +9,8 @@ export interface DevicePorts extends HttpPorts, StorePorts {
   vault: TokenVault;
   /** Identifies the code that is running. */
   build: string;
+  /** Whether this code can work from a summary's value that another build made. */
+  canReadSummary(value: string): boolean;
   now(): number;
   random(): number;
   isForeground(): boolean;

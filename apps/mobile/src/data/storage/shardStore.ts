@@ -23,7 +23,7 @@ import {
 import { upgradeStore } from './upgrade';
 
 const MANIFEST_KEY = 'head';
-/** There while the manifest has a backlog, so that a rebuilt one does not take the history for whole. */
+/** There until the history is whole, since a manifest that is rebuilt, or an older app's, cannot say. */
 const BACKLOG_KEY = 'backlog';
 /** Without these the app would take a returning athlete for a new one. */
 const REQUIRED_TYPES = ['User', 'Enrollment'];
@@ -31,6 +31,8 @@ const REQUIRED_TYPES = ['User', 'Enrollment'];
 /** The app cannot be used offline without its undated records, so those few are stored twice. */
 const backupKey = (name: ShardName): string | undefined =>
   monthOfShard(name) ? undefined : `spare/${name}`;
+
+const isWhole = ({ restored, backlog }: Manifest): boolean => restored && !backlog;
 
 /** The lock that every reader and writer of an account's folder holds. */
 export const FOLDER_LOCK = 'lock';
@@ -118,10 +120,10 @@ export class ShardStore {
   }
 
   private async catchUp(): Promise<void> {
-    const [text] = await this.folder.read([MANIFEST_KEY]);
+    const [text, backlogMark] = await this.folder.read([MANIFEST_KEY, BACKLOG_KEY]);
     if (text === undefined && this.manifestText)
       throw new Error('The account has left this device');
-    if (text === undefined || text !== this.manifestText) await this.reopen(text);
+    if (text === undefined || text !== this.manifestText) await this.reopen(text, !!backlogMark);
     await upgradeStore(this);
   }
 
@@ -132,13 +134,12 @@ export class ShardStore {
 
   private async writeManifest(manifest: Manifest): Promise<void> {
     const text = serializeManifest(manifest);
-    const hadBacklog = !!this.manifest.backlog;
-    if (manifest.backlog && !hadBacklog) await this.folder.write([[BACKLOG_KEY, 'true']]);
+    if (manifest.backlog && !this.manifest.backlog)
+      await this.folder.write([[BACKLOG_KEY, 'true']]);
+    if (isWhole(manifest) && !isWhole(this.manifest)) await this.folder.remove([BACKLOG_KEY]);
     await this.folder.write([[MANIFEST_KEY, text]]);
     this.manifest = manifest;
     this.manifestText = text;
-    if (hadBacklog && !manifest.backlog && manifest.restored)
-      await this.folder.remove([BACKLOG_KEY]).catch(this.ports.report);
   }
 
   private async shardsAfter(writes: ShardWrite[]) {
@@ -181,15 +182,17 @@ export class ShardStore {
     await this.folder.remove(redoKeys(redoParts));
   }
 
-  private async reopen(text: string | undefined): Promise<void> {
+  private async reopen(text: string | undefined, isPartial: boolean): Promise<void> {
     // Never equal to a stored manifest, so a reopening that fails half way is retried.
     this.manifestText &&= 'stale';
     this.cache.clear();
     this.pendingWrites.clear();
     this.shardIndex.forget();
-    const manifest = parseManifest(text);
+    let manifest = parseManifest(text);
+    if (manifest && isPartial && isWhole(manifest))
+      manifest = { ...manifest, cursor: '', restored: false };
     const redo = manifest?.redoParts ? await readRedoLog(this.folder, manifest.redoParts) : [];
-    if (!manifest || !redo) return this.rebuildManifest(text !== undefined);
+    if (!manifest || !redo) return this.rebuildManifest(text !== undefined, isPartial);
 
     this.manifest = manifest;
     const { shards } = await this.shardsAfter(redo);
@@ -200,7 +203,7 @@ export class ShardStore {
   }
 
   /** Starts a new store, or rebuilds a lost manifest from the shards. */
-  private async rebuildManifest(damaged: boolean): Promise<void> {
+  private async rebuildManifest(damaged: boolean, isPartial: boolean): Promise<void> {
     if (damaged) this.ports.report(new Error('The store’s head was damaged'));
     const keys = await this.folder.keys();
     await this.folder.remove(keys.filter(isShardIndexKey));
@@ -210,7 +213,7 @@ export class ShardStore {
       const shard = parseShard(text) ?? (await this.readBackup(name)) ?? new Map();
       // Their format was lost with the manifest, so every migration is run again.
       manifest = withShard({ ...manifest, format: 1 }, name, shard, true);
-      if (name === 'Enrollment') manifest.restored = shard.size > 0 && !keys.includes(BACKLOG_KEY);
+      if (name === 'Enrollment') manifest.restored = shard.size > 0 && !isPartial;
     }
     await this.writeManifest(manifest);
   }

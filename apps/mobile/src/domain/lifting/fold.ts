@@ -40,7 +40,7 @@ export function foldInputsOf(records: RecordSet, before?: CivilDate): FoldInputs
 export interface LiftCheckpoint {
   before: CivilDate;
   progress: LiftProgress;
-  /** Each exercise's heaviest and best set. Unknown while older months are still arriving. */
+  /** Each exercise's heaviest and best set. */
   bests?: LoggedSet[];
 }
 

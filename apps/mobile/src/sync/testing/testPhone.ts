@@ -31,6 +31,7 @@ export class TestPhone {
   readonly traffic = { read: 0, written: 0 };
   keychain: string | null = null;
   build = 'first';
+  readsOlderSummaries = false;
   clockErrorMs = 0;
   foreground = true;
   /** Writes that succeed before the disk is full. */
@@ -105,6 +106,7 @@ export class TestPhone {
       },
       serverUrl: 'https://server.test',
       build: this.build,
+      canReadSummary: () => this.readsOlderSummaries,
       fetch: (url, init) => ifAlive(() => this.network(url, init)),
       now: () => Date.now() + this.clockErrorMs,
       later: (work, ms) => {
