@@ -70,9 +70,23 @@ function makeRoom(context: DayContext, session: DaySession, easy: DaySession): E
   return [...swap.edits, ...cap];
 }
 
+const presentOn = (context: DayContext, date: CivilDate): DaySession[] =>
+  trainingDayOn(context, date).sessions.filter(({ cleared }) => !cleared);
+
+/** The part of a day's cost that is known before the move is tried. */
+function leastCostOf(context: DayContext, session: DaySession, to: CivilDate): number {
+  const kinds = presentOn(context, to).map(({ kind }) => kind);
+  const isDayAfterRed = session.date === context.today && daysBetween(session.date, to) === 1;
+  return (
+    (isDayAfterRed ? COST.dayAfterRed : 0) +
+    (kinds.includes(session.kind) ? COST.displacesRun : 0) +
+    (kinds.some((kind) => kind !== session.kind) ? COST.doubleDay : 0)
+  );
+}
+
 function rateCandidate(context: DayContext, session: DaySession, to: CivilDate): Candidate | null {
   const { records, today } = context;
-  const present = trainingDayOn(context, to).sessions.filter(({ cleared }) => !cleared);
+  const present = presentOn(context, to);
   const [inTheWay, ...more] = present.filter(({ kind }) => kind === session.kind);
   const room = inTheWay ? makeRoom(context, session, inTheWay) : [];
   if (!room || more.length > 0) return null;
@@ -91,22 +105,27 @@ function rateCandidate(context: DayContext, session: DaySession, to: CivilDate):
   const moved = daySessionOf(withEdits(context, edits), session.id);
   if (!moved || !isUnhindered(moved)) return null;
 
-  const isDouble = present.some(({ kind }) => kind !== session.kind);
-  const costs = [
-    move.advice.includes('legsBeforeKeyRun') && COST.legsBefore,
-    move.verdict === 'relocated' && COST.liftMoves,
-    session.date === today && daysBetween(today, to) === 1 && COST.dayAfterRed,
-    inTheWay && COST.displacesRun,
-    isDouble && COST.doubleDay,
-  ];
-  const cost = costs.reduce<number>((sum, each) => sum + (each || 0), 0);
-  return { to, edits, cost, isDouble };
+  const cost =
+    leastCostOf(context, session, to) +
+    (move.advice.includes('legsBeforeKeyRun') ? COST.legsBefore : 0) +
+    (move.verdict === 'relocated' ? COST.liftMoves : 0);
+  return { to, edits, cost, isDouble: present.some(({ kind }) => kind !== session.kind) };
 }
 
-const candidatesIn = (context: DayContext, session: DaySession, span: DateSpan): Candidate[] =>
-  datesIn(span)
-    .filter((date) => isUsable(context, session, date))
-    .flatMap((date) => rateCandidate(context, session, date) ?? []);
+const usableDaysIn = (context: DayContext, session: DaySession, span: DateSpan): CivilDate[] =>
+  datesIn(span).filter((date) => isUsable(context, session, date));
+
+/** Trying a day works the calendar out again, so one that cannot beat the best so far is not tried. */
+function bestIn(context: DayContext, session: DaySession, span: DateSpan): Candidate | undefined {
+  let best: Candidate | undefined;
+  for (const date of usableDaysIn(context, session, span)) {
+    const toBeat = best?.cost ?? Infinity;
+    const tried =
+      leastCostOf(context, session, date) < toBeat && rateCandidate(context, session, date);
+    if (tried && tried.cost < toBeat) best = tried;
+  }
+  return best;
+}
 
 const workoutsIn = (context: DayContext, span: DateSpan): DayRun[] =>
   sessionsIn(context, span)
@@ -118,36 +137,38 @@ const lastEdits = (edits: Edit[]): Edit[] => [
   ...new Map(edits.map((edit) => [edit.id, edit])).values(),
 ];
 
-/** The days that open up once the week's other workout has moved too. */
-function candidatesAfterSwap(
+/** The best day that opens up once the week's other workout has moved too. */
+function bestAfterSwap(
   context: DayContext,
   session: DaySession,
   span: DateSpan,
-): Candidate[] {
-  const movable = workoutsIn(context, span).filter(({ run }) => !run.fixed);
-  return movable.flatMap((other) =>
-    candidatesIn(context, other, span).flatMap((first) =>
-      candidatesIn(withEdits(context, first.edits), session, span).map((then) => ({
-        ...then,
-        edits: lastEdits([...first.edits, ...then.edits]),
-        cost: first.cost + then.cost,
-      })),
-    ),
-  );
+): Candidate | undefined {
+  return workoutsIn(context, span)
+    .filter(({ run }) => !run.fixed)
+    .flatMap((other) =>
+      usableDaysIn(context, other, span).flatMap(
+        (date) => rateCandidate(context, other, date) ?? [],
+      ),
+    )
+    .flatMap((first) => {
+      const then = bestIn(withEdits(context, first.edits), session, span);
+      if (!then) return [];
+      const edits = lastEdits([...first.edits, ...then.edits]);
+      return { ...then, edits, cost: first.cost + then.cost };
+    })
+    .sort((a, b) => a.cost - b.cost)[0];
 }
 
-function bestMove(candidates: Candidate[]): OfferAction[] {
-  const [best] = candidates.sort((a, b) => a.cost - b.cost);
-  return best ? [{ kind: 'move', to: best.to, edits: best.edits, isDouble: best.isDouble }] : [];
-}
+const asActions = (best?: Candidate): OfferAction[] =>
+  best ? [{ kind: 'move', to: best.to, edits: best.edits, isDouble: best.isDouble }] : [];
 
 /** The best later day of its week for a session of today, or for a missed one. None if none is good. */
 export function betterDayActions(context: DayContext, session: DaySession): OfferAction[] {
   const { today } = context;
   const isMissed = session.date < today;
   const span = { from: isMissed ? today : plusDays(today, 1), to: weekOf(today).to };
-  const direct = candidatesIn(context, session, span);
-  return bestMove(direct.length || isMissed ? direct : candidatesAfterSwap(context, session, span));
+  const direct = bestIn(context, session, span);
+  return asActions(direct || isMissed ? direct : bestAfterSwap(context, session, span));
 }
 
 /** A day next week for today's workout. It is carried over once, and never into a taper or a full week. */
@@ -158,6 +179,5 @@ export function nextWeekActions(context: DayContext, session: DayRun): OfferActi
   const wasCarried = plannedDate(session.planned) < weekOf(today).from;
   const isFull = workoutsIn(context, week).length >= MOST_WORKOUTS_A_WEEK;
   if (!isHardRun(session.planned.detail) || isTaper || wasCarried || isFull) return [];
-  const direct = candidatesIn(context, session, week);
-  return bestMove(direct.length ? direct : candidatesAfterSwap(context, session, week));
+  return asActions(bestIn(context, session, week) ?? bestAfterSwap(context, session, week));
 }
