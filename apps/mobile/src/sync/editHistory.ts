@@ -41,8 +41,13 @@ export function editHistoryOf(
   };
 }
 
-export const markAsSent = (localEdits: readonly LocalEdit[]): LocalEdit[] =>
-  localEdits.slice(-SENT_EDITS_KEPT).map((edit) => ({ ...edit, sent: true }));
+/** No edit counts as later than the `version` that holds it, or it would beat edits made on top of it. */
+export const markAsSent = (localEdits: readonly LocalEdit[], version: Entry): LocalEdit[] =>
+  localEdits.slice(-SENT_EDITS_KEPT).map((edit) => ({
+    ...edit,
+    sent: true,
+    ...(!edit.sent && edit.at > timeOf(version) && { sentAt: timeOf(version) }),
+  }));
 
 /** Edits of which a merge left nothing are not made again: they would bring back another phone's values. */
 export const withOverruled = (
@@ -57,12 +62,21 @@ export const editsMissingFrom = (local: Entry, { lastEditByDevice }: Entry): Loc
     lastEditByDevice ? at > (lastEditByDevice[by] ?? 0) : !sent,
   );
 
+const unseenEditTimes = (local: Entry, remote: Entry): number[] =>
+  Object.entries(remote.lastEditByDevice ?? {})
+    .filter(([by, at]) => at > (local.lastEditByDevice?.[by] ?? 0))
+    .map(([, at]) => at);
+
 /** Whether `local` was built on everything that is in `remote`. */
 export function isBuiltOn(local: Entry, remote: Entry): boolean {
   if (!remote.lastEditByDevice) return timeOf(remote) <= (local.unsent?.floor ?? timeOf(local));
-  return Object.entries(remote.lastEditByDevice).every(
-    ([by, at]) => at <= (local.lastEditByDevice?.[by] ?? 0),
-  );
+  return unseenEditTimes(local, remote).length === 0;
+}
+
+/** When the last edit that only `remote` holds was made. Merges and derived records move its stamp on. */
+function lastUnseenEditTime(local: Entry, remote: Entry): number {
+  if (!remote.lastEditByDevice) return timeOf(remote);
+  return Math.min(timeOf(remote), Math.max(0, ...unseenEditTimes(local, remote)));
 }
 
 /** The remote data with the edits made again, each winning a conflict only if it is the later. */
@@ -74,9 +88,11 @@ export function replayEdits(
 ): object | null {
   const states = [local.data];
   for (const { undo } of [...edits].reverse()) states.unshift(revertDiff(states[0] ?? null, undo));
-  return edits.reduce((data, { by, at }, index) => {
+  const theirs = lastUnseenEditTime(local, remote);
+  return edits.reduce((data, { by, at, sentAt }, index) => {
     const revision = { before: states[index] ?? null, after: states[index + 1] ?? null };
-    const isLater = at === timeOf(remote) ? by > remote.deviceId : at > timeOf(remote);
+    const ours = sentAt ?? at;
+    const isLater = ours === theirs ? by > remote.deviceId : ours > theirs;
     return mergeChange(type, revision, data, isLater);
   }, remote.data);
 }

@@ -151,6 +151,85 @@ it('does not bring back a deleted run for an edit of which nothing was left', as
   expect([only(a, 'SessionLog'), only(b, 'SessionLog')]).toEqual([undefined, undefined]);
 });
 
+describe('a run that two phones made under one id', () => {
+  const id = randomUUID();
+  const deletion = deleteRecord('SessionLog', id);
+
+  async function settledKm(...phones: TestPhone[]) {
+    for (const phone of [...phones, ...phones]) await phone.sync();
+    return [...new Set(phones.map((phone) => only(phone, 'SessionLog')?.run.km))];
+  }
+
+  /** C sees A's run, before B's push buries it. */
+  async function seenThenBuried(clockErrorOfA = 0) {
+    const { a, b, signIn } = await phonesWith(profile);
+    const c = await signIn();
+    a.clockErrorMs = clockErrorOfA;
+    await save(a, runEdit(5, date, id));
+    await change(b, 'User', { weightKg: 91 });
+    await syncAround(b, async () => {
+      await a.sync();
+      await c.sync();
+      await save(b, runEdit(8, date, id));
+    });
+    expect([a, b, c].map((phone) => only(phone, 'SessionLog').run.km)).toEqual([5, 8, 5]);
+    return { a, b, c };
+  }
+
+  it('stays deleted though a merge had kept part of the earlier one', async () => {
+    const { a, b } = await phonesWith(profile);
+    await save(a, runEdit(5, date, id));
+    await change(a, 'SessionLog', { date: daysFromNow(-1) });
+    await save(b, runEdit(8, date, id));
+    await b.sync();
+    await save(b, runEdit(9, date, id));
+    await save(b, deletion);
+    await syncAround(b, () => a.sync());
+    expect(await settledKm(a, b)).toEqual([undefined]);
+  });
+
+  it('stays deleted by a third phone that had seen the buried one', async () => {
+    const { a, b, c } = await seenThenBuried();
+    await save(c, deletion);
+    expect(await settledKm(c, a, b)).toEqual([undefined]);
+  });
+
+  it('keeps a third phone’s correction of the buried one, whose clock was a day ahead', async () => {
+    const { a, b, c } = await seenThenBuried(24 * 60 * 60_000);
+    await save(c, runEdit(6, date, id));
+    expect(await settledKm(c, a, b)).toEqual([6]);
+  });
+
+  it('stands if it was made after the other was deleted', async () => {
+    const { a, b } = await phonesWith(profile);
+    await save(b, runEdit(8, date, id));
+    await save(b, deletion);
+    await save(a, runEdit(5, date, id));
+    expect(await settledKm(b, a)).toEqual([5]);
+  });
+
+  it('can be put back on a slow clock after a merge has restamped its deletion', async () => {
+    const { a, b, signIn } = await phonesWith(profile);
+    const c = await signIn();
+    for (const phone of [a, c, b]) await save(phone, runEdit(5, date, id));
+    await save(b, deletion);
+    for (const phone of [b, a, c]) await phone.sync();
+    b.clockErrorMs = -60_000;
+    await save(b, runEdit(8, date, id));
+    expect(await settledKm(b, a, c)).toEqual([8]);
+  });
+});
+
+it('keeps the sets of a lift that another phone made under its id and deleted', async () => {
+  const lift = liftOfTwo();
+  const { a, b } = await phonesWith(profile);
+  await save(a, { ...lift, data: { ...lift.data, sets: [setAt(2)] } } as Edit);
+  await save(b, lift);
+  await save(b, deleteRecord('SessionLog', lift.id));
+  for (const phone of [b, a, b]) await phone.sync();
+  expect(indexesOf(only(b, 'SessionLog'))).toEqual([2]);
+});
+
 it('buries nothing of a phone that never comes back', async () => {
   const { a, b, signIn } = await phonesWith(profile);
   await change(a, 'User', { weightKg: 91 });

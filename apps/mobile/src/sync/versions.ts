@@ -57,7 +57,7 @@ export function restamped(entry: Entry, stamper: Stamper, floor = entry.unsent?.
 }
 
 export const acknowledged = ({ unsent: _, ...entry }: Entry): Entry =>
-  entry.localEdits ? { ...entry, localEdits: markAsSent(entry.localEdits) } : entry;
+  entry.localEdits ? { ...entry, localEdits: markAsSent(entry.localEdits, entry) } : entry;
 
 /** Queues a version again. It keeps its stamp, so it cannot overwrite a later edit. */
 export const requeued = (entry: Entry): Entry => ({
@@ -100,7 +100,9 @@ export function mergeRemote(
     // What a newer app wrote is not replaced by a phone that cannot read it.
     const isReadable = !remote.data || !!parseRecord(type, remote);
     if (!isAhead && isReadable) return undefined;
-    return localEdits.length > 0 ? { ...remote, localEdits: markAsSent(localEdits) } : remote;
+    return localEdits.length > 0
+      ? { ...remote, localEdits: markAsSent(localEdits, remote) }
+      : remote;
   }
   const { checked: _, ...version } = local;
   const data = replayEdits(type, edits, local, remote);

@@ -12,6 +12,8 @@ export interface LocalEdit {
   /** Leads back to the version that the edit was based on. */
   undo: FieldDiff[];
   sent?: true;
+  /** The stamp that the server took the edit under, where a clock that was ahead put `at` after it. */
+  sentAt?: number;
 }
 
 /** The newest version of one record that this device knows. */

@@ -73,6 +73,8 @@ export function mergeChange(
   wins: boolean,
 ): object | null {
   if (isSame(before, after)) return other;
+  // Making a record conflicts with its deletion elsewhere, as an edit does. A new lift's sets stay.
+  if (!before && !other) return wins || isLift(after) ? after : null;
   if (isSame(before, other)) return after;
   // A newer app's version cannot be judged here, so it is never replaced whole.
   const isForeign = !!other && !RECORD_SCHEMAS[type].safeParse(other).success;
