@@ -111,7 +111,9 @@ test('with reduced motion, the calendar turns its page without sliding', async (
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openAthlete();
   await page.goto('/calendar');
-  const nextMonday = page.locator('[aria-label^="Monday 8 February:"]');
+  // The weeks on either side are drawn once the strip has been used.
+  await button(page, 'Next week').click();
+  const nextMonday = page.locator('[aria-label^="Monday 15 February:"]');
   await expect(nextMonday).toBeAttached();
   const places = nextMonday.evaluate(async (cell) => {
     const lefts = new Set();
@@ -122,6 +124,6 @@ test('with reduced motion, the calendar turns its page without sliding', async (
     return lefts.size;
   });
   await button(page, 'Next week').click();
-  await expect(heading(page, /^Week 2 of 18/)).toBeVisible();
+  await expect(heading(page, /^Week 3 of 18/)).toBeVisible();
   expect(await places).toBeLessThanOrEqual(2);
 });

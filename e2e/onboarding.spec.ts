@@ -15,6 +15,11 @@ async function startOnboarding(page: Page) {
   await expectStep(page, 'About you');
 }
 
+async function firstDayInCalendar(page: Page) {
+  await openTab(page, 'Calendar');
+  return page.getByRole('group', { name: 'Wednesday 6 January' });
+}
+
 async function reachRaceStep(page: Page) {
   await startOnboarding(page);
   await field(page, 'Birth year').fill('1991');
@@ -129,7 +134,7 @@ test('a beginner starts on run-walks', async ({ page }) => {
     /· 3 to \d+ km.*it starts with walk breaks/,
   );
   await finishFromRunning(page);
-  await expect(page.getByRole('group', { name: 'This week' })).toContainText('Run-walk');
+  await expect(await firstDayInCalendar(page)).toContainText('Run-walk');
 });
 
 test('with no race yet, base training has no countdown, until a race is picked', async ({
@@ -231,8 +236,8 @@ test.describe('in the United States', () => {
       await expectStep(page, step);
     }
     await finishAndOpenPlans(page);
-    await expect(page.getByRole('group', { name: 'This week' })).toContainText(/ \d+(\.\d)? mi/);
     await expect(page.getByRole('button', { name: /^Lifting program/ })).toContainText('5×5');
+    await expect(await firstDayInCalendar(page)).toContainText(/ \d+(\.\d)? mi/);
   });
 });
 

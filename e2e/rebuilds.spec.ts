@@ -120,8 +120,8 @@ test('a lift begun on two offline phones is one lift with the sets of both', asy
   }
   await syncUp(phones);
   for (const phone of phones) {
-    await expect(shown(phone, /^3 sets/).first()).toBeVisible(SYNCED);
-    await expect(shown(phone, /Extra lift|^1 set\b/)).toHaveCount(0);
+    await expect(group(phone, 'Lift')).toContainText('Done · 3 sets', SYNCED);
+    await expect(shown(phone, /Extra lift|\b1 set\b/)).toHaveCount(0);
   }
 });
 

@@ -79,16 +79,16 @@ test('an unknown link opens Today, or else Welcome', async ({ page, openAthlete 
 });
 
 test('a screen that throws shows the way back', async ({ page, openAthlete }) => {
-  await openAthlete();
+  await openAthlete({ today: '2027-03-02', lived: true });
   await page.addInitScript(() => {
     const { log10 } = Math;
     // Breaks one screen's chart, as a bug in it would.
     Math.log10 = (value) => {
-      if (location.pathname === '/plans' && !sessionStorage.mended) throw new Error('A bug');
+      if (location.pathname === '/review' && !sessionStorage.mended) throw new Error('A bug');
       return log10(value);
     };
   });
-  await page.goto('/plans');
+  await page.goto('/review');
   await expect(page.getByText('This screen hit a problem')).toBeVisible();
   await page.evaluate(() => (sessionStorage.mended = true));
   await press(page, 'Back to Today');
