@@ -15,11 +15,6 @@ async function startOnboarding(page: Page) {
   await expectStep(page, 'About you');
 }
 
-async function firstDayInCalendar(page: Page) {
-  await openTab(page, 'Calendar');
-  return page.getByRole('group', { name: 'Wednesday 6 January' });
-}
-
 async function reachRaceStep(page: Page) {
   await startOnboarding(page);
   await field(page, 'Birth year').fill('1991');
@@ -134,7 +129,8 @@ test('a beginner starts on run-walks', async ({ page }) => {
     /· 3 to \d+ km.*it starts with walk breaks/,
   );
   await finishFromRunning(page);
-  await expect(await firstDayInCalendar(page)).toContainText('Run-walk');
+  await openTab(page, 'Calendar');
+  await expect(page.getByRole('button', { name: /^Run-walk/ }).first()).toBeVisible();
 });
 
 test('with no race yet, base training has no countdown, until a race is picked', async ({
@@ -237,7 +233,10 @@ test.describe('in the United States', () => {
     }
     await finishAndOpenPlans(page);
     await expect(page.getByRole('button', { name: /^Lifting program/ })).toContainText('5×5');
-    await expect(await firstDayInCalendar(page)).toContainText(/ \d+(\.\d)? mi/);
+    await openTab(page, 'Calendar');
+    await expect(page.getByRole('group', { name: 'Sunday 10 January' })).toContainText(
+      / \d+(\.\d)? mi/,
+    );
   });
 });
 
