@@ -8,7 +8,8 @@ async function post(url: string, body: unknown, token?: string): Promise<unknown
   const authorization = token && { authorization: `Bearer ${token}` };
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', ...authorization },
+    // The server would drop a kept connection while a long history is being made.
+    headers: { 'content-type': 'application/json', connection: 'close', ...authorization },
     body: JSON.stringify(body),
   });
   if (!response.ok) throw new Error(`${url}: ${response.status} ${await response.text()}`);
