@@ -33,7 +33,11 @@ export async function monthsAndSummaries(db: Knex): Promise<void> {
   for (const column of ['month', 'first_month'])
     await db.raw(`alter table records add column ${column} ${text} not null default ''`);
   await fillMonths(db);
-  await db.raw('create index records_by_month on records (account_id, month)');
+  // The condition holds for every row, but keeps the index to queries that name a month. Without it
+  // PostgreSQL reads a new account whole through this smaller index, to find a position.
+  await db.raw(
+    'create index records_by_month on records (account_id, month) where month is not null',
+  );
   await db.raw(`create table summaries (
     account_id ${text} not null primary key references accounts (id) on delete cascade,
     position bigint not null,
